@@ -1,0 +1,20 @@
+import { type Db, inTransaction } from './database'
+import { initial } from './migrations/001-initial'
+
+/** A migration's number is its place in this list. A released one is never edited. */
+export const MIGRATIONS: readonly string[] = [initial]
+
+export async function migrate(db: Db, migrations = MIGRATIONS) {
+  const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version', [])
+  const applied = row?.user_version ?? 0
+  if (applied > migrations.length) {
+    throw new Error(`The database is version ${applied}; this app knows ${migrations.length}.`)
+  }
+  for (let version = applied + 1; version <= migrations.length; version++) {
+    await inTransaction(db, async (tx) => {
+      await tx.execAsync(migrations[version - 1])
+      await tx.execAsync(`PRAGMA user_version = ${version}`)
+    })
+  }
+  await db.execAsync('PRAGMA foreign_keys = ON')
+}

@@ -1,0 +1,20 @@
+import { type Profile, profileSchema } from '@/lib/profile'
+import type { Db } from './database'
+
+/** Null until Setup has been finished. */
+export async function readProfile(db: Db): Promise<Profile | null> {
+  const row = await db.getFirstAsync<{ settings: string }>('SELECT settings FROM profile', [])
+  return row && profileSchema.parse(JSON.parse(row.settings))
+}
+
+export async function writeProfile(
+  db: Db,
+  profile: Profile,
+  ifNew: { id: string; createdAt: number }
+) {
+  await db.runAsync(
+    `INSERT INTO profile (only_row, id, settings, created_at) VALUES (1, ?, ?, ?)
+     ON CONFLICT (only_row) DO UPDATE SET settings = excluded.settings`,
+    [ifNew.id, JSON.stringify(profile), ifNew.createdAt]
+  )
+}

@@ -1,0 +1,90 @@
+import { z } from 'zod'
+
+export const LANGUAGES = ['en', 'es', 'fr', 'de'] as const
+export const ACCESS_METHODS = ['headGaze', 'switch', 'touch', 'swipe'] as const
+export const SELECT_GESTURES = ['dwell', 'blink', 'smile'] as const
+export const POINTER_SOURCES = ['head', 'nose', 'eyes', 'headAndEyes'] as const
+export const SWITCH_SOURCES = ['keys', 'screen', 'blink', 'smile'] as const
+export const KEYBOARDS = ['qwerty', 'abc', 'symbols'] as const
+export const SYMBOL_SIZES = ['large', 'medium', 'small'] as const
+export const THEME_CHOICES = ['automatic', 'light', 'dark', 'sunlight'] as const
+
+export type Range = { min: number; max: number; step: number }
+
+export const RANGES = {
+  dwellMs: { min: 300, max: 3000, step: 100 },
+  pointerGain: { min: 0.5, max: 4, step: 0.1 },
+  horizontalGain: { min: 0.5, max: 3, step: 0.1 },
+  verticalGain: { min: 0.5, max: 3, step: 0.1 },
+  smoothing: { min: 0, max: 0.95, step: 0.05 },
+  blinkThreshold: { min: 0.3, max: 0.95, step: 0.05 },
+  smileThreshold: { min: 0.2, max: 0.95, step: 0.05 },
+  shortestBlinkMs: { min: 150, max: 450, step: 50 },
+  cursorSize: { min: 12, max: 48, step: 4 },
+  scanMs: { min: 400, max: 3000, step: 100 },
+  shortestPressMs: { min: 0, max: 1000, step: 50 },
+  firstItemPauseMs: { min: 0, max: 3000, step: 250 },
+  swipeDistance: { min: 20, max: 160, step: 10 },
+  touchHoldMs: { min: 0, max: 2000, step: 100 },
+  touchRepeatMs: { min: 0, max: 2000, step: 100 },
+  rate: { min: 0.5, max: 2, step: 0.1 },
+  pitch: { min: 0.5, max: 2, step: 0.1 },
+} satisfies Record<string, Range>
+
+export type RangedSetting = keyof typeof RANGES
+
+export const profileSchema = z.object({
+  language: z.enum(LANGUAGES).default('en'),
+  theme: z.enum(THEME_CHOICES).default('automatic'),
+  accessMethod: z.enum(ACCESS_METHODS).default('touch'),
+
+  selectGesture: z.enum(SELECT_GESTURES).default('dwell'),
+  pointerSource: z.enum(POINTER_SOURCES).default('head'),
+  dwellMs: ranged('dwellMs', 1000),
+  pointerGain: ranged('pointerGain', 1),
+  horizontalGain: ranged('horizontalGain', 1),
+  verticalGain: ranged('verticalGain', 1),
+  smoothing: ranged('smoothing', 0.3),
+  blinkThreshold: ranged('blinkThreshold', 0.5),
+  smileThreshold: ranged('smileThreshold', 0.6),
+  shortestBlinkMs: ranged('shortestBlinkMs', 150),
+  cursorSize: ranged('cursorSize', 20),
+  repeatEveryKey: z.boolean().default(false),
+
+  switchSource: z.enum(SWITCH_SOURCES).default('keys'),
+  switchCount: z.literal([1, 2]).default(1),
+  advanceKey: z.string().min(1).max(40).default('Space'),
+  selectKey: z.string().min(1).max(40).default('Enter'),
+  scanMs: ranged('scanMs', 1000),
+  shortestPressMs: ranged('shortestPressMs', 0),
+  firstItemPauseMs: ranged('firstItemPauseMs', 0),
+  spokenCues: z.boolean().default(false),
+
+  swipeDistance: ranged('swipeDistance', 40),
+
+  touchHoldMs: ranged('touchHoldMs', 0),
+  touchSelectsOnRelease: z.boolean().default(false),
+  touchRepeatMs: ranged('touchRepeatMs', 0),
+
+  voiceId: z.string().max(300).nullable().default(null),
+  rate: ranged('rate', 1),
+  pitch: ranged('pitch', 1),
+
+  activeKeyboard: z.enum(KEYBOARDS).default('qwerty'),
+  largeKeys: z.boolean().default(false),
+  symbolSize: z.enum(SYMBOL_SIZES).default('medium'),
+  fasterTyping: z.boolean().default(false),
+  learningPaused: z.boolean().default(false),
+  favouriteAction: z.enum(['speak', 'load']).default('speak'),
+  replyRoute: z.enum(['speaker', 'silent']).default('speaker'),
+})
+
+export type Profile = z.infer<typeof profileSchema>
+export type Language = Profile['language']
+export type AccessMethod = Profile['accessMethod']
+
+export const DEFAULT_PROFILE: Profile = profileSchema.parse({})
+
+function ranged(setting: RangedSetting, initial: number) {
+  return z.number().min(RANGES[setting].min).max(RANGES[setting].max).default(initial)
+}

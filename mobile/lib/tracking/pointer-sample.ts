@@ -1,0 +1,20 @@
+export type Point = { x: number; y: number }
+
+export type FaceGesture = {
+  kind: 'blink' | 'smile'
+  /** When the lids or lips began to move. The selection belongs to what was current then. */
+  beganAt: number
+}
+
+/** What tracking hands to access, once a frame. */
+export type PointerSample = {
+  at: number
+  /** Fractions of the screen, before clamping. Null while there is no pose to show. */
+  point: Point | null
+  /** False while the pose is held or missing, so that it never advances a dwell. */
+  live: boolean
+  /** True once the face has been gone for 2 s. */
+  faceLost: boolean
+  /** Set on the one frame that completes a gesture. */
+  gesture: FaceGesture | null
+}

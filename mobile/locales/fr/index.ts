@@ -1,0 +1,33 @@
+import access from './access.json'
+import assistant from './assistant.json'
+import backup from './backup.json'
+import common from './common.json'
+import favourites from './favourites.json'
+import home from './home.json'
+import lock from './lock.json'
+import plan from './plan.json'
+import prediction from './prediction.json'
+import settings from './settings.json'
+import setup from './setup.json'
+import speak from './speak.json'
+import support from './support.json'
+import symbols from './symbols.json'
+import tracking from './tracking.json'
+
+export const fr = {
+  access,
+  assistant,
+  backup,
+  common,
+  favourites,
+  home,
+  lock,
+  plan,
+  prediction,
+  settings,
+  setup,
+  speak,
+  support,
+  symbols,
+  tracking,
+}
