@@ -1,0 +1,16 @@
+import { z } from 'zod'
+
+export const tokenSchema = z.string().min(1).max(512)
+
+/** Body of `POST /assistant/token` and of `POST /assistant/unlink`. */
+export const refreshRequestSchema = z.object({ refreshToken: tokenSchema })
+
+/** Reply to `POST /assistant/token`. The refresh token stays valid, so a lost reply is harmless. */
+export const accessGrantSchema = z.object({
+  accessToken: tokenSchema,
+  /** Seconds from now. */
+  expiresIn: z.number(),
+  /** False when the supporter continued without a home. */
+  hasHome: z.boolean(),
+})
+export type AccessGrant = z.infer<typeof accessGrantSchema>
