@@ -7,6 +7,7 @@ CREATE TABLE phrases (
   use_count INTEGER NOT NULL DEFAULT 0,
   last_used_at INTEGER,
   created_at INTEGER NOT NULL,
-  updated_at INTEGER NOT NULL
+  updated_at INTEGER NOT NULL,
+  deleted_at INTEGER
 );
 `

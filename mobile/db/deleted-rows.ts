@@ -1,0 +1,26 @@
+import type { Db } from './database'
+
+export type DeletedRow = { id: string; label: string; deletedAt: number }
+
+export type DeletedRows = ReturnType<typeof deletedRows>
+
+/** Recently deleted for a table with `id` and `deleted_at` columns. Both names come from code. */
+export function deletedRows(table: string, labelColumn: string) {
+  return {
+    async markDeleted(db: Db, id: string, at: number) {
+      await db.runAsync(`UPDATE ${table} SET deleted_at = ? WHERE id = ?`, [at, id])
+    },
+    async bringBack(db: Db, id: string) {
+      await db.runAsync(`UPDATE ${table} SET deleted_at = NULL WHERE id = ?`, [id])
+    },
+    listDeleted: (db: Db) =>
+      db.getAllAsync<DeletedRow>(
+        `SELECT id, ${labelColumn} AS label, deleted_at AS deletedAt FROM ${table}
+         WHERE deleted_at IS NOT NULL`,
+        []
+      ),
+    async eraseDeleted(db: Db, before: number) {
+      await db.runAsync(`DELETE FROM ${table} WHERE deleted_at < ?`, [before])
+    },
+  }
+}
