@@ -1,0 +1,36 @@
+import { z } from 'zod'
+
+/** An OpenMoji code, one of our own drawings, or a file in the app's storage by relative path. */
+export type Picture = `emoji:${string}` | `drawing:${string}` | `photo:${string}`
+
+export const PHOTO_FOLDER = 'photos'
+
+export const PHOTO_TYPES = {
+  jpg: 'image/jpeg',
+  png: 'image/png',
+  gif: 'image/gif',
+  webp: 'image/webp',
+  svg: 'image/svg+xml',
+} as const
+
+export type PhotoExtension = keyof typeof PHOTO_TYPES
+
+const PHOTO_PATH = `${PHOTO_FOLDER}/[\\w-]{1,80}\\.(${Object.keys(PHOTO_TYPES).join('|')})`
+const PICTURE = new RegExp(`^(emoji:[0-9A-F-]{2,80}|drawing:[a-z-]{1,40}|photo:${PHOTO_PATH})$`)
+
+export const pictureSchema = z.custom<Picture>(
+  (value) => typeof value === 'string' && PICTURE.test(value)
+)
+
+export function photoPath(name: string, extension: PhotoExtension) {
+  return `${PHOTO_FOLDER}/${name}.${extension}`
+}
+
+/** Null for a picture that comes with the app. */
+export function photoPathOf(picture: Picture | null) {
+  return picture?.startsWith('photo:') ? picture.slice('photo:'.length) : null
+}
+
+export function photoContentType(path: string) {
+  return PHOTO_TYPES[path.slice(path.lastIndexOf('.') + 1) as PhotoExtension]
+}
