@@ -1,23 +1,18 @@
-import type http from 'node:http'
-import type https from 'node:https'
+import type { AgentOptions } from 'node:http'
 import {
   RequestFilteringHttpAgent,
   RequestFilteringHttpsAgent,
   type RequestFilteringAgentOptions,
 } from 'request-filtering-agent'
-
-export interface GuardedAgents {
-  http: http.Agent
-  https: https.Agent
-}
+import type { OutboundAgents } from './adapters/types'
 
 /**
  * Agents that connect to public addresses and listed hosts only. They judge the resolved address
  * as each socket opens, so neither a redirect nor a changing DNS answer gets round them.
  */
-export function createGuardedAgents(allowedHosts: readonly string[] = []): GuardedAgents {
+export function createGuardedAgents(allowedHosts: readonly string[] = []): OutboundAgents {
   const allowed = new Set(allowedHosts)
-  const options: http.AgentOptions & RequestFilteringAgentOptions = {
+  const options: AgentOptions & RequestFilteringAgentOptions = {
     keepAlive: true,
     // The library's own refusals are plain errors, so the filter makes every decision.
     allowPrivateIPAddress: true,
@@ -28,8 +23,8 @@ export function createGuardedAgents(allowedHosts: readonly string[] = []): Guard
     },
   }
   return {
-    http: new RequestFilteringHttpAgent(options),
-    https: new RequestFilteringHttpsAgent(options),
+    httpAgent: new RequestFilteringHttpAgent(options),
+    httpsAgent: new RequestFilteringHttpsAgent(options),
   }
 }
 

@@ -1,24 +1,20 @@
 import { z } from 'zod'
+import { ASSISTANT_ERROR_STATUS } from './assistant'
 
-/** Every refusal the relay makes, with its HTTP status. Only `unauthorized` is ever a 401. */
+/** Every refusal that the relay makes, with its HTTP status. */
 export const ERROR_STATUS = {
+  ...ASSISTANT_ERROR_STATUS,
   invalid_request: 400,
+  /** The token is missing, wrong, past its time or unlinked. */
   unauthorized: 401,
-  refused: 403,
   not_found: 404,
-  unknown_device: 404,
-  no_home: 409,
+  /** The id has been used for a different request. */
   id_reused: 409,
-  too_late: 409,
   too_large: 413,
-  unsupported_action: 422,
+  /** `Retry-After` gives the seconds to wait. */
   rate_limited: 429,
-  internal: 500,
-  device_unavailable: 502,
-  device_failed: 502,
-  home_unreachable: 502,
-  unavailable: 503,
-  timeout: 504,
+  /** The relay or its database failed. It says nothing about the link. */
+  relay_unavailable: 503,
 } as const
 
 export type ErrorCode = keyof typeof ERROR_STATUS
