@@ -1,0 +1,66 @@
+import { z } from 'zod'
+import { LONGEST_LEARNED_WORD, type NGram } from '@/lib/prediction/lesson'
+import { lowerCase } from '@/lib/prediction/text'
+import { type Language, LANGUAGES } from '@/lib/profile'
+import { type Db, writeRows } from './database'
+
+const words = z
+  .string()
+  .min(1)
+  .max(5 * LONGEST_LEARNED_WORD)
+
+export const ngramRowSchema = z.object({
+  language: z.enum(LANGUAGES),
+  context: words,
+  next: words,
+  count: z.int().positive(),
+})
+
+export type NGramRow = z.infer<typeof ngramRowSchema>
+
+export function listAllNGrams(db: Db, limit = -1, offset = 0) {
+  return db.getAllAsync<NGramRow>(
+    `SELECT language, context, next, count FROM ngrams
+     ORDER BY language, context, next LIMIT ? OFFSET ?`,
+    [limit, offset]
+  )
+}
+
+/** The page that follows `after`, in alphabetical order. */
+export function listNGrams(db: Db, language: Language, limit: number, after?: NGram) {
+  return db.getAllAsync<NGram>(
+    `SELECT context, next, count FROM ngrams WHERE language = ? AND (context, next) > (?, ?)
+     ORDER BY context, next LIMIT ?`,
+    [language, after?.context ?? '', after?.next ?? '', limit]
+  )
+}
+
+export function addNGrams(db: Db, rows: NGramRow[]) {
+  return write(db, rows, 'count + excluded.count')
+}
+
+/** Keeps the higher count, so merging the same rows again changes nothing. */
+export function mergeNGrams(db: Db, rows: NGramRow[]) {
+  return write(db, rows, 'max(count, excluded.count)')
+}
+
+export async function deleteNGramsWith(db: Db, language: Language, word: string) {
+  await db.runAsync(
+    "DELETE FROM ngrams WHERE language = ? AND instr(' ' || context || ' ' || next || ' ', ?)",
+    [language, ` ${lowerCase(word)} `]
+  )
+}
+
+export async function deleteAllNGrams(db: Db) {
+  await db.runAsync('DELETE FROM ngrams', [])
+}
+
+function write(db: Db, rows: NGramRow[], newCount: string) {
+  return writeRows(
+    db,
+    (values) =>
+      `INSERT INTO ngrams (language, context, next, count) VALUES ${values}
+       ON CONFLICT DO UPDATE SET count = ${newCount}`,
+    rows.map(({ language, context, next, count }) => [language, context, next, count])
+  )
+}
