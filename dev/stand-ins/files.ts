@@ -1,0 +1,24 @@
+import { getDocumentAsync } from 'expo-document-picker'
+import { deviceDigest } from '@/lib/device/digest'
+import type { Files } from '@/lib/import/files'
+
+let lastDownload = ''
+
+/** The browser's file chooser, and a download in place of the share sheet. */
+export const browserFiles: Files = {
+  async pick() {
+    const file = (await getDocumentAsync({ base64: false })).assets?.[0].file
+    if (!file) return null
+    return {
+      name: file.name,
+      size: file.size,
+      read: async () => new Uint8Array(await file.arrayBuffer()),
+    }
+  },
+  async share({ name, mimeType, chunks }) {
+    URL.revokeObjectURL(lastDownload)
+    lastDownload = URL.createObjectURL(new Blob(chunks as BlobPart[], { type: mimeType }))
+    Object.assign(document.createElement('a'), { href: lastDownload, download: name }).click()
+  },
+  digest: deviceDigest,
+}

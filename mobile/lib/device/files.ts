@@ -1,0 +1,54 @@
+import { getDocumentAsync } from 'expo-document-picker'
+import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
+import type { Files } from '@/lib/import/files'
+import { createJob, forEachPaced } from '@/lib/import/job'
+import { deviceDigest } from './digest'
+
+/** Android passes each read through the Java heap, which a whole archive could exhaust. */
+const READ_BYTES = 2 ** 21
+
+export const deviceFiles: Files = {
+  async pick() {
+    // Phones know no type for .obf or .obz, so a narrower filter would grey those files out.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })
+    if (!assets) return null
+    const copy = new File(assets[0].uri)
+    return { name: assets[0].name, size: copy.size, read: () => readAndRemove(copy) }
+  },
+  async share({ name, mimeType, chunks }) {
+    // The receiving app may still be reading when the sheet closes, so the next export tidies up.
+    const outbox = new Directory(Paths.cache, 'exports')
+    if (outbox.exists) outbox.delete()
+    const file = new File(outbox, name)
+    file.create({ intermediates: true })
+    await withHandle(file, FileMode.WriteOnly, chunks, (handle, chunk) => handle.writeBytes(chunk))
+    await shareAsync(file.uri, { mimeType, dialogTitle: name })
+  },
+  digest: deviceDigest,
+}
+
+async function readAndRemove(file: File) {
+  const bytes = new Uint8Array(file.size)
+  const reads = Math.ceil(bytes.length / READ_BYTES)
+  const offsets = Array.from({ length: reads }, (_, index) => index * READ_BYTES)
+  await withHandle(file, FileMode.ReadOnly, offsets, (handle, offset) =>
+    bytes.set(handle.readBytes(Math.min(READ_BYTES, bytes.length - offset)), offset)
+  )
+  file.delete()
+  return bytes
+}
+
+async function withHandle<Piece>(
+  file: File,
+  mode: FileMode,
+  pieces: Piece[],
+  visit: (handle: FileHandle, piece: Piece) => void
+) {
+  const handle = file.open(mode)
+  try {
+    await forEachPaced(pieces, createJob(deviceDigest), (piece) => visit(handle, piece))
+  } finally {
+    handle.close()
+  }
+}
