@@ -1,0 +1,42 @@
+import type { AccessMethod, Profile } from '@/lib/profile'
+import type { Driver } from './drivers/driver'
+import { createPointerDriver } from './drivers/pointer-driver'
+import { withSupporterHold } from './drivers/supporter-hold'
+import { createSwipeDriver } from './drivers/swipe-driver'
+import { createSwitchDriver } from './drivers/switch-driver'
+import { createTouchDriver } from './drivers/touch-driver'
+
+/** `surface`: the whole screen takes the touches, and no finger reaches a target directly. */
+export const MODES = {
+  tap: { surface: false, createDriver: undefined },
+  steadyTouch: { surface: true, createDriver: createTouchDriver },
+  pointer: { surface: false, createDriver: createPointerDriver },
+  switch: { surface: false, createDriver: createSwitchDriver },
+  screenSwitch: { surface: true, createDriver: () => withSupporterHold(createSwitchDriver()) },
+  swipe: { surface: true, createDriver: () => withSupporterHold(createSwipeDriver()) },
+  setupSwipe: {
+    surface: true,
+    createDriver: () => withSupporterHold(createSwipeDriver({ directUntilSwiped: true })),
+  },
+} satisfies Record<string, { surface: boolean; createDriver: (() => Driver) | undefined }>
+
+export type AccessMode = keyof typeof MODES
+
+export type Circumstances = {
+  /** The profile needs the camera and cannot have it. */
+  cameraBlocked: boolean
+  setupDone: boolean
+  supporterTouching: boolean
+}
+
+export function modeFor(profile: Profile, circumstances: Circumstances): AccessMode {
+  const { cameraBlocked, setupDone, supporterTouching } = circumstances
+  const modes: Record<AccessMethod, AccessMode> = {
+    headGaze: 'pointer',
+    switch: profile.switchSource === 'screen' ? 'screenSwitch' : 'switch',
+    swipe: setupDone ? 'swipe' : 'setupSwipe',
+    touch: profile.touchHoldMs > 0 || profile.touchSelectsOnRelease ? 'steadyTouch' : 'tap',
+  }
+  const mode = modes[cameraBlocked ? 'touch' : profile.accessMethod]
+  return supporterTouching && (mode === 'screenSwitch' || mode === 'swipe') ? 'tap' : mode
+}

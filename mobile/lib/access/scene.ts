@@ -1,0 +1,102 @@
+import { centreOf, type Rect, sameRect } from './geometry'
+
+export const LOCKOUT_MS = 500
+
+export const SCAN_ORDER = {
+  notice: 0,
+  suggestions: 1,
+  content: 2,
+  actions: 3,
+  switcher: 4,
+  tabs: 5,
+  header: 6,
+} as const
+
+export type Zone = {
+  id: string
+  order: number
+  /** Scanned as one row, however its targets wrap. */
+  grouped?: boolean
+}
+
+export type TargetTraits = {
+  label: string
+  /** Selects again while the pointer stays, and stays lit for another press of a switch. */
+  repeats?: boolean
+  /** The highlight goes straight to it when it appears. */
+  urgent?: boolean
+  /** Lies over other targets. */
+  floating?: boolean
+  /** A pointer that has left the screen still reaches it, along the edge. */
+  catchesStrayPointer?: boolean
+  /** A held finger reaches it even while the whole screen is a switch or takes swipes. */
+  supporterHold?: boolean
+}
+
+export type SceneTarget = TargetTraits & { id: string; rect: Rect; zone: Zone }
+
+export type Row = { key: string; targets: SceneTarget[] }
+
+export type Size = { width: number; height: number }
+
+/** Everything that can be selected at one moment. */
+export type Scene = Size & {
+  targets: SceneTarget[]
+  byId: Map<string, SceneTarget>
+  rows: Row[]
+  /** Areas where something hides the targets that do not float. */
+  covers: Rect[]
+}
+
+/** What a machine gives back for each event. */
+export type Step<State> = { state: State; selected?: string }
+
+export function buildScene(size: Size, targets: SceneTarget[], covers: Rect[] = []): Scene {
+  return {
+    width: size.width,
+    height: size.height,
+    targets,
+    byId: new Map(targets.map((target) => [target.id, target])),
+    rows: scanRows(targets),
+    covers,
+  }
+}
+
+export const EMPTY_SCENE = buildScene({ width: 0, height: 0 }, [])
+
+/** Whether the scene holds this target, in the same place and with the same meaning. */
+export function holdsUnchanged(scene: Scene, target: SceneTarget) {
+  const twin = scene.byId.get(target.id)
+  return twin !== undefined && twin.label === target.label && sameRect(twin.rect, target.rect)
+}
+
+/** The targets as the eye reads them: lines from the top, each from the left. */
+export function linesOf(targets: SceneTarget[]): SceneTarget[][] {
+  const lines: SceneTarget[][] = []
+  for (const target of [...targets].sort((a, b) => centreOf(a.rect).y - centreOf(b.rect).y)) {
+    const line = lines[lines.length - 1]
+    if (line && sitLevel(line[0].rect, target.rect)) line.push(target)
+    else lines.push([target])
+  }
+  return lines.map((line) => line.sort((a, b) => a.rect.x - b.rect.x))
+}
+
+function sitLevel(a: Rect, b: Rect) {
+  return Math.abs(centreOf(a).y - centreOf(b).y) < Math.min(a.height, b.height) / 2
+}
+
+function scanRows(targets: SceneTarget[]): Row[] {
+  const zones = new Map(targets.map(({ zone }) => [zone.id, zone]))
+  return [...zones.values()]
+    .flatMap((zone) => {
+      const lines = linesOf(targets.filter((target) => target.zone.id === zone.id))
+      return (zone.grouped ? [lines.flat()] : lines).map((line, index) => ({
+        key: `${zone.id}/${index}`,
+        targets: line,
+      }))
+    })
+    .sort(
+      ({ targets: [a] }, { targets: [b] }) =>
+        a.zone.order - b.zone.order || a.rect.y - b.rect.y || a.rect.x - b.rect.x
+    )
+}
