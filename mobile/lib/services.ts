@@ -17,7 +17,7 @@ export type SpeechRequest = {
 
 export type SpeechEngine = {
   maxTextLength: number
-  /** Only the voices that work with no network. */
+  /** Only the voices that work with no network, the best first. */
   listVoices(): Promise<Voice[]>
   speak(text: string, request: SpeechRequest): void
   stop(): void
@@ -37,6 +37,7 @@ export type Watch<Value> = (listener: (value: Value) => void) => Unsubscribe
 export type CoreServices = {
   openDatabase(): Promise<Db>
   newId(): string
+  preferredLanguages(): string[]
   speech: SpeechEngine
   secrets: Secrets
   watchOnline: Watch<boolean>

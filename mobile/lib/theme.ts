@@ -49,4 +49,4 @@ export const THEMES = {
 export type ThemeName = keyof typeof THEMES
 export type ColourName = keyof typeof THEMES.light
 
-export const OUTLINE_WIDTH: Record<ThemeName, number> = { light: 1, dark: 1, sunlight: 2.5 }
+export const OUTLINE_WIDTH: Record<ThemeName, number> = { light: 1, dark: 1, sunlight: 2 }

@@ -1,5 +1,5 @@
 import { readProfile, writeProfile } from '@/db/profile'
-import { DEFAULT_PROFILE, type Profile, profileSchema } from '@/lib/profile'
+import { DEFAULT_PROFILE, LANGUAGES, type Profile, profileSchema } from '@/lib/profile'
 import { defineStore } from './app'
 import { noticeStore } from './notices'
 
@@ -52,13 +52,17 @@ export const profileStore = defineStore<ProfileState>((app) => (set, get) => {
     setupDone: false,
     provenAccess: null,
     async load() {
+      const [language = 'en'] = app.services
+        .preferredLanguages()
+        .flatMap((code) => LANGUAGES.filter((known) => known === code))
       try {
         const profile = await readProfile(app.db)
-        if (profile) followLanguage(profile)
-        set(profile ? { profile, stored: 'saved', setupDone: true } : { stored: 'none' })
+        if (profile) set({ profile, stored: 'saved', setupDone: true })
+        else set({ profile: { ...DEFAULT_PROFILE, language }, stored: 'none' })
       } catch {
-        set({ stored: 'unreadable' })
+        set({ profile: { ...DEFAULT_PROFILE, language }, stored: 'unreadable' })
       }
+      followLanguage(get().profile)
     },
     update(change) {
       const before = get()

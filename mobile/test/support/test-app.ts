@@ -16,6 +16,7 @@ export async function createTestDevice<Needs = unknown>(needs?: Needs) {
   const core: CoreServices = {
     openDatabase: async () => connection,
     newId: randomUUID,
+    preferredLanguages: () => ['en'],
     speech: {
       maxTextLength: 4000,
       listVoices: async () => [{ id: 'en-1', name: 'One', language: 'en-GB', enhanced: false }],

@@ -1,0 +1,56 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
+import { getLocales } from 'expo-localization'
+import * as Speech from 'expo-speech'
+import chimeSound from '@/assets/sounds/chime.wav'
+import type { SpeechEngine } from '@/lib/services'
+
+export function createSpeechEngine(): SpeechEngine {
+  // The synthesiser sounds through the app's audio session, which by default obeys the mute switch.
+  void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' })
+  // A player that ends would otherwise close that session, and cut off the words after the chime.
+  const chime = createAudioPlayer(chimeSound, { keepAudioSessionActive: true })
+
+  return {
+    maxTextLength: Speech.maxSpeechInputLength,
+    async listVoices() {
+      const voices = await Speech.getAvailableVoicesAsync()
+      const region = getLocales()[0].regionCode
+      return voices
+        .filter(worksOffline)
+        .sort((a, b) => merit(b, region) - merit(a, region))
+        .map(({ identifier, name, language, quality }) => ({
+          id: identifier,
+          name,
+          language,
+          enhanced: quality === Speech.VoiceQuality.Enhanced || identifier.includes('.premium.'),
+        }))
+    },
+    speak(text, { voiceId, onDone, ...options }) {
+      Speech.speak(text, {
+        ...options,
+        voice: voiceId,
+        useApplicationAudioSession: true,
+        onDone,
+        onStopped: onDone,
+      })
+    },
+    // With no engine there is nothing to stop, and the next `speak` reports it.
+    stop: () => void Speech.stop().catch(() => undefined),
+    playChime: () => void chime.seekTo(0).finally(() => chime.play()),
+  }
+}
+
+// Android has no flag for this, and names its online voices instead.
+function worksOffline(voice: Speech.Voice | Speech.WebVoice) {
+  return 'localService' in voice ? voice.localService : !voice.identifier.includes('network')
+}
+
+/** iOS reports premium voices as ordinary ones, and lists its robotic and joke voices among them. */
+function merit({ identifier, language, quality }: Speech.Voice, region: string | null) {
+  return (
+    4 * Number(identifier.includes('.premium.')) +
+    2 * Number(quality === Speech.VoiceQuality.Enhanced) +
+    Number(language.endsWith(`-${region}`)) -
+    8 * Number(/eloquence|speech\.synthesis\.voice/.test(identifier))
+  )
+}

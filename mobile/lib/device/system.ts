@@ -1,0 +1,25 @@
+import { randomUUID } from 'expo-crypto'
+import { getLocales } from 'expo-localization'
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network'
+import { openDatabaseAsync } from 'expo-sqlite'
+import { AppState } from 'react-native'
+import type { CoreServices } from '@/lib/services'
+
+export const systemServices: Omit<CoreServices, 'speech' | 'secrets'> = {
+  openDatabase: () => openDatabaseAsync('glancewell.db'),
+  newId: randomUUID,
+  preferredLanguages: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
+  watchOnline(listener) {
+    // Wi-Fi with no internet still reaches a relay in the home, so any connection counts.
+    const report = ({ isConnected }: NetworkState) => listener(isConnected !== false)
+    void getNetworkStateAsync().then(report)
+    const subscription = addNetworkStateListener(report)
+    return () => subscription.remove()
+  },
+  watchForeground(listener) {
+    const report = () => listener(AppState.currentState !== 'background')
+    report()
+    const subscription = AppState.addEventListener('change', report)
+    return () => subscription.remove()
+  },
+}

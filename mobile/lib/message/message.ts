@@ -1,0 +1,106 @@
+export const MAX_MESSAGE_LENGTH = 10_000
+const UNDO_STEPS = 200
+
+type Snapshot = {
+  text: string
+  caret: number
+  /** It has been said, so the next letter, word or symbol starts a new message. */
+  finished: boolean
+  /** The space before the caret came with a word, so punctuation may go in front of it. */
+  softSpace: boolean
+}
+
+export type Message = Snapshot & { past: readonly Snapshot[] }
+
+export type CaretMove = 'left' | 'right' | 'wordLeft' | 'wordRight' | 'start' | 'end'
+
+export type Edit =
+  | { type: 'type'; text: string }
+  /** A symbol or a phrase, set off by spaces. */
+  | { type: 'words'; text: string }
+  /** A suggestion: the text before the caret as it stands afterwards. */
+  | { type: 'complete'; before: string }
+  | { type: 'replace'; text: string }
+  | { type: 'move'; to: CaretMove }
+  | { type: 'backspace' | 'deleteWord' | 'clear' | 'undo' | 'finish' }
+
+export function messageOf(text: string): Message {
+  return { text, caret: text.length, finished: false, softSpace: false, past: [] }
+}
+
+/** What suggestions continue. After Speak that is nothing, since they start a new message. */
+export function textBeforeCaret({ text, caret, finished }: Snapshot) {
+  return finished ? '' : text.slice(0, caret)
+}
+
+export function editMessage(message: Message, edit: Edit): Message {
+  const { past, ...now } = message
+  const before = now.text.slice(0, now.caret)
+  const after = now.text.slice(now.caret)
+  const [kept, keptAfter] = now.finished ? ['', ''] : [before, after]
+
+  function write(head: string, tail: string, softSpace = false): Message {
+    const next = { text: head + tail, caret: head.length, finished: false, softSpace }
+    const unchanged = next.text === now.text && !now.finished
+    return { ...next, past: unchanged ? past : [...past.slice(1 - UNDO_STEPS), now] }
+  }
+
+  function writeWords(head: string) {
+    const spaced = head.endsWith(' ')
+    return write(head, spaced ? keptAfter.replace(/^ /, '') : keptAfter, spaced)
+  }
+
+  switch (edit.type) {
+    case 'type':
+      if (STARTS_A_MESSAGE.test(edit.text)) return write(kept + edit.text, keptAfter)
+      if (!now.softSpace || !CLOSES_A_WORD.test(edit.text)) return write(before + edit.text, after)
+      return write(`${before.slice(0, -1)}${edit.text} `, after, true)
+    case 'words':
+      return writeWords(`${kept}${/\S$/.test(kept) ? ' ' : ''}${edit.text.trim()} `)
+    case 'complete':
+      return writeWords(edit.before)
+    case 'replace':
+      return write(edit.text, '')
+    case 'clear':
+      return write('', '')
+    case 'backspace':
+      return write(before.slice(0, caretAfter(now, 'left')), after)
+    case 'deleteWord':
+      return write(before.slice(0, wordStart(before)), after)
+    case 'move':
+      return { ...message, caret: caretAfter(now, edit.to), finished: false, softSpace: false }
+    case 'finish':
+      return { ...message, finished: true }
+    case 'undo':
+      return { ...(past.at(-1) ?? now), past: past.slice(0, -1) }
+  }
+}
+
+const STARTS_A_MESSAGE = /^[\p{L}\p{N}]/u
+const CLOSES_A_WORD = /^[.,?!:;)]$/
+
+/** Word moves stop at the ends of words, where Delete word and Backspace correct them. */
+function caretAfter({ text, caret }: Snapshot, move: CaretMove) {
+  switch (move) {
+    case 'start':
+      return 0
+    case 'end':
+      return text.length
+    case 'left':
+      return caret - ([...text.slice(Math.max(0, caret - 2), caret)].at(-1)?.length ?? 0)
+    case 'right':
+      return caret + ([...text.slice(caret, caret + 2)][0]?.length ?? 0)
+    case 'wordLeft': {
+      const before = text.slice(0, caret)
+      const withoutWord = /\s$/.test(before) ? before : before.slice(0, wordStart(before))
+      return withoutWord.trimEnd().length
+    }
+    case 'wordRight':
+      return caret + (/^\s*\S*/.exec(text.slice(caret))?.[0].length ?? 0)
+  }
+}
+
+function wordStart(before: string) {
+  const trimmed = before.trimEnd()
+  return Math.max(trimmed.lastIndexOf(' '), trimmed.lastIndexOf('\n')) + 1
+}

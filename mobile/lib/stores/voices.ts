@@ -1,0 +1,32 @@
+import type { Language } from '@/lib/profile'
+import type { Voice } from '@/lib/services'
+import { defineStore } from './app'
+import { deviceStateStore } from './device-state'
+
+const LIST_WITHIN_MS = 2000
+
+/** `voices` is null until the engine has answered, or has had its time to. */
+export const voiceStore = defineStore<{ voices: Voice[] | null; refresh(): void }>(
+  (app) => (set, get) => {
+    function refresh() {
+      const giveUp = () => set({ voices: get().voices ?? [] })
+      const patience = setTimeout(giveUp, LIST_WITHIN_MS)
+      app.services.speech
+        .listVoices()
+        .then((voices) => set({ voices }), giveUp)
+        .finally(() => clearTimeout(patience))
+    }
+
+    // Voices are added and removed in the system's settings, while the app is behind them.
+    deviceStateStore(app).subscribe(
+      (now, before) => now.foreground > before.foreground && refresh()
+    )
+    refresh()
+    return { voices: null, refresh }
+  }
+)
+
+/** The language's default voice comes first. */
+export function voicesFor(voices: Voice[] | null, language: Language) {
+  return (voices ?? []).filter((voice) => voice.language.split(/[-_]/)[0] === language)
+}
