@@ -1,3 +1,4 @@
+import { STARTER_PREFIX } from '@/lib/symbols/starter/ids'
 import type { Page } from '@/lib/symbols/tile'
 import { type Db, writeRows } from './database'
 
@@ -8,7 +9,8 @@ type Row = {
   column_count: number
   opens_first: number
   follows_language: number
-  deleted: number
+  deleted_at: number | null
+  deleted_with: string | null
 }
 
 /** The user's own pages and the starter pages that they changed, oldest first. */
@@ -21,7 +23,8 @@ export async function listPages(db: Db): Promise<Page[]> {
     columns: row.column_count,
     opensFirst: row.opens_first === 1,
     followsLanguage: row.follows_language === 1,
-    deleted: row.deleted === 1,
+    deletedAt: row.deleted_at,
+    deletedWith: row.deleted_with,
   }))
 }
 
@@ -31,11 +34,12 @@ export function writePages(db: Db, pages: Page[]) {
     db,
     (values) =>
       `INSERT INTO symbol_pages
-         (id, name, row_count, column_count, opens_first, follows_language, deleted)
+         (id, name, row_count, column_count, opens_first, follows_language, deleted_at, deleted_with)
        VALUES ${values}
        ON CONFLICT (id) DO UPDATE SET name = excluded.name, row_count = excluded.row_count,
          column_count = excluded.column_count, opens_first = excluded.opens_first,
-         follows_language = excluded.follows_language, deleted = excluded.deleted`,
+         follows_language = excluded.follows_language, deleted_at = excluded.deleted_at,
+         deleted_with = excluded.deleted_with`,
     pages.map((page) => [
       page.id,
       page.name,
@@ -43,15 +47,20 @@ export function writePages(db: Db, pages: Page[]) {
       page.columns,
       Number(page.opensFirst),
       Number(page.followsLanguage),
-      Number(page.deleted),
+      page.deletedAt,
+ page.deletedWith,
     ])
   )
 }
 
-export function erasePages(db: Db, ids: string[]) {
-  return writeRows(
-    db,
-    (values) => `DELETE FROM symbol_pages WHERE id IN (VALUES ${values})`,
-    ids.map((id) => [id])
+/** Their tiles go with them. A starter page keeps its row, or it would come back. */
+export async function eraseDeletedPages(db: Db, before: number) {
+  await db.runAsync(
+    'DELETE FROM symbol_tiles WHERE page_id IN (SELECT id FROM symbol_pages WHERE deleted_at < ?)',
+    [before]
   )
+  await db.runAsync('DELETE FROM symbol_pages WHERE deleted_at < ? AND id NOT LIKE ?', [
+    before,
+    `${STARTER_PREFIX}%`,
+  ])
 }

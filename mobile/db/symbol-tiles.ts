@@ -1,5 +1,6 @@
 import type { Picture } from '@/lib/symbols/picture'
-import type { Tile, WordClass } from '@/lib/symbols/tile'
+import { STARTER_PREFIX } from '@/lib/symbols/starter/ids'
+import type { Tile, TileAction, WordClass } from '@/lib/symbols/tile'
 import { type Db, writeRows } from './database'
 
 type Row = {
@@ -11,9 +12,10 @@ type Row = {
   picture: Picture | null
   word_class: WordClass
   opens_page_id: string | null
+  action: TileAction | null
   hidden: number
   follows_language: number
-  deleted: number
+  deleted_at: number | null
 }
 
 /** The user's own tiles and the starter tiles that they changed, in the order last written. */
@@ -28,9 +30,10 @@ export async function listTiles(db: Db): Promise<Tile[]> {
     picture: row.picture,
     wordClass: row.word_class,
     opensPageId: row.opens_page_id,
+    action: row.action,
     hidden: row.hidden === 1,
     followsLanguage: row.follows_language === 1,
-    deleted: row.deleted === 1,
+    deletedAt: row.deleted_at,
   }))
 }
 
@@ -40,7 +43,7 @@ export function writeTiles(db: Db, tiles: Tile[]) {
     db,
     (values) =>
       `INSERT OR REPLACE INTO symbol_tiles (id, page_id, position, label, spoken_text, picture,
-         word_class, opens_page_id, hidden, follows_language, deleted)
+         word_class, opens_page_id, action, hidden, follows_language, deleted_at)
        VALUES ${values}`,
     tiles.map((tile) => [
       tile.id,
@@ -51,17 +54,19 @@ export function writeTiles(db: Db, tiles: Tile[]) {
       tile.picture,
       tile.wordClass,
       tile.opensPageId,
+      tile.action,
       Number(tile.hidden),
       Number(tile.followsLanguage),
-      Number(tile.deleted),
+      tile.deletedAt,
     ])
   )
 }
 
-export function eraseTiles(db: Db, ids: string[]) {
-  return writeRows(
-    db,
-    (values) => `DELETE FROM symbol_tiles WHERE id IN (VALUES ${values})`,
-    ids.map((id) => [id])
-  )
+/** A starter tile keeps its row, or it would come back. */
+export async function eraseDeletedTiles(db: Db, before: number) {
+  await db.runAsync('DELETE FROM symbol_tiles WHERE deleted_at < ? AND id NOT LIKE ?', [
+    before,
+    `${STARTER_PREFIX}%`,
+  ])
+  await db.runAsync('UPDATE symbol_tiles SET picture = NULL WHERE deleted_at < ?', [before])
 }

@@ -22,6 +22,14 @@ export const pictureSchema = z.custom<Picture>(
   (value) => typeof value === 'string' && PICTURE.test(value)
 )
 
+/** OpenMoji names a file by its code points, less the variation selector of a lone character. */
+export function emojiPicture(emoji: string): Picture {
+  const codes = [...emoji].map((character) =>
+    character.codePointAt(0)!.toString(16).toUpperCase().padStart(4, '0')
+  )
+  return `emoji:${codes.length === 2 && codes[1] === 'FE0F' ? codes[0] : codes.join('-')}`
+}
+
 export function photoPath(name: string, extension: PhotoExtension) {
   return `${PHOTO_FOLDER}/${name}.${extension}`
 }
@@ -31,6 +39,10 @@ export function photoPathOf(picture: Picture | null) {
   return picture?.startsWith('photo:') ? picture.slice('photo:'.length) : null
 }
 
+export function photoExtension(path: string) {
+  return path.slice(path.lastIndexOf('.') + 1) as PhotoExtension
+}
+
 export function photoContentType(path: string) {
-  return PHOTO_TYPES[path.slice(path.lastIndexOf('.') + 1) as PhotoExtension]
+  return PHOTO_TYPES[photoExtension(path)]
 }

@@ -17,12 +17,17 @@ export const WORD_CLASSES = [
 
 export type WordClass = (typeof WORD_CLASSES)[number]
 
+/** What an imported board's key may do in place of adding words. `spell` types its spoken text. */
+export const TILE_ACTIONS = ['spell', 'backspace', 'clear', 'speak', 'home'] as const
+
+export type TileAction = (typeof TILE_ACTIONS)[number]
+
 const id = z.string().min(1).max(200)
 
-const starterChanges = {
+const history = {
   /** A starter tile or page whose words the user has left alone takes them from the language. */
   followsLanguage: z.boolean().default(false),
-  deleted: z.boolean().default(false),
+  deletedAt: z.int().nullable().default(null),
 }
 
 export const pageSchema = z.object({
@@ -31,7 +36,9 @@ export const pageSchema = z.object({
   rows: z.int().min(1).max(SYMBOL_LIMITS.side),
   columns: z.int().min(1).max(SYMBOL_LIMITS.side),
   opensFirst: z.boolean().default(false),
-  ...starterChanges,
+  ...history,
+  /** The page whose deletion took this one along, and that brings it back. */
+  deletedWith: id.nullable().default(null),
 })
 
 export const tileSchema = z.object({
@@ -45,8 +52,9 @@ export const tileSchema = z.object({
   picture: pictureSchema.nullable().default(null),
   wordClass: z.enum(WORD_CLASSES).default('little'),
   opensPageId: id.nullable().default(null),
+  action: z.enum(TILE_ACTIONS).nullable().default(null),
   hidden: z.boolean().default(false),
-  ...starterChanges,
+  ...history,
 })
 
 export type Page = z.infer<typeof pageSchema>

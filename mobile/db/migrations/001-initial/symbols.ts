@@ -6,7 +6,8 @@ CREATE TABLE symbol_pages (
   column_count INTEGER NOT NULL,
   opens_first INTEGER NOT NULL,
   follows_language INTEGER NOT NULL,
-  deleted INTEGER NOT NULL
+  deleted_at INTEGER,
+  deleted_with TEXT
 );
 
 CREATE TABLE symbol_tiles (
@@ -18,8 +19,9 @@ CREATE TABLE symbol_tiles (
   picture TEXT,
   word_class TEXT NOT NULL,
   opens_page_id TEXT,
+  action TEXT,
   hidden INTEGER NOT NULL,
   follows_language INTEGER NOT NULL,
-  deleted INTEGER NOT NULL
+  deleted_at INTEGER
 );
 `
