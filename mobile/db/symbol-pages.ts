@@ -48,7 +48,7 @@ export function writePages(db: Db, pages: Page[]) {
       Number(page.opensFirst),
       Number(page.followsLanguage),
       page.deletedAt,
- page.deletedWith,
+      page.deletedWith,
     ])
   )
 }

@@ -17,7 +17,10 @@ import { animals, places, time } from './world'
 const TOPICS = {
   chat: [chat, '💬 | social | Chat | Charla | Discuter | Plaudern'],
   body: [body, '🤕 | urgent | Body and pain | Cuerpo y dolor | Corps et douleur | Körper, Schmerz'],
-  care: [care, 'sit-up | urgent | Care and position | Cuidado y postura | Soins et position | Pflege, Lagerung'],
+  care: [
+    care,
+    'sit-up | urgent | Care and position | Cuidado y postura | Soins et position | Pflege, Lagerung',
+  ],
   feelings: [feelings, '😊 | describing | Feelings | Emociones | Émotions | Gefühle'],
   people: [people, '👨‍👩‍👧‍👦 | person | People | Personas | Personnes | Leute'],
   food: [food, '🍎 | thing | Food | Comida | Repas | Essen'],
@@ -61,7 +64,14 @@ export function starterSet(language: Language): PageSet {
 
 function readPage(key: string, heading: string, language: Language): Page {
   const { label } = readTile(key, heading, 0, language)
-  return { id: starterId(key), name: label, opensFirst: false, deletedWith: null, ...PAGE_SHAPE, ...UNCHANGED }
+  return {
+    id: starterId(key),
+    name: label,
+    opensFirst: false,
+    deletedWith: null,
+    ...PAGE_SHAPE,
+    ...UNCHANGED,
+  }
 }
 
 function readTable(pageKey: string, table: string, language: Language) {

@@ -1,0 +1,48 @@
+import type { Picture } from './picture'
+import type { PictureWords } from './picture-pack'
+
+export type Found = { picture: Picture; name: string }
+
+export type SymbolSearch = (query: string) => Found[]
+
+/** Every word of a query must begin a word of the name or keywords. Case and accents don't count. */
+export function createSymbolSearch(catalogue: PictureWords[]): SymbolSearch {
+  const entries = catalogue.map(({ picture, name, keywords }) => ({
+    found: { picture, name },
+    name: spaced(name),
+    everything: spaced(`${name} ${keywords.join(' ')}`),
+  }))
+
+  return (query) => {
+    const whole = spaced(query)
+    const starts = whole.split(' ').flatMap((word) => (word ? ` ${word}` : []))
+    const closeness = ({ name, everything }: (typeof entries)[number]) =>
+      [
+        name === whole,
+        name.includes(whole),
+        everything.includes(whole),
+        name.includes(whole.trimEnd()),
+        true,
+      ].indexOf(true)
+    const ranked = entries
+      .filter(({ everything }) => starts.every((start) => everything.includes(start)))
+      .map((entry) => ({ found: entry.found, rank: closeness(entry) }))
+      .sort((a, b) => a.rank - b.rank)
+
+    const best = new Map<Picture, Found>()
+    for (const { found } of ranked) if (!best.has(found.picture)) best.set(found.picture, found)
+    return [...best.values()]
+  }
+}
+
+function spaced(text: string) {
+  const plain = text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+  return ` ${plain
+    .replace(/ß/g, 'ss')
+    .replace(/œ/g, 'oe')
+    .replace(/[\s\-:,.'’?!¿¡()]+/g, ' ')
+    .trim()} `
+}

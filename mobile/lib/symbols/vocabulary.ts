@@ -1,0 +1,112 @@
+import { START_PAGE_ID, TOPICS_PAGE_ID } from './starter/ids'
+import type { Page, PageSet, Tile } from './tile'
+
+/** A page with its tiles by position, the hidden ones too. */
+export type Board = { page: Page; cells: Map<number, Tile> }
+
+export type Vocabulary = { boards: Map<string, Board>; startId: string }
+
+/**
+ * Lays what is stored over the starter set. A stored tile keeps its cell against a starter tile,
+ * and an older one against a newer. The loser gets a free cell and is listed in `displaced`, to be
+ * stored, so that it stays there.
+ */
+export function buildVocabulary(starter: PageSet, stored: PageSet) {
+  const pages = overlay(starter.pages, stored.pages, ({ name }) => ({ name }))
+  const tiles = overlay(starter.tiles, stored.tiles, ({ label, spokenText }) => ({
+    label,
+    spokenText,
+  }))
+
+  const boards = new Map<string, Board>()
+  for (const { id } of [...starter.pages, ...stored.pages]) {
+    const page = pages.get(id)!
+    if (page.deletedAt === null || isPermanent(id)) boards.set(id, { page, cells: new Map() })
+  }
+
+  const homeless: Tile[] = []
+  for (const tile of tiles.values()) {
+    const board = boards.get(tile.pageId)
+    const onDeletedPage = !board && pages.has(tile.pageId)
+    if (tile.deletedAt !== null || onDeletedPage || leadsNowhere(tile, boards)) continue
+    if (board && !board.cells.has(tile.position)) board.cells.set(tile.position, tile)
+    else homeless.push(tile)
+  }
+
+  const startId = [...boards.values()].filter(({ page }) => page.opensFirst).pop()?.page.id
+  const vocabulary: Vocabulary = { boards, startId: startId ?? START_PAGE_ID }
+  return { vocabulary, displaced: rehouse(homeless, boards) }
+}
+
+/** The grid's own keys lead to these, so they cannot be deleted. */
+export function isPermanent(pageId: string) {
+  return pageId === START_PAGE_ID || pageId === TOPICS_PAGE_ID
+}
+
+/** Down each column in turn, which fills the first screen first. */
+export function* freePositions({
+  page: { rows, columns },
+  cells,
+}: Board): Generator<number, never> {
+  for (let sheet = 0; ; sheet += rows * columns) {
+    for (let index = 0; index < rows * columns; index++) {
+      const position = sheet + (index % rows) * columns + Math.floor(index / rows)
+      if (!cells.has(position)) yield position
+    }
+  }
+}
+
+export function pagesReachedFrom({ boards }: Vocabulary, ids: string[], avoiding?: string) {
+  const reached = new Set(ids)
+  for (const id of reached) {
+    for (const { opensPageId } of boards.get(id)?.cells.values() ?? []) {
+      if (opensPageId && opensPageId !== avoiding && boards.has(opensPageId)) {
+        reached.add(opensPageId)
+      }
+    }
+  }
+  return reached
+}
+
+/** The pages that can be reached only through this one. */
+export function pagesBehind(vocabulary: Vocabulary, pageId: string) {
+  const ahead = pagesReachedFrom(vocabulary, [pageId])
+  const others = [...vocabulary.boards.keys()].filter(
+    (id) => id !== pageId && (!ahead.has(id) || isPermanent(id) || id === vocabulary.startId)
+  )
+  const kept = pagesReachedFrom(vocabulary, others, pageId)
+  return [...ahead].filter((id) => id !== pageId && !kept.has(id))
+}
+
+export function allTiles({ boards }: Vocabulary) {
+  return [...boards.values()].flatMap(({ cells }) => [...cells.values()])
+}
+
+function overlay<Item extends Page | Tile>(
+  starter: Item[],
+  stored: Item[],
+  wordsOf: (item: Item) => Partial<Item>
+) {
+  const merged = new Map(stored.map((item) => [item.id, item]))
+  for (const original of starter) {
+    const changed = merged.get(original.id)
+    if (!changed) merged.set(original.id, original)
+    else if (changed.followsLanguage) merged.set(original.id, { ...changed, ...wordsOf(original) })
+  }
+  return merged
+}
+
+function leadsNowhere(tile: Tile, boards: Map<string, Board>) {
+  return tile.opensPageId !== null && !boards.has(tile.opensPageId) && tile.spokenText === ''
+}
+
+function rehouse(tiles: Tile[], boards: Map<string, Board>) {
+  const vacancies = new Map<Board, Generator<number, never>>()
+  return tiles.map((tile) => {
+    const board = boards.get(tile.pageId) ?? boards.get(START_PAGE_ID)!
+    if (!vacancies.has(board)) vacancies.set(board, freePositions(board))
+    const moved = { ...tile, pageId: board.page.id, position: vacancies.get(board)!.next().value }
+    board.cells.set(moved.position, moved)
+    return moved
+  })
+}
