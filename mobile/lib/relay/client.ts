@@ -1,0 +1,87 @@
+import { type ErrorCode, errorReplySchema } from '@glancewell/relay-server/contract/errors'
+import axios, { type AxiosResponse } from 'axios'
+import type { z } from 'zod'
+import type { Secrets } from '@/lib/services'
+
+const DEFAULT_TIMEOUT_MS = 10_000
+const TOKEN_NAMES = ['refreshToken', 'supportToken'] as const
+
+export type TokenName = (typeof TOKEN_NAMES)[number]
+
+/**
+ * Beyond the relay's own refusals: `unreachable` when the connection failed or something else
+ * answered, and `timed_out` when the app stopped waiting. Either request may have arrived.
+ */
+export type Failure = ErrorCode | 'unreachable' | 'timed_out'
+
+export type RelayRequest<Reply> = {
+  method: 'GET' | 'POST'
+  path: string
+  reply: z.ZodType<Reply>
+  body?: unknown
+  query?: Record<string, string | undefined>
+  token?: string
+  headers?: Record<string, string | undefined>
+  timeoutMs?: number
+  signal?: AbortSignal
+}
+
+export type RelayReply<Reply> = { data: Reply; header(name: string): string | undefined }
+
+export type RelayClient = ReturnType<typeof createRelayClient>
+
+/** One relay and the tokens that it gave. A token is stored with its address and opens no other. */
+export function createRelayClient(address: string, secrets: Secrets) {
+  const http = axios.create({ baseURL: address, validateStatus: null })
+
+  return {
+    address,
+    /** Rejects only with a RelayError, which holds no token and none of the user's words. */
+    async call<Reply>(request: RelayRequest<Reply>): Promise<RelayReply<Reply>> {
+      const { method, path, body, query, token, headers, timeoutMs, signal } = request
+      if (!address) throw new RelayError('unreachable')
+      const response = await http
+        .request({
+          method,
+          url: path,
+          data: body,
+          params: query,
+          headers: { ...headers, authorization: token && `Bearer ${token}` },
+          timeout: timeoutMs ?? DEFAULT_TIMEOUT_MS,
+          signal,
+        })
+        .catch(({ code }: { code?: string }) => {
+          const gaveUp = code === 'ECONNABORTED' || code === 'ERR_CANCELED'
+          throw new RelayError(gaveUp ? 'timed_out' : 'unreachable')
+        })
+      return { data: readReply(response, request.reply), header: (name) => response.headers[name] }
+    },
+    async readToken(name: TokenName) {
+      const [storedFor, token] = (await secrets.read(name))?.split(' ') ?? []
+      return storedFor === address ? token : null
+    },
+    writeToken: (name: TokenName, token: string) => secrets.write(name, `${address} ${token}`),
+    removeToken: (name: TokenName) => secrets.remove(name),
+    removeEveryToken: () => Promise.all(TOKEN_NAMES.map((name) => secrets.remove(name))),
+  }
+}
+
+export class RelayError extends Error {
+  constructor(readonly failure: Failure) {
+    super(failure)
+  }
+}
+
+export function failureOf(error: unknown): Failure {
+  return error instanceof RelayError ? error.failure : 'unreachable'
+}
+
+function readReply<Reply>({ status, data }: AxiosResponse, schema: z.ZodType<Reply>) {
+  if (status >= 300) {
+    const refusal = errorReplySchema.safeParse(data).data?.error
+    throw new RelayError(refusal ?? (status === 401 ? 'unauthorized' : 'unreachable'))
+  }
+  const reply = schema.safeParse(data)
+  if (!reply.success) throw new RelayError('unreachable')
+  return reply.data
+}
