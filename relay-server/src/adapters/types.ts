@@ -1,6 +1,6 @@
 import type { Agent as HttpAgent } from 'node:http'
 import type { Agent as HttpsAgent } from 'node:https'
-import type { AssistantErrorCode, Language } from '../contract/assistant'
+import type { AssistantErrorCode, Language, QuickTopic } from '../contract/assistant'
 import type { Command, Device } from '../contract/home'
 
 /** One instance serves every household. Each call settles within its own time limit. */
@@ -20,6 +20,27 @@ export interface HomeProvider extends AssistantProvider {
   /** Trades the code that the browser brought back for the household's credentials. */
   finishSignIn(pending: string, code: string): Promise<string>
 }
+
+/** What a make of home hub implements. `createAssistant` adds everything that needs no hub. */
+export interface Hub extends Omit<HomeProvider, 'ask'> {
+  /**
+   * Answers or carries out free text, or gives undefined when it does not understand it.
+   * It moves no bed: such text comes back as the command that it stands for.
+   */
+  converse(
+    household: Household,
+    text: string,
+    context: RequestContext
+  ): Promise<string | BedCommand | undefined>
+  /** Gives undefined when the home has nothing to say on the topic. */
+  tell(
+    household: Household,
+    topic: QuickTopic,
+    context: RequestContext
+  ): Promise<string | undefined>
+}
+
+export type BedCommand = Extract<Command, { value: null }>
 
 export interface Household {
   id: string

@@ -1,0 +1,62 @@
+import { createAssistant } from '../../relay-server/src/adapters'
+import type { Hub, NextTurn } from '../../relay-server/src/adapters/types'
+import type { Language } from '../../relay-server/src/contract/assistant'
+import { createFurnishedHome, type FurnishedHome } from './stand-in-home'
+import { signInPage, standInSignIn } from './stand-in-sign-in'
+
+export { STAND_IN_CODE, TEST_LOGIN } from './stand-in-sign-in'
+
+const SAMPLES: Record<Language, { weather: string; done: string; headlines: string[] }> = {
+  en: {
+    weather: 'Now: sunny, 18°C. Tomorrow: rain, 9°C to 15°C.',
+    done: 'Done.',
+    headlines: ['Town library stays open late.', 'Otters return to the river.'],
+  },
+  es: {
+    weather: 'Ahora: soleado, 18 °C. Mañana: lluvia, 9 °C a 15 °C.',
+    done: 'Hecho.',
+    headlines: ['La biblioteca amplía su horario.', 'Las nutrias vuelven al río.'],
+  },
+  fr: {
+    weather: 'En ce moment : ensoleillé, 18 °C. Demain : pluie, 9 °C à 15 °C.',
+    done: 'C’est fait.',
+    headlines: ['La bibliothèque ferme plus tard.', 'Les loutres reviennent dans la rivière.'],
+  },
+  de: {
+    weather: 'Jetzt: sonnig, 18 °C. Morgen: Regen, 9 °C bis 15 °C.',
+    done: 'Erledigt.',
+    headlines: ['Die Stadtbücherei öffnet länger.', 'Die Otter sind zurück im Fluss.'],
+  },
+}
+
+/** The real assistant over a stand-in hub, which gives each household its own furnished home. */
+export function createStandInAssistant(nextTurn: NextTurn) {
+  const headlines = async (language: Language) => SAMPLES[language].headlines
+  return { assistant: createAssistant({ hub: createHub(), headlines, nextTurn }), signInPage }
+}
+
+function createHub(): Hub {
+  const homes = new Map<string, FurnishedHome>()
+  function homeOf({ id }: { id: string }) {
+    const home = homes.get(id) ?? createFurnishedHome()
+    homes.set(id, home)
+    return home
+  }
+  return {
+    ...standInSignIn,
+    listDevices: async (household) => homeOf(household).list(),
+    command: async (household, command) => homeOf(household).carryOut(command),
+    tell: async (_household, topic, { language }) =>
+      topic === 'weather' ? SAMPLES[language].weather : undefined,
+    async converse(household, text, { language }) {
+      const home = homeOf(household)
+      const [, power, name] = /^turn (on|off) (?:the )?(.+?)\.?$/.exec(text.toLowerCase()) ?? []
+      const device = name && home.list().find((each) => each.name.toLowerCase().endsWith(name))
+      if (!device) return undefined
+      home.carryOut({ endpointId: device.endpointId, action: 'power', value: power === 'on' })
+      return SAMPLES[language].done
+    },
+    revoke: async ({ id }) => void homes.delete(id),
+    close: async () => homes.clear(),
+  }
+}

@@ -1,0 +1,44 @@
+import { parseFeed } from 'feedsmith'
+import { LRUCache } from 'lru-cache'
+import type { Language } from '../contract/assistant'
+import { request } from './http'
+import type { OutboundAgents } from './types'
+
+/** The top headlines as sentences: none when the feed fails, undefined when no feed is set. */
+export type Headlines = (language: Language) => Promise<string[] | undefined>
+
+const HEADLINE_COUNT = 4
+const MAX_HEADLINE_LENGTH = 300
+const FRESH_MS = 5 * 60_000
+
+/** Reads the operator's RSS, Atom or JSON feeds. A language without one gets the English feed. */
+export function createHeadlines(
+  feeds: Partial<Record<Language, string>>,
+  agents: OutboundAgents
+): Headlines {
+  const cache = new LRUCache<string, string[]>({
+    max: 8,
+    ttl: FRESH_MS,
+    async fetchMethod(url) {
+      const { data } = await request<string>(agents, { url, responseType: 'text', maxRedirects: 5 })
+      return readHeadlines(data)
+    },
+  })
+  return async (language) => {
+    const url = feeds[language] ?? feeds.en
+    return url ? cache.fetch(url).catch(() => []) : undefined
+  }
+}
+
+function readHeadlines(text: string) {
+  const { format, feed } = parseFeed(text)
+  const titles =
+    format === 'atom'
+      ? feed.entries?.map((entry) => entry.title?.value)
+      : feed.items?.map((item) => item.title)
+  return (titles ?? [])
+    .map((title = '') => title.replace(/\s+/g, ' ').trim())
+    .filter((title) => title && title.length <= MAX_HEADLINE_LENGTH)
+    .slice(0, HEADLINE_COUNT)
+    .map((title) => (/[.!?…]$/.test(title) ? title : `${title}.`))
+}
