@@ -1,12 +1,7 @@
 import { strFromU8 } from 'fflate'
 import type { Language } from '@/lib/profile'
-import type { Photos } from '@/lib/symbols/photos'
-import {
-  type PhotoExtension,
-  photoExtension,
-  photoPathOf,
-  type Picture,
-} from '@/lib/symbols/picture'
+import type { Photos, PictureFile } from '@/lib/symbols/photos'
+import { photoExtension, photoPathOf, type Picture } from '@/lib/symbols/picture'
 import { openPicturePack, type PicturePack } from '@/lib/symbols/picture-pack'
 import { createSymbolSearch, type SymbolSearch } from '@/lib/symbols/search'
 import { defineStore } from './app'
@@ -17,7 +12,7 @@ type PictureState = {
   /** An address for an image view, if that takes no waiting. Null for a picture that is missing. */
   peek(picture: Picture): string | null | undefined
   locate(picture: Picture): Promise<string | null>
-  read(picture: Picture): Promise<{ bytes: Uint8Array; extension: PhotoExtension } | null>
+  read(picture: Picture): Promise<PictureFile | null>
   openSearch(language: Language): Promise<SymbolSearch>
 }
 

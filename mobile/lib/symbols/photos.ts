@@ -1,9 +1,13 @@
+import type { PhotoExtension } from './picture'
+
 export type PhotoSource = 'library' | 'camera'
+
+export type PictureFile = { bytes: Uint8Array; extension: PhotoExtension }
 
 /** The app's own picture files. A path is relative, as `photoPath` makes it. */
 export type Photos = {
-  /** Opens the system's sheet, and gives a small JPEG that holds nothing but pixels. */
-  pick(source: PhotoSource): Promise<Uint8Array | 'cancelled' | 'denied'>
+  /** Opens the system's sheet, and gives a small picture that holds nothing but pixels. */
+  pick(source: PhotoSource): Promise<PictureFile | 'cancelled' | 'denied'>
   /** Null when there is no such file. */
   read(path: string): Promise<Uint8Array | null>
   write(path: string, bytes: Uint8Array): Promise<void>

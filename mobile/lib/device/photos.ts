@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from 'expo-file-system'
+import type { Photos } from '@/lib/symbols/photos'
+import { PHOTO_FOLDER } from '@/lib/symbols/picture'
+import { pickPhoto } from './pick-photo'
+
+export const devicePhotos: Photos = {
+  async pick(source) {
+    const picked = await pickPhoto(source)
+    if (typeof picked === 'string') return picked
+    const bytes = await new File(picked.scaled).bytes()
+    const copies = [picked.original, picked.scaled].filter((uri) => uri.startsWith(Paths.cache.uri))
+    for (const uri of copies) new File(uri).delete()
+    return { bytes, extension: picked.extension }
+  },
+  read: async (path) => stored(path)?.bytes() ?? null,
+  async write(path, bytes) {
+    const file = new File(Paths.document, path)
+    file.create({ intermediates: true, overwrite: true })
+    file.write(bytes)
+  },
+  remove: async (path) => stored(path)?.delete(),
+  async list() {
+    const folder = new Directory(Paths.document, PHOTO_FOLDER)
+    return folder.exists ? folder.list().map(({ name }) => `${PHOTO_FOLDER}/${name}`) : []
+  },
+  locate: async (path) => stored(path)?.uri ?? null,
+}
+
+function stored(path: string) {
+  const file = new File(Paths.document, path)
+  return file.exists ? file : null
+}
