@@ -1,0 +1,32 @@
+import express, { type Express } from 'express'
+import { answerErrors, sendErrorJson } from './http/errors'
+import { allowAnyOrigin, securityHeaders } from './http/headers'
+import { logRequests } from './http/log-requests'
+import { readJson } from './http/request'
+import { Refusal } from './refusal'
+import { assistantRoutes } from './routes/assistant'
+import { linkRoutes } from './routes/link'
+import { supportRoutes } from './routes/support'
+import type { Services } from './services'
+
+export const API_PATHS = ['/assistant', '/home', '/support']
+
+export function createApp(services: Services): Express {
+  const { storage, logger, settings } = services
+  const app = express()
+  app.set('trust proxy', settings.proxyHops)
+  app.disable('etag')
+
+  app.use(logRequests(logger), securityHeaders)
+  app.get('/health', allowAnyOrigin, async (_request, response) => {
+    await storage.ping()
+    response.json({ status: 'ok' })
+  })
+
+  app.use(API_PATHS, allowAnyOrigin, readJson)
+  app.use(assistantRoutes(services), linkRoutes(services), supportRoutes(services))
+
+  app.use((_request, _response, next) => next(new Refusal('not_found')))
+  app.use(answerErrors(logger, sendErrorJson))
+  return app
+}

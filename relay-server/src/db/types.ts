@@ -1,0 +1,109 @@
+import type { RateLimiterAbstract } from 'rate-limiter-flexible'
+import type { NextTurn } from '../adapters/types'
+import type { SupportMessage } from '../contract/support'
+
+/** All that the relay remembers. Each call is atomic, however many instances share the storage. */
+export interface Storage {
+  links: LinkStore
+  households: HouseholdStore
+  requests: RequestStore
+  support: SupportStore
+  staffSessions: StaffSessionStore
+  /** A counter that every instance shares. */
+  createLimiter(options: LimiterOptions): RateLimiterAbstract
+  deleteExpired(): Promise<void>
+  /** Rejects while the storage cannot be reached. */
+  ping(): Promise<void>
+}
+
+/** Links that wait for a supporter. One past its time counts as absent. */
+export interface LinkStore {
+  /** False when another link holds the code. */
+  add(link: PendingLink): Promise<boolean>
+  hasCode(codeHash: string): Promise<boolean>
+  isPending(refreshHash: string): Promise<boolean>
+  /** Turns the link into a household, which uses up the code. False when no link has the code. */
+  complete(codeHash: string, household: StoredHousehold): Promise<boolean>
+}
+
+export interface PendingLink {
+  codeHash: string
+  refreshHash: string
+  expiresAt: Date
+}
+
+export interface HouseholdStore {
+  find(id: string): Promise<StoredHousehold | undefined>
+  findByRefresh(refreshHash: string): Promise<StoredHousehold | undefined>
+  /** Finds a household that was linked after the time, and notes that its app has the tokens. */
+  collect(refreshHash: string, linkedAfter: Date): Promise<StoredHousehold | undefined>
+  remove(id: string): Promise<void>
+  removeUncollected(linkedBefore: Date): Promise<StoredHousehold[]>
+  nextTurn: NextTurn
+}
+
+export interface StoredHousehold {
+  id: string
+  /** Null for a link without a home. */
+  sealedCredentials: string | null
+}
+
+export interface RequestStore {
+  /** True for the first caller with this key, and for no other. */
+  claim(key: RequestKey, fingerprint: string, expiresAt: Date): Promise<boolean>
+  find(key: RequestKey): Promise<StoredRequest | undefined>
+  settle(key: RequestKey, sealedOutcome: string): Promise<void>
+  release(key: RequestKey): Promise<void>
+}
+
+export interface RequestKey {
+  householdId: string
+  requestId: string
+}
+
+export interface StoredRequest {
+  fingerprint: string
+  /** Null while the request is being carried out. */
+  sealedOutcome: string | null
+}
+
+export interface SupportStore {
+  addThread(id: string, tokenHash: string): Promise<void>
+  findThreadId(tokenHash: string): Promise<string | undefined>
+  /** Dates the message after all others in its thread. A known id gives the stored message. */
+  append(threadId: string, message: NewSupportMessage): Promise<SupportMessage>
+  /** The first messages after the time, oldest first. */
+  listAfter(threadId: string, after: Date, limit: number): Promise<SupportMessage[]>
+  /** The last messages once the `offset` newest are left out, oldest first. */
+  listLatest(threadId: string, range: Range): Promise<SupportMessage[]>
+  /** Unanswered threads by longest wait, then the rest by newest message. Empty ones are left out. */
+  listThreads(range: Range): Promise<ThreadSummary[]>
+}
+
+export type NewSupportMessage = Omit<SupportMessage, 'createdAt'>
+
+export interface Range {
+  offset: number
+  limit: number
+}
+
+export interface ThreadSummary {
+  id: string
+  lastBody: string
+  lastAt: Date
+  /** The time of the first message that has had no reply. */
+  waitingSince: Date | null
+}
+
+export interface StaffSessionStore {
+  add(tokenHash: string, expiresAt: Date): Promise<void>
+  isOpen(tokenHash: string): Promise<boolean>
+  remove(tokenHash: string): Promise<void>
+}
+
+export interface LimiterOptions {
+  keyPrefix: string
+  points: number
+  /** Seconds. */
+  duration: number
+}

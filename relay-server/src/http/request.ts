@@ -1,0 +1,33 @@
+import express, { type Request } from 'express'
+import type { z } from 'zod'
+import { languageSchema, type Language } from '../contract/assistant'
+import { MAX_BODY_KB } from '../limits'
+import { Refusal } from '../refusal'
+
+export const readJson = express.json({ limit: `${MAX_BODY_KB}kb` })
+
+/** Refuses input that breaks the schema, naming the first field at fault. */
+export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  if (input === undefined) {
+    throw new Refusal('invalid_request', 'Send a body with Content-Type: application/json.')
+  }
+  const { success, data, error } = schema.safeParse(input)
+  if (success) return data
+  const [issue] = error.issues
+  throw new Refusal('invalid_request', `${issue?.path.join('.') || 'body'}: ${issue?.message}`)
+}
+
+export function bearerToken(request: Request): string {
+  const token = /^Bearer +(\S+)$/i.exec(request.get('authorization') ?? '')?.[1]
+  if (!token) throw new Refusal('unauthorized')
+  return token
+}
+
+export function preferredLanguage(request: Request): Language {
+  return languageSchema.safeParse(request.acceptsLanguages(languageSchema.options)).data ?? 'en'
+}
+
+/** What limits count by before a caller has a token. */
+export function clientNetwork(request: Request): string {
+  return request.ip ?? ''
+}

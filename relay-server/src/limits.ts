@@ -1,0 +1,49 @@
+import { RateLimiterMemory, RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible'
+import type { Storage } from './db/types'
+import { RateRefusal } from './refusal'
+import { HOUR, MINUTE } from './time'
+
+export const MAX_BODY_KB = 64
+
+/** Limits that guard a secret or the storage count across instances; the rest cost no query. */
+export function createLimits(storage: Storage) {
+  const shared = (keyPrefix: string, points: number, duration: number) =>
+    toLimit(storage.createLimiter({ keyPrefix, points, duration }))
+  const local = (points: number, duration: number) =>
+    toLimit(new RateLimiterMemory({ points, duration }))
+
+  return {
+    newLinks: shared('new-links', 30, 10 * MINUTE),
+    wrongCodes: shared('wrong-codes', 10, 10 * MINUTE),
+    wrongPasswords: shared('wrong-passwords', 5, 15 * MINUTE),
+    newThreads: shared('new-threads', 60, HOUR),
+    supportPosts: shared('support-posts', 120, 10 * MINUTE),
+    supportReads: local(300, MINUTE),
+    tokenCalls: local(3000, MINUTE),
+    householdCalls: local(600, MINUTE),
+    /** Counted apart, so that no flood of other calls can hold back Stop. */
+    bedStops: local(600, MINUTE),
+  }
+}
+
+function toLimit(limiter: RateLimiterAbstract) {
+  async function spend(key: string) {
+    try {
+      await limiter.consume(key)
+    } catch (error) {
+      if (!(error instanceof RateLimiterRes)) throw error
+      throw new RateRefusal(Math.ceil(error.msBeforeNext / 1000))
+    }
+  }
+
+  return {
+    spend,
+    /** Counts only wrong guesses. It pays first, so guesses sent together cannot slip past. */
+    async guess(key: string, isRight: () => boolean | Promise<boolean>): Promise<boolean> {
+      await spend(key)
+      const right = await isRight()
+      if (right) await limiter.reward(key)
+      return right
+    },
+  }
+}

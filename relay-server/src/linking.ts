@@ -1,0 +1,71 @@
+import { randomInt, randomUUID } from 'node:crypto'
+import type { AssistantProvider } from './adapters/types'
+import type { LinkStatus } from './contract/link'
+import type { Storage } from './db/types'
+import type { Households } from './households'
+import { hashToken, randomToken, type Keyring } from './keyring'
+import { HOUR, MINUTE, secondsFromNow } from './time'
+
+export const CODE_LIFETIME = 10 * MINUTE
+/** The app may be in the background while the supporter signs in on the same device. */
+const COLLECTION_TIME = HOUR
+/** With no vowels a code spells no word, and with no digits no two characters look alike. */
+const CODE_LETTERS = 'BCDFGHJKLMNPQRSTVWXZ'
+
+/** The app begins a link, a supporter completes it with the code, and the app collects it. */
+export function createLinking(
+  storage: Storage,
+  provider: AssistantProvider,
+  keyring: Keyring,
+  households: Households
+) {
+  // Derived, so that an app whose reply was lost is given the same token though none is stored.
+  const refreshTokenFor = keyring.digest('refresh token')
+  const digestCode = keyring.digest('link code')
+  const hashCode = (typed: string) => digestCode(typed.toUpperCase().replace(/[^A-Z\d]/g, ''))
+
+  async function begin(): Promise<{ code: string; linkToken: string }> {
+    const code = `${randomLetters(4)}-${randomLetters(4)}`
+    const linkToken = randomToken()
+    const added = await storage.links.add({
+      codeHash: hashCode(code),
+      refreshHash: hashToken(refreshTokenFor(linkToken)),
+      expiresAt: secondsFromNow(CODE_LIFETIME),
+    })
+    return added ? { code, linkToken } : begin()
+  }
+
+  return {
+    begin,
+
+    isOpen: (code: string) => storage.links.hasCode(hashCode(code)),
+
+    /** False when the code is unknown, used or past its time. The credentials are then given up. */
+    async complete(code: string, credentials: string): Promise<boolean> {
+      const household = { id: randomUUID(), credentials }
+      const linked = await storage.links.complete(hashCode(code), await households.seal(household))
+      if (!linked) await provider.revoke(household)
+      return linked
+    },
+
+    async status(linkToken: string): Promise<LinkStatus> {
+      const refreshToken = refreshTokenFor(linkToken)
+      const refreshHash = hashToken(refreshToken)
+      // In the other order, a link completed between the two reads would seem to have expired.
+      if (await storage.links.isPending(refreshHash)) return { status: 'pending' }
+      const stored = await storage.households.collect(refreshHash, secondsFromNow(-COLLECTION_TIME))
+      if (!stored) return { status: 'expired' }
+      return { status: 'linked', refreshToken, ...(await households.grantAccess(stored)) }
+    },
+
+    /** No app can use or unlink these, so their homes' access must not be kept. */
+    async revokeAbandoned() {
+      const abandoned = await storage.households.removeUncollected(secondsFromNow(-COLLECTION_TIME))
+      for (const stored of abandoned) await provider.revoke(await households.unseal(stored))
+    },
+  }
+}
+
+function randomLetters(length: number): string {
+  return Array.from({ length }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join('')
+}

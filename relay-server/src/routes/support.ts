@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto'
+import { Router, type Request } from 'express'
+import { z } from 'zod'
+import { supportPostSchema, type SupportGrant, type SupportPage } from '../contract/support'
+import { bearerToken, clientNetwork, parse } from '../http/request'
+import { hashToken, randomToken } from '../keyring'
+import { Refusal } from '../refusal'
+import type { Services } from '../services'
+
+const PAGE_SIZE = 200
+
+const querySchema = z.object({
+  since: z
+    .union([z.iso.datetime({ offset: true }), z.literal('')], 'Expected an ISO 8601 time')
+    .optional(),
+})
+
+export function supportRoutes({ storage: { support }, limits }: Services): Router {
+  const router = Router()
+
+  async function authenticate(request: Request): Promise<string> {
+    const threadId = await support.findThreadId(hashToken(bearerToken(request)))
+    if (!threadId) throw new Refusal('unauthorized')
+    return threadId
+  }
+
+  router.post('/support/token', async (request, response) => {
+    await limits.newThreads.spend(clientNetwork(request))
+    const supportToken = randomToken()
+    await support.addThread(randomUUID(), hashToken(supportToken))
+    response.json({ supportToken } satisfies SupportGrant)
+  })
+
+  router.post('/support/messages', async (request, response) => {
+    const threadId = await authenticate(request)
+    const { id = randomUUID(), body } = parse(supportPostSchema, request.body)
+    await limits.supportPosts.spend(threadId)
+    const stored = await support.append(threadId, { id, body, fromUser: true })
+    // As UTF-8, since storing replaces half an emoji.
+    if (!Buffer.from(stored.body).equals(Buffer.from(body))) throw new Refusal('id_reused')
+    response.json(stored)
+  })
+
+  router.get('/support/messages', async (request, response) => {
+    const threadId = await authenticate(request)
+    const since = new Date(parse(querySchema, request.query).since || 0)
+    await limits.supportReads.spend(threadId)
+    const messages = await support.listAfter(threadId, since, PAGE_SIZE)
+    response.json({
+      messages,
+      nextSince: messages.at(-1)?.createdAt ?? since.toISOString(),
+      more: messages.length === PAGE_SIZE,
+    } satisfies SupportPage)
+  })
+
+  return router
+}

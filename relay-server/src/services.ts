@@ -1,0 +1,37 @@
+import type { Logger } from 'pino'
+import type { HomeProvider } from './adapters/types'
+import type { Storage } from './db/types'
+import { createHouseholds } from './households'
+import { createKeyring } from './keyring'
+import { createLimits } from './limits'
+import { createLinking } from './linking'
+
+/** What an entry point hands in. */
+export interface Dependencies {
+  storage: Storage
+  provider: HomeProvider
+  logger: Logger
+  settings: {
+    /** The origin at which browsers and apps reach the relay. */
+    publicUrl: string
+    secret: string
+    staffPassword: string
+    /** How many reverse proxies stand in front. */
+    proxyHops: number
+  }
+}
+
+export function createServices(dependencies: Dependencies) {
+  const { storage, provider, settings } = dependencies
+  const keyring = createKeyring(settings.secret)
+  const households = createHouseholds(storage.households, provider, keyring)
+  return {
+    ...dependencies,
+    keyring,
+    households,
+    linking: createLinking(storage, provider, keyring, households),
+    limits: createLimits(storage),
+  }
+}
+
+export type Services = ReturnType<typeof createServices>
