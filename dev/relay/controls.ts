@@ -1,0 +1,76 @@
+import type { IncomingHttpHeaders } from 'node:http'
+import { setTimeout } from 'node:timers'
+import { Router, type NextFunction, type Response } from 'express'
+import { z } from 'zod'
+import { API_PATHS } from '../../relay-server/src/app'
+import { answerErrors, sendErrorJson } from '../../relay-server/src/http/errors'
+import { allowAnyOrigin } from '../../relay-server/src/http/headers'
+import { parse, readJson } from '../../relay-server/src/http/request'
+import { Refusal } from '../../relay-server/src/refusal'
+import type { Services } from '../../relay-server/src/services'
+import { behaviourSchema, type Behaviour } from './behaviour'
+import { confirmLink } from './supporter'
+
+const MAX_RECEIVED = 5000
+
+const confirmSchema = z.object({ code: z.string(), home: z.boolean().optional() })
+
+export interface ReceivedCall {
+  method: string
+  path: string
+  headers: IncomingHttpHeaders
+  body: unknown
+}
+
+/** Goes in front of the real app, to watch the app's calls and to spoil them on demand. */
+export function createControls(services: Services) {
+  const received: ReceivedCall[] = []
+  let behaviour: Behaviour = { mode: 'normal' }
+  const router = Router()
+
+  router.use(['/dev', ...API_PATHS], allowAnyOrigin, readJson)
+
+  router.get('/dev/behaviour', (_request, response) => response.json(behaviour))
+  router.put('/dev/behaviour', (request, response) => {
+    behaviour = parse(behaviourSchema, request.body)
+    response.json(behaviour)
+  })
+  router.post('/dev/confirm-link', async (request, response) => {
+    const { code, home } = parse(confirmSchema, request.body)
+    await confirmLink(services, code, { home })
+    response.status(204).end()
+  })
+
+  router.use(API_PATHS, (request, response, next) => {
+    const { method, headers, body } = request
+    const path = request.baseUrl + request.path
+    if (received.push({ method, path, headers, body }) > MAX_RECEIVED) received.shift()
+    if (path.startsWith(behaviour.path ?? '')) behave(behaviour, response, next)
+    else next()
+  })
+  router.use(answerErrors(services.logger, sendErrorJson))
+
+  return {
+    router,
+    received,
+    setBehaviour(next: Behaviour) {
+      behaviour = next
+    },
+  }
+}
+
+function behave(behaviour: Behaviour, response: Response, next: NextFunction) {
+  switch (behaviour.mode) {
+    case 'normal':
+      return next()
+    case 'delay':
+      return void setTimeout(next, behaviour.delayMs).unref()
+    case 'never':
+      return
+    case 'refuse':
+      return next(new Refusal(behaviour.error))
+    case 'lose-reply':
+      response.end = () => response.destroy()
+      return next()
+  }
+}
