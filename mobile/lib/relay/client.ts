@@ -28,6 +28,8 @@ export type RelayRequest<Reply> = {
 
 export type RelayReply<Reply> = { data: Reply; header(name: string): string | undefined }
 
+export type RelayCall = RelayClient['call']
+
 export type RelayClient = ReturnType<typeof createRelayClient>
 
 /** One relay and the tokens that it gave. A token is stored with its address and opens no other. */
@@ -79,7 +81,7 @@ export function failureOf(error: unknown): Failure {
 function readReply<Reply>({ status, data }: AxiosResponse, schema: z.ZodType<Reply>) {
   if (status >= 300) {
     const refusal = errorReplySchema.safeParse(data).data?.error
-    throw new RelayError(refusal ?? (status === 401 ? 'unauthorized' : 'unreachable'))
+    throw new RelayError(refusal ?? (status === 401 ? 'unauthorized' : 'relay_unavailable'))
   }
   const reply = schema.safeParse(data)
   if (!reply.success) throw new RelayError('unreachable')

@@ -5,6 +5,7 @@ CREATE TABLE assistant_exchanges (
   reply_text TEXT,
   reply_audio_uri TEXT,
   status TEXT NOT NULL CHECK (status IN ('queued', 'sent', 'answered', 'failed')),
+  setback TEXT,
   created_at INTEGER NOT NULL
 );
 
@@ -16,5 +17,11 @@ CREATE TABLE devices (
   capabilities TEXT NOT NULL,
   state TEXT NOT NULL,
   last_sync_at INTEGER NOT NULL
+);
+
+CREATE TABLE queued_commands (
+  id TEXT PRIMARY KEY,
+  command TEXT NOT NULL,
+  created_at INTEGER NOT NULL
 );
 `

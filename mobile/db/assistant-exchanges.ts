@@ -1,0 +1,42 @@
+import type { Setback } from '@/lib/relay/setback'
+import type { Db } from './database'
+
+export type Exchange = {
+  id: string
+  requestText: string
+  replyText: string | null
+  status: 'queued' | 'sent' | 'answered' | 'failed'
+  setback: Setback | null
+  createdAt: number
+}
+
+const COLUMNS = `id, request_text AS requestText, reply_text AS replyText, status, setback,
+  created_at AS createdAt`
+
+export async function writeExchange(db: Db, exchange: Exchange) {
+  const { id, requestText, replyText, status, setback, createdAt } = exchange
+  await db.runAsync(
+    `INSERT INTO assistant_exchanges (id, request_text, reply_text, status, setback, created_at)
+     VALUES (?, ?, ?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE
+     SET reply_text = excluded.reply_text, status = excluded.status, setback = excluded.setback`,
+    [id, requestText, replyText, status, setback, createdAt]
+  )
+}
+
+/** The newest ones, in the order that they were asked, whatever the clock said at the time. */
+export async function listExchanges(db: Db, limit: number, skip = 0) {
+  const newestFirst = await db.getAllAsync<Exchange>(
+    `SELECT ${COLUMNS} FROM assistant_exchanges ORDER BY rowid DESC LIMIT ? OFFSET ?`,
+    [limit, skip]
+  )
+  return newestFirst.reverse()
+}
+
+export async function deleteExchange(db: Db, id: string) {
+  await db.runAsync('DELETE FROM assistant_exchanges WHERE id = ?', [id])
+}
+
+export async function deleteExchanges(db: Db) {
+  await db.runAsync('DELETE FROM assistant_exchanges', [])
+}

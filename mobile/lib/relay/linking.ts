@@ -1,0 +1,43 @@
+import {
+  type LinkStart,
+  linkStartSchema,
+  linkStatusSchema,
+} from '@glancewell/relay-server/contract/link'
+import { z } from 'zod'
+import type { RelayClient } from './client'
+import { startStopwatch } from './stopwatch'
+
+export async function requestCode(relay: RelayClient, signal: AbortSignal) {
+  const path = '/assistant/link'
+  return (await relay.call({ method: 'POST', path, reply: linkStartSchema, signal })).data
+}
+
+/** Gives the tokens once the supporter has confirmed the code, or null if they never do. */
+export async function awaitConfirmation(relay: RelayClient, start: LinkStart, signal: AbortSignal) {
+  const age = startStopwatch()
+  while (!signal.aborted && age() < start.expiresIn * 1000) {
+    await new Promise((resolve) => setTimeout(resolve, start.pollInterval * 1000))
+    const reply = await relay
+      .call({
+        method: 'POST',
+        path: '/assistant/link/status',
+        body: { linkToken: start.linkToken },
+        reply: linkStatusSchema,
+        signal,
+      })
+      .catch(() => null)
+    if (reply?.data.status === 'linked') return reply.data
+    if (reply?.data.status === 'expired') break
+  }
+  return null
+}
+
+/** Asks the relay to forget the household, and tells whether it did. */
+export function revoke(relay: RelayClient, refreshToken: string) {
+  return relay
+    .call({ method: 'POST', path: '/assistant/unlink', body: { refreshToken }, reply: z.unknown() })
+    .then(
+      () => true,
+      () => false
+    )
+}

@@ -1,0 +1,30 @@
+import type { Failure } from './client'
+
+const SETBACKS = {
+  link_expired: 'signedOut',
+  unauthorized: 'signedOut',
+  not_permitted: 'notPermitted',
+  device_not_found: 'deviceGone',
+  bed_request_late: 'bedLate',
+  bed_moving: 'bedMoving',
+  unsupported_command: 'deviceRefused',
+  device_refused: 'deviceRefused',
+  home_unreachable: 'homeUnreachable',
+  device_unavailable: 'deviceUnavailable',
+  device_no_response: 'deviceSilent',
+  rate_limited: 'tooMany',
+  invalid_request: 'relayFailed',
+  not_found: 'relayFailed',
+  id_reused: 'relayFailed',
+  too_large: 'relayFailed',
+  relay_unavailable: 'relayFailed',
+  unreachable: 'unreachable',
+  timed_out: 'noAnswer',
+} as const satisfies Record<Failure, string>
+
+/** Why a request came to nothing, as the user is told. Each is a key under `assistant:setback`. */
+export type Setback = (typeof SETBACKS)[Failure] | 'waitedTooLong'
+
+export function setbackOf(failure: Failure): Setback {
+  return SETBACKS[failure]
+}

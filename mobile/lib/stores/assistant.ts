@@ -1,0 +1,129 @@
+import {
+  askReplySchema,
+  MAX_ASK_LENGTH,
+  REPLY_HEADERS,
+} from '@glancewell/relay-server/contract/assistant'
+import {
+  deleteExchange,
+  deleteExchanges,
+  type Exchange,
+  listExchanges,
+  writeExchange,
+} from '@/db/assistant-exchanges'
+import { defineStore } from './app'
+import { bedStore } from './bed'
+import { noticeStore } from './notices'
+import { createOutbox } from './outbox'
+import { profileStore } from './profile'
+import type { RelayNeeds } from './relay'
+import { speechStore } from './speech'
+
+const ANSWER_WITHIN_MS = 20_000
+const EXCHANGES_A_READ = 50
+
+type AssistantState = {
+  /** The newest ones, oldest first. */
+  exchanges: Exchange[]
+  ready: boolean
+  hasEarlier: boolean
+  /** False when the text is refused, with the reason shown. */
+  ask(text: string): boolean
+  /** Sends a failed request as a new one, which the user has just asked for. */
+  askAgain(exchange: Exchange): void
+  withdraw(id: string): void
+  loadEarlier(): Promise<void>
+  clear(): Promise<void>
+}
+
+export const assistantStore = defineStore<AssistantState, RelayNeeds>((app) => (set, get) => {
+  const notices = noticeStore(app).getState()
+
+  const outbox = createOutbox(app, {
+    answerWithinMs: ANSWER_WITHIN_MS,
+    describe: ({ requestText }: Exchange) => ({
+      path: '/assistant/ask',
+      body: { text: requestText },
+      reply: askReplySchema,
+    }),
+    // A backlog keeps its order, but "stop" never waits behind a slow story.
+    follows: (_, earlier) => earlier.waited,
+    onProgress: (exchange, status) => save({ ...exchange, status }),
+    onAnswered(exchange, { data: { replyText }, header }) {
+      save({ ...exchange, status: 'answered', replyText })
+      const movedBed = header(REPLY_HEADERS.movedBed)
+      if (movedBed) bedStore(app).getState().offerStop(movedBed)
+      if (profileStore(app).getState().profile.replyRoute === 'speaker') {
+        speechStore(app).getState().announce(replyText)
+      }
+    },
+    onFailed(exchange, setback, waited) {
+      save({ ...exchange, status: 'failed', setback })
+      if (waited) complain(app.i18n.t(`assistant:setback.${setback}`))
+    },
+  })
+
+  function save(changed: Exchange) {
+    set({ exchanges: get().exchanges.map((one) => (one.id === changed.id ? changed : one)) })
+    writeExchange(app.db, changed).catch(notices.storageFailed)
+  }
+
+  function complain(text: string) {
+    notices.show({ text, tone: 'error' })
+    return false
+  }
+
+  async function read(skip: number) {
+    const stored =
+      (await listExchanges(app.db, EXCHANGES_A_READ, skip).catch(notices.storageFailed)) ?? []
+    const shown = new Set(get().exchanges.map(({ id }) => id))
+    const earlier = stored.filter(({ id }) => !shown.has(id))
+    set({
+      exchanges: [...earlier, ...get().exchanges],
+      hasEarlier: stored.length === EXCHANGES_A_READ,
+      ready: true,
+    })
+    outbox.resume(earlier.filter(({ status }) => status === 'queued' || status === 'sent'))
+  }
+
+  void read(0)
+
+  return {
+    exchanges: [],
+    ready: false,
+    hasEarlier: false,
+    ask(text) {
+      const requestText = text.trim()
+      if (!requestText) return complain(app.i18n.t('assistant:writeFirst'))
+      if (requestText.length > MAX_ASK_LENGTH) {
+        return complain(app.i18n.t('assistant:tooLong', { limit: MAX_ASK_LENGTH }))
+      }
+      const exchange: Exchange = {
+        id: app.services.newId(),
+        requestText,
+        replyText: null,
+        status: 'queued',
+        setback: null,
+        createdAt: Date.now(),
+      }
+      set({ exchanges: [...get().exchanges, exchange] })
+      writeExchange(app.db, exchange).catch(notices.storageFailed)
+      outbox.add(exchange)
+      return true
+    },
+    askAgain({ id, requestText }) {
+      get().withdraw(id)
+      get().ask(requestText)
+    },
+    withdraw(id) {
+      outbox.withdraw(id)
+      set({ exchanges: get().exchanges.filter((exchange) => exchange.id !== id) })
+      deleteExchange(app.db, id).catch(notices.storageFailed)
+    },
+    loadEarlier: () => read(get().exchanges.length),
+    async clear() {
+      get().exchanges.forEach(({ id }) => outbox.withdraw(id))
+      set({ exchanges: [], hasEarlier: false })
+      await deleteExchanges(app.db).catch(notices.storageFailed)
+    },
+  }
+})

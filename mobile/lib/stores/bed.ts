@@ -1,0 +1,75 @@
+import { REQUEST_HEADERS } from '@glancewell/relay-server/contract/assistant'
+import { type BedStepAction, deviceSchema } from '@glancewell/relay-server/contract/home'
+import { failureOf, RelayError } from '@/lib/relay/client'
+import { type Attempt, deliver } from '@/lib/relay/deliver'
+import { setbackOf } from '@/lib/relay/setback'
+import { defineStore } from './app'
+import { deviceStateStore } from './device-state'
+import { COMMAND_TIMEOUT_MS, homeDeviceStore } from './home-devices'
+import { linkStore } from './link'
+import { PROMPT_MS } from './outbox'
+import type { RelayNeeds } from './relay'
+
+const STOP_OFFERED_MS = 30_000
+
+export type BedCommand = { endpointId: string; action: BedStepAction | 'stop' }
+
+type BedState = {
+  pending: BedCommand | null
+  /** The bed that was last set moving, for as long as Stop is kept at hand. */
+  stoppableId: string | null
+  step(endpointId: string, action: BedStepAction): Promise<void>
+  stop(endpointId: string): Promise<void>
+  offerStop(endpointId: string): void
+}
+
+/** Bed commands pass by the outbox: each is sent once, at once, or not at all. */
+export const bedStore = defineStore<BedState, RelayNeeds>((app) => (set, get) => {
+  const devices = homeDeviceStore(app).getState()
+  let sending: AbortController | undefined
+  let offerEnd: ReturnType<typeof setTimeout> | undefined
+
+  async function send(command: BedCommand) {
+    // Hanging up makes the relay drop a step that has not begun, so none can follow its own Stop.
+    if (get().pending?.action !== 'stop') sending?.abort()
+    const controller = (sending = new AbortController())
+    set({ pending: command })
+    try {
+      const delivery = { withinMs: COMMAND_TIMEOUT_MS, controller }
+      devices.confirm((await deliver((attempt) => post(command, attempt), delivery)).data)
+    } catch (error) {
+      if (sending !== controller) return
+      devices.reportFailure(command.endpointId, setbackOf(failureOf(error)))
+    }
+    if (sending === controller) set({ pending: null })
+  }
+
+  async function post(command: BedCommand, { signal, elapsed }: Attempt) {
+    const call = await linkStore(app).getState().authorise()
+    if (command.action !== 'stop' && elapsed() > PROMPT_MS) throw new RelayError('bed_request_late')
+    return call({
+      method: 'POST',
+      path: '/home/command',
+      body: { ...command, value: null },
+      headers: { [REQUEST_HEADERS.requestId]: app.services.newId() },
+      reply: deviceSchema,
+      signal,
+    })
+  }
+
+  return {
+    pending: null,
+    stoppableId: null,
+    async step(endpointId, action) {
+      if (get().pending || !deviceStateStore(app).getState().online) return
+      get().offerStop(endpointId)
+      await send({ endpointId, action })
+    },
+    stop: (endpointId) => send({ endpointId, action: 'stop' }),
+    offerStop(stoppableId) {
+      clearTimeout(offerEnd)
+      offerEnd = setTimeout(() => set({ stoppableId: null }), STOP_OFFERED_MS)
+      set({ stoppableId })
+    },
+  }
+})

@@ -1,0 +1,134 @@
+import type { LinkStart } from '@glancewell/relay-server/contract/link'
+import { z } from 'zod'
+import { deviceValue } from '@/db/device-values'
+import { failureOf, type RelayCall, RelayError } from '@/lib/relay/client'
+import { awaitConfirmation, requestCode, revoke } from '@/lib/relay/linking'
+import { createSession, type Session } from '@/lib/relay/session'
+import { type Setback, setbackOf } from '@/lib/relay/setback'
+import { defineStore } from './app'
+import { noticeStore } from './notices'
+import { type RelayNeeds, relayStore } from './relay'
+
+const linkSchema = z.object({
+  status: z.enum(['unlinked', 'linked', 'expired']),
+  hasHome: z.boolean(),
+  linkedAt: z.number().nullable(),
+})
+
+type Link = z.infer<typeof linkSchema>
+
+export type LinkOffer = Pick<LinkStart, 'code' | 'verificationUrl' | 'verificationUrlComplete'>
+
+type LinkState = Omit<Link, 'status'> & {
+  status: Link['status'] | 'loading' | 'linking'
+  /** While linking, once the relay has given a code. */
+  offer: LinkOffer | null
+  /** Why the last try at linking ended. */
+  setback: Setback | 'codeExpired' | null
+  loaded: Promise<void>
+  authorise(): Promise<RelayCall>
+  begin(): Promise<void>
+  cancel(): void
+  /** A refusal can be a passing fault of the relay, and signing in again takes a supporter. */
+  recheck(): Promise<void>
+  unlink(): Promise<void>
+}
+
+const UNLINKED: Link = { status: 'unlinked', hasHome: false, linkedAt: null }
+const storedLink = deviceValue('assistantLink', linkSchema)
+
+export const linkStore = defineStore<LinkState, RelayNeeds>((app) => (set, get) => {
+  const notices = noticeStore(app).getState()
+  const { client, onAddressChanged } = relayStore(app).getState()
+  let settled = UNLINKED
+  let session = newSession()
+  let linking: AbortController | undefined
+
+  function newSession(): Session {
+    const created = createSession(client, () => {
+      if (session === created && get().status === 'linked') settle({ status: 'expired' })
+    })
+    return created
+  }
+
+  function settle(change: Partial<Link>) {
+    linking?.abort()
+    settled = { ...settled, ...change }
+    if (settled.status !== 'linked') session = newSession()
+    set({ ...settled, offer: null, setback: null })
+    storedLink.write(app.db, settled).catch(notices.storageFailed)
+  }
+
+  function stopLinking(setback: LinkState['setback']) {
+    linking?.abort()
+    set({ ...settled, offer: null, setback })
+  }
+
+  async function link(signal: AbortSignal) {
+    const relay = await client()
+    const start = await requestCode(relay, signal)
+    const { code, verificationUrl, verificationUrlComplete } = start
+    set({ offer: { code, verificationUrl, verificationUrlComplete } })
+    const grant = await awaitConfirmation(relay, start, signal)
+    if (signal.aborted) return
+    if (!grant) return stopLinking('codeExpired')
+    const replaced = await relay.readToken('refreshToken')
+    await relay.writeToken('refreshToken', grant.refreshToken)
+    session = newSession()
+    session.hold(relay, grant)
+    settle({ status: 'linked', hasHome: grant.hasHome, linkedAt: Date.now() })
+    if (replaced) void revoke(relay, replaced)
+  }
+
+  async function load() {
+    settled = (await storedLink.read(app.db).catch(notices.storageFailed)) ?? UNLINKED
+    set(settled)
+  }
+
+  onAddressChanged(() => settle(UNLINKED))
+
+  return {
+    ...UNLINKED,
+    status: 'loading',
+    offer: null,
+    setback: null,
+    loaded: load(),
+    async authorise() {
+      await get().loaded
+      if (get().status !== 'linked') throw new RelayError('unauthorized')
+      return session.authorise()
+    },
+    async begin() {
+      if (get().status !== 'unlinked' && get().status !== 'expired') return
+      const { signal } = (linking = new AbortController())
+      set({ status: 'linking', setback: null })
+      await link(signal).catch((error) => {
+        if (!signal.aborted) stopLinking(setbackOf(failureOf(error)))
+      })
+    },
+    cancel: () => stopLinking(null),
+    async recheck() {
+      const tried = session
+      try {
+        await tried.authorise()
+        if (session === tried) settle({ status: 'linked' })
+      } catch (error) {
+        if (session === tried) set({ setback: setbackOf(failureOf(error)) })
+      }
+    },
+    async unlink() {
+      settle(UNLINKED)
+      try {
+        const relay = await client()
+        const refreshToken = await relay.readToken('refreshToken')
+        await relay.removeToken('refreshToken')
+        if (!refreshToken) return
+        void revoke(relay, refreshToken).then((revoked) => {
+          if (!revoked) notices.show({ text: app.i18n.t('assistant:settings.unlinkedHereOnly') })
+        })
+      } catch {
+        notices.storageFailed()
+      }
+    },
+  }
+})
