@@ -15,8 +15,11 @@ export async function requestCode(relay: RelayClient, signal: AbortSignal) {
 /** Gives the tokens once the supporter has confirmed the code, or null if they never do. */
 export async function awaitConfirmation(relay: RelayClient, start: LinkStart, signal: AbortSignal) {
   const age = startStopwatch()
-  while (!signal.aborted && age() < start.expiresIn * 1000) {
+  let lastTry = false
+  while (!signal.aborted && !lastTry) {
     await new Promise((resolve) => setTimeout(resolve, start.pollInterval * 1000))
+    // The app may have slept behind the browser, so it asks once more after the code has run out.
+    lastTry = age() >= start.expiresIn * 1000
     const reply = await relay
       .call({
         method: 'POST',

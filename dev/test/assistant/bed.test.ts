@@ -1,0 +1,99 @@
+import { expect, test, vi } from 'vitest'
+import { MINUTE, pass, settle, startLinkedApp, until } from './linked-app'
+
+const COMMAND = '/home/command'
+const RAISE = 'raise the bed head'
+
+async function startInBed() {
+  const phone = await startLinkedApp()
+  const before = phone.stateOf('bed')!.head!
+  async function raisedBy() {
+    phone.relay.setBehaviour({ mode: 'normal' })
+    await settle()
+    await phone.home().refresh()
+    return phone.stateOf('bed')!.head! - before
+  }
+  return { phone, raisedBy }
+}
+
+test('two selections in a row make one step, with Stop at hand', async () => {
+  const { phone, raisedBy } = await startInBed()
+  await Promise.all([phone.bed().step('bed', 'raise_head'), phone.bed().step('bed', 'raise_head')])
+  expect(phone.calls(COMMAND)).toHaveLength(1)
+  expect(phone.bed().stoppableId).toBe('bed')
+  expect(await raisedBy()).toBe(10)
+})
+
+test('a step chosen offline is never sent', async () => {
+  const { phone } = await startInBed()
+  phone.device.setOnline(false)
+  await phone.bed().step('bed', 'raise_head')
+  phone.device.setOnline(true)
+  await pass(MINUTE)
+  await phone.restart()
+  expect(phone.calls(COMMAND)).toEqual([])
+})
+
+test.each(['lose-reply', 'never'] as const)('a step is not sent again (%s)', async (mode) => {
+  const { phone } = await startInBed()
+  phone.relay.setBehaviour({ mode, path: COMMAND })
+  void phone.bed().step('bed', 'raise_head')
+  await until(() => phone.calls(COMMAND).length === 1)
+  phone.device.setOnline(false)
+  phone.device.setOnline(true)
+  await settle()
+  await pass(8000)
+  expect(phone.bed().pending).toBeNull()
+  await phone.restart()
+  expect(phone.calls(COMMAND)).toHaveLength(1)
+})
+
+test('a step held up by a slow token is dropped, by tile and by text', async () => {
+  const { phone, raisedBy } = await startInBed()
+  await phone.restart()
+  const step = phone.bed().step('bed', 'raise_head')
+  phone.assistant().ask(RAISE)
+  vi.advanceTimersByTime(3000)
+  await step
+  await until(() => phone.lastExchange()?.setback === 'bedLate')
+  expect(phone.notice()).toContain('the bed did not move')
+  expect(await raisedBy()).toBe(0)
+})
+
+test('Stop overtakes a step that is still on its way', async () => {
+  const { phone, raisedBy } = await startInBed()
+  phone.relay.setBehaviour({ mode: 'delay', delayMs: 500 })
+  void phone.bed().step('bed', 'raise_head')
+  await until(() => phone.calls(COMMAND).length === 1)
+  phone.relay.setBehaviour({ mode: 'normal' })
+  await phone.bed().stop('bed')
+  await pass(500)
+  await settle(500)
+  expect(phone.calls(COMMAND)[1].body).toEqual({ endpointId: 'bed', action: 'stop', value: null })
+  expect(phone.notice()).toBeUndefined()
+  expect(await raisedBy()).toBe(0)
+})
+
+test('queued text moves no bed until the user asks again', async () => {
+  const { phone, raisedBy } = await startInBed()
+  phone.device.setOnline(false)
+  phone.assistant().ask(RAISE)
+  phone.device.setOnline(true)
+  await until(() => phone.lastExchange()?.setback === 'bedLate')
+  expect(await raisedBy()).toBe(0)
+
+  phone.assistant().askAgain(phone.lastExchange()!)
+  await until(() => phone.bed().stoppableId === 'bed')
+  expect(await raisedBy()).toBe(10)
+})
+
+test('text whose reply was lost moves the bed once, and still offers Stop', async () => {
+  const { phone, raisedBy } = await startInBed()
+  phone.relay.setBehaviour({ mode: 'lose-reply' })
+  phone.assistant().ask(RAISE)
+  await until(() => phone.calls('/assistant/ask').length === 1)
+  expect(await raisedBy()).toBe(10)
+  await pass(1000)
+  await until(() => phone.bed().stoppableId === 'bed')
+  expect(await raisedBy()).toBe(10)
+})
