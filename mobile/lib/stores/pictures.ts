@@ -4,6 +4,7 @@ import type { Photos, PictureFile } from '@/lib/symbols/photos'
 import { photoExtension, photoPathOf, type Picture } from '@/lib/symbols/picture'
 import { openPicturePack, type PicturePack } from '@/lib/symbols/picture-pack'
 import { createSymbolSearch, type SymbolSearch } from '@/lib/symbols/search'
+import { starterPictureWords } from '@/lib/symbols/starter'
 import { defineStore } from './app'
 
 export type PictureServices = { photos: Photos; readPicturePack(): Promise<Uint8Array> }
@@ -18,6 +19,7 @@ type PictureState = {
 
 export const pictureStore = defineStore<PictureState, PictureServices>(({ services }) => () => {
   const addresses = new Map<Picture, string | null>()
+  const searches: Partial<Record<Language, SymbolSearch>> = {}
   let pack: PicturePack | undefined
   let opening: Promise<PicturePack> | undefined
 
@@ -55,6 +57,12 @@ export const pictureStore = defineStore<PictureState, PictureServices>(({ servic
       const bytes = path ? await services.photos.read(path) : (await openPack()).svg(picture)
       return bytes && { bytes, extension: path ? photoExtension(path) : 'svg' }
     },
-    openSearch: async (language) => createSymbolSearch((await openPack()).words(language)),
+    async openSearch(language) {
+      const { words } = await openPack()
+      return (searches[language] ??= createSymbolSearch([
+        ...starterPictureWords(language),
+        ...words(language),
+      ]))
+    },
   }
 })

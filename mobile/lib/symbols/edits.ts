@@ -1,37 +1,27 @@
 import type { Picture } from './picture'
-import { TOPICS_PAGE_ID } from './starter/ids'
-import { type Page, type PageSet, SYMBOL_LIMITS, type Tile, tileSchema } from './tile'
-import { allTiles, freePositions, type Vocabulary } from './vocabulary'
+import { PAGE_SHAPE, TOPICS_PAGE_ID } from './starter/ids'
+import { type Page, pageSchema, type PageSet, type Tile, tileSchema } from './tile'
+import { allTiles, freePositions, pagesReachedFrom, type Vocabulary } from './vocabulary'
 
 export type Place = Pick<Tile, 'pageId' | 'position'>
 
-export type TileDraft = Pick<Tile, 'label' | 'spokenText' | 'picture' | 'wordClass' | 'opensPageId'>
+export type TileChange = Partial<
+  Pick<Tile, 'label' | 'spokenText' | 'picture' | 'wordClass' | 'opensPageId' | 'hidden'>
+>
 
-export type TileProblem = 'labelBlank' | 'labelTooLong' | 'spokenTextTooLong'
-
-export function findLabelProblem(label: string): TileProblem | null {
-  if (label.trim() === '') return 'labelBlank'
-  return label.trim().length > SYMBOL_LIMITS.label ? 'labelTooLong' : null
-}
-
-export function findTileProblem({ label, spokenText }: TileDraft): TileProblem | null {
-  const tooLong = spokenText.trim().length > SYMBOL_LIMITS.spokenText
-  return findLabelProblem(label) ?? (tooLong ? 'spokenTextTooLong' : null)
-}
-
-/** With no spoken text of its own, a tile says its label, unless it is there to open a page. */
-export function reviseTile(tile: Tile, draft: TileDraft): Tile {
-  const label = draft.label.trim()
-  const ownText = tile.action ? tile.spokenText : draft.spokenText.trim()
-  const spokenText = ownText || (draft.opensPageId || tile.action ? '' : label)
+/** With no spoken text of its own, a tile says its label, unless it is there to do something else. */
+export function reviseTile(tile: Tile, change: TileChange): Tile {
+  const revised = { ...tile, ...change }
+  const label = revised.label.trim()
+  const saidLabel = tile.spokenText !== '' && tile.spokenText === tile.label
+  const ownText = change.spokenText?.trim() ?? (saidLabel ? label : tile.spokenText)
+  const spokenText = ownText || (revised.opensPageId || tile.action ? '' : label)
   const sameWords = label === tile.label && spokenText === tile.spokenText
-  return {
-    ...tile,
-    ...draft,
-    label,
-    spokenText,
-    followsLanguage: tile.followsLanguage && sameWords,
-  }
+  return { ...revised, label, spokenText, followsLanguage: tile.followsLanguage && sameWords }
+}
+
+export function blankPage(id: string, name: string): Page {
+  return pageSchema.parse({ id, name: name.trim(), ...PAGE_SHAPE })
 }
 
 export function blankTile(id: string, place: Place): Tile {
@@ -58,6 +48,18 @@ export function linkFromTopics(
   return [linkTo(page, place, picture)]
 }
 
+/** Whether the grid has a way to the page that is not hidden. */
+export function isShown(vocabulary: Vocabulary, page: Page) {
+  return waysInto(vocabulary, page).some((tile) => !tile.hidden)
+}
+
+/** A page that no tile opens any more gets one on the Topics page. */
+export function showPage(vocabulary: Vocabulary, page: Page, shown: boolean): Tile[] {
+  const ways = waysInto(vocabulary, page)
+  if (shown && ways.length === 0) return linkFromTopics(vocabulary, page, null)
+  return ways.map((tile) => ({ ...tile, hidden: !shown }))
+}
+
 /** A tile that opens the page under its old name takes the new one. */
 export function renamePage(vocabulary: Vocabulary, page: Page, name: string): PageSet {
   return {
@@ -68,10 +70,17 @@ export function renamePage(vocabulary: Vocabulary, page: Page, name: string): Pa
   }
 }
 
-export function openFirst({ boards }: Vocabulary, pageId: string): Page[] {
-  return [...boards.values()]
-    .filter(({ page }) => page.opensFirst !== (page.id === pageId))
-    .map(({ page }) => ({ ...page, opensFirst: !page.opensFirst }))
+/** The page that opened first until now stays within reach. */
+export function openFirst(vocabulary: Vocabulary, pageId: string): PageSet {
+  const { boards, startId } = vocabulary
+  const former = boards.get(startId)!.page
+  const reachable = [pageId, TOPICS_PAGE_ID].includes(startId)
+  return {
+    pages: [...boards.values()]
+      .filter(({ page }) => page.opensFirst !== (page.id === pageId))
+      .map(({ page }) => ({ ...page, opensFirst: !page.opensFirst })),
+    tiles: reachable ? [] : showPage({ boards, startId: pageId }, former, true),
+  }
 }
 
 /** For another app, which has no Topics key: the start page comes first and leads to the topics. */
@@ -84,6 +93,13 @@ export function standAlone(vocabulary: Vocabulary): PageSet {
     pages: [...new Set([start, ...boards.values()])].map(({ page }) => page),
     tiles: [...allTiles(vocabulary), ...(startId === TOPICS_PAGE_ID ? [] : [link])],
   }
+}
+
+function waysInto(vocabulary: Vocabulary, { id }: Page) {
+  const reached = pagesReachedFrom(vocabulary, [vocabulary.startId, TOPICS_PAGE_ID], id)
+  return allTiles(vocabulary).filter(
+    ({ opensPageId, pageId }) => opensPageId === id && pageId !== id && reached.has(pageId)
+  )
 }
 
 function linkTo(page: Page, place: Place, picture: Picture | null): Tile {

@@ -3,17 +3,23 @@ import type { PictureWords } from './picture-pack'
 
 export type Found = { picture: Picture; name: string }
 
-export type SymbolSearch = (query: string) => Found[]
+export type SymbolSearch = {
+  /** Every word of a query must begin a word of the name or keywords. The best match is first. */
+  find(query: string): Found[]
+  /** Only a picture of exactly this name, since a near miss would put a wrong meaning on a tile. */
+  named(text: string): Picture | null
+}
 
-/** Every word of a query must begin a word of the name or keywords. Case and accents don't count. */
+/** Case and accents don't count. Of two equal matches, the earlier in the catalogue wins. */
 export function createSymbolSearch(catalogue: PictureWords[]): SymbolSearch {
   const entries = catalogue.map(({ picture, name, keywords }) => ({
     found: { picture, name },
     name: spaced(name),
     everything: spaced(`${name} ${keywords.join(' ')}`),
   }))
+  const byName = new Map(entries.map(({ name, found }) => [name, found.picture] as const).reverse())
 
-  return (query) => {
+  function find(query: string) {
     const whole = spaced(query)
     const starts = whole.split(' ').flatMap((word) => (word ? ` ${word}` : []))
     const closeness = ({ name, everything }: (typeof entries)[number]) =>
@@ -33,6 +39,8 @@ export function createSymbolSearch(catalogue: PictureWords[]): SymbolSearch {
     for (const { found } of ranked) if (!best.has(found.picture)) best.set(found.picture, found)
     return [...best.values()]
   }
+
+  return { find, named: (text) => byName.get(spaced(text)) ?? null }
 }
 
 function spaced(text: string) {

@@ -111,7 +111,7 @@ export const actions: Drawings = {
     ball(50, 50, 16),
     shape('M36 43Q52 42 60 62L65 55Q58 37 42 36Z', WHITE),
   ],
-  is: [circle(36, 36, 29, WHITE), box(19, 24, 34, 9, LIME), box(19, 39, 34, 9, LIME)],
+  is: [box(11, 20, 50, 12, LIME), box(11, 40, 50, 12, LIME)],
   am: [person(22, 26, { size: 1.3 }), box(46, 28, 22, 7, LIME), box(46, 40, 22, 7, LIME)],
   are: [
     person(30, 19, { size: 0.9, shirt: PURPLE, longHair: true }),

@@ -95,10 +95,7 @@ export const joiners: Drawings = {
     bentArrow('M36 66V56L49 38', 49, 38, -55, LIME),
     stroke('M36 56L27 43.5', LIME, 4),
   ],
-  not: [
-    circle(36, 36, 26, WHITE),
-    band('M10 36A26 26 0 0 1 62 36A26 26 0 0 1 10 36M18 18L54 54', RED, 6),
-  ],
+  not: [box(20, 20, 32, 32, BLUE), band('M10 62L62 10', RED, 7)],
   again: [bentArrow('M58 44A23 23 0 1 1 50 19', 50, 19, 42, BLUE), ball(36, 37, 8)],
 }
 

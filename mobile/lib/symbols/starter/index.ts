@@ -1,5 +1,6 @@
 import { type Language, LANGUAGES } from '@/lib/profile'
 import { emojiPicture, type Picture } from '../picture'
+import type { PictureWords } from '../picture-pack'
 import type { Page, PageSet, Tile, WordClass } from '../tile'
 import { actions, describing, little, start } from './core'
 import { body, care, feelings } from './health'
@@ -36,7 +37,7 @@ const TOPICS = {
   little: [little, 'and | little | Little words | Palabras cortas | Petits mots | Kleine Wörter'],
 }
 
-const START = 'start | little | Start | Inicio | Début | Start'
+const START = 'start | little | Core words | Palabras básicas | Mots de base | Kernwörter'
 const ALL_TOPICS = 'topics | little | Topics | Temas | Thèmes | Themen'
 
 const UNCHANGED = { followsLanguage: true, deletedAt: null }
@@ -60,6 +61,13 @@ export function starterSet(language: Language): PageSet {
       ...topics.flatMap(([key, [table]]) => readTable(key, table, language)),
     ],
   }
+}
+
+/** Our drawings have no words but these, and "Mum" finds a picture that is named "woman". */
+export function starterPictureWords(language: Language): PictureWords[] {
+  return starterSet(language).tiles.flatMap(({ picture, label }) =>
+    picture ? { picture, name: label, keywords: [] } : []
+  )
 }
 
 function readPage(key: string, heading: string, language: Language): Page {

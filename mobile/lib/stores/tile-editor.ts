@@ -1,0 +1,123 @@
+import { listTiles } from '@/db/symbol-tiles'
+import {
+  blankPage,
+  blankTile,
+  moveTile,
+  type Place,
+  reviseTile,
+  type TileChange,
+} from '@/lib/symbols/edits'
+import type { PhotoSource } from '@/lib/symbols/photos'
+import { photoPath, photoPathOf, type Picture } from '@/lib/symbols/picture'
+import type { Page, Tile } from '@/lib/symbols/tile'
+import { allTiles, freePositions } from '@/lib/symbols/vocabulary'
+import { defineStore } from './app'
+import { NOTICE_MS, noticeStore } from './notices'
+import { type PictureServices, pictureStore } from './pictures'
+import { profileStore } from './profile'
+import { symbolStore } from './symbols'
+
+/** Each gives null or false when nothing was stored, and the user has then been told why. */
+type TileEditorState = {
+  addTile(place: Place, label: string): Promise<Tile | null>
+  /** The page gets a tile for each label, and a tile on the Topics page. */
+  addPage(name: string, labels?: string[]): Promise<Page | null>
+  revise(tile: Tile, change: TileChange): Promise<boolean>
+  setPicture(tile: Tile, picture: Picture | null): Promise<boolean>
+  setPhoto(tile: Tile, source: PhotoSource): Promise<boolean>
+  move(tile: Tile, to: Place): Promise<boolean>
+  removeTile(tile: Tile): Promise<boolean>
+  removePage(page: Page): Promise<boolean>
+}
+
+export const tileEditorStore = defineStore<TileEditorState, PictureServices>((app) => () => {
+  const { photos, newId } = app.services
+  const symbols = symbolStore(app).getState
+  const { show } = noticeStore(app).getState()
+
+  /** A new tile takes the picture of its word, and the colour that this picture has elsewhere. */
+  async function openStyles() {
+    const { language } = profileStore(app).getState().profile
+    const { openSearch } = pictureStore(app).getState()
+    const search = await openSearch(language).catch(() => null)
+    const classes = new Map(
+      allTiles(symbols().vocabulary)
+        .filter((tile) => tile.spokenText !== '')
+        .map(({ picture, wordClass }) => [picture, wordClass] as const)
+        .reverse()
+    )
+    return (label: string) => {
+      const picture = search?.named(label) ?? null
+      return { label, picture, wordClass: (picture && classes.get(picture)) ?? 'thing' }
+    }
+  }
+
+  async function photosInUse() {
+    return new Set((await listTiles(app.db)).flatMap((tile) => photoPathOf(tile.picture) ?? []))
+  }
+
+  /** A photo that the work leaves unused is removed once Undo is past. If that fails, it stays. */
+  function tidyingPhotos(work: () => Promise<boolean>) {
+    const before = photosInUse().catch(() => [])
+    async function tidy() {
+      const kept = await photosInUse()
+      for (const path of await before) if (!kept.has(path)) await photos.remove(path)
+    }
+    return work().finally(() => setTimeout(() => tidy().catch(() => undefined), 2 * NOTICE_MS))
+  }
+
+  function revise(tile: Tile, change: TileChange) {
+    return symbols().save({ tiles: [reviseTile(tile, change)] })
+  }
+
+  async function setPicture(tile: Tile, picture: Picture | null) {
+    const saved = await tidyingPhotos(() => revise(tile, { picture }))
+    if (saved && photoPathOf(tile.picture)) {
+      show({ text: app.i18n.t('symbols:picture.replaced'), undo: () => void revise(tile, {}) })
+    }
+    return saved
+  }
+
+  function refusePhoto(reason: 'denied' | 'failed') {
+    show({ text: app.i18n.t(`symbols:picture.${reason}`), tone: 'error' })
+    return false
+  }
+
+  return {
+    revise,
+    setPicture,
+    async addTile(place, label) {
+      const tile = reviseTile(blankTile(newId(), place), (await openStyles())(label))
+      return (await symbols().save({ tiles: [tile] })) ? tile : null
+    },
+    async addPage(name, labels = []) {
+      const style = await openStyles()
+      const page = blankPage(newId(), name)
+      const free = freePositions({ page, cells: new Map() })
+      const tiles = labels.map((label) =>
+        reviseTile(
+          blankTile(newId(), { pageId: page.id, position: free.next().value }),
+          style(label)
+        )
+      )
+      return (await symbols().addPages({ pages: [page], tiles }, style(name).picture)) ? page : null
+    },
+    async setPhoto(tile, source) {
+      try {
+        const picked = await photos.pick(source)
+        if (picked === 'cancelled') return false
+        if (picked === 'denied') return refusePhoto(picked)
+        const path = photoPath(newId(), picked.extension)
+        await photos.write(path, picked.bytes)
+        const saved = await setPicture(tile, `photo:${path}`)
+        if (!saved) await photos.remove(path)
+        return saved
+      } catch {
+        return refusePhoto('failed')
+      }
+    },
+    move: (tile, to) => symbols().save({ tiles: moveTile(symbols().vocabulary, tile, to) }),
+    removeTile: (tile) => tidyingPhotos(() => symbols().removeTile(tile)),
+    removePage: (page) => tidyingPhotos(() => symbols().removePage(page)),
+  }
+})

@@ -1,0 +1,62 @@
+import fc from 'fast-check'
+import { expect, test } from 'vitest'
+import { SYMBOL_SIZES } from '@/lib/profile'
+import { blankPage, blankTile } from '@/lib/symbols/edits'
+import { divideGrid, openScreen } from '@/lib/symbols/grid'
+
+const SEEDED = { seed: 6, numRuns: 150 }
+const side = fc.integer({ min: 1, max: 14 })
+const areas = fc.record({
+  width: fc.integer({ min: 300, max: 1300 }),
+  height: fc.integer({ min: 110, max: 900 }),
+})
+const sizes = fc.constantFrom(...SYMBOL_SIZES)
+const boards = fc
+  .tuple(side, side, fc.uniqueArray(fc.nat(250), { minLength: 1, maxLength: 40 }))
+  .map(([rows, columns, positions]) => ({
+    page: { ...blankPage('page', 'Page'), rows, columns },
+    cells: new Map(
+      positions.map((position) => [
+        position,
+        blankTile(`${position}`, { pageId: 'page', position }),
+      ])
+    ),
+  }))
+
+function cellsSeen(board, area, size) {
+  const { count } = openScreen(board, area, size, 0)
+  return Array.from({ length: count }, (_, turns) => openScreen(board, area, size, turns)).flatMap(
+    ({ rows, cell }) =>
+      rows.flatMap((tiles, row) =>
+        tiles.flatMap((tile, column) => (tile ? { id: tile.id, row, column, cell } : []))
+      )
+  )
+}
+
+test('every tile of any board shows exactly once, in a cell of 48 points or more', () => {
+  fc.assert(
+    fc.property(boards, areas, sizes, (board, area, size) => {
+      const { tiles, key } = divideGrid(area, size)
+      const seen = cellsSeen(board, tiles, size)
+      expect(seen.map(({ id }) => id).sort()).toEqual([...board.cells.keys()].map(String).sort())
+      for (const { width, height } of [key, seen[0].cell]) {
+        expect(Math.min(width, height)).toBeGreaterThanOrEqual(48)
+      }
+    }),
+    SEEDED
+  )
+})
+
+test('hiding, deleting or adding a tile moves no other', () => {
+  fc.assert(
+    fc.property(boards, areas, sizes, (board, area, size) => {
+      const [first, ...rest] = board.cells
+      const others = cellsSeen(board, area, size).filter(({ id }) => id !== first[1].id)
+      const hidden = [first[0], { ...first[1], hidden: true }]
+      for (const cells of [rest, [hidden, ...rest]]) {
+        expect(cellsSeen({ ...board, cells: new Map(cells) }, area, size)).toEqual(others)
+      }
+    }),
+    SEEDED
+  )
+})

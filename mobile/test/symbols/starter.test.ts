@@ -1,0 +1,109 @@
+import { Resvg } from '@resvg/resvg-js'
+import { colord, extend } from 'colord'
+import a11y from 'colord/plugins/a11y'
+import { describe, expect, test } from 'vitest'
+import { LANGUAGES } from '@/lib/profile'
+import { pictureStore } from '@/lib/stores/pictures'
+import { WORD_CLASS_COLOURS } from '@/lib/symbols/colours'
+import { illustrate, pictureForText } from '@/lib/symbols/illustrate'
+import { openPicturePack } from '@/lib/symbols/picture-pack'
+import { starterSet } from '@/lib/symbols/starter'
+import { START_PAGE_ID } from '@/lib/symbols/starter/ids'
+import { tileSchema } from '@/lib/symbols/tile'
+import { buildVocabulary } from '@/lib/symbols/vocabulary'
+import { THEMES } from '@/lib/theme'
+import { openSymbolApp, readPicturePack } from './symbol-app'
+
+const pack = openPicturePack(await readPicturePack())
+const build = (language) => buildVocabulary(starterSet(language), { pages: [], tiles: [] })
+
+describe.each(LANGUAGES)('the starter set in %s', (language) => {
+  const { tiles } = starterSet(language)
+
+  test('says at least 400 different things, each tile in a cell of its own', () => {
+    tiles.forEach((tile) => tileSchema.parse(tile))
+    expect(new Set(tiles.map((tile) => tile.spokenText)).size).toBeGreaterThan(400)
+    expect(new Set(tiles.map((tile) => tile.id)).size).toBe(tiles.length)
+    expect(build(language).displaced).toEqual([])
+  })
+
+  test('has no label twice on a page', () => {
+    const places = tiles.map((tile) => `${tile.pageId} ${tile.label}`)
+    expect(places.filter((place, index) => places.indexOf(place) !== index)).toEqual([])
+  })
+})
+
+describe('pictures', () => {
+  const { tiles } = starterSet('en')
+
+  test('every starter tile has one in the pack, and no page shows one twice', () => {
+    expect(tiles.filter((tile) => !pack.svg(tile.picture)).map((tile) => tile.id)).toEqual([])
+    expect(new Set(tiles.map((tile) => `${tile.pageId} ${tile.picture}`)).size).toBe(tiles.length)
+  })
+
+  test('any two core words differ in half of their drawn pixels, at the size of a small tile', () => {
+    const options = { fitTo: { mode: 'width', value: 32 }, font: { loadSystemFonts: false } }
+    const drawn = tiles
+      .filter((tile) => tile.pageId === START_PAGE_ID)
+      .map(({ label, picture }) => {
+        const { pixels } = new Resvg(Buffer.from(pack.svg(picture)), options).render()
+        const coarse = (at) => (pixels[at + 3] < 128 ? 0 : pixels.readUInt32BE(at) & 0x80808080)
+        return { label, colours: Array.from({ length: 32 * 32 }, (_, at) => coarse(at * 4)) }
+      })
+    const alike = drawn.flatMap((a, index) =>
+      drawn.slice(index + 1).flatMap((b) => {
+        const inked = a.colours.filter((colour, at) => colour || b.colours[at]).length
+        const differing = a.colours.filter((colour, at) => colour !== b.colours[at]).length
+        return differing < inked / 2 ? `${a.label} and ${b.label}` : []
+      })
+    )
+    expect(alike).toEqual([])
+  })
+
+  test('labels keep a contrast of 4.5 on every word class, in every theme', () => {
+    extend([a11y])
+    for (const [theme, colours] of Object.entries(WORD_CLASS_COLOURS)) {
+      for (const colour of Object.values(colours)) {
+        expect(colord(THEMES[theme].ink).contrast(colour)).toBeGreaterThanOrEqual(4.5)
+      }
+    }
+  })
+
+  test.each([
+    ['en', 'want', 'drawing:want'],
+    ['en', ' PENGU ', 'emoji:1F427'],
+    ['en', 'aubergine', 'emoji:1F346'],
+    ['en', 'eggplant', 'emoji:1F346'],
+    ['es', 'pinguino', 'emoji:1F427'],
+    ['fr', 'oeuf', 'emoji:1F373'],
+    ['de', 'FUSSBALL', 'emoji:26BD'],
+    ['en', 'girl dark skin tone', 'emoji:1F467-1F3FF'],
+  ])('a search in %s for "%s" gives %s first', async (language, query, picture) => {
+    const { app } = await openSymbolApp()
+    const search = await pictureStore(app).getState().openSearch(language)
+    expect(search.find(query)[0].picture).toBe(picture)
+  })
+})
+
+describe('pictures beside words', () => {
+  const { vocabulary } = build('en')
+
+  test('the longest phrase wins, and an unknown word keeps its text', () => {
+    const segments = illustrate('Thank you, Zed! I need the toilet', vocabulary)
+    expect(segments.map(({ text, picture }) => [text, picture])).toEqual([
+      ['Thank you,', 'drawing:thanks'],
+      ['Zed!', null],
+      ['I need the toilet', 'emoji:1F6BD'],
+    ])
+  })
+
+  test('a word with two meanings shows the picture that was selected', () => {
+    const chosen = new Map([['drink', 'emoji:1F95B']])
+    expect(illustrate('drink', vocabulary, chosen)[0].picture).toBe('emoji:1F95B')
+  })
+
+  test('a phrase is shown by the thing that it names', () => {
+    expect(pictureForText('I want water please', vocabulary)).toBe('emoji:1F4A7')
+    expect(pictureForText('Zed', vocabulary)).toBeNull()
+  })
+})

@@ -1,0 +1,36 @@
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { noticeStore } from '@/lib/stores/notices'
+import { symbolStore } from '@/lib/stores/symbols'
+import { tileEditorStore } from '@/lib/stores/tile-editor'
+import { allTiles } from '@/lib/symbols/vocabulary'
+import { createMemoryPhotos } from '../support/memory-photos'
+import { createTestDevice } from '../support/test-app'
+
+export const readPicturePack = () => readFile(join(__dirname, '../../assets/pictures.zip'))
+
+export async function openSymbolApp() {
+  const photos = createMemoryPhotos()
+  const device = await createTestDevice({ photos, readPicturePack })
+
+  async function launch() {
+    const app = await device.launch()
+    const symbols = symbolStore(app).getState
+    await symbols().reload()
+    const tiles = () => allTiles(symbols().vocabulary)
+    return {
+      app,
+      device,
+      photos,
+      symbols,
+      tiles,
+      launch,
+      editor: tileEditorStore(app).getState(),
+      notice: () => noticeStore(app).getState().notice,
+      tile: (label: string) => tiles().find((tile) => tile.label === label)!,
+      page: (key: string) => symbols().vocabulary.boards.get(`starter:${key}`)!.page,
+    }
+  }
+
+  return launch()
+}
