@@ -1,4 +1,4 @@
-import { BED_STEP_PERCENT } from '../../relay-server/src/adapters/bed-rules'
+import { BED_STEP_PERCENT, BED_STEPS } from '../../relay-server/src/adapters/bed-rules'
 import { AssistantError } from '../../relay-server/src/adapters/types'
 import {
   actionSchema,
@@ -54,8 +54,8 @@ function change(state: DeviceState, { action, value }: Command): Partial<DeviceS
   if (action === 'stop') return {}
   if (action === 'brightness' || action === 'speed') return { [action]: value, power: value > 0 }
   if (value !== null) return { [action]: value }
-  const end = action.endsWith('head') ? 'head' : 'feet'
-  const step = action.startsWith('raise') ? BED_STEP_PERCENT : -BED_STEP_PERCENT
+  const { end, up } = BED_STEPS[action]
+  const step = up ? BED_STEP_PERCENT : -BED_STEP_PERCENT
   return { [end]: Math.min(100, Math.max(0, (state[end] ?? 0) + step)) }
 }
 

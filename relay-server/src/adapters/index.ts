@@ -1,6 +1,6 @@
 import type { Language, QuickTopic } from '../contract/assistant'
 import { isBedStep, type Command, type Device } from '../contract/home'
-import { refuseLateStep } from './bed-rules'
+import { BED_STEPS, refuseLateStep } from './bed-rules'
 import { recite } from './collection'
 import type { Headlines } from './headlines'
 import { readBedAction, readTopic } from './phrases'
@@ -8,7 +8,7 @@ import { REPLIES } from './replies'
 import {
   AssistantError,
   type Answer,
-  type BedCommand,
+  type BedWish,
   type HomeProvider,
   type Household,
   type Hub,
@@ -31,14 +31,14 @@ export function createAssistant({ hub, headlines, nextTurn }: AssistantParts): H
     if (!household.credentials) return { replyText: replies.noHome }
 
     const action = readBedAction(text)
-    const beds = action ? (await hub.listDevices(household)).filter(isBed) : []
+    const beds = (await hub.listDevices(household)).filter(({ kind }) => kind === 'bed')
     const [bed] = beds
     if (action === 'stop' && bed) return stopBeds(household, beds, context)
-    if (action && bed && beds.length === 1) {
-      return moveBed(household, { endpointId: bed.endpointId, action, value: null }, context)
-    }
 
-    const heard = await hub.converse(household, text, context)
+    const heard =
+      action && bed && beds.length === 1
+        ? { bed, action }
+        : await hub.converse(household, text, context)
     if (typeof heard === 'object') return moveBed(household, heard, context)
     if (heard) return { replyText: heard }
     if (action) return { replyText: bed ? replies.whichBed : replies.noBed }
@@ -67,10 +67,15 @@ export function createAssistant({ hub, headlines, nextTurn }: AssistantParts): H
     return titles.length > 0 ? [replies.headlines, ...titles].join(' ') : replies.newsUnavailable
   }
 
-  async function moveBed(household: Household, step: BedCommand, context: RequestContext) {
-    await command(household, step, context)
-    const replyText = REPLIES[context.language][step.action]
-    return step.action === 'stop' ? { replyText } : { replyText, movedBed: step.endpointId }
+  async function moveBed(household: Household, wish: BedWish, context: RequestContext) {
+    const { bed, action } = wish
+    if (action === 'stop') return stopBeds(household, [bed], context)
+    const replies = REPLIES[context.language]
+    const { end, up } = BED_STEPS[action]
+    await command(household, { endpointId: bed.endpointId, action, value: null }, context)
+    return bed.state[end] === (up ? 100 : 0)
+      ? { replyText: replies.bedAtLimit }
+      : { replyText: replies[action], movedBed: bed.endpointId }
   }
 
   async function stopBeds(household: Household, beds: Device[], context: RequestContext) {
@@ -98,10 +103,6 @@ export function createAssistant({ hub, headlines, nextTurn }: AssistantParts): H
     finishSignIn: (pending, code) => hub.finishSignIn(pending, code),
     close: () => hub.close(),
   }
-}
-
-function isBed(device: Device) {
-  return device.kind === 'bed'
 }
 
 function ignoreHomeTrouble(error: unknown): undefined {

@@ -1,7 +1,8 @@
 import { QUICK_TOPICS, type Language, type QuickTopic } from '../contract/assistant'
-import type { BedCommand } from './types'
+import type { BedWish } from './types'
+import { createLexicon, wordsOf } from './words'
 
-/** Words by meaning, in lower case and without accents. A `filler` word changes no meaning. */
+/** Words by meaning. A `filler` word changes no meaning. */
 type Vocabulary<Meaning extends string> = Record<Language, Record<Meaning | 'filler', string>>
 
 const readTopicWords = createReader<QuickTopic>({
@@ -77,7 +78,7 @@ const readBedWords = createReader<'raise' | 'lower' | 'stop' | 'head' | 'feet' |
     lower: 'runter herunter tiefer runterfahren absenken senken senke',
     stop: 'stopp stop stoppe stoppen halt anhalten',
     head: 'kopf kopfteil kopfende',
-    feet: 'fuße fusse fußteil fussteil fußende fussende beine',
+    feet: 'füße fußteil fußende beine',
     bed: 'bett betts bettes',
     filler: 'bitte das den des die etwas fahr fahre mein meine meinen stell stelle vom',
   },
@@ -91,7 +92,7 @@ export function readTopic(text: string): QuickTopic | undefined {
 }
 
 /** What the whole text asks a bed to do. With no end named, it means the head. */
-export function readBedAction(text: string): BedCommand['action'] | undefined {
+export function readBedAction(text: string): BedWish['action'] | undefined {
   const meanings = readBedWords(text)
   if (meanings.has('stop')) return 'stop'
   if (meanings.has('raise') === meanings.has('lower')) return undefined
@@ -102,18 +103,10 @@ export function readBedAction(text: string): BedCommand['action'] | undefined {
 
 /** One unknown word leaves a text with no meaning, so a "don't" or a "later" is never skipped. */
 function createReader<Meaning extends string>(vocabulary: Vocabulary<Meaning>) {
-  const languages = Object.values(vocabulary).map(
-    (groups) =>
-      new Map(
-        Object.entries<string>(groups).flatMap(([meaning, words]) =>
-          words.split(/\s+/).map((word) => [word, meaning as Meaning] as const)
-        )
-      )
-  )
+  const lexicons = Object.values(vocabulary).map((lists) => createLexicon(lists))
   return (text: string) => {
-    const plain = text.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '')
-    const words = plain.match(/[^\s\p{P}]+/gu) ?? []
-    const known = languages.find((meanings) => words.every((word) => meanings.has(word)))
+    const words = wordsOf(text)
+    const known = lexicons.find((lexicon) => words.every((word) => lexicon.has(word)))
     return new Set(words.map((word) => known?.get(word)))
   }
 }

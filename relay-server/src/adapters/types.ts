@@ -1,7 +1,7 @@
 import type { Agent as HttpAgent } from 'node:http'
 import type { Agent as HttpsAgent } from 'node:https'
 import type { AssistantErrorCode, Language, QuickTopic } from '../contract/assistant'
-import type { Command, Device } from '../contract/home'
+import type { BedStepAction, Command, Device } from '../contract/home'
 
 /** One instance serves every household. Each call settles within its own time limit. */
 export interface AssistantProvider {
@@ -25,13 +25,13 @@ export interface HomeProvider extends AssistantProvider {
 export interface Hub extends Omit<HomeProvider, 'ask'> {
   /**
    * Answers or carries out free text, or gives undefined when it does not understand it.
-   * It moves no bed: such text comes back as the command that it stands for.
+   * It moves no bed: such text comes back as a wish, for the caller to turn into one step.
    */
   converse(
     household: Household,
     text: string,
     context: RequestContext
-  ): Promise<string | BedCommand | undefined>
+  ): Promise<string | BedWish | undefined>
   /** Gives undefined when the home has nothing to say on the topic. */
   tell(
     household: Household,
@@ -40,7 +40,10 @@ export interface Hub extends Omit<HomeProvider, 'ask'> {
   ): Promise<string | undefined>
 }
 
-export type BedCommand = Extract<Command, { value: null }>
+export interface BedWish {
+  bed: Device
+  action: BedStepAction | 'stop'
+}
 
 export interface Household {
   id: string

@@ -1,0 +1,135 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import type { BedStepAction } from '../../contract/home'
+import { BED_STEP_MS, BED_STEPS, refuseLateStep } from '../bed-rules'
+import { AssistantError, type Household, type RequestContext } from '../types'
+import { motorOf, partsOf, type Bed } from './beds'
+import { deadlineOf, fromNow, REPLY_LIMIT_MS, settleBy } from './deadline'
+import { isAvailable, serviceCall, type Entity } from './entity'
+import { confirm, type Home } from './home'
+import { canSeek, canStop, isRunning, oneStepFrom, positionOf, readingOf, seekCall } from './motor'
+
+const STOP_REPEAT_MS = 500
+const SHUTDOWN_LIMIT_MS = 3000
+/** By then a motor has reached its end. */
+const STOP_PATIENCE_MS = 30_000
+
+/** A bed in one household's home. */
+export interface BedSite {
+  household: Household
+  home: Home
+  bed: Bed
+}
+
+interface Step {
+  motorId: string
+  /** Aborts when the user stops the bed. */
+  stopped: AbortController
+  site: BedSite
+}
+
+/** Makes one bounded step at a time for each bed. */
+export function createBedDriver(reach: (household: Household) => Promise<Home>) {
+  const steps = new Map<string, Step>()
+  const keyOf = ({ household, bed }: BedSite) => `${household.id} ${bed.endpointId}`
+
+  /** Resolves once the bed is seen to move. The rest of the step is watched in the background. */
+  async function step(site: BedSite, action: BedStepAction, context: RequestContext) {
+    const { home, bed } = site
+    const { end, up } = BED_STEPS[action]
+    const motor = motorOf(home, bed, end)
+    if (motor && !isAvailable(motor)) throw new AssistantError('device_unavailable')
+    if (!motor || !(canSeek(motor) || canStop(motor))) {
+      throw new AssistantError('unsupported_command')
+    }
+    const key = keyOf(site)
+    if (steps.has(key) || partsOf(home, bed).some(isRunning)) throw new AssistantError('bed_moving')
+    if (positionOf(motor) === (up ? 100 : 0)) return
+
+    refuseLateStep(context)
+    const current = { site, motorId: motor.entity_id, stopped: new AbortController() }
+    const move = canSeek(motor) ? seek : runBriefly
+    const { begun, ended } = move(current, motor, up, deadlineOf(context))
+    steps.set(key, current)
+    void ended.catch(() => {}).then(() => steps.get(key) === current && steps.delete(key))
+    await begun.catch((error) => {
+      if (!current.stopped.signal.aborted) throw error
+    })
+  }
+
+  function seek({ site, stopped }: Step, motor: Entity, up: boolean, deadline: number) {
+    const { home } = site
+    const target = oneStepFrom(motor, up)
+    const now = () => home.entities.get(motor.entity_id) ?? motor
+    const covered = () => (readingOf(now()) - readingOf(motor)) / (target - readingOf(motor))
+    const call = home.socket.act(seekCall(motor, target), deadline)
+    const begun = confirm(home, call, () => isRunning(now()) || covered() > 0, deadline)
+    const ended = begun.then(
+      // Beds come to rest a little short of their mark.
+      () => home.until(() => !isRunning(now()) && covered() >= 0.5, fromNow(REPLY_LIMIT_MS)),
+      // An unconfirmed step may still be on its way, so a stop follows it.
+      () => (stopped.signal.aborted ? undefined : halt(site))
+    )
+    return { begun, ended }
+  }
+
+  function runBriefly({ site, stopped }: Step, motor: Entity, up: boolean, deadline: number) {
+    const { home, bed } = site
+    const call = home.socket.act(serviceCall(motor, up ? 'open_cover' : 'close_cover'), deadline)
+    const ended = sleep(BED_STEP_MS, site, { signal: stopped.signal }).then(halt)
+    // Some such motors report nothing, and then the two answers are all that there is.
+    const running = home.until(() => partsOf(home, bed).some(isRunning), deadline)
+    return { begun: Promise.race([running, Promise.all([call, ended])]), ended }
+  }
+
+  /** A stop is the one call that is safe to repeat, so it is sent until the bed takes it. */
+  async function halt({ household, home, bed }: BedSite, motorId?: string) {
+    const giveUpAt = fromNow(STOP_PATIENCE_MS)
+    for (let line = Promise.resolve(home); ; line = reach(household)) {
+      try {
+        // Reaching again closes a dead line, which ends the wait for an answer on it.
+        const [, fresh] = await Promise.all([sendStop(await line, bed, motorId), reach(household)])
+        return fresh
+      } catch (error) {
+        if (!mayPass(error) || performance.now() > giveUpAt) throw error
+        await sleep(STOP_REPEAT_MS, undefined, { ref: false })
+      }
+    }
+  }
+
+  async function stop(site: BedSite, deadline: number) {
+    const current = steps.get(keyOf(site))
+    current?.stopped.abort()
+    steps.delete(keyOf(site))
+    const home = await settleBy(deadline, halt(site, current?.motorId), 'device_no_response')
+    await home.until(() => !partsOf(home, site.bed).some(isRunning), deadline)
+    return home
+  }
+
+  /** Stops every step under way, or one household's, while a connection is still there. */
+  async function stopSteps(only?: Household) {
+    const deadline = fromNow(SHUTDOWN_LIMIT_MS)
+    const sites = [...steps.values()].map(({ site }) => site)
+    const chosen = sites.filter(({ household }) => !only || household.id === only.id)
+    await Promise.allSettled(chosen.map((site) => stop(site, deadline)))
+  }
+
+  return { step, stop, stopSteps }
+}
+
+async function sendStop(home: Home, bed: Bed, steppingId?: string) {
+  const parts = partsOf(home, bed).filter(isAvailable)
+  if (parts.length === 0) throw new AssistantError('device_unavailable')
+  const calls = parts.flatMap((part) => {
+    if (bed.parts.get(part.entity_id) === 'stop') return serviceCall(part, 'press')
+    return canStop(part) ? serviceCall(part, 'stop_cover') : []
+  })
+  // A bed with no stop of its own is sent to where it now is.
+  const stepping = parts.find((part) => part.entity_id === steppingId && canSeek(part))
+  if (calls.length === 0 && stepping) calls.push(seekCall(stepping, readingOf(stepping)))
+  await Promise.all(calls.map((call) => home.socket.act(call, fromNow(REPLY_LIMIT_MS))))
+}
+
+function mayPass(error: unknown) {
+  const lasting = ['link_expired', 'not_permitted', 'unsupported_command']
+  return error instanceof AssistantError && !lasting.includes(error.code)
+}

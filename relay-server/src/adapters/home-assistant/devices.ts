@@ -1,0 +1,84 @@
+import type { Command, Device, DeviceKind, DeviceState } from '../../contract/home'
+import { AssistantError } from '../types'
+import { controlsOf, type Setting } from './controls'
+import { domainOf, isAvailable, nameOf, serviceCall, type Entity } from './entity'
+import { confirm, type Home, type HomeView } from './home'
+import { meaningsIn } from './names'
+import type { Entry } from './registry'
+
+export type Change = Pick<Extract<Command, { action: Setting }>, 'action' | 'value'>
+
+const RISKY_DOMAINS = ['lock', 'alarm_control_panel', 'siren', 'valve', 'cover']
+const BED_PARTS = ['bed', 'back', 'head', 'legs', 'feet'] as const
+
+/** Undefined for anything that the user may not command. Beds are found in beds.ts. */
+export function findDevice(home: HomeView, entityId: string): Device | undefined {
+  const entity = home.entities.get(entityId)
+  const entry = home.registry.get(entityId)
+  if (!entity || entry?.hidden || entry?.exposed === false) return undefined
+  const controls = controlsOf(entity)
+  if (controls.size === 0 || isRiskySwitch(entity, entry)) return undefined
+
+  const { percentage_step, source_list } = entity.attributes
+  const state: DeviceState = {
+    available: isAvailable(entity),
+    ...Object.fromEntries([...controls].map(([name, control]) => [name, control.read(entity)])),
+    ...(controls.has('speed') && { speedStep: percentage_step }),
+    ...(controls.has('source') && { sources: source_list }),
+  }
+  return {
+    endpointId: entityId,
+    name: nameOf(entity),
+    room: entry?.room ?? '',
+    kind: kindOf(entity),
+    capabilities: [...controls.keys()],
+    state,
+  }
+}
+
+export async function changeDevice(home: Home, entityId: string, change: Change, deadline: number) {
+  const entity = home.entities.get(entityId)
+  const before = findDevice(home, entityId)
+  if (!entity || !before) throw new AssistantError('device_not_found')
+  if (!before.state.available) throw new AssistantError('device_unavailable')
+  const control = controlsOf(entity).get(change.action)
+  const unlisted = typeof change.value === 'string' && !before.state.sources?.includes(change.value)
+  if (!control || unlisted) throw new AssistantError('unsupported_command')
+
+  const call = home.socket.act(serviceCall(entity, ...control.call(change.value)), deadline)
+  await confirm(home, call, () => hasTakenEffect(home, before, change), deadline)
+  return findDevice(home, entityId) ?? before
+}
+
+export function hasTakenEffect(home: HomeView, before: Device, { action, value }: Change) {
+  const state = findDevice(home, before.endpointId)?.state
+  // Many TVs leave the network as they turn off.
+  const mayVanish = before.kind === 'tv' && action === 'power'
+  if (!state || !(state.available || mayVanish)) return false
+  if (typeof value !== 'number') return state[action] === value
+  if (action !== 'volume' && (value === 0 || !state.power)) return value === 0 && !state.power
+
+  // A device snaps to its own levels, so a move to the nearest of them counts.
+  const level = Number(state[action])
+  const notch = state.speedStep ?? 1
+  const gap = Math.abs(level - value)
+  const sameNotch = Math.ceil((level - 1) / notch) === Math.ceil((value - 1) / notch)
+  return gap <= 1 || sameNotch || (level !== before.state[action] && gap < Math.max(7, notch))
+}
+
+function kindOf(entity: Entity): DeviceKind {
+  const domain = domainOf(entity.entity_id)
+  if (domain === 'light' || domain === 'fan') return domain
+  if (domain !== 'media_player') return 'other'
+  const isScreen = ['tv', 'projector'].includes(entity.attributes.device_class ?? '')
+  return isScreen || meaningsIn(nameOf(entity)).has('tv') ? 'tv' : 'speaker'
+}
+
+/** A bare relay can open a garage or run a bed's motor without end. */
+function isRiskySwitch(entity: Entity, entry?: Entry) {
+  if (domainOf(entity.entity_id) !== 'switch') return false
+  if (RISKY_DOMAINS.some((domain) => entry?.appliance?.domains.has(domain))) return true
+  const name = meaningsIn(nameOf(entity))
+  if (name.has('lamp')) return false
+  return name.has('barrier') || (name.has('direction') && BED_PARTS.some((part) => name.has(part)))
+}

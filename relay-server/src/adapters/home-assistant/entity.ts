@@ -1,0 +1,66 @@
+import { z } from 'zod'
+import type { Message } from './socket'
+
+// Integrations report what they like, so an odd attribute counts as absent.
+const number = z.number().optional().catch(undefined)
+const text = z.string().optional().catch(undefined)
+const flag = z.boolean().optional().catch(undefined)
+const texts = z.array(z.string()).optional().catch(undefined)
+
+export const entitySchema = z.object({
+  entity_id: z.string(),
+  state: z.string(),
+  attributes: z.object({
+    friendly_name: text,
+    device_class: text,
+    supported_features: number,
+    supported_color_modes: texts,
+    brightness: number,
+    percentage: number,
+    percentage_step: number,
+    oscillating: flag,
+    volume_level: number,
+    is_volume_muted: flag,
+    source: text,
+    source_list: texts,
+    current_position: number,
+    min: number,
+    max: number,
+    step: number,
+    unit_of_measurement: text,
+    temperature: number,
+  }),
+})
+export type Entity = z.infer<typeof entitySchema>
+
+export function domainOf(entityId: string) {
+  return entityId.slice(0, entityId.indexOf('.'))
+}
+
+export function nameOf(entity: Entity) {
+  return entity.attributes.friendly_name ?? entity.entity_id
+}
+
+export function isAvailable(entity: Entity) {
+  return entity.state !== 'unavailable'
+}
+
+/** True when the entity has any of the feature bits. */
+export function supports(entity: Entity, features: number) {
+  return ((entity.attributes.supported_features ?? 0) & features) !== 0
+}
+
+export function toPercent(value: number | undefined, full = 100) {
+  const share = (value ?? NaN) / full
+  return Number.isFinite(share) ? Math.round(100 * Math.min(1, Math.max(0, share))) : undefined
+}
+
+export function serviceCall({ entity_id }: Entity, service: string, data = {}): Message {
+  return {
+    type: 'call_service',
+    domain: domainOf(entity_id),
+    service,
+    target: { entity_id },
+    service_data: data,
+  }
+}

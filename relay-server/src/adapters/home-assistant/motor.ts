@@ -1,0 +1,45 @@
+import { BED_STEP_PERCENT } from '../bed-rules'
+import { domainOf, serviceCall, supports, toPercent, type Entity } from './entity'
+
+// A bed's motor is a cover, or a number in its own unit, such as degrees.
+const COVER = { position: 4, stop: 8 }
+
+export function readingOf(motor: Entity) {
+  return isCover(motor) ? (motor.attributes.current_position ?? NaN) : parseFloat(motor.state)
+}
+
+export function positionOf(motor: Entity) {
+  const { min = 0, max = 100 } = motor.attributes
+  return toPercent(readingOf(motor) - min, max - min)
+}
+
+export function isRunning({ state }: Entity) {
+  return state === 'opening' || state === 'closing'
+}
+
+export function canSeek(motor: Entity) {
+  return positionOf(motor) !== undefined && (!isCover(motor) || supports(motor, COVER.position))
+}
+
+export function canStop(motor: Entity) {
+  return isCover(motor) && supports(motor, COVER.stop)
+}
+
+/** The reading one step away, on the motor's own scale. */
+export function oneStepFrom(motor: Entity, up: boolean) {
+  const { min = 0, max = 100 } = motor.attributes
+  const notch = motor.attributes.step || 1
+  const notches = Math.max(1, Math.floor(((max - min) * BED_STEP_PERCENT) / 100 / notch))
+  const target = Math.round((readingOf(motor) - min) / notch) + (up ? notches : -notches)
+  return Math.min(max, Math.max(min, min + target * notch))
+}
+
+export function seekCall(motor: Entity, reading: number) {
+  return isCover(motor)
+    ? serviceCall(motor, 'set_cover_position', { position: reading })
+    : serviceCall(motor, 'set_value', { value: reading })
+}
+
+function isCover(motor: Entity) {
+  return domainOf(motor.entity_id) === 'cover'
+}

@@ -1,0 +1,77 @@
+import { z } from 'zod'
+import type { Language } from '../../contract/assistant'
+import { REPLIES } from '../replies'
+import type { RequestContext } from '../types'
+import { deadlineOf } from './deadline'
+import { serviceCall, supports, type Entity } from './entity'
+import type { Home } from './home'
+
+const DAILY_FORECAST = 1
+
+const outlookSchema = z.object({
+  condition: z.string().nullish(),
+  temperature: z.number().nullish(),
+  templow: z.number().nullish(),
+})
+type Outlook = z.infer<typeof outlookSchema>
+
+const daysSchema = z.array(outlookSchema.extend({ datetime: z.coerce.date() }))
+const forecastSchema = z.object({
+  response: z.record(z.string(), z.object({ forecast: daysSchema })),
+})
+
+/** Read from the entity, since Assist knows no forecast and no weather is exposed by default. */
+export async function readWeather(home: Home, context: RequestContext) {
+  const stations = [...home.entities.values()].filter(
+    ({ entity_id, attributes }) =>
+      entity_id.startsWith('weather.') &&
+      attributes.temperature !== undefined &&
+      !home.registry.get(entity_id)?.hidden
+  )
+  const station = stations.find((each) => home.registry.get(each.entity_id)?.exposed) ?? stations[0]
+  if (!station) return undefined
+
+  const now = { condition: station.state, temperature: station.attributes.temperature }
+  // The present weather is worth saying even when the forecast fails.
+  const [today, tomorrow] = await readForecast(home, station, deadlineOf(context)).catch(() => [])
+  const outlooks = { now, today, tomorrow }
+  const { language } = context
+  return (['now', 'today', 'tomorrow'] as const)
+    .flatMap((when) => {
+      const outlook = outlooks[when]
+      return outlook ? `${REPLIES[language].weather[when]} ${describe(outlook, language)}.` : []
+    })
+    .join(' ')
+}
+
+/** Today's and tomorrow's, by the home's own clock. */
+async function readForecast({ socket }: Home, station: Entity, deadline: number) {
+  if (!supports(station, DAILY_FORECAST)) return []
+  const call = {
+    ...serviceCall(station, 'get_forecasts', { type: 'daily' }),
+    return_response: true,
+  }
+  const [{ response }, config] = await Promise.all([
+    socket.read(call, forecastSchema, deadline),
+    socket.read({ type: 'get_config' }, z.object({ time_zone: z.string() }), deadline),
+  ])
+  const { format: dayOf } = new Intl.DateTimeFormat('en', { timeZone: config.time_zone })
+  const days = response[station.entity_id]?.forecast ?? []
+  return [Date.now(), Date.now() + 24 * 3_600_000].map((time) =>
+    days.find(({ datetime }) => dayOf(datetime) === dayOf(time))
+  )
+}
+
+function describe({ condition, temperature, templow }: Outlook, language: Language) {
+  const { weather } = REPLIES[language]
+  const skies: Record<string, string> = REPLIES[language].skies
+  const degrees = new Intl.NumberFormat(language, {
+    style: 'unit',
+    unit: 'degree',
+    unitDisplay: 'long',
+    signDisplay: 'negative',
+  })
+  const from = typeof templow === 'number' ? `${Math.round(templow)} ${weather.to} ` : ''
+  const warmth = typeof temperature === 'number' && from + degrees.format(Math.round(temperature))
+  return [skies[condition ?? ''], warmth].filter(Boolean).join(', ')
+}
