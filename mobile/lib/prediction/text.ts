@@ -17,6 +17,11 @@ export function splitSentences(text: string): string[][] {
     .filter((words) => words.length > 0)
 }
 
+/** The text without its first `skipped` words. */
+export function textFromWord(text: string, skipped: number) {
+  return skipped === 0 ? text : text.slice([...text.matchAll(WORD)][skipped].index)
+}
+
 /** The finished words of the last sentence, and the letters of the word that is being typed. */
 export function splitAtCaret(before: string) {
   const sentence = before.split(SENTENCE_BREAK).pop() ?? ''
@@ -45,4 +50,15 @@ export function searchKey(text: string) {
 
 export function capitalise(word: string) {
   return word.charAt(0).toUpperCase() + word.slice(1)
+}
+
+export type Word = { text: string; identity: string; key: string }
+
+export function wordOf(text: string): Word {
+  return { text, identity: lowerCase(text), key: searchKey(text) }
+}
+
+/** Several words as one, with their punctuation left out of the identity and the key. */
+export function phraseOf(text: string): Word {
+  return { ...wordOf(splitWords(text).join(' ')), text }
 }
