@@ -1,0 +1,61 @@
+import type { LearnedWord, Lesson, NGram } from '@/lib/prediction/lesson'
+import type { Language } from '@/lib/profile'
+import type { Db } from './database'
+import {
+  addLearnedMessages,
+  deleteAllLearnedMessages,
+  deleteLearnedMessagesWith,
+  listLearnedMessages,
+} from './learned-messages'
+import {
+  addLearnedWords,
+  deleteAllLearnedWords,
+  deleteLearnedWord,
+  listLearnedWords,
+} from './learned-words'
+import { addNGrams, deleteAllNGrams, deleteNGramsWith, listNGrams } from './ngrams'
+
+const ROWS_A_PAGE = 500
+const MESSAGES_A_PAGE = 100
+const RECALLED_MESSAGES = 5000
+
+export async function saveLesson(db: Db, language: Language, { words, ngrams, messages }: Lesson) {
+  const inLanguage = <Row>(row: Row) => ({ ...row, language })
+  await addLearnedWords(db, words.map(inLanguage))
+  await addNGrams(db, ngrams.map(inLanguage))
+  await addLearnedMessages(db, messages.map(inLanguage))
+}
+
+/** Hands over all that is learned in small pages, so that key presses are served between them. */
+export async function readLessons(db: Db, language: Language, take: (lesson: Lesson) => void) {
+  const page = (rows: Partial<Lesson>) => take({ words: [], ngrams: [], messages: [], ...rows })
+  let words: LearnedWord[] = []
+  do {
+    words = await listLearnedWords(db, language, ROWS_A_PAGE, words.at(-1))
+    page({ words })
+  } while (words.length === ROWS_A_PAGE)
+
+  let ngrams: NGram[] = []
+  do {
+    ngrams = await listNGrams(db, language, ROWS_A_PAGE, ngrams.at(-1))
+    page({ ngrams })
+  } while (ngrams.length === ROWS_A_PAGE)
+
+  for (let offset = 0; offset < RECALLED_MESSAGES; offset += MESSAGES_A_PAGE) {
+    const messages = await listLearnedMessages(db, language, MESSAGES_A_PAGE, offset)
+    page({ messages })
+    if (messages.length < MESSAGES_A_PAGE) break
+  }
+}
+
+export async function forgetWord(db: Db, language: Language, word: string) {
+  await deleteLearnedWord(db, language, word)
+  await deleteNGramsWith(db, language, word)
+  await deleteLearnedMessagesWith(db, language, word)
+}
+
+export async function forgetEverything(db: Db) {
+  await deleteAllLearnedWords(db)
+  await deleteAllNGrams(db)
+  await deleteAllLearnedMessages(db)
+}

@@ -1,0 +1,138 @@
+import { strFromU8 } from 'fflate'
+import {
+  BOUNDARY_ID,
+  FIRST_WORD_ID,
+  PROBABILITY_AT_LEVEL,
+  UNKNOWN_ID,
+  unpackModel,
+} from './model-file'
+import { firstIdFrom, firstKeyFrom, placesOfLargest, type Span, spanOfPrefix } from './sorted'
+import type { Amounts } from './tally'
+import { BOUNDARY, type Word, wordOf } from './text'
+
+/** A span of more entries than this is slow enough to remember its answers. */
+const LONG_SPAN = 150
+const MOST_ASKED = 16
+
+export type Model = ReturnType<typeof openModel>
+
+/** The bundled n-gram model, read in place. A word is decoded when it is first needed. */
+export function openModel(buffer: ArrayBuffer) {
+  const file = unpackModel(buffer)
+  const { entryWords, entryLevels } = file
+  const spellingStarts = runningTotals(file.spellingLengths, 0)
+  const longerStarts = runningTotals(file.longerCounts, 1)
+  const entryStarts = runningTotals(file.entryCounts, 0)
+  const allIds = { from: FIRST_WORD_ID, to: file.spellingLengths.length }
+  const heldBack = new Set(file.heldBack)
+  const words = new Map<number, Word>()
+  const ids = new Map([[BOUNDARY, BOUNDARY_ID]])
+  const longSpans = new Map<number, { places: number[]; sum: number }>()
+  const keyAt = (id: number) => (words.get(id) ?? wordAt(id)).key
+
+  function wordAt(id: number) {
+    let word = words.get(id)
+    if (!word) {
+      word = wordOf(strFromU8(file.spellings.subarray(spellingStarts[id], spellingStarts[id + 1])))
+      words.set(id, word)
+      ids.set(word.identity, id)
+    }
+    return word
+  }
+
+  function idOf({ identity, key }: Word) {
+    if (!ids.has(identity)) {
+      ids.set(identity, UNKNOWN_ID)
+      // Decoding each word with this key puts the right id in place, if there is one.
+      let id = firstKeyFrom(keyAt, allIds.from, allIds.to, key)
+      while (id < allIds.to && keyAt(id) === key) id++
+    }
+    return ids.get(identity) ?? UNKNOWN_ID
+  }
+
+  /** The entries of each context that matches the end of `history`, with their weight in the sum. */
+  function contextsAfter(history: Word[]) {
+    const contexts = [{ from: 0, to: entryStarts[1], weight: 1 }]
+    for (let back = history.length - 1, context = 0; back >= 0; back--) {
+      const id = idOf(history[back])
+      const end = longerStarts[context + 1]
+      context = firstIdFrom(file.contextWords, longerStarts[context], end, id)
+      if (context === end || file.contextWords[context] !== id) break
+      const backoff = PROBABILITY_AT_LEVEL[file.backoffLevels[context]]
+      contexts.forEach((shorter) => (shorter.weight *= backoff))
+      contexts.push({ from: entryStarts[context], to: entryStarts[context + 1], weight: 1 })
+    }
+    return contexts
+  }
+
+  function entriesWithin({ from, to }: Span, wanted: Span): Span {
+    const first = firstIdFrom(entryWords, from, to, wanted.from)
+    return { from: first, to: firstIdFrom(entryWords, first, to, wanted.to) }
+  }
+
+  function survey(entries: Span, count: number) {
+    const long = entries.to - entries.from > LONG_SPAN
+    const name = entries.from * allIds.to + (entries.to - entries.from)
+    let found = long ? longSpans.get(name) : undefined
+    if (!found) {
+      found = { places: placesOfLargest(entryLevels, entries, long ? MOST_ASKED : count), sum: 0 }
+      for (let at = entries.from; at < entries.to; at++) {
+        found.sum += PROBABILITY_AT_LEVEL[entryLevels[at]]
+      }
+      if (long) longSpans.set(name, found)
+    }
+    return found
+  }
+
+  return {
+    size: allIds.to - allIds.from,
+    /** The word in its true case. */
+    find(word: Word) {
+      const id = idOf(word)
+      return id < FIRST_WORD_ID ? undefined : wordAt(id)
+    },
+    isHeldBack: (word: Word) => heldBack.has(idOf(word)),
+    /** Each word's probability of coming next. */
+    after(history: Word[]): Amounts {
+      const contexts = contextsAfter(history)
+      return {
+        amountOf(word) {
+          const id = idOf(word)
+          if (id === UNKNOWN_ID) return 0
+          let sum = contexts[0].weight * PROBABILITY_AT_LEVEL[entryLevels[id]]
+          for (let order = 1; order < contexts.length; order++) {
+            const { from, to, weight } = contexts[order]
+            const at = firstIdFrom(entryWords, from, to, id)
+            if (at < to && entryWords[at] === id)
+              sum += weight * PROBABILITY_AT_LEVEL[entryLevels[at]]
+          }
+          return sum
+        },
+        amountUnder(prefix) {
+          const wanted = spanOfPrefix(keyAt, allIds, prefix)
+          return contexts.reduce(
+            (sum, context) => sum + context.weight * survey(entriesWithin(context, wanted), 1).sum,
+            0
+          )
+        },
+        largest(prefix, count) {
+          const wanted = spanOfPrefix(keyAt, allIds, prefix)
+          if (wanted.from === wanted.to) return []
+          return contexts
+            .flatMap((context) =>
+              survey(entriesWithin(context, wanted), count).places.slice(0, count)
+            )
+            .map((at) => wordAt(entryWords[at]))
+        },
+      }
+    },
+  }
+}
+
+function runningTotals(counts: Uint8Array | Uint16Array, first: number) {
+  const { length } = counts
+  const totals = new Uint32Array(length + 1)
+  let total = (totals[0] = first)
+  for (let at = 0; at < length; at++) totals[at + 1] = total += counts[at]
+  return totals
+}

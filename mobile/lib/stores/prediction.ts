@@ -1,0 +1,119 @@
+import pLimit from 'p-limit'
+import { deleteAllLearnedMessages } from '@/db/learned-messages'
+import { forgetEverything, forgetWord, readLessons, saveLesson } from '@/db/learning'
+import { ABC_ROWS, QWERTY_ROWS } from '@/lib/keyboard/layouts'
+import { lessonFrom } from '@/lib/prediction/lesson'
+import { openModel } from '@/lib/prediction/model'
+import { createPredictor, type Predictor } from '@/lib/prediction/predictor'
+import type { Language } from '@/lib/profile'
+import type { Db } from '@/db/database'
+import { defineStore } from './app'
+import { historyStore } from './history'
+import { noticeStore } from './notices'
+import { phraseStore } from './phrases'
+import { profileStore } from './profile'
+import { wordStore } from './words'
+
+export type Models = { read(language: Language): Promise<ArrayBuffer> }
+
+/** `suggest` and `nextCharacters` become new functions whenever their answers may have changed. */
+type PredictionState = Pick<Predictor, 'suggest' | 'nextCharacters'> & {
+  status: 'loading' | 'ready' | 'failed'
+  /** Reads the language's model and what has been learned. */
+  reload(): Promise<void>
+  /** After false, the user has been told that storage failed. */
+  forget(word: string): Promise<boolean>
+  clearLearning(): Promise<boolean>
+}
+
+const NO_PREDICTIONS = { suggest: () => [], nextCharacters: () => new Map() }
+
+export const predictionStore = defineStore<PredictionState, { models: Models }>(
+  (app) => (set, get) => {
+    const profiles = profileStore(app)
+    const words = wordStore(app)
+    const phrases = phraseStore(app)
+    const history = historyStore(app).getState()
+    const { storageFailed } = noticeStore(app).getState()
+    // Reading takes many queries, and a lesson stored among them would be counted twice or not at all.
+    const inTurn = pLimit(1)
+    let loaded: { language: Language; predictor: Predictor } | undefined
+
+    function change(work: (predictor: Predictor) => void) {
+      if (!loaded) return
+      const { predictor } = loaded
+      work(predictor)
+      set({
+        status: 'ready',
+        suggest: (before) => predictor.suggest(before),
+        nextCharacters: (before) => predictor.nextCharacters(before),
+      })
+    }
+
+    const followWords = (predictor: Predictor) =>
+      predictor.setCustomWords(words.getState().words.map(({ word }) => word))
+    const followPhrases = (predictor: Predictor) =>
+      predictor.setFavourites(phrases.getState().phrases)
+    const followKeyboard = (predictor: Predictor) =>
+      predictor.setKeyRows(
+        profiles.getState().profile.activeKeyboard === 'abc' ? ABC_ROWS : QWERTY_ROWS
+      )
+
+    async function load() {
+      const { language } = profiles.getState().profile
+      const predictor = createPredictor(openModel(await app.services.models.read(language)))
+      // Without storage the bundled model still serves.
+      await readLessons(app.db, language, predictor.learn).catch(storageFailed)
+      if (language !== profiles.getState().profile.language) return
+      loaded = { language, predictor }
+      for (const follow of [followWords, followPhrases, followKeyboard]) change(follow)
+    }
+
+    const reload = () => inTurn(load).catch(() => unload('failed'))
+
+    function unload(status: 'loading' | 'failed') {
+      loaded = undefined
+      set({ ...NO_PREDICTIONS, status })
+    }
+
+    async function erase(work: (tx: Db) => Promise<void>) {
+      try {
+        await inTurn(() => app.db.transaction(work))
+      } catch {
+        storageFailed()
+        return false
+      }
+      await reload()
+      return true
+    }
+
+    history.onSpoken(({ text, spokenAt }) => {
+      const { language, learningPaused } = profiles.getState().profile
+      if (get().status === 'failed') void reload()
+      if (learningPaused) return
+      inTurn(() => {
+        const lesson = lessonFrom(text, spokenAt)
+        if (loaded?.language === language) change((predictor) => predictor.learn(lesson))
+        return app.db.transaction((tx) => saveLesson(tx, language, lesson))
+      }).catch(storageFailed)
+    })
+    history.onCleared(() => void erase(deleteAllLearnedMessages))
+    words.subscribe((now, before) => now.words !== before.words && change(followWords))
+    phrases.subscribe((now, before) => now.phrases !== before.phrases && change(followPhrases))
+    profiles.subscribe(({ profile }, before) => {
+      if (profile.activeKeyboard !== before.profile.activeKeyboard) change(followKeyboard)
+      if (profile.language === before.profile.language) return
+      unload('loading')
+      void reload()
+    })
+    void reload()
+
+    return {
+      ...NO_PREDICTIONS,
+      status: 'loading',
+      reload,
+      forget: (word) => erase((tx) => forgetWord(tx, profiles.getState().profile.language, word)),
+      clearLearning: () => erase(forgetEverything),
+    }
+  }
+)
