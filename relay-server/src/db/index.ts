@@ -1,0 +1,75 @@
+import { fileURLToPath } from 'node:url'
+import { runner } from 'node-pg-migrate'
+import { Pool } from 'pg'
+import type { Logger } from 'pino'
+import { RateLimiterPostgres } from 'rate-limiter-flexible'
+import { householdStore } from './households'
+import { linkStore } from './links'
+import { requestStore } from './requests'
+import { createSql } from './sql'
+import { staffSessionStore } from './staff-sessions'
+import { supportStore } from './support'
+import type { Storage } from './types'
+
+/** Short enough that the app hears of a lost database within its own 8 s. */
+const TIMEOUT_MS = 3000
+
+export interface PostgresStorage extends Storage {
+  /** Keeps the first fingerprint that it is given, and is false for any other. */
+  adoptSecret(fingerprint: string): Promise<boolean>
+  close(): Promise<void>
+}
+
+/** Brings the schema up to date first. Instances that start together take turns. */
+export async function openPostgres(url: string, logger: Logger): Promise<PostgresStorage> {
+  const connection = { connectionString: url, connectionTimeoutMillis: TIMEOUT_MS }
+  const applied = await runner({
+    databaseUrl: connection,
+    dir: fileURLToPath(new URL('migrations', import.meta.url)),
+    direction: 'up',
+    migrationsTable: 'migrations',
+    advisoryLockMode: 'wait',
+    log: (message) => logger.debug(message),
+  })
+  for (const { name } of applied) logger.info({ migration: name }, 'migrated')
+
+  const pool = new Pool({ ...connection, query_timeout: TIMEOUT_MS, keepAlive: true })
+  // The pool replaces a connection that breaks while idle, but crashes if nobody listens.
+  pool.on('error', (error) => logger.warn({ error }, 'a database connection broke'))
+  const sql = createSql(pool)
+
+  return {
+    links: linkStore(sql),
+    households: householdStore(sql),
+    requests: requestStore(sql),
+    support: supportStore(sql),
+    staffSessions: staffSessionStore(sql),
+
+    createLimiter: (options) =>
+      new RateLimiterPostgres({
+        ...options,
+        storeClient: pool,
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        clearExpiredByTimeout: false,
+      }),
+
+    async deleteExpired() {
+      for (const table of ['pending_links', 'requests', 'staff_sessions']) {
+        await sql.run(`DELETE FROM ${table} WHERE expires_at <= $1`, new Date())
+      }
+      await sql.run('DELETE FROM rate_limits WHERE expire <= $1', Date.now())
+    },
+
+    adoptSecret: (fingerprint) =>
+      sql.hits(
+        `INSERT INTO secret_check (fingerprint) VALUES ($1)
+         ON CONFLICT (only_row) DO UPDATE SET only_row = true WHERE secret_check.fingerprint = $1`,
+        fingerprint
+      ),
+
+    ping: () => sql.run('SELECT'),
+    close: () => pool.end(),
+  }
+}
