@@ -1,5 +1,6 @@
 import { once } from 'node:events'
 import type { AddressInfo } from 'node:net'
+import { join } from 'node:path'
 import express from 'express'
 import { createApp } from '../../relay-server/src/app'
 import { createLogger } from '../../relay-server/src/log'
@@ -12,6 +13,8 @@ import { createMemoryStorage } from './storage'
 import { confirmLink, linkHousehold, type LinkChoice } from './supporter'
 
 export const STAFF_TEST_PASSWORD = 'glancewell-staff-test'
+
+const PAGES_FOLDER = join(__dirname, '../../relay-server/src/pages')
 
 export interface DevRelayOptions extends Partial<Omit<Dependencies, 'settings'>> {
   /** A free one by default. */
@@ -48,7 +51,7 @@ export async function startDevRelay({
     },
   })
   const { router, received, setBehaviour } = createControls(services)
-  front.use(router, signInPage, createApp(services))
+  front.use(router, signInPage, createApp(services, PAGES_FOLDER))
 
   return {
     url,

@@ -3,15 +3,19 @@ import { answerErrors, sendErrorJson } from './http/errors'
 import { allowAnyOrigin, securityHeaders } from './http/headers'
 import { logRequests } from './http/log-requests'
 import { readJson } from './http/request'
+import { servePages } from './pages'
 import { Refusal } from './refusal'
 import { assistantRoutes } from './routes/assistant'
 import { linkRoutes } from './routes/link'
+import { linkPageRoutes } from './routes/link-page'
+import { staffRoutes } from './routes/staff'
 import { supportRoutes } from './routes/support'
 import type { Services } from './services'
 
 export const API_PATHS = ['/assistant', '/home', '/support']
 
-export function createApp(services: Services): Express {
+/** `pagesFolder` is src/pages. Callers find it, since a CommonJS one has no `import.meta`. */
+export function createApp(services: Services, pagesFolder: string): Express {
   const { storage, logger, settings } = services
   const app = express()
   app.set('trust proxy', settings.proxyHops)
@@ -25,6 +29,9 @@ export function createApp(services: Services): Express {
 
   app.use(API_PATHS, allowAnyOrigin, readJson)
   app.use(assistantRoutes(services), linkRoutes(services), supportRoutes(services))
+
+  servePages(app, pagesFolder)
+  app.use(linkPageRoutes(services), staffRoutes(services))
 
   app.use((_request, _response, next) => next(new Refusal('not_found')))
   app.use(answerErrors(logger, sendErrorJson))

@@ -1,0 +1,47 @@
+import { basename, join } from 'node:path'
+import cookieParser from 'cookie-parser'
+import { Eta } from 'eta'
+import express, { type CookieOptions, type Express, type RequestHandler } from 'express'
+import { THEMES } from '../../../mobile/lib/theme'
+import { MAX_BODY_KB } from '../limits'
+import { Refusal } from '../refusal'
+
+const variables = (theme: object) =>
+  `:root { ${Object.entries(theme)
+    .map(([name, colour]) => `--${name}: ${colour};`)
+    .join(' ')} }`
+const PALETTE = `${variables(THEMES.light)}
+@media (prefers-color-scheme: dark) { ${variables(THEMES.dark)} }`
+
+/** Sets up `response.render`, whose views escape every value, and serves the pages' assets. */
+export function servePages(app: Express, folder: string) {
+  const views = join(folder, 'views')
+  const eta = new Eta({ views, cache: true })
+  app.engine('eta', (file, data, done) => done(null, eta.render(basename(file), data)))
+  app.set('view engine', 'eta').set('views', views)
+  app.get('/assets/palette.css', (_request, response) => response.type('css').send(PALETTE))
+  app.use('/assets', express.static(join(folder, 'assets')))
+}
+
+/** Reads cookies and forms, and refuses a form that another site has sent. */
+export function readOwnForms(publicUrl: string): RequestHandler[] {
+  return [
+    (request, _response, next) => {
+      const origin = request.get('origin') ?? publicUrl
+      const own = [publicUrl, `${request.protocol}://${request.host}`].includes(origin)
+      next(own || request.method === 'GET' ? undefined : new Refusal('not_permitted'))
+    },
+    cookieParser(),
+    express.urlencoded({ limit: `${MAX_BODY_KB}kb` }),
+  ]
+}
+
+/** A form, query or cookie value as text. One that is absent or repeated reads as empty. */
+export function field(fields: Record<string, unknown> | undefined, name: string): string {
+  const value = fields?.[name]
+  return typeof value === 'string' ? value : ''
+}
+
+export function privateCookie(publicUrl: string, path: string): CookieOptions {
+  return { path, httpOnly: true, sameSite: 'lax', secure: publicUrl.startsWith('https:') }
+}

@@ -1,0 +1,9 @@
+import type { Language } from '../../contract/assistant'
+import de from './de.json'
+import en from './en.json'
+import es from './es.json'
+import fr from './fr.json'
+
+export type Text = typeof en
+
+export const TEXT: Record<Language, Text> = { en, es, fr, de }

@@ -1,0 +1,107 @@
+import { Router, type Request, type RequestHandler, type Response } from 'express'
+import { SignInError } from '../adapters/types'
+import { languageSchema } from '../contract/assistant'
+import { clientNetwork, preferredLanguage } from '../http/request'
+import { randomToken } from '../keyring'
+import { CODE_LIFETIME } from '../linking'
+import { field, privateCookie, readOwnForms } from '../pages'
+import { showProblems } from '../pages/problems'
+import { TEXT, type Text } from '../pages/text'
+import type { Services } from '../services'
+
+/** Held in a cookie, so that only the browser which began a sign-in can finish it. */
+interface SignIn {
+  code: string
+  address: string
+  state: string
+  pending: string
+}
+
+export function linkPageRoutes(services: Services): Router {
+  const { linking, provider, limits, keyring, logger, settings } = services
+  const signIns = keyring.box<SignIn>('sign-in')
+  const cookie = privateCookie(settings.publicUrl, '/link')
+  const router = Router()
+
+  const chooseLanguage: RequestHandler = (request, response, next) => {
+    const chosen = languageSchema.safeParse(request.query.lang ?? request.cookies.lang).data
+    if (chosen) response.cookie('lang', chosen, cookie)
+    response.locals.text = TEXT[chosen ?? preferredLanguage(request)]
+    next()
+  }
+
+  const requireCode: RequestHandler = async (request, response, next) => {
+    const code = field(request.body, 'code')
+    if (await limits.wrongCodes.guess(clientNetwork(request), () => linking.isOpen(code))) next()
+    else askForCode(response.status(400), code, 'code_unknown')
+  }
+
+  async function beginSignIn(request: Request, response: Response) {
+    await limits.signIns.spend(clientNetwork(request))
+    const form = { code: field(request.body, 'code'), address: field(request.body, 'address') }
+    await explainingRefusals(response, form, async () => {
+      const state = randomToken()
+      const { authorizeUrl, pending } = await provider.beginSignIn({
+        address: form.address,
+        redirectUri: `${settings.publicUrl}/link/callback`,
+        state,
+      })
+      const signIn = await signIns.seal({ ...form, state, pending }, CODE_LIFETIME)
+      response.cookie('sign_in', signIn, cookie).redirect(303, authorizeUrl)
+    })
+  }
+
+  async function finishSignIn(request: Request, response: Response) {
+    const signIn = await signIns.tryOpen(field(request.cookies, 'sign_in'))
+    if (signIn?.state !== field(request.query, 'state')) {
+      return askForCode(response.status(400), '', 'sign_in_lost')
+    }
+    response.clearCookie('sign_in', cookie)
+    await explainingRefusals(response, signIn, async () => {
+      const credentials = await provider.finishSignIn(signIn.pending, field(request.query, 'code'))
+      await complete(response, signIn.code, credentials)
+    })
+  }
+
+  async function complete(response: Response, code: string, credentials: string) {
+    if (await linking.complete(code, credentials)) {
+      response.redirect(303, credentials ? '/link/done' : '/link/done?home=none')
+    } else {
+      askForCode(response.status(400), '', 'code_unknown')
+    }
+  }
+
+  router.get('/', (_request, response) => response.redirect('/link'))
+  router.use('/link', readOwnForms(settings.publicUrl), chooseLanguage)
+  router.get('/link', (request, response) => askForCode(response, field(request.query, 'code')))
+  router.post('/link', requireCode, (request, response) =>
+    response.render('link-home', { code: field(request.body, 'code'), address: '' })
+  )
+  router.post('/link/home', requireCode, beginSignIn)
+  router.post('/link/no-home', requireCode, (request, response) =>
+    complete(response, field(request.body, 'code'), '')
+  )
+  router.get('/link/callback', finishSignIn)
+  router.get('/link/done', (request, response) =>
+    response.render('link-done', { hasHome: request.query.home !== 'none' })
+  )
+  router.use(showProblems(logger, '/link'))
+  return router
+}
+
+function askForCode(response: Response, code: string, error?: keyof Text['errors']) {
+  response.render('link-code', { code, error, languages: Object.values(TEXT) })
+}
+
+async function explainingRefusals(
+  response: Response,
+  { code, address }: Pick<SignIn, 'code' | 'address'>,
+  step: () => Promise<void>
+) {
+  try {
+    await step()
+  } catch (error) {
+    if (!(error instanceof SignInError)) throw error
+    response.status(400).render('link-home', { code, address, error: error.code })
+  }
+}
