@@ -34,6 +34,14 @@ export function findProblems(draft: PhraseDraft): DraftProblems | null {
   )
 }
 
+export function newPhrase(id: string, draft: PhraseDraft, now: number): Phrase {
+  return { id, ...draft, useCount: 0, lastUsedAt: null, createdAt: now, updatedAt: now }
+}
+
+export function draftOf(text: string): PhraseDraft {
+  return { text, label: suggestLabel(text), category: GENERAL }
+}
+
 /** Counts as a person would, so an emoji is one character. */
 export function countCharacters(text: string) {
   return [...text.trim()].length
@@ -65,6 +73,25 @@ export function mergePhrases(a: Phrase, b: Phrase, now: number): Phrase {
     lastUsedAt: used.length > 0 ? Math.max(...used) : null,
     updatedAt: now,
   }
+}
+
+/** The rows to write so that every incoming text is held once. No stored text is overwritten. */
+export function phrasesToAdd(stored: Phrase[], incoming: Phrase[], newId: () => string) {
+  const byKey = new Map(stored.map((phrase) => [duplicateKey(phrase), phrase]))
+  const spellings = new Map(stored.map(({ category }) => [fold(category), category]))
+  const taken = new Set(stored.map(({ id }) => id))
+  return incoming.flatMap((phrase) => {
+    const key = duplicateKey(phrase)
+    const twin = byKey.get(key)
+    if (twin) return twin.useCount < phrase.useCount ? { ...twin, useCount: phrase.useCount } : []
+    const added = {
+      ...phrase,
+      id: taken.has(phrase.id) ? newId() : phrase.id,
+      category: spellings.get(fold(phrase.category)) ?? phrase.category,
+    }
+    byKey.set(key, added)
+    return added
+  })
 }
 
 /** In order of first use, so that a new category never moves the others. */

@@ -10,8 +10,8 @@ const TITLE_ROWS = 4
 const HEADING =
   /^(words?|word ?list|phrases?|vocabulary|palabras?|frases?|vocabulario|mots?|vocabulaire|wort|wörter|wortliste|wortschatz)$/i
 const COLUMN_HEADING = /^(text[eo]?|label|term|etiqueta|libellé|begriff|satz)$/i
-/** An empty row, a comment, or the line in which Excel names its separator. */
-const NO_ENTRY = /^([\s,;|"]*$|\s*#+ |sep=.$)/
+/** An empty row, a comment, a code fence, or the line in which Excel names its separator. */
+const NO_ENTRY = /^([\s,;|"]*$|\s*#+ |```|sep=.$)/
 const BULLET = /^[-*•–] /
 const NUMBERING = /^\d+[.)] /
 const NUMBER = /^[\d\s.,%+-]*$/

@@ -14,6 +14,7 @@ import {
   GENERAL,
   listCategories,
   mergePhrases,
+  newPhrase,
   type Phrase,
   type PhraseDraft,
   phraseDraftSchema,
@@ -57,7 +58,7 @@ export const phraseStore = defineStore<PhraseState>((app) => (set, get) => {
     const now = Date.now()
     const edited = stored.find((phrase) => phrase.id === id)
     const phrase: Phrase = {
-      ...(edited ?? { id: app.services.newId(), useCount: 0, lastUsedAt: null, createdAt: now }),
+      ...(edited ?? newPhrase(app.services.newId(), draft, now)),
       ...draft,
       category: knownSpelling(draft.category, stored),
       updatedAt: now,

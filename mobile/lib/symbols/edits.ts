@@ -102,7 +102,7 @@ function waysInto(vocabulary: Vocabulary, { id }: Page) {
   )
 }
 
-function linkTo(page: Page, place: Place, picture: Picture | null): Tile {
+export function linkTo(page: Page, place: Place, picture: Picture | null): Tile {
   return {
     ...blankTile(`link:${page.id}`, place),
     label: page.name,

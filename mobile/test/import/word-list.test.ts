@@ -9,6 +9,7 @@ test.each([
   ['one a line', 'apple\nZoë\nYes, please\nice cream'],
   ['a byte-order mark and CRLF', '\ufeffapple\r\nZoë\r\nYes, please\r\nice cream\r\n'],
   ['decomposed accents and hard spaces', 'apple\nZoe\u0308\nYes, please\nice\u00a0 cream'],
+  ['a code fence', '```text\napple\nZoë\nYes, please\nice cream\n```'],
   ['repeats', 'apple\nZoë\napple\nYes, please\nice cream'],
   ['a title and bullets', 'For school:\n- apple\n• Zoë\n* Yes, please\n- ice cream'],
   ['numbering', '# Words\n1. apple\n2. Zoë\n3) Yes, please\n4. ice cream'],

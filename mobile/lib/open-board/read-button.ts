@@ -1,0 +1,51 @@
+import { Refusal } from '@/lib/import/refusal'
+import { SYMBOL_LIMITS, TILE_ACTIONS } from '@/lib/symbols/tile'
+import { type Board, type BoardButton, lookUp } from './format'
+import { wordClassOf } from './word-class'
+
+/** What a button shows, says and does. One whose action is another app's own comes in hidden. */
+export function readButton(button: BoardButton, translate: Translate, opensPage: boolean) {
+  const vocalization = translate(button.vocalization)
+  const label = translate(button.label) || vocalization
+  const commands = [button.action ?? '', ...button.actions].filter((each) => /^[:+]./.test(each))
+  const command = commands.map(readCommand).find(Boolean)
+  const silent = commands.length > 0 || (opensPage && !button.ext_coughdrop_add_vocalization)
+  const spokenText = command?.letters ?? (vocalization || (silent ? '' : label))
+  if (spokenText.length > SYMBOL_LIMITS.spokenText) {
+    throw new Refusal('textTooLong', {
+      text: spokenText.slice(0, 30),
+      limit: SYMBOL_LIMITS.spokenText,
+    })
+  }
+  const unknownAction = commands.length > 0 && !command && !opensPage && !spokenText
+  return {
+    unknownAction,
+    label: shorten(label),
+    spokenText,
+    action: command?.action ?? null,
+    wordClass: wordClassOf(button.background_color),
+    hidden: button.hidden || unknownAction,
+  }
+}
+
+type Translate = (text: string | null | undefined) => string
+
+/** A board may carry its words in several languages. The user's own comes before the board's. */
+export function translatorFor({ strings, locale }: Board, language: string): Translate {
+  const own = Object.keys(strings).find((tag) => tag.toLowerCase().split(/[-_]/)[0] === language)
+  const [first, second] = [own, locale].map((tag) => strings[tag ?? ''])
+  return (text) => (text ? (lookUp(first, text) ?? lookUp(second, text) ?? text).trim() : '')
+}
+
+/** Only what is shown is ever shortened. What is spoken stays whole. */
+export function shorten(label: string) {
+  if (label.length <= SYMBOL_LIMITS.label) return label
+  return `${label.slice(0, SYMBOL_LIMITS.label - 1).replace(/[\ud800-\udbff]$/, '')}…`
+}
+
+function readCommand(command: string) {
+  if (command.startsWith('+')) return { action: 'spell' as const, letters: command.slice(1) }
+  if (command === ':space') return { action: 'spell' as const, letters: ' ' }
+  const action = TILE_ACTIONS.find((known) => known !== 'spell' && command === `:${known}`)
+  return action && { action, letters: undefined }
+}
