@@ -1,0 +1,199 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import { describe, expect, test, vi } from 'vitest'
+import { REPLIES } from '../../src/adapters/replies'
+import { recorded } from './support/exchanges'
+import { DRY_RUN, linkHome } from './support/linked-home'
+import { done } from './support/recorded-home'
+
+const eventually = (check) => vi.waitFor(check, 15_000)
+
+async function recordedBed() {
+  const linked = await linkHome()
+  linked.home.set('cover.bed_head', 'open', { current_position: 20 })
+  linked.home.set('number.bed_foot_position', '10')
+  return { ...linked, bed: (await linked.named('Bed')).endpointId }
+}
+
+/** Parts are `[entity id, label, state, attributes]`, named as the bed's integration names them. */
+async function otherBed(platform, parts) {
+  const linked = await linkHome()
+  const { home } = linked
+  home.appliances.push({ id: 'okin', name: 'OKIN-4471' })
+  for (const [id, original_name, state, attributes] of parts) {
+    const entry = { device_id: 'okin', platform, original_name }
+    home.add(id, state, { friendly_name: `OKIN-4471 ${original_name}`, ...attributes }, entry)
+  }
+  home.answers.call_service = () => done()
+  await linked.list()
+  return { ...linked, bed: 'bed.okin' }
+}
+
+const DAMPER = { device_class: 'damper', supported_features: 11 }
+const timedBed = () => otherBed('adjustable_bed', [['cover.back', 'Back', 'open', DAMPER]])
+
+describe('a bed that goes to a position', () => {
+  test('moves a tenth of its travel, by command or by text that Assist never hears', async () => {
+    const { home, bed, command, ask } = await recordedBed()
+    expect((await command(bed, 'raise_feet')).state).toMatchObject({ head: 20, feet: 20 })
+    const answer = { replyText: REPLIES.en.raise_head, movedBed: bed }
+    expect(await ask('Raise the bed head')).toEqual(answer)
+    expect(home.calls()).toEqual([
+      'set_value number.bed_foot_position 20',
+      'set_cover_position cover.bed_head 30',
+    ])
+    expect(home.heard()).toEqual([])
+  })
+
+  test.each([
+    ['Open the bed head', 'HassTurnOn', {}],
+    ['Set bed head to 100%', 'HassSetPosition', { details: { position: { value: 100 } } }],
+  ])('makes one step for "%s", and none if that was queued', async (text, intent, rest) => {
+    const { home, bed, ask, understand } = await recordedBed()
+    understand(intent, ['cover.bed_head'], rest)
+    await expect(ask(text, { queued: true })).rejects.toThrow('bed_request_late')
+    expect((await ask(text)).movedBed).toBe(bed)
+    expect([...home.calls(), ...home.heard()]).toEqual(['set_cover_position cover.bed_head 30'])
+  })
+
+  test('never passes the position asked for, or its own end', async () => {
+    const { home, ask, understand } = await recordedBed()
+    understand('HassSetPosition', ['cover.bed_head'], { details: { position: { value: 25 } } })
+    expect(await ask('Set bed head to 25%')).toEqual({ replyText: REPLIES.en.bedNearlyThere })
+    home.set('cover.bed_head', 'open', { current_position: 100 })
+    expect(await ask('bed up')).toEqual({ replyText: REPLIES.en.bedAtLimit })
+    expect(home.calls()).toEqual([])
+  })
+
+  test.each([{ queued: true }, { age: 3001 }, { signal: AbortSignal.abort() }])(
+    'is not moved by a request that is %o',
+    async (context) => {
+      const { home, bed, command, ask } = await recordedBed()
+      await expect(command(bed, 'raise_head', null, context)).rejects.toThrow('bed_request_late')
+      await expect(ask('bed up', context)).rejects.toThrow('bed_request_late')
+      expect(home.calls()).toEqual([])
+    }
+  )
+
+  test('is not moved when the home was slow to answer', async () => {
+    const { home, bed, command } = await recordedBed()
+    home.answers.ping = () => sleep(600, { type: 'pong' })
+    await expect(command(bed, 'raise_head', null, { age: 2500 })).rejects.toThrow(
+      'bed_request_late'
+    )
+    expect(home.calls()).toEqual([])
+  })
+
+  test('takes one step at a time, and stops at the word, even a queued one', async () => {
+    const { home, bed, command, ask } = await recordedBed()
+    home.answers['cover.set_cover_position'] = () => done(home.set('cover.bed_head', 'opening'))
+    home.answers.call_service = () => done(home.set('cover.bed_head', 'open'))
+    const both = await Promise.allSettled([command(bed, 'raise_head'), command(bed, 'raise_head')])
+    expect(both).toMatchObject([
+      { value: { state: { moving: true } } },
+      { reason: { code: 'bed_moving' } },
+    ])
+    expect(await ask('Stop!', { queued: true })).toEqual({ replyText: REPLIES.en.stop })
+    await command(bed, 'lower_head')
+    expect(home.calls()).toEqual([
+      'set_cover_position cover.bed_head 30',
+      'stop_cover cover.bed_head',
+      'press button.bed_stop',
+      'set_cover_position cover.bed_head 10',
+    ])
+  })
+
+  test('is sent a stop behind a step that failed', async () => {
+    const { home, bed, command } = await recordedBed()
+    const refusal = recorded('ws light.turn_on light.broken_lamp {}').response
+    home.answers['cover.set_cover_position'] = () => refusal
+    home.answers.call_service = () => done()
+    await expect(command(bed, 'raise_head')).rejects.toThrow('device_refused')
+    await eventually(() => expect(home.calls()).toContain('stop_cover cover.bed_head'))
+  })
+
+  test.each([[['button.bed_flat']], [['cover.bed_head', 'light.bed_light']]])(
+    'is not driven by text aimed at %j',
+    async (targets) => {
+      const { home, ask, understand } = await recordedBed()
+      understand('HassTurnOn', targets)
+      expect(await ask('Turn it on')).toEqual({ replyText: REPLIES.en.notAllowed })
+      expect([...home.calls(), ...home.heard()]).toEqual([])
+    }
+  )
+
+  test('steps in its own degrees, with its main motor and not its massage', async () => {
+    const degrees = { min: 0, max: 68, step: 1, unit_of_measurement: '°' }
+    const { home, bed, command } = await otherBed('adjustable_bed', [
+      ['number.massage', 'Back massage', '3', { min: 0, max: 10 }],
+      ['number.head', 'Head position', '0', degrees],
+      ['cover.both', 'Back + legs', 'open', DAMPER],
+      ['cover.back', 'Back', 'open', DAMPER],
+      ['number.back', 'Back position', '34.0', degrees],
+    ])
+    home.answers.call_service = () => done(home.set('number.back', '28.0'))
+    expect(await command(bed, 'lower_head')).toMatchObject({
+      capabilities: ['raise_head', 'lower_head', 'stop'],
+      state: { head: 41 },
+    })
+    expect(home.calls()).toEqual(['set_value number.back 28'])
+  })
+
+  test('has a side for each sleeper, and text picks neither', async () => {
+    const { home, list, ask, command } = await otherBed('sleepiq', [
+      ['number.left', 'OKIN-4471 Left Head Position', '10', {}],
+      ['number.right', 'OKIN-4471 Right Head Position', '50', {}],
+    ])
+    home.add('cover.guest', 'open', { friendly_name: 'Guest Bed Head', ...DAMPER })
+    const names = (await list()).filter(({ kind }) => kind === 'bed').map(({ name }) => name)
+    expect(names).toEqual(['Bed', 'Guest Bed', 'OKIN-4471 (left)', 'OKIN-4471 (right)'])
+    home.answers[DRY_RUN] = () => recorded('dry run: I need water').response
+    expect(await ask('bed up')).toEqual({ replyText: REPLIES.en.whichBed })
+
+    home.answers.call_service = () => done(home.set('number.left', '12'))
+    await command('bed.okin_left', 'raise_head')
+    await command('bed.okin_left', 'stop')
+    expect(home.calls()).toEqual(['set_value number.left 20', 'set_value number.left 12'])
+  })
+})
+
+describe('a bed that only runs and stops', () => {
+  const STEP = ['open_cover cover.back', 'stop_cover cover.back']
+
+  test('is stopped by the relay, even while the call to run it has not returned', async () => {
+    const { home, bed, command } = await timedBed()
+    home.answers['cover.open_cover'] = () => home.set('cover.back', 'opening')
+    expect((await command(bed, 'raise_head')).state.moving).toBe(true)
+    await eventually(() => expect(home.calls()).toEqual(STEP))
+  })
+
+  test.each(['terminate', 'pause'])('is stopped over a new line after a %s', async (spoil) => {
+    const { home, bed, command } = await timedBed()
+    home.answers['cover.open_cover'] = () => home.sockets.forEach((socket) => socket[spoil]())
+    await expect(command(bed, 'raise_head')).rejects.toThrow('device_no_response')
+    await eventually(() => expect(home.calls()).toEqual(STEP))
+  })
+
+  test('is told again when it refuses to stop', async () => {
+    const { home, bed, command } = await timedBed()
+    const answers = [recorded('ws light.turn_on light.broken_lamp {}').response, done()]
+    home.answers['cover.stop_cover'] = () => answers.shift()
+    await command(bed, 'raise_head')
+    expect(home.calls()).toEqual([...STEP, STEP[1]])
+  })
+
+  test.each(['close', 'revoke'])('is stopped in mid-step by %s', async (ending) => {
+    const { home, bed, command, assistant, household } = await timedBed()
+    home.answers['cover.open_cover'] = () => done(home.set('cover.back', 'opening'))
+    home.answers['cover.stop_cover'] = () => done(home.set('cover.back', 'open'))
+    await command(bed, 'raise_head')
+    await assistant[ending](household)
+    expect(home.calls()).toEqual(STEP)
+  })
+
+  test('is not started if it cannot be stopped', async () => {
+    const { home, bed, command } = await timedBed()
+    home.set('cover.back', 'open', { supported_features: 3 })
+    await expect(command(bed, 'raise_head')).rejects.toThrow('unsupported_command')
+    expect(home.calls()).toEqual([])
+  })
+})

@@ -1,0 +1,158 @@
+import { afterEach, describe, expect, test, vi } from 'vitest'
+import { COLLECTION } from '../../src/adapters/collection'
+import { REPLIES } from '../../src/adapters/replies'
+import { QUICK_PROMPTS } from '../../src/contract/assistant'
+import { recorded } from './support/exchanges'
+import { DRY_RUN, linkHome } from './support/linked-home'
+import { done } from './support/recorded-home'
+
+const { en } = REPLIES
+const PROCESS = 'conversation/process'
+
+describe('text', () => {
+  test.each([
+    ["Don't raise the bed head", en.notUnderstood],
+    ['Do not open the garage door', en.notUnderstood],
+    ["Don't turn off the kitchen lights", en.notUnderstood],
+    ['Can you open the garage door later', en.notUnderstood],
+    ['I need water', en.notUnderstood],
+    ['Open the garage door', en.notAllowed],
+  ])('"%s" never reaches Assist', async (text, replyText) => {
+    const { home, ask } = await linkHome()
+    expect(await ask(text)).toEqual({ replyText })
+    expect([...home.heard(), ...home.calls()]).toEqual([])
+  })
+
+  test.each([
+    ['a lock', 'HassTurnOff', ['lock.front_door'], {}, en.notAllowed],
+    [
+      'a lamp and a door',
+      'HassTurnOn',
+      ['light.bed_light', 'cover.garage_door'],
+      {},
+      en.notAllowed,
+    ],
+    ['a script', 'HassTurnOn', ['script.leave_home'], {}, en.notAllowed],
+    ['a custom intent', 'OpenSesame', ['light.bed_light'], {}, en.notAllowed],
+    ['an automation', '', [], { intent: undefined, source: 'trigger' }, en.notAllowed],
+    ['a guess', 'HassTurnOn', ['light.bed_light'], { fuzzy_match: true }, en.notUnderstood],
+    ['no known target', 'HassTurnOn', [], {}, en.whichDevice],
+  ])('that matches %s never reaches Assist', async (_what, intent, targets, rest, replyText) => {
+    const { home, ask, understand } = await linkHome()
+    understand(intent, targets, rest)
+    expect(await ask('Do it')).toEqual({ replyText })
+    expect(home.heard()).toEqual([])
+  })
+
+  test.each([recorded('member: unknown command').response, done({ matches: [] })])(
+    'is refused when the dry run fails (%#)',
+    async (reply) => {
+      const { home, ask } = await linkHome()
+      home.answers[DRY_RUN] = () => reply
+      expect(await ask('What time is it?')).toEqual({ replyText: en.cannotCheck })
+      expect(home.heard()).toEqual([])
+    }
+  )
+
+  test('that asks a question is answered by Assist, in the language of the dry run', async () => {
+    const { home, ask, understand } = await linkHome()
+    expect(await ask('Is the garage door open?')).toEqual({ replyText: 'Yes' })
+    expect(await ask('What time is it?', { language: 'de' })).toEqual({ replyText: '8:21 PM' })
+    expect(home.messages.slice(-2).map(({ language }) => language)).toEqual(['de', 'de'])
+    understand('HassNevermind', [])
+    expect(await ask('never mind')).toEqual({ replyText: en.done })
+  })
+
+  test('that commands is answered only once the state has changed', async () => {
+    const { home, ask, list } = await linkHome()
+    const text = 'Turn off the lights in the kitchen'
+    await list()
+    await expect(ask(text, { age: 6000 })).rejects.toThrow('device_no_response')
+    home.answers[PROCESS] = () => {
+      setTimeout(() => home.set('light.kitchen_lights', 'off'), 50)
+      return done(recorded(text).response.body)
+    }
+    expect(await ask(text)).toEqual({ replyText: 'Turned off the lights' })
+  })
+
+  test('may dim a room that has a bed in it', async () => {
+    const { home, ask, understand } = await linkHome()
+    const details = { brightness: { value: 50 } }
+    understand('HassLightSet', ['cover.bed_head', 'light.bed_light'], { details })
+    home.set('light.bed_light', 'on', { brightness: 128 })
+    expect(await ask('Set the bed light to 50%')).toEqual({ replyText: 'Brightness set' })
+  })
+
+  test.each([
+    ['offline', 'device_unavailable'],
+    ['broken', 'device_refused'],
+  ])('to the %s lamp fails', async (lamp, code) => {
+    const { ask, understand } = await linkHome()
+    understand('HassTurnOn', [`light.${lamp}_lamp`])
+    await expect(ask(`Turn on the ${lamp} lamp`)).rejects.toThrow(code)
+  })
+})
+
+describe('the weather', () => {
+  afterEach(() => vi.useRealTimers())
+
+  test.each([
+    [
+      'en',
+      'UTC',
+      'Now: sunny, 22 degrees. Today: rain, 15 to 22 degrees. Tomorrow: rain, 8 to 19 degrees.',
+    ],
+    ['de', 'Asia/Tokyo', 'Jetzt: sonnig, 22 Grad. Morgen: Regen, 15 bis 22 Grad.'],
+  ])('needs no exposing, and is told in %s by the clock of %s', async (language, zone, text) => {
+    vi.setSystemTime('2027-01-07T12:00:00Z')
+    const { home, ask } = await linkHome()
+    home.answers.get_config = () => done({ time_zone: zone })
+    expect(await ask(QUICK_PROMPTS[language].weather, { language })).toEqual({ replyText: text })
+  })
+
+  test('is told without a forecast that fails, and says what to do when there is none', async () => {
+    const { home, ask } = await linkHome()
+    home.answers.call_service = () => recorded('member: unknown command').response
+    expect(await ask("What's the weather?")).toEqual({ replyText: 'Now: sunny, 22 degrees.' })
+    home.set('weather.demo_weather_south', 'unavailable', { temperature: null })
+    expect(await ask('weather')).toEqual({ replyText: en.noWeather })
+  })
+})
+
+describe('the household’s own agent', () => {
+  async function homeWithAgents() {
+    const linked = await linkHome()
+    const { agents } = recorded('member: conversation/agent/list').response.result
+    const own = ['first', 'preferred'].map((id) => ({ id, supported_languages: '*' }))
+    Object.assign(linked.home.answers, {
+      'conversation/agent/list': () => done({ agents: [...agents, ...own] }),
+      [PROCESS]: ({ agent_id }) =>
+        done({ response: { speech: { plain: { speech: `From ${agent_id}` } }, data: {} } }),
+    })
+    return linked
+  }
+
+  test('hears the fixed prompt, never the user’s words', async () => {
+    const { home, ask } = await homeWithAgents()
+    expect(await ask('another joke please')).toEqual({ replyText: 'From first' })
+    expect(await ask('I need water')).toEqual({ replyText: en.notUnderstood })
+    expect(home.heard()).toEqual(['Tell me a joke'])
+  })
+
+  test('is the one that the household prefers', async () => {
+    const { home, ask } = await homeWithAgents()
+    home.answers['assist_pipeline/pipeline/list'] = () =>
+      done({ preferred_pipeline: 'p', pipelines: [{ id: 'p', conversation_engine: 'preferred' }] })
+    expect(await ask('What is the news?')).toEqual({ replyText: 'From preferred' })
+  })
+
+  test.each([
+    ['there is none', (home) => delete home.answers['conversation/agent/list']],
+    ['it fails', (home) => delete home.answers[PROCESS]],
+    ['the home is down', (home) => (home.refresh = 'X-Forwarded-For without trusted proxy')],
+  ])('gives way to the relay’s collection when %s', async (_when, arrange) => {
+    const { home, ask } = await homeWithAgents()
+    arrange(home)
+    expect(await ask('Tell me a joke')).toEqual({ replyText: COLLECTION.en.joke[0] })
+  })
+})
