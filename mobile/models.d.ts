@@ -1,4 +1,0 @@
-declare module '*.bin' {
-  const asset: number
-  export default asset
-}
