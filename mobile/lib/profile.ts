@@ -73,6 +73,7 @@ export const profileSchema = z.object({
   activeKeyboard: z.enum(KEYBOARDS).default('qwerty'),
   largeKeys: z.boolean().default(false),
   symbolSize: z.enum(SYMBOL_SIZES).default('medium'),
+  sayEachSymbol: z.boolean().default(false),
   fasterTyping: z.boolean().default(false),
   learningPaused: z.boolean().default(false),
   favouriteAction: z.enum(['speak', 'load']).default('speak'),

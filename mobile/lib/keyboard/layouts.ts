@@ -1,5 +1,5 @@
 import type { Edit } from '@/lib/message/message'
-import type { Language } from '@/lib/profile'
+import type { Language, Profile } from '@/lib/profile'
 
 export const QWERTY_ROWS = ['qwertyuiop', "asdfghjkl'", 'zxcvbnm']
 export const ABC_ROWS = ['abcdef', 'ghijkl', 'mnopqr', 'stuvwx', 'yz']
@@ -42,6 +42,12 @@ export type KeyPage = { rows: KeySpec[][]; oneShot?: boolean }
 export type LetterLayout = 'qwerty' | 'abc' | 'largeAbc'
 
 export type LayoutChoice = { layout: LetterLayout; language: Language; wide: boolean }
+
+/** Someone who writes with symbols gets ABC order where only letters will do. */
+export function letterLayoutFor({ activeKeyboard, largeKeys }: Profile): LetterLayout {
+  if (activeKeyboard === 'qwerty') return 'qwerty'
+  return largeKeys ? 'largeAbc' : 'abc'
+}
 
 export function keyPage(name: PageName, choice: LayoutChoice): KeyPage {
   const large = choice.layout === 'largeAbc'

@@ -24,6 +24,8 @@ type AccessState = {
   dialogs: string[]
   rescueAt: Point | undefined
   supporterTouching: boolean
+  /** Who hears a hardware key. */
+  keys: 'switches' | 'captured' | 'system'
   registry: Registry
   send(input: AccessInput): void
   select(id: string, via: SelectedVia): void
@@ -33,6 +35,8 @@ type AccessState = {
   setSupporterTouching(supporterTouching: boolean): void
   /** While it lasts, key presses go to the listener and are no switch. */
   captureKeys(listener: (key: string) => void): Unsubscribe
+  /** While it lasts, the system's keyboard has the hardware keys. */
+  lendKeys(): Unsubscribe
   /** Feedback bypasses the store's state, so that a moving pointer or highlight renders nothing. */
   onFeedback(listener: (feedback: Feedback) => void): Unsubscribe
 }
@@ -84,6 +88,11 @@ export const accessStore = defineStore<AccessState, { face: FaceCamera }>((app) 
     restart()
   }
 
+  function handKeysTo(keys: AccessState['keys']) {
+    set({ keys })
+    return () => set({ keys: 'switches' })
+  }
+
   function restart() {
     loop.drive(device.getState().foreground ? MODES[get().mode].createDriver?.() : undefined)
   }
@@ -105,9 +114,10 @@ export const accessStore = defineStore<AccessState, { face: FaceCamera }>((app) 
     dialogs: [],
     rescueAt: undefined,
     supporterTouching: false,
+    keys: 'switches',
     registry,
     send(input) {
-      if (keyListener && input.type === 'key' && input.down) keyListener(input.key)
+      if (get().keys === 'captured' && input.type === 'key' && input.down) keyListener?.(input.key)
       else loop.send(input)
     },
     select(id, via) {
@@ -137,8 +147,9 @@ export const accessStore = defineStore<AccessState, { face: FaceCamera }>((app) 
     },
     captureKeys(listener) {
       keyListener = listener
-      return () => void (keyListener = undefined)
+      return handKeysTo('captured')
     },
+    lendKeys: () => handKeysTo('system'),
     onFeedback: feedback.on,
   }
 })

@@ -13,17 +13,27 @@ type RestState = {
   call(): void
 }
 
-export const restStore = defineStore<RestState>((app) => (set, get) => ({
-  resting: false,
-  asked: null,
-  rest: () => set({ resting: true }),
-  ask: (asked) => set({ asked }),
-  confirm() {
-    if (get().asked === 'call') speechStore(app).getState().call()
-    set({ resting: get().asked !== 'wake', asked: null })
-  },
-  call() {
-    if (get().resting) set({ asked: 'call' })
-    else speechStore(app).getState().call()
-  },
-}))
+/** An unanswered first step lapses, or two stray looks an hour apart would make the two steps. */
+const ANSWER_WITHIN_MS = 30_000
+
+export const restStore = defineStore<RestState>((app) => (set, get) => {
+  let lapse: ReturnType<typeof setTimeout> | undefined
+  return {
+    resting: false,
+    asked: null,
+    rest: () => set({ resting: true }),
+    ask(asked) {
+      clearTimeout(lapse)
+      lapse = setTimeout(() => set({ asked: null }), ANSWER_WITHIN_MS)
+      set({ asked })
+    },
+    confirm() {
+      if (get().asked === 'call') speechStore(app).getState().call()
+      set({ resting: get().asked !== 'wake', asked: null })
+    },
+    call() {
+      if (get().resting) get().ask('call')
+      else speechStore(app).getState().call()
+    },
+  }
+})

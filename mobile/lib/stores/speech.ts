@@ -6,10 +6,12 @@ import { createSpeaker } from './speaker'
 import { voicesFor, voiceStore } from './voices'
 import { wordStore } from './words'
 
+export type Unspoken = { text: string; reason: 'noVoice' | 'engineFailed' }
+
 type SpeechState = {
   speaking: boolean
   /** Words that no voice would say. They are shown in large type instead. */
-  unspoken: { text: string; reason: 'noVoice' | 'engineFailed' } | null
+  unspoken: Unspoken | null
   /** The communicator's own words: they interrupt anything, and are recorded and learned from. */
   say(text: string): void
   /** A reply or a preview. It waits for the communicator's own words to end. */

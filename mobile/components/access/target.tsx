@@ -1,0 +1,113 @@
+import { useContext, useEffectEvent, useId, useLayoutEffect, useRef, useState } from 'react'
+import { View, type ViewProps } from 'react-native'
+import type { SelectedVia } from '@/lib/access/registry'
+import type { TargetTraits } from '@/lib/access/scene'
+import { cn } from '@/lib/cn'
+import { accessStore } from '@/lib/stores/access'
+import { noticeStore } from '@/lib/stores/notices'
+import { useApp } from '@/lib/use-app'
+import { rectOf } from './rect-of'
+import { useFinger } from './use-finger'
+import { LayerContext, ZoneContext } from './zone'
+
+export type TargetProps = TargetTraits &
+  Pick<ViewProps, 'children' | 'className' | 'style' | 'testID'> & {
+    onSelect(via: SelectedVia): void
+    role?: 'button' | 'tab' | 'radio' | 'switch'
+    /** The state of a tab, radio or switch. */
+    chosen?: boolean
+    /** Read out after the label. Unlike the label, it may change under a resting pointer. */
+    detail?: string
+    disabled?: boolean
+    busy?: boolean
+    /** It opens a sheet of the system's, which only a finger can work. */
+    touchOnly?: boolean
+    /** A shortcut for a finger. The same thing needs a target of its own. */
+    onLongSelect?(): void
+    /** A finger has landed on it, or has left. */
+    onHold?(held: boolean): void
+  }
+
+/** The only thing that can be selected. Whatever is built on it works by every access method. */
+export function Target(props: TargetProps) {
+  const { label, repeats, urgent, floating, catchesStrayPointer, supporterHold } = props
+  const { role = 'button', chosen = false, disabled = false } = props
+  const app = useApp()
+  const access = accessStore(app)
+  const id = useId()
+  const zone = useContext(ZoneContext)
+  const layer = useContext(LayerContext)
+  const view = useRef<View>(null)
+  const [held, setHeld] = useState(false)
+
+  const select = useEffectEvent((via: SelectedVia) => {
+    if (!props.touchOnly || via === 'touch' || via === 'assistive') return props.onSelect(via)
+    noticeStore(app)
+      .getState()
+      .show({ text: app.i18n.t('access:needsSupporter') })
+  })
+  const hold = useEffectEvent((isHeld: boolean) => props.onHold?.(isHeld))
+
+  useLayoutEffect(() => {
+    if (disabled || layer === null) return
+    return access.getState().registry.enrol(id, {
+      traits: { label, repeats, urgent, floating, catchesStrayPointer, supporterHold },
+      zone,
+      layer,
+      measure: () => rectOf(view.current),
+      select,
+      hold,
+    })
+  }, [
+    access,
+    id,
+    zone,
+    layer,
+    disabled,
+    label,
+    repeats,
+    urgent,
+    floating,
+    catchesStrayPointer,
+    supporterHold,
+  ])
+
+  const finger = useFinger(view, {
+    onTap: () => access.getState().select(id, 'touch'),
+    onLongPress: props.onLongSelect,
+    onHold(isHeld) {
+      setHeld(isHeld)
+      props.onHold?.(isHeld)
+    },
+  })
+  const selectByAssistive = () => access.getState().select(id, 'assistive')
+  const assistive = {
+    onAccessibilityTap: selectByAssistive,
+    // TalkBack and keyboards click with no pointer. A pointer's click was already taken as a tap.
+    onClick({ nativeEvent }: { nativeEvent: { pointerType?: string; detail?: number } }) {
+      if (nativeEvent.pointerType || nativeEvent.detail) view.current?.blur()
+      else selectByAssistive()
+    },
+    // A focused target would answer Space and Enter, which are also the switches.
+    onFocus: () => !held && access.getState().mode === 'switch' && view.current?.blur(),
+  }
+
+  return (
+    <View
+      ref={view}
+      accessible
+      focusable={!disabled}
+      role={role}
+      aria-label={props.detail ? `${label}, ${props.detail}` : label}
+      aria-selected={role === 'tab' ? chosen : undefined}
+      aria-checked={role === 'radio' || role === 'switch' ? chosen : undefined}
+      aria-disabled={disabled}
+      aria-busy={props.busy}
+      testID={props.testID}
+      className={cn('web:cursor-pointer web:touch-manipulation web:select-none', props.className)}
+      style={[props.style, (held || disabled) && { opacity: disabled ? 0.5 : 0.65 }]}
+      {...(!disabled && { ...finger, ...assistive })}>
+      {props.children}
+    </View>
+  )
+}

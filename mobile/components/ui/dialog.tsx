@@ -1,0 +1,109 @@
+import { Portal } from '@rn-primitives/portal'
+import {
+  type ReactNode,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+} from 'react'
+import { BackHandler, Platform, View } from 'react-native'
+import { LayerContext } from '@/components/access/zone'
+import { Page } from '@/components/shell/page'
+import { accessStore } from '@/lib/stores/access'
+import { useActions, useAppStore } from '@/lib/use-app'
+import { Card } from './card'
+import { Row } from './row'
+import { Text } from './text'
+
+export type DialogProps = {
+  title: string
+  text?: string
+  /** What Android's back button does. Every dialog also needs a target that closes it. */
+  onClose(): void
+  /** Takes the whole screen, for a form, a list or a keyboard. */
+  full?: boolean
+  /** On a full dialog, takes the title's place. */
+  headline?: ReactNode
+  /** The buttons of the last row, each with `flex-1`. */
+  actions?: ReactNode
+  children?: ReactNode
+}
+
+/** Open while mounted. Only the top dialog, the notice and the header's keys are then in reach. */
+export function Dialog(props: DialogProps) {
+  const id = useId()
+  if (useContext(LayerContext) === null) return null
+  return (
+    <Portal name={id}>
+      <DialogInPlace {...props} />
+    </Portal>
+  )
+}
+
+/** For the app's frame alone, whose dialogs must outlive a crash of the portal's host. */
+export function DialogInPlace({
+  title,
+  text,
+  onClose,
+  full,
+  headline,
+  actions,
+  children,
+}: DialogProps) {
+  const id = useId()
+  const { openDialog } = useActions(accessStore)
+  const dialogs = useAppStore(accessStore, (access) => access.dialogs)
+  const buried = dialogs.slice(0, -1).includes(id)
+  useLayoutEffect(() => openDialog(id), [openDialog, id])
+  useBackButton(onClose)
+
+  const content = (
+    <LayerContext value={id}>
+      {text ? <Text tone="muted">{text}</Text> : null}
+      {children}
+      {actions && <Row className={full ? '' : 'mt-1 h-14 tablet:h-20'}>{actions}</Row>}
+    </LayerContext>
+  )
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      {...outOfReach(buried)}
+      className="absolute inset-0"
+      style={{ zIndex: dialogs.indexOf(id) + 1 }}>
+      {full ? (
+        <Page title={title} headline={headline}>
+          {content}
+        </Page>
+      ) : (
+        <View className="flex-1 items-center justify-center bg-black/50 px-3 pt-target">
+          <Card className="w-full max-w-lg gap-3 rounded-2xl border-edge bg-page p-4 tablet:max-w-2xl tablet:p-6">
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {content}
+          </Card>
+        </View>
+      )}
+    </View>
+  )
+}
+
+/** Hides what lies under a dialog from screen readers, and from the Tab key of a browser. */
+export function outOfReach(hidden: boolean) {
+  return { 'aria-hidden': hidden, inert: hidden }
+}
+
+function useBackButton(onBack: () => void) {
+  const goBack = useEffectEvent(() => {
+    onBack()
+    return true
+  })
+  useEffect(() => {
+    if (Platform.OS !== 'android') return
+    const subscription = BackHandler.addEventListener('hardwareBackPress', goBack)
+    return () => subscription.remove()
+  }, [])
+}

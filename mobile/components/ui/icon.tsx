@@ -1,0 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native'
+import { View } from 'react-native'
+import { cn } from '@/lib/cn'
+import type { ColourName } from '@/lib/theme'
+import { useColour, useLook } from './use-look'
+
+export type IconShape = LucideIcon
+
+type IconProps = { shape: IconShape; size?: number; tone?: ColourName }
+
+export function Icon({ shape: Shape, size, tone }: IconProps) {
+  const { tablet, theme } = useLook()
+  return (
+    <View aria-hidden>
+      <Shape
+        size={size ?? (tablet ? 24 : 18)}
+        color={useColour(tone)}
+        strokeWidth={theme === 'sunlight' ? 2.5 : 2}
+      />
+    </View>
+  )
+}
+
+export function IconTile({
+  tone = 'accent',
+  className,
+  ...icon
+}: IconProps & { className?: string }) {
+  const { tablet } = useLook()
+  return (
+    <View
+      className={cn(
+        'h-10 w-10 items-center justify-center rounded-[10px] border border-divider bg-card tablet:h-14 tablet:w-14',
+        className
+      )}>
+      <Icon size={tablet ? 30 : 22} tone={tone} {...icon} />
+    </View>
+  )
+}

@@ -1,0 +1,58 @@
+import { type ReactNode, useState } from 'react'
+import { View } from 'react-native'
+import { PageControls } from './page-controls'
+import { useBox } from './use-box'
+import { useLook } from './use-look'
+
+type PagerProps<Item> = {
+  items: readonly Item[]
+  keyOf(item: Item): string
+  /** Give what it returns `flex-1`, so that it fills its cell. */
+  renderItem(item: Item): ReactNode
+  /** The least size of a cell on a phone. Cells grow to fill the page, and on a tablet. */
+  cell: { width: number; height: number }
+  /** Other buttons for the row of page controls, each with `flex-1`. */
+  footer?: ReactNode
+}
+
+const MOST_GROWTH = 1.35
+
+/** A grid of equal cells in pages. Only the open page is rendered. A new `key` returns to page 1. */
+export function Pager<Item>({ items, keyOf, renderItem, cell, footer }: PagerProps<Item>) {
+  const { gutter, target, tablet, textScale } = useLook()
+  const [box, measured] = useBox()
+  const [wanted, setPage] = useState(0)
+  const { width, height } = box ?? { width: 0, height: 0 }
+  const scale = tablet ? 1.25 : 1
+  const leastHeight = cell.height * scale * textScale
+
+  const fit = (room: number, side: number) =>
+    Math.max(1, Math.floor((room + gutter) / (side + gutter)))
+  const share = (room: number, count: number) => (room + gutter) / count - gutter
+  const columns = fit(width, cell.width * scale)
+  const hasControls = footer || items.length > columns * fit(height, leastHeight)
+  const room = hasControls ? height - target - gutter : height
+  const rows = fit(room, leastHeight)
+  const pages = Math.max(1, Math.ceil(items.length / (rows * columns)))
+  const page = Math.min(wanted, pages - 1)
+  const size = {
+    width: Math.floor(share(width, columns) * 4 - 1) / 4,
+    height: Math.min(share(room, rows), leastHeight * MOST_GROWTH),
+  }
+
+  return (
+    <View {...measured} className="flex-1 gap-gutter">
+      <View className="flex-1 flex-row flex-wrap content-start gap-gutter">
+        {box &&
+          items.slice(page * rows * columns, (page + 1) * rows * columns).map((item) => (
+            <View key={keyOf(item)} style={size}>
+              {renderItem(item)}
+            </View>
+          ))}
+      </View>
+      <PageControls page={page} pages={box ? pages : 1} onChange={setPage}>
+        {footer}
+      </PageControls>
+    </View>
+  )
+}

@@ -1,0 +1,43 @@
+import { cva } from 'class-variance-authority'
+import { View } from 'react-native'
+import { Target, type TargetProps } from '@/components/access/target'
+import { cn } from '@/lib/cn'
+import type { ColourName } from '@/lib/theme'
+import { ToneContext } from './use-look'
+
+const TONES = {
+  plain: 'ink',
+  function: 'ink',
+  tinted: 'ink',
+  chosen: 'accent',
+  primary: 'on-accent',
+  alert: 'alert',
+} satisfies Record<string, ColourName>
+
+const surface = cva('min-h-target rounded-xl border', {
+  variants: {
+    variant: {
+      plain: 'border-edge bg-card',
+      function: 'border-edge bg-function',
+      tinted: 'border-accent bg-accent-tint',
+      chosen: 'border-accent bg-accent-tint',
+      primary: 'border-accent bg-accent',
+      alert: 'border-alert bg-alert-tint',
+    },
+  },
+})
+
+export type TileProps = TargetProps & { variant?: keyof typeof TONES }
+
+/** A target with the look of a key or card, around any content. */
+export function Tile({ variant = 'plain', className, children, ...target }: TileProps) {
+  const look = target.chosen ? 'chosen' : variant
+  return (
+    <Target {...target} className={cn(surface({ variant: look }), className)}>
+      {look === 'chosen' && (
+        <View className="absolute inset-0 rounded-[10px] border border-accent" />
+      )}
+      <ToneContext value={TONES[look]}>{children}</ToneContext>
+    </Target>
+  )
+}

@@ -1,0 +1,23 @@
+import type { Services } from '@/lib/app-services'
+import type { App } from './app'
+import { entitlementStore } from './entitlement'
+import { messageStore } from './message'
+import { predictionStore } from './prediction'
+import { profileStore } from './profile'
+import { resumeRequests } from './resume-requests'
+import { speechStore } from './speech'
+import { supportStore } from './support'
+
+/** Stores that must hear events before their own screen has been opened. */
+const ALWAYS_RUNNING: ((app: App<Services>) => unknown)[] = [
+  speechStore,
+  predictionStore,
+  entitlementStore,
+  supportStore,
+  resumeRequests,
+]
+
+export async function startUp(app: App<Services>) {
+  await Promise.all([profileStore(app).getState().load(), messageStore(app).getState().load()])
+  ALWAYS_RUNNING.forEach((store) => store(app))
+}

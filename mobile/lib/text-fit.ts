@@ -1,0 +1,52 @@
+export const LINE_HEIGHT = 1.25
+
+export type TextBox = { width: number; height?: number; lines?: number }
+
+/**
+ * An upper estimate of a text's width in the system font, in ems. No platform tells the real one
+ * before it has drawn the text.
+ */
+export function widthInEms(text: string) {
+  let ems = 0
+  for (const character of text) {
+    if (" ilI.,:;'’!|jíìîï".includes(character)) ems += 0.29
+    else if ('ftr-()/"'.includes(character)) ems += 0.39
+    else if ('mwMW@%…œæ—'.includes(character)) ems += 0.92
+    else if (character > '\u2100') ems += 1.3
+    else ems += character === character.toLowerCase() ? 0.58 : 0.7
+  }
+  return ems
+}
+
+/** The lines keep their spaces, so that joined they give the text again. */
+export function wrapLines(text: string, ems: number) {
+  const lines = ['']
+  let used = 0
+  function append(piece: string) {
+    if (used > 0 && used + widthInEms(piece.trimEnd()) > ems) {
+      lines.push('')
+      used = 0
+    }
+    lines[lines.length - 1] += piece
+    used += piece.endsWith('\n') ? Infinity : widthInEms(piece)
+  }
+  for (const word of text.match(/[^\s-]*-*[^\S\n]*\n?/g)?.filter(Boolean) ?? []) {
+    if (widthInEms(word.trimEnd()) <= ems) append(word)
+    else [...word].forEach(append)
+  }
+  return lines
+}
+
+/** The largest size at which the text fits with no word broken, or else `least`. */
+export function fittingSize(text: string, box: TextBox, largest: number, least: number) {
+  const longestWord = Math.max(...text.split(/\s|(?<=-)/).map(widthInEms))
+  let size = Math.floor(Math.min(largest, box.width / longestWord))
+  while (size > least && wrapLines(text, box.width / size).length > linesIn(box, size)) {
+    size -= Math.ceil(size / 16)
+  }
+  return Math.max(least, size || largest)
+}
+
+export function linesIn({ height = Infinity, lines = Infinity }: TextBox, size: number) {
+  return Math.min(lines, Math.floor(height / (size * LINE_HEIGHT)))
+}

@@ -1,0 +1,40 @@
+import { createContext, useContext } from 'react'
+import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
+import type { Services } from './app-services'
+import type { Profile } from './profile'
+import type { App, StoreOf } from './stores/app'
+import { profileStore } from './stores/profile'
+
+export const AppContext = createContext<App<Services> | null>(null)
+
+export function useApp() {
+  const app = useContext(AppContext)
+  if (!app) throw new Error('This component must be rendered inside Root.')
+  return app
+}
+
+/** Renders again when the picked value changes. Objects and arrays compare by their members. */
+export function useAppStore<State, Picked>(
+  store: StoreOf<State, Services>,
+  pick: (state: State) => Picked
+) {
+  return useStore(store(useApp()), useShallow(pick))
+}
+
+type Actions<State> = {
+  [
+    Name in keyof State as State[Name] extends (...values: never) => unknown ? Name : never
+  ]: State[Name]
+}
+
+/** A store's functions. They never change, so this subscribes to nothing. */
+export function useActions<State>(store: StoreOf<State, Services>) {
+  return store(useApp()).getState() as Actions<State>
+}
+
+export function useSetting<Name extends keyof Profile>(name: Name) {
+  const { update } = useActions(profileStore)
+  const value = useAppStore(profileStore, ({ profile }) => profile[name])
+  return [value, (next: Profile[Name]) => update({ [name]: next })] as const
+}
