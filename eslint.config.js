@@ -58,7 +58,6 @@ module.exports = defineConfig([
     ignores: ['mobile/test/**', 'mobile/scripts/**'],
     rules: { ...forbid([devCode, routes], [outsideTarget]), 'no-console': 'error' },
   },
-  { files: ['mobile/components/access/target.tsx'], rules: forbid([devCode, routes]) },
   {
     files: ['mobile/lib/**', 'mobile/modules/**'],
     rules: forbid([devCode, routes, components], [outsideTarget]),

@@ -1,5 +1,5 @@
 import type { Config } from 'tailwindcss'
-import { THEMES } from './lib/theme'
+import { TABLET_SIDE, THEMES } from './lib/theme'
 
 export default {
   darkMode: 'class',
@@ -7,9 +7,13 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module types
   presets: [require('nativewind/preset')],
   theme: {
+    screens: {
+      tablet: { raw: `(min-width: ${TABLET_SIDE}px) and (min-height: ${TABLET_SIDE}px)` },
+    },
     extend: {
       colors: Object.fromEntries(Object.keys(THEMES.light).map((name) => [name, `var(--${name})`])),
       borderWidth: { DEFAULT: 'var(--outline)' },
+      spacing: { gutter: 'var(--gutter)', target: 'var(--target)' },
     },
   },
 } satisfies Config

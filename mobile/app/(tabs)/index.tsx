@@ -1,0 +1,1 @@
+export { SpeakScreen as default } from '@/components/speak/speak-screen'

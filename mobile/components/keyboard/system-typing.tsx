@@ -1,0 +1,43 @@
+import { useEffect, useEffectEvent } from 'react'
+import { TextInput } from 'react-native'
+import { accessStore } from '@/lib/stores/access'
+import { useActions } from '@/lib/use-app'
+import type { TextKind } from './text-entry'
+
+/** The system's keyboard takes the switches' keys, so it must not be left open on the communicator. */
+const IDLE_MS = 30_000
+const INPUT_MODES = { words: 'text', address: 'url', digits: 'numeric' } as const
+
+type SystemTypingProps = {
+  label: string
+  kind: TextKind
+  text: string
+  onChange(text: string): void
+  onEnd(): void
+}
+
+export function SystemTyping({ label, kind, text, onChange, onEnd }: SystemTypingProps) {
+  const { lendKeys } = useActions(accessStore)
+  const end = useEffectEvent(onEnd)
+  useEffect(() => lendKeys(), [lendKeys])
+  useEffect(() => {
+    const idle = setTimeout(end, IDLE_MS)
+    return () => clearTimeout(idle)
+  }, [text])
+
+  return (
+    <TextInput
+      aria-label={label}
+      autoFocus
+      multiline
+      submitBehavior="blurAndSubmit"
+      inputMode={INPUT_MODES[kind]}
+      autoCapitalize={kind === 'words' ? 'sentences' : 'none'}
+      autoCorrect={kind === 'words'}
+      defaultValue={text}
+      onChangeText={onChange}
+      onBlur={onEnd}
+      className="min-h-target flex-1 rounded-xl border-2 border-accent bg-card px-3 py-2 text-xl text-ink tablet:text-3xl"
+    />
+  )
+}

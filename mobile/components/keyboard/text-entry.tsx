@@ -1,0 +1,101 @@
+import Check from 'lucide-react-native/icons/check'
+import Eraser from 'lucide-react-native/icons/eraser'
+import Keyboard from 'lucide-react-native/icons/keyboard'
+import Undo2 from 'lucide-react-native/icons/undo-2'
+import X from 'lucide-react-native/icons/x'
+import { useReducer, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Zone } from '@/components/access/zone'
+import { Button } from '@/components/ui/button'
+import { Dialog } from '@/components/ui/dialog'
+import type { IconShape } from '@/components/ui/icon'
+import { Row } from '@/components/ui/row'
+import { useLook } from '@/components/ui/use-look'
+import { letterLayoutFor } from '@/lib/keyboard/layouts'
+import { editMessage, messageOf } from '@/lib/message/message'
+import { profileStore } from '@/lib/stores/profile'
+import { useAppStore } from '@/lib/use-app'
+import { LetterKeyboard } from './letter-keyboard'
+import { MessageView } from './message-view'
+import { SystemTyping } from './system-typing'
+
+/** Only `words` gets suggestions. */
+export type TextKind = 'words' | 'address' | 'digits'
+
+type TextEntryProps = {
+  title: string
+  value: string
+  kind?: TextKind
+  /** Gets the text as it stands, so that nothing typed is lost. */
+  onClose(text: string): void
+  /** The main action, in place of Done. */
+  submit?: { label: string; icon: IconShape; onSelect(text: string): void }
+}
+
+/** Our own keyboard, as a full dialog. */
+export function TextEntry({ title, value, kind = 'words', onClose, submit }: TextEntryProps) {
+  const { t } = useTranslation()
+  const { short } = useLook()
+  const layout = useAppStore(profileStore, ({ profile }) => letterLayoutFor(profile))
+  const [message, edit] = useReducer(editMessage, value, messageOf)
+  const [onSystemKeyboard, setOnSystemKeyboard] = useState(false)
+  const close = () => onClose(message.text)
+  const main = submit ?? { label: t('done'), icon: Check, onSelect: onClose }
+  const minor = { stacked: true, className: 'flex-1' }
+
+  const field = onSystemKeyboard ? (
+    <SystemTyping
+      label={title}
+      kind={kind}
+      text={message.text}
+      onChange={(text) => edit({ type: 'replace', text })}
+      onEnd={() => setOnSystemKeyboard(false)}
+    />
+  ) : (
+    <MessageView label={title} message={message} className="flex-1" />
+  )
+
+  return (
+    <Dialog full title={title} headline={short ? field : undefined} onClose={close}>
+      {!short && field}
+      <View className="flex-[4]">
+        <LetterKeyboard
+          layout={layout}
+          firstPage={kind === 'digits' ? 'numbers' : 'letters'}
+          onEdit={edit}
+        />
+      </View>
+      <Zone order="actions">
+        <Row>
+          {submit && <Button {...minor} label={t('close')} icon={X} onSelect={close} />}
+          <Button
+            {...minor}
+            label={t('clear')}
+            icon={Eraser}
+            onSelect={() => edit({ type: 'clear' })}
+          />
+          <Button
+            {...minor}
+            label={t('undo')}
+            icon={Undo2}
+            onSelect={() => edit({ type: 'undo' })}
+          />
+          <Button
+            {...minor}
+            label={t('systemKeyboard')}
+            icon={Keyboard}
+            touchOnly
+            onSelect={() => setOnSystemKeyboard(true)}
+          />
+          <Button
+            {...main}
+            variant="primary"
+            className="flex-[1.7]"
+            onSelect={() => main.onSelect(message.text)}
+          />
+        </Row>
+      </Zone>
+    </Dialog>
+  )
+}

@@ -1,0 +1,67 @@
+import Volume2 from 'lucide-react-native/icons/volume-2'
+import VolumeX from 'lucide-react-native/icons/volume-x'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ChoiceRow } from '@/components/ui/choice-row'
+import { EmptyState } from '@/components/ui/empty-state'
+import { Pager } from '@/components/ui/pager'
+import { Row } from '@/components/ui/row'
+import { speechStore } from '@/lib/stores/speech'
+import { voicesFor, voiceStore } from '@/lib/stores/voices'
+import { useActions, useAppStore, useSetting } from '@/lib/use-app'
+
+const MOST_VOICES = 40
+
+/** Choosing a voice also plays it. */
+export function VoiceList({ footer }: { footer?: ReactNode }) {
+  const { t } = useTranslation('setup')
+  const [language] = useSetting('language')
+  const [voiceId, setVoiceId] = useSetting('voiceId')
+  const { announce } = useActions(speechStore)
+  const listed = useAppStore(voiceStore, (state) => state.voices)
+  const voices = voicesFor(listed, language).slice(0, MOST_VOICES)
+  const current = voices.find(({ id }) => id === voiceId) ?? voices[0]
+
+  if (voices.length === 0) {
+    const state = listed ? 'none' : 'looking'
+    return (
+      <>
+        <EmptyState
+          icon={listed ? VolumeX : Volume2}
+          title={t(`voices.${state}.title`)}
+          text={t(`voices.${state}.text`)}
+        />
+        {footer && <Row>{footer}</Row>}
+      </>
+    )
+  }
+
+  return (
+    <Pager
+      items={voices}
+      keyOf={({ id }) => id}
+      cell={{ width: 300, height: 60 }}
+      footer={footer}
+      renderItem={(voice) => (
+        <ChoiceRow
+          icon={Volume2}
+          // Android names a voice by its id, which tells a person nothing.
+          label={
+            voice.name.includes('-x-')
+              ? t('voices.numbered', { number: voices.indexOf(voice) + 1 })
+              : voice.name
+          }
+          description={t(voice.enhanced ? 'voices.natural' : 'voices.standard', {
+            region: voice.language,
+          })}
+          chosen={voice === current}
+          className="flex-1"
+          onSelect={() => {
+            setVoiceId(voice.id)
+            announce(t('voices.sample'))
+          }}
+        />
+      )}
+    />
+  )
+}

@@ -1,0 +1,66 @@
+import { PortalHost } from '@rn-primitives/portal'
+import { useKeepAwake } from 'expo-keep-awake'
+import { type ReactNode, useLayoutEffect } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { KeySwitches } from '@/components/access/key-switches'
+import { Overlay } from '@/components/access/overlay'
+import { PointerRescue } from '@/components/access/pointer-rescue'
+import { SpokenCues } from '@/components/access/spoken-cues'
+import { TouchSurface } from '@/components/access/touch-surface'
+import { LayerContext } from '@/components/access/zone'
+import { outOfReach } from '@/components/ui/dialog'
+import { useBox } from '@/components/ui/use-box'
+import { ALWAYS_LAYER } from '@/lib/access/registry'
+import { accessStore } from '@/lib/stores/access'
+import { useActions, useAppStore } from '@/lib/use-app'
+import { CrashGuard } from './crash-guard'
+import { HeaderKeys } from './header-keys'
+import { NoticeToast } from './notice-toast'
+import { Page } from './page'
+import { RestDialog } from './rest-dialog'
+import { UnspokenDialog } from './unspoken-dialog'
+
+/** What surrounds every route, from the bottom layer up. */
+export function AppFrame({ children }: { children: ReactNode }) {
+  const { resize } = useActions(accessStore)
+  const insets = useSafeAreaInsets()
+  const [box, measured] = useBox()
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  useLayoutEffect(() => void (box && resize(box)), [box, resize])
+
+  return (
+    <View {...measured} className="flex-1">
+      <View className="absolute" style={insets}>
+        <View className="z-0 flex-1">
+          <CrashGuard frame={Page}>
+            <UnderDialogs>{children}</UnderDialogs>
+            <PortalHost />
+          </CrashGuard>
+          <RestDialog />
+          <UnspokenDialog />
+        </View>
+        <LayerContext value={ALWAYS_LAYER}>
+          <HeaderKeys />
+          <NoticeToast />
+        </LayerContext>
+      </View>
+      <LayerContext value={ALWAYS_LAYER}>
+        <PointerRescue />
+      </LayerContext>
+      <Overlay />
+      <TouchSurface />
+      <KeySwitches />
+      <SpokenCues />
+    </View>
+  )
+}
+
+function UnderDialogs({ children }: { children: ReactNode }) {
+  const covered = useAppStore(accessStore, ({ dialogs }) => dialogs.length > 0)
+  return (
+    <View role="main" {...outOfReach(covered)} className="flex-1">
+      {children}
+    </View>
+  )
+}

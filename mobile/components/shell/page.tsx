@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { FitText } from '@/components/ui/fit-text'
+import { HeaderKeySpace } from './header-keys'
+
+export type PageProps = {
+  title: string
+  /** Takes the title's place, where height is scarce. */
+  headline?: ReactNode
+  children: ReactNode
+}
+
+/** The frame of a screen or a full dialog: a title beside the header's keys, then the content. */
+export function Page({ title, headline, children }: PageProps) {
+  return (
+    <View className="flex-1 gap-gutter bg-page px-2 py-gutter tablet:px-3">
+      <View className="h-target flex-row gap-gutter">
+        {headline ?? (
+          <FitText role="heading" variant="title" fill lines={2} className="ml-1">
+            {title}
+          </FitText>
+        )}
+        <HeaderKeySpace />
+      </View>
+      {children}
+    </View>
+  )
+}

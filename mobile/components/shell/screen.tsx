@@ -1,0 +1,17 @@
+import { useIsFocused } from 'expo-router'
+import { View } from 'react-native'
+import { InReach } from '@/components/access/zone'
+import { cn } from '@/lib/cn'
+import { Page, type PageProps } from './page'
+
+/** The outside of every route. Put a route's dialogs inside it, so that they leave with it. */
+export function Screen(props: PageProps) {
+  const focused = useIsFocused()
+  return (
+    <View className={cn('flex-1', !focused && 'web:invisible')}>
+      <InReach when={focused}>
+        <Page {...props} />
+      </InReach>
+    </View>
+  )
+}

@@ -1,0 +1,44 @@
+import { StatusBar } from 'expo-status-bar'
+import { vars } from 'nativewind'
+import { type ReactNode, useMemo } from 'react'
+import { useColorScheme, useWindowDimensions, View } from 'react-native'
+import { type Look, LookContext } from '@/components/ui/use-look'
+import { trackingStore } from '@/lib/stores/tracking'
+import { OUTLINE_WIDTH, screenShape, THEMES } from '@/lib/theme'
+import { clamp } from '@/lib/tracking/maths'
+import { useAppStore, useSetting } from '@/lib/use-app'
+
+const LARGEST_TEXT_SCALE = 1.4
+
+export function ThemeFrame({ children }: { children: ReactNode }) {
+  const { width, height, fontScale } = useWindowDimensions()
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light'
+  const sunny = useAppStore(trackingStore, (tracking) => tracking.sunny)
+  const [choice] = useSetting('theme')
+  const theme = choice !== 'automatic' ? choice : sunny ? 'sunlight' : system
+
+  const look = useMemo(
+    (): Look => ({
+      ...screenShape(width, height),
+      theme,
+      colours: THEMES[theme],
+      textScale: clamp(fontScale, 1, LARGEST_TEXT_SCALE),
+    }),
+    [width, height, theme, fontScale]
+  )
+  const variables = vars({
+    ...look.colours,
+    outline: `${OUTLINE_WIDTH[theme]}px`,
+    gutter: `${look.gutter}px`,
+    target: `${look.target}px`,
+  })
+
+  return (
+    <LookContext value={look}>
+      <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
+      <View style={variables} className="flex-1 overflow-hidden bg-page">
+        {children}
+      </View>
+    </LookContext>
+  )
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Zone } from '@/components/access/zone'
+import { LetterKeyboard } from '@/components/keyboard/letter-keyboard'
+import { MessageView } from '@/components/keyboard/message-view'
+import { Screen } from '@/components/shell/screen'
+import { Chips } from '@/components/ui/chips'
+import { useLook } from '@/components/ui/use-look'
+import { cn } from '@/lib/cn'
+import { letterLayoutFor } from '@/lib/keyboard/layouts'
+import { KEYBOARDS } from '@/lib/profile'
+import { messageStore } from '@/lib/stores/message'
+import { profileStore } from '@/lib/stores/profile'
+import { useActions, useAppStore, useSetting } from '@/lib/use-app'
+import { ActionRow } from './action-row'
+
+const BOARDS = [...KEYBOARDS, 'phrases'] as const
+
+type Board = (typeof BOARDS)[number]
+
+export function SpeakScreen() {
+  const { t } = useTranslation('speak')
+  const { short, wide } = useLook()
+  const [keyboard, setKeyboard] = useSetting('activeKeyboard')
+  const [onPhrases, setOnPhrases] = useState(false)
+  const board = onPhrases ? 'phrases' : keyboard
+
+  function openBoard(next: Board) {
+    setOnPhrases(next === 'phrases')
+    if (next !== 'phrases') setKeyboard(next)
+  }
+
+  return (
+    <Screen title={t('title')} headline={short ? <MessageBar /> : undefined}>
+      {!short && <MessageBar />}
+      <View className="flex-[4.6]">
+        <OpenBoard board={board} />
+      </View>
+      <View className={cn('gap-gutter', wide && 'flex-row-reverse gap-4 tablet:h-20')}>
+        <ActionRow className={wide ? 'flex-[3]' : ''} />
+        <Zone order="switcher">
+          <Chips
+            label={t('keyboard')}
+            options={BOARDS.map((value) => ({ value, label: t(`boards.${value}`) }))}
+            value={board}
+            onChange={openBoard}
+            className={wide ? 'flex-[2]' : ''}
+          />
+        </Zone>
+      </View>
+    </Screen>
+  )
+}
+
+function MessageBar() {
+  const { t } = useTranslation()
+  const message = useAppStore(messageStore, (state) => state.message)
+  return <MessageView label={t('message')} message={message} className="flex-1" />
+}
+
+function OpenBoard({ board }: { board: Board }) {
+  const { edit } = useActions(messageStore)
+  const layout = useAppStore(profileStore, ({ profile }) => letterLayoutFor(profile))
+  return <LetterKeyboard key={board} layout={layout} onEdit={edit} />
+}
