@@ -1,0 +1,4 @@
+import 'tsx/cjs'
+import { appConfig } from '../mobile/app.config'
+
+export default () => appConfig('development', '../mobile/assets/images')

@@ -1,0 +1,28 @@
+import { router } from 'expo-router'
+import { useEffect } from 'react'
+import { messageStore } from '@/lib/stores/message'
+import { profileStore } from '@/lib/stores/profile'
+import { useApp } from '@/lib/use-app'
+import type { Browser } from '../stand-ins/browser'
+import { Drawer, DrawerButton, DrawerSection } from './drawer'
+
+/** The drawer, and `window.glancewell` for the console and for tests. */
+export function BrowserTools({ browser }: { browser: Browser }) {
+  const app = useApp()
+
+  useEffect(() => {
+    const stores = {
+      profile: () => profileStore(app).getState(),
+      message: () => messageStore(app).getState(),
+    }
+    Object.assign(window, { glancewell: { ...browser, ...stores, app, router } })
+  }, [app, browser])
+
+  return (
+    <Drawer>
+      <DrawerSection title="Device">
+        <DrawerButton label="Reinstall the app" onPress={browser.reinstall} />
+      </DrawerSection>
+    </Drawer>
+  )
+}

@@ -1,0 +1,105 @@
+import { expect, type Locator, type Page } from '@playwright/test'
+import type { Profile } from '@/lib/profile'
+import { installSpeechStandIn } from '../../browser/speech-stand-in'
+
+type Launch = {
+  /** Skips Setup with these settings. Null leaves the app as after a fresh install. */
+  profile?: Partial<Profile> | null
+  /** Put in localStorage before the first load. Anything but text is stored as JSON. */
+  storage?: Record<string, unknown>
+  /** Time then passes only through `wait`. */
+  pausedClock?: boolean
+}
+
+export const CONTROL_ROLES = ['button', 'tab', 'radio', 'switch'] as const
+
+export type App = ReturnType<typeof driveApp>
+
+export function driveApp(page: Page) {
+  let paused = false
+
+  const ready = () => expect(page.getByRole('banner')).toBeVisible({ timeout: 60_000 })
+
+  /** A control of any role. Text matches its whole label, with or without the detail after it. */
+  function control(label: string | RegExp) {
+    const escaped = String(label).replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')
+    const name = typeof label === 'string' ? new RegExp(`^${escaped}(, |$)`) : label
+    return CONTROL_ROLES.map((role) => page.getByRole(role, { name }))
+      .reduce((all, next) => all.or(next))
+      .first()
+  }
+
+  const locate = (target: string | RegExp | Locator) =>
+    typeof target === 'string' || target instanceof RegExp ? control(target) : target
+
+  const query = (sql: string) =>
+    page.evaluate((text) => glancewell.app.db.getAllAsync(text, []), sql)
+
+  async function pauseClock() {
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000)
+    paused = true
+  }
+
+  return {
+    page,
+    control,
+    locate,
+    query,
+    tab: (name: string) => page.getByRole('tab', { name }),
+    message: page.getByRole('status', { name: 'Message', exact: true }),
+    spoken: () => page.evaluate(() => speech.said.map(({ text }) => text)),
+    wait: (ms: number) => (paused ? page.clock.runFor(ms) : page.waitForTimeout(ms)),
+
+    async launch({ profile = {}, storage = {}, pausedClock = false }: Launch = {}) {
+      await page.addInitScript(installSpeechStandIn)
+      await page.addInitScript((values) => {
+        for (const [key, value] of Object.entries(values)) {
+          localStorage[key] ??= typeof value === 'string' ? value : JSON.stringify(value)
+        }
+      }, storage)
+      if (pausedClock) await page.clock.install()
+      await page.goto('/')
+      await ready()
+      if (profile) {
+        await page.evaluate((settings) => {
+          glancewell.profile().update(settings)
+          glancewell.profile().finishSetup()
+        }, profile)
+        await expect(page.getByRole('tablist')).toBeVisible()
+      }
+      if (pausedClock) await pauseClock()
+    },
+
+    /** Waits for every write that has begun, then starts the app again. */
+    async restart(path = '/') {
+      await query('SELECT 1')
+      if (paused) await page.clock.resume()
+      await page.goto(path)
+      await ready()
+      if (paused) await pauseClock()
+    },
+
+    /** Changes settings at once, with no trial. */
+    set: (change: Partial<Profile>) =>
+      page.evaluate((settings) => {
+        glancewell.profile().update(settings)
+        glancewell.profile().confirmAccess()
+      }, change),
+
+    async tap(...targets: (string | RegExp | Locator)[]) {
+      for (const target of targets) await locate(target).click()
+    },
+
+    /** Taps the keys of the first page of the open keyboard. */
+    async type(text: string) {
+      for (const label of keysFor(text)) await control(label).click()
+    },
+  }
+}
+
+export function keysFor(text: string) {
+  return [...text].flatMap((character) => {
+    if (character === ' ') return 'space'
+    return character === character.toLowerCase() ? character : ['Shift', character]
+  })
+}

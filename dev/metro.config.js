@@ -1,0 +1,1 @@
+module.exports = require('../mobile/create-metro-config')(__dirname)

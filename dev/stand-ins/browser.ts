@@ -1,0 +1,48 @@
+import picturePack from '@/assets/pictures.zip'
+import type { Services } from '@/lib/app-services'
+import { models } from '@/lib/device/models'
+import { createSpeechEngine } from '@/lib/device/speech'
+import { systemServices } from '@/lib/device/system'
+import { followMouse } from '../face/mouse'
+import { readBrowserAsset } from './assets'
+import { createFakeBilling, FAKE_STORE_KEY } from './billing'
+import { openBrowserDatabase, wipeDatabaseAtNextLoad } from './database'
+import { createFaceStandIn } from './face'
+import { browserFiles } from './files'
+import { browserPhotos } from './photos'
+import { browserSecrets } from './secrets'
+
+export type Browser = ReturnType<typeof createBrowser>
+
+/** A browser in the place of a phone. Tests set `face-switches` and `relay-address` before it loads. */
+export function createBrowser() {
+  const face = createFaceStandIn(JSON.parse(localStorage.getItem('face-switches') ?? '{}'))
+  const billing = createFakeBilling(localStorage)
+  followMouse(face.controls)
+
+  const services: Services = {
+    ...systemServices,
+    openDatabase: openBrowserDatabase,
+    speech: createSpeechEngine(),
+    secrets: browserSecrets,
+    face: face.camera,
+    files: browserFiles,
+    photos: browserPhotos,
+    readPicturePack: () => readBrowserAsset(picturePack),
+    models,
+    billing,
+    relayAddress: localStorage.getItem('relay-address') ?? 'http://127.0.0.1:8787',
+  }
+
+  /** Forgets everything but the store's own record of purchases. */
+  function reinstall() {
+    billing.forgetDevice()
+    for (const key of Object.keys(localStorage)) {
+      if (key !== FAKE_STORE_KEY) localStorage.removeItem(key)
+    }
+    wipeDatabaseAtNextLoad()
+    location.assign('/')
+  }
+
+  return { services, face: face.controls, billing, reinstall }
+}
