@@ -1,0 +1,41 @@
+import type { Tour } from '../support/tour'
+
+export const setup: Tour = async (app, stop) => {
+  await app.launch({ profile: null })
+  await stop('language')
+  await app.tap('Continue')
+  await stop('method')
+  await app.tap('Continue')
+  await stop('voice')
+}
+
+export const keyboards: Tour = async (app, stop) => {
+  await app.launch()
+  await app.type('Can I have some wa')
+  await stop('qwerty')
+  await app.tap('123')
+  await stop('digits')
+  await app.tap('éü')
+  await stop('accents')
+  await app.tap('abc', 'Move and correct')
+  await stop('editing')
+  await app.tap('ABC')
+  await stop('abc')
+  await app.set({ largeKeys: true })
+  await stop('large keys')
+  await app.tap('a b c d e f')
+  await stop('large keys, second step')
+}
+
+export const interruptions: Tour = async (app, stop) => {
+  await app.launch()
+  await app.tap('Rest')
+  await stop('resting')
+  await app.tap('Wake')
+  await stop('waking')
+  await app.tap('Yes, wake')
+  await app.page.evaluate(() => (speech.behaviour = 'fails'))
+  await app.type('please turn me over')
+  await app.tap('Speak')
+  await stop('large type')
+}
