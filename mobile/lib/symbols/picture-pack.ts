@@ -9,14 +9,16 @@ export type PicturePack = {
   words(language: Language): PictureWords[]
 }
 
-/**
- * The pack is one archive of files that were each deflated beforehand. Opening it therefore unpacks
- * nothing, and a picture costs time only when it is first drawn.
- */
+/** Where each deflated entry starts and ends in the pack's `data`. */
+export type PackIndex = Record<string, [start: number, end: number]>
+
+/** Opening reads only the index, so a picture costs time only when it is first drawn. */
 export function openPicturePack(archive: Uint8Array): PicturePack {
-  const entries = unzipSync(archive)
+  const files = unzipSync(archive)
+  const index: PackIndex = JSON.parse(strFromU8(files.index, true))
+  const entry = (name: string) => inflateSync(files.data.subarray(...index[name]))
   return {
-    svg: (picture) => (picture in entries ? inflateSync(entries[picture]) : null),
-    words: (language) => JSON.parse(strFromU8(inflateSync(entries[`words:${language}`]))),
+    svg: (picture) => (picture in index ? entry(picture) : null),
+    words: (language) => JSON.parse(strFromU8(entry(`words:${language}`))),
   }
 }
