@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises'
+import fc from 'fast-check'
 import { describe, expect, test, vi } from 'vitest'
+import { canSeek, oneStepFrom } from '../../src/adapters/home-assistant/motor'
 import { REPLIES } from '../../src/adapters/replies'
 import { recorded } from './support/exchanges'
 import { DRY_RUN, linkHome } from './support/linked-home'
@@ -102,6 +104,15 @@ describe('a bed that goes to a position', () => {
     ])
   })
 
+  test('drops a step that a stop has overtaken', async () => {
+    const { home, bed, command, ask } = await recordedBed()
+    home.answers.call_service = () => done()
+    home.answers[DRY_RUN] = () =>
+      command(bed, 'stop').then(() => recorded('dry run: Raise the bed head').response)
+    await expect(ask('Open the bed head')).rejects.toThrow('bed_request_late')
+    expect(home.calls()).toEqual(['stop_cover cover.bed_head', 'press button.bed_stop'])
+  })
+
   test('is sent a stop behind a step that failed', async () => {
     const { home, bed, command } = await recordedBed()
     const refusal = recorded('ws light.turn_on light.broken_lamp {}').response
@@ -154,6 +165,25 @@ describe('a bed that goes to a position', () => {
     await command('bed.okin_left', 'stop')
     expect(home.calls()).toEqual(['set_value number.left 20', 'set_value number.left 12'])
   })
+})
+
+test('a step goes the right way and at most 30% of the travel, on any scale', () => {
+  const scale = fc.record({
+    min: fc.integer({ min: -20, max: 20 }),
+    travel: fc.integer({ min: 1, max: 1000 }),
+    step: fc.constantFrom(0.1, 0.5, 1, 5, 25),
+    share: fc.integer({ min: 1, max: 99 }),
+  })
+  const property = fc.property(scale, fc.boolean(), ({ min, travel, step, share }, up) => {
+    const reading = min + (travel * share) / 100
+    const attributes = { min, max: min + travel, step }
+    const motor = { entity_id: 'number.head', state: String(reading), attributes }
+    fc.pre(canSeek(motor))
+    const moved = ((oneStepFrom(motor, up) - reading) / travel) * (up ? 1 : -1)
+    expect(moved).toBeGreaterThan(0)
+    expect(moved).toBeLessThanOrEqual(0.3)
+  })
+  fc.assert(property, { seed: 7, numRuns: 2000 })
 })
 
 describe('a bed that only runs and stops', () => {

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises'
+import { LRUCache } from 'lru-cache'
 import type { BedStepAction } from '../../contract/home'
 import { BED_STEP_MS, BED_STEPS, refuseLateStep } from '../bed-rules'
 import { AssistantError, type Household, type RequestContext } from '../types'
@@ -30,6 +31,7 @@ interface Step {
 /** Makes one bounded step at a time for each bed. */
 export function createBedDriver(reach: (household: Household) => Promise<Home>) {
   const steps = new Map<string, Step>()
+  const lastStops = new LRUCache<string, number>({ max: 1000 })
   const keyOf = ({ household, bed }: BedSite) => `${household.id} ${bed.endpointId}`
 
   /** Resolves once the bed is seen to move. The rest of the step is watched in the background. */
@@ -46,6 +48,9 @@ export function createBedDriver(reach: (household: Household) => Promise<Home>) 
     if (positionOf(motor) === (up ? 100 : 0)) return
 
     refuseLateStep(context)
+    // A stop can overtake a step whose text was still being checked.
+    if ((lastStops.get(key) ?? -Infinity) > context.receivedAt)
+      throw new AssistantError('bed_request_late')
     const current = { site, motorId: motor.entity_id, stopped: new AbortController() }
     const move = canSeek(motor) ? seek : runBriefly
     const { begun, ended } = move(current, motor, up, deadlineOf(context))
@@ -97,9 +102,11 @@ export function createBedDriver(reach: (household: Household) => Promise<Home>) 
   }
 
   async function stop(site: BedSite, deadline: number) {
-    const current = steps.get(keyOf(site))
+    const key = keyOf(site)
+    const current = steps.get(key)
     current?.stopped.abort()
-    steps.delete(keyOf(site))
+    steps.delete(key)
+    lastStops.set(key, performance.now())
     const home = await settleBy(deadline, halt(site, current?.motorId), 'device_no_response')
     await home.until(() => !partsOf(home, site.bed).some(isRunning), deadline)
     return home

@@ -4,6 +4,9 @@ import { domainOf, serviceCall, supports, toPercent, type Entity } from './entit
 // A bed's motor is a cover, or a number in its own unit, such as degrees.
 const COVER = { position: 4, stop: 8 }
 
+/** With fewer, a single notch is too far to count as a step. */
+const MIN_NOTCHES = 5
+
 export function readingOf(motor: Entity) {
   return isCover(motor) ? (motor.attributes.current_position ?? NaN) : parseFloat(motor.state)
 }
@@ -18,7 +21,9 @@ export function isRunning({ state }: Entity) {
 }
 
 export function canSeek(motor: Entity) {
-  return positionOf(motor) !== undefined && (!isCover(motor) || supports(motor, COVER.position))
+  if (positionOf(motor) === undefined) return false
+  const { min = 0, max = 100, step = 1 } = motor.attributes
+  return isCover(motor) ? supports(motor, COVER.position) : step * MIN_NOTCHES <= max - min
 }
 
 export function canStop(motor: Entity) {
