@@ -1,3 +1,4 @@
+import { decodeHTML } from 'entities'
 import { parseFeed } from 'feedsmith'
 import { LRUCache } from 'lru-cache'
 import type { Language } from '../contract/assistant'
@@ -37,8 +38,15 @@ function readHeadlines(text: string) {
       ? feed.entries?.map((entry) => entry.title?.value)
       : feed.items?.map((item) => item.title)
   return (titles ?? [])
-    .map((title = '') => title.replace(/\s+/g, ' ').trim())
+    .map(toPlainText)
     .filter((title) => title && title.length <= MAX_HEADLINE_LENGTH)
     .slice(0, HEADLINE_COUNT)
     .map((title) => (/[.!?…]$/.test(title) ? title : `${title}.`))
+}
+
+/** Many feeds put HTML in a title, which a voice would spell out. */
+function toPlainText(title = '') {
+  return decodeHTML(title.replace(/<\/?[a-z][^<>]*>/gi, ''))
+    .replace(/\s+/g, ' ')
+    .trim()
 }

@@ -48,7 +48,7 @@ describe('headlines', () => {
   }
 
   test.each([
-    ['RSS', rss('Fish &amp; chips\n cost less', '', '<![CDATA[Rain soon?]]>')],
+    ['RSS', rss('Fish &amp; chips\n cost less', '', '<![CDATA[<b>Rain</b> soon&#63;]]>')],
     [
       'Atom',
       '<feed xmlns="http://www.w3.org/2005/Atom"><entry><title>Fish &amp; chips cost less</title></entry><entry><title>Rain soon?</title></entry></feed>',
