@@ -33,3 +33,9 @@ export type Light = {
 
 /** `at` is in milliseconds. */
 export type FaceFrame = { at: number; face: Face | null; light: Light | null }
+
+/** A longer wait between frames is a dropout. */
+export const LONGEST_FRAME_MS = 110
+
+/** A frame with a face in it. `frameMs` is the time that it vouches for, dropouts left out. */
+export type Sighting = { at: number; frameMs: number; face: Face; light: Light | null }

@@ -6,6 +6,13 @@ export type FaceGesture = {
   beganAt: number
 }
 
+export type GestureReading = {
+  /** The pointer stays still meanwhile, since a gesture moves the head too. */
+  underWay: boolean
+  /** On the one frame that completes a gesture: when it began. */
+  completedFrom?: number
+}
+
 /** What tracking hands to access, once a frame. */
 export type PointerSample = {
   at: number
@@ -15,6 +22,8 @@ export type PointerSample = {
   live: boolean
   /** True once the face has been gone for 2 s. */
   faceLost: boolean
+  /** True while Re-centre waits for the user to face the middle. */
+  centring?: boolean
   /** Set on the one frame that completes a gesture. */
   gesture: FaceGesture | null
 }

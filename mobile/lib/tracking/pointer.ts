@@ -1,9 +1,12 @@
 import type { Profile } from '@/lib/profile'
-import { SCREEN_DEGREES } from './aim'
-import { FRAME_MS, subtract, towards } from './maths'
+import { aimOf, EYE_SHARE, type PointerSource, SCREEN_DEGREES } from './aim'
+import { createEyeGuard } from './eye-guard'
+import type { Sighting } from './face-frame'
+import { noiseFromLight } from './frame-quality'
+import { createGlide } from './glide'
+import { distance, FRAME_MS, subtract, towards } from './maths'
 import { createNoiseMeter } from './noise-meter'
 import type { Point } from './pointer-sample'
-import { createSettling } from './settling'
 import { createSpikeGate } from './spike-gate'
 import { createStabiliser } from './stabiliser'
 
@@ -13,27 +16,37 @@ export type PointerSettings = Pick<
 >
 
 export const CENTRE: Point = { x: 0.5, y: 0.5 }
+/** Until it has caught up after a hold, the pointer may be on a key that the head has left. */
+const CAUGHT_UP_DEGREES = 1.5
 
-/** Turns aims into places on the screen, around the pose in which the user first settles. */
-export function createPointer() {
+/** Turns one source's aims into places on the screen, around its neutral aim. */
+export function createPointer(source: PointerSource, neutral: Point) {
+  const trusted = EYE_SHARE[source] > 0 ? createEyeGuard() : (_: Sighting, aim: Point) => aim
   const measureNoise = createNoiseMeter()
   const admits = createSpikeGate()
-  const restingAim = createSettling()
-  let centred: { neutral: Point; follow: ReturnType<typeof createStabiliser> } | null = null
+  const follow = createStabiliser(neutral)
+  const ease = createGlide(neutral)
   let point = CENTRE
+  let movedAt: number | null = null
 
-  return function move(at: number, frameMs: number, aim: Point, settings: PointerSettings) {
-    const noise = measureNoise(aim)
+  /** Gives null for a frame that cannot be trusted. */
+  function move(sighting: Sighting, settings: PointerSettings) {
+    const { at, frameMs, face, light } = sighting
+    const aim = trusted(sighting, aimOf(face, source))
+    if (!aim) return null
+    const noise = Math.max(measureNoise(aim), noiseFromLight(light?.face))
     if (!admits(at, aim, noise)) return null
-    if (!centred) {
-      const neutral = restingAim(at, aim)
-      if (!neutral) return null
-      centred = { neutral, follow: createStabiliser(neutral) }
-    }
-    const raw = onScreen(subtract(centred.follow(aim, frameMs, noise), centred.neutral), settings)
+
+    const heldMs = at - frameMs - (movedAt ?? at)
+    movedAt = at
+    const steady = follow(aim, frameMs, noise, settings.pointerGain)
+    const eased = ease(steady, frameMs, heldMs)
+    const raw = onScreen(subtract(eased, neutral), settings)
     point = towards(raw, point, settings.smoothing ** (frameMs / FRAME_MS))
-    return point
+    return { point, noise, live: distance(eased, steady) < CAUGHT_UP_DEGREES }
   }
+
+  return { source, move }
 }
 
 function onScreen(turn: Point, settings: PointerSettings): Point {

@@ -1,3 +1,5 @@
+import { aimOf, type PointerSource } from './aim'
+import type { Sighting } from './face-frame'
 import { distance, keepRecent, medianPoint } from './maths'
 import type { Point } from './pointer-sample'
 
@@ -6,20 +8,27 @@ const SETTLED_DEGREES = 1
 /** Some people are never still, and must get a pointer all the same. */
 const LONGEST_WAIT_MS = 2000
 
-/** Watches the aim, and gives the resting pose once there is one. */
+/** The resting aim of each source, so that a change of source needs no new centring. */
+export type Neutral = (source: PointerSource) => Point
+
+/** Watches the face, and gives the resting pose once there is one. */
 export function createSettling() {
-  const aims: (Point & { at: number })[] = []
-  let firstAt: number | null = null
+  const sightings: Sighting[] = []
+  let seenMs = 0
 
-  return function restingAim(at: number, aim: Point): Point | null {
-    firstAt ??= at
-    keepRecent(aims, { ...aim, at }, LONGEST_WAIT_MS)
-    if (at - firstAt >= LONGEST_WAIT_MS) return medianPoint(aims)
+  return function neutralFrom(sighting: Sighting, source: PointerSource): Neutral | null {
+    keepRecent(sightings, sighting, LONGEST_WAIT_MS)
+    seenMs = sightings.length > 1 ? seenMs + sighting.frameMs : 0
+    if (seenMs >= LONGEST_WAIT_MS) return middleOf(sightings)
 
-    const recent = aims.filter((each) => each.at >= at - SETTLE_MS)
-    if (at - firstAt < SETTLE_MS || recent.length < 4) return null
+    const recent = sightings.filter(({ at }) => at >= sighting.at - SETTLE_MS)
+    if (seenMs < SETTLE_MS || recent.length < 4) return null
     const half = recent.length >> 1
-    const drift = distance(medianPoint(recent.slice(0, half)), medianPoint(recent.slice(half)))
-    return drift < SETTLED_DEGREES ? medianPoint(recent) : null
+    const [early, late] = [recent.slice(0, half), recent.slice(half)].map(middleOf)
+    return distance(early(source), late(source)) < SETTLED_DEGREES ? middleOf(recent) : null
   }
+}
+
+function middleOf(sightings: Sighting[]): Neutral {
+  return (source) => medianPoint(sightings.map(({ face }) => aimOf(face, source)))
 }

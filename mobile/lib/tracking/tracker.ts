@@ -1,54 +1,75 @@
 import type { Profile } from '@/lib/profile'
-import { aimOf } from './aim'
-import type { Face, FaceFrame } from './face-frame'
+import { createBlinkDetector } from './blink'
+import { type FaceFrame, LONGEST_FRAME_MS, type Sighting } from './face-frame'
+import { FRAME_MS } from './maths'
 import { createPointer } from './pointer'
 import type { FaceGesture, Point, PointerSample } from './pointer-sample'
+import { createSettling, type Neutral } from './settling'
+import { createSmileDetector } from './smile'
 
 export const HOLD_MS = 300
 export const FACE_LOST_MS = 2000
+/** Whoever selects Re-centre is facing that button, and needs a moment to face the middle. */
+export const TURN_BACK_MS = 1500
 
 /** Face frames in, pointer samples out. Frames must come in time order. */
 export function createTracker() {
-  let move = createPointer()
-  let point: Point | null = null
+  const detectors = { blink: createBlinkDetector(), smile: createSmileDetector() }
+  let neutralFrom = createSettling()
+  let neutral: Neutral | null = null
+  let pointer: ReturnType<typeof createPointer> | null = null
+  let shown: { point: Point; noise: number } | null = null
+  /** When Re-centre may start to look for the neutral pose. */
+  let centreFrom: number | null = null
   let lastAt: number | null = null
   let seenAt: number | null = null
-  let began: number | null = null
-  let spent = false
 
-  function gestureIn(at: number, face: Face, profile: Profile): FaceGesture | null {
+  function aim(sighting: Sighting, profile: Profile) {
+    const source = profile.pointerSource
+    if (sighting.at < (centreFrom ?? sighting.at)) return null
+    neutral ??= neutralFrom(sighting, source)
+    if (!neutral) return null
+    centreFrom = null
+    if (pointer?.source !== source) pointer = createPointer(source, neutral(source))
+    return pointer.move(sighting, profile)
+  }
+
+  function see(sighting: Sighting, profile: Profile) {
     const kind = gestureOf(profile)
-    const beganAt = began
-    const on =
-      kind === 'blink'
-        ? Math.min(face.blinkLeft, face.blinkRight) > profile.blinkThreshold
-        : face.smile > profile.smileThreshold
-    began = on ? (began ?? at) : null
-    spent &&= on
-    if (!kind || beganAt === null || spent) return null
-    const ms = at - beganAt
-    spent = kind === 'blink' ? !on && ms >= profile.shortestBlinkMs && ms <= 600 : on && ms >= 200
-    return spent ? { kind, beganAt } : null
+    const reading = kind && detectors[kind](sighting, profile)
+    const moved = reading?.underWay ? null : aim(sighting, profile)
+    shown = moved ?? shown
+    const beganAt = reading?.completedFrom
+    const gesture: FaceGesture | null = kind && beganAt !== undefined ? { kind, beganAt } : null
+    return { live: moved?.live, gesture }
   }
 
   return {
-    step({ at, face }: FaceFrame, profile: Profile): PointerSample {
-      const frameMs = Math.min(at - (lastAt ?? at), 100)
+    step({ at, face, light }: FaceFrame, profile: Profile): PointerSample {
+      const repeated = at === lastAt
+      const frameMs = lastAt === null || at - lastAt > LONGEST_FRAME_MS ? FRAME_MS : at - lastAt
       lastAt = at
       if (face || seenAt === null) seenAt = at
-      if (!face) began = null
-      const moved = face && move(at, frameMs, aimOf(face, profile.pointerSource), profile)
-      point = moved ?? point
+      const seen = face && !repeated ? see({ at, frameMs, face, light }, profile) : null
       return {
         at,
-        point: at - seenAt > HOLD_MS ? null : point,
-        live: moved !== null,
+        point: shown && at - seenAt <= HOLD_MS ? shown.point : null,
+        live: seen?.live ?? false,
         faceLost: at - seenAt >= FACE_LOST_MS,
-        gesture: face && gestureIn(at, face, profile),
+        centring: centreFrom !== null,
+        gesture: seen?.gesture ?? null,
       }
     },
+    /** In degrees, as last measured. */
+    noise: () => shown?.noise ?? 0,
     recentre() {
-      move = createPointer()
+      neutralFrom = createSettling()
+      neutral = pointer = shown = null
+      centreFrom = lastAt === null ? null : lastAt + TURN_BACK_MS
+    },
+    /** The time for which the camera was off is not time without a face. */
+    resume() {
+      seenAt = shown = null
     },
   }
 }

@@ -1,0 +1,54 @@
+import { Camera } from 'expo-camera'
+import { Linking } from 'react-native'
+import { createEmitter } from '@/lib/emitter'
+import { faceFrom } from '@/lib/tracking/anchor-pose'
+import type { CameraEvent, FaceCamera } from '@/lib/tracking/face-camera'
+import type { FaceFrame } from '@/lib/tracking/face-frame'
+import { depthFaceModule, type InterfaceOrientation } from '@/modules/expo-depth-face'
+
+const SERIOUS_HEAT = 2
+const NO_HEAT = 0
+
+export function createFaceCamera(): FaceCamera {
+  const frames = createEmitter<FaceFrame>()
+  const events = createEmitter<CameraEvent>()
+  let orientation: InterfaceOrientation | undefined
+  let clockOffset = Infinity
+
+  depthFaceModule?.addListener('onSample', (sample) => {
+    if (orientation && orientation !== sample.orientation) events.emit('turned')
+    orientation = sample.orientation
+    // The quickest delivery so far links the two clocks, so late frames keep their true spacing.
+    clockOffset = Math.min(clockOffset, performance.now() - sample.timestamp * 1000)
+    const { anchor, frameRegion, faceRegion = null, brightness = null } = sample
+    frames.emit({
+      at: sample.timestamp * 1000 + clockOffset,
+      face: anchor ? faceFrom(anchor, orientation) : null,
+      light: frameRegion ? { frame: frameRegion, face: faceRegion, brightness } : null,
+    })
+  })
+  depthFaceModule?.addListener('onSession', ({ change }) => events.emit(change))
+  depthFaceModule?.addListener('onHeat', ({ level }) => {
+    if (level >= SERIOUS_HEAT) events.emit('hot')
+    if (level === NO_HEAT) events.emit('cool')
+  })
+
+  return {
+    async checkSupport() {
+      if (!depthFaceModule) return 'unsupportedSystem'
+      return (await depthFaceModule.hasDepthCamera()) ? 'supported' : 'noDepthCamera'
+    },
+    checkPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
+    requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
+    openSystemSettings: () => void Linking.openSettings(),
+    start(framesPerSecond) {
+      // The two clocks part while the device sleeps.
+      clockOffset = Infinity
+      void depthFaceModule?.start(framesPerSecond)
+    },
+    stop: () => void depthFaceModule?.stop(),
+    setExposureBias: (stops) => void depthFaceModule?.setExposureBias(stops),
+    onFrame: frames.on,
+    onEvent: events.on,
+  }
+}

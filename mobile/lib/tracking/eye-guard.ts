@@ -1,0 +1,39 @@
+import { lidsOf } from './blink'
+import type { Sighting } from './face-frame'
+import { TIGHTEST_SQUINT } from './lid-baseline'
+import { keepRecent, median } from './maths'
+import { createOnset } from './onset'
+import type { Point } from './pointer-sample'
+
+/** The eye direction goes wrong before the lids show a blink, so each aim waits this long. */
+const LOOK_AHEAD_MS = 30
+const LID_MOVE = 0.08
+const TREMOR_ALLOWANCE = 6
+const SETTLE_MS = 100
+
+/** Passes on the aims that were taken with still, open lids, and drops those around a blink. */
+export function createEyeGuard() {
+  const closingOf = createOnset(70)
+  const openingOf = createOnset(70)
+  let waiting: (Point & { at: number })[] = []
+  const tremors: { at: number; size: number }[] = []
+  let lastLids: number | null = null
+  let clearAt = -Infinity
+
+  return function trusted({ at, face }: Sighting, aim: Point): Point | null {
+    const lids = (face.blinkLeft + face.blinkRight) / 2
+    keepRecent(tremors, { at, size: Math.abs(lids - (lastLids ?? lids)) }, 1000)
+    lastLids = lids
+    // Squinting lids tremble, which must not hold the pointer for good.
+    const moved = Math.max(LID_MOVE, TREMOR_ALLOWANCE * median(tremors.map(({ size }) => size)))
+    const closing = closingOf(at, lids).rise > moved
+    const opening = openingOf(at, -lids).rise > moved
+    if (closing || lidsOf(face) > TIGHTEST_SQUINT || (opening && at < clearAt)) {
+      clearAt = at + SETTLE_MS
+      waiting = []
+    }
+    if (at < clearAt) return null
+    waiting.push({ ...aim, at })
+    return waiting[0].at <= at - LOOK_AHEAD_MS ? (waiting.shift() ?? null) : null
+  }
+}

@@ -1,0 +1,19 @@
+import type { RegionLight } from './face-frame'
+import { clamp } from './maths'
+
+/** The noise, in degrees, that is assumed of a face that can hardly be made out. */
+const WORST_NOISE = 0.4
+/** Above this much noise, in degrees, the pointer is noticeably slower. */
+export const SHAKY_NOISE = 0.3
+
+/**
+ * The noise to expect of a face that is blown out, dark or flat. Light changes at once, while
+ * measuring the noise that it brings takes half a second.
+ */
+export function noiseFromLight(face: RegionLight | null | undefined) {
+  if (!face) return 0
+  const blownOut = (face.clipped - 0.1) / 0.4
+  const dark = (0.15 - face.luma) / 0.1
+  const flat = face.contrast === null ? 0 : (0.05 - face.contrast) / 0.04
+  return WORST_NOISE * clamp(Math.max(blownOut, dark, flat), 0, 1)
+}
