@@ -1,18 +1,29 @@
+import { createStore } from 'zustand/vanilla'
 import { createEmitter } from '@/lib/emitter'
 import type { CameraEvent, CameraPermission, FaceCamera } from '@/lib/tracking/face-camera'
-import type { FaceFrame } from '@/lib/tracking/face-frame'
+import type { Face, FaceFrame, Light } from '@/lib/tracking/face-frame'
 import { CENTRE } from '@/lib/tracking/pointer'
 import type { Point } from '@/lib/tracking/pointer-sample'
 import { SETTLE_MS } from '@/lib/tracking/settling'
+import { TURN_BACK_MS } from '@/lib/tracking/tracker'
+import { lidsAt } from '../face/acting'
+import { createPlayback } from '../face/playback'
 import { facing } from '../face/resting-face'
+import { createDropouts, createShaking, exposed, squinting } from '../face/sun'
 
 const SWITCHES_OFF = {
   eyesClosed: false,
   smiling: false,
   faceAway: false,
+  glare: false,
+  dropouts: false,
+  squint: false,
   noDepthCamera: false,
   permissionDenied: false,
 }
+
+const ROOM = { luma: 0.45, brightness: 2 }
+const SUN = { luma: 0.9, brightness: 10 }
 
 export type FaceSwitches = typeof SWITCHES_OFF
 export type FaceControls = ReturnType<typeof createFaceStandIn>['controls']
@@ -20,47 +31,74 @@ export type FaceControls = ReturnType<typeof createFaceStandIn>['controls']
 export function createFaceStandIn(initial: Partial<FaceSwitches> = {}) {
   const frames = createEmitter<FaceFrame>()
   const events = createEmitter<CameraEvent>()
-  const switches = { ...SWITCHES_OFF, ...initial }
+  const switches = createStore(() => ({ ...SWITCHES_OFF, ...initial }))
+  const shake = createShaking(1)
+  const isLost = createDropouts(1)
   let timer: ReturnType<typeof setInterval> | undefined
+  let framesDue: ReturnType<typeof createPlayback> | null = null
   let firstAt: number | null = null
   let target = CENTRE
+  let bias = 0
 
-  function emitFrame() {
+  function tick() {
     const at = performance.now()
-    firstAt ??= at
-    const lids = switches.eyesClosed ? 0.95 : 0
-    const face = {
-      // Like a person, it faces the middle until the neutral pose has been taken.
-      ...facing(at - firstAt < SETTLE_MS + 50 ? CENTRE : target),
-      blinkLeft: lids,
-      blinkRight: lids,
-      smile: switches.smiling ? 0.95 : 0,
+    const played = framesDue?.(at)
+    if (framesDue && !played) controls.play(null)
+    for (const frame of played ?? [{ at, face: steered(at), light: lightOf(ROOM) }]) {
+      const { glare } = switches.getState()
+      const light = glare ? lightOf(SUN) : frame.light
+      frames.emit({ at: frame.at, face: frame.face && switched(frame.face), light })
     }
-    frames.emit({ at, face: switches.faceAway ? null : face, light: null })
+  }
+
+  /** Like a person, it faces the middle until the neutral pose has been taken. */
+  function steered(at: number) {
+    if (firstAt === null || (switches.getState().faceAway && at - firstAt < SETTLE_MS)) firstAt = at
+    return facing(at - firstAt < SETTLE_MS + 50 ? CENTRE : target)
+  }
+
+  function switched(plain: Face) {
+    const { faceAway, dropouts, glare, squint, eyesClosed, smiling } = switches.getState()
+    if (faceAway || (dropouts && isLost())) return null
+    const face = { ...plain, ...(eyesClosed && lidsAt(0.95)), ...(smiling && { smile: 0.95 }) }
+    const shaken = glare ? shake(face) : face
+    return squint ? squinting(shaken) : shaken
+  }
+
+  function lightOf({ luma, brightness }: typeof ROOM): Light {
+    return { face: exposed(luma, bias), frame: exposed(luma, bias), brightness }
   }
 
   const permission = async (): Promise<CameraPermission> =>
-    switches.permissionDenied ? 'denied' : 'granted'
+    switches.getState().permissionDenied ? 'denied' : 'granted'
 
   const controls = {
+    switches,
     lookAt: (point: Point) => void (target = point),
     set(change: Partial<FaceSwitches>) {
-      Object.assign(switches, change)
+      switches.setState(change)
       if ('noDepthCamera' in change || 'permissionDenied' in change) events.emit('failed')
+    },
+    /** Plays a recording once, in place of the mouse. Null stops it. */
+    play(recording: FaceFrame[] | null) {
+      // Another person has sat down, so the neutral pose is taken again.
+      events.emit('turned')
+      firstAt = performance.now() + TURN_BACK_MS
+      framesDue = recording && createPlayback(recording, firstAt)
     },
   }
 
   const camera: FaceCamera = {
-    checkSupport: async () => (switches.noDepthCamera ? 'noDepthCamera' : 'supported'),
+    checkSupport: async () => (switches.getState().noDepthCamera ? 'noDepthCamera' : 'supported'),
     checkPermission: permission,
     requestPermission: permission,
     openSystemSettings: () => controls.set({ permissionDenied: false }),
     start(framesPerSecond) {
       clearInterval(timer)
-      timer = setInterval(emitFrame, 1000 / framesPerSecond)
+      timer = setInterval(tick, 1000 / framesPerSecond)
     },
     stop: () => clearInterval(timer),
-    setExposureBias() {},
+    setExposureBias: (stops) => void (bias = stops),
     onFrame: frames.on,
     onEvent: events.on,
   }
