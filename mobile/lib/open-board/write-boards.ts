@@ -1,3 +1,4 @@
+import { imageDimensionsFromData } from 'image-dimensions'
 import { forEachPaced, type Job, stepOf } from '@/lib/import/job'
 import { createArchiveWriter, encodeJson } from '@/lib/import/write-archive'
 import { WORD_CLASS_COLOURS } from '@/lib/symbols/colours'
@@ -35,7 +36,7 @@ export async function writeBoards(
   await forEachPaced(pictures, stepOf(job, 0, 0.8), async (picture, index) => {
     const file = await readPicture(picture)
     if (!file) return
-    const { width, height } = VECTOR_SIZE
+    const { width, height } = imageDimensionsFromData(file.bytes) ?? VECTOR_SIZE
     const image = {
       id: `image-${index + 1}`,
       path: `images/${index + 1}.${file.extension}`,

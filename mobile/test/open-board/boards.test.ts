@@ -151,5 +151,7 @@ test('an export reads back as the same vocabulary, and its manifest lists every 
   const { paths } = JSON.parse(strFromU8(manifest))
   expect(Object.values({ ...paths.images, ...paths.boards })).toEqual(Object.keys(files))
   const boards = Object.values(paths.boards).map((path) => JSON.parse(strFromU8(files[path])))
-  expect(boards.flatMap(({ images }) => images)).toMatchObject([{ content_type: 'image/png' }])
+  expect(boards.flatMap(({ images }) => images)).toMatchObject([
+    { content_type: 'image/png', width: 1, height: 1 },
+  ])
 })
