@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http'
-import { setTimeout } from 'node:timers'
+import { setTimeout as sleep } from 'node:timers/promises'
 import { Router, type NextFunction, type Response } from 'express'
 import { z } from 'zod'
 import { API_PATHS } from '../../relay-server/src/app'
@@ -64,7 +64,7 @@ function behave(behaviour: Behaviour, response: Response, next: NextFunction) {
     case 'normal':
       return next()
     case 'delay':
-      return void setTimeout(next, behaviour.delayMs).unref()
+      return void sleep(behaviour.delayMs, undefined, { ref: false }).then(next)
     case 'never':
       return
     case 'refuse':

@@ -29,7 +29,7 @@ export function createRunOnce(store: RequestStore, keyring: Keyring, logger: Log
   const fingerprintOf = keyring.digest('request fingerprint')
   const outcomes = keyring.box<Outcome>('request outcome')
 
-  // The home has already acted, so the caller must hear of it even when the storage has gone.
+  // The reply does not wait for this: the home has acted, even if the storage is slow or gone.
   async function record(key: RequestKey, retryable: boolean, outcome: Outcome) {
     try {
       const mayRetry = retryable && 'error' in outcome && NOTHING_SENT.includes(outcome.error)
@@ -42,11 +42,11 @@ export function createRunOnce(store: RequestStore, keyring: Keyring, logger: Log
   async function runFirst<Result>(key: RequestKey, retryable: boolean, run: () => Promise<Result>) {
     try {
       const result = await run()
-      await record(key, retryable, { result })
+      void record(key, retryable, { result })
       return result
     } catch (error) {
       const code = error instanceof AssistantError ? error.code : 'device_no_response'
-      await record(key, retryable, { error: code })
+      void record(key, retryable, { error: code })
       throw error
     }
   }

@@ -1,4 +1,5 @@
 import express, { type Request } from 'express'
+import ipaddr from 'ipaddr.js'
 import type { z } from 'zod'
 import { languageSchema, type Language } from '../contract/assistant'
 import { MAX_BODY_KB } from '../limits'
@@ -27,7 +28,8 @@ export function preferredLanguage(request: Request): Language {
   return languageSchema.safeParse(request.acceptsLanguages(languageSchema.options)).data ?? 'en'
 }
 
-/** What limits count by before a caller has a token. */
-export function clientNetwork(request: Request): string {
-  return request.ip ?? ''
+/** What limits count by before a caller has a token. One IPv6 customer holds a whole /64. */
+export function clientNetwork({ ip = '' }: Request): string {
+  if (!ipaddr.isValid(ip)) return 'unknown'
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.')
 }

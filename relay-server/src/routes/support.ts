@@ -10,9 +10,7 @@ import type { Services } from '../services'
 const PAGE_SIZE = 200
 
 const querySchema = z.object({
-  since: z
-    .union([z.iso.datetime({ offset: true }), z.literal('')], 'Expected an ISO 8601 time')
-    .optional(),
+  since: z.iso.datetime({ offset: true }).or(z.literal('')).optional(),
 })
 
 export function supportRoutes({ storage: { support }, limits }: Services): Router {
