@@ -1,0 +1,160 @@
+import { randomUUID } from 'node:crypto'
+import { describe, expect, test, vi } from 'vitest'
+import { AssistantError } from '../src/adapters/types'
+import { errorReplySchema } from '../src/contract/errors'
+import { LIGHT_ON, RAISE_HEAD, startRelay, times } from './support/relay'
+
+async function linked() {
+  const relay = await startRelay()
+  const app = await relay.newHousehold()
+  const id = { 'idempotency-key': randomUUID() }
+  return {
+    relay,
+    app,
+    command: vi.spyOn(relay.services.provider, 'command'),
+    sendWithId: (body) => app.post('/home/command', body, id),
+  }
+}
+
+async function stateOf(app, endpointId: string) {
+  const { body } = await app.get('/home/devices')
+  return body.find((device) => device.endpointId === endpointId).state
+}
+
+test('a command changes its own household and no other, even with the same id', async () => {
+  const { relay, app } = await linked()
+  const neighbour = await relay.newHousehold()
+  const id = { 'idempotency-key': randomUUID() }
+  expect((await app.post('/home/command', LIGHT_ON, id)).body.state.power).toBe(true)
+  expect((await stateOf(neighbour, 'bedside-light')).power).toBe(false)
+  expect((await neighbour.post('/home/command', RAISE_HEAD, id)).body.endpointId).toBe('bed')
+  expect((await stateOf(app, 'bed')).head).toBe(20)
+})
+
+describe('a repeated id', () => {
+  test('gets the first reply, and moves a bed once', async () => {
+    const { app } = await linked()
+    const id = { 'idempotency-key': randomUUID() }
+    const replies = await times(3, () => app.post('/assistant/ask', { text: 'bed up' }, id))
+    for (const { body, headers } of replies) {
+      expect([body, headers.get('x-moved-bed')]).toEqual([replies[0].body, 'bed'])
+    }
+    expect((await stateOf(app, 'bed')).head).toBe(30)
+  })
+
+  test('is refused for a different request', async () => {
+    const { sendWithId, command } = await linked()
+    await sendWithId(LIGHT_ON)
+    expect((await sendWithId(RAISE_HEAD)).body.error).toBe('id_reused')
+    expect(command).toHaveBeenCalledOnce()
+  })
+
+  test.each([
+    ['tries a light again when nothing was sent', LIGHT_ON, 'home_unreachable', 200],
+    ['sends no light again after a time-out', LIGHT_ON, 'device_no_response', 504],
+    ['never tries a bed again', RAISE_HEAD, 'home_unreachable', 502],
+  ])('%s', async (_name, body, error, status) => {
+    const { sendWithId, command } = await linked()
+    command.mockRejectedValueOnce(new AssistantError(error))
+    expect((await sendWithId(body)).body.error).toBe(error)
+    expect((await sendWithId(body)).status).toBe(status)
+  })
+
+  test('does not hide a success that could not be recorded', async () => {
+    const { relay, sendWithId } = await linked()
+    vi.spyOn(relay.services.storage.requests, 'settle').mockRejectedValue(new Error('gone'))
+    expect((await sendWithId(RAISE_HEAD)).status).toBe(200)
+  })
+})
+
+describe('a bed', () => {
+  test('does not move for a queued command or text', async () => {
+    const { app } = await linked()
+    const queued = { 'x-queued-at': new Date().toISOString() }
+    const byTile = await app.post('/home/command', RAISE_HEAD, queued)
+    const byText = await app.post('/assistant/ask', { text: 'bed up' }, queued)
+    expect([byTile.body.error, byText.body.error]).toEqual(['bed_request_late', 'bed_request_late'])
+    expect((await stateOf(app, 'bed')).head).toBe(20)
+  })
+
+  test('does not move once the app has hung up', async () => {
+    const { relay, app, command } = await linked()
+    relay.setBehaviour({ mode: 'delay', delayMs: 1000, path: '/home/command' })
+    const hangUp = new AbortController()
+    const sent = fetch(`${relay.url}/home/command`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${app.token}`, 'content-type': 'application/json' },
+      body: JSON.stringify(RAISE_HEAD),
+      signal: hangUp.signal,
+    })
+    await vi.waitUntil(() => relay.received.length, { interval: 1, timeout: 10_000 })
+    hangUp.abort()
+    await expect(sent).rejects.toThrow()
+    await vi.waitUntil(() => command.mock.calls.length, 10_000)
+    expect((await stateOf(app, 'bed')).head).toBe(20)
+  })
+
+  test('stops on a repeated id and past the rate limit', async () => {
+    const { relay, app, sendWithId, command } = await linked()
+    const { id } = await relay.services.households.authenticate(app.token)
+    await times(600, () => relay.services.limits.householdCalls.spend(id))
+    const refused = await app.get('/home/devices')
+    expect(refused.status).toBe(429)
+    expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0)
+
+    await times(2, () => sendWithId({ endpointId: 'bed', action: 'stop' }))
+    expect(command).toHaveBeenCalledTimes(2)
+    expect((await (await relay.newHousehold()).get('/home/devices')).status).toBe(200)
+  })
+})
+
+describe('a bad request gets a clear 4xx', () => {
+  test.each([
+    ['broken JSON', '/assistant/ask', '{"text":', {}, 400, 'could not be read'],
+    ['no JSON', '/assistant/ask', 'hi', { 'content-type': 'text/plain' }, 400, 'Content-Type'],
+    [
+      'broken gzip',
+      '/assistant/ask',
+      '{}',
+      { 'content-encoding': 'gzip' },
+      400,
+      'could not be read',
+    ],
+    ['blank text', '/assistant/ask', { text: ' ' }, {}, 400, 'text'],
+    ['long text', '/assistant/ask', { text: 'a'.repeat(2001) }, {}, 400, '2000'],
+    ['a huge body', '/assistant/ask', { text: 'a'.repeat(70_000) }, {}, 413, '64 kB'],
+    ['deep nesting', '/home/command', '['.repeat(3e4) + ']'.repeat(3e4), {}, 400, 'body'],
+    ['an unknown action', '/home/command', { ...LIGHT_ON, action: 'unlock' }, {}, 400, 'action'],
+    ['a wrong value', '/home/command', { ...LIGHT_ON, value: 'toggle' }, {}, 400, 'value'],
+    ['a bad id', '/home/command', LIGHT_ON, { 'idempotency-key': '1' }, 400, 'idempotency-key'],
+    ['a bad time', '/home/command', RAISE_HEAD, { 'x-queued-at': 'soon' }, 400, 'x-queued-at'],
+    ['no token', '/home/command', LIGHT_ON, { authorization: '' }, 401, 'token'],
+    [
+      'a false token',
+      '/home/command',
+      LIGHT_ON,
+      { authorization: 'Bearer a..b.c.d' },
+      401,
+      'token',
+    ],
+    ['no refresh token', '/assistant/token', {}, {}, 400, 'refreshToken'],
+    ['an unknown route', '/home/unlock', {}, {}, 404, 'no such route'],
+  ])('%s', async (_name, path, body, headers, status, hint) => {
+    const { app, command } = await linked()
+    const reply = await app.post(path, body, headers)
+    expect(reply.status).toBe(status)
+    expect(errorReplySchema.parse(reply.body).message).toContain(hint)
+    expect(command).not.toHaveBeenCalled()
+  })
+
+  test('a token with any part cut or changed', async () => {
+    const { relay, app } = await linked()
+    const parts = app.token.split('.')
+    for (const index of parts.keys()) {
+      for (const wrong of ['A', 'AAAA', '%', 'e30', 'bnVsbA']) {
+        const reply = await relay.as(parts.with(index, wrong).join('.')).get('/home/devices')
+        expect(reply.status).toBe(401)
+      }
+    }
+  })
+})
