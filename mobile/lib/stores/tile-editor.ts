@@ -116,7 +116,15 @@ export const tileEditorStore = defineStore<TileEditorState, PictureServices>((ap
         return refusePhoto('failed')
       }
     },
-    move: (tile, to) => symbols().save({ tiles: moveTile(symbols().vocabulary, tile, to) }),
+    async move(tile, to) {
+      const { vocabulary, save } = symbols()
+      const tiles = moveTile(vocabulary, tile, to)
+      const before = allTiles(vocabulary).filter(({ id }) => tiles.some((moved) => moved.id === id))
+      const saved = await save({ tiles })
+      const text = app.i18n.t('symbols:tile.moved', { label: tile.label })
+      if (saved) show({ text, undo: () => void save({ tiles: before }) })
+      return saved
+    },
     removeTile: (tile) => tidyingPhotos(() => symbols().removeTile(tile)),
     removePage: (page) => tidyingPhotos(() => symbols().removePage(page)),
   }

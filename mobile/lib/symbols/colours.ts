@@ -26,3 +26,6 @@ export const WORD_CLASS_COLOURS: Record<ThemeName, Record<WordClass, string>> = 
     little: '#33302B',
   },
 }
+
+/** The pictures have black outlines, which a dark tile would swallow. */
+export const PICTURE_GROUND_IN_DARK = '#DDD5C7'

@@ -31,7 +31,7 @@ export function divideGrid({ width, height }: Area, size: SymbolSize) {
   return fitsBeside && merit(beside.tiles, size) > merit(below.tiles, size) ? beside : below
 }
 
-/** What shows after `turns` selections of More. It skips empty screens and wraps to the first. */
+/** What shows after `turns` selections of Next. It skips empty screens and wraps to the first. */
 export function openScreen({ page, cells }: Board, area: Area, size: SymbolSize, turns: number) {
   const shape = screenShape(page, area, size)
   const shown = [...cells.values()].flatMap((tile) => (tile.hidden ? [] : tile.position))

@@ -42,6 +42,12 @@ export function illustrate(
   return segments
 }
 
+/** One symbol may have added several words, and they go together. */
+export function withoutLastSegment(...[text, ...rest]: Parameters<typeof illustrate>) {
+  const kept = illustrate(text, ...rest).at(-2)
+  return kept ? `${text.slice(0, kept.end)} ` : ''
+}
+
 /** One picture for a whole phrase: the last thing that it names, or else its last known word. */
 export function pictureForText(text: string, vocabulary: Vocabulary): Picture | null {
   const pictures = illustrate(text, vocabulary).flatMap(({ picture }) => picture ?? [])

@@ -9,7 +9,7 @@ export const TILE_GAP = 4
 
 const SIZES: Record<SymbolSize, { narrowest: number; shortest: number; mostTiles: number }> = {
   large: { narrowest: 96, shortest: 72, mostTiles: 9 },
-  medium: { narrowest: 72, shortest: 48, mostTiles: 32 },
+  medium: { narrowest: 68, shortest: 48, mostTiles: 32 },
   small: { narrowest: 48, shortest: 48, mostTiles: 144 },
 }
 
@@ -70,10 +70,10 @@ export function screensHolding(page: Shape, shape: Shape, positions: number[]) {
   return screens.size === 0 ? [0] : [...screens].sort((a, b) => a - b)
 }
 
-/** For the editor: every screen of every sheet, up to the one that holds this position. */
-export function screensUpTo(page: Shape, shape: Shape, position: number) {
-  const sheets = Math.floor(position / (page.rows * page.columns)) + 1
-  return countFrom(0, sheets * screensInSheet(page, shape))
+/** For the editor: how many screens there are in the sheets up to the last of these positions. */
+export function screensUpTo(page: Shape, shape: Shape, positions: number[]) {
+  const last = positions.reduce((a, b) => Math.max(a, b))
+  return (Math.floor(last / (page.rows * page.columns)) + 1) * screensInSheet(page, shape)
 }
 
 function screensInSheet(page: Shape, { rows, columns }: Shape) {

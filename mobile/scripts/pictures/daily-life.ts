@@ -178,23 +178,6 @@ export const things: Drawings = {
   ],
   'switch-on': [lightSwitch(22, LIME), bulb(YELLOW), line('M54 14V20M42 19L45 23M66 19L63 23')],
   'switch-off': [lightSwitch(36, RED), bulb(SLATE)],
-  start: [
-    shape('M14 34V64H58V34L36 14Z', WHITE),
-    box(30, 44, 12, 20, BLUE, 0),
-    band('M8 36L36 10L64 36', RED),
-  ],
-  topics: [
-    box(7, 7, 26, 26, YELLOW, 5),
-    dot(16, 17),
-    dot(24, 17),
-    line('M15 23Q20 28 25 23'),
-    box(39, 7, 26, 26, PINK, 5),
-    heart(52, 19, 0.75),
-    box(7, 39, 26, 26, LIME, 5),
-    shape('M20 45L27 58H13Z', WHITE),
-    box(39, 39, 26, 26, SKY, 5),
-    circle(52, 52, 7, ORANGE),
-  ],
 }
 
 const sibling = (longHair: boolean, colour: string) => [

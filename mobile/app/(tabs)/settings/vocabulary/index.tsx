@@ -1,0 +1,1 @@
+export { VocabularyMenu as default } from '@/components/vocabulary/vocabulary-menu'

@@ -1,0 +1,52 @@
+import Folder from 'lucide-react-native/icons/folder'
+import MapPin from 'lucide-react-native/icons/map-pin'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { BackButton } from '@/components/ui/back-button'
+import { Button } from '@/components/ui/button'
+import { Dialog } from '@/components/ui/dialog'
+import { symbolStore } from '@/lib/stores/symbols'
+import { tileEditorStore } from '@/lib/stores/tile-editor'
+import type { Tile } from '@/lib/symbols/tile'
+import { useActions, useAppStore } from '@/lib/use-app'
+import { PageChooser } from './page-list'
+import { PlaceGrid } from './place-grid'
+
+export function MoveDialog({ tile, onClose }: { tile: Tile; onClose(): void }) {
+  const { t } = useTranslation('symbols')
+  const { move } = useActions(tileEditorStore)
+  const [pageId, setPageId] = useState(tile.pageId)
+  const [choosing, setChoosing] = useState(false)
+  const board = useAppStore(symbolStore, ({ vocabulary }) => vocabulary.boards.get(pageId))
+  if (!board) return null
+
+  return (
+    <Dialog
+      full
+      title={board.page.name}
+      text={t('tile.moveHint', { label: tile.label })}
+      onClose={onClose}>
+      <PlaceGrid
+        key={pageId}
+        board={board}
+        marked={tile}
+        emptyIcon={MapPin}
+        onSelect={(place) => move(tile, place).then(onClose)}
+        footer={
+          <>
+            <BackButton onSelect={onClose} />
+            <Button
+              label={t('tile.otherPage')}
+              icon={Folder}
+              onSelect={() => setChoosing(true)}
+              className="flex-1"
+            />
+          </>
+        }
+      />
+      {choosing && (
+        <PageChooser onSelect={({ id }) => setPageId(id)} onClose={() => setChoosing(false)} />
+      )}
+    </Dialog>
+  )
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { SymbolPicture } from '@/components/symbols/symbol-picture'
+import { BackButton } from '@/components/ui/back-button'
+import { Dialog } from '@/components/ui/dialog'
+import { FitText } from '@/components/ui/fit-text'
+import { Pager } from '@/components/ui/pager'
+import { Tile } from '@/components/ui/tile'
+import { useLook } from '@/components/ui/use-look'
+import { symbolStore } from '@/lib/stores/symbols'
+import type { Page } from '@/lib/symbols/tile'
+import { allTiles, type Board } from '@/lib/symbols/vocabulary'
+import { useAppStore } from '@/lib/use-app'
+
+type PageListProps = { footer?: ReactNode; onSelect(page: Page): void }
+
+export function PageList({ footer, onSelect }: PageListProps) {
+  const { t } = useTranslation('symbols')
+  const { tablet } = useLook()
+  const vocabulary = useAppStore(symbolStore, (symbols) => symbols.vocabulary)
+  const links = new Map(allTiles(vocabulary).map((tile) => [tile.opensPageId, tile]))
+
+  function renderPage({ page, cells }: Board) {
+    const link = links.get(page.id)
+    const opensFirst = page.id === vocabulary.startId
+    const detail =
+      link?.hidden && !opensFirst ? t('hidden') : t('pages.tiles', { count: cells.size })
+    return (
+      <Tile
+        label={page.name}
+        detail={detail}
+        onSelect={() => onSelect(page)}
+        className="flex-1 flex-row items-center gap-2 px-2 tablet:gap-3">
+        <SymbolPicture
+          picture={opensFirst ? 'drawing:start' : (link?.picture ?? 'drawing:topics')}
+          size={tablet ? 56 : 40}
+        />
+        <View className="flex-1">
+          <FitText variant="heading" lines={2}>
+            {page.name}
+          </FitText>
+          <FitText variant="caption">{detail}</FitText>
+        </View>
+      </Tile>
+    )
+  }
+
+  return (
+    <Pager
+      items={[...vocabulary.boards.values()]}
+      keyOf={({ page }) => page.id}
+      cell={{ width: 165, height: 62 }}
+      renderItem={renderPage}
+      footer={footer}
+    />
+  )
+}
+
+export function PageChooser({ footer, onSelect, onClose }: PageListProps & { onClose(): void }) {
+  const { t } = useTranslation('symbols')
+  return (
+    <Dialog full title={t('pages.choose')} onClose={onClose}>
+      <PageList
+        onSelect={(page) => {
+          onClose()
+          onSelect(page)
+        }}
+        footer={
+          <>
+            <BackButton onSelect={onClose} />
+            {footer}
+          </>
+        }
+      />
+    </Dialog>
+  )
+}

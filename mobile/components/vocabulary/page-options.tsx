@@ -1,0 +1,67 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { BackButton } from '@/components/ui/back-button'
+import { ToggleRow } from '@/components/ui/choice-row'
+import { Dialog } from '@/components/ui/dialog'
+import { PagedStack } from '@/components/ui/paged-stack'
+import { symbolStore } from '@/lib/stores/symbols'
+import { tileEditorStore } from '@/lib/stores/tile-editor'
+import { isShown, openFirst, renamePage, showPage } from '@/lib/symbols/edits'
+import { START_PAGE_ID, TOPICS_PAGE_ID } from '@/lib/symbols/starter/ids'
+import { type Page, SYMBOL_LIMITS } from '@/lib/symbols/tile'
+import { isPermanent, pagesBehind } from '@/lib/symbols/vocabulary'
+import { useActions, useAppStore } from '@/lib/use-app'
+import { SavedField } from './checked-text'
+import { DeleteButton } from './delete-button'
+
+export function PageOptions({ page, onClose }: { page: Page; onClose(): void }) {
+  const { t } = useTranslation('symbols')
+  const { vocabulary, save } = useAppStore(symbolStore, (symbols) => symbols)
+  const { removePage } = useActions(tileEditorStore)
+  const opensFirst = page.id === vocabulary.startId
+  const behind = pagesBehind(vocabulary, page.id).length
+
+  const footer = (
+    <>
+      <BackButton onSelect={onClose} />
+      {!isPermanent(page.id) && (
+        <DeleteButton
+          name={page.name}
+          warning={behind ? t('deleting.withPages', { count: behind }) : t('deleting.withTiles')}
+          onDelete={() => {
+            router.back()
+            void removePage(page)
+          }}
+        />
+      )}
+    </>
+  )
+
+  return (
+    <Dialog full title={page.name} onClose={onClose}>
+      <PagedStack footer={footer}>
+        <SavedField
+          label={t('pages.name')}
+          value={page.name}
+          limit={SYMBOL_LIMITS.label}
+          onSave={(name) => save(renamePage(vocabulary, page, name))}
+        />
+        <ToggleRow
+          label={t('pages.first')}
+          description={t('pages.firstHelp')}
+          value={opensFirst}
+          disabled={opensFirst && page.id === START_PAGE_ID}
+          onChange={(first) => save(openFirst(vocabulary, first ? page.id : START_PAGE_ID))}
+        />
+        {!opensFirst && page.id !== TOPICS_PAGE_ID && (
+          <ToggleRow
+            label={t('pages.hide')}
+            description={t('pages.hideHelp')}
+            value={!isShown(vocabulary, page)}
+            onChange={(hidden) => save({ tiles: showPage(vocabulary, page, !hidden) })}
+          />
+        )}
+      </PagedStack>
+    </Dialog>
+  )
+}

@@ -1,0 +1,51 @@
+import { router } from 'expo-router'
+import BookA from 'lucide-react-native/icons/book-a'
+import LayoutGrid from 'lucide-react-native/icons/layout-grid'
+import ListPlus from 'lucide-react-native/icons/list-plus'
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { SettingChips, SettingToggle } from '@/components/settings/profile-controls'
+import { SettingsPage } from '@/components/settings/settings-page'
+import { LinkRow } from '@/components/ui/choice-row'
+import { Text } from '@/components/ui/text'
+import { SYMBOL_SIZES } from '@/lib/profile'
+
+export function VocabularyMenu() {
+  const { t } = useTranslation('symbols')
+  const [addingList, setAddingList] = useState(false)
+  const wording = (name: 'pages' | 'words' | 'list' | 'deleted' | 'sayEach') => ({
+    label: t(`menu.${name}.label`),
+    description: t(`menu.${name}.description`),
+  })
+
+  return (
+    <SettingsPage title={t('menu.title')} dialogs={addingList && null}>
+      <LinkRow
+        {...wording('pages')}
+        icon={LayoutGrid}
+        onSelect={() => router.push('/settings/vocabulary/pages')}
+      />
+      <LinkRow
+        {...wording('words')}
+        icon={BookA}
+        onSelect={() => router.push('/settings/vocabulary/words')}
+      />
+      <LinkRow {...wording('list')} icon={ListPlus} onSelect={() => setAddingList(true)} />
+      <LinkRow
+        {...wording('deleted')}
+        icon={RotateCcw}
+        onSelect={() => router.push('/settings/recently-deleted')}
+      />
+      <SettingChips
+        setting="symbolSize"
+        label={t('size.label')}
+        options={SYMBOL_SIZES.map((value) => ({ value, label: t(`size.${value}`) }))}
+      />
+      <SettingToggle {...wording('sayEach')} setting="sayEachSymbol" />
+      <Text variant="caption" className="px-1 pt-1.5">
+        {t('credit')}
+      </Text>
+    </SettingsPage>
+  )
+}

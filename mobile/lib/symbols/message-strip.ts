@@ -1,0 +1,41 @@
+import { LINE_HEIGHT, widthInEms } from '@/lib/text-fit'
+import type { Segment } from './illustrate'
+import type { Area } from './screens'
+
+export const SEGMENT_GAP = 8
+
+const LINE_HEIGHTS = [120, 96, 80, 68, 58, 50, 44, 38]
+
+/** As large as still shows every segment. When even the least size is too large, the oldest go. */
+export function fitSegments(segments: Segment[], area: Area) {
+  const fits = LINE_HEIGHTS.map((height) => fitAt(Math.min(height, area.height), segments, area))
+  return fits.find(({ cut }) => !cut) ?? fits[fits.length - 1]
+}
+
+function fitAt(lineHeight: number, segments: Segment[], { width, height }: Area) {
+  const textSize = Math.max(12, Math.round(lineHeight / 4.6))
+  const pictureSize = Math.floor(lineHeight - textSize * LINE_HEIGHT)
+  const widthOf = ({ text, picture }: Segment) =>
+    Math.max(widthInEms(text) * textSize, picture ? pictureSize : 0) + SEGMENT_GAP
+
+  function wrap(inOrder: Segment[]) {
+    const lines: Segment[][] = []
+    let left = 0
+    for (const segment of inOrder) {
+      if (widthOf(segment) > left) {
+        lines.push([])
+        // Room is kept for the mark that stands for older words.
+        left = width - textSize
+      }
+      lines[lines.length - 1].push(segment)
+      left -= widthOf(segment)
+    }
+    return lines
+  }
+
+  const mostLines = Math.floor(height / lineHeight)
+  const whole = wrap(segments)
+  if (whole.length <= mostLines) return { lines: whole, textSize, pictureSize, cut: false }
+  const newest = wrap([...segments].reverse()).slice(0, mostLines)
+  return { lines: newest.reverse().map((line) => line.reverse()), textSize, pictureSize, cut: true }
+}

@@ -1,0 +1,42 @@
+import {
+  band,
+  BLUE,
+  box,
+  circle,
+  dot,
+  type Drawings,
+  heart,
+  LIME,
+  line,
+  ORANGE,
+  PINK,
+  RED,
+  shape,
+  SKY,
+  stroke,
+  WHITE,
+  YELLOW,
+} from './pen'
+
+export const gridKeys: Drawings = {
+  start: [
+    shape('M14 34V64H58V34L36 14Z', WHITE),
+    box(30, 44, 12, 20, BLUE, 0),
+    band('M8 36L36 10L64 36', RED),
+  ],
+  topics: [
+    box(7, 7, 26, 26, YELLOW, 5),
+    dot(16, 17),
+    dot(24, 17),
+    line('M15 23Q20 28 25 23'),
+    box(39, 7, 26, 26, PINK, 5),
+    heart(52, 19, 0.75),
+    box(7, 39, 26, 26, LIME, 5),
+    shape('M20 45L27 58H13Z', WHITE),
+    box(39, 39, 26, 26, SKY, 5),
+    circle(52, 52, 7, ORANGE),
+  ],
+  'next-screen': [band('M14 14L34 36L14 58', BLUE, 7), band('M38 14L58 36L38 58', BLUE, 7)],
+  'go-back': [band('M46 12L22 36L46 60', ORANGE, 8)],
+  'rub-out': [shape('M4 36L23 15H67V57H23Z', WHITE), stroke('M33 26L53 46M53 26L33 46', RED, 6)],
+}
