@@ -5,6 +5,8 @@ import { Zone } from '@/components/access/zone'
 import { LetterKeyboard } from '@/components/keyboard/letter-keyboard'
 import { MessageView } from '@/components/keyboard/message-view'
 import { Screen } from '@/components/shell/screen'
+import { IllustratedMessage } from '@/components/symbols/illustrated-message'
+import { SymbolGrid } from '@/components/symbols/symbol-grid'
 import { Chips } from '@/components/ui/chips'
 import { useLook } from '@/components/ui/use-look'
 import { cn } from '@/lib/cn'
@@ -56,11 +58,17 @@ export function SpeakScreen() {
 function MessageBar() {
   const { t } = useTranslation()
   const message = useAppStore(messageStore, (state) => state.message)
-  return <MessageView label={t('message')} message={message} className="flex-1" />
+  const [keyboard] = useSetting('activeKeyboard')
+  return (
+    <MessageView label={t('message')} message={message} className="flex-1">
+      {keyboard === 'symbols' ? <IllustratedMessage text={message.text} /> : undefined}
+    </MessageView>
+  )
 }
 
 function OpenBoard({ board }: { board: Board }) {
   const { edit } = useActions(messageStore)
   const layout = useAppStore(profileStore, ({ profile }) => letterLayoutFor(profile))
+  if (board === 'symbols') return <SymbolGrid onWords={(text) => edit({ type: 'words', text })} />
   return <LetterKeyboard key={board} layout={layout} onEdit={edit} />
 }
