@@ -1,5 +1,3 @@
-export const MAX_ADDRESS_LENGTH = 200
-
 export type AddressProblem = 'invalid' | 'insecure'
 
 const HOME_NETWORK_HOST =

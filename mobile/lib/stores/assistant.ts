@@ -26,6 +26,9 @@ type AssistantState = {
   exchanges: Exchange[]
   ready: boolean
   hasEarlier: boolean
+  /** Written but not sent. */
+  draft: string
+  keepDraft(text: string): void
   /** False when the text is refused, with the reason shown. */
   ask(text: string): boolean
   /** Sends a failed request as a new one, which the user has just asked for. */
@@ -91,6 +94,8 @@ export const assistantStore = defineStore<AssistantState, RelayNeeds>((app) => (
     exchanges: [],
     ready: false,
     hasEarlier: false,
+    draft: '',
+    keepDraft: (draft) => set({ draft }),
     ask(text) {
       const requestText = text.trim()
       if (!requestText) return complain(app.i18n.t('assistant:writeFirst'))

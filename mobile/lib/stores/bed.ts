@@ -7,6 +7,7 @@ import { defineStore } from './app'
 import { deviceStateStore } from './device-state'
 import { COMMAND_TIMEOUT_MS, homeDeviceStore } from './home-devices'
 import { linkStore } from './link'
+import { noticeStore } from './notices'
 import { PROMPT_MS } from './outbox'
 import type { RelayNeeds } from './relay'
 
@@ -18,6 +19,7 @@ type BedState = {
   pending: BedCommand | null
   /** The bed that was last set moving, for as long as Stop is kept at hand. */
   stoppableId: string | null
+  stepsMade: number
   step(endpointId: string, action: BedStepAction): Promise<void>
   stop(endpointId: string): Promise<void>
   offerStop(endpointId: string): void
@@ -36,7 +38,13 @@ export const bedStore = defineStore<BedState, RelayNeeds>((app) => (set, get) =>
     set({ pending: command })
     try {
       const delivery = { withinMs: COMMAND_TIMEOUT_MS, controller }
-      devices.confirm((await deliver((attempt) => post(command, attempt), delivery)).data)
+      const { data: bed } = await deliver((attempt) => post(command, attempt), delivery)
+      devices.confirm(bed)
+      if (command.action === 'stop' && !bed.state.moving) {
+        noticeStore(app)
+          .getState()
+          .show({ text: app.i18n.t('home:stopped') })
+      }
     } catch (error) {
       if (sending !== controller) return
       devices.reportFailure(command.endpointId, setbackOf(failureOf(error)))
@@ -60,6 +68,7 @@ export const bedStore = defineStore<BedState, RelayNeeds>((app) => (set, get) =>
   return {
     pending: null,
     stoppableId: null,
+    stepsMade: 0,
     async step(endpointId, action) {
       if (get().pending || !deviceStateStore(app).getState().online) return
       get().offerStop(endpointId)
@@ -69,7 +78,7 @@ export const bedStore = defineStore<BedState, RelayNeeds>((app) => (set, get) =>
     offerStop(stoppableId) {
       clearTimeout(offerEnd)
       offerEnd = setTimeout(() => set({ stoppableId: null }), STOP_OFFERED_MS)
-      set({ stoppableId })
+      set({ stoppableId, stepsMade: get().stepsMade + 1 })
     },
   }
 })

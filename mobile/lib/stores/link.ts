@@ -24,9 +24,10 @@ type LinkState = Omit<Link, 'status'> & {
   /** While linking, once the relay has given a code. */
   offer: LinkOffer | null
   /** Why the last try at linking ended. */
-  setback: Setback | 'codeExpired' | null
+  setback: Setback | 'codeExpired' | 'noAddress' | null
   loaded: Promise<void>
   authorise(): Promise<RelayCall>
+  /** A link that already stands is kept until the new one is confirmed. */
   begin(): Promise<void>
   cancel(): void
   /** A refusal can be a passing fault of the relay, and signing in again takes a supporter. */
@@ -66,6 +67,7 @@ export const linkStore = defineStore<LinkState, RelayNeeds>((app) => (set, get) 
 
   async function link(signal: AbortSignal) {
     const relay = await client()
+    if (!relay.address) return stopLinking('noAddress')
     const start = await requestCode(relay, signal)
     const { code, verificationUrl, verificationUrlComplete } = start
     set({ offer: { code, verificationUrl, verificationUrlComplete } })
@@ -81,7 +83,8 @@ export const linkStore = defineStore<LinkState, RelayNeeds>((app) => (set, get) 
   }
 
   async function load() {
-    settled = (await storedLink.read(app.db).catch(notices.storageFailed)) ?? UNLINKED
+    const reading = client().then(() => storedLink.read(app.db))
+    settled = (await reading.catch(notices.storageFailed)) ?? UNLINKED
     set(settled)
   }
 
@@ -99,7 +102,7 @@ export const linkStore = defineStore<LinkState, RelayNeeds>((app) => (set, get) 
       return session.authorise()
     },
     async begin() {
-      if (get().status !== 'unlinked' && get().status !== 'expired') return
+      if (get().status === 'linking') return
       const { signal } = (linking = new AbortController())
       set({ status: 'linking', setback: null })
       await link(signal).catch((error) => {

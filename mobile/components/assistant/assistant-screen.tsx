@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next'
+import { Zone } from '@/components/access/zone'
+import { BedStop } from '@/components/home/bed-stop'
+import { Screen } from '@/components/shell/screen'
+import { Column } from '@/components/ui/row'
+import { useLook } from '@/components/ui/use-look'
+import { cn } from '@/lib/cn'
+import { bedStore } from '@/lib/stores/bed'
+import { useAppStore } from '@/lib/use-app'
+import { AskRow } from './ask-row'
+import { Conversation } from './conversation'
+import { LinkGate } from './link-gate'
+import { QuickTiles } from './quick-tiles'
+
+export function AssistantScreen() {
+  const { t } = useTranslation()
+  const { short } = useLook()
+  const stoppableId = useAppStore(bedStore, (bed) => bed.stoppableId)
+
+  return (
+    <Screen title={t('tabs.assistant')}>
+      <LinkGate>
+        <Column className={cn('flex-1', short && 'flex-row')}>
+          <Column className="flex-1">
+            <Zone order="actions">
+              <Conversation />
+            </Zone>
+            {stoppableId && <BedStop endpointId={stoppableId} className="h-16 tablet:h-24" />}
+          </Column>
+          <Column className={cn(short && 'w-[44%]')}>
+            <QuickTiles className={short ? 'flex-[3]' : 'h-20 tablet:h-28'} />
+            <AskRow className={short ? 'flex-[2]' : 'h-14 tablet:h-20'} />
+          </Column>
+        </Column>
+      </LinkGate>
+    </Screen>
+  )
+}

@@ -1,0 +1,30 @@
+import Star from 'lucide-react-native/icons/star'
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '@/components/ui/empty-state'
+import { assistantStore } from '@/lib/stores/assistant'
+import { phraseStore } from '@/lib/stores/phrases'
+import { useActions, useAppStore } from '@/lib/use-app'
+import { PickDialog } from './pick-dialog'
+
+/** Most favourites are meant for people, so those that the assistant was asked lately come first. */
+export function FavouriteRequests({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation('assistant')
+  const phrases = useAppStore(phraseStore, (store) => store.phrases)
+  const exchanges = useAppStore(assistantStore, (assistant) => assistant.exchanges)
+  const { markUsed } = useActions(phraseStore)
+  const { ask } = useActions(assistantStore)
+
+  const asked = new Set(exchanges.map(({ requestText }) => requestText))
+  const options = [...phrases]
+    .sort((a, b) => Number(asked.has(b.text)) - Number(asked.has(a.text)))
+    .map(({ id, label, text }) => ({ id, label, onSelect: () => ask(text) && markUsed(id) }))
+
+  return (
+    <PickDialog
+      title={t('favourites.title')}
+      options={options}
+      onClose={onClose}
+      empty={<EmptyState icon={Star} title={t('favourites.none')} text={t('favourites.how')} />}
+    />
+  )
+}

@@ -1,0 +1,47 @@
+import KeyRound from 'lucide-react-native/icons/key-round'
+import Link from 'lucide-react-native/icons/link'
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/button'
+import { EmptyState } from '@/components/ui/empty-state'
+import { StatusStrip } from '@/components/ui/status-strip'
+import { linkStore } from '@/lib/stores/link'
+import { useActions, useAppStore } from '@/lib/use-app'
+import { LinkCode } from './link-code'
+import { useOnline } from './use-online'
+
+/** Shows its children once the assistant is linked, and the way to link it until then. */
+export function LinkGate({ children }: { children: ReactNode }) {
+  const { t } = useTranslation('assistant')
+  const status = useAppStore(linkStore, (link) => link.status)
+  const { begin, recheck } = useActions(linkStore)
+
+  if (status === 'loading') return null
+  if (status === 'linked') return children
+  if (status === 'linking') return <LinkCode />
+  return (
+    <>
+      <EmptyState
+        icon={status === 'expired' ? KeyRound : Link}
+        title={t(`link.${status}.title`)}
+        text={t(`link.${status}.text`)}
+        action={{ label: t('link.signIn'), onSelect: () => void begin() }}
+      />
+      <LinkSetback />
+      {status === 'expired' && (
+        <Button label={t('checkAgain')} icon={RotateCw} onSelect={() => void recheck()} />
+      )}
+    </>
+  )
+}
+
+export function LinkSetback() {
+  const { t } = useTranslation('assistant')
+  const setback = useAppStore(linkStore, (link) => link.setback)
+  const online = useOnline()
+  if (!setback) return null
+  const label = online ? t(`setback.${setback}`) : t('link.offline')
+  return <StatusStrip icon={TriangleAlert} mood="warning" label={label} />
+}

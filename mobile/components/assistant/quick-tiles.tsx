@@ -1,0 +1,74 @@
+import {
+  QUICK_PROMPTS,
+  QUICK_TOPICS,
+  type QuickTopic,
+} from '@glancewell/relay-server/contract/assistant'
+import BookOpen from 'lucide-react-native/icons/book-open'
+import CloudSun from 'lucide-react-native/icons/cloud-sun'
+import Drama from 'lucide-react-native/icons/drama'
+import GraduationCap from 'lucide-react-native/icons/graduation-cap'
+import Newspaper from 'lucide-react-native/icons/newspaper'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ConfirmDialog } from '@/components/ui/confirm-dialog'
+import { FitText } from '@/components/ui/fit-text'
+import { Icon } from '@/components/ui/icon'
+import { Row } from '@/components/ui/row'
+import { Tile } from '@/components/ui/tile'
+import { cn } from '@/lib/cn'
+import { assistantStore } from '@/lib/stores/assistant'
+import { useActions, useSetting } from '@/lib/use-app'
+import { useOnline } from './use-online'
+
+const ICONS = {
+  news: Newspaper,
+  weather: CloudSun,
+  story: BookOpen,
+  fact: GraduationCap,
+  joke: Drama,
+}
+
+export function QuickTiles({ className }: { className: string }) {
+  const { t } = useTranslation('assistant')
+  const online = useOnline()
+  const [language] = useSetting('language')
+  const { ask } = useActions(assistantStore)
+  const [offered, setOffered] = useState<QuickTopic>()
+  const askAbout = (topic: QuickTopic) => ask(QUICK_PROMPTS[language][topic])
+
+  return (
+    <Row className={className}>
+      {QUICK_TOPICS.map((topic) => (
+        <Tile
+          key={topic}
+          label={t(`topic.${topic}`)}
+          detail={online ? undefined : t('offline')}
+          variant={online ? 'tinted' : 'function'}
+          onSelect={() => (online ? askAbout(topic) : setOffered(topic))}
+          className={cn(
+            'flex-1 items-center justify-center gap-0.5 px-0.5',
+            !online && 'border-dashed'
+          )}>
+          <Icon shape={ICONS[topic]} size={26} tone={online ? 'accent' : 'muted'} />
+          <FitText centred tone={online ? 'ink' : 'muted'}>
+            {t(`topic.${topic}`)}
+          </FitText>
+          {!online && (
+            <FitText centred variant="caption">
+              {t('offline')}
+            </FitText>
+          )}
+        </Tile>
+      ))}
+      {offered && (
+        <ConfirmDialog
+          title={t('queue.title')}
+          text={t('queue.text')}
+          confirmLabel={t('queue.confirm')}
+          onConfirm={() => askAbout(offered)}
+          onClose={() => setOffered(undefined)}
+        />
+      )}
+    </Row>
+  )
+}

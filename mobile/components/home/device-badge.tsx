@@ -1,0 +1,26 @@
+import type { DeviceKind } from '@glancewell/relay-server/contract/home'
+import Bed from 'lucide-react-native/icons/bed'
+import Fan from 'lucide-react-native/icons/fan'
+import Lightbulb from 'lucide-react-native/icons/lightbulb'
+import Plug from 'lucide-react-native/icons/plug'
+import Speaker from 'lucide-react-native/icons/speaker'
+import Tv from 'lucide-react-native/icons/tv'
+import { View } from 'react-native'
+import { Spinner } from '@/components/assistant/spinner'
+import { IconTile } from '@/components/ui/icon'
+import type { DeviceStatus } from './use-device-status'
+
+const ICONS = { light: Lightbulb, fan: Fan, tv: Tv, speaker: Speaker, bed: Bed, other: Plug }
+
+export function DeviceBadge({ kind, status }: { kind: DeviceKind; status: DeviceStatus }) {
+  return (
+    <View className="self-start">
+      <IconTile shape={ICONS[kind]} tone={status.lit ? 'accent' : 'muted'} />
+      {status.pending && (
+        <View className="absolute inset-0.5 items-center justify-center rounded-lg bg-card">
+          <Spinner />
+        </View>
+      )}
+    </View>
+  )
+}

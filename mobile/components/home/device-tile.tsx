@@ -1,0 +1,35 @@
+import type { Device } from '@glancewell/relay-server/contract/home'
+import { memo } from 'react'
+import { View } from 'react-native'
+import { FitText } from '@/components/ui/fit-text'
+import { Tile } from '@/components/ui/tile'
+import { cn } from '@/lib/cn'
+import { DeviceBadge } from './device-badge'
+import { useDeviceStatus } from './use-device-status'
+
+type DeviceTileProps = { device: Device; onOpen(endpointId: string): void }
+
+export const DeviceTile = memo(function DeviceTile({ device, onOpen }: DeviceTileProps) {
+  const status = useDeviceStatus(device)
+  const unlit = status.greyed ? 'function' : 'plain'
+  return (
+    <Tile
+      label={device.name}
+      detail={status.text}
+      busy={status.pending}
+      variant={status.lit ? 'chosen' : unlit}
+      onSelect={() => onOpen(device.endpointId)}
+      className={cn(
+        'flex-1 justify-between px-3 py-2.5 tablet:p-4',
+        status.greyed && 'border-dashed'
+      )}>
+      <DeviceBadge kind={device.kind} status={status} />
+      <View>
+        <FitText variant="heading" tone={status.greyed ? 'muted' : 'ink'} lines={2}>
+          {device.name}
+        </FitText>
+        <FitText variant="caption">{status.text}</FitText>
+      </View>
+    </Tile>
+  )
+})

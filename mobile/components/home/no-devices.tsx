@@ -1,0 +1,49 @@
+import { router } from 'expo-router'
+import House from 'lucide-react-native/icons/house'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Spinner } from '@/components/assistant/spinner'
+import { useOnline } from '@/components/assistant/use-online'
+import { EmptyState } from '@/components/ui/empty-state'
+import { homeDeviceStore } from '@/lib/stores/home-devices'
+import { linkStore } from '@/lib/stores/link'
+import { useActions, useAppStore } from '@/lib/use-app'
+
+export function NoDevices() {
+  const { t } = useTranslation(['home', 'assistant'])
+  const online = useOnline()
+  const hasHome = useAppStore(linkStore, (link) => link.hasHome)
+  const reading = useAppStore(homeDeviceStore, (home) => home.reading)
+  const { refresh } = useActions(homeDeviceStore)
+  const checkAgain = { label: t('assistant:checkAgain'), onSelect: () => void refresh() }
+  const wording = (state: 'noHome' | 'offline' | 'noDevices') => ({
+    title: t(`empty.${state}.title`),
+    text: t(`empty.${state}.text`),
+  })
+
+  if (!hasHome) {
+    const openSettings = () => router.navigate('/settings/assistant')
+    const action = { label: t('empty.noHome.action'), onSelect: openSettings }
+    return <EmptyState icon={House} {...wording('noHome')} action={action} />
+  }
+  if (!online) return <EmptyState icon={WifiOff} {...wording('offline')} />
+  if (reading === 'done')
+    return <EmptyState icon={House} {...wording('noDevices')} action={checkAgain} />
+  if (reading === 'awaited') {
+    return (
+      <View className="flex-1 justify-center">
+        <Spinner large />
+      </View>
+    )
+  }
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      title={t(`assistant:setback.${reading}`)}
+      text={t('empty.keepsTrying')}
+      action={checkAgain}
+    />
+  )
+}

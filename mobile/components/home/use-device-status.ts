@@ -1,0 +1,62 @@
+import { type Device, LEVEL_ACTIONS } from '@glancewell/relay-server/contract/home'
+import type { TFunction } from 'i18next'
+import { useTranslation } from 'react-i18next'
+import { useOnline } from '@/components/assistant/use-online'
+import type { Setting } from '@/db/queued-commands'
+import { type BedCommand, bedStore } from '@/lib/stores/bed'
+import { homeCommandStore } from '@/lib/stores/home-commands'
+import { homeDeviceStore } from '@/lib/stores/home-devices'
+import { useAppStore } from '@/lib/use-app'
+
+export type DeviceStatus = ReturnType<typeof useDeviceStatus>
+
+export function useDeviceStatus(device: Device) {
+  const { t } = useTranslation('home')
+  const { endpointId, state } = device
+  const online = useOnline()
+  const failed = useAppStore(homeDeviceStore, ({ failedIds }) => failedIds.includes(endpointId))
+  const step = useAppStore(bedStore, ({ pending }) =>
+    pending?.endpointId === endpointId ? pending : null
+  )
+  const open = useAppStore(homeCommandStore, ({ commands }) =>
+    commands.map(({ command }) => command).filter((command) => command.endpointId === endpointId)
+  )
+  const underway = step ?? (online ? open.at(-1) : undefined)
+
+  function words() {
+    if (underway) return [describeCommand(underway, t)]
+    if (!online) return [t('offline'), open.length > 0 && t('queued')]
+    if (!state.available) return [t('unavailable')]
+    return [...describeState(device, t), failed && t('lastTryFailed')]
+  }
+
+  return {
+    text: words().filter(Boolean).join(' · '),
+    online,
+    greyed: !online || !state.available,
+    lit: online && state.available && state.power === true,
+    pending: Boolean(underway),
+    /** The unanswered commands for this device, oldest first. */
+    open,
+  }
+}
+
+export function describeCommand(command: Setting | BedCommand, t: TFunction<'home'>) {
+  if (!('value' in command)) return command.action === 'stop' ? t('stopping') : t('moving')
+  if (command.action === 'power') return command.value ? t('turningOn') : t('turningOff')
+  return typeof command.value === 'number'
+    ? t('settingTo', { level: command.value })
+    : t('changing')
+}
+
+function describeState({ state }: Device, t: TFunction<'home'>) {
+  if (state.moving) return [t('moving')]
+  if (state.power === false) return [t('off')]
+  const levels = ([...LEVEL_ACTIONS, 'head', 'feet'] as const).flatMap((name) => {
+    const level = state[name]
+    if (name === 'volume' && state.mute) return t('muted')
+    return level === undefined ? [] : t(`level.${name}`, { level: Math.round(level) })
+  })
+  const words = state.power ? [t('on'), ...levels] : levels
+  return words.length > 0 ? words : [t('ready')]
+}
