@@ -1,10 +1,10 @@
 import { Camera } from 'expo-camera'
 import { Linking } from 'react-native'
 import { createEmitter } from '@/lib/emitter'
-import { faceFrom } from '@/lib/tracking/anchor-pose'
 import type { CameraEvent, FaceCamera } from '@/lib/tracking/face-camera'
 import type { FaceFrame } from '@/lib/tracking/face-frame'
 import { depthFaceModule, type InterfaceOrientation } from '@/modules/expo-depth-face'
+import { faceFrom } from './face-pose'
 
 const SERIOUS_HEAT = 2
 const NO_HEAT = 0
