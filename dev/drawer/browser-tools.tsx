@@ -4,6 +4,7 @@ import { messageStore } from '@/lib/stores/message'
 import { profileStore } from '@/lib/stores/profile'
 import { useApp } from '@/lib/use-app'
 import type { Browser } from '../stand-ins/browser'
+import { BillingSection } from './billing-section'
 import { Drawer, DrawerButton, DrawerSection } from './drawer'
 
 /** The drawer, and `window.glancewell` for the console and for tests. */
@@ -20,6 +21,7 @@ export function BrowserTools({ browser }: { browser: Browser }) {
 
   return (
     <Drawer>
+      <BillingSection billing={browser.billing} />
       <DrawerSection title="Device">
         <DrawerButton label="Reinstall the app" onPress={browser.reinstall} />
       </DrawerSection>
