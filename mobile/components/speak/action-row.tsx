@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button'
 import { Row } from '@/components/ui/row'
 import { messageStore } from '@/lib/stores/message'
 import { useActions } from '@/lib/use-app'
+import { SendKey } from './send-key'
 import { SpeakKey } from './speak-key'
 
 const MINOR = { stacked: true, className: 'flex-1' }
@@ -23,6 +24,7 @@ export function ActionRow({ className }: { className: string }) {
           onSelect={() => edit({ type: 'clear' })}
         />
         <Button {...MINOR} label={t('undo')} icon={Undo2} onSelect={() => edit({ type: 'undo' })} />
+        <SendKey className="flex-1" />
         <SpeakKey className="flex-[2]" />
       </Row>
     </Zone>
