@@ -1,0 +1,1 @@
+export { AssistantSettings as default } from '@/components/assistant/assistant-settings'
