@@ -167,6 +167,20 @@ describe('a bed that goes to a position', () => {
   })
 })
 
+test.each([
+  ['cover', 'Head of bed', DAMPER, 'raise_head'],
+  ['cover', 'Leg rest', DAMPER, 'raise_feet'],
+  ['cover', 'Rückenlehne', DAMPER, 'raise_head'],
+  ['number', 'Foot', { unit_of_measurement: '%' }, 'raise_feet'],
+  ['number', 'Foot', { unit_of_measurement: 'min' }, undefined],
+  ['number', 'Head massage', { unit_of_measurement: '%' }, undefined],
+  ['cover', 'Head end tilt', DAMPER, undefined],
+  ['cover', 'Back', { ...DAMPER, device_class: 'door' }, undefined],
+])('a bed’s %s named "%s" %j gives %s', async (domain, label, attributes, action) => {
+  const { named } = await otherBed('adjustable_bed', [[`${domain}.part`, label, '0', attributes]])
+  expect((await named('OKIN-4471'))?.capabilities[0]).toBe(action)
+})
+
 test('a step goes the right way and at most 30% of the travel, on any scale', () => {
   const scale = fc.record({
     min: fc.integer({ min: -20, max: 20 }),

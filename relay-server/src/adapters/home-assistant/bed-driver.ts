@@ -1,3 +1,4 @@
+import { once } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { LRUCache } from 'lru-cache'
 import type { BedStepAction } from '../../contract/home'
@@ -49,15 +50,17 @@ export function createBedDriver(reach: (household: Household) => Promise<Home>) 
 
     refuseLateStep(context)
     // A stop can overtake a step whose text was still being checked.
-    if ((lastStops.get(key) ?? -Infinity) > context.receivedAt)
-      throw new AssistantError('bed_request_late')
-    const current = { site, motorId: motor.entity_id, stopped: new AbortController() }
+    const overtaken = (lastStops.get(key) ?? -Infinity) > context.receivedAt
+    if (overtaken) throw new AssistantError('bed_request_late')
+
+    const stopped = new AbortController()
+    const current = { site, motorId: motor.entity_id, stopped }
     const move = canSeek(motor) ? seek : runBriefly
     const { begun, ended } = move(current, motor, up, deadlineOf(context))
     steps.set(key, current)
     void ended.catch(() => {}).then(() => steps.get(key) === current && steps.delete(key))
-    await begun.catch((error) => {
-      if (!current.stopped.signal.aborted) throw error
+    await Promise.race([begun, once(stopped.signal, 'abort')]).catch((error) => {
+      if (!stopped.signal.aborted) throw error
     })
   }
 

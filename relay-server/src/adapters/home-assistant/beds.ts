@@ -11,6 +11,7 @@ import type { Entry } from './registry'
 const SECTIONS = { head: ['back', 'head'], feet: ['legs', 'feet'] } as const
 const ROLES = [...SECTIONS.head, ...SECTIONS.feet, 'stop'] as const
 type Role = (typeof ROLES)[number]
+const NO_ROLE = ['bed', 'position', 'side', 'filler']
 
 export interface Bed {
   endpointId: string
@@ -99,15 +100,13 @@ function namesTheBed(word: string) {
 /** Any other word rules a part out, as in "Head massage" or "Head and feet". */
 function roleOf(entity: Entity, words: string[]): Role | undefined {
   const meanings = words.map((word) => NAME_WORDS.get(word))
-  const [first, ...others] = meanings.filter(
-    (meaning) => meaning !== 'position' && meaning !== 'side' && meaning !== 'filler'
-  )
+  const [first, ...others] = meanings.filter((meaning) => !NO_ROLE.includes(meaning ?? ''))
   const role = ROLES.find((each) => each === first)
   const domain = domainOf(entity.entity_id)
   if (!role || others.length > 0 || (role === 'stop') !== (domain === 'button')) return undefined
 
-  const { device_class = '', unit_of_measurement } = entity.attributes
+  const { device_class = '', unit_of_measurement = '' } = entity.attributes
   if (['garage', 'gate', 'door', 'restart', 'update'].includes(device_class)) return undefined
-  const isPosition = meanings.includes('position') || unit_of_measurement === '°'
+  const isPosition = meanings.includes('position') || /^[°%]$/.test(unit_of_measurement)
   return domain !== 'number' || isPosition ? role : undefined
 }
