@@ -36,7 +36,10 @@ export function driveApp(page: Page) {
     page.evaluate((text) => glancewell.app.db.getAllAsync(text, []), sql)
 
   async function pauseClock() {
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000)
+    // The moment must still lie ahead when the call arrives.
+    await expect(async () => {
+      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 100)
+    }).toPass({ intervals: [0] })
     paused = true
   }
 
@@ -70,6 +73,16 @@ export function driveApp(page: Page) {
       if (pausedClock) await pauseClock()
     },
 
+    /** Holds every timer, so that nothing on screen expires. The clock must be installed. */
+    async whilePaused<Result>(work: () => Promise<Result>) {
+      if (paused) return work()
+      await pauseClock()
+      const result = await work()
+      await page.clock.resume()
+      paused = false
+      return result
+    },
+
     /** Waits for every write that has begun, then starts the app again. */
     async restart(path = '/') {
       await query('SELECT 1')
@@ -85,6 +98,20 @@ export function driveApp(page: Page) {
         glancewell.profile().update(settings)
         glancewell.profile().confirmAccess()
       }, change),
+
+    /** Passes the lock, for tests of what lies behind it. */
+    async openSettings(path = '/settings') {
+      await page.evaluate(() => glancewell.router.navigate('/settings'))
+      await expect(page.getByRole('tab', { selected: true })).toHaveAttribute(
+        'aria-label',
+        /^(Settings|Ajustes|Réglages|Einstellungen)/
+      )
+      await page.evaluate(() => glancewell.lock().openByHold())
+      await expect(page.getByTestId('settings-menu')).toBeVisible()
+      if (path === '/settings') return
+      await page.evaluate((href) => glancewell.router.push(href), path)
+      await expect(page.getByTestId('settings-menu')).toBeHidden()
+    },
 
     async tap(...targets: (string | RegExp | Locator)[]) {
       for (const target of targets) await locate(target).click()

@@ -30,8 +30,13 @@ export type TargetProps = TargetTraits &
 
 /** The only thing that can be selected. Whatever is built on it works by every access method. */
 export function Target(props: TargetProps) {
-  const { label, repeats, urgent, floating, catchesStrayPointer, supporterHold } = props
-  const { role = 'button', chosen = false, disabled = false } = props
+  const { label, repeats, urgent, floating, catchesStrayPointer } = props
+  const {
+    role = 'button',
+    chosen = false,
+    disabled = false,
+    supporterHold = props.touchOnly,
+  } = props
   const app = useApp()
   const access = accessStore(app)
   const id = useId()

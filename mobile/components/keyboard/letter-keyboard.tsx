@@ -46,7 +46,10 @@ export const LetterKeyboard = memo(function LetterKeyboard(props: LetterKeyboard
 
   return (
     <Zone>
-      <Column key={`${layout}/${open.page}/${open.group}`} className="flex-1">
+      <Column
+        key={`${layout}/${open.page}/${open.group}`}
+        testID={`keyboard-${layout}`}
+        className="flex-1">
         {rows.map((row, rowIndex) => (
           <Row key={rowIndex} className="flex-1 gap-1 tablet:gap-2">
             {row.map((spec, index) => (

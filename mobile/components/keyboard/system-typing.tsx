@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect } from 'react'
 import { TextInput } from 'react-native'
+import { useTimeout } from '@/components/ui/use-timeout'
 import { accessStore } from '@/lib/stores/access'
 import { useActions } from '@/lib/use-app'
 import type { TextKind } from './text-entry'
@@ -18,12 +19,8 @@ type SystemTypingProps = {
 
 export function SystemTyping({ label, kind, text, onChange, onEnd }: SystemTypingProps) {
   const { lendKeys } = useActions(accessStore)
-  const end = useEffectEvent(onEnd)
   useEffect(() => lendKeys(), [lendKeys])
-  useEffect(() => {
-    const idle = setTimeout(end, IDLE_MS)
-    return () => clearTimeout(idle)
-  }, [text])
+  useTimeout(onEnd, IDLE_MS, text)
 
   return (
     <TextInput

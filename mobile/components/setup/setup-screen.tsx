@@ -1,8 +1,8 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { SvgXml } from 'react-native-svg'
 import { Zone } from '@/components/access/zone'
+import { Mark } from '@/components/shell/mark'
 import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
@@ -12,7 +12,6 @@ import { Column, Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { useLook } from '@/components/ui/use-look'
 import { cn } from '@/lib/cn'
-import { markSvg } from '@/lib/mark'
 import { ACCESS_METHODS } from '@/lib/profile'
 import { profileStore } from '@/lib/stores/profile'
 import { useActions, useSetting } from '@/lib/use-app'
@@ -79,9 +78,7 @@ function Brand() {
   const side = useLook().tablet ? 44 : 32
   return (
     <View className="ml-1 flex-1 flex-row items-center gap-2">
-      <View aria-hidden>
-        <SvgXml xml={markSvg()} width={side} height={side} />
-      </View>
+      <Mark side={side} />
       <FitText variant="title" tone="accent" className="flex-1">
         Glancewell
       </FitText>

@@ -19,6 +19,7 @@ import { HeaderKeys } from './header-keys'
 import { NoticeToast } from './notice-toast'
 import { Page } from './page'
 import { RestDialog } from './rest-dialog'
+import { TrialDialog } from './trial-dialog'
 import { UnspokenDialog } from './unspoken-dialog'
 
 /** What surrounds every route, from the bottom layer up. */
@@ -37,6 +38,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
             <UnderDialogs>{children}</UnderDialogs>
             <PortalHost />
           </CrashGuard>
+          <TrialDialog />
           <RestDialog />
           <UnspokenDialog />
         </View>

@@ -48,6 +48,7 @@ function NoticeCard({ text, tone, undo }: Notice) {
   return (
     <Cover
       role="alert"
+      testID="notice"
       className="min-h-target w-[96%] max-w-2xl flex-row items-center gap-3 rounded-xl bg-ink py-1 pl-3 pr-1">
       <Icon shape={tone === 'error' ? TriangleAlert : Info} tone="page" />
       <Text variant="label" tone="page" className="flex-1 py-1">

@@ -8,11 +8,15 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Target, type TargetProps } from '@/components/access/target'
 import { Zone } from '@/components/access/zone'
+import { Badge } from '@/components/ui/badge'
 import { FitText } from '@/components/ui/fit-text'
 import { Icon, type IconShape } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { ToneContext, useLook } from '@/components/ui/use-look'
 import { cn } from '@/lib/cn'
+import { accessStore } from '@/lib/stores/access'
+import { supportStore } from '@/lib/stores/support'
+import { useActions, useAppStore } from '@/lib/use-app'
 
 const TABS = [
   { route: 'index', name: 'speak', icon: MessageSquareText },
@@ -25,6 +29,8 @@ const TABS = [
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation()
   const { short } = useLook()
+  const { setSupporterTouching } = useActions(accessStore)
+  const unread = useAppStore(supportStore, (support) => support.unread)
   return (
     <Zone order="tabs" grouped>
       <View
@@ -40,7 +46,11 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             icon={icon}
             chosen={state.routes[state.index].name === route}
             supporterHold={route === 'settings'}
-            onSelect={() => navigation.navigate(route)}
+            unread={route === 'settings' ? unread : 0}
+            onSelect={(via) => {
+              setSupporterTouching(route === 'settings' && via === 'touch')
+              navigation.navigate(route)
+            }}
           />
         ))}
       </View>
@@ -48,19 +58,29 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   )
 }
 
-function Tab({ icon, ...target }: TargetProps & { icon: IconShape }) {
-  const { tablet, textScale } = useLook()
+function Tab({ icon, unread, ...target }: TargetProps & { icon: IconShape; unread: number }) {
+  const { t } = useTranslation()
+  const { tablet, short, textScale } = useLook()
   const variant = target.chosen ? 'title' : 'label'
   return (
     <Target
       {...target}
       role="tab"
+      detail={unread > 0 ? t('unread', { unread }) : undefined}
       className="flex-1 items-center justify-center gap-0.5 px-0.5 tablet:flex-row tablet:gap-2">
       <ToneContext value={target.chosen ? 'accent' : 'muted'}>
         {target.chosen && (
-          <View className="absolute top-0 h-[3px] w-1/2 rounded-b-full bg-accent" />
+          <View
+            className={cn(
+              'absolute rounded-full bg-accent',
+              short ? 'left-0 h-1/2 w-[3px]' : 'top-0 h-[3px] w-1/2'
+            )}
+          />
         )}
-        <Icon shape={icon} size={tablet ? 24 : 22} />
+        <View>
+          <Icon shape={icon} size={tablet ? 24 : 22} />
+          <Badge count={unread} className="absolute -right-2.5 -top-1.5" />
+        </View>
         {tablet ? (
           <Text variant={variant} size={17}>
             {target.label}

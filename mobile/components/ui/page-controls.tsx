@@ -33,7 +33,7 @@ export function PageControls({ page, pages, onChange, children }: PageControlsPr
           <FitText variant="caption" centred lines={2} className="w-14 tablet:w-28">
             {t('pageOf', { page: page + 1, pages })}
           </FitText>
-          <Button label={t('next')} icon={ChevronRight} iconLast {...turn(1)} />
+          <Button testID="next-page" label={t('next')} icon={ChevronRight} iconLast {...turn(1)} />
         </>
       )}
     </Row>

@@ -41,6 +41,9 @@ type AccessState = {
   onFeedback(listener: (feedback: Feedback) => void): Unsubscribe
 }
 
+/** While the supporter has the screen the communicator has no switch, so it returns by itself. */
+const SUPPORTER_IDLE_MS = 30_000
+
 export const accessStore = defineStore<AccessState, { face: FaceCamera }>((app) => (set, get) => {
   const profiles = profileStore(app)
   const tracking = trackingStore(app)
@@ -50,6 +53,7 @@ export const accessStore = defineStore<AccessState, { face: FaceCamera }>((app) 
   let size: Size = { width: 0, height: 0 }
   let heldId: string | undefined
   let touchedAt = -Infinity
+  let supporterIdle: ReturnType<typeof setTimeout> | undefined
   let keyListener: ((key: string) => void) | undefined
 
   const loop = createAccessLoop({
@@ -127,6 +131,7 @@ export const accessStore = defineStore<AccessState, { face: FaceCamera }>((app) 
         touchedAt = now
       }
       if (via === 'touch') loop.send({ type: 'touched' })
+      if (get().supporterTouching) get().setSupporterTouching(true)
       registry.get(id)?.select(via)
     },
     resize(next) {
@@ -142,6 +147,10 @@ export const accessStore = defineStore<AccessState, { face: FaceCamera }>((app) 
       return () => setDialogs(get().dialogs.filter((open) => open !== id))
     },
     setSupporterTouching(supporterTouching) {
+      clearTimeout(supporterIdle)
+      if (supporterTouching) {
+        supporterIdle = setTimeout(() => get().setSupporterTouching(false), SUPPORTER_IDLE_MS)
+      }
       set({ supporterTouching })
       followMode()
     },

@@ -1,6 +1,8 @@
 import type { Services } from '@/lib/app-services'
+import { accessTrialStore } from './access-trial'
 import type { App } from './app'
 import { entitlementStore } from './entitlement'
+import { lockStore } from './lock'
 import { messageStore } from './message'
 import { predictionStore } from './prediction'
 import { profileStore } from './profile'
@@ -11,6 +13,8 @@ import { supportStore } from './support'
 /** Stores that must hear events before their own screen has been opened. */
 const ALWAYS_RUNNING: ((app: App<Services>) => unknown)[] = [
   speechStore,
+  accessTrialStore,
+  lockStore,
   predictionStore,
   entitlementStore,
   supportStore,

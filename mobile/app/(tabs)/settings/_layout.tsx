@@ -1,0 +1,15 @@
+import { Stack, useFocusEffect } from 'expo-router'
+import { useCallback } from 'react'
+import { LockScreen } from '@/components/lock/lock-screen'
+import { STILL_STACK } from '@/components/shell/still-stack'
+import { lockStore } from '@/lib/stores/lock'
+import { useActions, useAppStore } from '@/lib/use-app'
+
+export const unstable_settings = { anchor: 'index' }
+
+export default function SettingsLayout() {
+  const open = useAppStore(lockStore, (lock) => lock.open)
+  const { close } = useActions(lockStore)
+  useFocusEffect(useCallback(() => close, [close]))
+  return open ? <Stack screenOptions={STILL_STACK} /> : <LockScreen />
+}

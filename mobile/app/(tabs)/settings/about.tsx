@@ -1,0 +1,46 @@
+import Constants from 'expo-constants'
+import BellRing from 'lucide-react-native/icons/bell-ring'
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import { useTranslation } from 'react-i18next'
+import { SettingsPage } from '@/components/settings/settings-page'
+import { Mark } from '@/components/shell/mark'
+import { Card, CardText } from '@/components/ui/card'
+import { StatusStrip } from '@/components/ui/status-strip'
+import { CREDITS } from '@/lib/credits'
+
+export default function About() {
+  const { t } = useTranslation('settings')
+  return (
+    <SettingsPage title={t('topics.about.title')}>
+      <Card className="flex-row items-center gap-3">
+        <Mark side={48} />
+        <CardText
+          label="Glancewell"
+          description={t('about.version', { version: Constants.expoConfig?.version })}
+        />
+      </Card>
+      <StatusStrip
+        icon={ShieldCheck}
+        label={t('about.privacy.label')}
+        description={t('about.privacy.description')}
+      />
+      <StatusStrip
+        icon={BellRing}
+        mood="warning"
+        label={t('about.call.label')}
+        description={t('about.call.description')}
+      />
+      {CREDITS.map(({ topic, sources }) => (
+        <Card key={topic} className="flex-row">
+          <CardText label={t(`about.credits.${topic}`)} description={sources.join(' · ')} />
+        </Card>
+      ))}
+      <Card className="flex-row">
+        <CardText
+          label={t('about.translations.label')}
+          description={t('about.translations.description')}
+        />
+      </Card>
+    </SettingsPage>
+  )
+}

@@ -1,0 +1,1 @@
+export { SettingsMenu as default } from '@/components/settings/settings-menu'

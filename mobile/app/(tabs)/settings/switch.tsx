@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next'
+import { SettingChips, SettingStepper, SettingToggle } from '@/components/settings/profile-controls'
+import { SettingsPage } from '@/components/settings/settings-page'
+import { SwitchKeyRow } from '@/components/settings/switch-key-row'
+import { SwitchSource } from '@/components/settings/switch-source'
+import { useWording } from '@/components/settings/use-wording'
+import { useSetting } from '@/lib/use-app'
+
+export default function SwitchSettings() {
+  const { t } = useTranslation('settings')
+  const wording = useWording()
+  const [source] = useSetting('switchSource')
+  const [count] = useSetting('switchCount')
+  return (
+    <SettingsPage title={t('topics.switch.title')}>
+      <SwitchSource />
+      {(source === 'keys' || source === 'screen') && (
+        <SettingChips
+          setting="switchCount"
+          label={t('switch.count')}
+          options={([1, 2] as const).map((value) => ({
+            value,
+            label: t(`switch.counts.${value}`),
+          }))}
+        />
+      )}
+      <SettingStepper {...wording('scanMs')} unit="seconds" />
+      {source === 'keys' && count === 2 && (
+        <SwitchKeyRow setting="advanceKey" label={t('switch.advanceKey')} />
+      )}
+      {source === 'keys' && <SwitchKeyRow setting="selectKey" label={t('switch.selectKey')} />}
+      <SettingStepper {...wording('shortestPressMs')} unit="seconds" />
+      <SettingStepper {...wording('firstItemPauseMs')} unit="seconds" />
+      <SettingToggle {...wording('spokenCues')} />
+    </SettingsPage>
+  )
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router'
+import Play from 'lucide-react-native/icons/play'
+import Volume2 from 'lucide-react-native/icons/volume-2'
+import { useTranslation } from 'react-i18next'
+import { SettingStepper } from '@/components/settings/profile-controls'
+import { SettingsPage } from '@/components/settings/settings-page'
+import { Button } from '@/components/ui/button'
+import { LinkRow } from '@/components/ui/choice-row'
+import { speechStore } from '@/lib/stores/speech'
+import { useWording } from '@/components/settings/use-wording'
+import { useActions } from '@/lib/use-app'
+
+export default function VoiceSettings() {
+  const { t } = useTranslation(['settings', 'setup'])
+  const wording = useWording()
+  const { announce } = useActions(speechStore)
+  return (
+    <SettingsPage
+      title={t('topics.voice.title')}
+      actions={
+        <Button
+          label={t('voice.listen')}
+          icon={Play}
+          variant="primary"
+          className="flex-1"
+          onSelect={() => announce(t('setup:voices.sample'))}
+        />
+      }>
+      <LinkRow
+        icon={Volume2}
+        label={t('voice.choose')}
+        description={t('voice.more')}
+        onSelect={() => router.navigate('/settings/voices')}
+      />
+      <SettingStepper {...wording('rate')} unit="times" />
+      <SettingStepper {...wording('pitch')} unit="times" />
+    </SettingsPage>
+  )
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/button'
+import { useSecondsLeft } from '@/components/ui/use-seconds-left'
+import { lockStore } from '@/lib/stores/lock'
+import { useActions, useAppStore } from '@/lib/use-app'
+import { ForgottenPin } from './forgotten-pin'
+import { PinPad } from './pin-pad'
+
+export function PinLock() {
+  const { t } = useTranslation(['lock', 'common'])
+  const { openByPin } = useActions(lockStore)
+  const seconds = useSecondsLeft(useAppStore(lockStore, (lock) => lock.blockedUntil))
+  const [wrong, setWrong] = useState(false)
+  const [forgotten, setForgotten] = useState(false)
+
+  return (
+    <>
+      {forgotten ? (
+        <ForgottenPin />
+      ) : (
+        <PinPad
+          prompt={t('enterPin')}
+          note={seconds > 0 ? t('blocked', { seconds }) : wrong ? t('wrongPin') : undefined}
+          disabled={seconds > 0}
+          onSubmit={async (pin) => setWrong(!(await openByPin(pin)))}
+        />
+      )}
+      <Button
+        label={t(forgotten ? 'common:cancel' : 'forgotten.start')}
+        onSelect={() => setForgotten(!forgotten)}
+        className="w-full max-w-xl self-center"
+      />
+    </>
+  )
+}
