@@ -10,13 +10,13 @@ import { Row } from '@/components/ui/row'
 import type { Entitlement } from '@/lib/plan/entitlement'
 import { speechStore } from '@/lib/stores/speech'
 import { useActions } from '@/lib/use-app'
-import { usePlanDate } from './use-plan-date'
+import { planDate } from './plan-date'
 
 /** Renewing takes a finger, so the one thing offered is to ask for it aloud. */
 export function EndingWarning({ entitlement }: { entitlement: Entitlement }) {
   const { t } = useTranslation('plan')
   const { announce } = useActions(speechStore)
-  const { date, context } = usePlanDate(entitlement)
+  const { date, context } = planDate(entitlement)
   return (
     <InReach when={useIsFocused()}>
       <Zone order="actions">

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useTranslation } from 'react-i18next'
 import { StatusStrip } from '@/components/ui/status-strip'
 import { type Entitlement, isEntitled } from '@/lib/plan/entitlement'
-import { usePlanDate } from './use-plan-date'
+import { planDate } from './plan-date'
 
 const ICONS = { good: BadgeCheck, plain: LockKeyhole, warning: TriangleAlert }
 
@@ -12,7 +12,7 @@ type PlanStatusProps = { entitlement: Entitlement; endingSoon: boolean }
 
 export function PlanStatus({ entitlement, endingSoon }: PlanStatusProps) {
   const { t } = useTranslation('plan')
-  const date = usePlanDate(entitlement)
+  const date = planDate(entitlement)
   const detail = detailOf(entitlement)
   const calmMood = isEntitled(entitlement) ? 'good' : 'plain'
   const mood = endingSoon || detail === 'stillPaying' ? 'warning' : calmMood
