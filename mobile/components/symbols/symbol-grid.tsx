@@ -34,6 +34,7 @@ function SizedGrid({ area, onWords }: SymbolGridProps & { area: Area }) {
 
   return (
     <View
+      testID="symbol-grid"
       role="group"
       aria-label={grid.board.page.name}
       className={cn('absolute inset-0', keysBeside && 'flex-row')}
