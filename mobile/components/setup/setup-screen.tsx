@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Zone } from '@/components/access/zone'
 import { Mark } from '@/components/shell/mark'
+import { RestoreBackup } from '@/components/data/restore-backup'
 import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
@@ -59,6 +60,7 @@ export function SetupScreen() {
           {step === 'voice' && <VoiceList />}
           <Zone order="actions">
             <Row key={step} className={short ? '' : 'h-14 tablet:h-20'}>
+              {index === 0 && <RestoreBackup onRestored={finishSetup} />}
               {index > 0 && <BackButton onSelect={() => setIndex(index - 1)} />}
               <Button
                 label={t(last ? 'finish' : 'continue')}

@@ -2,6 +2,7 @@ import Eraser from 'lucide-react-native/icons/eraser'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import { useTranslation } from 'react-i18next'
 import { Zone } from '@/components/access/zone'
+import { SaveKey } from '@/components/favourites/save-key'
 import { Button } from '@/components/ui/button'
 import { Row } from '@/components/ui/row'
 import { messageStore } from '@/lib/stores/message'
@@ -24,6 +25,7 @@ export function ActionRow({ className }: { className: string }) {
           onSelect={() => edit({ type: 'clear' })}
         />
         <Button {...MINOR} label={t('undo')} icon={Undo2} onSelect={() => edit({ type: 'undo' })} />
+        <SaveKey {...MINOR} />
         <SendKey className="flex-1" />
         <SpeakKey className="flex-[2]" />
       </Row>

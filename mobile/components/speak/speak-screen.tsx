@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Zone } from '@/components/access/zone'
+import { PhrasesPage } from '@/components/favourites/phrases-page'
 import { LetterKeyboard } from '@/components/keyboard/letter-keyboard'
 import { MessageView } from '@/components/keyboard/message-view'
 import { Screen } from '@/components/shell/screen'
@@ -69,6 +70,7 @@ function MessageBar() {
 function OpenBoard({ board }: { board: Board }) {
   const { edit } = useActions(messageStore)
   const layout = useAppStore(profileStore, ({ profile }) => letterLayoutFor(profile))
+  if (board === 'phrases') return <PhrasesPage />
   if (board === 'symbols') return <SymbolGrid onWords={(text) => edit({ type: 'words', text })} />
   return <LetterKeyboard key={board} layout={layout} onEdit={edit} />
 }

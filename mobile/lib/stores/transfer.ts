@@ -1,10 +1,10 @@
-import type { Backup } from '@/lib/backup/format'
 import { readBackup } from '@/lib/backup/read-backup'
 import type { OutgoingFile, PickedFile } from '@/lib/import/files'
+import type { Found } from '@/lib/import/found'
 import { createJob, type Job } from '@/lib/import/job'
 import { describeRefusal, Refusal } from '@/lib/import/refusal'
 import { readWordList, readWordListFile } from '@/lib/import/word-list'
-import { type BoardSet, readBoards } from '@/lib/open-board/read-boards'
+import { readBoards } from '@/lib/open-board/read-boards'
 import { shorten } from '@/lib/open-board/read-button'
 import { defineStore } from './app'
 import { noticeStore } from './notices'
@@ -20,41 +20,44 @@ import {
   type TransferServices,
 } from './transfer-work'
 
-export type Found =
-  | { kind: 'backup'; backup: Backup }
-  | { kind: 'boards'; boards: BoardSet }
-  | { kind: 'list'; entries: string[]; name?: string }
+type Work = 'reading' | 'storing' | 'packing'
 
-export type TransferStep =
-  | { stage: 'reading' | 'storing' | 'packing'; done: number }
+type TransferStep =
+  | { stage: Work; percent: number }
   | { stage: 'found'; found: Found }
   | { stage: 'refused'; message: string }
 
 type TransferState = {
   step: TransferStep | null
-  exportBackup(withHistory: boolean): Promise<void>
-  exportBoards(): Promise<void>
+  exportBackup(withHistory: boolean): Promise<boolean>
+  exportBoards(): Promise<boolean>
   /** This and `pasteList` only read. Nothing is stored until `accept`. */
   pick(kind: Found['kind']): Promise<void>
-  pasteList(text: string): Promise<void>
+  pasteList(text: string): Promise<boolean>
   /** True once all that was found is stored. Otherwise none of it is. */
   accept(options?: { listAsTiles: boolean }): Promise<boolean>
+  /** Also stops work that is under way, and takes back what it had stored. */
   dismiss(): void
 }
 
 export const transferStore = defineStore<TransferState, TransferServices>((app) => (set, get) => {
   const { files } = app.services
+  let running: Job | null = null
 
-  async function run(
-    stage: 'reading' | 'storing' | 'packing',
-    work: (job: Job) => Promise<Found | void>
-  ) {
-    set({ step: { stage, done: 0 } })
+  async function run(stage: Work, work: (job: Job) => Promise<Found | void>) {
+    const job = createJob(files.digest, (done) => {
+      if (running !== job) throw new Error('Cancelled.')
+      set({ step: { stage, percent: Math.round(done * 100) } })
+    })
+    running = job
+    set({ step: { stage, percent: 0 } })
     try {
-      const found = await work(createJob(files.digest, (done) => set({ step: { stage, done } })))
-      set({ step: found ? { stage: 'found', found } : null })
+      const found = await work(job)
+      if (running === job) set({ step: found ? { stage: 'found', found } : null })
+      return true
     } catch (cause) {
-      refuse(cause)
+      if (running === job) refuse(cause)
+      return false
     }
   }
 
@@ -102,13 +105,15 @@ export const transferStore = defineStore<TransferState, TransferServices>((app) 
     async accept({ listAsTiles } = { listAsTiles: false }) {
       const { step } = get()
       if (step?.stage !== 'found') return false
-      await run('storing', (job) => store(step.found, listAsTiles, job))
-      if (get().step) return false
+      if (!(await run('storing', (job) => store(step.found, listAsTiles, job)))) return false
       noticeStore(app)
         .getState()
         .show({ text: app.i18n.t(`backup:${step.found.kind}.done`) })
       return true
     },
-    dismiss: () => set({ step: null }),
+    dismiss() {
+      running = null
+      set({ step: null })
+    },
   }
 })

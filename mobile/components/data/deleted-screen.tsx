@@ -1,0 +1,88 @@
+import Trash from 'lucide-react-native/icons/trash'
+import Undo2 from 'lucide-react-native/icons/undo-2'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Screen } from '@/components/shell/screen'
+import { BackButton } from '@/components/ui/back-button'
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { EmptyState } from '@/components/ui/empty-state'
+import { FitText } from '@/components/ui/fit-text'
+import { Pager } from '@/components/ui/pager'
+import { Row } from '@/components/ui/row'
+import { suggestLabel } from '@/lib/favourites/phrase'
+import { noticeStore } from '@/lib/stores/notices'
+import { phraseStore } from '@/lib/stores/phrases'
+import { type DeletedItem, KEPT_DAYS, recentlyDeletedStore } from '@/lib/stores/recently-deleted'
+import { symbolStore } from '@/lib/stores/symbols'
+import { wordStore } from '@/lib/stores/words'
+import { useActions, useApp, useAppStore } from '@/lib/use-app'
+
+export function DeletedScreen() {
+  const { t } = useTranslation('favourites')
+  const items = useDeletedItems()
+  return (
+    <Screen title={t('deleted.title')}>
+      {items?.length === 0 ? (
+        <>
+          <EmptyState
+            icon={Trash}
+            title={t('deleted.emptyTitle')}
+            text={t('deleted.emptyText', { days: KEPT_DAYS })}
+          />
+          <Row>
+            <BackButton />
+          </Row>
+        </>
+      ) : (
+        <Pager
+          items={items ?? []}
+          keyOf={({ bin, id }) => `${bin.kind}:${id}`}
+          cell={{ width: 300, height: 62 }}
+          renderItem={(item) => <DeletedCard {...item} />}
+          footer={<BackButton />}
+        />
+      )}
+    </Screen>
+  )
+}
+
+function DeletedCard({ bin, id, label, daysLeft }: DeletedItem) {
+  const { t } = useTranslation('favourites')
+  const { restore } = useActions(recentlyDeletedStore)
+  return (
+    <Card className="flex-1 flex-row items-center gap-2 py-0 pr-1.5 tablet:py-0 tablet:pr-2">
+      <View className="flex-1">
+        <FitText variant="heading">{suggestLabel(label)}</FitText>
+        <FitText variant="caption">
+          {`${t(`deleted.kinds.${bin.kind}`)} · ${t('deleted.daysLeft', { count: daysLeft })}`}
+        </FitText>
+      </View>
+      <Button
+        label={t('deleted.restore')}
+        detail={label}
+        icon={Undo2}
+        stacked
+        onSelect={() => restore(bin, id)}
+        className="w-20 tablet:w-28"
+      />
+    </Card>
+  )
+}
+
+/** Null until they have been read. */
+function useDeletedItems() {
+  const app = useApp()
+  const revision = useAppStore(recentlyDeletedStore, (state) => state.revision)
+  const [items, setItems] = useState<DeletedItem[] | null>(null)
+
+  useEffect(() => {
+    const { tileBin, pageBin } = symbolStore(app).getState()
+    const bins = [phraseStore(app).getState().bin, wordStore(app).getState().bin, tileBin, pageBin]
+    const { list } = recentlyDeletedStore(app).getState()
+    list(bins).then(setItems, noticeStore(app).getState().storageFailed)
+  }, [app, revision])
+
+  return items
+}

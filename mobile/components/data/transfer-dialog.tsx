@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/components/ui/button'
+import { Dialog } from '@/components/ui/dialog'
+import { Text } from '@/components/ui/text'
+import { transferStore } from '@/lib/stores/transfer'
+import { useActions, useAppStore } from '@/lib/use-app'
+import { FoundDialog } from './found-dialog'
+
+/** Shows whichever step an export, an import or a restore is at. */
+export function TransferDialog({ onStored }: { onStored?(): void }) {
+  const { t } = useTranslation(['backup', 'common'])
+  const { accept, dismiss } = useActions(transferStore)
+  const step = useAppStore(transferStore, (transfer) => transfer.step)
+
+  if (!step) return null
+  if (step.stage === 'found') {
+    return (
+      <FoundDialog
+        found={step.found}
+        onAccept={async (options) => (await accept(options)) && onStored?.()}
+        onClose={dismiss}
+      />
+    )
+  }
+  const title = t(`stages.${step.stage}`)
+  const leave = t(step.stage === 'refused' ? 'common:close' : 'common:cancel')
+  return (
+    <Dialog
+      title={title}
+      onClose={dismiss}
+      actions={<Button label={leave} onSelect={dismiss} className="flex-1" />}>
+      {step.stage === 'refused' ? (
+        <Text role="alert">{step.message}</Text>
+      ) : (
+        <ProgressBar label={title} percent={step.percent} />
+      )}
+    </Dialog>
+  )
+}
+
+function ProgressBar({ label, percent }: { label: string; percent: number }) {
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-4 overflow-hidden rounded-full border border-edge bg-card">
+      <View className="h-full bg-accent" style={{ width: `${percent}%` }} />
+    </View>
+  )
+}

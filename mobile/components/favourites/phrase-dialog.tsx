@@ -1,0 +1,106 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/components/ui/button'
+import { ConfirmDialog } from '@/components/ui/confirm-dialog'
+import { Dialog } from '@/components/ui/dialog'
+import { Column } from '@/components/ui/row'
+import { TextField } from '@/components/ui/text-field'
+import { useLook } from '@/components/ui/use-look'
+import { cn } from '@/lib/cn'
+import {
+  countCharacters,
+  findProblems,
+  PHRASE_LIMITS,
+  type PhraseDraft,
+  type PhraseField,
+} from '@/lib/favourites/phrase'
+import { noticeStore } from '@/lib/stores/notices'
+import { phraseStore } from '@/lib/stores/phrases'
+import { useActions } from '@/lib/use-app'
+import { CategoryField } from './category-field'
+
+type PhraseDialogProps = {
+  initial: PhraseDraft
+  /** The favourite that is being edited. Without one, a new one is saved. */
+  id?: string
+  onClose(): void
+}
+
+export function PhraseDialog({ initial, id, onClose }: PhraseDialogProps) {
+  const { t } = useTranslation(['favourites', 'common'])
+  const { short } = useLook()
+  const { save } = useActions(phraseStore)
+  const { show } = useActions(noticeStore)
+  const [draft, setDraft] = useState(initial)
+  const [duplicate, setDuplicate] = useState<PhraseDraft | null>(null)
+  const [leaving, setLeaving] = useState(false)
+  const problems = findProblems(draft)
+  const typedIn = draft.label !== initial.label || draft.text !== initial.text
+  const cancel = typedIn ? () => setLeaving(true) : onClose
+
+  function field(name: PhraseField) {
+    const problem = problems?.[name]
+    const sizes = { limit: PHRASE_LIMITS[name], length: countCharacters(draft[name]) }
+    return {
+      label: t(`fields.${name}`),
+      value: draft[name],
+      error: problem && t(`problems.${problem}`, { field: t(`fields.${name}`), ...sizes }),
+      onChange: (value: string) => setDraft({ ...draft, [name]: value }),
+    }
+  }
+
+  async function submit(merge: boolean) {
+    const result = await save(draft, { id, merge })
+    if (result.outcome === 'duplicate') setDuplicate(result.existing)
+    if (!('phrase' in result)) return
+    onClose()
+    show({ text: t(`form.${result.outcome}`, { label: result.phrase.label }) })
+  }
+
+  return (
+    <>
+      <Dialog
+        title={t(id ? 'form.editTitle' : 'form.saveTitle')}
+        full={short}
+        onClose={cancel}
+        actions={
+          <>
+            <Button label={t('common:cancel')} onSelect={cancel} className="flex-1" />
+            <Button
+              label={t('common:save')}
+              variant="primary"
+              onSelect={() => submit(false)}
+              className="flex-1"
+            />
+          </>
+        }>
+        <Column className={cn(short && 'flex-1')}>
+          <View className={cn('gap-gutter', short && 'flex-row')}>
+            <TextField {...field('label')} className={cn(short && 'flex-1')} />
+            <TextField {...field('text')} className={cn(short && 'flex-1')} />
+          </View>
+          <CategoryField {...field('category')} />
+        </Column>
+      </Dialog>
+      {duplicate && (
+        <ConfirmDialog
+          title={t('merge.title')}
+          text={t('merge.text', { label: duplicate.label })}
+          confirmLabel={t('merge.confirm')}
+          onConfirm={() => submit(true)}
+          onClose={() => setDuplicate(null)}
+        />
+      )}
+      {leaving && (
+        <ConfirmDialog
+          title={t('discard.title')}
+          confirmLabel={t('discard.confirm')}
+          destructive
+          onConfirm={onClose}
+          onClose={() => setLeaving(false)}
+        />
+      )}
+    </>
+  )
+}

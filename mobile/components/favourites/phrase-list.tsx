@@ -1,0 +1,69 @@
+import { router } from 'expo-router'
+import Star from 'lucide-react-native/icons/star'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '@/components/ui/empty-state'
+import { Pager } from '@/components/ui/pager'
+import { listCategories, type Phrase } from '@/lib/favourites/phrase'
+import { phraseStore } from '@/lib/stores/phrases'
+import { useActions, useAppStore } from '@/lib/use-app'
+import { CategoryChips } from './category-chips'
+
+type PhraseListProps = {
+  renderPhrase(phrase: Phrase): ReactNode
+  footer: ReactNode
+}
+
+/** The favourites in pages, under a chip for each category. */
+export function PhraseList({ renderPhrase, footer }: PhraseListProps) {
+  const { t } = useTranslation(['favourites', 'common'])
+  const { reload } = useActions(phraseStore)
+  const phrases = useAppStore(phraseStore, (state) => state.phrases)
+  const status = useAppStore(phraseStore, (state) => state.status)
+  const [wanted, setCategory] = useState<string | null>(null)
+  const categories = listCategories(phrases)
+  const category = categories.find((each) => each === wanted) ?? null
+
+  if (status === 'loading') return null
+  if (status === 'unreadable') {
+    return (
+      <EmptyState
+        icon={TriangleAlert}
+        title={t('unreadable')}
+        text={t('common:storageFailed')}
+        action={{ label: t('common:tryAgain'), onSelect: reload }}
+      />
+    )
+  }
+  if (phrases.length === 0) {
+    return (
+      <EmptyState
+        icon={Star}
+        title={t('empty.title')}
+        text={t('empty.text')}
+        action={{ label: t('empty.action'), onSelect: () => router.navigate('/') }}
+      />
+    )
+  }
+  return (
+    <>
+      <CategoryChips
+        options={[
+          { value: null, label: t('all') },
+          ...categories.map((value) => ({ value, label: value || t('general') })),
+        ]}
+        value={category}
+        onChange={setCategory}
+      />
+      <Pager
+        key={category}
+        items={category === null ? phrases : phrases.filter((each) => each.category === category)}
+        keyOf={(phrase) => phrase.id}
+        renderItem={renderPhrase}
+        cell={{ width: 300, height: 56 }}
+        footer={footer}
+      />
+    </>
+  )
+}

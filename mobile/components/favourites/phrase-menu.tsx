@@ -1,0 +1,91 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Send from 'lucide-react-native/icons/send'
+import Trash from 'lucide-react-native/icons/trash'
+import Volume2 from 'lucide-react-native/icons/volume-2'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/button'
+import { ConfirmDialog } from '@/components/ui/confirm-dialog'
+import { Dialog } from '@/components/ui/dialog'
+import { Row } from '@/components/ui/row'
+import type { Phrase } from '@/lib/favourites/phrase'
+import { phraseStore } from '@/lib/stores/phrases'
+import { KEPT_DAYS } from '@/lib/stores/recently-deleted'
+import { useActions } from '@/lib/use-app'
+import { PhraseDialog } from './phrase-dialog'
+
+/** Selecting a phrase can be set to do either. */
+export const USUAL_ACTIONS = [
+  { value: 'speak', icon: Volume2 },
+  { value: 'load', icon: MessageSquareText },
+] as const
+
+const ACTIONS = [...USUAL_ACTIONS, { value: 'send', icon: Send }] as const
+
+export type PhraseAction = (typeof ACTIONS)[number]['value']
+
+type PhraseMenuProps = {
+  phrase: Phrase
+  onAction(action: PhraseAction): void
+  onClose(): void
+}
+
+export function PhraseMenu({ phrase, onAction, onClose }: PhraseMenuProps) {
+  const { t } = useTranslation(['favourites', 'common'])
+  const { remove } = useActions(phraseStore)
+  const [step, setStep] = useState<'menu' | 'edit' | 'delete'>('menu')
+
+  if (step === 'edit') return <PhraseDialog initial={phrase} id={phrase.id} onClose={onClose} />
+  if (step === 'delete') {
+    return (
+      <ConfirmDialog
+        title={t('delete.title', { label: phrase.label })}
+        text={t('delete.text', { days: KEPT_DAYS })}
+        confirmLabel={t('common:delete')}
+        destructive
+        onConfirm={() => remove(phrase)}
+        onClose={onClose}
+      />
+    )
+  }
+  return (
+    <Dialog
+      title={phrase.label}
+      onClose={onClose}
+      actions={
+        <>
+          <Button label={t('common:close')} onSelect={onClose} className="flex-1" />
+          <Button
+            label={t('common:edit')}
+            icon={Pencil}
+            onSelect={() => setStep('edit')}
+            className="flex-1"
+          />
+          <Button
+            label={t('common:delete')}
+            icon={Trash}
+            variant="alert"
+            onSelect={() => setStep('delete')}
+            className="flex-1"
+          />
+        </>
+      }>
+      <Row className="h-14 tablet:h-20">
+        {ACTIONS.map(({ value, icon }) => (
+          <Button
+            key={value}
+            label={t(`actions.${value}`)}
+            icon={icon}
+            variant="tinted"
+            className="flex-1"
+            onSelect={() => {
+              onClose()
+              onAction(value)
+            }}
+          />
+        ))}
+      </Row>
+    </Dialog>
+  )
+}
