@@ -12,6 +12,8 @@ import { BillingSection } from './billing-section'
 import { setSystemTextScale } from '../stand-ins/text-size'
 import { Drawer, DrawerButton, DrawerSection } from './drawer'
 import { RelaySection } from './relay-section'
+import { FaceSection } from './face-section'
+import { RecorderSection } from './recorder-section'
 
 /** The drawer, and `window.glancewell` for the console and for tests. */
 export function BrowserTools({ browser }: { browser: Browser }) {
@@ -36,6 +38,8 @@ export function BrowserTools({ browser }: { browser: Browser }) {
     <Drawer>
       <BillingSection billing={browser.billing} />
       <RelaySection />
+      <FaceSection face={browser.face} />
+      <RecorderSection />
       <DrawerSection title="Device">
         <DrawerButton
           label="Large system text"

@@ -9,6 +9,8 @@ import { PointerRescue } from '@/components/access/pointer-rescue'
 import { SpokenCues } from '@/components/access/spoken-cues'
 import { TouchSurface } from '@/components/access/touch-surface'
 import { LayerContext } from '@/components/access/zone'
+import { CameraBanner } from '@/components/tracking/camera-banner'
+import { FaceStrip } from '@/components/tracking/face-strip'
 import { outOfReach } from '@/components/ui/dialog'
 import { useBox } from '@/components/ui/use-box'
 import { ALWAYS_LAYER } from '@/lib/access/registry'
@@ -42,6 +44,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
           <RestDialog />
           <UnspokenDialog />
         </View>
+        <FaceStrip />
         <LayerContext value={ALWAYS_LAYER}>
           <HeaderKeys />
           <NoticeToast />
@@ -62,7 +65,8 @@ function UnderDialogs({ children }: { children: ReactNode }) {
   const covered = useAppStore(accessStore, ({ dialogs }) => dialogs.length > 0)
   return (
     <View role="main" {...outOfReach(covered)} className="flex-1">
-      {children}
+      <View className="flex-1">{children}</View>
+      <CameraBanner />
     </View>
   )
 }

@@ -1,7 +1,9 @@
 import { cva } from 'class-variance-authority'
 import type { ReactNode } from 'react'
+import { View } from 'react-native'
 import { cn } from '@/lib/cn'
 import { Card, CardText, type Wording } from './card'
+import { FitText } from './fit-text'
 import { Icon, type IconShape } from './icon'
 
 const strip = cva('min-h-target flex-row items-center gap-3', {
@@ -13,6 +15,8 @@ const strip = cva('min-h-target flex-row items-center gap-3', {
 type StatusStripProps = Wording & {
   icon: IconShape
   mood?: 'good' | 'plain' | 'warning'
+  /** For a live status: its words shrink to fit, so that a change moves nothing below it. */
+  fixedHeight?: boolean
   className?: string
   /** A button at the end. */
   children?: ReactNode
@@ -21,6 +25,7 @@ type StatusStripProps = Wording & {
 export function StatusStrip({
   icon,
   mood = 'good',
+  fixedHeight,
   className,
   children,
   ...wording
@@ -28,7 +33,18 @@ export function StatusStrip({
   return (
     <Card role="status" className={cn(strip({ mood }), className)}>
       <Icon shape={icon} size={24} tone={mood === 'good' ? 'accent' : 'ink'} />
-      <CardText {...wording} />
+      {fixedHeight ? (
+        <View className="h-14 flex-1">
+          <FitText variant="heading" tone="ink">
+            {wording.label}
+          </FitText>
+          <FitText variant="caption" fill>
+            {wording.description ?? ''}
+          </FitText>
+        </View>
+      ) : (
+        <CardText {...wording} />
+      )}
       {children}
     </Card>
   )

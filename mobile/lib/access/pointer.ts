@@ -63,7 +63,7 @@ export function stepPointer(
 ): Step<PointerState> {
   const { at, point, live } = sample
   // A face that comes back has not chosen the place where its pointer lands.
-  if (sample.faceLost) return { state: mutePointer(before, at) }
+  if (sample.faceLost || sample.centring) return { state: mutePointer(before, at) }
   const sampled = { ...before, sampledAt: at }
   const state = point ? follow(noteRest(sampled, point, scene, settings), at, point) : sampled
   if (settings.selectGesture !== 'dwell') return selectByGesture(state, sample)

@@ -1,8 +1,10 @@
+import { shallow } from 'zustand/vanilla/shallow'
 import { createEmitter } from '@/lib/emitter'
 import type { Unsubscribe } from '@/lib/services'
 import { createExposureController } from '@/lib/tracking/exposure'
 import type { CameraPermission, FaceCamera, FaceSupport } from '@/lib/tracking/face-camera'
 import type { Face } from '@/lib/tracking/face-frame'
+import { isShaky } from '@/lib/tracking/frame-quality'
 import type { PointerSample } from '@/lib/tracking/pointer-sample'
 import { createSunlightDetector } from '@/lib/tracking/sunlight'
 import { createTracker, needsCamera } from '@/lib/tracking/tracker'
@@ -11,22 +13,18 @@ import { createCameraSession } from './camera-session'
 import { deviceStateStore } from './device-state'
 import { profileStore } from './profile'
 
-/** What the live meters show. `noise` is in degrees. */
-export type FaceReading = { at: number; face: Face | null; noise: number }
+const CALM = { faceLost: false, centring: false, sunny: false, shaky: false }
 
-type TrackingState = {
+type TrackingState = typeof CALM & {
   support: 'checking' | FaceSupport
   permission: 'checking' | CameraPermission
   running: boolean
-  faceLost: boolean
-  centring: boolean
-  sunny: boolean
   requestPermission(): Promise<CameraPermission>
   openSystemSettings(): void
   recentre(): void
   /** Samples bypass the store's state, so that pointer movement renders nothing. */
   onSample(listener: (sample: PointerSample) => void): Unsubscribe
-  onReading(listener: (reading: FaceReading) => void): Unsubscribe
+  onFace(listener: (face: Face | null) => void): Unsubscribe
 }
 
 export const trackingStore = defineStore<TrackingState, { face: FaceCamera }>(
@@ -35,21 +33,22 @@ export const trackingStore = defineStore<TrackingState, { face: FaceCamera }>(
     const profiles = profileStore(app)
     const device = deviceStateStore(app)
     const samples = createEmitter<PointerSample>()
-    const readings = createEmitter<FaceReading>()
+    const faces = createEmitter<Face | null>()
     const tracker = createTracker()
     const biasFor = createExposureController()
     const isSunny = createSunlightDetector()
 
     const session = createCameraSession(camera, (frame) => {
       const sample = tracker.step(frame, profiles.getState().profile)
-      const { at, faceLost, centring = false } = sample
-      const sunny = isSunny(at, frame.light)
-      const shown = get()
-      if (faceLost !== shown.faceLost || centring !== shown.centring || sunny !== shown.sunny) {
-        set({ faceLost, centring, sunny })
+      const status = {
+        faceLost: sample.faceLost,
+        centring: sample.centring ?? false,
+        sunny: isSunny(frame.at, frame.light),
+        shaky: isShaky(tracker.noise(), get().shaky),
       }
+      if (!shallow(get(), { ...get(), ...status })) set(status)
       samples.emit(sample)
-      readings.emit({ at, face: frame.face, noise: tracker.noise() })
+      faces.emit(frame.face)
       const bias = biasFor(frame)
       if (bias !== null) camera.setExposureBias(bias)
     })
@@ -61,7 +60,7 @@ export const trackingStore = defineStore<TrackingState, { face: FaceCamera }>(
         get().support === 'supported' &&
         get().permission === 'granted'
       if (running === get().running) return
-      set({ running, faceLost: false, centring: false, sunny: false })
+      set({ running, ...CALM })
       tracker.resume()
       if (running) session.start()
       else session.stop()
@@ -91,9 +90,7 @@ export const trackingStore = defineStore<TrackingState, { face: FaceCamera }>(
       support: 'checking',
       permission: 'checking',
       running: false,
-      faceLost: false,
-      centring: false,
-      sunny: false,
+      ...CALM,
       async requestPermission() {
         const permission = await camera.requestPermission()
         set({ permission })
@@ -103,7 +100,7 @@ export const trackingStore = defineStore<TrackingState, { face: FaceCamera }>(
       openSystemSettings: () => camera.openSystemSettings(),
       recentre: tracker.recentre,
       onSample: samples.on,
-      onReading: readings.on,
+      onFace: faces.on,
     }
   }
 )

@@ -3,8 +3,8 @@ import { clamp } from './maths'
 
 /** The noise, in degrees, that is assumed of a face that can hardly be made out. */
 const WORST_NOISE = 0.4
-/** Above this much noise, in degrees, the pointer is noticeably slower. */
-export const SHAKY_NOISE = 0.3
+/** Degrees of noise beyond what the benchmark's simulated sun has shown to be usable. */
+const SHAKY_NOISE = { enter: 0.9, leave: 0.7 }
 
 /**
  * The noise to expect of a face that is blown out, dark or flat. Light changes at once, while
@@ -16,4 +16,8 @@ export function noiseFromLight(face: RegionLight | null | undefined) {
   const dark = (0.15 - face.luma) / 0.1
   const flat = face.contrast === null ? 0 : (0.05 - face.contrast) / 0.04
   return WORST_NOISE * clamp(Math.max(blownOut, dark, flat), 0, 1)
+}
+
+export function isShaky(noise: number, wasShaky: boolean) {
+  return noise > SHAKY_NOISE[wasShaky ? 'leave' : 'enter']
 }

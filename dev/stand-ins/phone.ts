@@ -1,0 +1,10 @@
+import { deleteItemAsync, getItem, setItem } from 'expo-secure-store'
+import type { Services } from '@/lib/app-services'
+import { createDeviceServices } from '@/lib/device/services'
+import { createFakeBilling } from './billing'
+
+/** A real phone with a fake store, whose record the keychain keeps through a reinstall on iOS. */
+export function createPhoneServices(): Services {
+  const billing = createFakeBilling({ getItem, setItem, removeItem: deleteItemAsync })
+  return { ...createDeviceServices(), billing }
+}

@@ -1,0 +1,1 @@
+export { HeadGazePage as default } from '@/components/tracking/head-gaze-page'

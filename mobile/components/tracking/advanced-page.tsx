@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next'
+import { SettingChips, SettingStepper, SettingToggle } from '@/components/settings/profile-controls'
+import { SettingsPage } from '@/components/settings/settings-page'
+import { FitText } from '@/components/ui/fit-text'
+import { POINTER_SOURCES } from '@/lib/profile'
+import { lidsOf, shutScore } from '@/lib/tracking/blink'
+import type { Face } from '@/lib/tracking/face-frame'
+import { useSetting } from '@/lib/use-app'
+import { FaceStatus } from './face-status'
+import { ScoreMeter } from './score-meter'
+import { TryOut } from './try-out'
+import { useSettingProps } from './use-setting-props'
+
+const smileOf = (face: Face) => face.smile
+
+export function AdvancedPage() {
+  const { t } = useTranslation('tracking')
+  const setting = useSettingProps()
+  const [source] = useSetting('pointerSource')
+  const [blinkThreshold] = useSetting('blinkThreshold')
+  const [smileThreshold] = useSetting('smileThreshold')
+  return (
+    <SettingsPage title={t('advanced')}>
+      <FaceStatus />
+      <>
+        <SettingChips
+          setting="pointerSource"
+          label={t('pointWith')}
+          options={POINTER_SOURCES.map((value) => ({ value, label: t(`sources.${value}.label`) }))}
+        />
+        <FitText variant="caption" className="mx-1">
+          {t(`sources.${source}.description`)}
+        </FitText>
+      </>
+      <SettingStepper {...setting('horizontalGain')} unit="times" />
+      <SettingStepper {...setting('verticalGain')} unit="times" />
+      <SettingStepper {...setting('cursorSize')} unit="points" />
+      <SettingToggle {...setting('repeatEveryKey')} />
+      <>
+        <ScoreMeter
+          label={t('meters.lids')}
+          scoreOf={lidsOf}
+          marks={[blinkThreshold, shutScore(blinkThreshold)]}
+        />
+        <SettingStepper {...setting('blinkThreshold')} unit="percent" />
+        <SettingStepper {...setting('shortestBlinkMs')} unit="seconds" />
+      </>
+      <>
+        <ScoreMeter label={t('meters.smile')} scoreOf={smileOf} marks={[smileThreshold]} />
+        <SettingStepper {...setting('smileThreshold')} unit="percent" />
+      </>
+      <TryOut />
+    </SettingsPage>
+  )
+}

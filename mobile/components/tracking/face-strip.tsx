@@ -1,0 +1,61 @@
+import Crosshair from 'lucide-react-native/icons/crosshair'
+import ScanFace from 'lucide-react-native/icons/scan-face'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { HeaderKeySpace } from '@/components/shell/header-keys'
+import { FitText } from '@/components/ui/fit-text'
+import { Icon } from '@/components/ui/icon'
+import { Row } from '@/components/ui/row'
+import { useLook } from '@/components/ui/use-look'
+import { accessStore } from '@/lib/stores/access'
+import { trackingStore } from '@/lib/stores/tracking'
+import { useAppStore } from '@/lib/use-app'
+
+/** Says why the face selects nothing just now. It moves no key, and touches pass through it. */
+export function FaceStrip() {
+  const pointing = useAppStore(accessStore, ({ mode }) => mode === 'pointer')
+  const faceLost = useAppStore(trackingStore, (tracking) => tracking.faceLost)
+  const centring = useAppStore(trackingStore, (tracking) => tracking.centring)
+  if (faceLost) return <FaceNotFound />
+  return centring && pointing && <CentringMark />
+}
+
+/** It lies over the title. On a phone on its side the message is there, and must stay readable. */
+function FaceNotFound() {
+  const { t } = useTranslation('tracking')
+  const { short } = useLook()
+  return (
+    <Row
+      className={`pointer-events-none absolute inset-x-0 px-2 py-gutter tablet:px-3 ${short ? 'bottom-0 justify-center' : 'top-0'}`}>
+      <View
+        role="alert"
+        className="h-target max-w-xs flex-1 flex-row items-center gap-2 rounded-xl bg-ink px-2.5">
+        <Icon shape={ScanFace} tone="page" />
+        <View className="flex-1">
+          <FitText variant="heading" tone="page">
+            {t('status.lost')}
+          </FitText>
+          <FitText variant="caption" tone="page">
+            {t('paused')}
+          </FitText>
+        </View>
+      </View>
+      <HeaderKeySpace />
+    </Row>
+  )
+}
+
+function CentringMark() {
+  const { t } = useTranslation('tracking')
+  return (
+    <View className="pointer-events-none absolute inset-0 items-center justify-center">
+      <View role="alert" className="h-52 w-60 items-center rounded-2xl bg-ink p-3">
+        <View className="flex-1" />
+        <Icon shape={Crosshair} tone="page" size={64} />
+        <FitText variant="heading" tone="page" fill centred>
+          {t('lookHere')}
+        </FitText>
+      </View>
+    </View>
+  )
+}

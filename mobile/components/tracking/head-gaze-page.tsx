@@ -1,0 +1,38 @@
+import { router } from 'expo-router'
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
+import { useTranslation } from 'react-i18next'
+import { SettingChips, SettingStepper } from '@/components/settings/profile-controls'
+import { SettingsPage } from '@/components/settings/settings-page'
+import { Button } from '@/components/ui/button'
+import { SELECT_GESTURES } from '@/lib/profile'
+import { FaceStatus } from './face-status'
+import { TryOut } from './try-out'
+import { useSettingProps } from './use-setting-props'
+
+export function HeadGazePage() {
+  const { t } = useTranslation('tracking')
+  const setting = useSettingProps()
+  return (
+    <SettingsPage
+      title={t('title')}
+      actions={
+        <Button
+          label={t('advanced')}
+          icon={SlidersHorizontal}
+          onSelect={() => router.push('/settings/head-gaze-advanced')}
+          className="flex-1"
+        />
+      }>
+      <FaceStatus />
+      <SettingStepper {...setting('dwellMs')} unit="seconds" />
+      <SettingStepper {...setting('pointerGain')} unit="times" />
+      <SettingStepper {...setting('smoothing')} unit="percent" />
+      <SettingChips
+        setting="selectGesture"
+        label={t('selectWith')}
+        options={SELECT_GESTURES.map((value) => ({ value, label: t(`gestures.${value}`) }))}
+      />
+      <TryOut />
+    </SettingsPage>
+  )
+}
