@@ -3,14 +3,12 @@ import { lowerCase } from '@/lib/prediction/text'
 import { type Db, writeRows } from './database'
 import { deletedRows } from './deleted-rows'
 
-export { wordDraftSchema as customWordRowSchema } from '@/lib/prediction/custom-word'
-
 /** In alphabetical order. */
-export function listCustomWords(db: Db, limit = -1, offset = 0) {
+export function listCustomWords(db: Db) {
   return db.getAllAsync<CustomWord>(
     `SELECT id, word, say_as AS sayAs FROM vocab_words
-     WHERE language = '' AND deleted_at IS NULL ORDER BY lower_case LIMIT ? OFFSET ?`,
-    [limit, offset]
+     WHERE language = '' AND deleted_at IS NULL ORDER BY lower_case`,
+    []
   )
 }
 

@@ -13,11 +13,11 @@ export const learnedMessageRowSchema = z.object({
 
 export type LearnedMessageRow = z.infer<typeof learnedMessageRowSchema>
 
-export function listAllLearnedMessages(db: Db, limit = -1, offset = 0) {
+export function listAllLearnedMessages(db: Db) {
   return db.getAllAsync<LearnedMessageRow>(
     `SELECT language, text, count, last_used_at AS lastUsedAt FROM learned_messages
-     ORDER BY language, words LIMIT ? OFFSET ?`,
-    [limit, offset]
+     ORDER BY language, words`,
+    []
   )
 }
 

@@ -17,11 +17,13 @@ export const learnedWordRowSchema = z.object({
 
 export type LearnedWordRow = z.infer<typeof learnedWordRowSchema>
 
-export function listAllLearnedWords(db: Db, limit = -1, offset = 0) {
-  return db.getAllAsync<LearnedWordRow>(
-    `SELECT language, word, frequency, last_used_at AS lastUsedAt FROM vocab_words
-     WHERE language > '' AND deleted_at IS NULL ORDER BY language, lower_case LIMIT ? OFFSET ?`,
-    [limit, offset]
+/** The words that contain `sought`, the last spoken first. */
+export function findLearnedWords(db: Db, language: Language, sought: string) {
+  return db.getAllAsync<LearnedWord>(
+    `SELECT word, frequency, last_used_at AS lastUsedAt FROM vocab_words
+     WHERE language = ? AND instr(lower_case, ?) AND deleted_at IS NULL
+     ORDER BY last_used_at DESC, lower_case`,
+    [language, lowerCase(sought)]
   )
 }
 

@@ -18,14 +18,6 @@ export const ngramRowSchema = z.object({
 
 export type NGramRow = z.infer<typeof ngramRowSchema>
 
-export function listAllNGrams(db: Db, limit = -1, offset = 0) {
-  return db.getAllAsync<NGramRow>(
-    `SELECT language, context, next, count FROM ngrams
-     ORDER BY language, context, next LIMIT ? OFFSET ?`,
-    [limit, offset]
-  )
-}
-
 /** The page that follows `after`, in alphabetical order. */
 export function listNGrams(db: Db, language: Language, limit: number, after?: NGram) {
   return db.getAllAsync<NGram>(

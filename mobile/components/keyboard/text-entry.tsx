@@ -7,13 +7,14 @@ import { useReducer, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Zone } from '@/components/access/zone'
+import { SuggestionRow } from '@/components/prediction/suggestion-row'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
 import type { IconShape } from '@/components/ui/icon'
 import { Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 import { letterLayoutFor } from '@/lib/keyboard/layouts'
-import { editMessage, messageOf } from '@/lib/message/message'
+import { editMessage, messageOf, textBeforeCaret } from '@/lib/message/message'
 import { profileStore } from '@/lib/stores/profile'
 import { useAppStore } from '@/lib/use-app'
 import { LetterKeyboard } from './letter-keyboard'
@@ -59,6 +60,12 @@ export function TextEntry({ title, value, kind = 'words', onClose, submit }: Tex
   return (
     <Dialog full title={title} headline={short ? field : undefined} onClose={close}>
       {!short && field}
+      {kind === 'words' && !onSystemKeyboard && (
+        <SuggestionRow
+          before={textBeforeCaret(message)}
+          onPick={(before) => edit({ type: 'complete', before })}
+        />
+      )}
       <View className="flex-[4]">
         <LetterKeyboard
           layout={layout}

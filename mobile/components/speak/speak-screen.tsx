@@ -5,6 +5,7 @@ import { Zone } from '@/components/access/zone'
 import { PhrasesPage } from '@/components/favourites/phrases-page'
 import { LetterKeyboard } from '@/components/keyboard/letter-keyboard'
 import { MessageView } from '@/components/keyboard/message-view'
+import { SuggestionRow } from '@/components/prediction/suggestion-row'
 import { Screen } from '@/components/shell/screen'
 import { IllustratedMessage } from '@/components/symbols/illustrated-message'
 import { SymbolGrid } from '@/components/symbols/symbol-grid'
@@ -12,6 +13,7 @@ import { Chips } from '@/components/ui/chips'
 import { useLook } from '@/components/ui/use-look'
 import { cn } from '@/lib/cn'
 import { letterLayoutFor } from '@/lib/keyboard/layouts'
+import { textBeforeCaret } from '@/lib/message/message'
 import { KEYBOARDS } from '@/lib/profile'
 import { messageStore } from '@/lib/stores/message'
 import { profileStore } from '@/lib/stores/profile'
@@ -37,6 +39,7 @@ export function SpeakScreen() {
   return (
     <Screen title={t('title')} headline={short ? <MessageBar /> : undefined}>
       {!short && <MessageBar />}
+      {board !== 'phrases' && <Suggestions pictures={board === 'symbols'} />}
       <View className="flex-[4.6]">
         <OpenBoard board={board} />
       </View>
@@ -64,6 +67,17 @@ function MessageBar() {
     <MessageView label={t('message')} message={message} className="flex-1">
       {keyboard === 'symbols' ? <IllustratedMessage text={message.text} /> : undefined}
     </MessageView>
+  )
+}
+
+function Suggestions({ pictures }: { pictures: boolean }) {
+  const { edit } = useActions(messageStore)
+  const before = useAppStore(messageStore, ({ message }) => textBeforeCaret(message))
+  return (
+    <SuggestionRow
+      {...{ before, pictures }}
+      onPick={(before) => edit({ type: 'complete', before })}
+    />
   )
 }
 

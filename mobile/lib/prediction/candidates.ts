@@ -1,87 +1,115 @@
 import type { Ranking } from './ranking'
-import type { Candidate } from './slots'
 import { type Neighbours, slipsOf } from './slips'
-import type { Tally } from './tally'
-import type { Word } from './text'
+import { byScore, type Candidate, SLOTS } from './slots'
+import type { Scored, Tally } from './tally'
+import { searchKey, type Word, wordOf } from './text'
 
 const MOST_WORDS = 3
-const FIRST_WORDS = 16
-const CONTINUED = 5
-const NEXT_WORDS = 4
-const LONGEST_SLIP = 14
+const FIRST_WORDS = 14
+const RUNS_CONTINUED = 4
+const NEXT_WORDS = 3
+const LEAST_NEXT_CHANCE = 0.08
+const CUSTOM_SCORE = { each: 0.01, together: 0.1 }
+const ELISION = /^(?:[cdjlmnst]|qu)'(?=.)/
 
 /** How likely a user who wants a word is to have typed it like this. */
-const LIKELIHOOD = {
-  markLeftOut: 0.2,
-  wrongMark: 0.01,
-  slip: 0.001,
-  spaceLeftOut: 1,
-}
-const CUSTOM_SCORE = { each: 0.01, together: 0.1 }
+const LIKELIHOOD = { markLeftOut: 0.2, wrongMark: 0.01, slip: 0.001, newElision: 0.001 }
 
 /** The word that is being typed, and what is known around it. */
 export type Typing = {
   typed: Word
   ranking: Ranking
   rankingAfter(words: Word[]): Ranking
-  /** Below 1 for what the user has been offered already and has not picked. */
+  /** Below 1 for what the user has been offered already and has typed past. */
   interestIn(identity: string): number
 }
 
 type Run = Candidate & { words: Word[] }
 
-/** Words that the letters may begin, each alone and with up to two likely words after it. */
-export function wordCandidates(typing: Typing, neighbours: Neighbours): Candidate[] {
+/** The words that the letters may begin. `total` also counts those too unlikely to be listed. */
+export function completions(typing: Typing, neighbours: Neighbours) {
   const { typed, ranking, interestIn } = typing
-  const startingWith = (prefix: string, count: number, likelihood: (word: Word) => number) =>
-    ranking.best(prefix, count).map(({ word, score }): Run => ({
-      text: word.text,
-      identity: word.identity,
-      words: [word],
-      score: score * likelihood(word) * interestIn(word.identity),
-    }))
+  const found = ranking.best(typed.key, FIRST_WORDS)
+  const weigh = ({ word, score }: Scored, likelihood: number) =>
+    // A word that only lacks its accent is wanted now, even if it was typed past before.
+    runOf([word], score * likelihood * (word.key === typed.key ? 1 : interestIn(word.identity)))
 
-  const slips =
-    typed.key.length > 1 && typed.key.length <= LONGEST_SLIP ? slipsOf(typed.key, neighbours) : []
-  let runs = [
-    ...startingWith(typed.key, FIRST_WORDS, (word) => likelihoodOfMarks(typed, word)),
-    ...slips.flatMap((meant) => startingWith(meant, 2, () => LIKELIHOOD.slip)),
-  ]
-  const candidates = [...runs]
-  for (let length = 2; length <= MOST_WORDS; length++) {
-    runs = runs
-      .sort((a, b) => b.score - a.score)
-      .slice(0, CONTINUED)
-      .flatMap((run) => continuations(run, typing))
-    candidates.push(...runs)
+  const runs = found
+    .filter(({ word }) => word.identity !== typed.identity)
+    .map((scored) => weigh(scored, likelihoodOfMarks(typed, scored.word)))
+    .sort(byScore)
+  if ((runs[SLOTS - 1]?.score ?? 0) < LIKELIHOOD.slip * LEAST_NEXT_CHANCE) {
+    const slipped = slipsOf(typed.key, neighbours, ranking.knows).flatMap((meant) =>
+      ranking.best(meant, 2)
+    )
+    runs.push(...slipped.map((scored) => weigh(scored, LIKELIHOOD.slip)))
+    runs.push(...afterElision(typing).map((scored) => weigh(scored, LIKELIHOOD.newElision)))
   }
-  return candidates
+  const unlisted = Math.max(0, ranking.scoreUnder(typed.key) - sumOfScores(found))
+  return { runs, total: sumOfScores(runs) + unlisted }
 }
 
-export function customCandidates(custom: Tally, { typed, interestIn }: Typing): Candidate[] {
+/** The likeliest runs again, with one and with two more words. */
+export function longerRuns(runs: Run[], typing: Typing): Run[] {
+  if (runs.length === 0) return []
+  const longer = runs
+    .filter(({ words }) => words.length < MOST_WORDS)
+    .sort(byScore)
+    .slice(0, RUNS_CONTINUED)
+    .flatMap((run) => continuations(run, typing, LEAST_NEXT_CHANCE))
+    .map((run) => ({ ...run, score: run.score * typing.interestIn(run.identity) }))
+  return [...longer, ...longerRuns(longer, typing)]
+}
+
+/**
+ * What may follow when the letters are a whole word. Typing out a word that was on offer hints at
+ * a longer one, so then only the likeliest next word keeps its full score.
+ */
+export function nextWords(whole: Word, typing: Typing) {
+  const interest = typing.interestIn(whole.identity)
+  return continuations(runOf([whole], typing.ranking.scoreOf(whole)), typing, 0).map(
+    (run, place) => (place === 0 ? run : { ...run, score: run.score * interest })
+  )
+}
+
+export function customEntries(custom: Tally, { typed, interestIn }: Typing): Candidate[] {
   if (!typed.key) return []
   const score = Math.min(CUSTOM_SCORE.each, CUSTOM_SCORE.together / custom.total)
-  return custom.largest(typed.key, FIRST_WORDS).map(({ text, identity }) => ({
-    text,
-    identity,
-    score: score * interestIn(identity),
-  }))
+  return custom
+    .largest(typed.key, FIRST_WORDS)
+    .map(({ word: { text, identity } }) => ({
+      text,
+      identity,
+      score: score * interestIn(identity),
+    }))
 }
 
-function continuations(run: Run, { rankingAfter, interestIn }: Typing): Run[] {
-  const ranking = rankingAfter(run.words)
-  return ranking.best('', NEXT_WORDS).map(({ word, score }) => {
-    const identity = `${run.identity} ${word.identity}`
-    return {
-      text: `${run.text} ${word.text}`,
-      identity,
-      words: [...run.words, word],
-      score: (run.score * score * interestIn(identity)) / ranking.total,
-    }
-  })
+export function sumOfScores(scored: { score: number }[]) {
+  return scored.reduce((sum, { score }) => sum + score, 0)
+}
+
+function continuations(run: Run, { rankingAfter }: Typing, leastChance: number) {
+  const { best, total } = rankingAfter(run.words)
+  return best('', NEXT_WORDS, leastChance * total).map(({ word, score }) =>
+    runOf([...run.words, word], (run.score * score) / total)
+  )
+}
+
+/** French joins "l'" to any noun, so the model cannot hold every pair. */
+function afterElision({ typed, ranking }: Typing): Scored[] {
+  const head = ELISION.exec(typed.identity)?.[0]
+  if (!head) return []
+  return ranking
+    .best(searchKey(typed.identity.slice(head.length)), SLOTS)
+    .map(({ word, score }) => ({ word: wordOf(head + word.text), score }))
 }
 
 function likelihoodOfMarks(typed: Word, word: Word) {
   if (word.identity.startsWith(typed.identity)) return 1
   return typed.identity === typed.key ? LIKELIHOOD.markLeftOut : LIKELIHOOD.wrongMark
+}
+
+function runOf(words: Word[], score: number): Run {
+  const text = words.map((word) => word.text).join(' ')
+  return { words, text, identity: words.map((word) => word.identity).join(' '), score }
 }

@@ -6,8 +6,8 @@ import {
   UNKNOWN_ID,
   unpackModel,
 } from './model-file'
-import { firstIdFrom, firstKeyFrom, placesOfLargest, type Span, spanOfPrefix } from './sorted'
-import type { Amounts } from './tally'
+import { firstIdFrom, firstKeyFrom, LAST_CHARACTER, placesOfLargest, type Span } from './sorted'
+import type { Amounts, Scored } from './tally'
 import { BOUNDARY, type Word, wordOf } from './text'
 
 /** A span of more entries than this is slow enough to remember its answers. */
@@ -25,29 +25,30 @@ export function openModel(buffer: ArrayBuffer) {
   const entryStarts = runningTotals(file.entryCounts, 0)
   const allIds = { from: FIRST_WORD_ID, to: file.spellingLengths.length }
   const heldBack = new Set(file.heldBack)
-  const words = new Map<number, Word>()
+  const words = new Array<Word>(allIds.to)
   const ids = new Map([[BOUNDARY, BOUNDARY_ID]])
   const longSpans = new Map<number, { places: number[]; sum: number }>()
-  const keyAt = (id: number) => (words.get(id) ?? wordAt(id)).key
+  const firstFrom = (key: string) => firstKeyFrom(words, allIds.from, allIds.to, key, wordAt)
+  const idsUnder = (prefix: string) =>
+    prefix ? { from: firstFrom(prefix), to: firstFrom(prefix + LAST_CHARACTER) } : allIds
 
   function wordAt(id: number) {
-    let word = words.get(id)
-    if (!word) {
-      word = wordOf(strFromU8(file.spellings.subarray(spellingStarts[id], spellingStarts[id + 1])))
-      words.set(id, word)
-      ids.set(word.identity, id)
+    if (!words[id]) {
+      words[id] = wordOf(
+        strFromU8(file.spellings.subarray(spellingStarts[id], spellingStarts[id + 1]))
+      )
+      ids.set(words[id].identity, id)
     }
-    return word
+    return words[id]
   }
 
   function idOf({ identity, key }: Word) {
-    if (!ids.has(identity)) {
-      ids.set(identity, UNKNOWN_ID)
-      // Decoding each word with this key puts the right id in place, if there is one.
-      let id = firstKeyFrom(keyAt, allIds.from, allIds.to, key)
-      while (id < allIds.to && keyAt(id) === key) id++
+    const known = ids.get(identity)
+    if (known !== undefined) return known
+    for (let id = firstFrom(key); id < allIds.to && wordAt(id).key === key; id++) {
+      if (wordAt(id).identity === identity) return id
     }
-    return ids.get(identity) ?? UNKNOWN_ID
+    return UNKNOWN_ID
   }
 
   /** The entries of each context that matches the end of `history`, with their weight in the sum. */
@@ -91,6 +92,10 @@ export function openModel(buffer: ArrayBuffer) {
       const id = idOf(word)
       return id < FIRST_WORD_ID ? undefined : wordAt(id)
     },
+    knows(prefix: string) {
+      const id = firstFrom(prefix)
+      return id < allIds.to && wordAt(id).key.startsWith(prefix)
+    },
     isHeldBack: (word: Word) => heldBack.has(idOf(word)),
     /** Each word's probability of coming next. */
     after(history: Word[]): Amounts {
@@ -109,20 +114,24 @@ export function openModel(buffer: ArrayBuffer) {
           return sum
         },
         amountUnder(prefix) {
-          const wanted = spanOfPrefix(keyAt, allIds, prefix)
+          const wanted = idsUnder(prefix)
           return contexts.reduce(
             (sum, context) => sum + context.weight * survey(entriesWithin(context, wanted), 1).sum,
             0
           )
         },
         largest(prefix, count) {
-          const wanted = spanOfPrefix(keyAt, allIds, prefix)
+          const wanted = idsUnder(prefix)
           if (wanted.from === wanted.to) return []
-          return contexts
-            .flatMap((context) =>
-              survey(entriesWithin(context, wanted), count).places.slice(0, count)
-            )
-            .map((at) => wordAt(entryWords[at]))
+          const found: Scored[] = []
+          contexts.forEach((context) => {
+            const { places } = survey(entriesWithin(context, wanted), count)
+            for (let rank = 0; rank < count && rank < places.length; rank++) {
+              const score = context.weight * PROBABILITY_AT_LEVEL[entryLevels[places[rank]]]
+              found.push({ word: wordAt(entryWords[places[rank]]), score })
+            }
+          })
+          return found
         },
       }
     },

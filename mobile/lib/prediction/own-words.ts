@@ -3,93 +3,77 @@ import type { Model } from './model'
 import { Tally } from './tally'
 import { lowerCase, phraseOf, splitWords, type Word, wordOf } from './text'
 
-export const FORMULA = { ngram: 0.6, frequency: 0.3, recency: 0.1 }
-
 const RECENCY_HALF_LIFE_MS = 60 * 60_000
-/**
- * Frequency and recency each sum to 1 over the vocabulary. This much of each is spread evenly over
- * it, which changes no rank, so that the first few words spoken do not take all of it.
- */
-const EVEN_USES = 3000
-const EVEN_RECENCY = 500
-
-type OwnWord = Word & { frequency: number; lastUsedAt: number }
 
 export type OwnWords = ReturnType<typeof createOwnWords>
 
 /** The user's custom words, and what has been learned about the words they speak. */
 export function createOwnWords(model: Model) {
-  const spoken = new Map<string, OwnWord>()
+  const spoken = new Map<string, Word>()
   const followers = new Map<string, Tally>()
-  const usage = new Tally<OwnWord>()
-  let usageIsStale = false
+  const frequency = new Tally()
+  const recency = new Tally()
+  const repeated = new Tally()
+  let recencyEpoch = 0
   let custom = new Tally()
-  let customParts = new Map<string, Word>()
+  let customParts = new Map<string, string>()
 
-  function entryFor(text: string) {
-    let entry = spoken.get(lowerCase(text))
-    if (!entry) {
-      entry = { ...wordOf(text), frequency: 0, lastUsedAt: 0 }
-      spoken.set(entry.identity, entry)
-      usage.add(entry, 0)
+  function spokenWord(text: string) {
+    const word = spoken.get(lowerCase(text)) ?? wordOf(text)
+    spoken.set(word.identity, word)
+    if (text !== word.identity) word.text = text
+    return word
+  }
+
+  function countUses({ word: text, frequency: uses, lastUsedAt }: LearnedWord) {
+    const word = spokenWord(text)
+    frequency.add(word, uses)
+    if (frequency.amountOf(word) > 1) repeated.set(word, 1)
+
+    const freshness = () => 2 ** ((lastUsedAt - recencyEpoch) / RECENCY_HALF_LIFE_MS)
+    // Older words fade in one pass a half-life, so that learning costs the same at any size.
+    if (freshness() > 2) {
+      recency.scale(1 / freshness())
+      recencyEpoch = lastUsedAt
     }
-    return entry
-  }
-
-  function count({ word, frequency, lastUsedAt }: LearnedWord) {
-    const entry = entryFor(word)
-    if (word !== entry.identity) entry.text = word
-    entry.frequency += frequency
-    entry.lastUsedAt = Math.max(entry.lastUsedAt, lastUsedAt)
-    usageIsStale = true
-  }
-
-  function weighUsage() {
-    const sum = (of: (word: OwnWord) => number) =>
-      usage.items.reduce((sum, word) => sum + of(word), 0)
-    const latest = usage.items.reduce((latest, word) => Math.max(latest, word.lastUsedAt), 0)
-    const recency = (word: OwnWord) => 2 ** ((word.lastUsedAt - latest) / RECENCY_HALF_LIFE_MS)
-    const perUse = FORMULA.frequency / (EVEN_USES + sum((word) => word.frequency))
-    const perRecency = FORMULA.recency / (EVEN_RECENCY + sum(recency))
-    usage.reweigh((word) => perUse * word.frequency + perRecency * recency(word))
-    usageIsStale = false
+    recency.set(word, freshness())
   }
 
   return {
-    learn({ words, ngrams }: Lesson) {
-      words.forEach(count)
-      for (const { context, next, count } of ngrams) {
-        let tally = followers.get(context)
-        if (!tally) followers.set(context, (tally = new Tally()))
-        tally.add(entryFor(next), count)
-      }
-    },
-    setCustom(entries: string[]) {
-      custom = new Tally()
-      for (const entry of entries) custom.add(phraseOf(entry), 1)
-      customParts = new Map(
-        entries.flatMap(splitWords).map((part) => [lowerCase(part), wordOf(part)])
-      )
-    },
+    frequency,
+    recency,
+    /** The words spoken more than once. */
+    repeated,
     custom: () => custom,
-    /** The formula's frequency and recency terms together. */
-    usage() {
-      if (usageIsStale) weighUsage()
-      return usage
-    },
     /** The words spoken after the last word of `history`, then after its last two. */
     followers: (history: Word[]) =>
       contextsOf(history.map((word) => word.identity)).map((context) => followers.get(context)),
+
+    learn({ words, ngrams }: Lesson) {
+      words.forEach(countUses)
+      for (const { context, next, count } of ngrams) {
+        let tally = followers.get(context)
+        if (!tally) followers.set(context, (tally = new Tally()))
+        tally.add(spokenWord(next), count)
+      }
+    },
+
+    setCustom(entries: string[]) {
+      custom = new Tally()
+      for (const entry of entries) custom.set(phraseOf(entry), 1)
+      customParts = new Map(entries.flatMap(splitWords).map((part) => [lowerCase(part), part]))
+    },
+
     /**
      * The word as it is offered. Swearing is not until it has been spoken, and a word that nothing
      * else knows not until it has been spoken twice, since once may be a typo.
      */
     offered(word: Word): Word | undefined {
       const bundled = model.find(word)
-      if (bundled && !model.isHeldBack(bundled)) return bundled
-      const entry = spoken.get(word.identity)
-      const trusted = entry && entry.frequency >= (bundled ? 1 : 2)
-      return customParts.get(word.identity) ?? (trusted ? (bundled ?? entry) : undefined)
+      if (bundled && (!model.isHeldBack(word) || spoken.has(word.identity))) return bundled
+      const text = customParts.get(word.identity)
+      if (text) return { ...word, text }
+      return repeated.amountOf(word) ? spoken.get(word.identity) : undefined
     },
   }
 }

@@ -1,30 +1,40 @@
+import { lowerCase } from './text'
+
 /** Small but not nothing: people miss suggestions, so one comes back when little else fits. */
-const INTEREST_LEFT = 0.02
-const ROWS_KEPT = 12
+const INTEREST_LEFT = { typedPast: 0.005, shorterPicked: 0.1 }
+const ROWS_KEPT = 40
 
-type Row = { before: string; offers: string[] }
+type Offer = { identity: string; before: string }
+type Row = { before: string; interest: Map<string, number>; offers: Offer[] }
 
-/** The rows that were shown on the way to the present text, whose offers the user did not want. */
+/** Remembers the rows shown on the way to the present text, so that slots go to fresh offers. */
 export function createPassedOver() {
   let rows: Row[] = []
-  return {
-    /** `written` is the sentence's finished words, and each offer is what would follow them. */
-    arriveAt(before: string, written: string) {
-      rows = rows
-        .filter((row) => row.before !== before && before.startsWith(row.before))
-        .slice(-ROWS_KEPT)
-      const passed = new Set(
-        rows
-          .flatMap((row) => row.offers)
-          .filter((offer) => offer.startsWith(written))
-          .map((offer) => offer.slice(written.length))
-      )
-      return {
-        interestIn: (offer: string) => (passed.has(offer) ? INTEREST_LEFT : 1),
-        show: (offers: string[]) =>
-          rows.push({ before, offers: offers.map((offer) => written + offer) }),
-      }
-    },
-    clear: () => void (rows = []),
+
+  return (text: string, inWord: boolean) => {
+    const before = lowerCase(text)
+    rows = rows.filter((row) => before.startsWith(row.before)).slice(-ROWS_KEPT)
+    const again = rows.at(-1)?.before === before ? rows.pop() : undefined
+    const interest = again?.interest ?? interestAfter(rows.at(-1), before, inWord)
+    return {
+      interestIn: (identity: string) => interest.get(identity) ?? 1,
+      show: (offers: Offer[]) => void rows.push({ before, interest, offers }),
+    }
   }
+}
+
+function interestAfter(last: Row | undefined, before: string, inWord: boolean) {
+  if (!last) return new Map<string, number>()
+  const picked = last.offers.find((offer) => lowerCase(offer.before) === before)
+  const typedOn = inWord && before.length === last.before.length + 1
+  const left = picked ? INTEREST_LEFT.shorterPicked : INTEREST_LEFT.typedPast
+  const passed = [...last.interest, ...last.offers.map(({ identity }) => [identity, left] as const)]
+  if (!picked) return new Map(typedOn ? passed : [])
+
+  const stem = `${picked.identity} `
+  return new Map(
+    passed
+      .filter(([identity]) => identity.startsWith(stem))
+      .map(([identity, interest]) => [identity.slice(stem.length), interest])
+  )
 }

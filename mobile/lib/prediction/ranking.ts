@@ -1,32 +1,53 @@
 import type { Model } from './model'
-import { FORMULA, type OwnWords } from './own-words'
-import type { Amounts } from './tally'
+import type { OwnWords } from './own-words'
+import { byScore } from './slots'
+import type { Amounts, Scored, Tally } from './tally'
 import type { Word } from './text'
 
+const FORMULA = { ngram: 0.6, frequency: 0.3, recency: 0.1 }
+
 /**
- * How many of the user's own counts the bundled model is worth after one word and after two. It is
- * worth more for each different word that has followed, since varied speech says less of what comes.
+ * Frequency and recency each sum to 1 over the vocabulary. Every word starts with this much, so the
+ * first few words spoken do not take it all. Being the same for all, it is left out of the scores.
+ */
+const HEAD_START = { frequency: 1, recency: 0.1 }
+
+/**
+ * How many of the user's own counts the bundled model is worth after no word, one and two. It is
+ * worth more for each different word counted, since varied speech says less about what comes next.
  */
 const MODEL_WORTH = [
-  { base: 20, perFollower: 8 },
-  { base: 5, perFollower: 6 },
+  { base: 3000, perWord: 20 },
+  { base: 20, perWord: 8 },
+  { base: 5, perWord: 6 },
 ]
 
-export type Scored = { word: Word; score: number }
+type Term = { amounts: Amounts; weight: number }
 export type Ranking = ReturnType<typeof rankAfter>
 
 /** Scores the next word by 0.6 n-gram probability + 0.3 personal frequency + 0.1 recency. */
 export function rankAfter(history: Word[], model: Model, own: OwnWords) {
-  const terms = [{ amounts: model.after(history), weight: FORMULA.ngram }]
-  own.followers(history).forEach((followers, order) => {
-    if (!followers) return
-    const { base, perFollower } = MODEL_WORTH[order]
-    const share = followers.total / (followers.total + base + perFollower * followers.items.length)
-    terms.forEach((term) => (term.weight *= 1 - share))
-    terms.push({ amounts: followers, weight: (FORMULA.ngram * share) / followers.total })
-  })
-  const usage = own.usage()
-  if (usage.total > 0) terms.push({ amounts: usage as Amounts, weight: 1 })
+  const terms: Term[] = [{ amounts: model.after(history), weight: FORMULA.ngram }]
+
+  function mixIn(counts: Tally | undefined, order: number) {
+    if (!counts?.total) return
+    const { base, perWord } = MODEL_WORTH[order]
+    const share = counts.total / (counts.total + base + perWord * counts.size)
+    for (const term of terms) term.weight *= 1 - share
+    terms.push({ amounts: counts, weight: (FORMULA.ngram * share) / counts.total })
+  }
+  const ownCounts = [own.repeated, ...own.followers(history)]
+  ownCounts.forEach(mixIn)
+  // With no letters to go by, only a word that fits the context can reach the row.
+  const inContext = terms.filter(({ amounts }) => amounts !== own.repeated)
+
+  let total = FORMULA.ngram
+  for (const name of ['frequency', 'recency'] as const) {
+    const amounts = own[name]
+    const weight = FORMULA[name] / (amounts.total + HEAD_START[name] * model.size)
+    if (amounts.size > 0) terms.push({ amounts, weight })
+    total += weight * amounts.total
+  }
 
   function scoreOf(word: Word) {
     let score = 0
@@ -36,25 +57,32 @@ export function rankAfter(history: Word[], model: Model, own: OwnWords) {
     return score
   }
 
+  /** The best words whose key starts with `prefix`. Only each term's leaders are scored in full. */
+  function best(prefix: string, count: number, leastScore = 0) {
+    const leaders = new Map<string, Scored>()
+    for (const { amounts, weight } of prefix ? terms : inContext) {
+      amounts.largest(prefix, count).forEach(({ word, score }) => {
+        const known = leaders.get(word.identity)
+        if (known) known.score += weight * score
+        else leaders.set(word.identity, { word, score: weight * score })
+      })
+    }
+    const scored: Scored[] = []
+    for (const leader of [...leaders.values()].sort(byScore)) {
+      if (scored.length === count || leader.score < leastScore) break
+      const word = own.offered(leader.word)
+      if (word) scored.push({ word, score: scoreOf(word) })
+    }
+    return scored.sort(byScore)
+  }
+
   return {
     /** The scores of all words and of the sentence ending here. */
-    total: FORMULA.ngram + usage.total,
+    total,
     scoreOf,
     scoreUnder: (prefix: string) =>
       terms.reduce((sum, { amounts, weight }) => sum + weight * amounts.amountUnder(prefix), 0),
-    /** The best words whose key starts with `prefix`, best first. */
-    best(prefix: string, count: number) {
-      const seen = new Set<string>()
-      const scored: Scored[] = []
-      for (const { amounts } of terms) {
-        amounts.largest(prefix, count).forEach((found) => {
-          if (seen.has(found.identity)) return
-          seen.add(found.identity)
-          const word = own.offered(found)
-          if (word) scored.push({ word, score: scoreOf(word) })
-        })
-      }
-      return scored.sort((a, b) => b.score - a.score).slice(0, count)
-    },
+    knows: (prefix: string) => model.knows(prefix) || own.repeated.amountUnder(prefix) > 0,
+    best,
   }
 }

@@ -3,44 +3,43 @@ import { type Candidate, SLOTS } from './slots'
 import { Tally } from './tally'
 import { phraseOf, textFromWord, type Word } from './text'
 
-/** The odds that a message is an old one written out, and an old one asked for by its initials. */
-const REPEAT_ODDS = 0.1
-const INITIALS_ODDS = 0.1
-/** Keeps the first few messages from taking all of those odds. */
-const UNSEEN_MESSAGES = 10
-
-export type Recall = ReturnType<typeof createRecall>
+/** Most messages are never said again, but one that has been repeated probably will be. */
+const WEIGHT = { saidOnce: 0.012, saidOnceByInitials: 0.1, eachRepeat: 0.3 }
+/** Keeps the first few messages from seeming all that the user ever says. */
+const UNSEEN_MESSAGES = 20
 
 /** Whole messages, found by their first words or by their initials. */
-export function createRecall(mayOffer: (message: Word) => boolean) {
+export function createRecall(mayOffer: (message: Word) => boolean = () => true) {
   const byStart = new Tally()
   const byInitials = new Tally()
+  let totalUses = UNSEEN_MESSAGES
 
   return {
     add(text: string, uses: number) {
       const message = phraseOf(text)
-      byStart.add(message, uses)
-      byInitials.add({ ...message, key: message.key.replace(/(\S)\S* ?/g, '$1') }, uses)
+      const isNew = byStart.amountOf(message) === 0
+      const weight = (once: number) =>
+        (uses - 1) * WEIGHT.eachRepeat + (isNew ? once : WEIGHT.eachRepeat)
+      const initials = message.key.replace(/(\S)\S* ?/g, '$1')
+      byStart.add(message, weight(WEIGHT.saidOnce))
+      byInitials.add({ ...message, key: initials }, weight(WEIGHT.saidOnceByInitials))
+      totalUses += uses
     },
-    /** `chanceIfNew` is how likely a new message is to start with the words `written`. */
-    candidates(written: Word[], { typed, interestIn }: Typing, chanceIfNew: () => number) {
-      function find(tally: Tally, prefix: string, odds: number): Candidate[] {
-        const found = tally.largest(prefix, 2 * SLOTS).filter(mayOffer)
-        if (found.length === 0) return []
-        const perUse = odds / (tally.total + UNSEEN_MESSAGES) / chanceIfNew()
-        return found.map((message) => {
-          const identity = message.identity.split(' ').slice(written.length).join(' ')
-          const score = perUse * tally.amountOf(message) * interestIn(identity)
-          return { text: textFromWord(message.text, written.length), identity, score }
-        })
-      }
 
+    /** `chanceIfNew` is how likely a new sentence is to start with the words `written`. */
+    find(written: Word[], { typed, interestIn }: Typing, chanceIfNew: () => number) {
       const start = [...written, typed].map(({ key }) => key).join(' ')
       const mayBeInitials = written.length === 0 && start.length > 1
-      return [
-        ...find(byStart, start, REPEAT_ODDS),
-        ...(mayBeInitials ? find(byInitials, start, INITIALS_ODDS) : []),
-      ]
+      return (mayBeInitials ? [byStart, byInitials] : [byStart]).flatMap((tally): Candidate[] => {
+        const found = tally.largest(start, 2 * SLOTS).filter(({ word }) => mayOffer(word))
+        if (found.length === 0) return []
+        const scale = 1 / (totalUses * chanceIfNew())
+        return found.map(({ word: message, score: weight }) => {
+          const identity = message.identity.split(' ').slice(written.length).join(' ')
+          const score = scale * weight * interestIn(identity)
+          return { text: textFromWord(message.text, written.length), identity, score }
+        })
+      })
     },
   }
 }

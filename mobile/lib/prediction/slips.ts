@@ -17,11 +17,19 @@ export function neighboursOn(rows: string[]): Neighbours {
   return neighbours
 }
 
-/** What may have been meant, if one of the letters was a neighbouring key. */
-export function slipsOf(typed: string, neighbours: Neighbours) {
-  return [...typed].flatMap((letter, at) =>
-    [...(neighbours.get(letter) ?? '')].map(
-      (meant) => typed.slice(0, at) + meant + typed.slice(at + 1)
-    )
-  )
+/** The known beginnings that may have been meant, if one letter was a neighbouring key. */
+export function slipsOf(
+  typed: string,
+  neighbours: Neighbours,
+  isKnown: (start: string) => boolean
+) {
+  const slips: string[] = []
+  if (typed.length < 2) return slips
+  for (let at = 0; at < typed.length && isKnown(typed.slice(0, at)); at++) {
+    for (const letter of neighbours.get(typed[at]) ?? '') {
+      const meant = typed.slice(0, at) + letter + typed.slice(at + 1)
+      if (isKnown(meant)) slips.push(meant)
+    }
+  }
+  return slips
 }

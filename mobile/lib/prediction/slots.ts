@@ -1,19 +1,20 @@
 export const SLOTS = 6
 
 const SHORTLIST = 24
-/** A further word saves less than a whole selection, since the next row might have held several. */
-const FURTHER_WORD_SAVING = 0.7
+/** A further word saves more than the first: typing a letter instead would have narrowed the row. */
+const FURTHER_WORD_SAVING = 1.8
 
 /** `text` replaces the letters being typed. `identity` is its words in lower case. */
 export type Candidate = { text: string; identity: string; score: number }
+
+export const byScore = (a: { score: number }, b: { score: number }) => b.score - a.score
 
 /**
  * Fills the slots so as to save the most selections, and orders them by score. "want to" is worth
  * less beside "want" than alone, and "want" is worth little if "want to" nearly always follows.
  */
 export function fillSlots(candidates: Candidate[]) {
-  const byScore = (a: Candidate, b: Candidate) => b.score - a.score
-  const open = candidates
+  const open = withoutRepeats(candidates)
     .map((candidate) => {
       const saving = 1 + FURTHER_WORD_SAVING * (candidate.identity.split(' ').length - 1)
       return {
@@ -42,4 +43,16 @@ export function fillSlots(candidates: Candidate[]) {
     }
   }
   return chosen.sort(byScore)
+}
+
+/** The same words from two sources are one candidate, spelled as the first has them. */
+function withoutRepeats(candidates: Candidate[]) {
+  const distinct = new Map<string, Candidate>()
+  for (const candidate of candidates) {
+    const first = distinct.get(candidate.identity)
+    if (!first) distinct.set(candidate.identity, candidate)
+    else if (candidate.score > first.score)
+      distinct.set(first.identity, { ...first, score: candidate.score })
+  }
+  return [...distinct.values()]
 }

@@ -1,23 +1,26 @@
+import type { Word } from './text'
+
 export type Span = { from: number; to: number }
 
-/** The run of sorted keys that start with `prefix`. */
-export function spanOfPrefix(keyAt: (at: number) => string, within: Span, prefix: string): Span {
-  if (prefix === '') return within
-  const from = firstKeyFrom(keyAt, within.from, within.to, prefix)
-  if (from === within.to || !keyAt(from).startsWith(prefix)) return { from, to: from }
-  return { from, to: firstKeyFrom(keyAt, from, within.to, `${prefix}\uffff`) }
-}
+/** Sorts after everything that a prefix can go on with. */
+export const LAST_CHARACTER = '\uffff'
 
-export function firstKeyFrom(keyAt: (at: number) => string, from: number, to: number, key: string) {
+/** Where `key` stands or would stand among sorted words. `fill` supplies those not yet there. */
+export function firstKeyFrom(
+  words: Word[],
+  from: number,
+  to: number,
+  key: string,
+  fill?: (at: number) => Word
+) {
   while (from < to) {
     const middle = (from + to) >> 1
-    if (keyAt(middle) < key) from = middle + 1
+    if ((words[middle] ?? fill?.(middle)).key < key) from = middle + 1
     else to = middle
   }
   return from
 }
 
-/** `firstKeyFrom` without a call a step, which counts on an engine that has no JIT. */
 export function firstIdFrom(ids: Uint16Array, from: number, to: number, id: number) {
   while (from < to) {
     const middle = (from + to) >> 1

@@ -1,39 +1,59 @@
-import { firstKeyFrom, placesOfLargest, spanOfPrefix } from './sorted'
+import { firstKeyFrom, LAST_CHARACTER, placesOfLargest } from './sorted'
 import type { Word } from './text'
 
+export type Scored = { word: Word; score: number }
+
 /** An amount for each of some words, which can be asked about by the start of their keys. */
-export type Amounts<Item = Word> = {
-  amountOf(item: Item): number
+export type Amounts = {
+  amountOf(word: Word): number
   amountUnder(prefix: string): number
-  /** At least the `count` largest, in any order. */
-  largest(prefix: string, count: number): Item[]
+  /** At least the `count` largest. A word may come more than once, with a part of its amount. */
+  largest(prefix: string, count: number): Scored[]
 }
 
+const WORTH_AN_INDEX = 64
+
 /** A class, since a long-used profile holds tens of thousands of these. */
-export class Tally<Item extends Word = Word> implements Amounts<Item> {
-  readonly items: Item[] = []
+export class Tally implements Amounts {
+  private words: Word[] = []
   private amounts: number[] = []
+  private index?: Map<string, number>
+  private leaders?: Scored[]
   total = 0
 
-  add(item: Item, amount: number) {
-    const at = this.placeOf(item)
-    if (this.items[at]?.identity !== item.identity) {
-      this.items.splice(at, 0, item)
+  get size() {
+    return this.words.length
+  }
+
+  set(word: Word, amount: number) {
+    const at = this.placeOf(word)
+    if (this.words[at]?.identity !== word.identity) {
+      this.words.splice(at, 0, word)
       this.amounts.splice(at, 0, 0)
     }
-    this.items[at] = item
-    this.amounts[at] += amount
-    this.total += amount
+    this.total += amount - this.amounts[at]
+    this.words[at] = word
+    this.amounts[at] = amount
+    this.leaders = undefined
+    if (this.size === WORTH_AN_INDEX) {
+      this.index ??= new Map(this.words.map(({ identity }, at) => [identity, this.amounts[at]]))
+    }
+    this.index?.set(word.identity, amount)
   }
 
-  reweigh(amountOf: (item: Item) => number) {
-    this.amounts = this.items.map(amountOf)
-    this.total = this.amounts.reduce((sum, amount) => sum + amount, 0)
+  add(word: Word, amount: number) {
+    this.set(word, this.amountOf(word) + amount)
   }
 
-  amountOf(item: Word) {
-    const at = this.placeOf(item)
-    return this.items[at]?.identity === item.identity ? this.amounts[at] : 0
+  scale(factor: number) {
+    this.amounts = this.amounts.map((amount) => amount * factor)
+    this.total *= factor
+  }
+
+  amountOf(word: Word) {
+    if (this.index) return this.index.get(word.identity) ?? 0
+    const at = this.placeOf(word)
+    return this.words[at]?.identity === word.identity ? this.amounts[at] : 0
   }
 
   amountUnder(prefix: string) {
@@ -45,18 +65,25 @@ export class Tally<Item extends Word = Word> implements Amounts<Item> {
   }
 
   largest(prefix: string, count: number) {
-    return placesOfLargest(this.amounts, this.span(prefix), count).map((at) => this.items[at])
+    if (!prefix && this.leaders && this.leaders.length >= count) return this.leaders.slice(0, count)
+    const places = placesOfLargest(this.amounts, this.span(prefix), count)
+    const largest = places.map((at) => ({ word: this.words[at], score: this.amounts[at] }))
+    if (!prefix) this.leaders = largest
+    return largest
   }
 
   private span(prefix: string) {
-    const { items } = this
-    return spanOfPrefix((at) => items[at].key, { from: 0, to: items.length }, prefix)
+    return { from: this.firstFrom(prefix), to: this.firstFrom(prefix + LAST_CHARACTER) }
   }
 
   private placeOf({ key, identity }: Word) {
-    const { items } = this
-    let at = firstKeyFrom((at) => items[at].key, 0, items.length, key)
-    while (at < items.length && items[at].key === key && items[at].identity !== identity) at++
+    const { words } = this
+    let at = this.firstFrom(key)
+    while (at < words.length && words[at].key === key && words[at].identity !== identity) at++
     return at
+  }
+
+  private firstFrom(key: string) {
+    return firstKeyFrom(this.words, 0, this.words.length, key)
   }
 }

@@ -7,7 +7,8 @@ import { noticeStore } from './notices'
 
 type HistoryState = {
   record(text: string): void
-  clear(): Promise<void>
+  /** After false, the user has been told that storage failed. */
+  clear(): Promise<boolean>
   /** Hears each message in the communicator's own voice, once speech has been handed the text. */
   onSpoken(listener: (utterance: Utterance) => void): Unsubscribe
   onCleared(listener: () => void): Unsubscribe
@@ -28,7 +29,16 @@ export const historyStore = defineStore<HistoryState>((app) => () => {
       insertUtterances(app.db, [utterance]).catch(storageFailed)
       spoken.emit(utterance)
     },
-    clear: () => deleteUtterances(app.db).then(cleared.emit, storageFailed),
+    async clear() {
+      try {
+        await deleteUtterances(app.db)
+      } catch {
+        storageFailed()
+        return false
+      }
+      cleared.emit()
+      return true
+    },
     onSpoken: spoken.on,
     onCleared: cleared.on,
   }

@@ -1,12 +1,13 @@
 import pLimit from 'p-limit'
+import type { Db } from '@/db/database'
 import { deleteAllLearnedMessages } from '@/db/learned-messages'
+import { findLearnedWords } from '@/db/learned-words'
 import { forgetEverything, forgetWord, readLessons, saveLesson } from '@/db/learning'
 import { ABC_ROWS, QWERTY_ROWS } from '@/lib/keyboard/layouts'
-import { lessonFrom } from '@/lib/prediction/lesson'
+import { type LearnedWord, lessonFrom } from '@/lib/prediction/lesson'
 import { openModel } from '@/lib/prediction/model'
 import { createPredictor, type Predictor } from '@/lib/prediction/predictor'
 import type { Language } from '@/lib/profile'
-import type { Db } from '@/db/database'
 import { defineStore } from './app'
 import { historyStore } from './history'
 import { noticeStore } from './notices'
@@ -21,6 +22,8 @@ type PredictionState = Pick<Predictor, 'suggest' | 'nextCharacters'> & {
   status: 'loading' | 'ready' | 'failed'
   /** Reads the language's model and what has been learned. */
   reload(): Promise<void>
+  /** Null after the user has been told that storage failed. */
+  findLearned(sought: string): Promise<LearnedWord[] | null>
   /** After false, the user has been told that storage failed. */
   forget(word: string): Promise<boolean>
   clearLearning(): Promise<boolean>
@@ -45,7 +48,7 @@ export const predictionStore = defineStore<PredictionState, { models: Models }>(
       work(predictor)
       set({
         status: 'ready',
-        suggest: (before) => predictor.suggest(before),
+        suggest: (...request) => predictor.suggest(...request),
         nextCharacters: (before) => predictor.nextCharacters(before),
       })
     }
@@ -112,6 +115,13 @@ export const predictionStore = defineStore<PredictionState, { models: Models }>(
       ...NO_PREDICTIONS,
       status: 'loading',
       reload,
+      findLearned: (sought) =>
+        inTurn(() => findLearnedWords(app.db, profiles.getState().profile.language, sought)).catch(
+          () => {
+            storageFailed()
+            return null
+          }
+        ),
       forget: (word) => erase((tx) => forgetWord(tx, profiles.getState().profile.language, word)),
       clearLearning: () => erase(forgetEverything),
     }

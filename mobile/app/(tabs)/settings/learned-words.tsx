@@ -1,0 +1,1 @@
+export { LearnedWordsScreen as default } from '@/components/prediction/learned-words-screen'

@@ -1,0 +1,89 @@
+import Sprout from 'lucide-react-native/icons/sprout'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Screen } from '@/components/shell/screen'
+import { BackButton } from '@/components/ui/back-button'
+import { ConfirmDialog } from '@/components/ui/confirm-dialog'
+import { EmptyState } from '@/components/ui/empty-state'
+import { FitText } from '@/components/ui/fit-text'
+import { Pager } from '@/components/ui/pager'
+import { Row } from '@/components/ui/row'
+import { TextField } from '@/components/ui/text-field'
+import { Tile } from '@/components/ui/tile'
+import type { LearnedWord } from '@/lib/prediction/lesson'
+import { noticeStore } from '@/lib/stores/notices'
+import { predictionStore } from '@/lib/stores/prediction'
+import { useActions } from '@/lib/use-app'
+
+export function LearnedWordsScreen() {
+  const { t } = useTranslation('prediction')
+  const { findLearned, forget } = useActions(predictionStore)
+  const { show } = useActions(noticeStore)
+  const [sought, setSought] = useState('')
+  const [found, setFound] = useState<LearnedWord[] | null>(null)
+  const [asked, setAsked] = useState<string>()
+
+  useEffect(() => void findLearned(sought).then(setFound), [findLearned, sought])
+
+  async function forgetAndList(word: string) {
+    if (!(await forget(word))) return
+    show({ text: t('forget.done', { word }) })
+    setSought('')
+    setFound(await findLearned(''))
+  }
+
+  if (!sought && found?.length === 0) {
+    return (
+      <Screen title={t('words.label')}>
+        <EmptyState icon={Sprout} title={t('words.none')} text={t('words.why')} />
+        <Row>
+          <BackButton />
+        </Row>
+      </Screen>
+    )
+  }
+
+  return (
+    <Screen title={t('words.label')}>
+      <TextField
+        label={t('words.find')}
+        value={sought}
+        error={found?.length === 0 ? t('words.noMatch') : undefined}
+        onChange={(text) => setSought(text.trim())}
+      />
+      <Pager
+        key={sought}
+        items={found ?? []}
+        keyOf={({ word }) => word}
+        cell={{ width: 165, height: 56 }}
+        renderItem={(learned) => <WordCard {...learned} onSelect={() => setAsked(learned.word)} />}
+        footer={<BackButton />}
+      />
+      {asked && (
+        <ConfirmDialog
+          destructive
+          title={t('forget.question', { word: asked })}
+          text={t('forget.text')}
+          confirmLabel={t('forget.confirm')}
+          onClose={() => setAsked(undefined)}
+          onConfirm={() => forgetAndList(asked)}
+        />
+      )}
+    </Screen>
+  )
+}
+
+function WordCard({ word, frequency, onSelect }: LearnedWord & { onSelect(): void }) {
+  const { t } = useTranslation('prediction')
+  const detail = t('words.times', { times: frequency })
+  return (
+    <Tile label={word} detail={detail} onSelect={onSelect} className="flex-1 px-3 py-1.5">
+      <FitText variant="heading" fill>
+        {word}
+      </FitText>
+      <FitText variant="caption" fill>
+        {detail}
+      </FitText>
+    </Tile>
+  )
+}

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Target } from '@/components/access/target'
+import { Zone } from '@/components/access/zone'
+import { PictureForText } from '@/components/symbols/picture-for-text'
+import { FitText } from '@/components/ui/fit-text'
+import { Column, Row } from '@/components/ui/row'
+import { Tile } from '@/components/ui/tile'
+import { useLook } from '@/components/ui/use-look'
+import { cn } from '@/lib/cn'
+import { SLOTS } from '@/lib/prediction/slots'
+import { predictionStore } from '@/lib/stores/prediction'
+import { useActions, useAppStore } from '@/lib/use-app'
+import { useSteadySuggestions } from './use-steady-suggestions'
+
+/** What can be read in a sixth of an upright phone. */
+const LONGEST_NARROW_TEXT = 9
+
+type SuggestionRowProps = {
+  /** The text before the caret. */
+  before: string
+  /** Gets the text before the caret as it stands after the pick. */
+  onPick(before: string): void
+  pictures?: boolean
+}
+
+export function SuggestionRow(props: SuggestionRowProps) {
+  return (
+    <Zone order="suggestions" grouped>
+      <Slots {...props} />
+    </Zone>
+  )
+}
+
+function Slots({ before, onPick, pictures }: SuggestionRowProps) {
+  const { t } = useTranslation('prediction')
+  const { tablet, wide } = useLook()
+  const uprightPhone = !tablet && !wide
+  const columns = uprightPhone && !pictures ? SLOTS / 2 : SLOTS
+  const narrow = uprightPhone && pictures
+  const suggestions = useSteadySuggestions(before, narrow ? LONGEST_NARROW_TEXT : Infinity)
+
+  function slot(place: number) {
+    const suggestion = suggestions.at(place)
+    if (!suggestion) return <View key={place} className="flex-1 rounded-xl border border-divider" />
+    const { label } = suggestion
+    return (
+      <Tile
+        key={place}
+        variant="tinted"
+        // Heard aloud, "a" would be no different from the letter's key.
+        label={label.length === 1 ? t('row.word', { word: label }) : label}
+        onSelect={() => onPick(suggestion.before)}
+        className={cn('flex-1 items-center p-0.5', pictures && wide && 'flex-row pl-2')}>
+        {pictures && <PictureForText text={label} size={tablet ? 40 : 26} />}
+        <FitText fill centred variant={narrow ? 'label' : 'heading'} className="min-w-0">
+          {label}
+        </FitText>
+      </Tile>
+    )
+  }
+
+  return (
+    <Column role="group" aria-label={t('row.name')}>
+      {Array.from({ length: SLOTS / columns }, (_, line) => (
+        <Row key={line} className="h-target tablet:h-20">
+          {suggestions.length > 0 &&
+            Array.from({ length: columns }, (_, column) => slot(line * columns + column))}
+        </Row>
+      ))}
+      {suggestions.length === 0 && <NoSuggestions />}
+    </Column>
+  )
+}
+
+/** A target, so that the rows below keep their place in the scan and the user keeps their rhythm. */
+function NoSuggestions() {
+  const { t } = useTranslation('prediction')
+  const status = useAppStore(predictionStore, (state) => state.status)
+  const { reload } = useActions(predictionStore)
+  return (
+    <Target
+      label={t(`row.${status}`)}
+      onSelect={() => status === 'failed' && reload()}
+      className="absolute inset-0 rounded-xl border border-divider px-3">
+      <FitText fill centred variant="body" tone="muted">
+        {t(`row.${status}`)}
+      </FitText>
+    </Target>
+  )
+}

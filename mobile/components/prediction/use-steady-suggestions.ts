@@ -1,0 +1,45 @@
+import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { ZoneContext } from '@/components/access/zone'
+import { accessStore } from '@/lib/stores/access'
+import { predictionStore } from '@/lib/stores/prediction'
+import { useApp } from '@/lib/use-app'
+
+/**
+ * Follows the text at once. Any other change, such as a message just learned, waits until the
+ * pointer or the highlight has left the zone.
+ */
+export function useSteadySuggestions(before: string, longestText: number) {
+  const app = useApp()
+  const zone = useContext(ZoneContext)
+  const aimedAt = useRef(false)
+
+  function ask() {
+    const { suggest } = predictionStore(app).getState()
+    return { before, longestText, suggest, suggestions: suggest(before, longestText) }
+  }
+
+  const [shown, setShown] = useState(ask)
+  if (shown.before !== before || shown.longestText !== longestText) setShown(ask())
+
+  const catchUp = useEffectEvent(() => {
+    const frozen = aimedAt.current && shown.suggestions.length > 0
+    if (!frozen && shown.suggest !== predictionStore(app).getState().suggest) setShown(ask())
+  })
+
+  useEffect(() => {
+    const stops = [
+      predictionStore(app).subscribe(() => catchUp()),
+      accessStore(app)
+        .getState()
+        .onFeedback(({ lit }) => {
+          aimedAt.current = lit.some((target) => target.zone.id === zone.id)
+          catchUp()
+        }),
+    ]
+    // The model may have arrived between the first render and now.
+    queueMicrotask(() => catchUp())
+    return () => stops.forEach((stop) => stop())
+  }, [app, zone.id])
+
+  return shown.suggestions
+}
