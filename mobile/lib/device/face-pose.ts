@@ -1,6 +1,6 @@
 import type { AnchorSample, InterfaceOrientation } from '@/modules/expo-depth-face'
-import type { Face } from './face-frame'
-import { RADIANS, rotate } from './maths'
+import type { Face } from '@/lib/tracking/face-frame'
+import { RADIANS, rotate } from '@/lib/tracking/maths'
 
 type Vector = { x: number; y: number; z: number }
 

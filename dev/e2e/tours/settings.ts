@@ -1,0 +1,51 @@
+import type { Tour } from '../support/tour'
+
+export const settings: Tour = async (app, stop) => {
+  await app.launch()
+  await app.openSettings()
+  await stop('menu')
+  for (const topic of [
+    'Access method',
+    'Touch and swipe',
+    'Typing',
+    'Language and theme',
+    'About',
+  ]) {
+    await app.tap(topic)
+    await stop(topic)
+    await app.tap('Back')
+  }
+  await app.tap('Voice')
+  await stop('voice')
+  await app.tap('Choose a voice')
+  await stop('voices')
+}
+
+export const switches: Tour = async (app, stop) => {
+  await app.launch({ profile: { accessMethod: 'switch', switchCount: 2 } })
+  await app.openSettings('/settings/switch')
+  await stop('switch')
+  await app.tap('The switch that selects')
+  await app.page.keyboard.press('KeyJ')
+  await stop('trial')
+}
+
+export const lock: Tour = async (app, stop) => {
+  await app.launch()
+  await app.tap('Settings')
+  await stop('hold')
+  await app.control('Hold for 3 seconds').press('Enter')
+  await app.control('Open Settings').waitFor()
+  await stop('confirm')
+  await app.tap('Open Settings', 'Supporter lock', 'Set a PIN', '1', '2', '3', '4')
+  await stop('new PIN')
+  await app.tap('Enter', '1', '2', '3', '4', 'Enter')
+  await app.control('Change the PIN').waitFor()
+  await stop('PIN set')
+  await app.tap('Remove the PIN')
+  await stop('remove PIN')
+  await app.tap('Cancel', app.tab('Speak'), 'Settings')
+  await stop('PIN')
+  await app.tap('I forgot the PIN')
+  await stop('challenge')
+}
