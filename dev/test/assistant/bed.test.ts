@@ -70,7 +70,7 @@ test('Stop overtakes a step that is still on its way', async () => {
   await pass(500)
   await settle(500)
   expect(phone.calls(COMMAND)[1].body).toEqual({ endpointId: 'bed', action: 'stop', value: null })
-  expect(phone.notice()).toBeUndefined()
+  expect(phone.notice()).toBe('The bed has stopped')
   expect(await raisedBy()).toBe(0)
 })
 

@@ -15,8 +15,9 @@ import { photoPath } from '@/lib/symbols/picture'
 import { pageSchema, tileSchema } from '@/lib/symbols/tile'
 import { allTiles } from '@/lib/symbols/vocabulary'
 import { readModel } from '@/scripts/read-model'
-import { createMemoryFiles, createTestJob, zipOf } from './memory-files'
+import { createMemoryFiles, createTestJob } from './memory-files'
 import { createMemoryPhotos } from './memory-photos'
+import { readPicturePack } from './picture-pack'
 import { createTestDevice } from './test-app'
 
 export type Install = Awaited<ReturnType<typeof freshInstall>>
@@ -27,7 +28,7 @@ export async function freshInstall() {
   const device = await createTestDevice({
     files,
     photos,
-    readPicturePack: async () => zipOf({}),
+    readPicturePack,
     models: { read: async (language: Language) => readModel(language) },
   })
   const app = await device.launch()

@@ -12,7 +12,8 @@ import { START_PAGE_ID } from '@/lib/symbols/starter/ids'
 import { tileSchema } from '@/lib/symbols/tile'
 import { buildVocabulary } from '@/lib/symbols/vocabulary'
 import { THEMES } from '@/lib/theme'
-import { openSymbolApp, readPicturePack } from './symbol-app'
+import { readPicturePack } from '../support/picture-pack'
+import { openSymbolApp } from './symbol-app'
 
 const pack = openPicturePack(await readPicturePack())
 const build = (language) => buildVocabulary(starterSet(language), { pages: [], tiles: [] })

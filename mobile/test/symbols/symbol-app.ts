@@ -1,13 +1,10 @@
-import { readFile } from 'node:fs/promises'
-import { join } from 'node:path'
 import { noticeStore } from '@/lib/stores/notices'
 import { symbolStore } from '@/lib/stores/symbols'
 import { tileEditorStore } from '@/lib/stores/tile-editor'
 import { allTiles } from '@/lib/symbols/vocabulary'
 import { createMemoryPhotos } from '../support/memory-photos'
+import { readPicturePack } from '../support/picture-pack'
 import { createTestDevice } from '../support/test-app'
-
-export const readPicturePack = () => readFile(join(__dirname, '../../assets/pictures.zip'))
 
 export async function openSymbolApp() {
   const photos = createMemoryPhotos()
