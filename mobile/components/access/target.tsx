@@ -30,7 +30,7 @@ export type TargetProps = TargetTraits &
 
 /** The only thing that can be selected. Whatever is built on it works by every access method. */
 export function Target(props: TargetProps) {
-  const { label, repeats, urgent, floating, catchesStrayPointer } = props
+  const { label, repeats, isKey, urgent, floating, catchesStrayPointer } = props
   const {
     role = 'button',
     chosen = false,
@@ -56,7 +56,7 @@ export function Target(props: TargetProps) {
   useLayoutEffect(() => {
     if (disabled || layer === null) return
     return access.getState().registry.enrol(id, {
-      traits: { label, repeats, urgent, floating, catchesStrayPointer, supporterHold },
+      traits: { label, repeats, isKey, urgent, floating, catchesStrayPointer, supporterHold },
       zone,
       layer,
       measure: () => rectOf(view.current),
@@ -71,6 +71,7 @@ export function Target(props: TargetProps) {
     disabled,
     label,
     repeats,
+    isKey,
     urgent,
     floating,
     catchesStrayPointer,

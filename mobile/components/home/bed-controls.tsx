@@ -35,7 +35,8 @@ export function BedControls({ device, status }: ControlProps) {
                 icon={action.startsWith('raise') ? ArrowUp : ArrowDown}
                 variant="plain"
                 textSize={textSize}
-                disabled={!status.online || status.pending}
+                disabled={!status.online}
+                busy={status.pending}
                 onSelect={() => void step(device.endpointId, action)}
                 className="flex-1"
               />

@@ -39,6 +39,7 @@ export function Key({ spec, shifted, onSelect }: KeyProps) {
   const letterSize = Math.round((tablet ? 32 : 22) * textScale)
   const key = {
     onSelect,
+    isKey: spec.kind !== 'shift',
     style: { flex: spec.width },
     className: 'min-h-0 min-w-0 items-center justify-center',
   }

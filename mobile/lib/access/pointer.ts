@@ -118,7 +118,7 @@ function dwell(
 ): Step<PointerState> {
   const { current } = state
   const locked = at < state.lockedUntil
-  const mayRepeat = !locked && (current?.repeats || settings.repeatEveryKey)
+  const mayRepeat = !locked && (current?.repeats || (current?.isKey && settings.repeatEveryKey))
   if (!current || !holdsUnchanged(state.visited, current) || (state.spent && !mayRepeat)) {
     return { state: { ...state, dweltMs: 0 } }
   }

@@ -27,6 +27,8 @@ export type ScanState = {
 const PASSES_BEFORE_LEAVING = 2
 /** Entering a row selects nothing, so it needs only to outlast a bouncing contact. */
 const BOUNCE_MS = 150
+/** As long as Undo is offered, since the scan would not come round again in time. */
+const URGENT_STAY_MS = 5000
 
 export const START_SCAN: ScanState = {
   place: null,
@@ -74,7 +76,8 @@ function followScene(state: ScanState, context: Context): ScanState {
   // A press already on its way was meant for what has just gone.
   const guarded = { ...state, urgentId, lockedUntil: at + LOCKOUT_MS }
   if (urgentRow && urgentId !== state.urgentId) {
-    return begin(guarded, { rowKey: urgentRow.key }, context)
+    const lit = begin(guarded, { rowKey: urgentRow.key }, context)
+    return { ...lit, dueAt: Math.max(lit.dueAt, at + URGENT_STAY_MS) }
   }
   if (!state.place) return beginAtTop(state, context)
   if (litTargets(state.place, scene).length === 0) return beginAtTop(guarded, context)

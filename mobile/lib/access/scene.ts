@@ -23,6 +23,8 @@ export type TargetTraits = {
   label: string
   /** Selects again while the pointer stays, and stays lit for another press of a switch. */
   repeats?: boolean
+  /** A key of a keyboard, which a setting can make repeat under a resting pointer. */
+  isKey?: boolean
   /** The highlight goes straight to it when it appears. */
   urgent?: boolean
   /** Lies over other targets. */
