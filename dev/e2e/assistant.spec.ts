@@ -1,4 +1,4 @@
-import { TEST_LOGIN } from '../relay/stand-in-assistant'
+import { TEST_LOGIN } from '../relay/stand-in-sign-in'
 import type { App } from './support/app'
 import { launchLinked, launchUnlinked } from './support/assistant'
 import { expect, test } from './support/test'
@@ -8,9 +8,15 @@ const MINUTE = 60_000
 
 const conversation = (app: App) => app.page.getByRole('log', { name: 'Conversation' })
 const stored = async (app: App, column: string) =>
-  (await app.query(`SELECT ${column} AS value FROM assistant_exchanges ORDER BY rowid`)).map(({ value }) => value)
+  (await app.query(`SELECT ${column} AS value FROM assistant_exchanges ORDER BY rowid`)).map(
+    ({ value }) => value
+  )
 
-test("a supporter links through the relay's own page, and unsent text is still there", async ({ app, page, context }) => {
+test("a supporter links through the relay's own page, and unsent text is still there", async ({
+  app,
+  page,
+  context,
+}) => {
   const relay = await launchUnlinked(app)
   await app.type('joke')
   await app.tap('Send', 'Sign in')
@@ -20,7 +26,9 @@ test("a supporter links through the relay's own page, and unsent text is still t
   const opened = context.waitForEvent('page')
   await app.tap('Open on this device')
   const browser = await opened
-  await expect(browser.getByLabel('Code')).toHaveValue(await page.getByTestId('link-code').innerText())
+  await expect(browser.getByLabel('Code')).toHaveValue(
+    await page.getByTestId('link-code').innerText()
+  )
   await browser.getByRole('button', { name: 'Confirm code' }).click()
   await browser.getByLabel('Home Assistant address').fill('https://home.example')
   await browser.getByRole('button', { name: 'Sign in to Home Assistant' }).click()
@@ -46,7 +54,10 @@ test('Send asks without speaking the request, and Home shows what it did', async
   await expect(app.control('Fan')).toContainText('On')
 })
 
-test('the tiles, our keyboard and a favourite each get an answer, here in silence', async ({ app, page }) => {
+test('the tiles, our keyboard and a favourite each get an answer, here in silence', async ({
+  app,
+  page,
+}) => {
   const relay = await launchLinked(app)
   await app.type('fact')
   await app.tap('Save', page.getByRole('dialog').getByRole('button', { name: 'Save', exact: true }))
@@ -61,8 +72,15 @@ test('the tiles, our keyboard and a favourite each get an answer, here in silenc
   expect(await app.spoken()).toEqual([])
 })
 
-for (const [minutes, status] of [[4, 'answered'], [5, 'failed']] as const) {
-  test(`a request queued ${minutes} minutes before a restart is ${status}`, async ({ app, page, context }) => {
+for (const [minutes, status] of [
+  [4, 'answered'],
+  [5, 'failed'],
+] as const) {
+  test(`a request queued ${minutes} minutes before a restart is ${status}`, async ({
+    app,
+    page,
+    context,
+  }) => {
     const relay = await launchLinked(app, { pausedClock: true })
     await app.tap(app.tab('Assistant'))
     await context.setOffline(true)
@@ -81,7 +99,11 @@ for (const [minutes, status] of [[4, 'answered'], [5, 'failed']] as const) {
   })
 }
 
-test('queued text moves no bed until it is asked again, and then Stop is at hand', async ({ app, page, context }) => {
+test('queued text moves no bed until it is asked again, and then Stop is at hand', async ({
+  app,
+  page,
+  context,
+}) => {
   const relay = await launchLinked(app)
   await app.type('bed up')
   await context.setOffline(true)
@@ -92,7 +114,9 @@ test('queued text moves no bed until it is asked again, and then Stop is at hand
 
   await app.tap('Ask again', 'Stop the bed')
   await expect(page.getByText('The bed has stopped')).toBeVisible()
-  expect(relay.sentTo('/home/command')).toEqual([{ endpointId: 'bed', action: 'stop', value: null }])
+  expect(relay.sentTo('/home/command')).toEqual([
+    { endpointId: 'bed', action: 'stop', value: null },
+  ])
   await app.tap(app.tab('Home'))
   await expect(app.control('Bed')).toContainText('Head 30%')
 })

@@ -4,14 +4,12 @@ import { expect, test } from './support/test'
 
 const WATER = 'I need water'
 
-const write = (app: App, text: string) =>
-  app.page.evaluate((text) => glancewell.message().edit({ type: 'replace', text }), text)
-
 const inDialog = (app: App, name: string) =>
   app.page.getByRole('dialog').getByRole('button', { name, exact: true })
 
 async function save(app: App, text: string, ...choices: string[]) {
-  await write(app, text)
+  await app.message.waitFor()
+  await app.write(text)
   await app.tap('Save', ...choices, inDialog(app, 'Save'))
 }
 
@@ -30,7 +28,7 @@ test('check 8: a deleted favourite is back after Undo', async ({ app, page }) =>
 
 test('check 8: by one switch at a 3000 ms scan, Undo takes one press', async ({ app, page }) => {
   await app.launch({ profile: { ...METHODS.oneSwitch, scanMs: 3000 }, pausedClock: true })
-  await write(app, WATER)
+  await app.write(WATER)
   await choose(app, 'oneSwitch', 'Save', inDialog(app, 'Save'), 'Favourites', 'More')
   await choose(app, 'oneSwitch', 'Delete', 'Delete')
   await expect(page.getByText('No saved phrases yet')).toBeVisible()
@@ -65,7 +63,8 @@ test('a blank label and 501 characters are refused, and the text is kept', async
   ])
   expect(await app.query('SELECT * FROM phrases')).toEqual([])
   await app.tap('Label', 'w', 'Done', `Phrase, ${long}`, 'Backspace', 'Done', 'Save')
-  await expect(app.message).toHaveText(long)
+  await expect(app.message).toBeVisible()
+  expect(await app.written()).toBe(long)
   const stored = await app.query('SELECT label, text FROM phrases')
   expect(stored).toEqual([{ label: 'w', text: long.slice(0, -2) }])
 })

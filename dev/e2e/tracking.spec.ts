@@ -1,11 +1,11 @@
 import { acted } from '../face/acting'
 import { formatRecording } from '../face/recording'
 import { centre, choose, lookAt, METHODS } from './support/methods'
+import { watchReact } from './support/react'
 import { expect, test } from './support/test'
 
 const setFace = (app, change) => app.page.evaluate((each) => glancewell.face.set(each), change)
 const cursorOf = async (app) => centre(await app.page.getByTestId('cursor').boundingBox())
-const written = (app) => app.page.evaluate(() => glancewell.message().message.text)
 
 async function restOn(app, label) {
   await app.wait(600)
@@ -34,10 +34,10 @@ test('check 5: eyes closed for 1.5 s select nothing, and a blink does', async ({
   await restOn(app, 'a')
   await hold(app, 'eyesClosed', 1500)
   await app.wait(1000)
-  expect(await written(app)).toBe('')
+  expect(await app.written()).toBe('')
   await hold(app, 'eyesClosed', 300)
   await app.wait(100)
-  expect(await written(app)).toBe('a')
+  expect(await app.written()).toBe('a')
 })
 
 test('check 6: with no depth camera, head and gaze is disabled with the reason', async ({
@@ -52,7 +52,7 @@ test('check 6: with no depth camera, head and gaze is disabled with the reason',
 test('a smile types', async ({ app }) => {
   await app.launch({ profile: METHODS.smile, pausedClock: true })
   await choose(app, 'smile', 'a', 'l', 'l')
-  expect(await written(app)).toBe('all')
+  expect(await app.written()).toBe('all')
 })
 
 test('a denied camera falls back to touch, and tracking resumes once it is allowed', async ({
@@ -66,7 +66,7 @@ test('a denied camera falls back to touch, and tracking resumes once it is allow
   await app.tap('Open device settings')
   await expect(banner).toBeHidden()
   await choose(app, 'dwell', 'i')
-  expect(await written(app)).toBe('hi')
+  expect(await app.written()).toBe('hi')
 })
 
 test('"Face not found" shows after 2 s, and no dwell completes meanwhile', async ({ app }) => {
@@ -83,14 +83,14 @@ test('"Face not found" shows after 2 s, and no dwell completes meanwhile', async
   await setFace(app, { faceAway: false })
   await choose(app, 'dwell', 'b')
   await expect(strip).toBeHidden()
-  expect(await written(app)).toBe('b')
+  expect(await app.written()).toBe('b')
 })
 
 test('in glare with a squint, dwell types and the Sunlight theme comes on', async ({ app }) => {
   await app.launch({ profile: METHODS.dwell, pausedClock: true })
   await setFace(app, { glare: true, squint: true })
   await choose(app, 'dwell', 's', 'u', 'n')
-  expect(await written(app)).toBe('sun')
+  expect(await app.written()).toBe('sun')
   await expect(app.control('a')).toHaveCSS('background-color', 'rgb(255, 255, 255)')
 })
 
@@ -108,7 +108,7 @@ test('a recording from the drawer moves the cursor, and a still head selects onc
   await app.wait(7000)
   const cursor = await cursorOf(app)
   expect(Math.hypot(cursor.x - key.x, cursor.y - key.y)).toBeLessThan(3)
-  expect(await written(app)).toBe('e')
+  expect(await app.written()).toBe('e')
 })
 
 test('Re-centre takes a new resting pose', async ({ app }) => {
@@ -124,19 +124,10 @@ test('Re-centre takes a new resting pose', async ({ app }) => {
 })
 
 test('the meters follow the face with no React commit', async ({ app }) => {
-  await app.page.addInitScript(() => {
-    window.commits = 0
-    const onCommitFiberRoot = () => window.commits++
-    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
-      supportsFiber: true,
-      inject: () => 1,
-      onCommitFiberRoot,
-    }
-  })
+  const { commits } = await watchReact(app.page)
   await app.launch({ profile: METHODS.blink, pausedClock: true })
   await app.openSettings('/settings/head-gaze-advanced')
   await app.wait(1000)
-  const commits = () => app.page.evaluate(() => window.commits)
   const before = await commits()
   await setFace(app, { eyesClosed: true, smiling: true })
   await app.wait(1000)

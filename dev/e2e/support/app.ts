@@ -50,12 +50,16 @@ export function driveApp(page: Page) {
     query,
     tab: (name: string) => page.getByRole('tab', { name }),
     message: page.getByRole('status', { name: 'Message', exact: true }),
+    written: () => page.evaluate(() => glancewell.message().message.text),
+    write: (text: string) =>
+      page.evaluate((text) => glancewell.message().edit({ type: 'replace', text }), text),
     spoken: () => page.evaluate(() => speech.said.map(({ text }) => text)),
     wait: (ms: number) => (paused ? page.clock.runFor(ms) : page.waitForTimeout(ms)),
 
     async launch({ profile = {}, storage = {}, pausedClock = false }: Launch = {}) {
       await page.addInitScript(installSpeechStandIn)
       await page.addInitScript((values) => {
+        if (location.protocol === 'about:') return
         for (const [key, value] of Object.entries(values)) {
           localStorage[key] ??= typeof value === 'string' ? value : JSON.stringify(value)
         }

@@ -23,8 +23,8 @@ export async function launchLinked(app: App, launch: Launch = {}) {
   await app.page.evaluate(() => void glancewell.link().begin())
   await expect.poll(code).toBeTruthy()
   await relay.confirmLink(await code(), { home: launch.home })
-  await app.wait(2000)
-  await expect.poll(() => app.page.evaluate(() => glancewell.link().status)).toBe('linked')
+  const status = () => app.wait(500).then(() => app.page.evaluate(() => glancewell.link().status))
+  await expect.poll(status, { intervals: [50] }).toBe('linked')
   return relay
 }
 

@@ -8,8 +8,6 @@ const PHRASES = [
 ]
 
 export const favourites: Tour = async (app, stop) => {
-  const write = (text: string) =>
-    app.page.evaluate((text) => glancewell.message().edit({ type: 'replace', text }), text)
   const save = app.page.getByRole('dialog').getByRole('button', { name: 'Save' })
 
   await app.launch()
@@ -18,7 +16,7 @@ export const favourites: Tour = async (app, stop) => {
   await app.tap('Go to Speak', 'Phrases')
   await stop('quick phrases')
   for (const [text, category] of PHRASES) {
-    await write(text)
+    await app.write(text)
     await app.tap('Save', category, save)
     await save.waitFor({ state: 'detached' })
   }
