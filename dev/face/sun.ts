@@ -12,6 +12,7 @@ const GAP_QUANTILES = [
   { share: 0, ms: FRAME_MS },
   { share: 0.5, ms: 20 },
   { share: 0.9, ms: 150 },
+  { share: 0.96, ms: 300 },
   { share: 0.99, ms: 1000 },
   { share: 1, ms: 1000 },
 ]

@@ -22,6 +22,8 @@ export function createSpikeGate() {
       const expected = add(last.aim, scale(velocity, Math.min(elapsed, LONGEST_FORECAST_MS)))
       const reach = Math.min(SLACK_DEGREES + FASTEST_ACCELERATION * elapsed ** 2, WIDEST_DEGREES)
       const miss = Math.min(distance(aim, expected), distance(aim, last.aim))
+      // Two wrong frames that point different ways do not bear each other out.
+      if (doubted && distance(aim, doubted.aim) > distance(aim, last.aim)) doubted = null
 
       if (miss <= reach + NOISE_ALLOWANCE * noise) {
         velocity = towards(velocity, scale(subtract(aim, last.aim), 1 / elapsed), 0.6)
