@@ -12,7 +12,7 @@ vi.mock('@/modules/expo-depth-face', () => ({
 vi.mock('expo-camera', () => ({ Camera: {} }))
 vi.mock('react-native', () => ({ Linking: {} }))
 
-/** The screen's right and up in camera space, as Apple documents `ARCamera.transform`. */
+/** The screen's right and up in camera space, as Apple documents `.camera` alignment. */
 const SCREEN_AXES = {
   landscapeRight: { right: [1, 0], up: [0, 1] },
   portrait: { right: [0, 1], up: [-1, 0] },
