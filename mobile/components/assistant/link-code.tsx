@@ -1,7 +1,6 @@
-import * as Linking from 'expo-linking'
 import ExternalLink from 'lucide-react-native/icons/external-link'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Linking, View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { FitText } from '@/components/ui/fit-text'

@@ -10,6 +10,7 @@ import Scissors from 'lucide-react-native/icons/scissors'
 import TextCursor from 'lucide-react-native/icons/text-cursor'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
+import { FitText } from '@/components/ui/fit-text'
 import type { IconShape } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { Tile } from '@/components/ui/tile'
@@ -56,8 +57,14 @@ export function Key({ spec, shifted, onSelect }: KeyProps) {
       )
     }
     case 'group': {
-      const label = [...spec.characters].map((text) => shownCharacter(text, shifted)).join(' ')
-      return <Button {...key} variant="plain" label={label} textSize={letterSize + 4} />
+      const shown = [...spec.characters].map((text) => shownCharacter(text, shifted))
+      return (
+        <Tile {...key} label={shown.join(' ')}>
+          <FitText fill centred size={letterSize + 6}>
+            {`${shown.slice(0, 3).join(' ')}\n${shown.slice(3).join(' ')}`}
+          </FitText>
+        </Tile>
+      )
     }
     case 'shift':
       return (

@@ -40,7 +40,7 @@ function SizedGrid({ area, onWords }: SymbolGridProps & { area: Area }) {
       className={cn('absolute inset-0', keysBeside && 'flex-row')}
       style={{ gap: TILE_GAP }}>
       <Cells rows={rows} cell={cell}>
-        {(tile) => <SymbolTile tile={tile} cell={cell} onSelect={() => grid.select(tile)} />}
+        {(tile) => <SymbolTile isKey tile={tile} cell={cell} onSelect={() => grid.select(tile)} />}
       </Cells>
       <Zone order="actions" grouped>
         <View className={cn(!keysBeside && 'flex-row')} style={{ gap: TILE_GAP }}>

@@ -1,8 +1,11 @@
-import CameraOff from 'lucide-react-native/icons/camera-off'
+import X from 'lucide-react-native/icons/x'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { Zone } from '@/components/access/zone'
-import { Button } from '@/components/ui/button'
-import { StatusStrip } from '@/components/ui/status-strip'
+import { Button, type ButtonProps } from '@/components/ui/button'
+import { FitText } from '@/components/ui/fit-text'
+import { Row } from '@/components/ui/row'
 import { profileStore } from '@/lib/stores/profile'
 import { trackingStore } from '@/lib/stores/tracking'
 import { needsCamera } from '@/lib/tracking/tracker'
@@ -15,29 +18,47 @@ export function CameraBanner() {
   const support = useAppStore(trackingStore, (tracking) => tracking.support)
   const permission = useAppStore(trackingStore, (tracking) => tracking.permission)
   const { openSystemSettings, requestPermission } = useActions(trackingStore)
-  if (!needed || support === 'checking' || permission === 'checking') return null
 
-  const strip = {
-    icon: CameraOff,
-    mood: 'warning',
-    label: t('banner.title'),
-    className: 'mx-2 mb-1 py-1 pr-1 tablet:py-1 tablet:pr-1',
-  } as const
-  if (support !== 'supported') {
-    return <StatusStrip {...strip} description={t(`unsupported.${support}`)} />
-  }
+  if (!needed || support === 'checking' || permission === 'checking') return null
+  if (support !== 'supported') return <Banner reason={t(`unsupported.${support}`)} />
   if (permission === 'granted') return null
   return (
-    <StatusStrip {...strip} description={t('banner.notAllowed')}>
-      <Zone order="header">
+    <Banner
+      reason={t('banner.notAllowed')}
+      cure={{
+        label: t(`banner.${permission}`),
+        onSelect: () => (permission === 'denied' ? openSystemSettings() : requestPermission()),
+      }}
+    />
+  )
+}
+
+/** It takes its room from the keys, so it can be closed. */
+function Banner({ reason, cure }: { reason: string; cure?: ButtonProps }) {
+  const { t } = useTranslation(['tracking', 'common'])
+  const [closed, setClosed] = useState(false)
+  if (closed) return null
+
+  return (
+    <Zone order="header">
+      <Row className="border-t border-ink bg-function px-2 py-1 tablet:px-3">
+        <View role="status" className="flex-1 pl-1">
+          <FitText variant="heading" fill>
+            {t('banner.title')}
+          </FitText>
+          <FitText variant="caption" fill>
+            {reason}
+          </FitText>
+        </View>
+        {cure && <Button {...cure} variant="plain" touchOnly className="w-28 tablet:w-64" />}
         <Button
-          label={t(`banner.${permission}`)}
+          label={t('common:close')}
+          icon={X}
+          iconOnly
           variant="plain"
-          touchOnly
-          onSelect={() => (permission === 'denied' ? openSystemSettings() : requestPermission())}
-          className="w-28 tablet:w-64"
+          onSelect={() => setClosed(true)}
         />
-      </Zone>
-    </StatusStrip>
+      </Row>
+    </Zone>
   )
 }

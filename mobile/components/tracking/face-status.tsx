@@ -37,8 +37,9 @@ export function FaceStatus() {
         label={t('access:recentre')}
         icon={Crosshair}
         variant="plain"
+        stacked
         onSelect={() => recentre()}
-        className="w-20 tablet:w-48"
+        className="w-20 tablet:w-40"
       />
     </StatusStrip>
   )

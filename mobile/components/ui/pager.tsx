@@ -15,7 +15,7 @@ type PagerProps<Item> = {
   footer?: ReactNode
 }
 
-const MOST_GROWTH = 1.35
+const MOST_GROWTH = 1.5
 
 /** A grid of equal cells in pages. Only the open page is rendered. A new `key` returns to page 1. */
 export function Pager<Item>({ items, keyOf, renderItem, cell, footer }: PagerProps<Item>) {
@@ -35,9 +35,10 @@ export function Pager<Item>({ items, keyOf, renderItem, cell, footer }: PagerPro
   const rows = fit(room, leastHeight)
   const pages = Math.max(1, Math.ceil(items.length / (rows * columns)))
   const page = Math.min(wanted, pages - 1)
+  const rowsInUse = Math.min(rows, Math.ceil(items.length / columns))
   const size = {
     width: Math.floor(share(width, columns) * 4 - 1) / 4,
-    height: Math.min(share(room, rows), leastHeight * MOST_GROWTH),
+    height: Math.min(share(room, rowsInUse), leastHeight * MOST_GROWTH),
   }
 
   return (
