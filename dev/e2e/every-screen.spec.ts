@@ -25,8 +25,8 @@ for (const file of readdirSync(TOURS)) {
         const pictures: Buffer[] = []
         const photograph = async () => SHOTS && pictures.push(await page.screenshot())
         const faults = await app.whilePaused(async () => [
-          ...(await unreachableControls(app)),
           ...(await misfits(app, photograph)),
+          ...(await unreachableControls(app)),
         ])
         const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze()
         for (const { impact, id, nodes } of violations) {

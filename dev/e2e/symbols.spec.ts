@@ -127,12 +127,12 @@ test('a photo is made small, upright and placeless, and shows after the cache is
 test('edits to starter tiles survive a restart and a change of language', async ({ app }) => {
   await app.launch({ profile: SYMBOLS })
   await openEditor(app, 'Symbol pages', 'People', 'Mum', 'Label')
-  await enter(app, 'Mam')
+  await enter(app, 'mam')
   await app.tap('Back', 'Dad', 'Move', 'Other page', 'Core words', 'it')
   await app.set({ language: 'de' })
   await app.restart()
-  await tapOnGrid(app, 'Papa', 'Themen', 'Leute', 'Mam', 'es')
-  await expect(app.page.getByRole('status', { name: 'Nachricht' })).toHaveText('Papa Mam es')
+  await tapOnGrid(app, 'Papa', 'Themen', 'Leute', 'mam', 'es')
+  await expect(app.page.getByRole('status', { name: 'Nachricht' })).toHaveText('Papa mam es')
 })
 
 test('a new page takes a tile with a searched symbol and a spoken text', async ({ app }) => {

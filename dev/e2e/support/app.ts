@@ -35,6 +35,8 @@ export function driveApp(page: Page) {
   const query = (sql: string) =>
     page.evaluate((text) => glancewell.app.db.getAllAsync(text, []), sql)
 
+  const wait = (ms: number) => (paused ? page.clock.runFor(ms) : page.waitForTimeout(ms))
+
   async function pauseClock() {
     // The moment must still lie ahead when the call arrives.
     await expect(async () => {
@@ -50,11 +52,12 @@ export function driveApp(page: Page) {
     query,
     tab: (name: string) => page.getByRole('tab', { name }),
     message: page.getByRole('status', { name: 'Message', exact: true }),
+    suggestions: page.getByRole('group', { name: 'Suggestions' }).getByRole('button'),
     written: () => page.evaluate(() => glancewell.message().message.text),
     write: (text: string) =>
       page.evaluate((text) => glancewell.message().edit({ type: 'replace', text }), text),
     spoken: () => page.evaluate(() => speech.said.map(({ text }) => text)),
-    wait: (ms: number) => (paused ? page.clock.runFor(ms) : page.waitForTimeout(ms)),
+    wait,
 
     async launch({ profile = {}, storage = {}, pausedClock = false }: Launch = {}) {
       await page.addInitScript(installSpeechStandIn)
@@ -119,6 +122,13 @@ export function driveApp(page: Page) {
 
     async tap(...targets: (string | RegExp | Locator)[]) {
       for (const target of targets) await locate(target).click()
+    },
+
+    async hold(target: string | Locator, ms: number) {
+      await locate(target).hover({ force: true })
+      await page.mouse.down()
+      for (let held = 0; held < ms; held += 100) await wait(100)
+      await page.mouse.up()
     },
 
     /** Taps the keys of the first page of the open keyboard. */

@@ -16,3 +16,12 @@ export async function download(app: App, control: string) {
   await app.tap(control)
   return Buffer.concat(await (await (await started).createReadStream()).toArray())
 }
+
+export const BOARD = JSON.stringify({
+  format: 'open-board-0.1',
+  id: 'garden',
+  name: 'Garden',
+  buttons: [{ id: '1', label: 'rake', vocalization: 'Pass me the rake', image_id: 'a' }],
+  images: [{ id: 'a', url: 'https://pictures.example/rake.png' }],
+  grid: { rows: 1, columns: 1, order: [['1']] },
+})

@@ -30,7 +30,7 @@ export async function misfits({ page }: App, onView?: () => Promise<unknown>) {
     for (let turn = 0; turn < Math.max(1, turns); turn++) {
       const name = `${view.width}x${view.height} ${view.language} text x${view.textScale}`
       for (const fault of await page.evaluate(findMisfits)) faults.add(`${name}: ${fault}`)
-      if (turns) await page.evaluate(() => nextPage().click())
+      if (turns) await page.evaluate(() => nextPage()?.click())
     }
   }
   await show(page, original)
@@ -87,9 +87,20 @@ function findMisfits() {
     Math.min(a.right, b.right) - Math.max(a.left, b.left) > 2 &&
     Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > 2
 
+  const breaksAWord = (element) =>
+    [...element.childNodes].some((node) =>
+      [...(node.data?.matchAll(/\p{L}+/gu) ?? [])].some(({ 0: word, index }) => {
+        const range = new Range()
+        range.setStart(node, index)
+        range.setEnd(node, index + word.length)
+        return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1
+      })
+    )
+
   return things.flatMap(({ element, control, name, box, floats }, index) => {
     const frame = element.parentElement.closest(`${CONTROLS}, .border`) ?? document.body
-    const narrowKey = innerWidth < 600 && element.closest('[data-testid=keyboard-qwerty]')
+    const phoneKey =
+      Math.min(innerWidth, innerHeight) < 600 && element.closest('[data-testid=keyboard-qwerty]')
     const cut =
       element.scrollWidth > element.clientWidth + 1 ||
       element.scrollHeight > element.clientHeight + 3
@@ -97,7 +108,8 @@ function findMisfits() {
       !within(box, document.body.getBoundingClientRect()) && `${name} leaves the screen`,
       !within(box, frame.getBoundingClientRect()) && `${name} spills out of its frame`,
       !control && cut && `${name} is cut`,
-      control && !narrowKey && Math.min(box.width, box.height) < 47 && `${name} is under 48 pt`,
+      breaksAWord(element) && `${name} breaks a word`,
+      control && !phoneKey && Math.min(box.width, box.height) < 47 && `${name} is under 48 pt`,
       ...things
         .slice(index + 1)
         .filter((other) => other.floats === floats && !element.contains(other.element))

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test'
+import type { CDPSession, Page } from '@playwright/test'
 import type { App } from './app'
 import { METHODS } from './methods'
 
@@ -13,9 +13,13 @@ const INTERACTIVE_ROLES = [
   'slider',
 ]
 
+const sessions = new WeakMap<Page, CDPSession>()
+
 /** What Chromium itself tells a screen reader can be worked. Our registry has no part in it. */
 export async function listControls(page: Page) {
-  const session = await page.context().newCDPSession(page)
+  // Detaching a session would also end the page's offline emulation, so one serves throughout.
+  if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page))
+  const session = sessions.get(page)
   const { nodes } = await session.send('Accessibility.getFullAXTree')
   const interactive = nodes.filter(({ ignored, role, properties = [] }) => {
     const is = (state: string) =>
@@ -23,7 +27,7 @@ export async function listControls(page: Page) {
     if (ignored || role.value === 'RootWebArea' || is('disabled')) return false
     return is('focusable') || INTERACTIVE_ROLES.includes(role.value)
   })
-  const controls = await Promise.all(
+  return Promise.all(
     interactive.map(async ({ name, backendDOMNodeId }) => {
       const { model } = await session.send('DOM.getBoxModel', { backendNodeId: backendDOMNodeId })
       const [left, top, right, , , bottom] = model.border
@@ -34,8 +38,6 @@ export async function listControls(page: Page) {
       }
     })
   )
-  await session.detach()
-  return controls
 }
 
 /** Needs a paused clock. Leaves the screen and the settings as they were. */
@@ -131,9 +133,9 @@ function selectEach({ method, controls }) {
   }[method]
 
   // For its five seconds, a notice hides what lies under it from the pointer.
-  const underNotice = ({ x, y }) => {
+  const underNotice = ({ x, y, name }) => {
     const top = document.elementFromPoint(x, y)
-    return top?.closest('[data-testid=notice]') && !top.closest('button')
+    return top?.closest('[data-testid=notice]') && top.closest('button')?.ariaLabel !== name
   }
 
   try {
