@@ -17,6 +17,7 @@ const CLOSING_MS = { brisk: 170, slowest: 350 }
 /** Lids count as held shut while they stay this far from the threshold to their peak. */
 const HELD_SHARE = 0.7
 const BRISK_OPENING = { ms: 30, timesClosing: 2.4 }
+const SLOW_LIDS = { ms: 45, evenness: 0.8 }
 /** Reflexes come in runs, so a closure this soon after another must be held for longer. */
 const FLUTTER = { withinMs: 300, extraMs: 100 }
 
@@ -76,18 +77,27 @@ function isMeant({ course, level, beganAt, flutters }: Closure, settings: BlinkS
   const shut = course.find(
     ({ score }) => score > Math.max(level, shutScore(settings.blinkThreshold))
   )
-  if (!shut || shut.at - beganAt > CLOSING_MS.slowest) return false
+  if (!shut) return false
 
   const closed = spanAbove(course, level)
   if (closed.to - closed.from + unseenMs > LONGEST_BLINK_MS) return false
 
   const peak = Math.max(...course.map(({ score }) => score))
   const held = spanAbove(course, level + (peak - level) * HELD_SHARE)
-  // A reflex snaps shut and drifts open, and a squint creeps shut. Their travel does not count.
   const [closingMs, openingMs] = [held.from - closed.from, closed.to - held.to]
+  const creptMs = isSlowBothWays(closingMs, openingMs) ? 0 : shut.at - beganAt
+  if (creptMs > CLOSING_MS.slowest) return false
+
+  // A reflex snaps shut and drifts open, and a squint creeps shut. Their travel does not count.
   const driftsOpen = openingMs > Math.max(BRISK_OPENING.ms, BRISK_OPENING.timesClosing * closingMs)
-  const { from, to } = driftsOpen || shut.at - beganAt > CLOSING_MS.brisk ? held : closed
+  const { from, to } = driftsOpen || creptMs > CLOSING_MS.brisk ? held : closed
   return to - from >= settings.shortestBlinkMs + (flutters ? FLUTTER.extraMs : 0)
+}
+
+/** Weak lids are as slow to open as to close, which neither a reflex nor a squint is. */
+function isSlowBothWays(closingMs: number, openingMs: number) {
+  const [quicker, slower] = [Math.min(closingMs, openingMs), Math.max(closingMs, openingMs)]
+  return quicker > Math.max(SLOW_LIDS.ms, SLOW_LIDS.evenness * slower)
 }
 
 /** From the first rise through a level to the last fall, timed between frames. */
