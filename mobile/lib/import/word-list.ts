@@ -12,6 +12,8 @@ const HEADING =
 const COLUMN_HEADING = /^(text[eo]?|label|term|etiqueta|libellé|begriff|satz)$/i
 /** An empty row, a comment, a code fence, or the line in which Excel names its separator. */
 const NO_ENTRY = /^([\s,;|"]*$|\s*#+ |```|sep=.$)/
+const TOTAL = /^(total|sum|suma|summe|gesamt)$/i
+const QUOTED_ROW = /^"[^"]*"$/gm
 const BULLET = /^[-*•–] /
 const NUMBERING = /^\d+[.)] /
 const NUMBER = /^[\d\s.,%+-]*$/
@@ -29,6 +31,7 @@ export function readWordList(text: string): string[] {
   const lines = text
     .normalize('NFC')
     .replace(/[\ufeff\u200b\x1a]/g, '')
+    .replace(QUOTED_ROW, (cell) => cell.replace(/[\r\n]+/g, ' '))
     .split(/\r\n|[\r\n\v\u0085\u2028\u2029]/)
     .filter((line) => !NO_ENTRY.test(line))
   const entries = [...new Set(withoutBullets(findEntries(lines).filter(Boolean)))]
@@ -69,7 +72,7 @@ function withoutBullets(entries: string[]) {
 
 /** Null when the separator is only punctuation, as in "Yes, please". */
 function readTable(cells: string[][], text: string) {
-  const rows = cells.map((row) => row.map(tidy))
+  const rows = withoutTotal(cells.map((row) => row.map(tidy)))
   const headed = readHeadedColumn(rows, HEADING) ?? readHeadedColumn(rows, COLUMN_HEADING)
   if (headed) return headed
   if (rows.length === 1 && rows[0].length > 1) {
@@ -106,8 +109,19 @@ function hasColumns(row: string[]) {
 }
 
 function withoutTitle(entries: string[]) {
+  const titleThenHeading = entries.length > 2 && / /.test(entries[0]) && HEADING.test(entries[1])
+  if (titleThenHeading) return entries.slice(2)
   const titled = entries.length > 1 && (HEADING.test(entries[0]) || /.:$/.test(entries[0]))
   return titled ? entries.slice(1) : entries
+}
+
+/** "Total" is a word like any other, unless its row does add up a column. */
+function withoutTotal(rows: string[][]) {
+  const [above, last = []] = [rows.slice(0, -1), rows.at(-1)]
+  const addsUp = (cell: string, column: number) =>
+    Number(cell) > 0 &&
+    Number(cell) === above.reduce((sum, row) => sum + (Number(row[column]) || 0), 0)
+  return last.some((cell) => TOTAL.test(cell)) && last.some(addsUp) ? above : rows
 }
 
 function checkLength(entry: string) {

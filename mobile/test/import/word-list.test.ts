@@ -14,6 +14,9 @@ test.each([
   ['a title and bullets', 'For school:\n- apple\n• Zoë\n* Yes, please\n- ice cream'],
   ['numbering', '# Words\n1. apple\n2. Zoë\n3) Yes, please\n4. ice cream'],
   ['one spreadsheet column', 'Word\napple\nZoë\n"Yes, please"\nice cream'],
+  ['a title over one column', 'Our list\n\nWord\napple\nZoë\n"Yes, please"\nice cream'],
+  ['a line break in a cell', 'apple\r\nZoë\r\n"Yes, please"\r\n"ice\ncream"\r\n'],
+  ['a row of totals', 'apple;12\nZoë;3\nYes, please;1\nice cream;9\nTotal;25'],
   ['empty columns and rows', 'apple,,\n,,\nZoë,,\n"Yes, please",,\nice cream,,'],
   ['a column of counts', 'apple\t12\nZoë\t3\nYes, please\t1\nice cream\t9'],
   [
@@ -48,6 +51,7 @@ test.each([
   ['3. Oktober\nGeburtstag', ['3. Oktober', 'Geburtstag']],
   ['"Hi" she said, twice\n"open\ntea', ['"Hi" she said, twice', '"open', 'tea']],
   ['book\nword\nzoo\n112', ['book', 'word', 'zoo', '112']],
+  ['add;7\ncount;4\ntotal;3', ['add', 'count', 'total']],
   ['tea\nWords, words, words\ncake', ['tea', 'Words, words, words', 'cake']],
 ])('punctuation is told from layout in %j', (text, entries) => {
   expect(readWordList(text)).toEqual(entries)
