@@ -2,8 +2,12 @@ import { Refusal } from '@/lib/import/refusal'
 import { SYMBOL_LIMITS } from '@/lib/symbols/tile'
 import type { Board, BoardButton } from './format'
 
+/** Some converters write a grid of one cell for a list, which would show one button a screen. */
+const MOST_SHEETS = 4
+
 /** Buttons keep their cells. Any that the grid leaves out follow on a further sheet. */
-export function layOut({ grid, buttons }: Board, name: string) {
+export function layOut({ grid: stated, buttons }: Board, name: string) {
+  const grid = buttons.length > MOST_SHEETS * countCells(stated) ? null : stated
   const order = (grid?.order ?? []).map((row) => row ?? [])
   const widest = order.reduce((most, row) => Math.max(most, usedWidth(row)), grid?.columns ?? 0)
   const square = Math.min(SYMBOL_LIMITS.side, Math.ceil(Math.sqrt(buttons.length)))
@@ -28,6 +32,10 @@ export function layOut({ grid, buttons }: Board, name: string) {
     throw new Refusal('boardTooLarge', { name, columns: side, cells: position + 1 })
   }
   return { rows: Math.min(rows, side), columns, cells }
+}
+
+function countCells(grid: Board['grid']) {
+  return grid ? Math.max(grid.rows * grid.columns, grid.order?.flat().length ?? 0, grid.columns) : 0
 }
 
 function usedWidth(row: unknown[]) {

@@ -4,12 +4,19 @@ import { forEachPaced, type Job, stepOf } from '@/lib/import/job'
 import { FILE_LIMITS } from '@/lib/import/limits'
 import { tidyPath } from '@/lib/import/read-archive'
 import { Refusal } from '@/lib/import/refusal'
-import { type Page, pageSchema, type PageSet, type Tile, tileSchema } from '@/lib/symbols/tile'
+import {
+  type Page,
+  pageSchema,
+  type PageSet,
+  shorten,
+  type Tile,
+  tileSchema,
+} from '@/lib/symbols/tile'
 import { type BoardPackage, openBoardPackage } from './board-package'
 import { isOnTheWeb, loadPictures } from './board-pictures'
 import type { BoardButton, BoardImage } from './format'
 import { layOut } from './layout'
-import { readButton, shorten, translatorFor } from './read-button'
+import { readButton, translatorFor } from './read-button'
 
 /** How many tiles lost each kind of thing on the way in. */
 export type LeftOut = Record<'webPictures' | 'pictures' | 'links' | 'actions' | 'sounds', number>

@@ -1,5 +1,5 @@
 import { Refusal } from '@/lib/import/refusal'
-import { SYMBOL_LIMITS, TILE_ACTIONS } from '@/lib/symbols/tile'
+import { shorten, SYMBOL_LIMITS, TILE_ACTIONS } from '@/lib/symbols/tile'
 import { type Board, type BoardButton, lookUp } from './format'
 import { wordClassOf } from './word-class'
 
@@ -35,12 +35,6 @@ export function translatorFor({ strings, locale }: Board, language: string): Tra
   const own = Object.keys(strings).find((tag) => tag.toLowerCase().split(/[-_]/)[0] === language)
   const [first, second] = [own, locale].map((tag) => strings[tag ?? ''])
   return (text) => (text ? (lookUp(first, text) ?? lookUp(second, text) ?? text).trim() : '')
-}
-
-/** Only what is shown is ever shortened. What is spoken stays whole. */
-export function shorten(label: string) {
-  if (label.length <= SYMBOL_LIMITS.label) return label
-  return `${label.slice(0, SYMBOL_LIMITS.label - 1).replace(/[\ud800-\udbff]$/, '')}…`
 }
 
 function readCommand(command: string) {

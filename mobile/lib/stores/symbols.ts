@@ -4,7 +4,7 @@ import { linkFromTopics, standAlone } from '@/lib/symbols/edits'
 import { wordsKey } from '@/lib/symbols/illustrate'
 import type { Picture } from '@/lib/symbols/picture'
 import { starterSet } from '@/lib/symbols/starter'
-import type { Page, PageSet, Tile } from '@/lib/symbols/tile'
+import { type Page, pageSchema, type PageSet, type Tile, tileSchema } from '@/lib/symbols/tile'
 import { buildVocabulary, type Vocabulary } from '@/lib/symbols/vocabulary'
 import { defineStore } from './app'
 import { noticeStore } from './notices'
@@ -59,8 +59,9 @@ export const symbolStore = defineStore<SymbolState>((app) => (set, get) => {
   async function save({ pages = [], tiles = [] }: Partial<PageSet>) {
     try {
       await app.db.transaction(async (tx) => {
-        await writePages(tx, pages)
-        await writeTiles(tx, tiles)
+        // One row that broke these rules would make every later backup unreadable.
+        await writePages(tx, pageSchema.array().parse(pages))
+        await writeTiles(tx, tileSchema.array().parse(tiles))
       })
     } catch {
       noticeStore(app).getState().storageFailed()

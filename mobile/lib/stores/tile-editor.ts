@@ -1,4 +1,5 @@
 import { listTiles } from '@/db/symbol-tiles'
+import { photosUsedBy } from '@/lib/backup/gather'
 import {
   blankPage,
   blankTile,
@@ -9,7 +10,7 @@ import {
 } from '@/lib/symbols/edits'
 import type { PhotoSource } from '@/lib/symbols/photos'
 import { photoPath, photoPathOf, type Picture } from '@/lib/symbols/picture'
-import type { Page, Tile } from '@/lib/symbols/tile'
+import { type Page, shorten, type Tile } from '@/lib/symbols/tile'
 import { allTiles, freePositions } from '@/lib/symbols/vocabulary'
 import { defineStore } from './app'
 import { NOTICE_MS, noticeStore } from './notices'
@@ -48,12 +49,13 @@ export const tileEditorStore = defineStore<TileEditorState, PictureServices>((ap
     )
     return (label: string) => {
       const picture = search?.named(label) ?? null
-      return { label, picture, wordClass: (picture && classes.get(picture)) ?? 'thing' }
+      const wordClass = (picture && classes.get(picture)) ?? 'thing'
+      return { label: shorten(label), spokenText: label, picture, wordClass }
     }
   }
 
   async function photosInUse() {
-    return new Set((await listTiles(app.db)).flatMap((tile) => photoPathOf(tile.picture) ?? []))
+    return photosUsedBy(await listTiles(app.db))
   }
 
   /** A photo that the work leaves unused is removed once Undo is past. If that fails, it stays. */

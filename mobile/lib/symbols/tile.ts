@@ -60,3 +60,9 @@ export const tileSchema = z.object({
 export type Page = z.infer<typeof pageSchema>
 export type Tile = z.infer<typeof tileSchema>
 export type PageSet = { pages: Page[]; tiles: Tile[] }
+
+/** Only what is shown is ever shortened. What is spoken stays whole. */
+export function shorten(label: string) {
+  if (label.length <= SYMBOL_LIMITS.label) return label
+  return `${label.slice(0, SYMBOL_LIMITS.label - 1).replace(/[\ud800-\udbff]$/, '')}…`
+}

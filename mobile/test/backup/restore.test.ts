@@ -125,3 +125,16 @@ test('a list adds its words to the vocabulary and its sentences to Favourites, o
     expect(phrases().phrases.map(({ text }) => text)).toEqual(['I need water', 'Who is it?', '🙂'])
   }
 })
+
+test('no tile is stored that a restore would refuse', async () => {
+  const old = await freshInstall()
+  const sentence = 'Please turn me onto my left side and '.repeat(4).trim()
+  await old.transfer().pasteList(`tea\n${sentence}`)
+  await old.transfer().accept({ listAsTiles: true })
+  const overlong = { ...tileNamed(old, 'tea'), label: sentence }
+  expect(await old.symbols().save({ tiles: [overlong] })).toBe(false)
+
+  const next = await freshInstall()
+  expect(await next.take('backup', await old.backUp())).toBe(true)
+  expect(tileNamed(next, `${sentence.slice(0, 99)}…`).spokenText).toBe(sentence)
+})

@@ -88,6 +88,14 @@ test('buttons keep their cells, and one that the grid omits follows on the next 
   expect(cells).toEqual(['1 7', '3 yes', '5 7', '6 spare'])
 })
 
+test('a grid of one cell does not spread a long list over a screen for each button', async () => {
+  const buttons = Array.from({ length: 30 }, (_, index) => ({ label: `word ${index}` }))
+  const grid = { rows: 1, columns: 1, order: [[0]] }
+  const { pages, tiles } = await read(board('B', buttons, { grid }))
+  expect(pages).toMatchObject([{ rows: 5, columns: 6 }])
+  expect(tiles.map(({ position }) => position)).toEqual([...buttons.keys()])
+})
+
 test('what cannot come along is counted, and its tile keeps its label', async () => {
   const images = [
     { id: 'inline', data: `data:image/jpeg;base64,${PNG_BASE64}`, url: 'https://example.com/a' },
