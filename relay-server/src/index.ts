@@ -44,7 +44,7 @@ async function start() {
   const services = createServices({ storage, provider, logger, settings: config })
 
   // With the wrong secret every access token would get a 401, and every app would drop its link.
-  if (!(await storage.adoptSecret(services.keyring.digest('secret check')('')))) {
+  if (!(await storage.adoptSecret(services.keyring.fingerprint()))) {
     throw new Error('RELAY_SECRET is not the one that this database was first opened with.')
   }
 

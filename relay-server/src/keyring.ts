@@ -6,12 +6,17 @@ import { secondsFromNow } from './time'
 export function createKeyring(secret: string) {
   const keyFor = (purpose: string) => new Uint8Array(hkdfSync('sha256', secret, '', purpose, 32))
 
+  /** A keyed hash, for text that could be guessed from a plain one. */
+  function digest(purpose: string) {
+    const key = keyFor(purpose)
+    return (text: string) => createHmac('sha256', key).update(text).digest('base64url')
+  }
+
   return {
-    /** A keyed hash, for text that could be guessed from a plain one. */
-    digest(purpose: string) {
-      const key = keyFor(purpose)
-      return (text: string) => createHmac('sha256', key).update(text).digest('base64url')
-    },
+    digest,
+
+    /** Tells this secret from another, and gives nothing of it away. */
+    fingerprint: () => digest('secret check')(''),
 
     /** Authenticated encryption of a JSON value. */
     box<Value>(purpose: string) {

@@ -22,7 +22,7 @@ import { createTestDevice } from './test-app'
 
 export type Install = Awaited<ReturnType<typeof freshInstall>>
 
-export async function freshInstall() {
+export async function freshInstall(services = {}) {
   const files = createMemoryFiles()
   const photos = createMemoryPhotos()
   const device = await createTestDevice({
@@ -30,6 +30,7 @@ export async function freshInstall() {
     photos,
     readPicturePack,
     models: { read: async (language: Language) => readModel(language) },
+    ...services,
   })
   const app = await device.launch()
   const transfer = transferStore(app).getState
