@@ -12,13 +12,13 @@ import { useApp } from '@/lib/use-app'
 export function useSendToAssistant() {
   const app = useApp()
   return (text: string) => {
-    const { ask, keepDraft } = assistantStore(app).getState()
+    const { ask, draft, keepDraft } = assistantStore(app).getState()
     const { entitlement } = entitlementStore(app).getState()
     const canSend =
       entitlement !== null &&
       isEntitled(entitlement) &&
       linkStore(app).getState().status === 'linked'
-    if (!canSend) keepDraft(text)
+    if (!canSend) keepDraft(text || draft)
     else if (!ask(text)) return false
     router.navigate('/assistant')
     return canSend

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { SettingChips, SettingStepper, SettingToggle } from '@/components/settings/profile-controls'
 import { SettingsPage } from '@/components/settings/settings-page'
+import { useWording } from '@/components/settings/use-wording'
 import { FitText } from '@/components/ui/fit-text'
 import { POINTER_SOURCES } from '@/lib/profile'
 import { lidsOf, shutScore } from '@/lib/tracking/blink'
@@ -9,13 +10,12 @@ import { useSetting } from '@/lib/use-app'
 import { FaceStatus } from './face-status'
 import { ScoreMeter } from './score-meter'
 import { TryOut } from './try-out'
-import { useSettingProps } from './use-setting-props'
 
 const smileOf = (face: Face) => face.smile
 
 export function AdvancedPage() {
   const { t } = useTranslation('tracking')
-  const setting = useSettingProps()
+  const wording = useWording()
   const [source] = useSetting('pointerSource')
   const [blinkThreshold] = useSetting('blinkThreshold')
   const [smileThreshold] = useSetting('smileThreshold')
@@ -32,22 +32,22 @@ export function AdvancedPage() {
           {t(`sources.${source}.description`)}
         </FitText>
       </>
-      <SettingStepper {...setting('horizontalGain')} unit="times" />
-      <SettingStepper {...setting('verticalGain')} unit="times" />
-      <SettingStepper {...setting('cursorSize')} unit="points" />
-      <SettingToggle {...setting('repeatEveryKey')} />
+      <SettingStepper {...wording('horizontalGain')} unit="times" />
+      <SettingStepper {...wording('verticalGain')} unit="times" />
+      <SettingStepper {...wording('cursorSize')} unit="points" />
+      <SettingToggle {...wording('repeatEveryKey')} />
       <>
         <ScoreMeter
           label={t('meters.lids')}
           scoreOf={lidsOf}
           marks={[blinkThreshold, shutScore(blinkThreshold)]}
         />
-        <SettingStepper {...setting('blinkThreshold')} unit="percent" />
-        <SettingStepper {...setting('shortestBlinkMs')} unit="seconds" />
+        <SettingStepper {...wording('blinkThreshold')} unit="percent" />
+        <SettingStepper {...wording('shortestBlinkMs')} unit="seconds" />
       </>
       <>
         <ScoreMeter label={t('meters.smile')} scoreOf={smileOf} marks={[smileThreshold]} />
-        <SettingStepper {...setting('smileThreshold')} unit="percent" />
+        <SettingStepper {...wording('smileThreshold')} unit="percent" />
       </>
       <TryOut />
     </SettingsPage>

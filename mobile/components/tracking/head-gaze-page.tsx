@@ -3,15 +3,15 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import { useTranslation } from 'react-i18next'
 import { SettingChips, SettingStepper } from '@/components/settings/profile-controls'
 import { SettingsPage } from '@/components/settings/settings-page'
+import { useWording } from '@/components/settings/use-wording'
 import { Button } from '@/components/ui/button'
 import { SELECT_GESTURES } from '@/lib/profile'
 import { FaceStatus } from './face-status'
 import { TryOut } from './try-out'
-import { useSettingProps } from './use-setting-props'
 
 export function HeadGazePage() {
   const { t } = useTranslation('tracking')
-  const setting = useSettingProps()
+  const wording = useWording()
   return (
     <SettingsPage
       title={t('title')}
@@ -24,9 +24,9 @@ export function HeadGazePage() {
         />
       }>
       <FaceStatus />
-      <SettingStepper {...setting('dwellMs')} unit="seconds" />
-      <SettingStepper {...setting('pointerGain')} unit="times" />
-      <SettingStepper {...setting('smoothing')} unit="percent" />
+      <SettingStepper {...wording('dwellMs')} unit="seconds" />
+      <SettingStepper {...wording('pointerGain')} unit="times" />
+      <SettingStepper {...wording('smoothing')} unit="percent" />
       <SettingChips
         setting="selectGesture"
         label={t('selectWith')}

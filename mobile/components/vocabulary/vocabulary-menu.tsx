@@ -5,6 +5,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { AddWordListDialog } from '@/components/data/add-word-list-dialog'
 import { SettingChips, SettingToggle } from '@/components/settings/profile-controls'
 import { SettingsPage } from '@/components/settings/settings-page'
 import { LinkRow } from '@/components/ui/choice-row'
@@ -20,7 +21,9 @@ export function VocabularyMenu() {
   })
 
   return (
-    <SettingsPage title={t('menu.title')} dialogs={addingList && null}>
+    <SettingsPage
+      title={t('menu.title')}
+      dialogs={addingList && <AddWordListDialog onClose={() => setAddingList(false)} />}>
       <LinkRow
         {...wording('pages')}
         icon={LayoutGrid}
@@ -35,7 +38,7 @@ export function VocabularyMenu() {
       <LinkRow
         {...wording('deleted')}
         icon={RotateCcw}
-        onSelect={() => router.push('/settings/recently-deleted')}
+        onSelect={() => router.push('/settings/deleted')}
       />
       <SettingChips
         setting="symbolSize"
