@@ -14,11 +14,16 @@ const STRANDING_SETTINGS = [
   'selectKey',
 ] as const
 
+/** A copy outside the database, so that a damaged one does not put a switch user back on touch. */
+const SPARE = 'spareProfile'
+/** After this the app starts on the spare copy, and takes the real one if it ever comes. */
+const LONGEST_WAIT_MS = 8000
+
 export type AccessChoice = Pick<Profile, (typeof STRANDING_SETTINGS)[number]>
 
 type ProfileState = {
   profile: Profile
-  /** `unreadable`: storage failed, so the app runs on what Setup gives and overwrites nothing. */
+  /** `unreadable`: storage failed, so the app runs on the spare copy and overwrites nothing. */
   stored: 'loading' | 'none' | 'saved' | 'unreadable'
   setupDone: boolean
   /** While a new way of selecting is on trial, the way that worked. Storage keeps this one. */
@@ -31,16 +36,28 @@ type ProfileState = {
 }
 
 export const profileStore = defineStore<ProfileState>((app) => (set, get) => {
+  const { secrets } = app.services
+  const { storageFailed } = noticeStore(app).getState()
+
   function commit(change: Partial<ProfileState>) {
     set(change)
     const { profile, provenAccess, setupDone, stored } = get()
     followLanguage(profile)
-    if (!setupDone || stored === 'unreadable') return
+    if (!setupDone) return
+    if (stored === 'unreadable') return storageFailed()
     const ifNew = { id: app.services.newId(), createdAt: Date.now() }
-    writeProfile(app.db, { ...profile, ...provenAccess }, ifNew).catch(
-      noticeStore(app).getState().storageFailed
-    )
+    const kept = { ...profile, ...provenAccess }
+    Promise.all([
+      writeProfile(app.db, kept, ifNew),
+      secrets.write(SPARE, JSON.stringify(kept)),
+    ]).catch(storageFailed)
   }
+
+  const readSpare = () =>
+    secrets
+      .read(SPARE)
+      .then((text) => profileSchema.parse(JSON.parse(text ?? '')))
+      .catch(() => null)
 
   function followLanguage({ language }: Profile) {
     if (app.i18n.language !== language) void app.i18n.changeLanguage(language)
@@ -51,18 +68,24 @@ export const profileStore = defineStore<ProfileState>((app) => (set, get) => {
     stored: 'loading',
     setupDone: false,
     provenAccess: null,
-    async load() {
+    load() {
       const [language = 'en'] = app.services
         .preferredLanguages()
         .flatMap((code) => LANGUAGES.filter((known) => known === code))
-      try {
-        const profile = await readProfile(app.db)
-        if (profile) set({ profile, stored: 'saved', setupDone: true })
-        else set({ profile: { ...DEFAULT_PROFILE, language }, stored: 'none' })
-      } catch {
-        set({ profile: { ...DEFAULT_PROFILE, language }, stored: 'unreadable' })
+      function adopt(profile: Profile | null, stored: ProfileState['stored']) {
+        set({ profile: profile ?? { ...DEFAULT_PROFILE, language }, stored, setupDone: !!profile })
+        followLanguage(get().profile)
       }
-      followLanguage(get().profile)
+      const adoptSpare = async () => {
+        const spare = await readSpare()
+        if (get().stored === 'loading') adopt(spare, 'unreadable')
+      }
+      return new Promise((started) => {
+        const patience = setTimeout(() => started(adoptSpare()), LONGEST_WAIT_MS)
+        void readProfile(app.db)
+          .then((profile) => adopt(profile, profile ? 'saved' : 'none'), adoptSpare)
+          .then(() => started(clearTimeout(patience)))
+      })
     },
     update(change) {
       const before = get()

@@ -22,6 +22,8 @@ const ALWAYS_RUNNING: ((app: App<Services>) => unknown)[] = [
 ]
 
 export async function startUp(app: App<Services>) {
-  await Promise.all([profileStore(app).getState().load(), messageStore(app).getState().load()])
+  // The database answers in turn, so the draft is there by the time that the profile is.
+  void messageStore(app).getState().load()
+  await profileStore(app).getState().load()
   ALWAYS_RUNNING.forEach((store) => store(app))
 }
