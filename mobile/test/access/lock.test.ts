@@ -1,0 +1,59 @@
+import { afterEach, expect, test, vi } from 'vitest'
+import { accessTrialStore } from '@/lib/stores/access-trial'
+import { lockStore } from '@/lib/stores/lock'
+import { profileStore } from '@/lib/stores/profile'
+import { createTestDevice } from '../support/test-app'
+
+afterEach(() => vi.useRealTimers())
+
+async function openLock(device) {
+  const lock = lockStore(await device.launch()).getState
+  await expect.poll(() => lock().hasPin).not.toBeNull()
+  return lock
+}
+
+test('wrong PINs slow down, also after a restart, and the hold opens nothing', async () => {
+  const device = await createTestDevice()
+  const first = await openLock(device)
+  await first().setPin('2580')
+  for (const pin of ['0000', '1111', '2222']) await first().openByPin(pin)
+
+  const lock = await openLock(device)
+  lock().openByHold()
+  expect([await lock().openByPin('2580'), lock().open]).toEqual([false, false])
+  const later = vi.spyOn(performance, 'now').mockReturnValue(lock().blockedUntil)
+  expect([await lock().openByPin('2580'), lock().open]).toEqual([true, true])
+  later.mockRestore()
+})
+
+test('the same PIN is stored differently each time', async () => {
+  const device = await createTestDevice()
+  const lock = await openLock(device)
+  const hashOf = (pin) =>
+    lock()
+      .setPin(pin)
+      .then(() => JSON.parse(device.secrets.get('supporterPin')).hash)
+  expect(await hashOf('2580')).not.toBe(await hashOf('2580'))
+})
+
+test.each([
+  [{ accessMethod: 'swipe' }, 30_000],
+  [{ selectGesture: 'smile' }, 30_000],
+  [{ pointerSource: 'eyes' }, 30_000],
+  [{ switchCount: 2 }, 30_000],
+  [{ selectKey: 'KeyJ' }, 30_000],
+  [{ accessMethod: 'switch' }, 36_000],
+])('unconfirmed, %o reverts after %i ms at the slowest scan', async (change, ms) => {
+  const app = await (await createTestDevice()).launch()
+  const settings = profileStore(app).getState
+  settings().update({ scanMs: 3000 })
+  settings().finishSetup()
+  const { profile } = settings()
+  accessTrialStore(app)
+  vi.useFakeTimers()
+  settings().update(change)
+  vi.advanceTimersByTime(ms - 1)
+  expect(settings().profile).toMatchObject(change)
+  vi.advanceTimersByTime(1)
+  expect(settings().profile).toEqual(profile)
+})

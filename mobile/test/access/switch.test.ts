@@ -1,0 +1,100 @@
+import { expect, test } from 'vitest'
+import { MODES } from '@/lib/access/mode'
+import { SCAN_ORDER } from '@/lib/access/scene'
+import { assignKey } from '@/lib/access/switch-keys'
+import { drive, KEYS, keysOf } from './drive'
+
+function scan(settings = {}, mode = MODES.switch) {
+  const run = drive(mode.createDriver(), { accessMethod: 'switch', ...settings })
+  run.wait(100)
+  return run
+}
+
+const watch = (run, steps: number) =>
+  Array.from({ length: steps }, () => (run.wait(1000), run.lit())).join(' ')
+
+test('rows are scanned in a ring, and a row is left after two empty passes', () => {
+  const run = scan()
+  expect(watch(run, 4)).toBe('efg< ! abcd efg<')
+  run.press()
+  run.wait(100)
+  expect(watch(run, 8)).toBe('f g < e f g < abcd')
+  expect(run.selected).toBe('')
+})
+
+test('a row of one selects at once, by either key and no other', () => {
+  const run = scan()
+  run.wait(2000)
+  run.press('KeyX')
+  expect(run.selected).toBe('')
+  run.press('Enter')
+  expect(run.selected).toBe('!')
+})
+
+test('with two switches nothing moves by itself, and a selection locks out the next for 500 ms', () => {
+  const run = scan({ switchCount: 2 })
+  for (const key of ['Space', 'Enter', 'Space', 'Enter']) {
+    run.wait(60_000)
+    run.press(key)
+  }
+  run.wait(490)
+  run.press('Enter')
+  expect([run.selected, run.lit()]).toEqual(['f', 'abcd'])
+})
+
+test('a short press is ignored, and a long one counts for what was lit when it began', () => {
+  const run = scan({ shortestPressMs: 600 })
+  run.press('Space', 590)
+  expect(run.lit()).toBe('abcd')
+  run.press('Space', 610)
+  expect(run.lit()).toBe('a')
+})
+
+test('a bouncing contact does not select the first item', () => {
+  const run = scan()
+  run.press('Space', 30)
+  run.press()
+  expect([run.selected, run.lit()]).toEqual(['', 'a'])
+})
+
+test('the first item can be given a pause', () => {
+  expect(watch(scan({ firstItemPauseMs: 2000 }), 4)).toBe('abcd abcd efg< !')
+})
+
+test('backspace stays lit for another press', () => {
+  const run = scan()
+  for (const ms of [1000, 3100, 600]) {
+    run.wait(ms)
+    run.press()
+  }
+  run.wait(1100)
+  expect([run.selected, run.lit()]).toEqual(['<<', 'abcd'])
+})
+
+test('the highlight goes straight to Undo and stays for its 5 s, but a press already coming misses it', () => {
+  const run = scan({ scanMs: 400 })
+  const [undo] = keysOf(['u'])
+  run.show([...KEYS, { ...undo, urgent: true, zone: { id: 'notice', order: SCAN_ORDER.notice } }])
+  run.wait(200)
+  run.press()
+  expect(run.selected).toBe('')
+  run.wait(4700)
+  run.press()
+  expect(run.selected).toBe('u')
+})
+
+test('on a screen switch a tap on the way to the lock is a press, and a hold is the supporter', () => {
+  const run = scan({ switchSource: 'screen' }, MODES.screenSwitch)
+  run.finger('down', '!')
+  run.finger('up', '!')
+  expect([run.selected, run.lit()]).toEqual(['', 'a'])
+  run.finger('down', '!')
+  run.wait(1010)
+  run.finger('up', '!')
+  expect(run.selected).toBe('!')
+})
+
+test('two switches never share a key', () => {
+  const keys = { advanceKey: 'Space', selectKey: 'Enter' }
+  expect(assignKey(keys, 'selectKey', 'Space')).toEqual({ advanceKey: 'Enter', selectKey: 'Space' })
+})

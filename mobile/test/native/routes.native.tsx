@@ -1,0 +1,116 @@
+import { readdirSync } from 'node:fs'
+import { join } from 'node:path'
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library'
+import { I18nextProvider } from 'react-i18next'
+import { View } from 'react-native'
+import { ThemeFrame } from '@/components/shell/theme-frame'
+import { createFaceCamera } from '@/lib/device/face'
+import { createApp } from '@/lib/stores/app'
+import { lockStore } from '@/lib/stores/lock'
+import { profileStore } from '@/lib/stores/profile'
+import { startUp } from '@/lib/stores/start-up'
+import { starterSet } from '@/lib/symbols/starter'
+import { AppContext } from '@/lib/use-app'
+import { readModel } from '@/scripts/read-model'
+import { createFakeBilling } from '../../../dev/stand-ins/billing'
+import { createMemoryPhotos } from '../support/memory-photos'
+import { createTestDevice } from '../support/test-app'
+
+jest.mock('expo-key-event', () => ({ useKeyEventListener() {} }))
+
+const APP = join(__dirname, '../../app')
+const [TILE] = starterSet('en').tiles
+
+/** Something that only this route shows. */
+const ROUTES = {
+  '+not-found': 'QWERTY',
+  setup: 'Step 1 of 3',
+  index: 'QWERTY',
+  favourites: 'No saved phrases yet',
+  assistant: 'Link your assistant',
+  home: 'Link your assistant',
+  plan: 'Lifetime plan',
+  'settings/index': 'Supporter lock',
+  'settings/about': 'Call is no medical alarm',
+  'settings/access': 'Head or gaze',
+  'settings/assistant': 'Relay address',
+  'settings/data': 'Export a backup',
+  'settings/deleted': 'Recently deleted',
+  'settings/head-gaze': 'Dwell time',
+  'settings/head-gaze-advanced': 'Sideways speed',
+  'settings/keyboard': 'Large keys',
+  'settings/language': 'Deutsch',
+  'settings/learned-words': 'Nothing learned yet',
+  'settings/learning': 'Pause learning',
+  'settings/lock': 'Set a PIN',
+  'settings/plan': 'Lifetime plan',
+  'settings/support': 'Not for emergencies',
+  'settings/switch': 'Scan speed',
+  'settings/touch': 'Hold time',
+  'settings/voice': 'Pitch',
+  'settings/voices': 'One',
+  'settings/vocabulary/index': 'Add a list',
+  'settings/vocabulary/page': 'Options',
+  'settings/vocabulary/pages': 'New page',
+  'settings/vocabulary/tile': 'Edit tile',
+  'settings/vocabulary/words': 'Add a word',
+}
+
+// The preset has no layout engine, so every view measures the same.
+View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0, width: 390, height: 600 })
+
+async function open(route: string) {
+  const billing = createFakeBilling({ getItem: () => null, setItem() {}, removeItem() {} })
+  billing.setEntitlement({ status: 'lifetime', expiresAt: null })
+  const device = await createTestDevice({
+    billing,
+    face: { ...createFaceCamera(), checkPermission: async () => 'undetermined' },
+    models: { read: async (language) => readModel(language) },
+    photos: createMemoryPhotos(),
+    readPicturePack: () => new Promise(() => {}),
+    relayAddress: '',
+  })
+  const app = createApp(device.services)
+  await startUp(app)
+  if (route !== 'setup') profileStore(app).getState().finishSetup()
+  lockStore(app).setState({ open: true })
+
+  const id = route.endsWith('tile') ? TILE.id : TILE.pageId
+  renderRouter(APP, {
+    initialUrl: `/${route.replace(/\/?index$/, '').replace('+', '')}?id=${encodeURIComponent(id)}`,
+    wrapper: ({ children }) => (
+      <AppContext value={app}>
+        <I18nextProvider i18n={app.i18n}>
+          <ThemeFrame>{children}</ThemeFrame>
+        </I18nextProvider>
+      </AppContext>
+    ),
+  })
+  await act(() => jest.advanceTimersByTimeAsync(100))
+  return device
+}
+
+beforeEach(() => jest.useFakeTimers())
+
+test('every route is listed here', () => {
+  const files = readdirSync(APP, { recursive: true }).filter((file) =>
+    /(?<!_layout)\.tsx$/.test(file)
+  )
+  expect(files.map((file) => file.replace(/^\(tabs\)\/|\.tsx$/g, '')).sort()).toEqual(
+    Object.keys(ROUTES).sort()
+  )
+})
+
+test.each(Object.entries(ROUTES))('%s renders for a phone', async (route, text) => {
+  await open(route)
+  expect(screen.getAllByText(text, { includeHiddenElements: true })).not.toHaveLength(0)
+  expect(screen.queryByText('Something went wrong')).toBeNull()
+})
+
+test('VoiceOver types and speaks', async () => {
+  const device = await open('index')
+  for (const name of ['h', 'i', 'Speak']) {
+    await act(async () => fireEvent(screen.getByRole('button', { name }), 'accessibilityTap'))
+  }
+  expect(device.spoken).toMatchObject([{ text: 'hi' }])
+})

@@ -1,0 +1,82 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest'
+import { listUtterances } from '@/db/utterances'
+import { noticeStore } from '@/lib/stores/notices'
+import { profileStore } from '@/lib/stores/profile'
+import { restStore } from '@/lib/stores/rest'
+import { speechStore } from '@/lib/stores/speech'
+import { createTestDevice } from '../support/test-app'
+
+const CALL = 'I need help, please come.'
+
+let device, app, speech
+
+beforeEach(async () => {
+  device = await createTestDevice()
+  const voice = (id) => ({ id, name: id, language: 'en-GB', enhanced: false })
+  device.services.speech.listVoices = async () => [voice('default'), voice('chosen')]
+  app = await device.launch()
+  speech = speechStore(app).getState
+  vi.useFakeTimers()
+  await vi.advanceTimersByTimeAsync(0)
+})
+afterEach(() => vi.useRealTimers())
+
+const said = () => device.spoken.map(({ text }) => text)
+
+test('a voice that does not start in 2 s gives way to the default, and then to large type', async () => {
+  profileStore(app).getState().update({ voiceId: 'chosen' })
+  const tried = []
+  device.services.speech.speak = (_, { voiceId }) => tried.push(voiceId)
+  speech().say('Turn me over')
+  await vi.advanceTimersByTimeAsync(1999)
+  expect(tried).toEqual(['chosen'])
+  await vi.advanceTimersByTimeAsync(2001)
+  expect(tried).toEqual(['chosen', 'default'])
+  expect(speech().unspoken).toEqual({ text: 'Turn me over', reason: 'engineFailed' })
+  expect(await listUtterances(app.db)).toHaveLength(1)
+})
+
+test('a voice that is gone is reported once', async () => {
+  profileStore(app).getState().update({ voiceId: 'gone' })
+  const shown = []
+  noticeStore(app).subscribe(({ notice }) => notice && shown.push(notice.text))
+  for (const text of ['one', 'two']) {
+    speech().say(text)
+    await vi.advanceTimersByTimeAsync(0)
+  }
+  expect(device.spoken.map(({ voiceId }) => voiceId)).toEqual(['default', 'default'])
+  expect(shown).toEqual([expect.stringContaining('default voice')])
+})
+
+test('text longer than the engine takes is said in order, until Speak interrupts it', () => {
+  device.services.speech.maxTextLength = 5
+  speech().say('One. Two. Three')
+  device.spoken[0].onDone()
+  speech().say('Wait')
+  device.spoken[1].onDone()
+  expect([said(), speech().speaking]).toEqual([['One.', 'Two.', 'Wait'], true])
+})
+
+test("neither a cue nor a reply cuts off the user's own words", () => {
+  speech().say('Mine')
+  speech().cue('row')
+  speech().announce('Reply')
+  expect(said()).toEqual(['Mine'])
+  device.spoken[0].onDone()
+  device.spoken[1].onDone()
+  speech().cue('row')
+  expect(said()).toEqual(['Mine', 'Reply', 'row'])
+})
+
+test('Call chimes and asks for help, and during a rest takes two steps close together', async () => {
+  const chime = vi.spyOn(device.services.speech, 'playChime')
+  const rest = restStore(app).getState
+  rest().rest()
+  rest().call()
+  await vi.advanceTimersByTimeAsync(30_000)
+  expect([rest().asked, chime.mock.calls.length]).toEqual([null, 0])
+  rest().call()
+  rest().confirm()
+  await vi.advanceTimersByTimeAsync(1000)
+  expect([said(), chime.mock.calls.length, rest().resting]).toEqual([[CALL], 1, true])
+})
