@@ -1,4 +1,4 @@
-import { centre, choose, highlight, holds, type Method, METHODS, press } from './support/methods'
+import { choose, highlight, holds, type Method, METHODS, press } from './support/methods'
 import { watchReact } from './support/react'
 import { expect, test } from './support/test'
 
@@ -71,7 +71,6 @@ test('a wrong row left alone returns to the rows, with nothing typed and no Reac
 }) => {
   const { commits } = await watchReact(page)
   await app.launch({ profile: METHODS.oneSwitch, pausedClock: true })
-  await app.suggestions.nth(5).waitFor()
   await waitUntilLit(app, 'q')
   const before = await commits()
   await press(app, 'Space')

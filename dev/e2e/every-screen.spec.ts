@@ -9,7 +9,7 @@ import { expect, test } from './support/test'
 import type { Tour } from './support/tour'
 
 const TOURS = join(__dirname, 'tours')
-const { SHOTS } = process.env
+const SHOTS = process.env.SHOTS
 
 for (const file of readdirSync(TOURS)) {
   for (const [name, tour] of Object.entries<Tour>(createRequire(__filename)(join(TOURS, file)))) {

@@ -86,7 +86,7 @@ test('the Phrases page types favourites and recent messages, and says quick ones
 }) => {
   await app.launch()
   await save(app, 'a cup of tea')
-  await write(app, 'May I have')
+  await app.write('May I have')
   await app.tap('Phrases', 'Quick', "Please wait, I'm typing", 'Saved', 'a cup of tea')
   await app.tap(app.page.getByRole('button', { name: 'Speak', exact: true }))
   await expect.poll(app.spoken).toEqual(["Please wait, I'm typing", 'May I have a cup of tea'])

@@ -34,7 +34,8 @@ test('"esta" offers "está" in Spanish, and only that model is loaded', async ({
 
 test('keys type and speak while the model is still on its way', async ({ app, page }) => {
   await page.route('**/*.bin', () => {})
-  await app.launch()
+  await app.launch({ profile: null })
+  await app.tap('Continue', 'Continue', 'Start talking')
   await say(app, 'hi', 1)
   await expect(app.suggestions).toHaveText(['Suggestions are on their way'])
   expect(await app.spoken()).toEqual(['hi'])

@@ -76,7 +76,6 @@ test('a pointer resting behind a dialog selects nothing there', async ({ app, pa
 test('ten seconds of pointer movement cause no React commit', async ({ app, page }) => {
   const { commits } = await watchReact(page)
   await app.launch({ profile: METHODS.dwell, pausedClock: true })
-  await app.suggestions.nth(5).waitFor()
   await page.mouse.move(PARKING.x, PARKING.y)
   await app.wait(1000)
   const before = await commits()

@@ -76,6 +76,7 @@ export function driveApp(page: Page) {
           glancewell.profile().finishSetup()
         }, profile)
         await expect(page.getByRole('tablist')).toBeVisible()
+        await modelLoaded(page)
       }
       if (pausedClock) await pauseClock()
     },
@@ -124,6 +125,13 @@ export function driveApp(page: Page) {
       for (const target of targets) await locate(target).click()
     },
 
+    async crashSpeak() {
+      await page.evaluate(() => {
+        glancewell.prediction().suggest = null
+        glancewell.message().edit({ type: 'type', text: 'a' })
+      })
+    },
+
     async hold(target: string | Locator, ms: number) {
       await locate(target).hover({ force: true })
       await page.mouse.down()
@@ -136,6 +144,11 @@ export function driveApp(page: Page) {
       for (const label of keysFor(text)) await control(label).click()
     },
   }
+}
+
+export function modelLoaded(page: Page) {
+  const status = () => page.evaluate(() => glancewell.prediction().status)
+  return expect.poll(status, { intervals: [20], timeout: 60_000 }).not.toBe('loading')
 }
 
 export function keysFor(text: string) {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test'
-import type { App } from './app'
+import { type App, modelLoaded } from './app'
 
 /** The five sizes in German, whose labels are longest, and the tightest ones in the rest. */
 const VIEWS = [
@@ -41,6 +41,7 @@ async function show(page: Page, { width, height, textScale, ...settings }) {
   await page.setViewportSize({ width, height })
   await page.evaluate((scale) => glancewell.setSystemTextScale(scale), textScale)
   await page.evaluate((change) => glancewell.profile().update(change), settings)
+  await modelLoaded(page)
   // A size travels down one level of measured views with each frame, and then a timer.
   for (let last = '', now = 'unknown'; now !== last;) {
     last = now

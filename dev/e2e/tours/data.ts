@@ -39,6 +39,7 @@ export const learning: Tour = async (app, stop) => {
   await stop('forget')
   await app.tap('Cancel', 'Back', 'Clear learning')
   await stop('clear')
-  await app.tap('Cancel', 'Back', 'Recently deleted')
+  await app.tap('Cancel', 'Back', 'Vocabulary', 'Recently deleted')
+  await app.page.getByRole('heading', { name: 'Recently deleted' }).waitFor()
   await stop('nothing deleted')
 }

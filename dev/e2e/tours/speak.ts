@@ -38,4 +38,7 @@ export const interruptions: Tour = async (app, stop) => {
   await app.type('please turn me over')
   await app.tap('Speak')
   await stop('large type')
+  await app.tap('Close')
+  await app.crashSpeak()
+  await stop('crashed')
 }
