@@ -1,3 +1,7 @@
+declare global {
+  const speech: ReturnType<typeof installSpeechStandIn>
+}
+
 /**
  * Runs in the page. Headless Chromium has no voices, so this stands under expo-speech and keeps
  * what it is asked to say in `window.speech`.
@@ -48,4 +52,5 @@ export function installSpeechStandIn() {
 
   Object.defineProperty(window, 'speechSynthesis', { value: synthesis })
   Object.assign(window, { speech, SpeechSynthesisUtterance: Utterance })
+  return speech
 }

@@ -1,38 +1,36 @@
 import { router } from 'expo-router'
 import { useEffect } from 'react'
-import { linkStore } from '@/lib/stores/link'
 import { useLook } from '@/components/ui/use-look'
+import type { Services } from '@/lib/app-services'
 import { accessStore } from '@/lib/stores/access'
+import type { App } from '@/lib/stores/app'
+import { linkStore } from '@/lib/stores/link'
 import { lockStore } from '@/lib/stores/lock'
 import { messageStore } from '@/lib/stores/message'
+import { predictionStore } from '@/lib/stores/prediction'
 import { profileStore } from '@/lib/stores/profile'
 import { useApp } from '@/lib/use-app'
 import type { Browser } from '../stand-ins/browser'
-import { BillingSection } from './billing-section'
 import { setSystemTextScale } from '../stand-ins/text-size'
+import { BillingSection } from './billing-section'
 import { Drawer, DrawerButton, DrawerSection } from './drawer'
-import { RelaySection } from './relay-section'
 import { FaceSection } from './face-section'
 import { RecorderSection } from './recorder-section'
+import { RelaySection } from './relay-section'
+
+declare global {
+  const glancewell: ReturnType<typeof handlesOf>
+}
 
 /** The drawer, and `window.glancewell` for the console and for tests. */
 export function BrowserTools({ browser }: { browser: Browser }) {
   const app = useApp()
   const largeText = useLook().textScale > 1
 
-  useEffect(() => {
-    const stores = {
-      accessStore: accessStore(app),
-      profileStore: profileStore(app),
-      lock: () => lockStore(app).getState(),
-      profile: () => profileStore(app).getState(),
-      message: () => messageStore(app).getState(),
-      link: () => linkStore(app).getState(),
-    }
-    Object.assign(window, {
-      glancewell: { ...browser, ...stores, app, router, setSystemTextScale },
-    })
-  }, [app, browser])
+  useEffect(
+    () => void Object.assign(window, { glancewell: handlesOf(app, browser) }),
+    [app, browser]
+  )
 
   return (
     <Drawer>
@@ -50,4 +48,20 @@ export function BrowserTools({ browser }: { browser: Browser }) {
       </DrawerSection>
     </Drawer>
   )
+}
+
+function handlesOf(app: App<Services>, browser: Browser) {
+  return {
+    ...browser,
+    app,
+    router,
+    setSystemTextScale,
+    accessStore: accessStore(app),
+    profileStore: profileStore(app),
+    lock: () => lockStore(app).getState(),
+    profile: () => profileStore(app).getState(),
+    message: () => messageStore(app).getState(),
+    prediction: () => predictionStore(app).getState(),
+    link: () => linkStore(app).getState(),
+  }
 }
