@@ -30,7 +30,7 @@ export type TargetProps = TargetTraits &
 
 /** The only thing that can be selected. Whatever is built on it works by every access method. */
 export function Target(props: TargetProps) {
-  const { label, repeats, isKey, urgent, floating, catchesStrayPointer } = props
+  const { label, meaning, repeats, isKey, urgent, floating, catchesStrayPointer } = props
   const {
     role = 'button',
     chosen = false,
@@ -56,7 +56,16 @@ export function Target(props: TargetProps) {
   useLayoutEffect(() => {
     if (disabled || layer === null) return
     return access.getState().registry.enrol(id, {
-      traits: { label, repeats, isKey, urgent, floating, catchesStrayPointer, supporterHold },
+      traits: {
+        label,
+        meaning,
+        repeats,
+        isKey,
+        urgent,
+        floating,
+        catchesStrayPointer,
+        supporterHold,
+      },
       zone,
       layer,
       measure: () => rectOf(view.current),
@@ -70,6 +79,7 @@ export function Target(props: TargetProps) {
     layer,
     disabled,
     label,
+    meaning,
     repeats,
     isKey,
     urgent,

@@ -8,14 +8,17 @@ import ChevronsRight from 'lucide-react-native/icons/chevrons-right'
 import Delete from 'lucide-react-native/icons/delete'
 import Scissors from 'lucide-react-native/icons/scissors'
 import TextCursor from 'lucide-react-native/icons/text-cursor'
+import { useContext } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button } from '@/components/ui/button'
+import { Button, type ButtonProps } from '@/components/ui/button'
 import { FitText } from '@/components/ui/fit-text'
 import type { IconShape } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { Tile } from '@/components/ui/tile'
 import { useLook } from '@/components/ui/use-look'
+import { shownCharacter, traitsOf } from '@/lib/keyboard/keyboard'
 import type { EditKeyName, KeySpec } from '@/lib/keyboard/layouts'
+import { MainActionContext } from './main-action'
 
 const EDIT_ICONS: Record<EditKeyName, IconShape | undefined> = {
   space: undefined,
@@ -29,7 +32,6 @@ const EDIT_ICONS: Record<EditKeyName, IconShape | undefined> = {
   end: ArrowRightToLine,
 }
 
-const REPEATING: EditKeyName[] = ['backspace', 'left', 'right', 'wordLeft', 'wordRight']
 const PAGE_SIGNS = { letters: 'abc', numbers: '123', accents: 'éü' }
 
 type KeyProps = { spec: KeySpec; shifted: boolean; onSelect(): void }
@@ -40,7 +42,7 @@ export function Key({ spec, shifted, onSelect }: KeyProps) {
   const letterSize = Math.round((tablet ? 32 : 22) * textScale)
   const key = {
     onSelect,
-    isKey: spec.kind !== 'shift',
+    ...traitsOf(spec),
     style: { flex: spec.width },
     className: 'min-h-0 min-w-0 items-center justify-center',
   }
@@ -58,14 +60,17 @@ export function Key({ spec, shifted, onSelect }: KeyProps) {
     }
     case 'group': {
       const shown = [...spec.characters].map((text) => shownCharacter(text, shifted))
+      const half = Math.ceil(shown.length / 2)
       return (
         <Tile {...key} label={shown.join(' ')}>
           <FitText fill centred size={letterSize + 6}>
-            {`${shown.slice(0, 3).join(' ')}\n${shown.slice(3).join(' ')}`}
+            {`${shown.slice(0, half).join(' ')}\n${shown.slice(half).join(' ')}`}
           </FitText>
         </Tile>
       )
     }
+    case 'finish':
+      return <FinishKey {...key} />
     case 'shift':
       return (
         <Button
@@ -85,7 +90,6 @@ export function Key({ spec, shifted, onSelect }: KeyProps) {
           icon={EDIT_ICONS[spec.name]}
           iconOnly={spec.name === 'backspace'}
           stacked
-          repeats={REPEATING.includes(spec.name)}
         />
       )
     case 'page':
@@ -106,6 +110,7 @@ export function Key({ spec, shifted, onSelect }: KeyProps) {
   }
 }
 
-export function shownCharacter(text: string, shifted: boolean) {
-  return shifted && text !== 'ß' ? text.toUpperCase() : text
+function FinishKey(props: Omit<ButtonProps, 'label'>) {
+  const action = useContext(MainActionContext)
+  return action && <Button {...props} {...action} variant="primary" stacked />
 }

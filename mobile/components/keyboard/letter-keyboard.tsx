@@ -2,17 +2,11 @@ import { memo, useState } from 'react'
 import { Zone } from '@/components/access/zone'
 import { Column, Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
-import {
-  EDIT_KEYS,
-  groupPage,
-  keyPage,
-  type KeySpec,
-  type LetterLayout,
-  type PageName,
-} from '@/lib/keyboard/layouts'
+import { type KeyboardState, openPage, pressKey } from '@/lib/keyboard/keyboard'
+import type { KeySpec, LetterLayout, PageName } from '@/lib/keyboard/layouts'
 import type { Edit } from '@/lib/message/message'
 import { useSetting } from '@/lib/use-app'
-import { Key, shownCharacter } from './key'
+import { Key } from './key'
 
 type LetterKeyboardProps = { layout: LetterLayout; firstPage?: PageName; onEdit(edit: Edit): void }
 
@@ -21,27 +15,14 @@ export const LetterKeyboard = memo(function LetterKeyboard(props: LetterKeyboard
   const { layout, firstPage = 'letters', onEdit } = props
   const [language] = useSetting('language')
   const { wide } = useLook()
-  const [open, setOpen] = useState<{ page: PageName; group?: string }>({ page: firstPage })
-  const [shifted, setShifted] = useState(false)
-  const { rows, oneShot } = open.group
-    ? groupPage(open.group)
-    : keyPage(open.page, { layout, language, wide })
+  const [open, setOpen] = useState<KeyboardState>({ page: firstPage, shifted: false })
+  const choice = { layout, language, wide }
+  const { rows } = openPage(open, choice)
 
   function press(spec: KeySpec) {
-    switch (spec.kind) {
-      case 'edit':
-        return onEdit(EDIT_KEYS[spec.name])
-      case 'shift':
-        return setShifted(!shifted)
-      case 'page':
-        return setOpen({ page: spec.page })
-      case 'group':
-        return setOpen({ ...open, group: spec.characters })
-      case 'character':
-        onEdit({ type: 'type', text: shownCharacter(spec.text, shifted) })
-        if (shifted) setShifted(false)
-        if (oneShot) setOpen({ page: open.group ? open.page : 'letters' })
-    }
+    const { state, edit } = pressKey(open, spec, choice)
+    if (edit) onEdit(edit)
+    if (state !== open) setOpen(state)
   }
 
   return (
@@ -53,7 +34,7 @@ export const LetterKeyboard = memo(function LetterKeyboard(props: LetterKeyboard
         {rows.map((row, rowIndex) => (
           <Row key={rowIndex} className="flex-1 gap-1 tablet:gap-2">
             {row.map((spec, index) => (
-              <Key key={index} spec={spec} shifted={shifted} onSelect={() => press(spec)} />
+              <Key key={index} spec={spec} shifted={open.shifted} onSelect={() => press(spec)} />
             ))}
           </Row>
         ))}

@@ -18,6 +18,7 @@ import { editMessage, messageOf, textBeforeCaret } from '@/lib/message/message'
 import { profileStore } from '@/lib/stores/profile'
 import { useAppStore } from '@/lib/use-app'
 import { LetterKeyboard } from './letter-keyboard'
+import { MainActionContext } from './main-action'
 import { MessageView } from './message-view'
 import { SystemTyping } from './system-typing'
 
@@ -42,7 +43,8 @@ export function TextEntry({ title, value, kind = 'words', onClose, submit }: Tex
   const [message, edit] = useReducer(editMessage, value, messageOf)
   const [onSystemKeyboard, setOnSystemKeyboard] = useState(false)
   const close = () => onClose(message.text)
-  const main = submit ?? { label: t('done'), icon: Check, onSelect: onClose }
+  const ending = submit ?? { label: t('done'), icon: Check, onSelect: onClose }
+  const main = { ...ending, onSelect: () => ending.onSelect(message.text) }
   const minor = { stacked: true, className: 'flex-1' }
 
   const field = onSystemKeyboard ? (
@@ -67,11 +69,13 @@ export function TextEntry({ title, value, kind = 'words', onClose, submit }: Tex
         />
       )}
       <View className="flex-[4]">
-        <LetterKeyboard
-          layout={layout}
-          firstPage={kind === 'digits' ? 'numbers' : 'letters'}
-          onEdit={edit}
-        />
+        <MainActionContext value={main}>
+          <LetterKeyboard
+            layout={layout}
+            firstPage={kind === 'digits' ? 'numbers' : 'letters'}
+            onEdit={edit}
+          />
+        </MainActionContext>
       </View>
       <Zone order="actions">
         <Row>
@@ -95,12 +99,7 @@ export function TextEntry({ title, value, kind = 'words', onClose, submit }: Tex
             touchOnly
             onSelect={() => setOnSystemKeyboard(true)}
           />
-          <Button
-            {...main}
-            variant="primary"
-            className="flex-[1.7]"
-            onSelect={() => main.onSelect(message.text)}
-          />
+          <Button {...main} variant="primary" className="flex-[1.7]" />
         </Row>
       </Zone>
     </Dialog>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Target } from '@/components/access/target'
 import { Zone } from '@/components/access/zone'
 import { PictureForText } from '@/components/symbols/picture-for-text'
@@ -8,9 +8,13 @@ import { Column, Row } from '@/components/ui/row'
 import { Tile } from '@/components/ui/tile'
 import { useLook } from '@/components/ui/use-look'
 import { cn } from '@/lib/cn'
+import { suggestionHeight } from '@/lib/keyboard/suggestion-height'
+import { pickingSlot } from '@/lib/prediction/forecast'
 import { SLOTS } from '@/lib/prediction/slots'
 import { predictionStore } from '@/lib/stores/prediction'
+import { profileStore } from '@/lib/stores/profile'
 import { useActions, useAppStore } from '@/lib/use-app'
+import { useForecast } from './use-forecast'
 import { useSteadySuggestions } from './use-steady-suggestions'
 
 /** What can be read in a sixth of an upright phone. */
@@ -39,6 +43,11 @@ function Slots({ before, onPick, pictures }: SuggestionRowProps) {
   const columns = uprightPhone && !pictures ? SLOTS / 2 : SLOTS
   const narrow = uprightPhone && pictures
   const suggestions = useSteadySuggestions(before, narrow ? LONGEST_NARROW_TEXT : Infinity)
+  useForecast(before, suggestions)
+  const screen = useWindowDimensions()
+  const height = useAppStore(profileStore, ({ profile }) =>
+    suggestionHeight(profile, screen.width, screen.height)
+  )
 
   function slot(place: number) {
     const suggestion = suggestions.at(place)
@@ -50,6 +59,7 @@ function Slots({ before, onPick, pictures }: SuggestionRowProps) {
         variant="tinted"
         // Heard aloud, "a" would be no different from the letter's key.
         label={label.length === 1 ? t('row.word', { word: label }) : label}
+        meaning={pickingSlot(place)}
         onSelect={() => onPick(suggestion.before)}
         className={cn('flex-1 items-center p-0.5', pictures && wide && 'flex-row pl-2')}>
         {pictures && <PictureForText text={label} size={tablet ? 40 : 26} />}
@@ -63,7 +73,7 @@ function Slots({ before, onPick, pictures }: SuggestionRowProps) {
   return (
     <Column role="group" aria-label={t('row.name')}>
       {Array.from({ length: SLOTS / columns }, (_, line) => (
-        <Row key={line} className="h-target tablet:h-20">
+        <Row key={line} style={{ height }}>
           {suggestions.length > 0 &&
             Array.from({ length: columns }, (_, column) => slot(line * columns + column))}
         </Row>

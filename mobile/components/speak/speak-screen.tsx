@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { Zone } from '@/components/access/zone'
 import { PhrasesPage } from '@/components/favourites/phrases-page'
 import { LetterKeyboard } from '@/components/keyboard/letter-keyboard'
+import { MainActionContext } from '@/components/keyboard/main-action'
 import { MessageView } from '@/components/keyboard/message-view'
 import { SuggestionRow } from '@/components/prediction/suggestion-row'
 import { Screen } from '@/components/shell/screen'
@@ -12,13 +13,14 @@ import { SymbolGrid } from '@/components/symbols/symbol-grid'
 import { Chips } from '@/components/ui/chips'
 import { useLook } from '@/components/ui/use-look'
 import { cn } from '@/lib/cn'
-import { letterLayoutFor } from '@/lib/keyboard/layouts'
+import { letterLayoutFor, ordersByFrequency } from '@/lib/keyboard/layouts'
 import { textBeforeCaret } from '@/lib/message/message'
 import { KEYBOARDS } from '@/lib/profile'
 import { messageStore } from '@/lib/stores/message'
 import { profileStore } from '@/lib/stores/profile'
 import { useActions, useAppStore, useSetting } from '@/lib/use-app'
 import { ActionRow } from './action-row'
+import { useSpeakAction } from './speak-key'
 
 const BOARDS = [...KEYBOARDS, 'phrases'] as const
 
@@ -30,6 +32,9 @@ export function SpeakScreen() {
   const [keyboard, setKeyboard] = useSetting('activeKeyboard')
   const [onPhrases, setOnPhrases] = useState(false)
   const board = onPhrases ? 'phrases' : keyboard
+  const byFrequency = useAppStore(profileStore, ({ profile }) => ordersByFrequency(profile))
+  const nameOf = (value: Board) =>
+    t(`boards.${byFrequency && value === 'qwerty' ? 'frequency' : value}`)
 
   function openBoard(next: Board) {
     setOnPhrases(next === 'phrases')
@@ -48,7 +53,7 @@ export function SpeakScreen() {
         <Zone order="switcher">
           <Chips
             label={t('keyboard')}
-            options={BOARDS.map((value) => ({ value, label: t(`boards.${value}`) }))}
+            options={BOARDS.map((value) => ({ value, label: nameOf(value) }))}
             value={board}
             onChange={openBoard}
             className={wide ? 'flex-[2]' : ''}
@@ -84,7 +89,12 @@ function Suggestions({ pictures }: { pictures: boolean }) {
 function OpenBoard({ board }: { board: Board }) {
   const { edit } = useActions(messageStore)
   const layout = useAppStore(profileStore, ({ profile }) => letterLayoutFor(profile))
+  const speak = useSpeakAction()
   if (board === 'phrases') return <PhrasesPage />
   if (board === 'symbols') return <SymbolGrid onWords={(text) => edit({ type: 'words', text })} />
-  return <LetterKeyboard key={board} layout={layout} onEdit={edit} />
+  return (
+    <MainActionContext value={speak}>
+      <LetterKeyboard key={board} layout={layout} onEdit={edit} />
+    </MainActionContext>
+  )
 }

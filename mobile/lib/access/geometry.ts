@@ -22,6 +22,10 @@ export function grown({ x, y, width, height }: Rect, byX: number, byY: number): 
   return { x: x - byX, y: y - byY, width: width + 2 * byX, height: height + 2 * byY }
 }
 
+export function overlap(a: Rect, b: Rect) {
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height
+}
+
 export function boundsOf(rects: Rect[]): Rect {
   const x = Math.min(...rects.map((rect) => rect.x))
   const y = Math.min(...rects.map((rect) => rect.y))

@@ -2,6 +2,7 @@ import type { Profile } from '@/lib/profile'
 import type { Point, PointerSample } from '@/lib/tracking/pointer-sample'
 import { distanceBetween } from './geometry'
 import { targetAt } from './hit-test'
+import { leanToLikely, weighedDwellMs } from './odds'
 import {
   EMPTY_SCENE,
   holdsUnchanged,
@@ -15,7 +16,7 @@ import { extendTrail, type Trail, valueAt } from './trail'
 
 export type PointerSettings = Pick<
   Profile,
-  'selectGesture' | 'dwellMs' | 'repeatEveryKey' | 'pointerGain'
+  'selectGesture' | 'dwellMs' | 'repeatEveryKey' | 'pointerGain' | 'pointerSource' | 'fasterTyping'
 >
 
 export type PointerState = {
@@ -101,7 +102,8 @@ function follow(state: PointerState, at: number, point: Point): PointerState {
   const { scene } = state
   const hit = targetAt(
     scene,
-    toPixels(point, scene),
+    // By the odds of the last move, so that no border passes under a resting pointer.
+    leanToLikely(state.visited, toPixels(point, scene)),
     state.current && scene.byId.get(state.current.id)
   )
   const current = overshootOf(point) <= OVERSHOOT || hit?.catchesStrayPointer ? hit : undefined
@@ -112,7 +114,7 @@ function follow(state: PointerState, at: number, point: Point): PointerState {
 
 function dwell(
   state: PointerState,
-  { at, live }: PointerSample,
+  { at, live, point }: PointerSample,
   frameMs: number,
   settings: PointerSettings
 ): Step<PointerState> {
@@ -122,9 +124,17 @@ function dwell(
   if (!current || !holdsUnchanged(state.visited, current) || (state.spent && !mayRepeat)) {
     return { state: { ...state, dweltMs: 0 } }
   }
-  const next = { ...state, dweltMs: state.dweltMs + Math.max(0, frameMs) }
+  const pace = point ? paceOf(state, current, point, settings) : 1
+  const next = { ...state, dweltMs: state.dweltMs + Math.max(0, frameMs) * pace }
   const done = live && !locked && dwellProgress(next, settings) === 1
   return done ? select(next, current, at) : { state: next }
+}
+
+/** How many times faster than usual the ring fills. A stare, which is no choice, never hurries it. */
+function paceOf(state: PointerState, target: SceneTarget, point: Point, settings: PointerSettings) {
+  const { scene, visited, spent } = state
+  if (!settings.fasterTyping || spent || visited.forecast !== scene.forecast) return 1
+  return settings.dwellMs / weighedDwellMs(scene, target, toPixels(point, scene), settings)
 }
 
 function selectByGesture(state: PointerState, { at, gesture }: PointerSample): Step<PointerState> {

@@ -3,6 +3,7 @@ import { type Rect, sameRect } from './geometry'
 import {
   buildScene,
   EMPTY_SCENE,
+  type Forecast,
   holdsUnchanged,
   type Scene,
   type SceneTarget,
@@ -32,6 +33,7 @@ export type Registry = ReturnType<typeof createRegistry>
 export function createRegistry() {
   const enrolled = new Map<string, Enrolment>()
   const covers = new Set<Enrolment['measure']>()
+  const forecasts = new Map<Forecast, string>()
   const changes = createEmitter()
   let scene = EMPTY_SCENE
 
@@ -57,6 +59,12 @@ export function createRegistry() {
         () => covers.add(measure),
         () => covers.delete(measure)
       ),
+    /** It goes past React, so that keys need not render when their chances change. */
+    foretell: (forecast: Forecast, layer: string) =>
+      whileMounted(
+        () => forecasts.set(forecast, layer),
+        () => forecasts.delete(forecast)
+      ),
     /** Gives the same object again for as long as nothing has changed. */
     measure(size: Size, topLayer: string): Scene {
       const targets = [...enrolled].flatMap(([id, { traits, zone, layer, measure }]) => {
@@ -65,6 +73,8 @@ export function createRegistry() {
       })
       const hidden = [...covers].flatMap((measure) => measure() ?? [])
       if (!matches(scene, size, targets, hidden)) scene = buildScene(size, targets, hidden)
+      const forecast = [...forecasts].find(([, layer]) => layer === topLayer)?.[0]
+      if (forecast !== scene.forecast) scene = { ...scene, forecast }
       return scene
     },
   }

@@ -25,6 +25,8 @@ export type TargetTraits = {
   repeats?: boolean
   /** A key of a keyboard, which a setting can make repeat under a resting pointer. */
   isKey?: boolean
+  /** Its name in the scene's forecast. */
+  meaning?: string
   /** The highlight goes straight to it when it appears. */
   urgent?: boolean
   /** Lies over other targets. */
@@ -41,6 +43,9 @@ export type Row = { key: string; targets: SceneTarget[] }
 
 export type Size = { width: number; height: number }
 
+/** The chance that the target with this meaning is the next one wanted, if that is known. */
+export type Forecast = (meaning: string) => number | undefined
+
 /** Everything that can be selected at one moment. */
 export type Scene = Size & {
   targets: SceneTarget[]
@@ -48,6 +53,7 @@ export type Scene = Size & {
   rows: Row[]
   /** Areas where something hides the targets that do not float. */
   covers: Rect[]
+  forecast?: Forecast
 }
 
 /** What a machine gives back for each event. */
@@ -83,7 +89,7 @@ export function linesOf(targets: SceneTarget[]): SceneTarget[][] {
   return lines.map((line) => line.sort((a, b) => a.rect.x - b.rect.x))
 }
 
-function sitLevel(a: Rect, b: Rect) {
+export function sitLevel(a: Rect, b: Rect) {
   return Math.abs(centreOf(a).y - centreOf(b).y) < Math.min(a.height, b.height) / 2
 }
 

@@ -5,6 +5,19 @@ export const QWERTY_ROWS = ['qwertyuiop', "asdfghjkl'", 'zxcvbnm']
 export const ABC_ROWS = ['abcdef', 'ghijkl', 'mnopqr', 'stuvwx', 'yz']
 const WIDE_ABC_ROWS = ['abcdefghi', 'jklmnopqr', "stuvwxyz'"]
 
+/**
+ * Characters by how often they are typed when suggestions are taken, which favours those that start
+ * words. The rare ones share a key, and those after the 26th are left off an upright phone.
+ */
+const BY_FREQUENCY: Record<Language, { common: string; rare: string }> = {
+  en: { common: "tawocihsedrlpmnbgfu yv?k'.,!-", rare: 'jqxz' },
+  es: { common: "eascoptlrnimdu hvbqgfyjéáñí?'", rare: 'kwxz' },
+  fr: { common: "aeplscortnmdiuv'féq jbhgàyç?.", rare: 'kwxz' },
+  de: { common: "easidwnrhgmltubkofcv zpäüjß?'", rare: 'öqxy' },
+}
+const FREQUENCY_GRID = { narrow: { rows: 5, columns: 6 }, wide: { rows: 4, columns: 9 } }
+const BACKSPACE_RANK = 20
+
 export const ACCENTED_LETTERS: Record<Language, string> = {
   en: 'éèêëáàâäíïóôöúüñç',
   es: 'áéíóúüñ¿¡',
@@ -31,6 +44,8 @@ export type KeySpec = { width: number } & (
   | { kind: 'character'; text: string }
   | { kind: 'edit'; name: EditKeyName }
   | { kind: 'shift' }
+  /** The main action of the screen or dialog, such as Speak. */
+  | { kind: 'finish' }
   | { kind: 'page'; page: PageName }
   /** Opens a page of just these characters. */
   | { kind: 'group'; characters: string }
@@ -39,14 +54,20 @@ export type KeySpec = { width: number } & (
 /** `oneShot`: typing a character returns to the letters. */
 export type KeyPage = { rows: KeySpec[][]; oneShot?: boolean }
 
-export type LetterLayout = 'qwerty' | 'abc' | 'largeAbc'
+export type LetterLayout = 'qwerty' | 'frequency' | 'abc' | 'largeAbc'
 
 export type LayoutChoice = { layout: LetterLayout; language: Language; wide: boolean }
 
 /** Someone who writes with symbols gets ABC order where only letters will do. */
-export function letterLayoutFor({ activeKeyboard, largeKeys }: Profile): LetterLayout {
-  if (activeKeyboard === 'qwerty') return 'qwerty'
-  return largeKeys ? 'largeAbc' : 'abc'
+export function letterLayoutFor(profile: Profile): LetterLayout {
+  if (profile.activeKeyboard === 'qwerty')
+    return ordersByFrequency(profile) ? 'frequency' : 'qwerty'
+  return profile.largeKeys ? 'largeAbc' : 'abc'
+}
+
+/** It takes QWERTY's place only, so that a familiar order stays within the communicator's reach. */
+export function ordersByFrequency({ fasterTyping, accessMethod }: Profile) {
+  return fasterTyping && (accessMethod === 'switch' || accessMethod === 'swipe')
 }
 
 export function keyPage(name: PageName, choice: LayoutChoice): KeyPage {
@@ -75,7 +96,8 @@ export function groupPage(text: string): KeyPage {
   return { rows: [...rows.map(characters), [page('letters'), shift()]], oneShot: true }
 }
 
-function letters({ layout, wide }: LayoutChoice): KeySpec[][] {
+function letters({ layout, language, wide }: LayoutChoice): KeySpec[][] {
+  if (layout === 'frequency') return byFrequency(language, wide)
   if (layout === 'qwerty') {
     const [top, home, bottom] = QWERTY_ROWS.map(characters)
     return [top, home, [shift(1.5), ...bottom, edit('backspace', 1.5)], spaceRow('numbers')]
@@ -91,6 +113,26 @@ function letters({ layout, wide }: LayoutChoice): KeySpec[][] {
   }
   const rows = ABC_ROWS.map(characters)
   return [...rows.slice(0, -1), [...rows[4], edit('space', 2), edit('backspace'), page('numbers')]]
+}
+
+/** A scan takes a step for each row down and each key along, so the keys fill the diagonals. */
+function byFrequency(language: Language, wide: boolean) {
+  const { common, rare } = BY_FREQUENCY[language]
+  const { rows, columns } = FREQUENCY_GRID[wide ? 'wide' : 'narrow']
+  const last = [group(rare), ...(wide ? [shift(), page('accents'), page('editing')] : [])]
+  const keys: KeySpec[] = [
+    { kind: 'finish', width: 1 },
+    ...[...common].flatMap((text) => (text === ' ' ? edit('space') : characters(text))),
+  ]
+  keys.splice(BACKSPACE_RANK, 0, edit('backspace'))
+  keys.splice(rows * columns - last.length - 1, Infinity, ...last, page('numbers'))
+
+  const grid = Array.from({ length: rows }, (): KeySpec[] => [])
+  for (let steps = 0; keys.length > 0; steps++) {
+    const unfilled = grid.slice(0, steps + 1).filter((row) => row.length < columns)
+    for (const row of unfilled) row.push(...keys.splice(0, 1))
+  }
+  return grid
 }
 
 function numbers({ layout, wide }: LayoutChoice): KeySpec[][] {

@@ -12,6 +12,7 @@ import { present, type Suggestion } from './suggestion'
 import { BOUNDARY, splitAtCaret, type Word, wordOf } from './text'
 
 const START = wordOf(BOUNDARY)
+const END = START
 const LONGEST_HISTORY = 4
 /** Once this many words match an old message, more would not make it any surer. */
 const WORDS_THAT_TELL = 6
@@ -68,15 +69,25 @@ export function createPredictor(model: Model) {
       return offers
     },
 
-    /** The chance of each of a to z and the space coming next. An accented letter counts as its base. */
+    /**
+     * The chance of each of a to z, the space and the sentence's end coming next. An accented letter
+     * counts as its base. It is empty inside a word that nothing knows.
+     */
     nextCharacters(before: string): Map<string, number> {
       const { sentence, typed } = read(before)
       const { scoreOf, scoreUnder } = rank(sentence)
-      const scores = [...LETTERS.map((letter) => scoreUnder(typed.key + letter)), scoreOf(typed)]
-      const total = scores.reduce((sum, score) => sum + score, 0)
-      return new Map(
-        scores.map((score, at) => [LETTERS[at] ?? ' ', total ? score / total : 1 / scores.length])
-      )
+      const whole = typed.text ? scoreOf(typed) : 0
+      const afterWhole = rank([...sentence, typed])
+      const ending = typed.text
+        ? (whole * afterWhole.scoreOf(END)) / afterWhole.total
+        : scoreOf(END)
+      const scores = [
+        ...LETTERS.map((next) => ({ next, score: scoreUnder(typed.key + next) })),
+        { next: ' ', score: whole && whole - ending },
+        { next: BOUNDARY, score: ending },
+      ]
+      const total = sumOfScores(scores)
+      return new Map(total > 0 ? scores.map(({ next, score }) => [next, score / total]) : [])
     },
 
     learn(lesson: Lesson) {

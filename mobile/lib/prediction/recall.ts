@@ -1,7 +1,7 @@
 import type { Typing } from './candidates'
 import { type Candidate, SLOTS } from './slots'
 import { Tally } from './tally'
-import { phraseOf, textFromWord, type Word } from './text'
+import { initialsOf, phraseOf, textFromWord, type Word } from './text'
 
 /** Most messages are never said again, but one that has been repeated probably will be. */
 const WEIGHT = { saidOnce: 0.012, saidOnceByInitials: 0.1, eachRepeat: 0.3 }
@@ -20,7 +20,7 @@ export function createRecall(mayOffer: (message: Word) => boolean = () => true) 
       const isNew = byStart.amountOf(message) === 0
       const weight = (once: number) =>
         (uses - 1) * WEIGHT.eachRepeat + (isNew ? once : WEIGHT.eachRepeat)
-      const initials = message.key.replace(/(\S)\S* ?/g, '$1')
+      const initials = initialsOf(message.key)
       byStart.add(message, weight(WEIGHT.saidOnce))
       byInitials.add({ ...message, key: initials }, weight(WEIGHT.saidOnceByInitials))
       totalUses += uses

@@ -48,6 +48,10 @@ export function searchKey(text: string) {
     .replace(/[ßœæ]/g, (ligature) => LIGATURES[ligature])
 }
 
+export function initialsOf(words: string) {
+  return words.replace(/(\S)\S* ?/g, '$1')
+}
+
 export function capitalise(word: string) {
   return word.charAt(0).toUpperCase() + word.slice(1)
 }

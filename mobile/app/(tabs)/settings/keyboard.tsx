@@ -8,6 +8,7 @@ export default function KeyboardSettings() {
   const wording = useWording()
   return (
     <SettingsPage title={t('topics.keyboard.title')}>
+      <SettingToggle {...wording('fasterTyping')} />
       <SettingToggle {...wording('largeKeys')} />
     </SettingsPage>
   )

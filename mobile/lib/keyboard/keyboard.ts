@@ -1,0 +1,67 @@
+import type { TargetTraits } from '@/lib/access/scene'
+import type { Edit } from '@/lib/message/message'
+import { FINISHING } from '@/lib/prediction/forecast'
+import {
+  EDIT_KEYS,
+  type EditKeyName,
+  groupPage,
+  keyPage,
+  type KeySpec,
+  type LayoutChoice,
+  type PageName,
+} from './layouts'
+
+const REPEATING: EditKeyName[] = ['backspace', 'left', 'right', 'wordLeft', 'wordRight']
+
+export type KeyboardState = { page: PageName; group?: string; shifted: boolean }
+
+export function openPage({ page, group }: KeyboardState, choice: LayoutChoice) {
+  return group ? groupPage(group) : keyPage(page, choice)
+}
+
+/** Gives the same state back when no key changes, so that nothing renders again. */
+export function pressKey(
+  state: KeyboardState,
+  spec: KeySpec,
+  choice: LayoutChoice
+): { state: KeyboardState; edit?: Edit } {
+  const { page, group, shifted } = state
+  switch (spec.kind) {
+    case 'finish':
+      return { state }
+    case 'edit':
+      return { state, edit: EDIT_KEYS[spec.name] }
+    case 'shift':
+      return { state: { ...state, shifted: !shifted } }
+    case 'page':
+      return { state: { page: spec.page, shifted } }
+    case 'group':
+      return { state: { ...state, group: spec.characters } }
+    case 'character': {
+      const edit: Edit = { type: 'type', text: shownCharacter(spec.text, shifted) }
+      if (openPage(state, choice).oneShot) {
+        return { state: { page: group ? page : 'letters', shifted: false }, edit }
+      }
+      return { state: shifted ? { ...state, shifted: false } : state, edit }
+    }
+  }
+}
+
+export function shownCharacter(text: string, shifted: boolean) {
+  return shifted && text !== 'ß' ? text.toUpperCase() : text
+}
+
+export function traitsOf(spec: KeySpec): Omit<TargetTraits, 'label'> {
+  return {
+    isKey: spec.kind !== 'shift' && spec.kind !== 'finish',
+    repeats: spec.kind === 'edit' && REPEATING.includes(spec.name),
+    meaning: meaningOf(spec),
+  }
+}
+
+function meaningOf(spec: KeySpec) {
+  if (spec.kind === 'character') return spec.text
+  if (spec.kind === 'group') return spec.characters
+  if (spec.kind === 'finish') return FINISHING
+  return spec.kind === 'edit' && spec.name === 'space' ? ' ' : undefined
+}
