@@ -9,10 +9,18 @@ test('a household links a Home Assistant, commands it, and is told when it is re
   home.set('cover.bed_head', 'open', { current_position: 20 })
   const relay = await startDevRelay({ provider: createTestAssistant() })
   onTestFinished(relay.close)
-  const http = axios.create({ baseURL: relay.url, proxy: false, maxRedirects: 0, validateStatus: null })
+  const http = axios.create({
+    baseURL: relay.url,
+    proxy: false,
+    maxRedirects: 0,
+    validateStatus: null,
+  })
 
   const { code, linkToken } = (await http.post('/assistant/link')).data
-  const { headers } = await http.post('/link/home', new URLSearchParams({ code, address: home.origin }))
+  const { headers } = await http.post(
+    '/link/home',
+    new URLSearchParams({ code, address: home.origin })
+  )
   const signIn = new URL(headers.location).searchParams
   await http.get(signIn.get('redirect_uri'), {
     params: { code: '<CODE_1>', state: signIn.get('state') },
