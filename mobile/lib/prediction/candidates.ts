@@ -75,13 +75,11 @@ export function nextWords(whole: Word, typing: Typing) {
 export function customEntries(custom: Tally, { typed, interestIn }: Typing): Candidate[] {
   if (!typed.key) return []
   const score = Math.min(CUSTOM_SCORE.each, CUSTOM_SCORE.together / custom.total)
-  return custom
-    .largest(typed.key, FIRST_WORDS)
-    .map(({ word: { text, identity } }) => ({
-      text,
-      identity,
-      score: score * interestIn(identity),
-    }))
+  return custom.largest(typed.key, FIRST_WORDS).map(({ word: { text, identity } }) => ({
+    text,
+    identity,
+    score: score * interestIn(identity),
+  }))
 }
 
 export function sumOfScores(scored: { score: number }[]) {
@@ -109,7 +107,7 @@ function likelihoodOfMarks(typed: Word, word: Word) {
   return typed.identity === typed.key ? LIKELIHOOD.markLeftOut : LIKELIHOOD.wrongMark
 }
 
-function runOf(words: Word[], score: number): Run {
+export function runOf(words: Word[], score: number): Run {
   const text = words.map((word) => word.text).join(' ')
   return { words, text, identity: words.map((word) => word.identity).join(' '), score }
 }

@@ -1,5 +1,6 @@
 import { QWERTY_ROWS } from '@/lib/keyboard/layouts'
 import { completions, customEntries, longerRuns, nextWords, sumOfScores } from './candidates'
+import { createInitialsExpander } from './initials'
 import { type Lesson, LONGEST_RECALLED_MESSAGE } from './lesson'
 import type { Model } from './model'
 import { createOwnWords } from './own-words'
@@ -7,7 +8,7 @@ import { createPassedOver } from './passed-over'
 import { rankAfter } from './ranking'
 import { createRecall } from './recall'
 import { neighboursOn } from './slips'
-import { fillSlots } from './slots'
+import { fillSlots, SLOTS } from './slots'
 import { present, type Suggestion } from './suggestion'
 import { BOUNDARY, splitAtCaret, type Word, wordOf } from './text'
 
@@ -32,6 +33,8 @@ export function createPredictor(model: Model) {
   const rank = (sentence: Word[]) =>
     rankAfter([START, ...sentence].slice(-LONGEST_HISTORY), model, own)
 
+  let expandInitials = createInitialsExpander(rank)
+
   const chanceOfStart = (sentence: Word[]) =>
     sentence.slice(0, WORDS_THAT_TELL).reduce((chance, word, at) => {
       const { scoreOf, total } = rank(sentence.slice(0, at))
@@ -55,6 +58,7 @@ export function createPredictor(model: Model) {
         ),
         ...customEntries(own.custom(), typing),
         ...following,
+        ...(sentence.length === 0 ? expandInitials(typed, runs[SLOTS - 1]?.score ?? 0) : []),
       ].filter(({ text }) => text !== typed.text)
 
       const candidates = [...others, ...runs, ...longerRuns([...runs, ...following], typing)]
@@ -92,6 +96,7 @@ export function createPredictor(model: Model) {
 
     learn(lesson: Lesson) {
       own.learn(lesson)
+      expandInitials = createInitialsExpander(rank)
       for (const { text, count } of lesson.messages) spoken.add(text, count)
     },
     setCustomWords: own.setCustom,
