@@ -104,7 +104,9 @@ function afterElision({ typed, ranking }: Typing): Scored[] {
 
 function likelihoodOfMarks(typed: Word, word: Word) {
   if (word.identity.startsWith(typed.identity)) return 1
-  return typed.identity === typed.key ? LIKELIHOOD.markLeftOut : LIKELIHOOD.wrongMark
+  if (typed.identity !== typed.key) return LIKELIHOOD.wrongMark
+  // This is the last chance to mend the word, since no further letter will bring it up.
+  return word.key === typed.key ? 1 : LIKELIHOOD.markLeftOut
 }
 
 export function runOf(words: Word[], score: number): Run {

@@ -35,9 +35,7 @@ export class Tally implements Amounts {
     this.words[at] = word
     this.amounts[at] = amount
     this.leaders = undefined
-    if (this.size === WORTH_AN_INDEX) {
-      this.index ??= new Map(this.words.map(({ identity }, at) => [identity, this.amounts[at]]))
-    }
+    if (this.size === WORTH_AN_INDEX && !this.index) this.buildIndex()
     this.index?.set(word.identity, amount)
   }
 
@@ -48,6 +46,8 @@ export class Tally implements Amounts {
   scale(factor: number) {
     this.amounts = this.amounts.map((amount) => amount * factor)
     this.total *= factor
+    this.leaders = undefined
+    if (this.index) this.buildIndex()
   }
 
   amountOf(word: Word) {
@@ -70,6 +70,10 @@ export class Tally implements Amounts {
     const largest = places.map((at) => ({ word: this.words[at], score: this.amounts[at] }))
     if (!prefix) this.leaders = largest
     return largest
+  }
+
+  private buildIndex() {
+    this.index = new Map(this.words.map(({ identity }, at) => [identity, this.amounts[at]]))
   }
 
   private span(prefix: string) {
