@@ -7,6 +7,7 @@ import ChevronsLeft from 'lucide-react-native/icons/chevrons-left'
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right'
 import Delete from 'lucide-react-native/icons/delete'
 import Scissors from 'lucide-react-native/icons/scissors'
+import Space from 'lucide-react-native/icons/space'
 import TextCursor from 'lucide-react-native/icons/text-cursor'
 import { useContext } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -63,7 +64,7 @@ export function Key({ spec, shifted, onSelect }: KeyProps) {
       const half = Math.ceil(shown.length / 2)
       return (
         <Tile {...key} label={shown.join(' ')}>
-          <FitText fill centred size={letterSize + 6}>
+          <FitText fill centred size={half > 2 ? letterSize + 6 : letterSize - 4}>
             {`${shown.slice(0, half).join(' ')}\n${shown.slice(half).join(' ')}`}
           </FitText>
         </Tile>
@@ -83,6 +84,9 @@ export function Key({ spec, shifted, onSelect }: KeyProps) {
         />
       )
     case 'edit':
+      if (spec.name === 'space' && spec.width === 1) {
+        return <Button {...key} label={t('keys.space')} icon={Space} iconOnly />
+      }
       return (
         <Button
           {...key}

@@ -10,6 +10,8 @@ const WORDS_TRIED = 6
 const LIKELIHOOD = { initials: 0.02, unfinished: 0.02 }
 /** No expansion scores more, so a row that is full of better words needs no search. */
 const BEST_POSSIBLE = 0.00005
+/** Below this an expansion is word salad, which a name being typed should not bring up. */
+const LEAST_SENSIBLE = 2e-10
 const END = wordOf(BOUNDARY)
 
 type Path = { words: Word[]; score: number; next: Ranking }
@@ -29,6 +31,7 @@ export function createInitialsExpander(rank: (sentence: Word[]) => Ranking) {
           score: (score * found.score) / next.total,
         }))
       )
+      .filter(({ score }) => score > LEAST_SENSIBLE)
       .sort(byScore)
       .slice(0, PATHS_KEPT)
       .map((path) => ({ ...path, next: rank(path.words) }))

@@ -82,9 +82,8 @@ export function createPredictor(model: Model) {
       const { scoreOf, scoreUnder } = rank(sentence)
       const whole = typed.text ? scoreOf(typed) : 0
       const afterWhole = rank([...sentence, typed])
-      const ending = typed.text
-        ? (whole * afterWhole.scoreOf(END)) / afterWhole.total
-        : scoreOf(END)
+      const endingNow = sentence.length > 0 ? scoreOf(END) : 0
+      const ending = typed.text ? (whole * afterWhole.scoreOf(END)) / afterWhole.total : endingNow
       const scores = [
         ...LETTERS.map((next) => ({ next, score: scoreUnder(typed.key + next) })),
         { next: ' ', score: whole && whole - ending },
