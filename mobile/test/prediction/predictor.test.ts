@@ -1,0 +1,149 @@
+import fc from 'fast-check'
+import { describe, expect, test } from 'vitest'
+import { ABC_ROWS } from '@/lib/keyboard/layouts'
+import { lessonFrom } from '@/lib/prediction/lesson'
+import { openModel } from '@/lib/prediction/model'
+import { createPredictor } from '@/lib/prediction/predictor'
+import type { Language } from '@/lib/profile'
+import { readModel } from '@/scripts/read-model'
+
+function start(language: Language = 'en') {
+  const predictor = createPredictor(openModel(readModel(language)))
+  return {
+    ...predictor,
+    labels: (text: string) => predictor.suggest(text).map(({ label }) => label),
+    results: (text: string) => predictor.suggest(text).map(({ before }) => before),
+    say(text: string, times = 1) {
+      for (let time = 0; time < times; time++) predictor.learn(lessonFrom(text, 1000 * time))
+    },
+  }
+}
+
+describe('words', () => {
+  test('after "I want" five times, "want" comes first for "I"', () => {
+    const { labels, suggest, say } = start()
+    expect(labels('I')[0]).not.toBe('want')
+    say('I want', 5)
+    suggest('')
+    expect(suggest('I')[0]).toMatchObject({ label: 'want', before: 'I want ' })
+  })
+
+  test.each([
+    ['en', 'see you on mond', 'see you on Monday '],
+    ['en', 'Plea', 'Please '],
+    ['en', 'i dont', "i don't "],
+    ['en', 'I need my bip', 'I need my BiPAP '],
+    ['en', 'I am thitst', 'I am thirsty '],
+    ['en', 'yes,', 'yes, I '],
+    ['es', 'esta', 'está '],
+    ['fr', 'jai', "j'ai "],
+    ['de', 'auf der strass', 'auf der Straße '],
+  ] as const)('in %s, "%s" leads to "%s"', (language, typed, result) => {
+    expect(start(language).results(typed)).toContain(result)
+  })
+
+  test('"está" is still offered when "esta" was typed past it, and English is not', () => {
+    const { labels } = start('es')
+    for (const typed of ['', 'e', 'es', 'est']) labels(typed)
+    expect(labels('esta')).toContain('está')
+    expect(start('en').labels('estab')).toContain('established')
+    expect(labels('estab')).not.toContain('established')
+  })
+
+  test('a slip is a neighbour on the keyboard in use', () => {
+    const { labels, setKeyRows } = start()
+    expect(labels('I am thirtt')).not.toContain('thirsty')
+    setKeyRows(ABC_ROWS)
+    expect(labels('I am thirtt')).toContain('thirsty')
+  })
+
+  test('a word that was typed past gives up its slot', () => {
+    expect(start().labels('I want to b')).toContain('be')
+    const { labels } = start()
+    expect(labels('I want to ')).toContain('be')
+    expect(labels('I want to b')).not.toContain('be')
+    expect(labels('I want to ')).toContain('be')
+  })
+
+  test('an unknown word is offered once it has been spoken twice, so a typo is not', () => {
+    const { labels, say } = start()
+    const offered = () => ['call ', 'call zorb', 'cz'].flatMap(labels).join()
+    say('call Zorblin')
+    expect(offered()).not.toMatch(/zorblin/i)
+    say('call Zorblin')
+    expect(labels('call zorb')).toContain('Zorblin')
+  })
+
+  test('a custom word is offered at once, and no longer when it is removed', () => {
+    const { labels, setCustomWords } = start()
+    setCustomWords(['Dr Okafor'])
+    expect(labels('ask d')).toContain('Dr Okafor')
+    setCustomWords([])
+    expect(labels('ask d')).not.toContain('Dr Okafor')
+  })
+
+  test('swearing waits until it is spoken, but words for the body and for abuse do not', () => {
+    const { labels, say } = start()
+    expect([...labels('my vagi'), ...labels('I was rap')]).toEqual(
+      expect.arrayContaining(['vagina', 'raped'])
+    )
+    expect([...labels('oh shi'), ...labels('wtf')].join(' ')).not.toMatch(/shit|fuck/)
+    say('oh shit')
+    expect(labels('oh shi')).toContain('shit')
+  })
+})
+
+describe('whole messages', () => {
+  const MESSAGE = 'Put the green cushion behind my back, please.'
+
+  test.each(['put the gr', 'ptgc'])('one said before comes back for "%s"', (typed) => {
+    const { results, say } = start()
+    expect(results(typed)).not.toContain(`${MESSAGE} `)
+    say(MESSAGE)
+    expect(results(typed).map((text) => text.toLowerCase())).toContain(`${MESSAGE.toLowerCase()} `)
+  })
+
+  test('a favourite comes first for its initials, until it is deleted', () => {
+    const { results, setFavourites } = start()
+    setFavourites([{ text: 'I need wool', useCount: 0 }])
+    expect(results('inw')[0]).toBe('I need wool ')
+    setFavourites([])
+    expect(results('inw')).not.toContain('I need wool ')
+  })
+
+  test.each([
+    ['cyhm', 'can you help me '],
+    ['Wtii', 'What time is it '],
+    ['Thanks. iwtgh', 'Thanks. I want to go home '],
+  ])('"%s" expands to "%s", which was never said', (typed, result) => {
+    expect(start().results(typed)[0]).toBe(result)
+  })
+
+  test('letters that are the initials of nothing sensible bring nothing', () => {
+    expect(start('fr').labels('iwtgh')).toEqual([])
+  })
+
+  test('initials take no slot from likely words', () => {
+    for (const label of start().labels('th')) expect(label).toMatch(/^th/)
+  })
+})
+
+test('any text gets at most six different suggestions, and the same ones when asked again', () => {
+  const { suggest, nextCharacters, say } = start()
+  say("I can't find the café. ¿Qué?", 2)
+  const text = fc.string({ unit: fc.constantFrom(..."aeinostcIß '’.,¿é3😀"), maxLength: 14 })
+  fc.assert(
+    fc.property(text, (before) => {
+      const row = suggest(before)
+      expect(new Set(row.map((one) => one.before)).size).toBe(row.length)
+      expect(row.length).toBeLessThanOrEqual(6)
+      expect(suggest(before)).toEqual(row)
+      const chances = [...nextCharacters(before).values()]
+      if (chances.length > 0) expect(chances.reduce((sum, one) => sum + one)).toBeCloseTo(1)
+      for (const chance of [...chances, ...row.map(({ probability }) => probability)]) {
+        expect(chance).toBeGreaterThanOrEqual(0)
+      }
+    }),
+    { seed: 1, numRuns: 600 }
+  )
+})
