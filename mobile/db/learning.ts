@@ -18,6 +18,8 @@ import { addNGrams, deleteAllNGrams, deleteNGramsWith, listNGrams } from './ngra
 const ROWS_A_PAGE = 500
 const MESSAGES_A_PAGE = 100
 const RECALLED_MESSAGES = 5000
+/** Past this the rarest stay in storage, where they go on being counted. */
+const NGRAMS_IN_MEMORY = 150_000
 
 export async function saveLesson(db: Db, language: Language, { words, ngrams, messages }: Lesson) {
   const inLanguage = <Row>(row: Row) => ({ ...row, language })
@@ -35,9 +37,10 @@ export async function readLessons(db: Db, language: Language, take: (lesson: Les
     page({ words })
   } while (words.length === ROWS_A_PAGE)
 
+  const floor = await findCountFloor(db, language, NGRAMS_IN_MEMORY)
   let ngrams: NGram[] = []
   do {
-    ngrams = await listNGrams(db, language, ROWS_A_PAGE, ngrams.at(-1))
+    ngrams = await listNGrams(db, language, ROWS_A_PAGE, ngrams.at(-1), floor)
     page({ ngrams })
   } while (ngrams.length === ROWS_A_PAGE)
 

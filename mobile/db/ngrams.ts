@@ -18,12 +18,23 @@ export const ngramRowSchema = z.object({
 
 export type NGramRow = z.infer<typeof ngramRowSchema>
 
-/** The page that follows `after`, in alphabetical order. */
-export function listNGrams(db: Db, language: Language, limit: number, after?: NGram) {
+/** The lowest count that no more than `most` rows are above. */
+export async function findCountFloor(db: Db, language: Language, most: number) {
+  for (let floor = 0; ; floor++) {
+    const surplus = await db.getFirstAsync(
+      'SELECT 1 FROM ngrams WHERE language = ? AND count > ? LIMIT 1 OFFSET ?',
+      [language, floor, most]
+    )
+    if (!surplus) return floor
+  }
+}
+
+/** The page that follows `after`, in alphabetical order, of those with a count above `floor`. */
+export function listNGrams(db: Db, language: Language, limit: number, after?: NGram, floor = 0) {
   return db.getAllAsync<NGram>(
     `SELECT context, next, count FROM ngrams WHERE language = ? AND (context, next) > (?, ?)
-     ORDER BY context, next LIMIT ?`,
-    [language, after?.context ?? '', after?.next ?? '', limit]
+     AND count > ? ORDER BY context, next LIMIT ?`,
+    [language, after?.context ?? '', after?.next ?? '', floor, limit]
   )
 }
 

@@ -9,7 +9,6 @@ import { FitText } from '@/components/ui/fit-text'
 import { PagedStack } from '@/components/ui/paged-stack'
 import { StatusStrip } from '@/components/ui/status-strip'
 import { type Counts, type Found, summarise } from '@/lib/import/found'
-import { SYMBOL_LIMITS } from '@/lib/symbols/tile'
 
 type FoundDialogProps = {
   found: Found
@@ -20,8 +19,6 @@ type FoundDialogProps = {
 export function FoundDialog({ found, onAccept, onClose }: FoundDialogProps) {
   const { t } = useTranslation(['backup', 'common'])
   const { subject, counts, leftOut } = useMemo(() => summarise(found), [found])
-  const fitsOnTiles =
-    found.kind === 'list' && found.entries.every((entry) => entry.length <= SYMBOL_LIMITS.label)
 
   return (
     <Dialog
@@ -31,7 +28,7 @@ export function FoundDialog({ found, onAccept, onClose }: FoundDialogProps) {
       actions={
         <>
           <Button label={t('common:cancel')} onSelect={onClose} className="flex-1" />
-          {fitsOnTiles && (
+          {found.kind === 'list' && (
             <Button
               label={t('list.asTiles')}
               onSelect={() => onAccept({ listAsTiles: true })}

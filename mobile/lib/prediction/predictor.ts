@@ -19,6 +19,8 @@ const LONGEST_HISTORY = 4
 const WORDS_THAT_TELL = 6
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz']
 
+type Favourite = { text: string; useCount: number }
+
 export type Predictor = ReturnType<typeof createPredictor>
 
 export function createPredictor(model: Model) {
@@ -28,6 +30,7 @@ export function createPredictor(model: Model) {
     identity.split(' ').every((word) => own.offered(wordOf(word)))
   )
   let favourites = createRecall()
+  let counted: Favourite[] = []
   let neighbours = neighboursOn(QWERTY_ROWS)
 
   const rank = (sentence: Word[]) =>
@@ -99,10 +102,15 @@ export function createPredictor(model: Model) {
       for (const { text, count } of lesson.messages) spoken.add(text, count)
     },
     setCustomWords: own.setCustom,
-    setFavourites(phrases: { text: string; useCount: number }[]) {
-      favourites = createRecall()
-      // Saving a phrase says as much as having repeated it.
-      for (const { text, useCount } of phrases) favourites.add(text, 2 + useCount)
+    setFavourites(phrases: Favourite[]) {
+      const onlyGrown = counted.every(({ text }, at) => text === phrases[at]?.text)
+      if (!onlyGrown) [favourites, counted] = [createRecall(), []]
+      phrases.forEach(({ text, useCount }, at) => {
+        // Saving a phrase says as much as having repeated it.
+        const uses = at in counted ? useCount - counted[at].useCount : 2 + useCount
+        if (uses > 0) favourites.add(text, uses)
+      })
+      counted = phrases
     },
     setKeyRows: (rows: string[]) => void (neighbours = neighboursOn(rows)),
   }

@@ -29,6 +29,7 @@ type PredictionState = Pick<Predictor, 'suggest' | 'nextCharacters'> & {
   clearLearning(): Promise<boolean>
 }
 
+const LESSONS_WAIT_MS = 50
 const NO_PREDICTIONS = { suggest: () => [], nextCharacters: () => new Map() }
 
 export const predictionStore = defineStore<PredictionState, { models: Models }>(
@@ -65,11 +66,16 @@ export const predictionStore = defineStore<PredictionState, { models: Models }>(
     async function load() {
       const { language } = profiles.getState().profile
       const predictor = createPredictor(openModel(await app.services.models.read(language)))
-      // Without storage the bundled model still serves.
+      function serve() {
+        if (language !== profiles.getState().profile.language) return
+        loaded = { language, predictor }
+        for (const follow of [followWords, followPhrases, followKeyboard]) change(follow)
+      }
+      // The bundled model serves while years of lessons are read, and without storage at all.
+      const patience = setTimeout(serve, LESSONS_WAIT_MS)
       await readLessons(app.db, language, predictor.learn).catch(storageFailed)
-      if (language !== profiles.getState().profile.language) return
-      loaded = { language, predictor }
-      for (const follow of [followWords, followPhrases, followKeyboard]) change(follow)
+      clearTimeout(patience)
+      serve()
     }
 
     const reload = () => inTurn(load).catch(() => unload('failed'))

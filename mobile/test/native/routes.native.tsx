@@ -30,7 +30,7 @@ const ROUTES = {
   assistant: 'Link your assistant',
   home: 'Link your assistant',
   plan: 'Lifetime plan',
-  'settings/index': 'Supporter lock',
+  'settings/index': 'Access method',
   'settings/about': 'Call is no medical alarm',
   'settings/access': 'Head or gaze',
   'settings/assistant': 'Relay address',
