@@ -15,7 +15,7 @@ export function Drawer({ children }: { children: ReactNode }) {
         testID="dev-drawer"
         onPress={() => setOpen(true)}
         style={{ top }}
-        className="absolute left-28 rounded-b-md bg-muted px-3 text-[10px] font-semibold leading-[14px] text-page">
+        className="absolute left-20 rounded-b-md bg-muted px-1 text-[10px] font-semibold leading-[14px] text-page">
         DEV
       </Text>
     )
