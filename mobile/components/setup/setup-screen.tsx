@@ -35,7 +35,7 @@ export function SetupScreen() {
   return (
     <Screen title="Glancewell" headline={<Brand />}>
       <View
-        className={cn('w-full max-w-3xl flex-1 gap-3 self-center', short && 'max-w-none flex-row')}>
+        className={cn('w-full max-w-3xl flex-1 gap-3 self-center', short && 'max-w-full flex-row')}>
         <View className={cn('gap-1 px-1 tablet:py-5', short && 'w-1/3')}>
           <Text variant="caption">{t('step', { step: index + 1, steps: STEPS.length })}</Text>
           <FitText role="heading" variant="display" lines={short ? 4 : 2}>
