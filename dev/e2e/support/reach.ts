@@ -67,10 +67,10 @@ export async function unreachableControls({ page }: App) {
  */
 function selectEach({ method, controls }) {
   const store = glancewell.accessStore
-  const { send, select, onFeedback, registry, mode } = store.getState()
+  const { send, select, onFeedback, registry } = store.getState()
   const { dwellMs, scanMs, advanceKey, selectKey } = glancewell.profile().profile
-  // With no depth camera, or no permission to use it, there is no pointer to try.
-  if (method === 'dwell' && mode !== 'pointer') return []
+  const { noDepthCamera, permissionDenied } = glancewell.face.switches.getState()
+  if (method === 'dwell' && (noDepthCamera || permissionDenied)) return []
 
   const realNow = performance.now
   let now = performance.now()

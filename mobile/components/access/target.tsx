@@ -1,4 +1,4 @@
-import { useContext, useEffectEvent, useId, useLayoutEffect, useRef, useState } from 'react'
+import { useId, useRef, useState } from 'react'
 import { View, type ViewProps } from 'react-native'
 import type { SelectedVia } from '@/lib/access/registry'
 import type { TargetTraits } from '@/lib/access/scene'
@@ -6,9 +6,8 @@ import { cn } from '@/lib/cn'
 import { accessStore } from '@/lib/stores/access'
 import { noticeStore } from '@/lib/stores/notices'
 import { useApp } from '@/lib/use-app'
-import { rectOf } from './rect-of'
+import { Enrolment } from './enrolment'
 import { useFinger } from './use-finger'
-import { LayerContext, ZoneContext } from './zone'
 
 export type TargetProps = TargetTraits &
   Pick<ViewProps, 'children' | 'className' | 'style' | 'testID'> & {
@@ -40,53 +39,15 @@ export function Target(props: TargetProps) {
   const app = useApp()
   const access = accessStore(app)
   const id = useId()
-  const zone = useContext(ZoneContext)
-  const layer = useContext(LayerContext)
   const view = useRef<View>(null)
   const [held, setHeld] = useState(false)
 
-  const select = useEffectEvent((via: SelectedVia) => {
+  function select(via: SelectedVia) {
     if (!props.touchOnly || via === 'touch' || via === 'assistive') return props.onSelect(via)
     noticeStore(app)
       .getState()
       .show({ text: app.i18n.t('access:needsSupporter') })
-  })
-  const hold = useEffectEvent((isHeld: boolean) => props.onHold?.(isHeld))
-
-  useLayoutEffect(() => {
-    if (disabled || layer === null) return
-    return access.getState().registry.enrol(id, {
-      traits: {
-        label,
-        meaning,
-        repeats,
-        isKey,
-        urgent,
-        floating,
-        catchesStrayPointer,
-        supporterHold,
-      },
-      zone,
-      layer,
-      measure: () => rectOf(view.current),
-      select,
-      hold,
-    })
-  }, [
-    access,
-    id,
-    zone,
-    layer,
-    disabled,
-    label,
-    meaning,
-    repeats,
-    isKey,
-    urgent,
-    floating,
-    catchesStrayPointer,
-    supporterHold,
-  ])
+  }
 
   const finger = useFinger(view, {
     onTap: () => access.getState().select(id, 'touch'),
@@ -124,6 +85,24 @@ export function Target(props: TargetProps) {
       style={[props.style, (held || disabled) && { opacity: disabled ? 0.5 : 0.65 }]}
       {...(!disabled && { ...finger, ...assistive })}>
       {props.children}
+      {!disabled && (
+        <Enrolment
+          id={id}
+          view={view}
+          traits={{
+            label,
+            meaning,
+            repeats,
+            isKey,
+            urgent,
+            floating,
+            catchesStrayPointer,
+            supporterHold,
+          }}
+          onSelect={select}
+          onHold={props.onHold}
+        />
+      )}
     </View>
   )
 }

@@ -69,9 +69,11 @@ function Standing({ device, status }: ControlProps) {
       <View>
         <DeviceBadge kind={device.kind} status={status} />
       </View>
-      <View className="flex-1">
-        <FitText variant="title">{status.text}</FitText>
-        <FitText variant="caption" lines={2}>
+      <View className="flex-1 self-stretch">
+        <FitText variant="title" fill>
+          {status.text}
+        </FitText>
+        <FitText variant="caption" fill>
           {explain()}
         </FitText>
       </View>

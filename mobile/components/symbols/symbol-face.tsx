@@ -30,7 +30,7 @@ export function SymbolFace({ label, picture, cell, badge }: SymbolFaceProps) {
       ? { width: width - height - INSET, height }
       : { width, height: Math.max(2 * LEAST_TEXT_SIZE * LINE_HEIGHT, height * 0.42) }
   const largest = Math.max(picture ? 13 : 17, Math.min(width, height) / 6) * textScale
-  const size = fittingSize(label, room, largest, LEAST_TEXT_SIZE)
+  const size = fittingSize(label, room, largest, LEAST_TEXT_SIZE - 1)
   const lines = label
     ? Math.min(wrapLines(label, room.width / size).length, linesIn(room, size))
     : 0

@@ -29,6 +29,7 @@ function FaceNotFound() {
       className={`pointer-events-none absolute inset-x-0 px-2 py-gutter tablet:px-3 ${short ? 'bottom-0 justify-center' : 'top-0'}`}>
       <View
         role="alert"
+        testID="floating"
         className="h-target max-w-xs flex-1 flex-row items-center gap-2 rounded-xl bg-ink px-2.5">
         <Icon shape={ScanFace} tone="page" />
         <View className="flex-1">
@@ -49,7 +50,10 @@ function CentringMark() {
   const { t } = useTranslation('tracking')
   return (
     <View className="pointer-events-none absolute inset-0 items-center justify-center">
-      <View role="alert" className="h-52 w-60 items-center rounded-2xl bg-ink p-3">
+      <View
+        role="alert"
+        testID="floating"
+        className="h-52 w-60 items-center rounded-2xl bg-ink p-3">
         <View className="flex-1" />
         <Icon shape={Crosshair} tone="page" size={64} />
         <FitText variant="heading" tone="page" fill centred>

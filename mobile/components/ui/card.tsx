@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
 import { cn } from '@/lib/cn'
+import { FitText } from './fit-text'
 import { Text } from './text'
 
 export const CARD_PADDING = 'px-3 py-2 tablet:px-5 tablet:py-3'
@@ -20,9 +21,9 @@ export type Wording = { label: string; description?: string }
 export function CardText({ label, description }: Wording) {
   return (
     <View className="flex-1 gap-0.5">
-      <Text variant="heading" tone="ink">
+      <FitText variant="heading" tone="ink" lines={5}>
         {label}
-      </Text>
+      </FitText>
       {description ? <Text variant="caption">{description}</Text> : null}
     </View>
   )

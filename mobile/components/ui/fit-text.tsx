@@ -31,7 +31,7 @@ export function FitText(props: FitTextProps) {
         {...text}
         variant={variant}
         size={fitted}
-        numberOfLines={room ? Math.max(1, linesIn(room, fitted)) : 1}
+        numberOfLines={room ? Math.max(1, linesIn(room, fitted)) : (props.lines ?? 1)}
         className={cn(centred && 'text-center', fill && 'absolute inset-x-0')}>
         {children}
       </Text>
