@@ -22,6 +22,7 @@ for (const file of readdirSync(TOURS)) {
       await page.clock.install()
 
       await tour(app, async (place) => {
+        expect(await page.getByText('could not save or read').count(), place).toBe(0)
         const pictures: Buffer[] = []
         const photograph = async () => SHOTS && pictures.push(await page.screenshot())
         const faults = await app.whilePaused(async () => [

@@ -13,7 +13,7 @@ import {
   deleteLearnedWord,
   listLearnedWords,
 } from './learned-words'
-import { addNGrams, deleteAllNGrams, deleteNGramsWith, listNGrams } from './ngrams'
+import { addNGrams, deleteAllNGrams, deleteNGramsWith, findCountFloor, listNGrams } from './ngrams'
 
 const ROWS_A_PAGE = 500
 const MESSAGES_A_PAGE = 100
