@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config'
 import 'tsx/cjs'
 import { THEMES } from './lib/theme'
+import { PERMISSIONS } from './locales/permissions'
 import { version } from './package.json'
 
 const VARIANTS = {
@@ -8,9 +9,6 @@ const VARIANTS = {
   staging: { name: 'Glancewell Beta', id: 'app.glancewell.beta', scheme: 'glancewell-beta' },
   production: { name: 'Glancewell', id: 'app.glancewell', scheme: 'glancewell' },
 }
-
-const CAMERA_PERMISSION =
-  'Glancewell follows your head and eyes to move the pointer, and takes photos for your tiles. Face data never leaves this device.'
 
 export default () => appConfig(process.env.APP_VARIANT ?? 'production')
 
@@ -31,9 +29,7 @@ export function appConfig(variant: string, images = './assets/images'): ExpoConf
       bundleIdentifier: id,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
-      infoPlist: {
-        NSLocalNetworkUsageDescription: 'Glancewell reaches a relay that runs in your home.',
-      },
+      infoPlist: { ...PERMISSIONS.en },
     },
     android: {
       package: id,
@@ -44,32 +40,21 @@ export function appConfig(variant: string, images = './assets/images'): ExpoConf
         backgroundColor: THEMES.light.accent,
       },
     },
+    locales: Object.fromEntries(
+      Object.entries(PERMISSIONS).map(([language, ios]) => [language, { ios }])
+    ),
     web: { output: 'single', name: 'Glancewell', favicon: `${images}/favicon.png` },
     plugins: [
       'expo-router',
       'expo-iap',
-      ['expo-localization', { supportedLocales: ['en', 'es', 'fr', 'de'] }],
+      ['expo-localization', { supportedLocales: Object.keys(PERMISSIONS) }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-audio',
         { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
       ],
-      [
-        'expo-camera',
-        {
-          cameraPermission: CAMERA_PERMISSION,
-          microphonePermission: false,
-          recordAudioAndroid: false,
-        },
-      ],
-      [
-        'expo-image-picker',
-        {
-          cameraPermission: CAMERA_PERMISSION,
-          photosPermission: 'Glancewell puts the photos that you choose on your tiles.',
-          microphonePermission: false,
-        },
-      ],
+      ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+      ['expo-image-picker', { microphonePermission: false }],
       [
         'expo-splash-screen',
         {
