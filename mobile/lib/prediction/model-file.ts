@@ -3,6 +3,7 @@ export const BOUNDARY_ID = 0
 export const UNKNOWN_ID = 1
 export const FIRST_WORD_ID = 2
 export const MAX_WORDS = 0xffff
+export const CLASSES = 256
 
 const SIGNATURE = 0x314d5747
 const LEVELS_PER_NAT = 13
@@ -11,6 +12,8 @@ const SECTIONS = {
   spellings: Uint8Array,
   spellingLengths: Uint8Array,
   heldBack: Uint16Array,
+  wordClasses: Uint8Array,
+  liftLevels: Uint8Array,
   contextWords: Uint16Array,
   backoffLevels: Uint8Array,
   longerCounts: Uint16Array,

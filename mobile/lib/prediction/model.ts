@@ -1,4 +1,5 @@
 import { strFromU8 } from 'fflate'
+import { openFallback } from './fallback'
 import {
   BOUNDARY_ID,
   FIRST_WORD_ID,
@@ -20,6 +21,7 @@ export type Model = ReturnType<typeof openModel>
 export function openModel(buffer: ArrayBuffer) {
   const file = unpackModel(buffer)
   const { entryWords, entryLevels } = file
+  const fallbackAfter = openFallback(file)
   const spellingStarts = runningTotals(file.spellingLengths, 0)
   const longerStarts = runningTotals(file.longerCounts, 1)
   const entryStarts = runningTotals(file.entryCounts, 0)
@@ -52,18 +54,20 @@ export function openModel(buffer: ArrayBuffer) {
   }
 
   /** The entries of each context that matches the end of `history`, with their weight in the sum. */
-  function contextsAfter(history: Word[]) {
-    const contexts = [{ from: 0, to: entryStarts[1], weight: 1 }]
+  function contextsAfter(history: number[]) {
+    const contexts: (Span & { weight: number })[] = []
+    let fallbackWeight = 1
     for (let back = history.length - 1, context = 0; back >= 0; back--) {
-      const id = idOf(history[back])
+      const id = history[back]
       const end = longerStarts[context + 1]
       context = firstIdFrom(file.contextWords, longerStarts[context], end, id)
       if (context === end || file.contextWords[context] !== id) break
       const backoff = PROBABILITY_AT_LEVEL[file.backoffLevels[context]]
+      fallbackWeight *= backoff
       contexts.forEach((shorter) => (shorter.weight *= backoff))
       contexts.push({ from: entryStarts[context], to: entryStarts[context + 1], weight: 1 })
     }
-    return contexts
+    return { contexts, fallbackWeight }
   }
 
   function entriesWithin({ from, to }: Span, wanted: Span): Span {
@@ -99,13 +103,15 @@ export function openModel(buffer: ArrayBuffer) {
     isHeldBack: (word: Word) => heldBack.has(idOf(word)),
     /** Each word's probability of coming next. */
     after(history: Word[]): Amounts {
-      const contexts = contextsAfter(history)
+      const historyIds = history.map(idOf)
+      const { contexts, fallbackWeight } = contextsAfter(historyIds)
+      const fallback = fallbackAfter(historyIds)
       return {
         amountOf(word) {
           const id = idOf(word)
           if (id === UNKNOWN_ID) return 0
-          let sum = contexts[0].weight * PROBABILITY_AT_LEVEL[entryLevels[id]]
-          for (let order = 1; order < contexts.length; order++) {
+          let sum = fallbackWeight * fallback.probabilityOf(id)
+          for (let order = 0; order < contexts.length; order++) {
             const { from, to, weight } = contexts[order]
             const at = firstIdFrom(entryWords, from, to, id)
             if (at < to && entryWords[at] === id)
@@ -117,13 +123,16 @@ export function openModel(buffer: ArrayBuffer) {
           const wanted = idsUnder(prefix)
           return contexts.reduce(
             (sum, context) => sum + context.weight * survey(entriesWithin(context, wanted), 1).sum,
-            0
+            fallbackWeight * fallback.probabilityWithin(wanted)
           )
         },
         largest(prefix, count) {
           const wanted = idsUnder(prefix)
           if (wanted.from === wanted.to) return []
-          const found: Scored[] = []
+          const found = fallback.likeliest(wanted, count).map((id): Scored => ({
+            word: wordAt(id),
+            score: fallbackWeight * fallback.probabilityOf(id),
+          }))
           contexts.forEach((context) => {
             const { places } = survey(entriesWithin(context, wanted), count)
             for (let rank = 0; rank < count && rank < places.length; rank++) {

@@ -59,7 +59,8 @@ export function capitalise(word: string) {
 export type Word = { text: string; identity: string; key: string }
 
 export function wordOf(text: string): Word {
-  return { text, identity: lowerCase(text), key: searchKey(text) }
+  const identity = lowerCase(text)
+  return { text, identity, key: searchKey(identity) }
 }
 
 /** Several words as one, with their punctuation left out of the identity and the key. */

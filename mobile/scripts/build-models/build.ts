@@ -1,5 +1,6 @@
 import { BOUNDARY_ID, packModel } from '@/lib/prediction/model-file'
 import { lowerCase } from '@/lib/prediction/text'
+import { classSections } from './class-lifts'
 import type { Corpus } from './corpus'
 import { kneserNey } from './kneser-ney'
 import { fitWeights, mix, scaleWords, sortByLikeness } from './mix'
@@ -36,8 +37,12 @@ export function buildModel(corpus: Corpus, maxBytes: number) {
     spellings: Buffer.from(spellings.join('')),
     spellingLengths: spellings.map((word) => Buffer.byteLength(word)),
     heldBack: spellings.flatMap((word, id) => (corpus.isHeldBack(lowerCase(word)) ? [id] : [])),
+    ...classSections([...parts.everything, ...care], spellings.length),
   }
-  const wordBytes = words.spellings.length + spellings.length + 2 * words.heldBack.length
+  const wordBytes =
+    words.spellings.length +
+    words.liftLevels.length +
+    2 * (spellings.length + words.heldBack.length)
   const shares = texts.map((text) => wordShares(text, spellings.length))
   const ngrams = prune(index, model, mix(shares, weights), maxBytes - wordBytes - HEADER_ROOM)
 

@@ -54,6 +54,15 @@ test.each(LANGUAGES)('the %s model fits 3 MB, and its probabilities sum to 1', (
   }
 })
 
+test('a word that never followed another still agrees with it', () => {
+  const spanish = openModel(readModel('es'))
+  const feminineOddsAfter = (words: string) => {
+    const { amountOf } = spanish.after(words.split(' ').map(wordOf))
+    return amountOf(wordOf('amarilla')) / amountOf(wordOf('amarillo'))
+  }
+  expect(feminineOddsAfter('una cuchara') / feminineOddsAfter('un cuchillo')).toBeGreaterThan(3)
+})
+
 test('a model that is cut short is refused', () => {
   expect(() => openModel(readModel('en').slice(0, 100_000))).toThrow('not a whole language model')
 })

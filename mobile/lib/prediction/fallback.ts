@@ -1,0 +1,84 @@
+import {
+  BOUNDARY_ID,
+  CLASSES,
+  FIRST_WORD_ID,
+  type ModelFile,
+  PROBABILITY_AT_LEVEL,
+} from './model-file'
+import { placesOfLargest, type Span } from './sorted'
+
+/** Of a longer span only about this many words, the commonest, can reach the row. */
+const CONTENDERS = 60
+const NO_LIFTS = new Float64Array(CLASSES).fill(1)
+
+/** `byClass` is kept only where it is shorter than the span. */
+type Survey = { contenders: number[]; byClass?: Float32Array }
+
+/**
+ * The model's last resort, for a word never seen after these words: its own probability, raised or
+ * lowered by how well its class follows theirs. That is what gets gender and number right.
+ */
+export function openFallback({ wordClasses, liftLevels, entryLevels }: ModelFile) {
+  // Once bundled, each use of an import is a call, which these loops cannot afford with no JIT.
+  const valueOf = PROBABILITY_AT_LEVEL
+  const surveys = new Map<number, Survey>()
+
+  function surveyLong({ from, to }: Span) {
+    const name = from * wordClasses.length + to
+    const known = surveys.get(name)
+    if (known || to - from <= CONTENDERS) return known
+    const byClass = new Float32Array(CLASSES)
+    const survey: Survey = { contenders: [], byClass: to - from > CLASSES ? byClass : undefined }
+    const atLevel = new Uint16Array(valueOf.length)
+    for (let id = from; id < to; id++) {
+      byClass[wordClasses[id]] += valueOf[entryLevels[id]]
+      atLevel[entryLevels[id]]++
+    }
+    let least = atLevel.length
+    for (let count = 0; count < CONTENDERS; count += atLevel[least]) least--
+    for (let id = from; id < to; id++) if (entryLevels[id] >= least) survey.contenders.push(id)
+    surveys.set(name, survey)
+    return survey
+  }
+
+  function liftsAfter(history: number[]) {
+    const last = wordClasses[history[history.length - 1]] * CLASSES
+    const lastButOne = (CLASSES + wordClasses[history.at(-2) ?? BOUNDARY_ID]) * CLASSES
+    const lifts = new Float64Array(CLASSES)
+    for (let next = lifts.length; next--;) {
+      lifts[next] = valueOf[liftLevels[last + next]] * valueOf[liftLevels[lastButOne + next]]
+    }
+    return lifts
+  }
+
+  return (history: number[]) => {
+    const lifts = history.length > 0 ? liftsAfter(history) : NO_LIFTS
+    const weightOf = (id: number) => valueOf[entryLevels[id]] * lifts[wordClasses[id]]
+
+    function weightWithin(ids: Span) {
+      const byClass = surveyLong(ids)?.byClass
+      let sum = 0
+      if (byClass) for (let next = lifts.length; next--;) sum += byClass[next] * lifts[next]
+      else for (let id = ids.from; id < ids.to; id++) sum += weightOf(id)
+      return sum
+    }
+
+    const total =
+      weightWithin({ from: 0, to: FIRST_WORD_ID }) +
+      weightWithin({ from: FIRST_WORD_ID, to: wordClasses.length })
+
+    return {
+      probabilityOf: (id: number) => weightOf(id) / total,
+      probabilityWithin: (ids: Span) => weightWithin(ids) / total,
+      likeliest(ids: Span, count: number) {
+        const contenders = surveyLong(ids)?.contenders ?? everyIdOf(ids)
+        const all = { from: 0, to: contenders.length }
+        return placesOfLargest(contenders.map(weightOf), all, count).map((at) => contenders[at])
+      },
+    }
+  }
+}
+
+function everyIdOf({ from, to }: Span) {
+  return Array.from({ length: to - from }, (_, at) => from + at)
+}
