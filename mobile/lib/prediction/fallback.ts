@@ -4,6 +4,7 @@ import {
   FIRST_WORD_ID,
   type ModelFile,
   PROBABILITY_AT_LEVEL,
+  UNKNOWN_ID,
 } from './model-file'
 import { placesOfLargest, type Span } from './sorted'
 
@@ -52,7 +53,8 @@ export function openFallback({ wordClasses, liftLevels, entryLevels }: ModelFile
   }
 
   return (history: number[]) => {
-    const lifts = history.length > 0 ? liftsAfter(history) : NO_LIFTS
+    // The training text's unknown words are typos and tags, and say nothing of a user's names.
+    const lifts = (history.at(-1) ?? UNKNOWN_ID) === UNKNOWN_ID ? NO_LIFTS : liftsAfter(history)
     const weightOf = (id: number) => valueOf[entryLevels[id]] * lifts[wordClasses[id]]
 
     function weightWithin(ids: Span) {

@@ -74,6 +74,12 @@ describe('words', () => {
     expect(labels('call zorb')).toContain('Zorblin')
   })
 
+  test('nothing is guessed to follow a new word that has always ended the message', () => {
+    const { labels, say } = start()
+    say('zorblin', 2)
+    expect(labels('zo').filter((label) => label.includes('zorblin'))).toEqual(['zorblin'])
+  })
+
   test('a custom word is offered at once, and no longer when it is removed', () => {
     const { labels, setCustomWords } = start()
     setCustomWords(['Dr Okafor'])
