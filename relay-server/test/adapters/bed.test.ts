@@ -8,6 +8,7 @@ import { DRY_RUN, linkHome } from './support/linked-home'
 import { done } from './support/recorded-home'
 
 const eventually = (check) => vi.waitFor(check, 15_000)
+const refuse = () => recorded('ws light.turn_on light.broken_lamp {}').response
 
 async function recordedBed() {
   const linked = await linkHome()
@@ -104,6 +105,27 @@ describe('a bed that goes to a position', () => {
     ])
   })
 
+  test('takes the next step once the handset has cut one short', async () => {
+    const { home, bed, command } = await recordedBed()
+    home.answers.call_service = () => done(home.set('cover.bed_head', 'opening'))
+    await command(bed, 'raise_head')
+    home.set('cover.bed_head', 'open', { current_position: 22 })
+    await command(bed, 'raise_head')
+    expect(home.calls().at(-1)).toBe('set_cover_position cover.bed_head 32')
+  })
+
+  test('takes no step while a stop that it needs is being repeated', async () => {
+    const { home, bed, command } = await recordedBed()
+    home.answers['cover.stop_cover'] = () => done()
+    home.answers['button.press'] = refuse
+    const stopping = command(bed, 'stop')
+    await eventually(() => expect(home.calls()).toContain('press button.bed_stop'))
+    await expect(command(bed, 'raise_feet')).rejects.toThrow('bed_moving')
+    home.answers['button.press'] = () => done()
+    await stopping
+    expect((await command(bed, 'raise_feet')).state.feet).toBe(20)
+  })
+
   test('drops a step that a stop has overtaken', async () => {
     const { home, bed, command, ask } = await recordedBed()
     home.answers.call_service = () => done()
@@ -115,8 +137,7 @@ describe('a bed that goes to a position', () => {
 
   test('is sent a stop behind a step that failed', async () => {
     const { home, bed, command } = await recordedBed()
-    const refusal = recorded('ws light.turn_on light.broken_lamp {}').response
-    home.answers['cover.set_cover_position'] = () => refusal
+    home.answers['cover.set_cover_position'] = refuse
     home.answers.call_service = () => done()
     await expect(command(bed, 'raise_head')).rejects.toThrow('device_refused')
     await eventually(() => expect(home.calls()).toContain('stop_cover cover.bed_head'))
@@ -219,10 +240,21 @@ describe('a bed that only runs and stops', () => {
 
   test('is told again when it refuses to stop', async () => {
     const { home, bed, command } = await timedBed()
-    const answers = [recorded('ws light.turn_on light.broken_lamp {}').response, done()]
+    const answers = [refuse(), done()]
     home.answers['cover.stop_cover'] = () => answers.shift()
     await command(bed, 'raise_head')
     expect(home.calls()).toEqual([...STEP, STEP[1]])
+  })
+
+  test('has stopped once every motor has, though its Stop button fails', async () => {
+    const { home, ask } = await otherBed('adjustable_bed', [
+      ['cover.back', 'Back', 'open', DAMPER],
+      ['button.stop', 'Stop', 'unknown', {}],
+    ])
+    home.answers['button.press'] = ({ target }) =>
+      target.entity_id === 'button.stop' ? refuse() : done()
+    expect(await ask('stop')).toEqual({ replyText: REPLIES.en.stop })
+    expect(home.calls().filter((call) => call === 'press button.stop')).toHaveLength(1)
   })
 
   test.each(['close', 'revoke'])('is stopped in mid-step by %s', async (ending) => {

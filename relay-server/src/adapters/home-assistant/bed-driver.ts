@@ -9,6 +9,7 @@ import { deadlineOf, fromNow, REPLY_LIMIT_MS, settleBy } from './deadline'
 import { isAvailable, serviceCall, type Entity } from './entity'
 import { confirm, type Home } from './home'
 import { canSeek, canStop, isRunning, oneStepFrom, positionOf, readingOf, seekCall } from './motor'
+import type { Message } from './socket'
 
 const STOP_REPEAT_MS = 500
 const SHUTDOWN_LIMIT_MS = 3000
@@ -32,6 +33,7 @@ interface Step {
 /** Makes one bounded step at a time for each bed. */
 export function createBedDriver(reach: (household: Household) => Promise<Home>) {
   const steps = new Map<string, Step>()
+  const halts = new Set<{ key: string }>()
   const lastStops = new LRUCache<string, number>({ max: 1000 })
   const keyOf = ({ household, bed }: BedSite) => `${household.id} ${bed.endpointId}`
 
@@ -45,7 +47,9 @@ export function createBedDriver(reach: (household: Household) => Promise<Home>) 
       throw new AssistantError('unsupported_command')
     }
     const key = keyOf(site)
-    if (steps.has(key) || partsOf(home, bed).some(isRunning)) throw new AssistantError('bed_moving')
+    // A stop that is still being repeated would cut the step short.
+    const busy = steps.has(key) || [...halts].some((each) => each.key === key)
+    if (busy || partsOf(home, bed).some(isRunning)) throw new AssistantError('bed_moving')
     if (positionOf(motor) === (up ? 100 : 0)) return
 
     refuseLateStep(context)
@@ -70,10 +74,13 @@ export function createBedDriver(reach: (household: Household) => Promise<Home>) 
     const now = () => home.entities.get(motor.entity_id) ?? motor
     const covered = () => (readingOf(now()) - readingOf(motor)) / (target - readingOf(motor))
     const call = home.socket.act(seekCall(motor, target), deadline)
-    const begun = confirm(home, call, () => isRunning(now()) || covered() > 0, deadline)
+    let seenRunning = false
+    const hasRun = () => (seenRunning ||= isRunning(now()))
+    // The handset can end a step anywhere, and beds come to rest a little short of their mark.
+    const isOver = () => (hasRun() ? !isRunning(now()) : covered() >= 0.5)
+    const begun = confirm(home, call, () => hasRun() || covered() > 0, deadline)
     const ended = begun.then(
-      // Beds come to rest a little short of their mark.
-      () => home.until(() => !isRunning(now()) && covered() >= 0.5, fromNow(REPLY_LIMIT_MS)),
+      () => home.until(isOver, fromNow(REPLY_LIMIT_MS)),
       // An unconfirmed step may still be on its way, so a stop follows it.
       () => (stopped.signal.aborted ? undefined : halt(site))
     )
@@ -89,8 +96,14 @@ export function createBedDriver(reach: (household: Household) => Promise<Home>) 
     return { begun: Promise.race([running, Promise.all([call, ended])]), ended }
   }
 
+  function halt(site: BedSite, motorId?: string) {
+    const current = { key: keyOf(site) }
+    halts.add(current)
+    return repeatStop(site, motorId).finally(() => halts.delete(current))
+  }
+
   /** A stop is the one call that is safe to repeat, so it is sent until the bed takes it. */
-  async function halt({ household, home, bed }: BedSite, motorId?: string) {
+  async function repeatStop({ household, home, bed }: BedSite, motorId?: string) {
     const giveUpAt = fromNow(STOP_PATIENCE_MS)
     for (let line = Promise.resolve(home); ; line = reach(household)) {
       try {
@@ -129,14 +142,22 @@ export function createBedDriver(reach: (household: Household) => Promise<Home>) 
 async function sendStop(home: Home, bed: Bed, steppingId?: string) {
   const parts = partsOf(home, bed).filter(isAvailable)
   if (parts.length === 0) throw new AssistantError('device_unavailable')
-  const calls = parts.flatMap((part) => {
-    if (bed.parts.get(part.entity_id) === 'stop') return serviceCall(part, 'press')
-    return canStop(part) ? serviceCall(part, 'stop_cover') : []
-  })
+  const send = (call: Message) => home.socket.act(call, fromNow(REPLY_LIMIT_MS))
+  const roleOf = (part: Entity) => bed.parts.get(part.entity_id)
+  const motors = parts.filter(canStop)
+  const buttons = parts.filter((part) => roleOf(part) === 'stop')
+  const calls = motors.map((motor) => serviceCall(motor, 'stop_cover'))
   // A bed with no stop of its own is sent to where it now is.
   const stepping = parts.find((part) => part.entity_id === steppingId && canSeek(part))
-  if (calls.length === 0 && stepping) calls.push(seekCall(stepping, readingOf(stepping)))
-  await Promise.all(calls.map((call) => home.socket.act(call, fromNow(REPLY_LIMIT_MS))))
+  if (stepping && motors.length + buttons.length === 0) {
+    calls.push(seekCall(stepping, readingOf(stepping)))
+  }
+  const needsButton = [...bed.parts.values()].some(
+    (role) => role !== 'stop' && !motors.map(roleOf).includes(role)
+  )
+  const stops = calls.map(send)
+  const presses = buttons.map((button) => send(serviceCall(button, 'press')))
+  await Promise.all([...stops, needsButton ? Promise.all(presses) : Promise.allSettled(presses)])
 }
 
 function mayPass(error: unknown) {
