@@ -37,6 +37,7 @@ describe('text', () => {
     ['an automation', '', [], { intent: undefined, source: 'trigger' }, en.notAllowed],
     ['a guess', 'HassTurnOn', ['light.bed_light'], { fuzzy_match: true }, en.notUnderstood],
     ['no known target', 'HassTurnOn', [], {}, en.whichDevice],
+    ['a name that two TVs share', 'HassMediaPause', [], {}, en.whichDevice],
   ])('that matches %s never reaches Assist', async (_what, intent, targets, rest, replyText) => {
     const { home, ask, understand } = await linkHome()
     understand(intent, targets, rest)
@@ -81,6 +82,16 @@ describe('text', () => {
     understand('HassLightSet', ['cover.bed_head', 'light.bed_light'], { details })
     home.set('light.bed_light', 'on', { brightness: 128 })
     expect(await ask('Set the bed light to 50%')).toEqual({ replyText: 'Brightness set' })
+  })
+
+  test('may dim a room whose hidden bulb belongs to an allowed group', async () => {
+    const { home, ask, understand } = await linkHome()
+    const text = 'Set the bed light to 50%'
+    home.add('light.bulb', 'on', {}, { hidden_by: 'integration' })
+    understand('HassLightSet', ['light.bulb', 'light.bed_light'])
+    expect(await ask(text)).toEqual({ replyText: en.notAllowed })
+    home.add('light.spots', 'on', { entity_id: ['light.bulb'] })
+    expect(await ask(text)).toEqual({ replyText: 'Brightness set' })
   })
 
   test.each([

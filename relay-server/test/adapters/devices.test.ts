@@ -54,6 +54,21 @@ describe('the device list', () => {
     home.add('switch.extra', 'off', { friendly_name }, entry)
     expect(Boolean(await named(friendly_name))).toBe(listed)
   })
+
+  test.each([
+    [{ entity_id: ['switch.ac', 'switch.plugs'] }, true],
+    [{ entity_id: ['switch.ac', 'switch.gate'] }, false],
+    [{ entity_id: ['switch.inner'] }, false],
+    [{ entity_id: ['switch.not_loaded'] }, false],
+    [{ group_entities: ['switch.oxygen'] }, false],
+  ])('a group of switches %j is listed: %s', async (members, listed) => {
+    const { home, named } = await linkHome()
+    home.add('switch.gate', 'off', { friendly_name: 'Gate opener' })
+    home.add('switch.oxygen', 'on', {}, { options: { conversation: { should_expose: false } } })
+    home.add('switch.inner', 'on', { entity_id: ['switch.oxygen'] })
+    home.add('switch.plugs', 'on', { friendly_name: 'All plugs', ...members })
+    expect(Boolean(await named('All plugs'))).toBe(listed)
+  })
 })
 
 describe('a command', () => {

@@ -5,7 +5,7 @@ import { AssistantError, type BedWish, type RequestContext } from '../types'
 import { answerSchema, BUILT_IN_AGENT } from './agent'
 import { describeBed, endMovedBy, findBeds } from './beds'
 import { deadlineOf } from './deadline'
-import { findDevice, hasTakenEffect } from './devices'
+import { findDevice, hasTakenEffect, isInAllowedGroup } from './devices'
 import { domainOf } from './entity'
 import type { Home } from './home'
 import { changeMadeBy, COMMAND_DOMAINS, QUESTIONS, readIntent, type Intent } from './intents'
@@ -31,8 +31,10 @@ export async function converse(home: Home, text: string, context: RequestContext
   // The dry run lists a whole room, though such an intent acts on one domain only.
   const targets = intent.targets.filter((id) => domain === 'any' || domainOf(id) === domain)
   const devices = targets.flatMap((id) => findDevice(home, id) ?? [])
-  if (devices.length < targets.length) return replies.notAllowed
-  if (devices.length === 0 && domain !== 'media_player') return replies.whichDevice
+  const isAllowed = (id: string) => findDevice(home, id) ?? isInAllowedGroup(home, id)
+  if (!targets.every(isAllowed)) return replies.notAllowed
+  // Where the dry run finds no target, Assist may still pick one of two that share a name.
+  if (devices.length === 0) return replies.whichDevice
   return carryOut(home, text, intent, devices, context)
 }
 

@@ -1,7 +1,7 @@
 import type { Command, Device, DeviceKind, DeviceState } from '../../contract/home'
 import { AssistantError } from '../types'
 import { controlsOf, type Setting } from './controls'
-import { domainOf, isAvailable, nameOf, serviceCall, type Entity } from './entity'
+import { domainOf, isAvailable, membersOf, nameOf, serviceCall, type Entity } from './entity'
 import { confirm, type Home, type HomeView } from './home'
 import { meaningsIn } from './names'
 import type { Entry } from './registry'
@@ -14,10 +14,9 @@ const BED_PARTS = ['bed', 'back', 'head', 'legs', 'feet'] as const
 /** Undefined for anything that the user may not command. Beds are found in beds.ts. */
 export function findDevice(home: HomeView, entityId: string): Device | undefined {
   const entity = home.entities.get(entityId)
-  const entry = home.registry.get(entityId)
-  if (!entity || entry?.hidden || entry?.exposed === false) return undefined
+  if (!entity || isOffLimits(home, entity)) return undefined
   const controls = controlsOf(entity)
-  if (controls.size === 0 || isRiskySwitch(entity, entry)) return undefined
+  if (controls.size === 0) return undefined
 
   const { percentage_step, source_list } = entity.attributes
   const state: DeviceState = {
@@ -29,11 +28,18 @@ export function findDevice(home: HomeView, entityId: string): Device | undefined
   return {
     endpointId: entityId,
     name: nameOf(entity),
-    room: entry?.room ?? '',
+    room: home.registry.get(entityId)?.room ?? '',
     kind: kindOf(entity),
     capabilities: [...controls.keys()],
     state,
   }
+}
+
+/** A group can hide its members, which Assist goes on counting among a room's lights. */
+export function isInAllowedGroup(home: HomeView, entityId: string) {
+  return [...home.entities.values()].some(
+    (group) => membersOf(group).includes(entityId) && findDevice(home, group.entity_id)
+  )
 }
 
 export async function changeDevice(home: Home, entityId: string, change: Change, deadline: number) {
@@ -74,9 +80,21 @@ function kindOf(entity: Entity): DeviceKind {
   return isScreen || meaningsIn(nameOf(entity)).has('tv') ? 'tv' : 'speaker'
 }
 
+/** A switch may power anything, so a group of them is only as safe as each member. */
+function isOffLimits(home: HomeView, entity: Entity, seen = new Set<Entity>()): boolean {
+  const entry = home.registry.get(entity.entity_id)
+  if (entry?.hidden || entry?.exposed === false) return true
+  if (domainOf(entity.entity_id) !== 'switch' || seen.has(entity)) return false
+  seen.add(entity)
+  const members = membersOf(entity).map((id) => home.entities.get(id))
+  return (
+    isRiskySwitch(entity, entry) ||
+    members.some((member) => !member || isOffLimits(home, member, seen))
+  )
+}
+
 /** A bare relay can open a garage or run a bed's motor without end. */
 function isRiskySwitch(entity: Entity, entry?: Entry) {
-  if (domainOf(entity.entity_id) !== 'switch') return false
   if (RISKY_DOMAINS.some((domain) => entry?.appliance?.domains.has(domain))) return true
   const name = meaningsIn(nameOf(entity))
   if (name.has('lamp')) return false

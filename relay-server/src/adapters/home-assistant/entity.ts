@@ -29,6 +29,8 @@ export const entitySchema = z.object({
     step: number,
     unit_of_measurement: text,
     temperature: number,
+    entity_id: texts,
+    group_entities: texts,
   }),
 })
 export type Entity = z.infer<typeof entitySchema>
@@ -39,6 +41,11 @@ export function domainOf(entityId: string) {
 
 export function nameOf(entity: Entity) {
   return entity.attributes.friendly_name ?? entity.entity_id
+}
+
+/** Helpers list a group's members under one attribute, and integrations under the other. */
+export function membersOf({ attributes }: Entity) {
+  return [...(attributes.entity_id ?? []), ...(attributes.group_entities ?? [])]
 }
 
 export function isAvailable(entity: Entity) {
