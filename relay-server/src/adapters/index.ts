@@ -3,7 +3,7 @@ import { isBedStep, type Command, type Device } from '../contract/home'
 import { BED_STEPS, refuseLateStep } from './bed-rules'
 import { recite } from './collection'
 import type { Headlines } from './headlines'
-import { readBedAction, readTopic } from './phrases'
+import { mayOnlyAsk, readBedAction, readTopic } from './phrases'
 import { REPLIES } from './replies'
 import {
   AssistantError,
@@ -39,7 +39,10 @@ export function createAssistant({ hub, headlines, nextTurn }: AssistantParts): H
       action && bed && beds.length === 1
         ? { bed, action }
         : await hub.converse(household, text, context)
-    if (typeof heard === 'object') return moveBed(household, heard, context)
+    if (typeof heard === 'object') {
+      if (heard.action !== 'stop' && mayOnlyAsk(text)) return { replyText: replies.onlyAsked }
+      return moveBed(household, heard, context)
+    }
     if (heard) return { replyText: heard }
     if (action) return { replyText: bed ? replies.whichBed : replies.noBed }
     return { replyText: replies.notUnderstood }

@@ -84,6 +84,14 @@ const readBedWords = createReader<'raise' | 'lower' | 'stop' | 'head' | 'feet' |
   },
 })
 
+const REQUEST_WORDS = wordsOf(`can could would please puedes podés podría podrías importa importaría
+  favor porfa peux pouvez plaît stp kannst könntest würdest bitte`)
+
+/** "Kettle off?" may only be asking, while "Can you turn off the kettle?" is a request. */
+export function mayOnlyAsk(text: string) {
+  return /[?¿]/.test(text) && !wordsOf(text).some((word) => REQUEST_WORDS.includes(word))
+}
+
 /** The quick topic that the whole text asks for, in any of the languages. */
 export function readTopic(text: string): QuickTopic | undefined {
   const meanings = readTopicWords(text)

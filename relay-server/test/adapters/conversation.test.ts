@@ -8,6 +8,8 @@ import { done } from './support/recorded-home'
 
 const { en } = REPLIES
 const PROCESS = 'conversation/process'
+const assistSays = (speech, data = {}) =>
+  done({ response: { speech: { plain: { speech } }, data } })
 
 describe('text', () => {
   test.each([
@@ -62,6 +64,49 @@ describe('text', () => {
     expect(home.messages.slice(-2).map(({ language }) => language)).toEqual(['de', 'de'])
     understand('HassNevermind', [])
     expect(await ask('never mind')).toEqual({ replyText: en.done })
+  })
+
+  test('that asks about a device hidden from Assist gets no made-up answer', async () => {
+    const { ask, understand } = await linkHome()
+    understand('HassGetState', [])
+    expect(await ask('Is the garage door open?')).toEqual({ replyText: en.cannotSee })
+  })
+
+  test.each([
+    ['en', 'AC off?', 'switch.ac'],
+    ['en', 'bed down?', 'cover.bed_head'],
+    ['es', '¿Baja la cama', 'cover.bed_head'],
+    ['de', 'Bed Head zu?', 'cover.bed_head'],
+  ])('that may only ask changes nothing: %s "%s"', async (language, text, target) => {
+    const { home, ask, understand } = await linkHome()
+    understand('HassTurnOff', [target])
+    expect(await ask(text, { language })).toEqual({ replyText: REPLIES[language].onlyAsked })
+    expect([...home.heard(), ...home.calls()]).toEqual([])
+  })
+
+  test.each([
+    ['Can you turn off the AC?', 'Turned off'],
+    ['¿Puedes apagar AC?', 'Turned off'],
+    ['Peux-tu éteindre AC ?', 'Turned off'],
+    ['Kannst du AC ausschalten?', 'Turned off'],
+    ['stop?', en.stop],
+  ])('"%s" is carried out despite its question mark', async (text, replyText) => {
+    const { home, ask, understand } = await linkHome()
+    understand('HassTurnOff', ['switch.ac'])
+    home.answers[PROCESS] = () => assistSays('Turned off')
+    home.answers.call_service = () => done()
+    expect(await ask(text)).toEqual({ replyText })
+  })
+
+  test.each([
+    ['paused', en.done],
+    ['playing', 'Sorry'],
+  ])('that Assist cannot apply to a %s player gets "%s"', async (state, replyText) => {
+    const { home, ask, understand } = await linkHome()
+    understand('HassMediaPause', ['media_player.walkman'])
+    home.set('media_player.walkman', state)
+    home.answers[PROCESS] = () => assistSays('Sorry', { code: 'no_valid_targets' })
+    expect(await ask('Pause the walkman')).toEqual({ replyText })
   })
 
   test('that commands is answered only once the state has changed', async () => {
@@ -137,8 +182,7 @@ describe('the household’s own agent', () => {
     const own = ['first', 'preferred'].map((id) => ({ id, supported_languages: '*' }))
     Object.assign(linked.home.answers, {
       'conversation/agent/list': () => done({ agents: [...agents, ...own] }),
-      [PROCESS]: ({ agent_id }) =>
-        done({ response: { speech: { plain: { speech: `From ${agent_id}` } }, data: {} } }),
+      [PROCESS]: ({ agent_id }) => assistSays(`From ${agent_id}`),
     })
     return linked
   }

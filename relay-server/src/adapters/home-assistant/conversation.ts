@@ -1,5 +1,6 @@
 import type { Device } from '../../contract/home'
 import { BED_STEP_PERCENT } from '../bed-rules'
+import { mayOnlyAsk } from '../phrases'
 import { REPLIES } from '../replies'
 import { AssistantError, type BedWish, type RequestContext } from '../types'
 import { answerSchema, BUILT_IN_AGENT } from './agent'
@@ -21,7 +22,7 @@ export async function converse(home: Home, text: string, context: RequestContext
   if (intent.name === 'HassGetWeather' && intent.targets.length === 0) {
     return (await readWeather(home, context)) ?? replies.noWeather
   }
-  if (QUESTIONS.includes(intent.name)) return (await forward(home, text, context)).speech
+  if (QUESTIONS.includes(intent.name)) return answerQuestion(home, text, intent, context)
 
   const wish = readBedWish(home, intent)
   if (wish) return wish === 'nearly there' ? replies.bedNearlyThere : wish
@@ -35,7 +36,16 @@ export async function converse(home: Home, text: string, context: RequestContext
   if (!targets.every(isAllowed)) return replies.notAllowed
   // Where the dry run finds no target, Assist may still pick one of two that share a name.
   if (devices.length === 0) return replies.whichDevice
+  // Assist drops punctuation.
+  if (mayOnlyAsk(text)) return replies.onlyAsked
   return carryOut(home, text, intent, devices, context)
+}
+
+/** With no lock exposed to it, Assist says "Yes" to "Are all doors locked?". */
+async function answerQuestion(home: Home, text: string, intent: Intent, context: RequestContext) {
+  const { speech, error } = await forward(home, text, context)
+  const isBaseless = intent.name === 'HassGetState' && intent.targets.length === 0 && !error
+  return isBaseless ? REPLIES[context.language].cannotSee : speech
 }
 
 async function carryOut(
@@ -51,11 +61,11 @@ async function carryOut(
   if (error === 'failed_to_handle') throw new AssistantError('device_refused')
 
   const change = changeMadeBy(intent)
+  const isDone = (device: Device) => !change || hasTakenEffect(home, device, change)
+  // Told to pause a player that is paused, Assist says that it did not understand.
+  if (error && change && online.every(isDone)) return REPLIES[context.language].done
   const watched = online.filter((device) => acted.includes(device.endpointId))
-  await home.until(
-    () => !change || watched.every((device) => hasTakenEffect(home, device, change)),
-    deadlineOf(context)
-  )
+  await home.until(() => watched.every(isDone), deadlineOf(context))
   return speech
 }
 
