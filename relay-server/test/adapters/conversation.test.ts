@@ -135,8 +135,10 @@ describe('text', () => {
     home.add('light.bulb', 'on', {}, { hidden_by: 'integration' })
     understand('HassLightSet', ['light.bulb', 'light.bed_light'])
     expect(await ask(text)).toEqual({ replyText: en.notAllowed })
-    home.add('light.spots', 'on', { entity_id: ['light.bulb'] })
+    home.add('light.spots', 'on', { entity_id: ['light.bulb', 'cover.garage_door'] })
     expect(await ask(text)).toEqual({ replyText: 'Brightness set' })
+    understand('HassTurnOn', ['light.bed_light', 'cover.garage_door'])
+    expect(await ask(text)).toEqual({ replyText: en.notAllowed })
   })
 
   test.each([

@@ -38,7 +38,10 @@ export function findDevice(home: HomeView, entityId: string): Device | undefined
 /** A group can hide its members, which Assist goes on counting among a room's lights. */
 export function isInAllowedGroup(home: HomeView, entityId: string) {
   return [...home.entities.values()].some(
-    (group) => membersOf(group).includes(entityId) && findDevice(home, group.entity_id)
+    (group) =>
+      domainOf(group.entity_id) === domainOf(entityId) &&
+      membersOf(group).includes(entityId) &&
+      findDevice(home, group.entity_id)
   )
 }
 
