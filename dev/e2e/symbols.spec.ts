@@ -172,3 +172,13 @@ test('a word is said by its "say it as" spelling, and a deleted one comes back',
   await app.tap('Speak')
   await expect.poll(app.spoken).toEqual(['hi neev'])
 })
+
+test('each suggestion has a picture, and no two the same', async ({ app }) => {
+  await app.launch({ profile: SYMBOLS })
+  for (const tile of ['I', 'want', 'more']) {
+    await tapOnGrid(app, tile)
+    const pictures = app.suggestions.locator('img')
+    const different = () => pictures.evaluateAll((all) => new Set(all.map(({ src }) => src)).size)
+    await expect.poll(different).toBe(6)
+  }
+})

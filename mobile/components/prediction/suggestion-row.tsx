@@ -11,21 +11,20 @@ import { cn } from '@/lib/cn'
 import { suggestionHeight } from '@/lib/keyboard/suggestion-height'
 import { pickingSlot } from '@/lib/prediction/forecast'
 import { SLOTS } from '@/lib/prediction/slots'
+import type { CanShow } from '@/lib/prediction/suggestion'
 import { predictionStore } from '@/lib/stores/prediction'
 import { profileStore } from '@/lib/stores/profile'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { useForecast } from './use-forecast'
 import { useSteadySuggestions } from './use-steady-suggestions'
 
-/** What can be read in a sixth of an upright phone. */
-const LONGEST_NARROW_TEXT = 9
-
-type SuggestionRowProps = {
+export type SuggestionRowProps = {
   /** The text before the caret. */
   before: string
   /** Gets the text before the caret as it stands after the pick. */
   onPick(before: string): void
-  pictures?: boolean
+  /** With this, each suggestion has a picture. */
+  pictures?: CanShow
 }
 
 export function SuggestionRow(props: SuggestionRowProps) {
@@ -42,7 +41,7 @@ function Slots({ before, onPick, pictures }: SuggestionRowProps) {
   const uprightPhone = !tablet && !wide
   const columns = uprightPhone && !pictures ? SLOTS / 2 : SLOTS
   const narrow = uprightPhone && pictures
-  const suggestions = useSteadySuggestions(before, narrow ? LONGEST_NARROW_TEXT : Infinity)
+  const suggestions = useSteadySuggestions(before, pictures)
   useForecast(before, suggestions)
   const screen = useWindowDimensions()
   const height = useAppStore(profileStore, ({ profile }) =>

@@ -1,5 +1,6 @@
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { ZoneContext } from '@/components/access/zone'
+import type { CanShow } from '@/lib/prediction/suggestion'
 import { accessStore } from '@/lib/stores/access'
 import { predictionStore } from '@/lib/stores/prediction'
 import { useApp } from '@/lib/use-app'
@@ -8,18 +9,18 @@ import { useApp } from '@/lib/use-app'
  * Follows the text at once. Any other change, such as a message just learned, waits until the
  * pointer or the highlight has left the zone.
  */
-export function useSteadySuggestions(before: string, longestText: number) {
+export function useSteadySuggestions(before: string, canShow?: CanShow) {
   const app = useApp()
   const zone = useContext(ZoneContext)
   const aimedAt = useRef(false)
 
   function ask() {
     const { suggest } = predictionStore(app).getState()
-    return { before, longestText, suggest, suggestions: suggest(before, longestText) }
+    return { before, canShow, suggest, suggestions: suggest(before, canShow) }
   }
 
   const [shown, setShown] = useState(ask)
-  if (shown.before !== before || shown.longestText !== longestText) setShown(ask())
+  if (shown.before !== before || shown.canShow !== canShow) setShown(ask())
 
   const catchUp = useEffectEvent(() => {
     const frozen = aimedAt.current && shown.suggestions.length > 0

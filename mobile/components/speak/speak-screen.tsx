@@ -9,6 +9,7 @@ import { MessageView } from '@/components/keyboard/message-view'
 import { SuggestionRow } from '@/components/prediction/suggestion-row'
 import { Screen } from '@/components/shell/screen'
 import { IllustratedMessage } from '@/components/symbols/illustrated-message'
+import { PicturedSuggestions } from '@/components/symbols/pictured-suggestions'
 import { SymbolGrid } from '@/components/symbols/symbol-grid'
 import { Chips } from '@/components/ui/chips'
 import { useLook } from '@/components/ui/use-look'
@@ -78,12 +79,8 @@ function MessageBar() {
 function Suggestions({ pictures }: { pictures: boolean }) {
   const { edit } = useActions(messageStore)
   const before = useAppStore(messageStore, ({ message }) => textBeforeCaret(message))
-  return (
-    <SuggestionRow
-      {...{ before, pictures }}
-      onPick={(before) => edit({ type: 'complete', before })}
-    />
-  )
+  const Row = pictures ? PicturedSuggestions : SuggestionRow
+  return <Row before={before} onPick={(before) => edit({ type: 'complete', before })} />
 }
 
 function OpenBoard({ board }: { board: Board }) {

@@ -1,6 +1,7 @@
 import type { Ranking } from './ranking'
 import { type Neighbours, slipsOf } from './slips'
 import { byScore, type Candidate, SLOTS } from './slots'
+import type { CanShow } from './suggestion'
 import type { Scored, Tally } from './tally'
 import { searchKey, type Word, wordOf } from './text'
 
@@ -22,6 +23,7 @@ export type Typing = {
   rankingAfter(words: Word[]): Ranking
   /** Below 1 for what the user has been offered already and has typed past. */
   interestIn(identity: string): number
+  canShow: CanShow
 }
 
 type Run = Candidate & { words: Word[] }
@@ -29,7 +31,7 @@ type Run = Candidate & { words: Word[] }
 /** The words that the letters may begin. `total` also counts those too unlikely to be listed. */
 export function completions(typing: Typing, neighbours: Neighbours) {
   const { typed, ranking, interestIn } = typing
-  const found = ranking.best(typed.key, FIRST_WORDS)
+  const found = ranking.best(typed.key, FIRST_WORDS, 0, typing.canShow)
   const weigh = ({ word, score }: Scored, likelihood: number) =>
     // A word that only lacks its accent is wanted now, even if it was typed past before.
     runOf([word], score * likelihood * (word.key === typed.key ? 1 : interestIn(word.identity)))

@@ -9,7 +9,7 @@ import { rankAfter } from './ranking'
 import { createRecall } from './recall'
 import { neighboursOn } from './slips'
 import { fillSlots, SLOTS } from './slots'
-import { present, type Suggestion } from './suggestion'
+import { type CanShow, present, type Suggestion } from './suggestion'
 import { BOUNDARY, splitAtCaret, type Word, wordOf } from './text'
 
 const START = wordOf(BOUNDARY)
@@ -46,11 +46,11 @@ export function createPredictor(model: Model) {
 
   return {
     /** Up to six, best first. It remembers them, and plays down those that are then typed past. */
-    suggest(before: string, longestText = Infinity): Suggestion[] {
+    suggest(before: string, canShow: CanShow = () => true): Suggestion[] {
       const { sentence, typed } = read(before)
       const { interestIn, show } = passedOver(before, typed.text !== '')
       const rankingAfter = (words: Word[]) => rank([...sentence, ...words])
-      const typing = { typed, ranking: rank(sentence), rankingAfter, interestIn }
+      const typing = { typed, ranking: rank(sentence), rankingAfter, interestIn, canShow }
 
       const { runs, total } = completions(typing, neighbours)
       const whole = own.offered(typed)
@@ -65,7 +65,7 @@ export function createPredictor(model: Model) {
       ].filter(({ text }) => text !== typed.text)
 
       const candidates = [...others, ...runs, ...longerRuns([...runs, ...following], typing)]
-      const chosen = fillSlots(candidates.filter(({ text }) => text.length <= longestText))
+      const chosen = fillSlots(candidates.filter(({ text }) => canShow(text)))
       const everything = total + sumOfScores(others)
       const offers = chosen.map((candidate) => ({
         ...present(candidate, before, typed),

@@ -1,6 +1,7 @@
 import type { Model } from './model'
 import type { OwnWords } from './own-words'
 import { byScore } from './slots'
+import type { CanShow } from './suggestion'
 import type { Amounts, Scored, Tally } from './tally'
 import type { Word } from './text'
 
@@ -58,7 +59,7 @@ export function rankAfter(history: Word[], model: Model, own: OwnWords) {
   }
 
   /** The best words whose key starts with `prefix`. Only each term's leaders are scored in full. */
-  function best(prefix: string, count: number, leastScore = 0) {
+  function best(prefix: string, count: number, leastScore = 0, canShow?: CanShow) {
     const leaders = new Map<string, Scored>()
     for (const { amounts, weight } of prefix ? terms : inContext) {
       amounts.largest(prefix, count).forEach(({ word, score }) => {
@@ -71,7 +72,7 @@ export function rankAfter(history: Word[], model: Model, own: OwnWords) {
     for (const leader of [...leaders.values()].sort(byScore)) {
       if (scored.length === count || leader.score < leastScore) break
       const word = own.offered(leader.word)
-      if (word) scored.push({ word, score: scoreOf(word) })
+      if (word && canShow?.(word.text) !== false) scored.push({ word, score: scoreOf(word) })
     }
     return scored.sort(byScore)
   }

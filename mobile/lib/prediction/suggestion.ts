@@ -9,6 +9,9 @@ export type Suggestion = {
   probability: number
 }
 
+/** Whether the row can show these words so that its user understands them. */
+export type CanShow = (text: string) => boolean
+
 const LONGEST_LABEL = 44
 const WANTS_A_SPACE = /[.,!?…:;)]$/
 const OPENING_MARKS = /^[¿¡"(]+/

@@ -55,6 +55,13 @@ export function pictureForText(text: string, vocabulary: Vocabulary): Picture | 
   return pictures.filter((picture) => things.has(picture)).pop() ?? pictures.pop() ?? null
 }
 
+/** Whether its picture tells someone who cannot read what the text says: one tile, or a thing. */
+export function isToldByItsPicture(text: string, vocabulary: Vocabulary) {
+  const segments = illustrate(text, vocabulary)
+  const last = segments.at(-1)?.picture
+  return Boolean(last && (segments.length === 1 || indexOf(vocabulary).things.has(last)))
+}
+
 export function wordsKey(text: string) {
   return text.toLowerCase().replace(PUNCTUATION, '').replace(/’/g, "'").trim().replace(/\s+/g, ' ')
 }
