@@ -1,6 +1,6 @@
 import { QUICK_TOPICS, type Language, type QuickTopic } from '../contract/assistant'
 import type { BedWish } from './types'
-import { createLexicon, wordsOf } from './words'
+import { createLexicon, hasAnyOf, wordsOf } from './words'
 
 /** Words by meaning. A `filler` word changes no meaning. */
 type Vocabulary<Meaning extends string> = Record<Language, Record<Meaning | 'filler', string>>
@@ -84,12 +84,12 @@ const readBedWords = createReader<'raise' | 'lower' | 'stop' | 'head' | 'feet' |
   },
 })
 
-const REQUEST_WORDS = wordsOf(`can could would please puedes podés podría podrías importa importaría
-  favor porfa peux pouvez plaît stp kannst könntest würdest bitte`)
+const REQUEST_WORDS = `can could would please puedes podés podría podrías importa importaría
+  favor porfa peux pouvez plaît stp kannst könntest würdest bitte`
 
 /** "Kettle off?" may only be asking, while "Can you turn off the kettle?" is a request. */
 export function mayOnlyAsk(text: string) {
-  return /[?¿]/.test(text) && !wordsOf(text).some((word) => REQUEST_WORDS.includes(word))
+  return /[?¿]/.test(text) && !hasAnyOf(text, REQUEST_WORDS)
 }
 
 /** The quick topic that the whole text asks for, in any of the languages. */

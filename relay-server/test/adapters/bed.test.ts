@@ -106,10 +106,11 @@ describe('a bed that goes to a position', () => {
   })
 
   test('takes the next step once the handset has cut one short', async () => {
-    const { home, bed, command } = await recordedBed()
+    const { home, bed, command, named } = await recordedBed()
     home.answers.call_service = () => done(home.set('cover.bed_head', 'opening'))
     await command(bed, 'raise_head')
     home.set('cover.bed_head', 'open', { current_position: 22 })
+    expect((await named('Bed')).state.moving).toBe(false)
     await command(bed, 'raise_head')
     expect(home.calls().at(-1)).toBe('set_cover_position cover.bed_head 32')
   })

@@ -8,6 +8,7 @@ import { done } from './support/recorded-home'
 
 const { en } = REPLIES
 const PROCESS = 'conversation/process'
+const slot = (name, value) => ({ details: { [name]: { value } } })
 const assistSays = (speech, data = {}) =>
   done({ response: { speech: { plain: { speech } }, data } })
 
@@ -38,13 +39,29 @@ describe('text', () => {
     ['a custom intent', 'OpenSesame', ['light.bed_light'], {}, en.notAllowed],
     ['an automation', '', [], { intent: undefined, source: 'trigger' }, en.notAllowed],
     ['a guess', 'HassTurnOn', ['light.bed_light'], { fuzzy_match: true }, en.notUnderstood],
-    ['no known target', 'HassTurnOn', [], {}, en.whichDevice],
-    ['a name that two TVs share', 'HassMediaPause', [], {}, en.whichDevice],
+    ['no known target', 'HassTurnOn', [], slot('area', 'Hall'), en.whichDevice],
+    ['a shared name', 'HassMediaPause', [], slot('name', 'Walkman'), en.whichDevice],
+    ['an unexposed lock', 'HassTurnOff', [], slot('name', 'Front Door'), en.notAllowed],
   ])('that matches %s never reaches Assist', async (_what, intent, targets, rest, replyText) => {
     const { home, ask, understand } = await linkHome()
     understand(intent, targets, rest)
     expect(await ask('Do it')).toEqual({ replyText })
     expect(home.heard()).toEqual([])
+  })
+
+  test.each([
+    ['Spiele Jazz auf Walkman', 'HassMediaSearchAndPlay', 'Jazz', true],
+    ['Spiele keine Musik auf Walkman', 'HassMediaSearchAndPlay', 'keine Musik', false],
+    ['Play nothing on the Walkman', 'HassMediaSearchAndPlay', 'nothing', false],
+    ['Walkman noch lauter', 'HassSetVolumeRelative', '', true],
+    ['Walkman noch an', 'HassTurnOn', '', false],
+    ['Walkman gerade aus', 'HassTurnOff', '', false],
+  ])('"%s", matched as %s "%s", reaches Assist: %s', async (text, intent, query, reaches) => {
+    const { home, ask, understand } = await linkHome()
+    understand(intent, ['media_player.walkman'], slot('search_query', query))
+    home.answers[PROCESS] = () => assistSays('Done')
+    expect(await ask(text)).toEqual({ replyText: reaches ? 'Done' : en.notUnderstood })
+    expect(home.heard()).toEqual(reaches ? [text] : [])
   })
 
   test.each([recorded('member: unknown command').response, done({ matches: [] })])(

@@ -35,10 +35,16 @@ export async function converse(home: Home, text: string, context: RequestContext
   const isAllowed = (id: string) => findDevice(home, id) ?? isInAllowedGroup(home, id)
   if (!targets.every(isAllowed)) return replies.notAllowed
   // Where the dry run finds no target, Assist may still pick one of two that share a name.
-  if (devices.length === 0) return replies.whichDevice
+  if (devices.length === 0) {
+    return namesBarredDevice(home, intent) ? replies.notAllowed : replies.whichDevice
+  }
   // Assist drops punctuation.
   if (mayOnlyAsk(text)) return replies.onlyAsked
   return carryOut(home, text, intent, devices, context)
+}
+
+function namesBarredDevice(home: Home, { slots: { name } }: Intent) {
+  return name && [...home.entities.keys()].every((id) => findDevice(home, id)?.name !== name.value)
 }
 
 /** With no lock exposed to it, Assist says "Yes" to "Are all doors locked?". */

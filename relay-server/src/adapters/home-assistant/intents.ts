@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { AssistantError, type RequestContext } from '../types'
+import { hasAnyOf } from '../words'
 import { deadlineOf } from './deadline'
 import type { Change } from './devices'
 import type { Home } from './home'
@@ -49,6 +50,11 @@ const LEVEL_SLOTS = [
   ['volume_level', 'volume'],
 ] as const
 
+const NEGATIONS = `no not nothing nada ningún ninguna pas rien aucun aucune jamais
+  kein keine keinen nicht nichts`
+/** Assist skips these, so "Licht noch an" (the light is still on) would be an order. */
+const STATEMENT_WORDS = 'noch gerade momentan moment derzeit aktuell'
+
 const matchSchema = z.object({
   match: z.boolean(),
   /** Some releases count a guess as a match, and mark it so. */
@@ -77,12 +83,20 @@ export async function readIntent(
   try {
     const [result] = (await home.socket.read(message, dryRunSchema, deadlineOf(context))).results
     if (!result?.match || result.fuzzy_match) return undefined
-    return { name: result.intent.name, slots: result.details, targets: Object.keys(result.targets) }
+    const targets = Object.keys(result.targets)
+    const intent = { name: result.intent.name, slots: result.details, targets }
+    return isMisread(text, intent) ? undefined : intent
   } catch (error) {
     // The command is undocumented, so a release may refuse it or change its shape.
     if (error instanceof AssistantError && error.code !== 'home_unreachable') return 'unchecked'
     throw error
   }
+}
+
+/** A search matches any words, so "Play no music on the radio" would play some. */
+function isMisread(text: string, intent: Intent) {
+  if (TOGGLES[intent.name]?.action === 'power') return hasAnyOf(text, STATEMENT_WORDS)
+  return hasAnyOf(String(intent.slots.search_query?.value ?? ''), NEGATIONS)
 }
 
 /** Undefined where no state would show it, as with "next track". */
