@@ -55,6 +55,7 @@ test('killed in the middle of a restore, it has changed nothing and can restore 
   await app.launch({ profile: { rate: 1.5 } })
   await app.write('two words')
   await app.tap('Speak')
+  await expect.poll(stored).toEqual([2, 1.5])
   await app.openSettings('/settings/data')
   const backup = await download(app, 'Export a backup')
   await page.evaluate(() => glancewell.prediction().clearLearning())

@@ -93,8 +93,8 @@ test('the Phrases page types favourites and recent messages, and says quick ones
   await app.tap('Clear', 'Recent', 'May I have a cup of tea')
   await expect(app.message).toHaveText('May I have a cup of tea')
 
-  await app.openSettings('/settings/data')
-  await app.tap('Clear spoken history', 'Clear', app.tab('Speak'))
+  await app.openSettings('/settings/learning')
+  await app.tap('Clear history', 'Clear', app.tab('Speak'))
   await expect(app.page.getByText('What you say will show here')).toBeVisible()
   expect(await app.query('SELECT * FROM utterances')).toEqual([])
 })

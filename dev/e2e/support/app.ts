@@ -146,9 +146,9 @@ export function driveApp(page: Page) {
   }
 }
 
+/** The question waits in turn behind the reading of the model and of all that is learned. */
 export function modelLoaded(page: Page) {
-  const status = () => page.evaluate(() => glancewell.prediction().status)
-  return expect.poll(status, { intervals: [20], timeout: 60_000 }).not.toBe('loading')
+  return page.evaluate(() => glancewell.prediction().findLearned(''))
 }
 
 export function keysFor(text: string) {
