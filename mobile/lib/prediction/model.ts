@@ -104,6 +104,8 @@ export function openModel(buffer: ArrayBuffer) {
     /** Each word's probability of coming next. */
     after(history: Word[]): Amounts {
       const historyIds = history.map(idOf)
+      // In the training text, an unknown first word is mostly a transcript's tag and not a name.
+      if (historyIds[0] === BOUNDARY_ID && historyIds[1] === UNKNOWN_ID) historyIds.splice(0, 2)
       const { contexts, fallbackWeight } = contextsAfter(historyIds)
       const fallback = fallbackAfter(historyIds)
       return {
