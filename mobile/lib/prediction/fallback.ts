@@ -53,7 +53,7 @@ export function openFallback({ wordClasses, liftLevels, entryLevels }: ModelFile
   }
 
   return (history: number[]) => {
-    // The training text's unknown words are typos and tags, and say nothing of a user's names.
+    // The training text's unknown words are a mixed bag, and say nothing of a user's names.
     const lifts = (history.at(-1) ?? UNKNOWN_ID) === UNKNOWN_ID ? NO_LIFTS : liftsAfter(history)
     const weightOf = (id: number) => valueOf[entryLevels[id]] * lifts[wordClasses[id]]
 

@@ -104,7 +104,7 @@ export function openModel(buffer: ArrayBuffer) {
     /** Each word's probability of coming next. */
     after(history: Word[]): Amounts {
       const historyIds = history.map(idOf)
-      // In the training text, an unknown first word is mostly a transcript's tag and not a name.
+      // What follows an unknown first word in the training text, such as "OK", suits no name.
       if (historyIds[0] === BOUNDARY_ID && historyIds[1] === UNKNOWN_ID) historyIds.splice(0, 2)
       const { contexts, fallbackWeight } = contextsAfter(historyIds)
       const fallback = fallbackAfter(historyIds)
