@@ -10,7 +10,10 @@ const HEAD_UP = { endpointId: 'bed', action: 'raise_head', value: null }
 const standing = (app: App) => app.page.getByRole('dialog').getByRole('status')
 
 for (const method of ['touch', 'dwell', 'oneSwitch'] as const) {
-  test(`check 10: by ${method}, a light shows pending, then on, and greys out offline`, async ({ app, context }) => {
+  test(`check 10: by ${method}, a light shows pending, then on, and greys out offline`, async ({
+    app,
+    context,
+  }) => {
     const relay = await launchLinked(app, { profile: METHODS[method], pausedClock: true })
     const select = (...targets) =>
       method === 'touch' ? app.tap(...targets) : choose(app, method, ...targets)
@@ -54,7 +57,10 @@ test('after 8 s with no answer a command says so and reverts', async ({ app, pag
   await expect.poll(() => relay.sentTo('/home/devices')).toHaveLength(2)
 })
 
-test('a greyed tile queues a command, which goes when the network is back', async ({ app, context }) => {
+test('a greyed tile queues a command, which goes when the network is back', async ({
+  app,
+  context,
+}) => {
   const relay = await launchLinked(app)
   await app.tap(app.tab('Home'), 'Bedroom')
   await context.setOffline(true)
