@@ -116,6 +116,7 @@ test('the halves of the screen are two switches, and a held finger still reaches
 test('a smile serves as the switch', async ({ app, page }) => {
   await app.launch({ profile: { ...METHODS.oneSwitch, switchSource: 'smile' }, pausedClock: true })
   await waitUntilLit(app, 'q')
+  await app.wait(350)
   for (const smiling of [true, false, true, false]) {
     await page.evaluate((change) => glancewell.face.set(change), { smiling })
     await app.wait(350)
