@@ -1,3 +1,4 @@
+import Shapes from 'lucide-react-native/icons/shapes'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -12,6 +13,7 @@ import { IllustratedMessage } from '@/components/symbols/illustrated-message'
 import { PicturedSuggestions } from '@/components/symbols/pictured-suggestions'
 import { SymbolGrid } from '@/components/symbols/symbol-grid'
 import { Chips } from '@/components/ui/chips'
+import type { IconShape } from '@/components/ui/icon'
 import { useLook } from '@/components/ui/use-look'
 import { cn } from '@/lib/cn'
 import { letterLayoutFor, ordersByFrequency } from '@/lib/keyboard/layouts'
@@ -26,6 +28,9 @@ import { useSpeakAction } from './speak-key'
 const BOARDS = [...KEYBOARDS, 'phrases'] as const
 
 type Board = (typeof BOARDS)[number]
+
+/** Someone who cannot read must find the way back to their keyboard. */
+const ICONS: Partial<Record<Board, IconShape>> = { symbols: Shapes }
 
 export function SpeakScreen() {
   const { t } = useTranslation('speak')
@@ -54,7 +59,7 @@ export function SpeakScreen() {
         <Zone order="switcher">
           <Chips
             label={t('keyboard')}
-            options={BOARDS.map((value) => ({ value, label: nameOf(value) }))}
+            options={BOARDS.map((value) => ({ value, label: nameOf(value), icon: ICONS[value] }))}
             value={board}
             onChange={openBoard}
             className={wide ? 'flex-[2]' : ''}
