@@ -32,6 +32,7 @@ export function deliver<Reply>(
 
   return new Promise<Reply>((resolve, reject) => {
     let attempts = 0
+    let reports = 0
     let resend: ReturnType<typeof setTimeout> | undefined
 
     function attempt() {
@@ -43,11 +44,12 @@ export function deliver<Reply>(
     }
 
     function resendSoon() {
-      if (attempts > 0 && !signal.aborted) resend ??= setTimeout(attempt, RESEND_AFTER_MS)
+      if (!signal.aborted) resend ??= setTimeout(attempt, RESEND_AFTER_MS)
     }
 
     const deadline = setTimeout(() => controller.abort(), withinMs)
-    const stopWatching = resendOn?.(resendSoon)
+    // The first report is the network as it stands, however late it comes.
+    const stopWatching = resendOn?.(() => reports++ > 0 && resendSoon())
     signal.addEventListener('abort', () => {
       clearTimeout(deadline)
       clearTimeout(resend)
