@@ -1,16 +1,16 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useOnline } from '@/components/assistant/use-online'
 import type { ChatMessage } from '@/components/chat/chat-bubble'
 import { ChatThread } from '@/components/chat/chat-thread'
-import { deviceStateStore } from '@/lib/stores/device-state'
 import { supportStore } from '@/lib/stores/support'
 import { useAppStore } from '@/lib/use-app'
 
 export function SupportThread() {
   const { t } = useTranslation('support')
   const { messages, hasEarlier, showEarlier, retry } = useAppStore(supportStore, (chat) => chat)
-  const online = useAppStore(deviceStateStore, (device) => device.online)
+  const online = useOnline()
 
   const bubbles = useMemo(
     () =>

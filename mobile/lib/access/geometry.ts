@@ -14,10 +14,6 @@ export function distanceTo({ x, y, width, height }: Rect, point: Point) {
   )
 }
 
-export function distanceBetween(a: Point, b: Point) {
-  return Math.hypot(a.x - b.x, a.y - b.y)
-}
-
 export function grown({ x, y, width, height }: Rect, byX: number, byY: number): Rect {
   return { x: x - byX, y: y - byY, width: width + 2 * byX, height: height + 2 * byY }
 }

@@ -1,6 +1,6 @@
 import type { Profile } from '@/lib/profile'
+import { clamp, distance } from '@/lib/tracking/maths'
 import type { Point, PointerSample } from '@/lib/tracking/pointer-sample'
-import { distanceBetween } from './geometry'
 import { targetAt } from './hit-test'
 import { leanToLikely, weighedDwellMs } from './odds'
 import {
@@ -83,7 +83,7 @@ export function dwellProgress(state: PointerState, settings: PointerSettings) {
 }
 
 export function toPixels({ x, y }: Point, { width, height }: Size): Point {
-  return { x: Math.min(1, Math.max(0, x)) * width, y: Math.min(1, Math.max(0, y)) * height }
+  return { x: clamp(x, 0, 1) * width, y: clamp(y, 0, 1) * height }
 }
 
 /** How far outside the screen a point lies, in screen fractions. */
@@ -94,7 +94,7 @@ export function overshootOf({ x, y }: Point) {
 function noteRest(state: PointerState, point: Point, scene: Scene, settings: PointerSettings) {
   if (scene !== state.scene) return { ...state, scene, restingAt: point }
   const enough = DELIBERATE_MOVE * Math.sqrt(settings.pointerGain)
-  const moved = state.restingAt && distanceBetween(state.restingAt, point) > enough
+  const moved = state.restingAt && distance(state.restingAt, point) > enough
   return moved ? { ...state, visited: scene, restingAt: null } : state
 }
 

@@ -1,5 +1,6 @@
+import { distance } from '@/lib/tracking/maths'
 import type { Point } from '@/lib/tracking/pointer-sample'
-import { centreOf, distanceBetween, distanceTo, nearest } from './geometry'
+import { centreOf, distanceTo, nearest } from './geometry'
 import { linesOf, type Scene, type SceneTarget, type Step } from './scene'
 
 export type Stroke = 'left' | 'right' | 'up' | 'down' | 'tap'
@@ -15,7 +16,7 @@ export const START_SWIPE: SwipeState = { current: undefined, column: 0, urgentId
 
 /** A stroke too long for a tap and too short for a swipe is nothing, so a weak swipe never selects. */
 export function strokeBetween(from: Point, to: Point, swipeDistance: number): Stroke | null {
-  const length = distanceBetween(from, to)
+  const length = distance(from, to)
   if (length < swipeDistance) return length <= swipeDistance / 2 ? 'tap' : null
   if (Math.abs(to.x - from.x) > Math.abs(to.y - from.y)) return to.x > from.x ? 'right' : 'left'
   return to.y > from.y ? 'down' : 'up'

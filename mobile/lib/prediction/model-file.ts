@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/tracking/maths'
+
 /** Ids 0 and 1 are no words. The rest are in order of search key, so a prefix is a run of ids. */
 export const BOUNDARY_ID = 0
 export const UNKNOWN_ID = 1
@@ -32,7 +34,7 @@ export const PROBABILITY_AT_LEVEL = Float64Array.from({ length: 256 }, (_, level
 )
 
 export function levelOf(probability: number) {
-  return Math.max(0, Math.min(255, Math.round(255 + Math.log(probability) * LEVELS_PER_NAT)))
+  return clamp(Math.round(255 + Math.log(probability) * LEVELS_PER_NAT), 0, 255)
 }
 
 export function packModel(sections: Record<keyof ModelFile, ArrayLike<number>>) {

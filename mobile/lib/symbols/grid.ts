@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/tracking/maths'
 import {
   type Area,
   cellSize,
@@ -47,7 +48,7 @@ export function openScreen({ page, cells }: Board, area: Area, size: SymbolSize,
 }
 
 function keySide(share: number) {
-  return Math.max(KEY_SIDE.least, Math.min(KEY_SIDE.most, share))
+  return clamp(share, KEY_SIDE.least, KEY_SIDE.most)
 }
 
 function merit(area: Area, size: SymbolSize) {

@@ -1,4 +1,4 @@
-import { distanceBetween } from '../geometry'
+import { distance } from '@/lib/tracking/maths'
 import { targetAt } from '../hit-test'
 import type { FingerEvent } from '../steady-touch'
 import type { Driver } from './driver'
@@ -39,5 +39,5 @@ export function withSupporterHold(driver: Driver): Driver {
 }
 
 function endsHold(finger: FingerEvent, down: FingerEvent) {
-  return finger.phase !== 'move' || distanceBetween(finger.point, down.point) > SLIP
+  return finger.phase !== 'move' || distance(finger.point, down.point) > SLIP
 }
