@@ -1,15 +1,32 @@
+/* global __dirname */
 const { defineConfig, globalIgnores } = require('eslint/config')
 const expo = require('eslint-config-expo/flat')
+const { workspaces } = require('./package.json')
 
 const devCode = {
   group: ['**/dev', '**/dev/**'],
   message: 'Shipped code never imports dev/. The dev entry hands stand-ins in.',
 }
+const relayCode = {
+  group: ['@glancewell/relay-server', '**/relay-server/**'],
+  message: 'What the app and the relay share belongs in core/.',
+}
+const appCode = { ...relayCode, group: ['@/**', '**/mobile/**'] }
 const routes = { group: ['@/app/**'], message: 'Nothing imports a route.' }
 const components = { group: ['@/components/**'], message: 'Imports run downward.' }
-const stateAndPlatform = {
-  group: ['@/lib/stores/**', '@/lib/device/**', 'react', 'react-native*', 'expo*', 'zustand'],
-  message: 'Pure logic knows no store, service or platform.',
+const screens = {
+  regex: '^@/components/(?!access/|ui/)',
+  message: 'Shared pieces know no screen.',
+}
+const platform = {
+  regex: '^(react|expo|node:|@/modules/|@/lib/device/)',
+  allowTypeImports: true,
+  message: 'Ask a service for it. Its real form belongs in lib/device/.',
+}
+const state = { group: ['**/stores/**', 'zustand'], message: 'Pure logic knows no store.' }
+const otherFormats = {
+  regex: '^(@/lib/transfer|\\.\\.)/(?!archive/)',
+  message: 'A file format uses archive/, and nothing else of transfer/.',
 }
 const outsideTarget = {
   name: 'react-native',
@@ -33,6 +50,19 @@ const forbid = (patterns, paths = []) => ({
   'no-restricted-imports': ['error', { patterns, paths }],
 })
 
+const CODE = '**/*.{ts,tsx}'
+const LIB = ['mobile/lib/**', 'mobile/db/**']
+const MAY_USE_PLATFORM = ['mobile/lib/device/**', 'mobile/lib/use-app.ts']
+const MAY_USE_STORES = [...MAY_USE_PLATFORM, 'mobile/lib/{runtime,stores}/**']
+const MAY_SET_TIMERS = [
+  'mobile/lib/device/**',
+  'mobile/lib/runtime/lifetime.ts',
+  'mobile/lib/relay/deliver.ts',
+  'mobile/lib/transfer/archive/job.ts',
+]
+const MAY_READ_CLOCKS = [...MAY_SET_TIMERS, ...MAY_USE_STORES, 'mobile/lib/relay/stopwatch.ts']
+const belowComponents = [devCode, relayCode, routes, components]
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '*/ios', '*/android', '**/test-results']),
   expo,
@@ -48,22 +78,79 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: [CODE],
+    settings: {
+      'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } },
+      'import/internal-regex': '^@/',
+    },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-duplicates': 'error',
+    },
+  },
+  ...workspaces.map((workspace) => ({
+    files: [`${workspace}/**`],
+    rules: {
+      'import/no-extraneous-dependencies': [
+        'error',
+        {
+          packageDir: [__dirname, `${__dirname}/${workspace}`],
+          includeTypes: true,
+          devDependencies: ['dev/**', '*/{test,scripts}/**', '*/*.{js,ts}'],
+        },
+      ],
+    },
+  })),
+  {
+    files: [CODE],
     ignores: ['*/test/**', 'dev/e2e/**'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
-  { files: ['relay-server/src/**'], rules: forbid([devCode]) },
+  { files: ['core/src/**'], rules: forbid([devCode, appCode, relayCode, platform]) },
+  { files: ['relay-server/src/**'], rules: forbid([devCode, appCode]) },
   {
     files: ['mobile/**'],
     ignores: ['mobile/test/**', 'mobile/scripts/**'],
-    rules: { ...forbid([devCode, routes], [outsideTarget]), 'no-console': 'error' },
+    rules: { ...forbid([devCode, relayCode, routes], [outsideTarget]), 'no-console': 'error' },
   },
   {
-    files: ['mobile/lib/**', 'mobile/modules/**'],
-    rules: forbid([devCode, routes, components], [outsideTarget]),
+    files: ['mobile/components/ui/**'],
+    rules: forbid([devCode, relayCode, routes, screens], [outsideTarget]),
+  },
+  { files: [...LIB, 'mobile/modules/**'], rules: forbid(belowComponents, [outsideTarget]) },
+  { files: LIB, ignores: MAY_USE_PLATFORM, rules: forbid([...belowComponents, platform]) },
+  { files: LIB, ignores: MAY_USE_STORES, rules: forbid([...belowComponents, platform, state]) },
+  {
+    files: ['mobile/lib/transfer/*/*'],
+    rules: forbid([...belowComponents, platform, state, otherFormats]),
   },
   {
-    files: ['mobile/db/**', 'mobile/lib/{access,keyboard,message,prediction,tracking}/**'],
-    rules: forbid([devCode, routes, components, stateAndPlatform]),
+    files: [...LIB, 'core/src/**'],
+    ignores: MAY_SET_TIMERS,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['setTimeout', 'setInterval', 'requestAnimationFrame'].map((name) => ({
+          name,
+          message: 'Use app.createTimer(), which ends when the app stops.',
+        })),
+      ],
+    },
+  },
+  {
+    files: [...LIB, 'core/src/**'],
+    ignores: MAY_READ_CLOCKS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: [
+            'MemberExpression[object.name=/^(Date|performance)$/][property.name="now"]',
+            'NewExpression[callee.name="Date"][arguments.length=0]',
+          ].join(),
+          message: 'Pure logic reads no clock. Take the time as an argument.',
+        },
+      ],
+    },
   },
 ])

@@ -1,6 +1,7 @@
 import '@expo/metro-runtime'
 import { registerRootComponent } from 'expo'
 import { Platform } from 'react-native'
+import { createLauncher } from '@/lib/runtime/launcher'
 import { Root } from '@/root'
 import { BrowserTools } from './drawer/browser-tools'
 import { Drawer } from './drawer/drawer'
@@ -9,12 +10,12 @@ import { createBrowser } from './stand-ins/browser'
 import { createPhoneServices } from './stand-ins/phone'
 
 const browser = Platform.OS === 'web' ? createBrowser() : null
-const services = browser?.services ?? createPhoneServices()
+const launcher = createLauncher(browser?.services ?? createPhoneServices())
 
 registerRootComponent(() => (
-  <Root services={services}>
+  <Root launcher={launcher}>
     {browser ? (
-      <BrowserTools browser={browser} />
+      <BrowserTools browser={browser} onRestart={() => launcher.restart()} />
     ) : (
       <Drawer>
         <RecorderSection />

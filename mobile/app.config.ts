@@ -1,6 +1,6 @@
-import type { ExpoConfig } from 'expo/config'
 import 'tsx/cjs'
-import { THEMES } from './lib/theme'
+import { THEMES } from '@glancewell/core/palette'
+import type { ExpoConfig } from 'expo/config'
 import { PERMISSIONS } from './locales/permissions'
 import { version } from './package.json'
 

@@ -1,6 +1,6 @@
 const preset = require('jest-expo/ios/jest-preset')
 
-const ES_MODULES = '@rn-primitives|@noble|image-dimensions|p-limit|uqr|yocto-queue'
+const ES_MODULES = '@rn-primitives|@noble|image-dimensions|p-limit|p-timeout|uqr|yocto-queue'
 
 module.exports = {
   preset: 'jest-expo/ios',

@@ -1,5 +1,6 @@
+import { THEMES } from '@glancewell/core/palette'
 import type { Config } from 'tailwindcss'
-import { TABLET_SIDE, THEMES } from './lib/theme'
+import { TABLET_SIDE } from './lib/theme'
 
 export default {
   darkMode: 'class',

@@ -3,13 +3,14 @@
 FROM node:22-alpine AS packages
 WORKDIR /app
 COPY package.json package-lock.json ./
+COPY core/package.json core/
 COPY relay-server/package.json relay-server/
-RUN npm ci --workspace relay-server --omit dev --ignore-scripts
+RUN npm ci --workspace core --workspace relay-server --omit dev --ignore-scripts
 
 FROM node:22-alpine
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=8787
 COPY --from=packages /app /app
-COPY mobile/lib/theme.ts /app/mobile/lib/
+COPY core/src /app/core/src
 COPY relay-server/src /app/relay-server/src
 WORKDIR /app/relay-server
 USER node

@@ -1,9 +1,9 @@
 import { createInterface } from 'node:readline'
 import { parseArgs } from 'node:util'
 import { z } from 'zod'
-import { lessonFrom } from '@/lib/prediction/lesson'
 import { openModel } from '@/lib/prediction/model'
 import { createPredictor } from '@/lib/prediction/predictor'
+import { countUsage } from '@/lib/prediction/usage-counts'
 import { LANGUAGES } from '@/lib/profile'
 import { readModel } from '@/scripts/read-model'
 
@@ -28,7 +28,7 @@ function answer(line: string) {
     return { error: 'Each line must be {"text": "..."} or {"spoken": "..."}.' }
   }
   if ('text' in request) return predictor.suggest(request.text).map(({ before }) => before)
-  predictor.learn(lessonFrom(request.spoken, Date.now()))
+  predictor.learn(countUsage(request.spoken, Date.now()))
   return []
 }
 

@@ -1,9 +1,8 @@
 import { router } from 'expo-router'
 import { useEffect } from 'react'
 import { useLook } from '@/components/ui/use-look'
-import type { Services } from '@/lib/app-services'
+import type { App } from '@/lib/runtime/app'
 import { accessStore } from '@/lib/stores/access'
-import type { App } from '@/lib/stores/app'
 import { linkStore } from '@/lib/stores/link'
 import { lockStore } from '@/lib/stores/lock'
 import { messageStore } from '@/lib/stores/message'
@@ -23,7 +22,7 @@ declare global {
 }
 
 /** The drawer, and `window.glancewell` for the console and for tests. */
-export function BrowserTools({ browser }: { browser: Browser }) {
+export function BrowserTools({ browser, onRestart }: { browser: Browser; onRestart(): void }) {
   const app = useApp()
   const largeText = useLook().textScale > 1
 
@@ -44,13 +43,14 @@ export function BrowserTools({ browser }: { browser: Browser }) {
           on={largeText}
           onPress={() => setSystemTextScale(largeText ? 1 : 1.5)}
         />
+        <DrawerButton label="Restart the app" onPress={onRestart} />
         <DrawerButton label="Reinstall the app" onPress={browser.reinstall} />
       </DrawerSection>
     </Drawer>
   )
 }
 
-function handlesOf(app: App<Services>, browser: Browser) {
+function handlesOf(app: App, browser: Browser) {
   return {
     ...browser,
     app,

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react'
 import { Pressable, ScrollView, Text, View } from 'react-native'
 import { initialWindowMetrics } from 'react-native-safe-area-context'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/utils/cn'
 
 /** The developer's controls. They are no targets, so no access method can reach them. */
 export function Drawer({ children }: { children: ReactNode }) {

@@ -128,3 +128,17 @@ test('a clock that is moved selects nothing and stops nothing', async ({ app, pa
   expect(await app.written()).toBe('')
   await expectVoice(app, 'dwell')
 })
+
+test('a crash is in the error log, and the app talks after it is stopped and started', async ({
+  app,
+  page,
+}) => {
+  await app.launch({ profile: METHODS.twoSwitches })
+  await app.crashSpeak()
+  await page.getByText('DEV', { exact: true }).click()
+  await page.getByText('Restart the app').click()
+  await app.tap('Clear')
+  await expectVoice(app, 'twoSwitches')
+  await app.openSettings('/settings/error-log')
+  await expect(page.getByText(/^draw screen: TypeError/)).toBeVisible()
+})

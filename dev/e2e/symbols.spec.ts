@@ -182,3 +182,17 @@ test('each suggestion has a picture, and no two the same', async ({ app }) => {
     await expect.poll(different).toBe(6)
   }
 })
+
+test('Delete takes one tile, also after a restart, and Undo brings that tile back', async ({
+  app,
+}) => {
+  await app.launch({ profile: SYMBOLS })
+  await tapOnGrid(app, 'I')
+  while (!(await onGrid(app, 'feel').isVisible())) await tapOnGrid(app, 'Next')
+  await tapOnGrid(app, 'feel')
+  await app.restart()
+  await tapOnGrid(app, 'Delete')
+  await expect(app.message).toHaveText('I')
+  await app.tap('Undo')
+  await expect(app.message.locator('img')).toHaveCount(2)
+})

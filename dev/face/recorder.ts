@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate'
-import type { Files } from '@/lib/import/files'
 import type { FaceCamera } from '@/lib/tracking/face-camera'
 import type { FaceFrame } from '@/lib/tracking/face-frame'
+import type { Files } from '@/lib/transfer/archive/files'
 import { formatRecording } from './recording'
 
 /** Ten minutes at 60 Hz. */

@@ -5,14 +5,14 @@ import type { FaceFrame } from '@/lib/tracking/face-frame'
 import { createTracker } from '@/lib/tracking/tracker'
 
 export const PHONE = { width: 390, height: 844 }
-export const ZONE = { id: 'screen', order: SCAN_ORDER.content }
+export const GROUP = { id: 'screen', order: SCAN_ORDER.content }
 
 const ONE_TARGET = buildScene(PHONE, [
   {
     id: 'all',
     label: 'all',
     rect: { x: 0, y: 0, ...PHONE },
-    zone: ZONE,
+    group: GROUP,
     catchesStrayPointer: true,
   },
 ])

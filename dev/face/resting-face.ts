@@ -1,6 +1,6 @@
 import { SCREEN_DEGREES } from '@/lib/tracking/aim'
 import type { Face } from '@/lib/tracking/face-frame'
-import type { Point } from '@/lib/tracking/pointer-sample'
+import type { Point } from '@/lib/utils/point'
 
 export const RESTING_FACE: Face = {
   yaw: 0,

@@ -1,6 +1,5 @@
 import { randomLcg, randomNormal } from 'd3-random'
-import type { Face, RegionLight } from '@/lib/tracking/face-frame'
-import { FRAME_MS } from '@/lib/tracking/maths'
+import { type Face, FRAME_MS, type RegionLight } from '@/lib/tracking/face-frame'
 
 export const SUN_NOISE_DEGREES = 0.5
 export const SQUINTING_LIDS = 0.35

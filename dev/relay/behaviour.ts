@@ -1,5 +1,5 @@
+import { errorReplySchema } from '@glancewell/core/contract/errors'
 import { z } from 'zod'
-import { errorReplySchema } from '../../relay-server/src/contract/errors'
 
 const scope = z.object({
   /** Only routes that start with this are affected. All of the app's routes are by default. */

@@ -26,6 +26,7 @@ export interface ReceivedCall {
 export function createControls(services: Services) {
   const received: ReceivedCall[] = []
   let behaviour: Behaviour = { mode: 'normal' }
+  let lastDelay: Promise<void> | void
   const router = Router()
 
   router.use(['/dev', ...API_PATHS], allowAnyOrigin, readJson)
@@ -45,7 +46,8 @@ export function createControls(services: Services) {
     const { method, headers, body } = request
     const path = request.baseUrl + request.path
     if (received.push({ method, path, headers, body }) > MAX_RECEIVED) received.shift()
-    if (path.startsWith(behaviour.path ?? '')) behave(behaviour, response, next)
+    if (path.startsWith(behaviour.path ?? ''))
+      lastDelay = behave(behaviour, response, next) ?? lastDelay
     else next()
   })
   router.use(answerErrors(services.logger, sendErrorJson))
@@ -53,6 +55,8 @@ export function createControls(services: Services) {
   return {
     router,
     received,
+    /** Resolves once the last call that was held up has been let through. */
+    delaysOver: async () => lastDelay,
     setBehaviour(next: Behaviour) {
       behaviour = next
     },
@@ -64,7 +68,7 @@ function behave(behaviour: Behaviour, response: Response, next: NextFunction) {
     case 'normal':
       return next()
     case 'delay':
-      return void sleep(behaviour.delayMs, undefined, { ref: false }).then(next)
+      return sleep(behaviour.delayMs, undefined, { ref: false }).then(next)
     case 'never':
       return
     case 'refuse':

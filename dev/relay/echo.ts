@@ -1,4 +1,4 @@
-import { MAX_SUPPORT_MESSAGE_LENGTH } from '../../relay-server/src/contract/support'
+import { MAX_SUPPORT_MESSAGE_LENGTH } from '@glancewell/core/contract/support'
 import type { SupportStore } from '../../relay-server/src/db/types'
 
 /** Stands in for the support team: each message is answered at once with its own words. */

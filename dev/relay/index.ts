@@ -1,9 +1,10 @@
+import { createLogger } from '../../relay-server/src/log'
 import { STAFF_TEST_PASSWORD, startDevRelay } from './start'
 
 const port = Number(process.env.PORT || 8787)
 const echo = process.env.SUPPORT_ECHO !== 'off'
 
-startDevRelay({ port, echo }).then(
+startDevRelay({ port, echo, logger: createLogger('warn') }).then(
   ({ url }) => {
     console.log(`The dev relay is at ${url}. It forgets everything when it stops.`)
     console.log(`Link page:   ${url}/link (any address leads to the stand-in home)`)

@@ -1,6 +1,6 @@
+import type { Language } from '@glancewell/core/contract/assistant'
 import { createAssistant } from '../../relay-server/src/adapters'
 import type { Hub, NextTurn } from '../../relay-server/src/adapters/types'
-import type { Language } from '../../relay-server/src/contract/assistant'
 import { createFurnishedHome, type FurnishedHome } from './stand-in-home'
 import { signInPage, standInSignIn } from './stand-in-sign-in'
 

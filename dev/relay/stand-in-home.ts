@@ -1,5 +1,4 @@
-import { BED_STEP_PERCENT, BED_STEPS } from '../../relay-server/src/adapters/bed-rules'
-import { AssistantError } from '../../relay-server/src/adapters/types'
+import { BED_STEP_PERCENT, BED_STEPS } from '@glancewell/core/bed-rules'
 import {
   actionSchema,
   BED_STEP_ACTIONS,
@@ -7,7 +6,8 @@ import {
   type Device,
   type DeviceKind,
   type DeviceState,
-} from '../../relay-server/src/contract/home'
+} from '@glancewell/core/contract/home'
+import { AssistantError } from '../../relay-server/src/adapters/types'
 
 const FURNITURE = [
   device('Bedroom', 'Bed', 'bed', { head: 20, feet: 0, moving: false }),

@@ -30,7 +30,7 @@ export async function startDevRelay({
   echo = true,
   storage = createMemoryStorage(),
   provider = createStandInAssistant(storage.households.nextTurn).assistant,
-  logger = createLogger('warn'),
+  logger = createLogger('silent'),
   settings,
 }: DevRelayOptions = {}) {
   const front = express().disable('x-powered-by')
@@ -50,14 +50,13 @@ export async function startDevRelay({
       ...settings,
     },
   })
-  const { router, received, setBehaviour } = createControls(services)
+  const { router, ...controls } = createControls(services)
   front.use(router, signInPage, createApp(services, PAGES_FOLDER))
 
   return {
     url,
     services,
-    received,
-    setBehaviour,
+    ...controls,
     confirmLink: (code: string, choice?: LinkChoice) => confirmLink(services, code, choice),
     linkHousehold: (choice?: LinkChoice) => linkHousehold(services, choice),
     async close() {

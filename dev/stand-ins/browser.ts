@@ -1,8 +1,8 @@
 import picturePack from '@/assets/pictures.zip'
-import type { Services } from '@/lib/app-services'
 import { models } from '@/lib/device/models'
 import { createSpeechEngine } from '@/lib/device/speech'
 import { systemServices } from '@/lib/device/system'
+import type { Services } from '@/lib/services'
 import { followMouse } from '../face/mouse'
 import { readBrowserAsset } from './assets'
 import { createFakeBilling, FAKE_STORE_KEY } from './billing'
@@ -24,6 +24,10 @@ export function createBrowser() {
     ...systemServices,
     openDatabase: openBrowserDatabase,
     speech: createSpeechEngine(),
+    errorLogFile: {
+      read: async () => localStorage.getItem('error-log'),
+      write: async (text) => localStorage.setItem('error-log', text),
+    },
     secrets: browserSecrets,
     face: face.camera,
     files: browserFiles,

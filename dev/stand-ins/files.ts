@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { deviceDigest } from '@/lib/device/digest'
-import type { Files } from '@/lib/import/files'
+import type { Files } from '@/lib/transfer/archive/files'
 
 let lastDownload = ''
 

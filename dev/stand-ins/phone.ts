@@ -1,6 +1,6 @@
 import { deleteItemAsync, getItem, setItem } from 'expo-secure-store'
-import type { Services } from '@/lib/app-services'
 import { createDeviceServices } from '@/lib/device/services'
+import type { Services } from '@/lib/services'
 import { createFakeBilling } from './billing'
 
 /** A real phone with a fake store, whose record the keychain keeps through a reinstall on iOS. */

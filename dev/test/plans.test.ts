@@ -1,8 +1,8 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest'
-import { STORE_WAIT_MS } from '@/lib/plan/store-wait'
+import { STORE_WAIT_MS } from '@/lib/plan/billing'
 import { entitlementStore } from '@/lib/stores/entitlement'
 import { noticeStore } from '@/lib/stores/notices'
-import { shopStore } from '@/lib/stores/shop'
+import { purchaseStore } from '@/lib/stores/purchases'
 import { createTestDevice } from '@/test/support/test-app'
 import { createFakeBilling } from '../stand-ins/billing'
 
@@ -29,7 +29,7 @@ async function install(account = new Map<string, string>()) {
     device,
     state,
     status: () => state().entitlement?.status,
-    shop: () => shopStore(app).getState(),
+    purchases: () => purchaseStore(app).getState(),
     toast: () => noticeStore(app).getState().notice?.text,
     async subscribe(days: number, willRenew: boolean) {
       billing.setEntitlement({ status: 'monthly', expiresAt: NOW + days * DAY, willRenew })
@@ -54,8 +54,8 @@ describe('buying', () => {
     ['yearly', Date.UTC(2028, 0, 15, 12)],
     ['lifetime', null],
   ] as const)('%s gives its entitlement', async (status, expiresAt) => {
-    const { shop, state } = await install()
-    await shop().purchase(status)
+    const { purchases, state } = await install()
+    await purchases().purchase(status)
     expect(state().entitlement).toMatchObject({ status, expiresAt })
   })
 
@@ -65,63 +65,63 @@ describe('buying', () => {
     ['unreachable', /did not go through/],
     ['pending', /waiting for approval/],
   ] as const)('a store set to %s changes nothing and says so', async (behaviour, words) => {
-    const { billing, shop, state, subscribe, toast } = await install()
+    const { billing, purchases, state, subscribe, toast } = await install()
     await subscribe(20, true)
     const before = state().entitlement
     billing.setBehaviour(behaviour)
-    await shop().purchase('lifetime')
+    await purchases().purchase('lifetime')
     await pass()
     expect(state().entitlement).toEqual(before)
     expect(toast()).toMatch(words)
-    expect(shop().busyWith).toBeNull()
+    expect(purchases().busyWith).toBeNull()
   })
 
   test('a pending purchase starts the plan once it is approved', async () => {
-    const { billing, shop, status } = await install()
+    const { billing, purchases, status } = await install()
     billing.setBehaviour('pending')
-    await shop().purchase('yearly')
+    await purchases().purchase('yearly')
     billing.approvePending()
     await pass()
     expect(status()).toBe('yearly')
   })
 
   test('a second selection opens no second sheet', async () => {
-    const { billing, shop } = await install()
+    const { billing, purchases } = await install()
     const purchase = vi.spyOn(billing, 'purchase')
-    await Promise.all([shop().purchase('monthly'), shop().purchase('yearly')])
+    await Promise.all([purchases().purchase('monthly'), purchases().purchase('yearly')])
     expect(purchase.mock.calls).toEqual([['monthly']])
   })
 
   test('a slow answer from before a purchase does not undo it', async () => {
-    const { billing, shop, state, status } = await install()
+    const { billing, purchases, state, status } = await install()
     vi.spyOn(billing, 'getEntitlement').mockReturnValueOnce(
       new Promise((resolve) => setTimeout(resolve, 1000, { status: 'none', expiresAt: null }))
     )
     void state().refresh()
     await pass()
-    await shop().purchase('lifetime')
+    await purchases().purchase('lifetime')
     await pass(1000)
     expect(status()).toBe('lifetime')
   })
 
   test('check 12: lifetime is restored after a reinstall', async () => {
     const first = await install()
-    await first.shop().purchase('lifetime')
+    await first.purchases().purchase('lifetime')
     first.billing.forgetDevice()
     const second = await install(first.account)
     expect(second.status()).toBe('none')
-    await second.shop().restore()
+    await second.purchases().restore()
     expect(second.status()).toBe('lifetime')
   })
 
   test('prices that could not be fetched can be asked for again', async () => {
-    const { billing, shop } = await install()
+    const { billing, purchases } = await install()
     billing.setBehaviour('unreachable')
-    await shop().loadPrices()
-    expect(shop().prices).toBe('unreachable')
+    await purchases().loadPrices()
+    expect(purchases().prices).toBe('unreachable')
     billing.setBehaviour('normal')
-    await shop().loadPrices()
-    expect(shop().products.map(({ id }) => id)).toEqual(['monthly', 'yearly', 'lifetime'])
+    await purchases().loadPrices()
+    expect(purchases().products.map(({ id }) => id)).toEqual(['monthly', 'yearly', 'lifetime'])
   })
 })
 
@@ -172,8 +172,8 @@ describe('lapsing', () => {
   })
 
   test('lifetime outlasts years with no store', async () => {
-    const { billing, restart, shop, status } = await install()
-    await shop().purchase('lifetime')
+    const { billing, restart, purchases, status } = await install()
+    await purchases().purchase('lifetime')
     billing.setBehaviour('unreachable')
     vi.setSystemTime(NOW + 5000 * DAY)
     await restart()

@@ -1,4 +1,4 @@
-import type { Setback } from '@/lib/relay/setback'
+import type { FailureReason } from '@/lib/relay/failure-reason'
 import type { Db } from './database'
 
 export type Exchange = {
@@ -6,21 +6,21 @@ export type Exchange = {
   requestText: string
   replyText: string | null
   status: 'queued' | 'sent' | 'answered' | 'failed'
-  setback: Setback | null
+  failureReason: FailureReason | null
   createdAt: number
 }
 
-const COLUMNS = `id, request_text AS requestText, reply_text AS replyText, status, setback,
-  created_at AS createdAt`
+const COLUMNS = `id, request_text AS requestText, reply_text AS replyText, status,
+  setback AS failureReason, created_at AS createdAt`
 
 export async function writeExchange(db: Db, exchange: Exchange) {
-  const { id, requestText, replyText, status, setback, createdAt } = exchange
+  const { id, requestText, replyText, status, failureReason, createdAt } = exchange
   await db.runAsync(
     `INSERT INTO assistant_exchanges (id, request_text, reply_text, status, setback, created_at)
      VALUES (?, ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE
      SET reply_text = excluded.reply_text, status = excluded.status, setback = excluded.setback`,
-    [id, requestText, replyText, status, setback, createdAt]
+    [id, requestText, replyText, status, failureReason, createdAt]
   )
 }
 

@@ -36,7 +36,7 @@ export async function updateCustomWord(db: Db, { id, word, sayAs }: CustomWord) 
 export const deletedCustomWords = {
   ...deletedRows('vocab_words', 'word'),
   /** The same word may have been added again in the meantime. */
-  async bringBack(db: Db, id: string) {
+  async undelete(db: Db, id: string) {
     const words = await db.getAllAsync<WordDraft>(
       'SELECT word, say_as AS sayAs FROM vocab_words WHERE id = ?',
       [id]

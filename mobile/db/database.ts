@@ -10,20 +10,28 @@ export type Db = {
   getFirstAsync<Row>(sql: string, values: SqlValue[]): Promise<Row | null>
 }
 
+export type Connection = Db & { closeAsync(): Promise<void> }
+
 export type Database = Db & {
   /** Use only `tx` inside `work`: the outer handle waits for the transaction to end. */
   transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>
+  /** Waits for the calls already made. Any later call is rejected. */
+  close(): Promise<void>
 }
 
 /**
  * One connection cannot keep two transactions apart, so every call takes its turn. A connection
  * that failed to open is tried again by the next call.
  */
-export function createDatabase(connect: () => Promise<Db>): Database {
+export function createDatabase(connect: () => Promise<Connection>): Database {
   const inTurn = pLimit(1)
-  let connection: Db | undefined
-  const queued = <Result>(work: (db: Db) => Promise<Result>) =>
-    inTurn(async () => work((connection ??= await connect())))
+  let connection: Connection | undefined
+  let closing: Promise<void> | undefined
+
+  function queued<Result>(work: (db: Db) => Promise<Result>) {
+    if (closing) return Promise.reject(new Error('The database is closed.'))
+    return inTurn(async () => work((connection ??= await connect())))
+  }
 
   return {
     execAsync: (sql) => queued((db) => db.execAsync(sql)),
@@ -31,6 +39,7 @@ export function createDatabase(connect: () => Promise<Db>): Database {
     getAllAsync: (sql, values) => queued((db) => db.getAllAsync(sql, values)),
     getFirstAsync: (sql, values) => queued((db) => db.getFirstAsync(sql, values)),
     transaction: (work) => queued((db) => inTransaction(db, work)),
+    close: () => (closing ??= inTurn(async () => connection?.closeAsync())),
   }
 }
 

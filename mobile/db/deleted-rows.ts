@@ -10,7 +10,7 @@ export function deletedRows(table: string, labelColumn: string) {
     async markDeleted(db: Db, id: string, at: number) {
       await db.runAsync(`UPDATE ${table} SET deleted_at = ? WHERE id = ?`, [at, id])
     },
-    async bringBack(db: Db, id: string) {
+    async undelete(db: Db, id: string) {
       await db.runAsync(`UPDATE ${table} SET deleted_at = NULL WHERE id = ?`, [id])
     },
     listDeleted: (db: Db) =>

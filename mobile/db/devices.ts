@@ -1,4 +1,4 @@
-import type { Device } from '@glancewell/relay-server/contract/home'
+import type { Device } from '@glancewell/core/contract/home'
 import { type Db, writeRows } from './database'
 
 type Row = Omit<Device, 'capabilities' | 'state'> & { capabilities: string; state: string }

@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { type LearnedMessage, LONGEST_RECALLED_MESSAGE } from '@/lib/prediction/lesson'
 import { lowerCase, splitWords } from '@/lib/prediction/text'
+import { type LearnedMessage, LONGEST_RECALLED_MESSAGE } from '@/lib/prediction/usage-counts'
 import { type Language, LANGUAGES } from '@/lib/profile'
 import { type Db, writeRows } from './database'
 

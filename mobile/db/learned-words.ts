@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { type LearnedWord, LONGEST_LEARNED_WORD } from '@/lib/prediction/lesson'
 import { lowerCase } from '@/lib/prediction/text'
+import { type LearnedWord, LONGEST_LEARNED_WORD } from '@/lib/prediction/usage-counts'
 import { type Language, LANGUAGES } from '@/lib/profile'
 import { type Db, writeRows } from './database'
 

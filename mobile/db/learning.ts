@@ -1,4 +1,4 @@
-import type { LearnedWord, Lesson, NGram } from '@/lib/prediction/lesson'
+import type { LearnedWord, UsageCounts, NGram } from '@/lib/prediction/usage-counts'
 import type { Language } from '@/lib/profile'
 import type { Db } from './database'
 import {
@@ -21,7 +21,11 @@ const RECALLED_MESSAGES = 5000
 /** Past this the rarest stay in storage, where they go on being counted. */
 const NGRAMS_IN_MEMORY = 150_000
 
-export async function saveLesson(db: Db, language: Language, { words, ngrams, messages }: Lesson) {
+export async function saveUsage(
+  db: Db,
+  language: Language,
+  { words, ngrams, messages }: UsageCounts
+) {
   const inLanguage = <Row>(row: Row) => ({ ...row, language })
   await addLearnedWords(db, words.map(inLanguage))
   await addNGrams(db, ngrams.map(inLanguage))
@@ -29,8 +33,9 @@ export async function saveLesson(db: Db, language: Language, { words, ngrams, me
 }
 
 /** Hands over all that is learned in small pages, so that key presses are served between them. */
-export async function readLessons(db: Db, language: Language, take: (lesson: Lesson) => void) {
-  const page = (rows: Partial<Lesson>) => take({ words: [], ngrams: [], messages: [], ...rows })
+export async function readUsage(db: Db, language: Language, take: (usage: UsageCounts) => void) {
+  const page = (rows: Partial<UsageCounts>) =>
+    take({ words: [], ngrams: [], messages: [], ...rows })
   let words: LearnedWord[] = []
   do {
     words = await listLearnedWords(db, language, ROWS_A_PAGE, words.at(-1))

@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { LONGEST_LEARNED_WORD, type NGram } from '@/lib/prediction/lesson'
 import { lowerCase } from '@/lib/prediction/text'
+import { LONGEST_LEARNED_WORD, type NGram } from '@/lib/prediction/usage-counts'
 import { type Language, LANGUAGES } from '@/lib/profile'
 import { type Db, writeRows } from './database'
 

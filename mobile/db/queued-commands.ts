@@ -1,4 +1,4 @@
-import type { Command } from '@glancewell/relay-server/contract/home'
+import type { Command } from '@glancewell/core/contract/home'
 import type { Db } from './database'
 
 /** A command that sets a value, so it is safe to send late or again. No bed command is one. */

@@ -1,4 +1,4 @@
-import { THEMES } from './theme'
+import { THEMES } from '@glancewell/core/palette'
 
 /** A speech bubble that is also an eye. `scale` is the share of the square that it fills. */
 export function markSvg({ radius = 22, scale = 0.8 } = {}) {

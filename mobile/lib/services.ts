@@ -1,6 +1,10 @@
-import type { Db } from '@/db/database'
-
-export type Unsubscribe = () => void
+import type { Connection } from '@/db/database'
+import type { Billing } from './plan/billing'
+import type { Language } from './profile'
+import type { Photos } from './symbols/photos'
+import type { FaceCamera } from './tracking/face-camera'
+import type { Files } from './transfer/archive/files'
+import type { Unsubscribe } from './utils/emitter'
 
 export type Voice = { id: string; name: string; language: string; enhanced: boolean }
 
@@ -33,13 +37,30 @@ export type Secrets = {
 /** Calls the listener with the present value, then with each change. */
 export type Watch<Value> = (listener: (value: Value) => void) => Unsubscribe
 
-/** What every feature may ask of the device. A feature names anything more in its own store. */
-export type CoreServices = {
-  openDatabase(): Promise<Db>
+export type Models = { read(language: Language): Promise<ArrayBuffer> }
+
+/** `read` gives null until the first `write`. */
+export type TextFile = { read(): Promise<string | null>; write(text: string): Promise<void> }
+
+/** Everything that the app asks of the device. Each entry point hands its own set to Root. */
+export type Services = {
+  /** `device` is the model and its system, never the name that its owner gave it. */
+  about: { version: string; device: string }
+  openDatabase(): Promise<Connection>
+  /** Apart from the database, so that the database's own failures can be recorded. */
+  errorLogFile: TextFile
+  secrets: Secrets
+  files: Files
+  photos: Photos
+  readPicturePack(): Promise<Uint8Array>
+  models: Models
+  speech: SpeechEngine
+  face: FaceCamera
+  billing: Billing
+  /** The build's own relay. Empty when the build names none. */
+  relayAddress: string
   newId(): string
   preferredLanguages(): string[]
-  speech: SpeechEngine
-  secrets: Secrets
   watchOnline: Watch<boolean>
   watchForeground: Watch<boolean>
 }

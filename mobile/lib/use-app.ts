@@ -1,12 +1,12 @@
 import { createContext, useContext } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
-import type { Services } from './app-services'
 import type { Profile } from './profile'
-import type { App, StoreOf } from './stores/app'
+import type { App, StoreOf } from './runtime/app'
+import { deviceStateStore } from './stores/device-state'
 import { profileStore } from './stores/profile'
 
-export const AppContext = createContext<App<Services> | null>(null)
+export const AppContext = createContext<App | null>(null)
 
 export function useApp() {
   const app = useContext(AppContext)
@@ -15,10 +15,7 @@ export function useApp() {
 }
 
 /** Renders again when the picked value changes. Objects and arrays compare by their members. */
-export function useAppStore<State, Picked>(
-  store: StoreOf<State, Services>,
-  pick: (state: State) => Picked
-) {
+export function useAppStore<State, Picked>(store: StoreOf<State>, pick: (state: State) => Picked) {
   return useStore(store(useApp()), useShallow(pick))
 }
 
@@ -29,7 +26,7 @@ type Actions<State> = {
 }
 
 /** A store's functions. They never change, so this subscribes to nothing. */
-export function useActions<State>(store: StoreOf<State, Services>) {
+export function useActions<State>(store: StoreOf<State>) {
   return store(useApp()).getState() as Actions<State>
 }
 
@@ -37,4 +34,8 @@ export function useSetting<Name extends keyof Profile>(name: Name) {
   const { update } = useActions(profileStore)
   const value = useAppStore(profileStore, ({ profile }) => profile[name])
   return [value, (next: Profile[Name]) => update({ [name]: next })] as const
+}
+
+export function useOnline() {
+  return useAppStore(deviceStateStore, (device) => device.online)
 }

@@ -1,7 +1,8 @@
 import express, { type Express } from 'express'
+import type { RequestHandler } from 'express'
+import type { Logger } from 'pino'
 import { answerErrors, sendErrorJson } from './http/errors'
 import { allowAnyOrigin, securityHeaders } from './http/headers'
-import { logRequests } from './http/log-requests'
 import { readJson } from './http/request'
 import { servePages } from './pages'
 import { Refusal } from './refusal'
@@ -36,4 +37,22 @@ export function createApp(services: Services, pagesFolder: string): Express {
   app.use((_request, _response, next) => next(new Refusal('not_found')))
   app.use(answerErrors(logger, sendErrorJson))
   return app
+}
+
+/** Logs the route's pattern and never the URL, which can hold a code. */
+function logRequests(logger: Logger): RequestHandler {
+  return (request, response, next) => {
+    const startedAt = performance.now()
+    response.on('close', () => {
+      const entry = {
+        method: request.method,
+        route: request.route?.path,
+        status: response.writableFinished ? response.statusCode : 'dropped',
+        refusal: response.locals.errorCode,
+        ms: Math.round(performance.now() - startedAt),
+      }
+      logger.info(entry, 'request')
+    })
+    next()
+  }
 }

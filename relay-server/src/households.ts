@@ -1,5 +1,5 @@
+import type { AccessGrant } from '@glancewell/core/contract/tokens'
 import type { AssistantProvider, Household } from './adapters/types'
-import type { AccessGrant } from './contract/tokens'
 import type { HouseholdStore, StoredHousehold } from './db/types'
 import { hashToken, type Keyring } from './keyring'
 import { Refusal } from './refusal'

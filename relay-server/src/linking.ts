@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto'
+import type { LinkStatus } from '@glancewell/core/contract/link'
 import type { AssistantProvider } from './adapters/types'
-import type { LinkStatus } from './contract/link'
 import type { Storage } from './db/types'
 import type { Households } from './households'
 import { hashToken, randomToken, type Keyring } from './keyring'

@@ -1,4 +1,4 @@
-import type { ErrorCode } from './contract/errors'
+import type { ErrorCode } from '@glancewell/core/contract/errors'
 
 /** A request that the relay turns down. Its message is sent to the caller and never logged. */
 export class Refusal extends Error {

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises'
+import type { AssistantErrorCode } from '@glancewell/core/contract/assistant'
 import type { Logger } from 'pino'
 import { AssistantError } from './adapters/types'
-import type { AssistantErrorCode } from './contract/assistant'
 import type { RequestKey, RequestStore } from './db/types'
 import type { Keyring } from './keyring'
 import { Refusal } from './refusal'

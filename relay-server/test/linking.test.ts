@@ -1,7 +1,7 @@
+import { linkStartSchema, linkStatusSchema } from '@glancewell/core/contract/link'
 import { describe, expect, test, vi } from 'vitest'
 import { STAND_IN_CODE } from '../../dev/relay/stand-in-sign-in'
 import { AssistantError, SignInError } from '../src/adapters/types'
-import { linkStartSchema, linkStatusSchema } from '../src/contract/link'
 import { skipMinutes, startRelay, times } from './support/relay'
 
 async function begin() {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
+import { errorReplySchema } from '@glancewell/core/contract/errors'
 import { describe, expect, test, vi } from 'vitest'
 import { AssistantError } from '../src/adapters/types'
-import { errorReplySchema } from '../src/contract/errors'
 import { LIGHT_ON, RAISE_HEAD, startRelay, times } from './support/relay'
 
 async function linked() {

@@ -3,11 +3,8 @@ import { beforeEach, describe, expect, test } from 'vitest'
 import { createMemoryStorage } from '../../dev/relay/storage'
 import type { Storage } from '../src/db/types'
 import { secondsFromNow } from '../src/time'
-import { connect, NO_DATABASE, scratchUrl } from './support/postgres'
+import { connect, scratchUrl } from './support/postgres'
 import { skipMinutes, times } from './support/relay'
-
-// The default reporter counts skipped tests but leaves out their reason.
-if (!process.env.DATABASE_URL) process.stderr.write(`Skipped: ${NO_DATABASE}.\n`)
 
 describe.each([
   ['memory', async () => createMemoryStorage()],

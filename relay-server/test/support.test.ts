@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
+import { supportPageSchema } from '@glancewell/core/contract/support'
 import { describe, expect, test } from 'vitest'
 import { STAFF_TEST_PASSWORD as password } from '../../dev/relay/start'
-import { supportPageSchema } from '../src/contract/support'
 import { LIGHT_ON, skipMinutes, startRelay, times } from './support/relay'
 
 const write = (install, body: string, id?: string) =>

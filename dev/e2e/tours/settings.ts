@@ -19,6 +19,9 @@ export const settings: Tour = async (app, stop) => {
   await stop('voice')
   await app.tap('Choose a voice')
   await stop('voices')
+  await app.page.evaluate(() => glancewell.app.log.record('save draft', { code: 'SQLITE_FULL' }))
+  await app.tap('Back', 'Back', 'About', 'Error log')
+  await stop('error log')
 }
 
 export const switches: Tour = async (app, stop) => {

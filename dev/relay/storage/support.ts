@@ -1,4 +1,4 @@
-import type { SupportMessage } from '../../../relay-server/src/contract/support'
+import type { SupportMessage } from '@glancewell/core/contract/support'
 import type { SupportStore, ThreadSummary } from '../../../relay-server/src/db/types'
 
 export function createMemorySupport(): SupportStore {

@@ -47,10 +47,10 @@ test('the five minutes count from the stored time', async () => {
   await pass(2 * MINUTE - 1)
   expect(phone.lastExchange()?.status).toBe('queued')
   await pass(1)
-  expect(phone.lastExchange()).toMatchObject({ status: 'failed', setback: 'waitedTooLong' })
+  expect(phone.lastExchange()).toMatchObject({ status: 'failed', failureReason: 'waitedTooLong' })
   phone.device.setOnline(true)
   await settle()
-  expect(phone.calls(ASK)).toEqual([])
+  expect(phone.sent(ASK)).toBe(0)
 })
 
 test.each([5 * MINUTE, -MINUTE])(
@@ -61,7 +61,7 @@ test.each([5 * MINUTE, -MINUTE])(
     phone.assistant().ask('turn on the fan')
     await phone.restart({ afterMs })
     expect(phone.lastExchange()?.status).toBe('failed')
-    expect(phone.calls(ASK)).toEqual([])
+    expect(phone.sent(ASK)).toBe(0)
   }
 )
 
@@ -81,7 +81,7 @@ test('a withdrawn request is never sent', async () => {
   phone.assistant().withdraw(phone.lastExchange()!.id)
   phone.device.setOnline(true)
   await phone.restart()
-  expect(phone.calls(ASK)).toEqual([])
+  expect(phone.sent(ASK)).toBe(0)
 })
 
 test.each([[[true]], [[false, true]]])(
@@ -107,7 +107,7 @@ test('an unanswered request fails, and asking again replaces it', async () => {
   phone.assistant().ask('Tell me a fact')
   await until(() => phone.calls(ASK).length === 1)
   await pass(20_000)
-  expect(phone.lastExchange()).toMatchObject({ status: 'failed', setback: 'noAnswer' })
+  expect(phone.lastExchange()).toMatchObject({ status: 'failed', failureReason: 'noAnswer' })
 
   phone.relay.setBehaviour({ mode: 'normal' })
   phone.assistant().askAgain(phone.lastExchange()!)
@@ -119,7 +119,13 @@ test('a long history is read from its newest end, a part at a time', async () =>
   const phone = await startLinkedApp()
   const ids = Array.from({ length: 120 }, (_, index) => String(index))
   for (const id of ids) {
-    const exchange = { id, requestText: 'Hello', replyText: 'Hello', setback: null, createdAt: 0 }
+    const exchange = {
+      id,
+      requestText: 'Hello',
+      replyText: 'Hello',
+      failureReason: null,
+      createdAt: 0,
+    }
     await writeExchange(phone.app.db, { ...exchange, status: 'answered' })
   }
   await phone.restart()

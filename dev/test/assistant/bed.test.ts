@@ -19,7 +19,7 @@ async function startInBed() {
 test('two selections in a row make one step, with Stop at hand', async () => {
   const { phone, raisedBy } = await startInBed()
   await Promise.all([phone.bed().step('bed', 'raise_head'), phone.bed().step('bed', 'raise_head')])
-  expect(phone.calls(COMMAND)).toHaveLength(1)
+  expect(phone.sent(COMMAND)).toBe(1)
   expect(phone.bed().stoppableId).toBe('bed')
   expect(await raisedBy()).toBe(10)
 })
@@ -31,7 +31,7 @@ test('a step chosen offline is never sent', async () => {
   phone.device.setOnline(true)
   await pass(MINUTE)
   await phone.restart()
-  expect(phone.calls(COMMAND)).toEqual([])
+  expect(phone.sent(COMMAND)).toBe(0)
 })
 
 test.each(['lose-reply', 'never'] as const)('a step is not sent again (%s)', async (mode) => {
@@ -41,11 +41,10 @@ test.each(['lose-reply', 'never'] as const)('a step is not sent again (%s)', asy
   await until(() => phone.calls(COMMAND).length === 1)
   phone.device.setOnline(false)
   phone.device.setOnline(true)
-  await settle()
   await pass(8000)
   expect(phone.bed().pending).toBeNull()
   await phone.restart()
-  expect(phone.calls(COMMAND)).toHaveLength(1)
+  expect(phone.sent(COMMAND)).toBe(1)
 })
 
 test('a step held up by a slow token is dropped, by tile and by text', async () => {
@@ -55,7 +54,7 @@ test('a step held up by a slow token is dropped, by tile and by text', async () 
   phone.assistant().ask(RAISE)
   vi.advanceTimersByTime(3000)
   await step
-  await until(() => phone.lastExchange()?.setback === 'bedLate')
+  await until(() => phone.lastExchange()?.failureReason === 'bedLate')
   expect(phone.notice()).toContain('the bed did not move')
   expect(await raisedBy()).toBe(0)
 })
@@ -68,7 +67,7 @@ test('Stop overtakes a step that is still on its way', async () => {
   phone.relay.setBehaviour({ mode: 'normal' })
   await phone.bed().stop('bed')
   await pass(500)
-  await settle(500)
+  await phone.relay.delaysOver()
   expect(phone.calls(COMMAND)[1].body).toEqual({ endpointId: 'bed', action: 'stop', value: null })
   expect(phone.notice()).toBe('The bed has stopped')
   expect(await raisedBy()).toBe(0)
@@ -79,7 +78,7 @@ test('queued text moves no bed until the user asks again', async () => {
   phone.device.setOnline(false)
   phone.assistant().ask(RAISE)
   phone.device.setOnline(true)
-  await until(() => phone.lastExchange()?.setback === 'bedLate')
+  await until(() => phone.lastExchange()?.failureReason === 'bedLate')
   expect(await raisedBy()).toBe(0)
 
   phone.assistant().askAgain(phone.lastExchange()!)

@@ -37,7 +37,7 @@ test('a refusal is worded and never sent again', async () => {
   phone.commands().send({ ...LIGHT_ON, endpointId: 'porch-lantern' })
   await until(() => phone.notice()?.includes('unavailable'))
   await pass(MINUTE)
-  expect(phone.calls(COMMAND)).toHaveLength(1)
+  expect(phone.sent(COMMAND)).toBe(1)
 })
 
 test('a run of steps sends the first and the last, in order', async () => {

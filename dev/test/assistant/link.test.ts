@@ -32,7 +32,11 @@ test('a code that nobody confirms runs out', async () => {
   vi.setSystemTime(Date.now() + 120 * MINUTE)
   await pass(2000)
   await linking
-  expect(phone.link()).toMatchObject({ status: 'unlinked', offer: null, setback: 'codeExpired' })
+  expect(phone.link()).toMatchObject({
+    status: 'unlinked',
+    offer: null,
+    failureReason: 'codeExpired',
+  })
 })
 
 test('a cancelled code links nothing, even if it is confirmed afterwards', async () => {
@@ -78,7 +82,7 @@ test('a 401 expires the link, and checking again mends one that was a passing fa
   await phone.home().refresh()
   await phone.restart()
   await phone.link().recheck()
-  expect(phone.link()).toMatchObject({ status: 'expired', setback: 'signedOut' })
+  expect(phone.link()).toMatchObject({ status: 'expired', failureReason: 'signedOut' })
 
   phone.relay.setBehaviour({ mode: 'normal' })
   await phone.link().recheck()

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process'
 import { strFromU8 } from 'fflate'
 import { expect, test } from 'vitest'
-import { createEmitter } from '@/lib/emitter'
+import { createEmitter } from '@/lib/utils/emitter'
 import { startRecorder } from '../../face/recorder'
 import { parseRecording } from '../../face/recording'
 

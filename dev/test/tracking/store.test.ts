@@ -1,7 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest'
-import { createEmitter } from '@/lib/emitter'
 import { profileStore } from '@/lib/stores/profile'
 import { trackingStore } from '@/lib/stores/tracking'
+import { createEmitter } from '@/lib/utils/emitter'
 import { createTestDevice } from '@/test/support/test-app'
 import { acted } from '../../face/acting'
 import { createFaceStandIn } from '../../stand-ins/face'

@@ -10,8 +10,8 @@ import { useLook } from '@/components/ui/use-look'
 import type { Feedback } from '@/lib/access/drivers/driver'
 import { boundsOf, type Rect, sameRect } from '@/lib/access/geometry'
 import { accessStore } from '@/lib/stores/access'
-import type { Point } from '@/lib/tracking/pointer-sample'
 import { useActions, useSetting } from '@/lib/use-app'
+import type { Point } from '@/lib/utils/point'
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle)
 

@@ -4,8 +4,8 @@ import { useWindowDimensions } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { accessStore } from '@/lib/stores/access'
 import { trackingStore } from '@/lib/stores/tracking'
-import { clamp } from '@/lib/tracking/maths'
 import { useActions, useAppStore } from '@/lib/use-app'
+import { clamp } from '@/lib/utils/numbers'
 
 const SIDE = 88
 

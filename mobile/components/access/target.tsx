@@ -2,11 +2,11 @@ import { useId, useRef, useState } from 'react'
 import { View, type ViewProps } from 'react-native'
 import type { SelectedVia } from '@/lib/access/registry'
 import type { TargetTraits } from '@/lib/access/scene'
-import { cn } from '@/lib/cn'
 import { accessStore } from '@/lib/stores/access'
 import { noticeStore } from '@/lib/stores/notices'
 import { useApp } from '@/lib/use-app'
-import { Enrolment } from './enrolment'
+import { cn } from '@/lib/utils/cn'
+import { Registration } from './registration'
 import { useFinger } from './use-finger'
 
 export type TargetProps = TargetTraits &
@@ -86,7 +86,7 @@ export function Target(props: TargetProps) {
       {...(!disabled && { ...finger, ...assistive })}>
       {props.children}
       {!disabled && (
-        <Enrolment
+        <Registration
           id={id}
           view={view}
           traits={{

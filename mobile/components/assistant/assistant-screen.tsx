@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next'
-import { Zone } from '@/components/access/zone'
+import { ScanGroup } from '@/components/access/scan-group'
 import { BedStop } from '@/components/home/bed-stop'
 import { Screen } from '@/components/shell/screen'
 import { Column } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
-import { cn } from '@/lib/cn'
 import { bedStore } from '@/lib/stores/bed'
 import { useAppStore } from '@/lib/use-app'
+import { cn } from '@/lib/utils/cn'
 import { AskRow } from './ask-row'
 import { Conversation } from './conversation'
 import { LinkGate } from './link-gate'
@@ -22,9 +22,9 @@ export function AssistantScreen() {
       <LinkGate>
         <Column className={cn('flex-1', short && 'flex-row')}>
           <Column className="flex-1">
-            <Zone order="actions">
+            <ScanGroup order="actions">
               <Conversation />
-            </Zone>
+            </ScanGroup>
             {stoppableId && <BedStop endpointId={stoppableId} className="h-16 tablet:h-24" />}
           </Column>
           <Column className={cn(short && 'w-[44%]')}>

@@ -16,7 +16,7 @@ import { assistantStore } from '@/lib/stores/assistant'
 import { linkStore } from '@/lib/stores/link'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { LinkCode } from './link-code'
-import { LinkSetback } from './link-gate'
+import { LinkFailure } from './link-gate'
 import { RelayAddressField } from './relay-address-field'
 
 export function AssistantSettings() {
@@ -58,7 +58,7 @@ export function AssistantSettings() {
         label={t(`settings.${standing}.title`)}
         description={t(`settings.${standing}.text`)}
       />
-      <LinkSetback />
+      <LinkFailure />
       <LinkRow
         icon={Link}
         label={linked ? t('settings.linkAgain') : t('link.signIn')}

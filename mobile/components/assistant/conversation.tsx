@@ -43,16 +43,16 @@ function useMessages() {
 
   return useMemo(() => {
     function messagesOf(exchange: Exchange): ChatMessage[] {
-      const { id, status, setback } = exchange
+      const { id, status, failureReason } = exchange
       const request = { id, mine: true, text: exchange.requestText }
       if (status === 'sent') return [{ ...request, note: t('sent') }]
       if (status === 'queued') {
         const action = { label: t('common:cancel'), icon: X, onSelect: () => withdraw(id) }
         return [{ ...request, tone: 'waiting', note: t('queued'), action }]
       }
-      if (setback) {
+      if (failureReason) {
         const action = { label: t('askAgain'), icon: RotateCw, onSelect: () => askAgain(exchange) }
-        const note = t('failed', { reason: t(`setback.${setback}`) })
+        const note = t('failed', { reason: t(`failure.${failureReason}`) })
         return [{ ...request, tone: 'failed', note, action }]
       }
       const text = exchange.replyText ?? ''

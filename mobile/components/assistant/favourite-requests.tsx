@@ -1,10 +1,10 @@
 import Star from 'lucide-react-native/icons/star'
 import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/ui/empty-state'
+import { PickDialog } from '@/components/ui/pick-dialog'
 import { assistantStore } from '@/lib/stores/assistant'
 import { phraseStore } from '@/lib/stores/phrases'
 import { useActions, useAppStore } from '@/lib/use-app'
-import { PickDialog } from './pick-dialog'
 
 /** Most favourites are meant for people, so those that the assistant was asked lately come first. */
 export function FavouriteRequests({ onClose }: { onClose(): void }) {

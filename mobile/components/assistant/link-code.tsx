@@ -4,15 +4,15 @@ import { Linking, View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { FitText } from '@/components/ui/fit-text'
+import { QrCode } from '@/components/ui/qr-code'
 import { Row } from '@/components/ui/row'
+import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
 import { useLook } from '@/components/ui/use-look'
-import { cn } from '@/lib/cn'
 import { type LinkOffer, linkStore } from '@/lib/stores/link'
 import { noticeStore } from '@/lib/stores/notices'
 import { useActions, useAppStore } from '@/lib/use-app'
-import { QrCode } from './qr-code'
-import { Spinner } from './spinner'
+import { cn } from '@/lib/utils/cn'
 
 export function LinkCode() {
   const { t } = useTranslation(['assistant', 'common'])

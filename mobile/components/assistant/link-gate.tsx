@@ -8,9 +8,8 @@ import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { StatusStrip } from '@/components/ui/status-strip'
 import { linkStore } from '@/lib/stores/link'
-import { useActions, useAppStore } from '@/lib/use-app'
+import { useActions, useAppStore, useOnline } from '@/lib/use-app'
 import { LinkCode } from './link-code'
-import { useOnline } from './use-online'
 
 /** Shows its children once the assistant is linked, and the way to link it until then. */
 export function LinkGate({ children }: { children: ReactNode }) {
@@ -29,7 +28,7 @@ export function LinkGate({ children }: { children: ReactNode }) {
         text={t(`link.${status}.text`)}
         action={{ label: t('link.signIn'), onSelect: () => void begin() }}
       />
-      <LinkSetback />
+      <LinkFailure />
       {status === 'expired' && (
         <Button label={t('checkAgain')} icon={RotateCw} onSelect={() => void recheck()} />
       )}
@@ -37,11 +36,11 @@ export function LinkGate({ children }: { children: ReactNode }) {
   )
 }
 
-export function LinkSetback() {
+export function LinkFailure() {
   const { t } = useTranslation('assistant')
-  const setback = useAppStore(linkStore, (link) => link.setback)
+  const failureReason = useAppStore(linkStore, (link) => link.failureReason)
   const online = useOnline()
-  if (!setback) return null
-  const label = online ? t(`setback.${setback}`) : t('link.offline')
+  if (!failureReason) return null
+  const label = online ? t(`failure.${failureReason}`) : t('link.offline')
   return <StatusStrip icon={TriangleAlert} mood="warning" label={label} />
 }

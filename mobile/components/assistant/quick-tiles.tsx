@@ -1,8 +1,4 @@
-import {
-  QUICK_PROMPTS,
-  QUICK_TOPICS,
-  type QuickTopic,
-} from '@glancewell/relay-server/contract/assistant'
+import { QUICK_PROMPTS, QUICK_TOPICS, type QuickTopic } from '@glancewell/core/contract/assistant'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import CloudSun from 'lucide-react-native/icons/cloud-sun'
 import Drama from 'lucide-react-native/icons/drama'
@@ -15,10 +11,9 @@ import { FitText } from '@/components/ui/fit-text'
 import { Icon } from '@/components/ui/icon'
 import { Row } from '@/components/ui/row'
 import { Tile } from '@/components/ui/tile'
-import { cn } from '@/lib/cn'
 import { assistantStore } from '@/lib/stores/assistant'
-import { useActions, useSetting } from '@/lib/use-app'
-import { useOnline } from './use-online'
+import { useActions, useOnline, useSetting } from '@/lib/use-app'
+import { cn } from '@/lib/utils/cn'
 
 const ICONS = {
   news: Newspaper,

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { Button, type ButtonProps } from '@/components/ui/button'
 import { Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
-import type { Bubble } from '@/lib/chat-pages'
+import type { Bubble } from '@/lib/utils/chat-pages'
 
 export type ChatMessage = {
   id: string

@@ -4,8 +4,8 @@ import { PageControls } from '@/components/ui/page-controls'
 import { useTextSize } from '@/components/ui/text'
 import { useBox } from '@/components/ui/use-box'
 import { useLook } from '@/components/ui/use-look'
-import { type ChatMetrics, pageChat } from '@/lib/chat-pages'
 import { OUTLINE_WIDTH } from '@/lib/theme'
+import { type ChatMetrics, pageChat } from '@/lib/utils/chat-pages'
 import { BUBBLE_PADDING, ChatBubble, type ChatMessage } from './chat-bubble'
 
 const WIDEST_BUBBLE = 680

@@ -38,7 +38,7 @@ export function DeletedScreen() {
       ) : (
         <Pager
           items={items ?? []}
-          keyOf={({ bin, id }) => `${bin.kind}:${id}`}
+          keyOf={({ deletable, id }) => `${deletable.kind}:${id}`}
           cell={{ width: 300, height: 62 }}
           renderItem={(item) => <DeletedCard {...item} />}
           footer={<BackButton />}
@@ -48,7 +48,7 @@ export function DeletedScreen() {
   )
 }
 
-function DeletedCard({ bin, id, label, daysLeft }: DeletedItem) {
+function DeletedCard({ deletable, id, label, daysLeft }: DeletedItem) {
   const { t } = useTranslation('favourites')
   const { restore } = useActions(recentlyDeletedStore)
   return (
@@ -56,7 +56,7 @@ function DeletedCard({ bin, id, label, daysLeft }: DeletedItem) {
       <View className="flex-1">
         <FitText variant="heading">{suggestLabel(label)}</FitText>
         <FitText variant="caption">
-          {`${t(`deleted.kinds.${bin.kind}`)} · ${t('deleted.daysLeft', { count: daysLeft })}`}
+          {`${t(`deleted.kinds.${deletable.kind}`)} · ${t('deleted.daysLeft', { count: daysLeft })}`}
         </FitText>
       </View>
       <Button
@@ -64,7 +64,7 @@ function DeletedCard({ bin, id, label, daysLeft }: DeletedItem) {
         detail={label}
         icon={Undo2}
         stacked
-        onSelect={() => restore(bin, id)}
+        onSelect={() => restore(deletable, id)}
         className="w-20 tablet:w-28"
       />
     </Card>
@@ -78,10 +78,15 @@ function useDeletedItems() {
   const [items, setItems] = useState<DeletedItem[] | null>(null)
 
   useEffect(() => {
-    const { tileBin, pageBin } = symbolStore(app).getState()
-    const bins = [phraseStore(app).getState().bin, wordStore(app).getState().bin, tileBin, pageBin]
+    const { deletableTiles, deletablePages } = symbolStore(app).getState()
+    const deletables = [
+      phraseStore(app).getState().deletable,
+      wordStore(app).getState().deletable,
+      deletableTiles,
+      deletablePages,
+    ]
     const { list } = recentlyDeletedStore(app).getState()
-    list(bins).then(setItems, noticeStore(app).getState().storageFailed)
+    list(deletables).then(setItems, noticeStore(app).getState().catchStorage('read deleted'))
   }, [app, revision])
 
   return items

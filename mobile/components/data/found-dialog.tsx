@@ -8,7 +8,7 @@ import { Dialog } from '@/components/ui/dialog'
 import { FitText } from '@/components/ui/fit-text'
 import { PagedStack } from '@/components/ui/paged-stack'
 import { StatusStrip } from '@/components/ui/status-strip'
-import { type Counts, type Found, summarise } from '@/lib/import/found'
+import { type Counts, type Found, summarise } from '@/lib/transfer/found'
 
 type FoundDialogProps = {
   found: Found

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button'
 import { type Chip, Chips } from '@/components/ui/chips'
 import { useBox } from '@/components/ui/use-box'
 import { useLook } from '@/components/ui/use-look'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/utils/cn'
 
 type CategoryChipsProps<Value> = {
   options: Chip<Value>[]

@@ -1,13 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { TextField } from '@/components/keyboard/text-field'
 import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Dialog } from '@/components/ui/dialog'
 import { Column } from '@/components/ui/row'
-import { TextField } from '@/components/ui/text-field'
 import { useLook } from '@/components/ui/use-look'
-import { cn } from '@/lib/cn'
 import {
   countCharacters,
   findProblems,
@@ -18,6 +17,7 @@ import {
 import { noticeStore } from '@/lib/stores/notices'
 import { phraseStore } from '@/lib/stores/phrases'
 import { useActions } from '@/lib/use-app'
+import { cn } from '@/lib/utils/cn'
 import { CategoryField } from './category-field'
 
 type PhraseDialogProps = {

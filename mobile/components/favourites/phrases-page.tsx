@@ -1,16 +1,16 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FitText } from '@/components/ui/fit-text'
 import { Pager } from '@/components/ui/pager'
 import { Column } from '@/components/ui/row'
 import { listCategories, suggestLabel } from '@/lib/favourites/phrase'
+import { historyStore } from '@/lib/stores/history'
 import { messageStore } from '@/lib/stores/message'
 import { phraseStore } from '@/lib/stores/phrases'
 import { speechStore } from '@/lib/stores/speech'
-import { useActions, useAppStore } from '@/lib/use-app'
+import { useActions, useApp, useAppStore } from '@/lib/use-app'
 import { CategoryChips } from './category-chips'
 import { PhraseTile } from './phrase-tile'
-import { useRecentMessages } from './use-recent-messages'
 
 /** Only a favourite has an `id`. */
 type Entry = { id?: string; label: string; text: string }
@@ -77,4 +77,22 @@ function useShelves(): Shelf[] {
         entries: phrases.filter((phrase) => phrase.category === category),
       })),
   ]
+}
+
+/** Newest first, each once. One that is said again keeps its place while the list is open. */
+function useRecentMessages() {
+  const app = useApp()
+  const [texts, setTexts] = useState<string[]>([])
+
+  useEffect(() => {
+    const { listRecent, onSpoken, onCleared } = historyStore(app).getState()
+    void listRecent().then(setTexts)
+    const subscriptions = [
+      onSpoken(({ text }) => setTexts((old) => (old.includes(text) ? old : [text, ...old]))),
+      onCleared(() => setTexts([])),
+    ]
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe())
+  }, [app])
+
+  return texts
 }

@@ -1,4 +1,4 @@
-import type { BedStepAction } from '@glancewell/relay-server/contract/home'
+import type { BedStepAction } from '@glancewell/core/contract/home'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import { useTranslation } from 'react-i18next'

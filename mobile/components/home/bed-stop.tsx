@@ -1,6 +1,6 @@
 import OctagonX from 'lucide-react-native/icons/octagon-x'
 import { useTranslation } from 'react-i18next'
-import { Zone } from '@/components/access/zone'
+import { ScanGroup } from '@/components/access/scan-group'
 import { Button } from '@/components/ui/button'
 import { useTextSize } from '@/components/ui/text'
 import { bedStore } from '@/lib/stores/bed'
@@ -15,7 +15,7 @@ export function BedStop({ endpointId, className }: { endpointId: string; classNa
     stoppableId,
   }))
   return (
-    <Zone order="notice">
+    <ScanGroup order="notice">
       <Button
         key={stepsMade}
         label={t('action.stop')}
@@ -26,6 +26,6 @@ export function BedStop({ endpointId, className }: { endpointId: string; classNa
         onSelect={() => void stop(endpointId)}
         className={className}
       />
-    </Zone>
+    </ScanGroup>
   )
 }

@@ -1,4 +1,4 @@
-import type { DeviceKind } from '@glancewell/relay-server/contract/home'
+import type { DeviceKind } from '@glancewell/core/contract/home'
 import Bed from 'lucide-react-native/icons/bed'
 import Fan from 'lucide-react-native/icons/fan'
 import Lightbulb from 'lucide-react-native/icons/lightbulb'
@@ -6,8 +6,8 @@ import Plug from 'lucide-react-native/icons/plug'
 import Speaker from 'lucide-react-native/icons/speaker'
 import Tv from 'lucide-react-native/icons/tv'
 import { View } from 'react-native'
-import { Spinner } from '@/components/assistant/spinner'
 import { IconTile } from '@/components/ui/icon'
+import { Spinner } from '@/components/ui/spinner'
 import type { DeviceStatus } from './use-device-status'
 
 const ICONS = { light: Lightbulb, fan: Fan, tv: Tv, speaker: Speaker, bed: Bed, other: Plug }

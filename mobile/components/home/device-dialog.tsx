@@ -1,4 +1,4 @@
-import { type Device, LEVEL_ACTIONS, TOGGLE_ACTIONS } from '@glancewell/relay-server/contract/home'
+import { type Device, LEVEL_ACTIONS, TOGGLE_ACTIONS } from '@glancewell/core/contract/home'
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'

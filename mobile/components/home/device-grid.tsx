@@ -1,4 +1,4 @@
-import type { Device } from '@glancewell/relay-server/contract/home'
+import type { Device } from '@glancewell/core/contract/home'
 import { Fragment, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'

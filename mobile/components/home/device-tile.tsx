@@ -1,9 +1,9 @@
-import type { Device } from '@glancewell/relay-server/contract/home'
+import type { Device } from '@glancewell/core/contract/home'
 import { memo } from 'react'
 import { View } from 'react-native'
 import { FitText } from '@/components/ui/fit-text'
 import { Tile } from '@/components/ui/tile'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/utils/cn'
 import { DeviceBadge } from './device-badge'
 import { useDeviceStatus } from './use-device-status'
 

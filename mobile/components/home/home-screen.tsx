@@ -1,19 +1,19 @@
+import { useIsFocused } from 'expo-router'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Zone } from '@/components/access/zone'
+import { ScanGroup } from '@/components/access/scan-group'
 import { LinkGate } from '@/components/assistant/link-gate'
-import { useOnline } from '@/components/assistant/use-online'
 import { Screen } from '@/components/shell/screen'
 import { StatusStrip } from '@/components/ui/status-strip'
 import { groupByRoom } from '@/lib/home/room-pages'
+import { deviceStateStore } from '@/lib/stores/device-state'
 import { homeDeviceStore } from '@/lib/stores/home-devices'
-import { useAppStore } from '@/lib/use-app'
+import { useActions, useAppStore, useOnline } from '@/lib/use-app'
 import { DeviceDialog } from './device-dialog'
 import { DeviceGrid } from './device-grid'
 import { NoDevices } from './no-devices'
 import { RoomChips } from './room-chips'
-import { useFreshDevices } from './use-fresh-devices'
 
 export function HomeScreen() {
   const { t } = useTranslation()
@@ -39,20 +39,41 @@ function Devices() {
   const inRoom = wantedRoom === null ? undefined : rooms.get(wantedRoom)
   const room = inRoom ? wantedRoom : null
   const opened = devices.find(({ endpointId }) => endpointId === openId)
-  const setback = online && reading !== 'done' && reading !== 'awaited' && reading
+  const failureReason = online && reading !== 'done' && reading !== 'awaited' && reading
 
   return (
     <>
       {rooms.size > 1 && (
-        <Zone order="switcher">
+        <ScanGroup order="switcher">
           <RoomChips rooms={[...rooms.keys()]} room={room} onChange={setRoom} />
-        </Zone>
+        </ScanGroup>
       )}
-      {setback && (
-        <StatusStrip icon={TriangleAlert} mood="warning" label={t(`setback.${setback}`)} />
+      {failureReason && (
+        <StatusStrip icon={TriangleAlert} mood="warning" label={t(`failure.${failureReason}`)} />
       )}
       <DeviceGrid key={room} devices={inRoom ?? devices} onOpen={setOpenId} />
       {opened && <DeviceDialog device={opened} onClose={() => setOpenId(undefined)} />}
     </>
   )
+}
+
+const AT_REST_MS = 15_000
+const WHILE_MOVING_MS = 2000
+
+/** Others in the home use the same switches, so the list is read again while it is in view. */
+function useFreshDevices() {
+  const { refresh } = useActions(homeDeviceStore)
+  const devices = useAppStore(homeDeviceStore, (home) => home.devices)
+  const reachable = useAppStore(deviceStateStore, ({ online, foreground }) => online && foreground)
+  const watched = useIsFocused() && reachable
+  const everyMs = devices.some(({ state }) => state.moving) ? WHILE_MOVING_MS : AT_REST_MS
+
+  useEffect(() => {
+    if (!watched) return
+    void refresh()
+    const timer = setInterval(refresh, everyMs)
+    return () => clearInterval(timer)
+  }, [watched, everyMs, refresh])
+
+  return devices
 }

@@ -4,12 +4,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Spinner } from '@/components/assistant/spinner'
-import { useOnline } from '@/components/assistant/use-online'
 import { EmptyState } from '@/components/ui/empty-state'
+import { Spinner } from '@/components/ui/spinner'
 import { homeDeviceStore } from '@/lib/stores/home-devices'
 import { linkStore } from '@/lib/stores/link'
-import { useActions, useAppStore } from '@/lib/use-app'
+import { useActions, useAppStore, useOnline } from '@/lib/use-app'
 
 export function NoDevices() {
   const { t } = useTranslation(['home', 'assistant'])
@@ -41,7 +40,7 @@ export function NoDevices() {
   return (
     <EmptyState
       icon={TriangleAlert}
-      title={t(`assistant:setback.${reading}`)}
+      title={t(`assistant:failure.${reading}`)}
       text={t('empty.keepsTrying')}
       action={checkAgain}
     />

@@ -1,9 +1,9 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
-import { PickDialog } from '@/components/assistant/pick-dialog'
 import { Button } from '@/components/ui/button'
 import { Chips } from '@/components/ui/chips'
+import { PickDialog } from '@/components/ui/pick-dialog'
 import { Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 

@@ -1,4 +1,4 @@
-import type { Device, LevelAction, ToggleAction } from '@glancewell/relay-server/contract/home'
+import type { Device, LevelAction, ToggleAction } from '@glancewell/core/contract/home'
 import Play from 'lucide-react-native/icons/play'
 import Power from 'lucide-react-native/icons/power'
 import VolumeX from 'lucide-react-native/icons/volume-x'
@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next'
 import { Chips } from '@/components/ui/chips'
 import { ToggleRow } from '@/components/ui/choice-row'
 import { Stepper } from '@/components/ui/stepper'
-import { cn } from '@/lib/cn'
 import { levelOf, stepLevel } from '@/lib/home/levels'
 import { homeCommandStore } from '@/lib/stores/home-commands'
 import { useActions } from '@/lib/use-app'
+import { cn } from '@/lib/utils/cn'
 import { describeCommand, type DeviceStatus } from './use-device-status'
 
 const TOGGLE_ICONS = { power: Power, mute: VolumeX, play: Play, oscillate: Wind }

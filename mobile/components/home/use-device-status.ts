@@ -1,12 +1,11 @@
-import { type Device, LEVEL_ACTIONS } from '@glancewell/relay-server/contract/home'
+import { type Device, LEVEL_ACTIONS } from '@glancewell/core/contract/home'
 import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
-import { useOnline } from '@/components/assistant/use-online'
 import type { Setting } from '@/db/queued-commands'
 import { type BedCommand, bedStore } from '@/lib/stores/bed'
 import { homeCommandStore } from '@/lib/stores/home-commands'
 import { homeDeviceStore } from '@/lib/stores/home-devices'
-import { useAppStore } from '@/lib/use-app'
+import { useAppStore, useOnline } from '@/lib/use-app'
 
 export type DeviceStatus = ReturnType<typeof useDeviceStatus>
 

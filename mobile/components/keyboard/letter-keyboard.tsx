@@ -1,5 +1,5 @@
 import { memo, useState } from 'react'
-import { Zone } from '@/components/access/zone'
+import { ScanGroup } from '@/components/access/scan-group'
 import { Column, Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 import { type KeyboardState, openPage, pressKey } from '@/lib/keyboard/keyboard'
@@ -26,7 +26,7 @@ export const LetterKeyboard = memo(function LetterKeyboard(props: LetterKeyboard
   }
 
   return (
-    <Zone>
+    <ScanGroup>
       <Column
         key={`${layout}/${open.page}/${open.group}`}
         testID={`keyboard-${layout}`}
@@ -39,6 +39,6 @@ export const LetterKeyboard = memo(function LetterKeyboard(props: LetterKeyboard
           </Row>
         ))}
       </Column>
-    </Zone>
+    </ScanGroup>
   )
 })

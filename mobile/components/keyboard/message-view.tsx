@@ -3,8 +3,8 @@ import { View } from 'react-native'
 import { Text } from '@/components/ui/text'
 import { useBox } from '@/components/ui/use-box'
 import { useLook } from '@/components/ui/use-look'
-import { cn } from '@/lib/cn'
 import { visiblePart } from '@/lib/message/visible-part'
+import { cn } from '@/lib/utils/cn'
 
 type MessageViewProps = {
   label: string

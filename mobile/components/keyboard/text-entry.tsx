@@ -6,7 +6,7 @@ import X from 'lucide-react-native/icons/x'
 import { useReducer, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Zone } from '@/components/access/zone'
+import { ScanGroup } from '@/components/access/scan-group'
 import { SuggestionRow } from '@/components/prediction/suggestion-row'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
@@ -77,7 +77,7 @@ export function TextEntry({ title, value, kind = 'words', onClose, submit }: Tex
           />
         </MainActionContext>
       </View>
-      <Zone order="actions">
+      <ScanGroup order="actions">
         <Row>
           {submit && <Button {...minor} label={t('close')} icon={X} onSelect={close} />}
           <Button
@@ -101,7 +101,7 @@ export function TextEntry({ title, value, kind = 'words', onClose, submit }: Tex
           />
           <Button {...main} variant="primary" className="flex-[1.7]" />
         </Row>
-      </Zone>
+      </ScanGroup>
     </Dialog>
   )
 }

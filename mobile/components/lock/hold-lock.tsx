@@ -8,10 +8,10 @@ import { EmptyState } from '@/components/ui/empty-state'
 import { Column, Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 import { useTimeout } from '@/components/ui/use-timeout'
-import { cn } from '@/lib/cn'
 import { accessStore } from '@/lib/stores/access'
 import { lockStore } from '@/lib/stores/lock'
 import { useActions, useAppStore } from '@/lib/use-app'
+import { cn } from '@/lib/utils/cn'
 
 const HOLD_SECONDS = 3
 const CONFIRM_WITHIN_MS = 20_000

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import { useTranslation } from 'react-i18next'
-import { InReach, Zone } from '@/components/access/zone'
+import { InReach, ScanGroup } from '@/components/access/scan-group'
 import { Button } from '@/components/ui/button'
 import { FitText } from '@/components/ui/fit-text'
 import { Icon } from '@/components/ui/icon'
@@ -19,7 +19,7 @@ export function EndingWarning({ entitlement }: { entitlement: Entitlement }) {
   const { date, context } = planDate(entitlement)
   return (
     <InReach when={useIsFocused()}>
-      <Zone order="actions">
+      <ScanGroup order="actions">
         <Row className="items-center border-t border-ink bg-function px-2 py-gutter tablet:px-3">
           <Icon shape={CalendarClock} size={24} />
           <FitText role="status" variant="heading" fill lines={2}>
@@ -33,7 +33,7 @@ export function EndingWarning({ entitlement }: { entitlement: Entitlement }) {
             onSelect={() => announce(t('warning.spoken', { date }))}
           />
         </Row>
-      </Zone>
+      </ScanGroup>
     </InReach>
   )
 }

@@ -13,18 +13,18 @@ import { StatusStrip } from '@/components/ui/status-strip'
 import { Text } from '@/components/ui/text'
 import { Tile } from '@/components/ui/tile'
 import { useLook } from '@/components/ui/use-look'
-import { cn } from '@/lib/cn'
 import type { Product } from '@/lib/plan/billing'
 import type { Entitlement } from '@/lib/plan/entitlement'
-import { shopStore } from '@/lib/stores/shop'
+import { purchaseStore } from '@/lib/stores/purchases'
 import { useAppStore } from '@/lib/use-app'
+import { cn } from '@/lib/utils/cn'
 
 const ICONS = { monthly: Calendar, yearly: CalendarRange, lifetime: Endless }
 
 export function PlanOptions({ current }: { current: Entitlement['status'] }) {
   const { t } = useTranslation(['plan', 'common'])
   const { wide } = useLook()
-  const { prices, products, loadPrices } = useAppStore(shopStore, (shop) => shop)
+  const { prices, products, loadPrices } = useAppStore(purchaseStore, (purchases) => purchases)
 
   if (prices === 'loading') {
     return <StatusStrip icon={Hourglass} mood="plain" label={t('pricesLoading')} />
@@ -57,7 +57,7 @@ export function PlanOptions({ current }: { current: Entitlement['status'] }) {
 function PlanCard({ id, price, current }: Product & { current: boolean }) {
   const { t } = useTranslation('plan')
   const { tablet, wide, short } = useLook()
-  const { busyWith, purchase, manage } = useAppStore(shopStore, (shop) => shop)
+  const { busyWith, purchase, manage } = useAppStore(purchaseStore, (purchases) => purchases)
   const name = t(`product.${id}.name`)
   const terms = t(current ? 'current' : `product.${id}.terms`)
   return (

@@ -13,7 +13,7 @@ import { PagedStack } from '@/components/ui/paged-stack'
 import { Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { entitlementStore } from '@/lib/stores/entitlement'
-import { shopStore } from '@/lib/stores/shop'
+import { purchaseStore } from '@/lib/stores/purchases'
 import { useAppStore } from '@/lib/use-app'
 import { PlanOptions } from './plan-options'
 import { PlanStatus } from './plan-status'
@@ -21,7 +21,10 @@ import { PlanStatus } from './plan-status'
 export function PlanScreen({ footer }: { footer?: ReactNode }) {
   const { t } = useTranslation('plan')
   const { entitlement, endingSoon, refresh } = useAppStore(entitlementStore, (plan) => plan)
-  const { busyWith, loadPrices, restore, manage } = useAppStore(shopStore, (shop) => shop)
+  const { busyWith, loadPrices, restore, manage } = useAppStore(
+    purchaseStore,
+    (purchases) => purchases
+  )
   useFocusEffect(
     useCallback(() => void Promise.all([loadPrices(), refresh()]), [loadPrices, refresh])
   )

@@ -1,6 +1,7 @@
 import Sprout from 'lucide-react-native/icons/sprout'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { TextField } from '@/components/keyboard/text-field'
 import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
@@ -8,9 +9,8 @@ import { EmptyState } from '@/components/ui/empty-state'
 import { FitText } from '@/components/ui/fit-text'
 import { Pager } from '@/components/ui/pager'
 import { Row } from '@/components/ui/row'
-import { TextField } from '@/components/ui/text-field'
 import { Tile } from '@/components/ui/tile'
-import type { LearnedWord } from '@/lib/prediction/lesson'
+import type { LearnedWord } from '@/lib/prediction/usage-counts'
 import { noticeStore } from '@/lib/stores/notices'
 import { predictionStore } from '@/lib/stores/prediction'
 import { useActions } from '@/lib/use-app'
@@ -20,7 +20,7 @@ export function LearnedWordsScreen() {
   const { findLearned, forget } = useActions(predictionStore)
   const { show } = useActions(noticeStore)
   const [sought, setSought] = useState('')
-  const [found, setFound] = useState<LearnedWord[] | null>(null)
+  const [found, setFound] = useState<LearnedWord[]>()
   const [asked, setAsked] = useState<string>()
 
   useEffect(() => void findLearned(sought).then(setFound), [findLearned, sought])

@@ -1,21 +1,22 @@
+import { useContext, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
+import { LayerContext, ScanGroup } from '@/components/access/scan-group'
 import { Target } from '@/components/access/target'
-import { Zone } from '@/components/access/zone'
 import { PictureForText } from '@/components/symbols/picture-for-text'
 import { FitText } from '@/components/ui/fit-text'
 import { Column, Row } from '@/components/ui/row'
 import { Tile } from '@/components/ui/tile'
 import { useLook } from '@/components/ui/use-look'
-import { cn } from '@/lib/cn'
 import { suggestionHeight } from '@/lib/keyboard/suggestion-height'
-import { pickingSlot } from '@/lib/prediction/forecast'
+import { forecastFor, pickingSlot } from '@/lib/prediction/forecast'
 import { SLOTS } from '@/lib/prediction/slots'
-import type { CanShow } from '@/lib/prediction/suggestion'
+import type { CanShow, Suggestion } from '@/lib/prediction/suggestion'
+import { accessStore } from '@/lib/stores/access'
 import { predictionStore } from '@/lib/stores/prediction'
 import { profileStore } from '@/lib/stores/profile'
-import { useActions, useAppStore } from '@/lib/use-app'
-import { useForecast } from './use-forecast'
+import { useActions, useApp, useAppStore } from '@/lib/use-app'
+import { cn } from '@/lib/utils/cn'
 import { useSteadySuggestions } from './use-steady-suggestions'
 
 export type SuggestionRowProps = {
@@ -29,9 +30,9 @@ export type SuggestionRowProps = {
 
 export function SuggestionRow(props: SuggestionRowProps) {
   return (
-    <Zone order="suggestions" grouped>
+    <ScanGroup order="suggestions" oneRow>
       <Slots {...props} />
-    </Zone>
+    </ScanGroup>
   )
 }
 
@@ -97,4 +98,16 @@ function NoSuggestions() {
       </FitText>
     </Target>
   )
+}
+
+/** Tells the pointer how likely each key and suggestion of this screen or dialog is. */
+function useForecast(before: string, suggestions: Suggestion[]) {
+  const app = useApp()
+  const layer = useContext(LayerContext)
+  useLayoutEffect(() => {
+    if (layer === null) return
+    const { nextCharacters } = predictionStore(app).getState()
+    const forecast = forecastFor(before, suggestions, nextCharacters)
+    return accessStore(app).getState().registry.setForecast(forecast, layer)
+  }, [app, layer, before, suggestions])
 }

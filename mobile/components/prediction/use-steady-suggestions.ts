@@ -1,5 +1,5 @@
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react'
-import { ZoneContext } from '@/components/access/zone'
+import { ScanGroupContext } from '@/components/access/scan-group'
 import type { CanShow } from '@/lib/prediction/suggestion'
 import { accessStore } from '@/lib/stores/access'
 import { predictionStore } from '@/lib/stores/prediction'
@@ -7,11 +7,11 @@ import { useApp } from '@/lib/use-app'
 
 /**
  * Follows the text at once. Any other change, such as a message just learned, waits until the
- * pointer or the highlight has left the zone.
+ * pointer or the highlight has left the group.
  */
 export function useSteadySuggestions(before: string, canShow?: CanShow) {
   const app = useApp()
-  const zone = useContext(ZoneContext)
+  const group = useContext(ScanGroupContext)
   const aimedAt = useRef(false)
 
   function ask() {
@@ -33,14 +33,14 @@ export function useSteadySuggestions(before: string, canShow?: CanShow) {
       accessStore(app)
         .getState()
         .onFeedback(({ lit }) => {
-          aimedAt.current = lit.some((target) => target.zone.id === zone.id)
+          aimedAt.current = lit.some((target) => target.group.id === group.id)
           catchUp()
         }),
     ]
     // The model may have arrived between the first render and now.
     queueMicrotask(() => catchUp())
     return () => stops.forEach((stop) => stop())
-  }, [app, zone.id])
+  }, [app, group.id])
 
   return shown.suggestions
 }

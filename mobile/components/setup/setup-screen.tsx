@@ -1,9 +1,9 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Zone } from '@/components/access/zone'
-import { Mark } from '@/components/shell/mark'
+import { ScanGroup } from '@/components/access/scan-group'
 import { RestoreBackup } from '@/components/data/restore-backup'
+import { Mark } from '@/components/shell/mark'
 import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
@@ -12,10 +12,10 @@ import { PagedStack } from '@/components/ui/paged-stack'
 import { Column, Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { useLook } from '@/components/ui/use-look'
-import { cn } from '@/lib/cn'
 import { ACCESS_METHODS } from '@/lib/profile'
 import { profileStore } from '@/lib/stores/profile'
 import { useActions, useSetting } from '@/lib/use-app'
+import { cn } from '@/lib/utils/cn'
 import { LanguageChoices } from './language-choices'
 import { MethodChoice } from './method-choice'
 import { SwitchChoices } from './switch-choices'
@@ -58,7 +58,7 @@ export function SetupScreen() {
             </PagedStack>
           )}
           {step === 'voice' && <VoiceList />}
-          <Zone order="actions">
+          <ScanGroup order="actions">
             <Row key={step} className={short ? '' : 'h-14 tablet:h-20'}>
               {index === 0 && <RestoreBackup onRestored={finishSetup} />}
               {index > 0 && <BackButton onSelect={() => setIndex(index - 1)} />}
@@ -69,7 +69,7 @@ export function SetupScreen() {
                 onSelect={last ? finishSetup : () => setIndex(index + 1)}
               />
             </Row>
-          </Zone>
+          </ScanGroup>
         </Column>
       </View>
     </Screen>

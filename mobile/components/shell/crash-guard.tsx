@@ -6,18 +6,21 @@ import { LetterKeyboard } from '@/components/keyboard/letter-keyboard'
 import { MessageView } from '@/components/keyboard/message-view'
 import { SpeakKey } from '@/components/speak/speak-key'
 import { Button } from '@/components/ui/button'
+import type { PageProps } from '@/components/ui/page'
 import { Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { messageStore } from '@/lib/stores/message'
-import { useAppStore } from '@/lib/use-app'
-import type { PageProps } from './page'
+import { useApp, useAppStore } from '@/lib/use-app'
 
 type Frame = (props: PageProps) => ReactNode
 
 /** In place of anything that fails to draw: the plainest keyboard, so that the user can still speak. */
 export function CrashGuard({ frame, children }: { frame: Frame; children: ReactNode }) {
+  const { log } = useApp()
   return (
-    <ErrorBoundary fallbackRender={(fallback) => <PlainSpeak frame={frame} {...fallback} />}>
+    <ErrorBoundary
+      onError={log.catching('draw screen')}
+      fallbackRender={(fallback) => <PlainSpeak frame={frame} {...fallback} />}>
       {children}
     </ErrorBoundary>
   )

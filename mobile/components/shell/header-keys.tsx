@@ -2,11 +2,10 @@ import BellRing from 'lucide-react-native/icons/bell-ring'
 import Moon from 'lucide-react-native/icons/moon'
 import Square from 'lucide-react-native/icons/square'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { Zone } from '@/components/access/zone'
+import { ScanGroup } from '@/components/access/scan-group'
 import { Button } from '@/components/ui/button'
+import { useHeaderKeys } from '@/components/ui/page'
 import { Row } from '@/components/ui/row'
-import { useLook } from '@/components/ui/use-look'
 import { restStore } from '@/lib/stores/rest'
 import { speechStore } from '@/lib/stores/speech'
 import { useActions, useAppStore } from '@/lib/use-app'
@@ -20,7 +19,7 @@ export function HeaderKeys() {
   const { stop } = useActions(speechStore)
 
   return (
-    <Zone order="header">
+    <ScanGroup order="header">
       <Row role="banner" className="absolute right-2 top-gutter tablet:right-3">
         {speaking && (
           <Button
@@ -40,19 +39,6 @@ export function HeaderKeys() {
           style={{ width }}
         />
       </Row>
-    </Zone>
+    </ScanGroup>
   )
-}
-
-export function HeaderKeySpace() {
-  const { width, speaking } = useHeaderKeys()
-  const { gutter } = useLook()
-  return <View style={{ width: (speaking ? 3 : 2) * (width + gutter) - gutter }} />
-}
-
-function useHeaderKeys() {
-  return {
-    width: useLook().tablet ? 128 : 78,
-    speaking: useAppStore(speechStore, (speech) => speech.speaking),
-  }
 }

@@ -5,7 +5,7 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 import { Cover } from '@/components/access/cover'
-import { Zone } from '@/components/access/zone'
+import { ScanGroup } from '@/components/access/scan-group'
 import { Button } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
@@ -55,7 +55,7 @@ function NoticeCard({ text, tone, undo }: Notice) {
         {text}
       </Text>
       {undo && (
-        <Zone order="notice" key={text}>
+        <ScanGroup order="notice" key={text}>
           <Button
             label={t('undo')}
             icon={Undo2}
@@ -68,7 +68,7 @@ function NoticeCard({ text, tone, undo }: Notice) {
               undo()
             }}
           />
-        </Zone>
+        </ScanGroup>
       )}
     </Cover>
   )

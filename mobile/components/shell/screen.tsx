@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router'
 import { View } from 'react-native'
-import { InReach } from '@/components/access/zone'
-import { cn } from '@/lib/cn'
-import { Page, type PageProps } from './page'
+import { InReach } from '@/components/access/scan-group'
+import { Page, type PageProps } from '@/components/ui/page'
+import { cn } from '@/lib/utils/cn'
 
 /** The outside of every route. Put a route's dialogs inside it, so that they leave with it. */
 export function Screen(props: PageProps) {

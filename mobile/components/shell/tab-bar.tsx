@@ -6,17 +6,17 @@ import Sparkles from 'lucide-react-native/icons/sparkles'
 import Star from 'lucide-react-native/icons/star'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { ScanGroup } from '@/components/access/scan-group'
 import { Target, type TargetProps } from '@/components/access/target'
-import { Zone } from '@/components/access/zone'
 import { Badge } from '@/components/ui/badge'
 import { FitText } from '@/components/ui/fit-text'
 import { Icon, type IconShape } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { ToneContext, useLook } from '@/components/ui/use-look'
-import { cn } from '@/lib/cn'
 import { accessStore } from '@/lib/stores/access'
 import { supportStore } from '@/lib/stores/support'
 import { useActions, useAppStore } from '@/lib/use-app'
+import { cn } from '@/lib/utils/cn'
 
 const TABS = [
   { route: 'index', name: 'speak', icon: MessageSquareText },
@@ -32,7 +32,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { setSupporterTouching } = useActions(accessStore)
   const unread = useAppStore(supportStore, (support) => support.unread)
   return (
-    <Zone order="tabs" grouped>
+    <ScanGroup order="tabs" oneRow>
       <View
         role="tablist"
         className={cn(
@@ -54,7 +54,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           />
         ))}
       </View>
-    </Zone>
+    </ScanGroup>
   )
 }
 

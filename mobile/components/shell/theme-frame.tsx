@@ -1,12 +1,13 @@
+import { THEMES } from '@glancewell/core/palette'
 import { StatusBar } from 'expo-status-bar'
 import { vars } from 'nativewind'
 import { type ReactNode, useMemo } from 'react'
 import { useColorScheme, useWindowDimensions, View } from 'react-native'
 import { type Look, LookContext } from '@/components/ui/use-look'
 import { trackingStore } from '@/lib/stores/tracking'
-import { OUTLINE_WIDTH, screenShape, THEMES } from '@/lib/theme'
-import { clamp } from '@/lib/tracking/maths'
+import { OUTLINE_WIDTH, screenShape } from '@/lib/theme'
 import { useAppStore, useSetting } from '@/lib/use-app'
+import { clamp } from '@/lib/utils/numbers'
 
 const LARGEST_TEXT_SCALE = 1.4
 

@@ -7,7 +7,7 @@ import { DialogInPlace } from '@/components/ui/dialog'
 import { FitText } from '@/components/ui/fit-text'
 import { PageControls } from '@/components/ui/page-controls'
 import { StatusStrip } from '@/components/ui/status-strip'
-import { splitForSpeech } from '@/lib/message/split-for-speech'
+import { splitForSpeech } from '@/lib/speech/segments'
 import { speechStore, type Unspoken } from '@/lib/stores/speech'
 import { useActions, useAppStore } from '@/lib/use-app'
 

@@ -1,13 +1,14 @@
 import Eraser from 'lucide-react-native/icons/eraser'
+import Send from 'lucide-react-native/icons/send'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import { useTranslation } from 'react-i18next'
-import { Zone } from '@/components/access/zone'
+import { ScanGroup } from '@/components/access/scan-group'
+import { useSendToAssistant } from '@/components/assistant/use-send-to-assistant'
 import { SaveKey } from '@/components/favourites/save-key'
 import { Button } from '@/components/ui/button'
 import { Row } from '@/components/ui/row'
 import { messageStore } from '@/lib/stores/message'
-import { useActions } from '@/lib/use-app'
-import { SendKey } from './send-key'
+import { useActions, useApp } from '@/lib/use-app'
 import { SpeakKey } from './speak-key'
 
 const MINOR = { stacked: true, className: 'flex-1' }
@@ -16,7 +17,7 @@ export function ActionRow({ className }: { className: string }) {
   const { t } = useTranslation()
   const { edit } = useActions(messageStore)
   return (
-    <Zone order="actions">
+    <ScanGroup order="actions">
       <Row className={className}>
         <Button
           {...MINOR}
@@ -29,6 +30,19 @@ export function ActionRow({ className }: { className: string }) {
         <SendKey className="flex-1" />
         <SpeakKey className="flex-[2]" />
       </Row>
-    </Zone>
+    </ScanGroup>
   )
+}
+
+function SendKey({ className }: { className: string }) {
+  const { t } = useTranslation()
+  const app = useApp()
+  const sendToAssistant = useSendToAssistant()
+
+  function send() {
+    const { message, edit } = messageStore(app).getState()
+    if (sendToAssistant(message.text)) edit({ type: 'finish' })
+  }
+
+  return <Button label={t('send')} icon={Send} stacked onSelect={send} className={className} />
 }

@@ -2,7 +2,7 @@ import Shapes from 'lucide-react-native/icons/shapes'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Zone } from '@/components/access/zone'
+import { ScanGroup } from '@/components/access/scan-group'
 import { PhrasesPage } from '@/components/favourites/phrases-page'
 import { LetterKeyboard } from '@/components/keyboard/letter-keyboard'
 import { MainActionContext } from '@/components/keyboard/main-action'
@@ -15,34 +15,34 @@ import { SymbolGrid } from '@/components/symbols/symbol-grid'
 import { Chips } from '@/components/ui/chips'
 import type { IconShape } from '@/components/ui/icon'
 import { useLook } from '@/components/ui/use-look'
-import { cn } from '@/lib/cn'
 import { letterLayoutFor, ordersByFrequency } from '@/lib/keyboard/layouts'
 import { textBeforeCaret } from '@/lib/message/message'
 import { KEYBOARDS } from '@/lib/profile'
 import { messageStore } from '@/lib/stores/message'
 import { profileStore } from '@/lib/stores/profile'
 import { useActions, useAppStore, useSetting } from '@/lib/use-app'
+import { cn } from '@/lib/utils/cn'
 import { ActionRow } from './action-row'
 import { useSpeakAction } from './speak-key'
 
-const BOARDS = [...KEYBOARDS, 'phrases'] as const
+const KEYBOARD_CHOICES = [...KEYBOARDS, 'phrases'] as const
 
-type Board = (typeof BOARDS)[number]
+type KeyboardChoice = (typeof KEYBOARD_CHOICES)[number]
 
 /** Someone who cannot read must find the way back to their keyboard. */
-const ICONS: Partial<Record<Board, IconShape>> = { symbols: Shapes }
+const ICONS: Partial<Record<KeyboardChoice, IconShape>> = { symbols: Shapes }
 
 export function SpeakScreen() {
   const { t } = useTranslation('speak')
   const { short, wide } = useLook()
   const [keyboard, setKeyboard] = useSetting('activeKeyboard')
   const [onPhrases, setOnPhrases] = useState(false)
-  const board = onPhrases ? 'phrases' : keyboard
+  const choice = onPhrases ? 'phrases' : keyboard
   const byFrequency = useAppStore(profileStore, ({ profile }) => ordersByFrequency(profile))
-  const nameOf = (value: Board) =>
-    t(`boards.${byFrequency && value === 'qwerty' ? 'frequency' : value}`)
+  const nameOf = (value: KeyboardChoice) =>
+    t(`keyboards.${byFrequency && value === 'qwerty' ? 'frequency' : value}`)
 
-  function openBoard(next: Board) {
+  function switchTo(next: KeyboardChoice) {
     setOnPhrases(next === 'phrases')
     if (next !== 'phrases') setKeyboard(next)
   }
@@ -50,21 +50,25 @@ export function SpeakScreen() {
   return (
     <Screen title={t('title')} headline={short ? <MessageBar /> : undefined}>
       {!short && <MessageBar />}
-      {board !== 'phrases' && <Suggestions pictures={board === 'symbols'} />}
+      {choice !== 'phrases' && <Suggestions pictures={choice === 'symbols'} />}
       <View className="flex-[4.6]">
-        <OpenBoard board={board} />
+        <Keys choice={choice} />
       </View>
       <View className={cn('gap-gutter', wide && 'flex-row-reverse gap-4 tablet:h-20')}>
         <ActionRow className={wide ? 'flex-[3]' : ''} />
-        <Zone order="switcher">
+        <ScanGroup order="switcher">
           <Chips
             label={t('keyboard')}
-            options={BOARDS.map((value) => ({ value, label: nameOf(value), icon: ICONS[value] }))}
-            value={board}
-            onChange={openBoard}
+            options={KEYBOARD_CHOICES.map((value) => ({
+              value,
+              label: nameOf(value),
+              icon: ICONS[value],
+            }))}
+            value={choice}
+            onChange={switchTo}
             className={wide ? 'flex-[2]' : ''}
           />
-        </Zone>
+        </ScanGroup>
       </View>
     </Screen>
   )
@@ -76,7 +80,7 @@ function MessageBar() {
   const [keyboard] = useSetting('activeKeyboard')
   return (
     <MessageView label={t('message')} message={message} className="flex-1">
-      {keyboard === 'symbols' ? <IllustratedMessage text={message.text} /> : undefined}
+      {keyboard === 'symbols' ? <IllustratedMessage message={message} /> : undefined}
     </MessageView>
   )
 }
@@ -88,15 +92,15 @@ function Suggestions({ pictures }: { pictures: boolean }) {
   return <Row before={before} onPick={(before) => edit({ type: 'complete', before })} />
 }
 
-function OpenBoard({ board }: { board: Board }) {
+function Keys({ choice }: { choice: KeyboardChoice }) {
   const { edit } = useActions(messageStore)
   const layout = useAppStore(profileStore, ({ profile }) => letterLayoutFor(profile))
   const speak = useSpeakAction()
-  if (board === 'phrases') return <PhrasesPage />
-  if (board === 'symbols') return <SymbolGrid onWords={(text) => edit({ type: 'words', text })} />
+  if (choice === 'phrases') return <PhrasesPage />
+  if (choice === 'symbols') return <SymbolGrid />
   return (
     <MainActionContext value={speak}>
-      <LetterKeyboard key={board} layout={layout} onEdit={edit} />
+      <LetterKeyboard key={choice} layout={layout} onEdit={edit} />
     </MainActionContext>
   )
 }

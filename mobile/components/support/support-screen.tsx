@@ -5,15 +5,17 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Send from 'lucide-react-native/icons/send'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
 import { TextEntry } from '@/components/keyboard/text-entry'
 import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
+import { ToggleRow } from '@/components/ui/choice-row'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Column, Row } from '@/components/ui/row'
 import { StatusStrip } from '@/components/ui/status-strip'
 import { supportStore } from '@/lib/stores/support'
-import { useAppStore } from '@/lib/use-app'
+import { useApp, useAppStore } from '@/lib/use-app'
 import { SupportThread } from './support-thread'
 
 export function SupportScreen() {
@@ -46,6 +48,7 @@ export function SupportScreen() {
         ) : (
           <SupportThread />
         )}
+        <AttachLog />
         <Row>
           <BackButton />
           <Button
@@ -67,4 +70,12 @@ export function SupportScreen() {
       )}
     </Screen>
   )
+}
+
+function AttachLog() {
+  const { t } = useTranslation('support')
+  const { attachLog, setAttachLog } = useAppStore(supportStore, (chat) => chat)
+  const hasErrors = useStore(useApp().log.entries, (entries) => entries.length > 0)
+  if (!hasErrors) return null
+  return <ToggleRow label={t('attachLog')} value={attachLog} onChange={setAttachLog} />
 }

@@ -1,11 +1,10 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useOnline } from '@/components/assistant/use-online'
 import type { ChatMessage } from '@/components/chat/chat-bubble'
 import { ChatThread } from '@/components/chat/chat-thread'
 import { supportStore } from '@/lib/stores/support'
-import { useAppStore } from '@/lib/use-app'
+import { useAppStore, useOnline } from '@/lib/use-app'
 
 export function SupportThread() {
   const { t } = useTranslation('support')

@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 import { Text } from '@/components/ui/text'
 import { useBox } from '@/components/ui/use-box'
+import type { Message } from '@/lib/message/message'
 import { symbolStore } from '@/lib/stores/symbols'
 import { illustrate } from '@/lib/symbols/illustrate'
 import { fitSegments, SEGMENT_GAP } from '@/lib/symbols/message-strip'
@@ -9,11 +10,11 @@ import { SymbolPicture } from './symbol-picture'
 
 const MORE_THAN_EVER_FITS = 600
 
-export function IllustratedMessage({ text }: { text: string }) {
-  const { vocabulary, chosen } = useAppStore(symbolStore, (symbols) => symbols)
+export function IllustratedMessage({ message }: { message: Message }) {
+  const vocabulary = useAppStore(symbolStore, (symbols) => symbols.vocabulary)
   const [box, measured] = useBox()
-  const fit =
-    box && fitSegments(illustrate(text.slice(-MORE_THAN_EVER_FITS), vocabulary, chosen), box)
+  const from = Math.max(0, message.text.length - MORE_THAN_EVER_FITS)
+  const fit = box && fitSegments(illustrate(message, vocabulary, from), box)
 
   return (
     <View {...measured} className="flex-1 justify-center">
@@ -21,7 +22,7 @@ export function IllustratedMessage({ text }: { text: string }) {
         <View key={index} className="flex-row items-end" style={{ gap: SEGMENT_GAP }}>
           {fit.cut && index === 0 && <Text size={fit.textSize}>…</Text>}
           {line.map((segment) => (
-            <View key={segment.end} className="shrink items-center">
+            <View key={segment.start} className="shrink items-center">
               <View style={{ height: fit.pictureSize }}>
                 {segment.picture && (
                   <SymbolPicture picture={segment.picture} size={fit.pictureSize} />

@@ -3,10 +3,10 @@ import { LEAST_TEXT_SIZE } from '@/components/ui/fit-text'
 import { Icon, type IconShape } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { useLook } from '@/components/ui/use-look'
-import { cn } from '@/lib/cn'
 import type { Picture } from '@/lib/symbols/picture'
 import type { Area } from '@/lib/symbols/screens'
-import { fittingSize, LINE_HEIGHT, linesIn, wrapLines } from '@/lib/text-fit'
+import { cn } from '@/lib/utils/cn'
+import { fittingSize, LINE_HEIGHT, linesIn, wrapLines } from '@/lib/utils/text-fit'
 import { SymbolPicture } from './symbol-picture'
 
 export type SymbolFaceProps = {

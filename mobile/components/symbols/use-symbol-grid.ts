@@ -2,22 +2,21 @@ import { useState } from 'react'
 import { messageStore } from '@/lib/stores/message'
 import { speechStore } from '@/lib/stores/speech'
 import { symbolStore } from '@/lib/stores/symbols'
-import { withoutLastSegment } from '@/lib/symbols/illustrate'
+import { illustrate } from '@/lib/symbols/illustrate'
 import { TOPICS_PAGE_ID } from '@/lib/symbols/starter/ids'
 import type { Tile, TileAction } from '@/lib/symbols/tile'
 import { useActions, useApp, useAppStore, useSetting } from '@/lib/use-app'
 
-export function useSymbolGrid(onWords: (text: string) => void) {
+export function useSymbolGrid() {
   const app = useApp()
   const vocabulary = useAppStore(symbolStore, (symbols) => symbols.vocabulary)
-  const { noteChosen } = useActions(symbolStore)
   const { edit, speak } = useActions(messageStore)
   const { announce } = useActions(speechStore)
   const [sayEachSymbol] = useSetting('sayEachSymbol')
   const [{ trail, turns }, setPlace] = useState({ trail: [] as string[], turns: 0 })
 
-  const { boards, startId } = vocabulary
-  const opened = [startId, ...trail.filter((id) => boards.has(id))]
+  const { grids, startId } = vocabulary
+  const opened = [startId, ...trail.filter((id) => grids.has(id))]
   const follow = (next: string[]) => setPlace({ trail: next, turns: 0 })
 
   /** A page that was passed on the way here closes the loop, so Back never goes round in circles. */
@@ -27,15 +26,13 @@ export function useSymbolGrid(onWords: (text: string) => void) {
   }
 
   function addWords(tile: Tile) {
-    noteChosen(tile)
-    onWords(tile.spokenText)
+    edit({ type: 'words', text: tile.spokenText, tileId: tile.id })
     if (sayEachSymbol) announce(tile.spokenText)
   }
 
   function deleteLast() {
-    const { text } = messageStore(app).getState().message
-    const { chosen } = symbolStore(app).getState()
-    edit({ type: 'replace', text: withoutLastSegment(text, vocabulary, chosen) })
+    const last = illustrate(messageStore(app).getState().message, vocabulary).at(-1)
+    edit({ type: 'deleteFrom', index: last?.start ?? 0 })
   }
 
   const actions: Record<TileAction, (tile: Tile) => void> = {
@@ -50,7 +47,7 @@ export function useSymbolGrid(onWords: (text: string) => void) {
   }
 
   return {
-    board: boards.get(opened[opened.length - 1])!,
+    grid: grids.get(opened[opened.length - 1])!,
     turns,
     /** Neither the Start key nor the Topics key leads back to the page before this one. */
     isDeep: opened.length > 2 && opened[opened.length - 2] !== TOPICS_PAGE_ID,
@@ -62,7 +59,7 @@ export function useSymbolGrid(onWords: (text: string) => void) {
     select(tile: Tile) {
       if (tile.action) actions[tile.action](tile)
       else if (tile.spokenText) addWords(tile)
-      if (tile.opensPageId && boards.has(tile.opensPageId)) open(tile.opensPageId)
+      if (tile.opensPageId && grids.has(tile.opensPageId)) open(tile.opensPageId)
     },
   }
 }

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Zone } from '@/components/access/zone'
+import { ScanGroup } from '@/components/access/scan-group'
 import { Button, type ButtonProps } from '@/components/ui/button'
 import { FitText } from '@/components/ui/fit-text'
 import { Row } from '@/components/ui/row'
@@ -40,7 +40,7 @@ function Banner({ reason, cure }: { reason: string; cure?: ButtonProps }) {
   if (closed) return null
 
   return (
-    <Zone order="header">
+    <ScanGroup order="header">
       <Row className="border-t border-ink bg-function px-2 py-1 tablet:px-3">
         <View role="status" className="flex-1 pl-1">
           <FitText variant="heading" fill>
@@ -59,6 +59,6 @@ function Banner({ reason, cure }: { reason: string; cure?: ButtonProps }) {
           onSelect={() => setClosed(true)}
         />
       </Row>
-    </Zone>
+    </ScanGroup>
   )
 }

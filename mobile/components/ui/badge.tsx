@@ -1,5 +1,5 @@
 import { View } from 'react-native'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/utils/cn'
 import { Text } from './text'
 
 export function Badge({ count, className }: { count: number; className?: string }) {

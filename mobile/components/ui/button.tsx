@@ -1,6 +1,6 @@
 import { View } from 'react-native'
-import { cn } from '@/lib/cn'
-import { fittingSize, linesIn } from '@/lib/text-fit'
+import { cn } from '@/lib/utils/cn'
+import { fittingSize, linesIn } from '@/lib/utils/text-fit'
 import { LEAST_TEXT_SIZE } from './fit-text'
 import { Icon, type IconShape } from './icon'
 import { Text, useTextSize } from './text'

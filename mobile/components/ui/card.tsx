@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/utils/cn'
 import { FitText } from './fit-text'
 import { Text } from './text'
 

@@ -8,11 +8,11 @@ import {
   useLayoutEffect,
 } from 'react'
 import { BackHandler, Platform, View } from 'react-native'
-import { LayerContext } from '@/components/access/zone'
-import { Page } from '@/components/shell/page'
+import { LayerContext } from '@/components/access/scan-group'
 import { accessStore } from '@/lib/stores/access'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { Card } from './card'
+import { Page } from './page'
 import { Row } from './row'
 import { Text } from './text'
 

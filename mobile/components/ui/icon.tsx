@@ -1,7 +1,7 @@
+import type { ColourName } from '@glancewell/core/palette'
 import type { LucideIcon } from 'lucide-react-native'
 import { View } from 'react-native'
-import { cn } from '@/lib/cn'
-import type { ColourName } from '@/lib/theme'
+import { cn } from '@/lib/utils/cn'
 import { useColour, useLook } from './use-look'
 
 export type IconShape = LucideIcon

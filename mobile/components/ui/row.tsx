@@ -1,5 +1,5 @@
 import { View, type ViewProps } from 'react-native'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/utils/cn'
 
 export function Row({ className, ...props }: ViewProps) {
   return <View className={cn('flex-row gap-gutter', className)} {...props} />

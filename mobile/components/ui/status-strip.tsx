@@ -1,7 +1,7 @@
 import { cva } from 'class-variance-authority'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { cn } from '@/lib/cn'
+import { cn } from '@/lib/utils/cn'
 import { Card, CardText, type Wording } from './card'
 import { FitText } from './fit-text'
 import { Icon, type IconShape } from './icon'

@@ -1,8 +1,8 @@
+import type { ColourName } from '@glancewell/core/palette'
 import { cva } from 'class-variance-authority'
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
-import { cn } from '@/lib/cn'
-import { LINE_HEIGHT } from '@/lib/text-fit'
-import type { ColourName } from '@/lib/theme'
+import { cn } from '@/lib/utils/cn'
+import { LINE_HEIGHT } from '@/lib/utils/text-fit'
 import { useColour, useLook } from './use-look'
 
 /** On a phone, then on a tablet. */

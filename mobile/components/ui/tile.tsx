@@ -1,8 +1,8 @@
+import type { ColourName } from '@glancewell/core/palette'
 import { cva } from 'class-variance-authority'
 import { View } from 'react-native'
 import { Target, type TargetProps } from '@/components/access/target'
-import { cn } from '@/lib/cn'
-import type { ColourName } from '@/lib/theme'
+import { cn } from '@/lib/utils/cn'
 import { ToneContext } from './use-look'
 
 const TONES = {

@@ -1,5 +1,6 @@
+import { type ColourName, type ThemeName, THEMES } from '@glancewell/core/palette'
 import { createContext, useContext } from 'react'
-import { type ColourName, type ScreenShape, screenShape, type ThemeName, THEMES } from '@/lib/theme'
+import { screenShape, type ScreenShape } from '@/lib/theme'
 
 export type Look = ScreenShape & {
   theme: ThemeName

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TextEntry } from '@/components/keyboard/text-entry'
-import { TextField } from '@/components/ui/text-field'
+import { TextField } from '@/components/keyboard/text-field'
 import { noticeStore } from '@/lib/stores/notices'
 import { useActions } from '@/lib/use-app'
 

@@ -17,18 +17,18 @@ export function MoveDialog({ tile, onClose }: { tile: Tile; onClose(): void }) {
   const { move } = useActions(tileEditorStore)
   const [pageId, setPageId] = useState(tile.pageId)
   const [choosing, setChoosing] = useState(false)
-  const board = useAppStore(symbolStore, ({ vocabulary }) => vocabulary.boards.get(pageId))
-  if (!board) return null
+  const grid = useAppStore(symbolStore, ({ vocabulary }) => vocabulary.grids.get(pageId))
+  if (!grid) return null
 
   return (
     <Dialog
       full
-      title={board.page.name}
+      title={grid.page.name}
       text={t('tile.moveHint', { label: tile.label })}
       onClose={onClose}>
       <PlaceGrid
         key={pageId}
-        board={board}
+        grid={grid}
         marked={tile}
         emptyIcon={MapPin}
         onSelect={(place) => move(tile, place).then(onClose)}

@@ -10,7 +10,7 @@ import { Tile } from '@/components/ui/tile'
 import { useLook } from '@/components/ui/use-look'
 import { symbolStore } from '@/lib/stores/symbols'
 import type { Page } from '@/lib/symbols/tile'
-import { allTiles, type Board } from '@/lib/symbols/vocabulary'
+import { allTiles, type PageGrid } from '@/lib/symbols/vocabulary'
 import { useAppStore } from '@/lib/use-app'
 
 type PageListProps = { footer?: ReactNode; onSelect(page: Page): void }
@@ -21,7 +21,7 @@ export function PageList({ footer, onSelect }: PageListProps) {
   const vocabulary = useAppStore(symbolStore, (symbols) => symbols.vocabulary)
   const links = new Map(allTiles(vocabulary).map((tile) => [tile.opensPageId, tile]))
 
-  function renderPage({ page, cells }: Board) {
+  function renderPage({ page, cells }: PageGrid) {
     const link = links.get(page.id)
     const opensFirst = page.id === vocabulary.startId
     const detail =
@@ -48,7 +48,7 @@ export function PageList({ footer, onSelect }: PageListProps) {
 
   return (
     <Pager
-      items={[...vocabulary.boards.values()]}
+      items={[...vocabulary.grids.values()]}
       keyOf={({ page }) => page.id}
       cell={{ width: 165, height: 62 }}
       renderItem={renderPage}

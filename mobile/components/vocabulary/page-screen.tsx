@@ -10,14 +10,14 @@ import { useLook } from '@/components/ui/use-look'
 import { tileEditorStore } from '@/lib/stores/tile-editor'
 import type { Place } from '@/lib/symbols/edits'
 import { SYMBOL_LIMITS } from '@/lib/symbols/tile'
-import type { Board } from '@/lib/symbols/vocabulary'
+import type { PageGrid } from '@/lib/symbols/vocabulary'
 import { useActions } from '@/lib/use-app'
 import { NameEntry } from './checked-text'
 import { PageOptions } from './page-options'
 import { PlaceGrid } from './place-grid'
 import { openInEditor } from './routes'
 
-export function PageScreen({ board }: { board: Board }) {
+export function PageScreen({ grid }: { grid: PageGrid }) {
   const { t } = useTranslation('symbols')
   const { short } = useLook()
   const { addTile } = useActions(tileEditorStore)
@@ -31,14 +31,14 @@ export function PageScreen({ board }: { board: Board }) {
   }
 
   return (
-    <Screen title={board.page.name}>
+    <Screen title={grid.page.name}>
       {!short && (
         <Text variant="caption" className="px-1">
           {t('pages.hint')}
         </Text>
       )}
       <PlaceGrid
-        board={board}
+        grid={grid}
         emptyIcon={Plus}
         onSelect={(place, tile) => (tile ? openInEditor('tile', tile) : setNewPlace(place))}
         footer={
@@ -61,7 +61,7 @@ export function PageScreen({ board }: { board: Board }) {
           onClose={() => setNewPlace(null)}
         />
       )}
-      {onOptions && <PageOptions page={board.page} onClose={() => setOnOptions(false)} />}
+      {onOptions && <PageOptions page={grid.page} onClose={() => setOnOptions(false)} />}
     </Screen>
   )
 }

@@ -10,11 +10,11 @@ import { useBox } from '@/components/ui/use-box'
 import type { Place } from '@/lib/symbols/edits'
 import { cellSize, positionsOn, screenOf, screenShape, screensUpTo } from '@/lib/symbols/screens'
 import type { Tile } from '@/lib/symbols/tile'
-import { type Board, freePositions } from '@/lib/symbols/vocabulary'
+import { type PageGrid, freePositions } from '@/lib/symbols/vocabulary'
 import { useSetting } from '@/lib/use-app'
 
 type PlaceGridProps = {
-  board: Board
+  grid: PageGrid
   emptyIcon: IconShape
   /** It is outlined, and its screen shows first. */
   marked?: Tile
@@ -23,17 +23,17 @@ type PlaceGridProps = {
 }
 
 /** Every cell of a page, the empty and hidden ones too. There is always an empty one. */
-export function PlaceGrid({ board, emptyIcon, marked, footer, onSelect }: PlaceGridProps) {
+export function PlaceGrid({ grid, emptyIcon, marked, footer, onSelect }: PlaceGridProps) {
   const { t } = useTranslation('symbols')
   const [size] = useSetting('symbolSize')
   const [box, measured] = useBox()
   const [wanted, setScreen] = useState<number>()
 
-  const { page, cells } = board
+  const { page, cells } = grid
   const area = box ?? { width: 0, height: 0 }
   const shape = screenShape(page, area, size)
   const cell = cellSize(area, shape)
-  const firstFree = freePositions(board).next().value
+  const firstFree = freePositions(grid).next().value
   const screens = screensUpTo(page, shape, [...cells.keys(), firstFree])
   const first = marked?.pageId === page.id ? screenOf(page, shape, marked.position) : 0
   const screen = Math.min(wanted ?? first, screens - 1)

@@ -2,12 +2,12 @@ import ImageOff from 'lucide-react-native/icons/image-off'
 import { useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { TextField } from '@/components/keyboard/text-field'
 import { SymbolFace } from '@/components/symbols/symbol-face'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
 import { Pager } from '@/components/ui/pager'
-import { TextField } from '@/components/ui/text-field'
 import { Tile } from '@/components/ui/tile'
 import { useBox } from '@/components/ui/use-box'
 import { noticeStore } from '@/lib/stores/notices'
@@ -74,10 +74,10 @@ function Result({ name, picture, onSelect }: Found & { onSelect(): void }) {
 function useSearch() {
   const [language] = useSetting('language')
   const { openSearch } = useActions(pictureStore)
-  const { storageFailed } = useActions(noticeStore)
+  const { catchStorage } = useActions(noticeStore)
   const [search, setSearch] = useState<SymbolSearch>()
   useEffect(() => {
-    openSearch(language).then(setSearch, storageFailed)
-  }, [openSearch, language, storageFailed])
+    openSearch(language).then(setSearch, catchStorage('open pictures'))
+  }, [openSearch, language, catchStorage])
   return search
 }

@@ -24,7 +24,7 @@ export function TileScreen({ tile }: { tile: Tile }) {
   const { revise, removeTile } = useActions(tileEditorStore)
   const opens = useAppStore(
     symbolStore,
-    ({ vocabulary }) => vocabulary.boards.get(tile.opensPageId ?? '')?.page
+    ({ vocabulary }) => vocabulary.grids.get(tile.opensPageId ?? '')?.page
   )
   const [dialog, setDialog] = useState<'move' | 'opens' | null>(null)
   const change = (changed: TileChange) => revise(tile, changed)

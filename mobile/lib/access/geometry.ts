@@ -1,4 +1,4 @@
-import type { Point } from '@/lib/tracking/pointer-sample'
+import type { Point } from '@/lib/utils/point'
 
 export type Rect = { x: number; y: number; width: number; height: number }
 

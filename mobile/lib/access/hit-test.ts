@@ -1,4 +1,4 @@
-import type { Point } from '@/lib/tracking/pointer-sample'
+import type { Point } from '@/lib/utils/point'
 import { distanceTo, grown, nearest } from './geometry'
 import type { Scene, SceneTarget } from './scene'
 

@@ -1,8 +1,9 @@
 import type { Profile } from '@/lib/profile'
-import { clamp, distance } from '@/lib/tracking/maths'
-import type { Point, PointerSample } from '@/lib/tracking/pointer-sample'
+import type { PointerSample } from '@/lib/tracking/pointer-sample'
+import { clamp } from '@/lib/utils/numbers'
+import { distance, type Point } from '@/lib/utils/point'
+import { leanToLikely, weighedDwellMs } from './adaptive-dwell'
 import { targetAt } from './hit-test'
-import { leanToLikely, weighedDwellMs } from './odds'
 import {
   EMPTY_SCENE,
   holdsUnchanged,
@@ -102,7 +103,7 @@ function follow(state: PointerState, at: number, point: Point): PointerState {
   const { scene } = state
   const hit = targetAt(
     scene,
-    // By the odds of the last move, so that no border passes under a resting pointer.
+    // By the forecast as it was at the last move, so that no border passes under a resting pointer.
     leanToLikely(state.visited, toPixels(point, scene)),
     state.current && scene.byId.get(state.current.id)
   )

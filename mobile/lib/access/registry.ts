@@ -1,4 +1,4 @@
-import { createEmitter } from '@/lib/emitter'
+import { createEmitter } from '@/lib/utils/emitter'
 import { type Rect, sameRect } from './geometry'
 import {
   buildScene,
@@ -9,7 +9,7 @@ import {
   type SceneTarget,
   type Size,
   type TargetTraits,
-  type Zone,
+  type ScanGroup,
 } from './scene'
 
 /** `assistive` is a screen reader, or the system's own switch or eye control. */
@@ -18,9 +18,9 @@ export type SelectedVia = 'touch' | 'assistive' | 'pointer' | 'switch' | 'swipe'
 export const SCREEN_LAYER = 'screen'
 export const ALWAYS_LAYER = 'always'
 
-export type Enrolment = {
+export type Registration = {
   traits: TargetTraits
-  zone: Zone
+  group: ScanGroup
   /** The screen, what is always in reach, or the id of a dialog. */
   layer: string
   measure(): Rect | undefined
@@ -31,8 +31,8 @@ export type Enrolment = {
 export type Registry = ReturnType<typeof createRegistry>
 
 export function createRegistry() {
-  const enrolled = new Map<string, Enrolment>()
-  const covers = new Set<Enrolment['measure']>()
+  const registered = new Map<string, Registration>()
+  const covers = new Set<Registration['measure']>()
   const forecasts = new Map<Forecast, string>()
   const changes = createEmitter()
   let scene = EMPTY_SCENE
@@ -48,28 +48,28 @@ export function createRegistry() {
 
   return {
     onChange: changes.on,
-    get: (id: string) => enrolled.get(id),
-    enrol: (id: string, enrolment: Enrolment) =>
+    get: (id: string) => registered.get(id),
+    register: (id: string, registration: Registration) =>
       whileMounted(
-        () => enrolled.set(id, enrolment),
-        () => enrolled.delete(id)
+        () => registered.set(id, registration),
+        () => registered.delete(id)
       ),
-    cover: (measure: Enrolment['measure']) =>
+    cover: (measure: Registration['measure']) =>
       whileMounted(
         () => covers.add(measure),
         () => covers.delete(measure)
       ),
     /** It goes past React, so that keys need not render when their chances change. */
-    foretell: (forecast: Forecast, layer: string) =>
+    setForecast: (forecast: Forecast, layer: string) =>
       whileMounted(
         () => forecasts.set(forecast, layer),
         () => forecasts.delete(forecast)
       ),
     /** Gives the same object again for as long as nothing has changed. */
     measure(size: Size, topLayer: string): Scene {
-      const targets = [...enrolled].flatMap(([id, { traits, zone, layer, measure }]) => {
+      const targets = [...registered].flatMap(([id, { traits, group, layer, measure }]) => {
         const rect = layer === topLayer || layer === ALWAYS_LAYER ? measure() : undefined
-        return rect && rect.width > 0 && rect.height > 0 ? [{ ...traits, id, rect, zone }] : []
+        return rect && rect.width > 0 && rect.height > 0 ? [{ ...traits, id, rect, group }] : []
       })
       const hidden = [...covers].flatMap((measure) => measure() ?? [])
       if (!matches(scene, size, targets, hidden)) scene = buildScene(size, targets, hidden)

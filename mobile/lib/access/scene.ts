@@ -12,11 +12,11 @@ export const SCAN_ORDER = {
   header: 6,
 } as const
 
-export type Zone = {
+export type ScanGroup = {
   id: string
   order: number
   /** Scanned as one row, however its targets wrap. */
-  grouped?: boolean
+  oneRow?: boolean
 }
 
 export type TargetTraits = {
@@ -37,7 +37,7 @@ export type TargetTraits = {
   supporterHold?: boolean
 }
 
-export type SceneTarget = TargetTraits & { id: string; rect: Rect; zone: Zone }
+export type SceneTarget = TargetTraits & { id: string; rect: Rect; group: ScanGroup }
 
 export type Row = { key: string; targets: SceneTarget[] }
 
@@ -94,17 +94,17 @@ export function sitLevel(a: Rect, b: Rect) {
 }
 
 function scanRows(targets: SceneTarget[]): Row[] {
-  const zones = new Map(targets.map(({ zone }) => [zone.id, zone]))
-  return [...zones.values()]
-    .flatMap((zone) => {
-      const lines = linesOf(targets.filter((target) => target.zone.id === zone.id))
-      return (zone.grouped ? [lines.flat()] : lines).map((line, index) => ({
-        key: `${zone.id}/${index}`,
+  const groups = new Map(targets.map(({ group }) => [group.id, group]))
+  return [...groups.values()]
+    .flatMap((group) => {
+      const lines = linesOf(targets.filter((target) => target.group.id === group.id))
+      return (group.oneRow ? [lines.flat()] : lines).map((line, index) => ({
+        key: `${group.id}/${index}`,
         targets: line,
       }))
     })
     .sort(
       ({ targets: [a] }, { targets: [b] }) =>
-        a.zone.order - b.zone.order || a.rect.y - b.rect.y || a.rect.x - b.rect.x
+        a.group.order - b.group.order || a.rect.y - b.rect.y || a.rect.x - b.rect.x
     )
 }

@@ -1,5 +1,5 @@
 import type { Profile } from '@/lib/profile'
-import type { Point } from '@/lib/tracking/pointer-sample'
+import type { Point } from '@/lib/utils/point'
 import { targetAt } from './hit-test'
 import { holdsUnchanged, type Scene, type SceneTarget, type Step } from './scene'
 

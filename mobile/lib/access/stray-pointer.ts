@@ -1,4 +1,4 @@
-import type { Point } from '@/lib/tracking/pointer-sample'
+import type { Point } from '@/lib/utils/point'
 import { toPixels } from './pointer'
 import type { Size } from './scene'
 

@@ -1,5 +1,4 @@
-import { distance } from '@/lib/tracking/maths'
-import type { Point } from '@/lib/tracking/pointer-sample'
+import { distance, type Point } from '@/lib/utils/point'
 import { centreOf, distanceTo, nearest } from './geometry'
 import { linesOf, type Scene, type SceneTarget, type Step } from './scene'
 
@@ -55,7 +54,7 @@ function followScene(state: SwipeState, scene: Scene): SwipeState {
   const successor =
     last &&
     nearest(
-      scene.targets.filter(({ zone }) => zone.id === last.zone.id),
+      scene.targets.filter(({ group }) => group.id === last.group.id),
       ({ rect }) => distanceTo(rect, centreOf(last.rect))
     )
   return moveTo(state, successor ?? scene.rows[0]?.targets[0])

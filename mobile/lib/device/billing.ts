@@ -16,9 +16,9 @@ import {
   restorePurchases,
 } from 'expo-iap'
 import { Platform } from 'react-native'
-import { createEmitter } from '@/lib/emitter'
 import { type Billing, PRODUCT_IDS, type ProductId } from '@/lib/plan/billing'
 import { entitlementFrom, isSubscription } from '@/lib/plan/store-purchases'
+import { createEmitter } from '@/lib/utils/emitter'
 
 const ERROR_EVENT_WAIT_MS = 2000
 

@@ -1,6 +1,6 @@
-import type { AnchorSample, InterfaceOrientation } from '@/modules/expo-depth-face'
 import type { Face } from '@/lib/tracking/face-frame'
-import { RADIANS, rotate } from '@/lib/tracking/maths'
+import { RADIANS, rotate } from '@/lib/utils/point'
+import type { AnchorSample, InterfaceOrientation } from '@/modules/expo-depth-face'
 
 type Vector = { x: number; y: number; z: number }
 

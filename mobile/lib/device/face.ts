@@ -1,8 +1,8 @@
 import { Camera } from 'expo-camera'
 import { Linking } from 'react-native'
-import { createEmitter } from '@/lib/emitter'
 import type { CameraEvent, FaceCamera } from '@/lib/tracking/face-camera'
 import type { FaceFrame } from '@/lib/tracking/face-frame'
+import { createEmitter } from '@/lib/utils/emitter'
 import { depthFaceModule, type InterfaceOrientation } from '@/modules/expo-depth-face'
 import { faceFrom } from './face-pose'
 

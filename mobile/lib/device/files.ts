@@ -1,8 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
-import type { Files } from '@/lib/import/files'
-import { createJob, forEachPaced } from '@/lib/import/job'
+import type { TextFile } from '@/lib/services'
+import type { Files } from '@/lib/transfer/archive/files'
+import { createJob, forEachPaced } from '@/lib/transfer/archive/job'
 import { deviceDigest } from './digest'
 
 /** Android passes each read through the Java heap, which a whole archive could exhaust. */
@@ -50,5 +51,13 @@ async function withHandle<Piece>(
     await forEachPaced(pieces, createJob(deviceDigest), (piece) => visit(handle, piece))
   } finally {
     handle.close()
+  }
+}
+
+export function deviceTextFile(name: string): TextFile {
+  const file = () => new File(Paths.document, name)
+  return {
+    read: async () => (file().exists ? file().text() : null),
+    write: async (text) => file().write(text),
   }
 }

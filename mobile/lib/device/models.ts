@@ -4,7 +4,7 @@ import de from '@/assets/models/de.bin'
 import en from '@/assets/models/en.bin'
 import es from '@/assets/models/es.bin'
 import fr from '@/assets/models/fr.bin'
-import type { Models } from '@/lib/stores/prediction'
+import type { Models } from '@/lib/services'
 
 const FILES = { en, es, fr, de }
 

@@ -1,12 +1,12 @@
+import * as SecureStore from 'expo-secure-store'
 import picturePack from '@/assets/pictures.zip'
-import type { Services } from '@/lib/app-services'
+import type { Secrets, Services } from '@/lib/services'
 import { readDeviceAsset } from './assets'
 import { createStoreBilling } from './billing'
 import { createFaceCamera } from './face'
-import { deviceFiles } from './files'
+import { deviceFiles, deviceTextFile } from './files'
 import { models } from './models'
 import { devicePhotos } from './photos'
-import { secureSecrets } from './secrets'
 import { createSpeechEngine } from './speech'
 import { systemServices } from './system'
 
@@ -14,6 +14,7 @@ export function createDeviceServices(): Services {
   return {
     ...systemServices,
     speech: createSpeechEngine(),
+    errorLogFile: deviceTextFile('error-log.json'),
     secrets: secureSecrets,
     face: createFaceCamera(),
     files: deviceFiles,
@@ -23,4 +24,12 @@ export function createDeviceServices(): Services {
     billing: createStoreBilling(),
     relayAddress: process.env.EXPO_PUBLIC_RELAY_ADDRESS ?? '',
   }
+}
+
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
+
+const secureSecrets: Secrets = {
+  read: (name) => SecureStore.getItemAsync(name, KEYCHAIN),
+  write: (name, value) => SecureStore.setItemAsync(name, value, KEYCHAIN),
+  remove: (name) => SecureStore.deleteItemAsync(name, KEYCHAIN),
 }

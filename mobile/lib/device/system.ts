@@ -1,11 +1,17 @@
+import Constants from 'expo-constants'
 import { randomUUID } from 'expo-crypto'
+import { modelName, osName, osVersion } from 'expo-device'
 import { getLocales } from 'expo-localization'
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network'
 import { openDatabaseAsync } from 'expo-sqlite'
 import { AppState } from 'react-native'
-import type { CoreServices } from '@/lib/services'
+import type { Services } from '@/lib/services'
 
-export const systemServices: Omit<CoreServices, 'speech' | 'secrets'> = {
+export const systemServices = {
+  about: {
+    version: Constants.expoConfig?.version ?? '',
+    device: [modelName, osName, osVersion].filter(Boolean).join(' '),
+  },
   openDatabase: () => openDatabaseAsync('glancewell.db'),
   newId: randomUUID,
   preferredLanguages: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
@@ -22,4 +28,4 @@ export const systemServices: Omit<CoreServices, 'speech' | 'secrets'> = {
     const subscription = AppState.addEventListener('change', report)
     return () => subscription.remove()
   },
-}
+} satisfies Partial<Services>

@@ -1,4 +1,4 @@
-import type { DeviceState, LevelAction } from '@glancewell/relay-server/contract/home'
+import type { DeviceState, LevelAction } from '@glancewell/core/contract/home'
 
 const MOST_STEPS = 10
 

@@ -1,4 +1,4 @@
-import type { Device } from '@glancewell/relay-server/contract/home'
+import type { Device } from '@glancewell/core/contract/home'
 
 export type RoomSection = { room: string; rows: Device[][] }
 

@@ -1,4 +1,4 @@
-import { fittingSize, linesIn, type TextBox, wrapLines } from '@/lib/text-fit'
+import { fittingSize, linesIn, type TextBox, wrapLines } from '@/lib/utils/text-fit'
 
 const LEAST_SIZE = 16
 /** More than any message bar can show, so that a long message costs no more than a short one. */

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@/lib/services'
+import type { Unsubscribe } from '@/lib/utils/emitter'
 import type { Entitlement } from './entitlement'
 
 /** Also the product ids in the App Store and Google Play. */
@@ -10,6 +10,9 @@ export type Product = { id: ProductId; price: string }
 
 /** A pending purchase waits for approval or a slow payment, and ends through `onChange`. */
 export type PurchaseResult = Entitlement | 'pending' | 'cancelled'
+
+/** For questions that show no sheet. A store that takes longer counts as unreachable. */
+export const STORE_WAIT_MS = 20_000
 
 /** Every call rejects when it fails or the store cannot be reached. */
 export type Billing = {

@@ -1,4 +1,4 @@
-import { clamp } from '@/lib/tracking/maths'
+import { clamp } from '@/lib/utils/numbers'
 
 /** Ids 0 and 1 are no words. The rest are in order of search key, so a prefix is a run of ids. */
 export const BOUNDARY_ID = 0

@@ -1,7 +1,7 @@
-import { contextsOf, type LearnedWord, type Lesson } from './lesson'
 import type { Model } from './model'
 import { Tally } from './tally'
 import { lowerCase, phraseOf, splitWords, type Word, wordOf } from './text'
+import { contextsOf, type LearnedWord, type UsageCounts } from './usage-counts'
 
 const RECENCY_HALF_LIFE_MS = 60 * 60_000
 
@@ -49,7 +49,7 @@ export function createOwnWords(model: Model) {
     followers: (history: Word[]) =>
       contextsOf(history.map((word) => word.identity)).map((context) => followers.get(context)),
 
-    learn({ words, ngrams }: Lesson) {
+    learn({ words, ngrams }: UsageCounts) {
       words.forEach(countUses)
       for (const { context, next, count } of ngrams) {
         let tally = followers.get(context)

@@ -1,7 +1,6 @@
 import { QWERTY_ROWS } from '@/lib/keyboard/layouts'
 import { completions, customEntries, longerRuns, nextWords, sumOfScores } from './candidates'
 import { createInitialsExpander } from './initials'
-import { type Lesson, LONGEST_RECALLED_MESSAGE } from './lesson'
 import type { Model } from './model'
 import { createOwnWords } from './own-words'
 import { createPassedOver } from './passed-over'
@@ -11,6 +10,7 @@ import { neighboursOn } from './slips'
 import { fillSlots, SLOTS } from './slots'
 import { type CanShow, present, type Suggestion } from './suggestion'
 import { BOUNDARY, splitAtCaret, type Word, wordOf } from './text'
+import { type UsageCounts, LONGEST_RECALLED_MESSAGE } from './usage-counts'
 
 const START = wordOf(BOUNDARY)
 const END = START
@@ -96,10 +96,10 @@ export function createPredictor(model: Model) {
       return new Map(total > 0 ? scores.map(({ next, score }) => [next, score / total]) : [])
     },
 
-    learn(lesson: Lesson) {
-      own.learn(lesson)
+    learn(usage: UsageCounts) {
+      own.learn(usage)
       expandInitials = createInitialsExpander(rank)
-      for (const { text, count } of lesson.messages) spoken.add(text, count)
+      for (const { text, count } of usage.messages) spoken.add(text, count)
     },
     setCustomWords: own.setCustom,
     setFavourites(phrases: Favourite[]) {

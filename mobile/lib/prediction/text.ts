@@ -1,10 +1,11 @@
+import { foldText } from '@glancewell/core/text'
+
 /** Stands for the start of a sentence in a context, and for its end as a next word. */
 export const BOUNDARY = '.'
 
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['’][\p{L}\p{M}\p{N}]+)*/gu
 const SENTENCE_BREAK = /[.!?…¿¡\n]/
 const NEEDS_FOLDING = /[^a-z ]/
-const LIGATURES: Record<string, string> = { ß: 'ss', œ: 'oe', æ: 'ae' }
 
 export function splitWords(text: string): string[] {
   return text.match(WORD) ?? []
@@ -40,12 +41,8 @@ export function lowerCase(text: string) {
 
 /** What a word is looked up by: no case, accent or apostrophe, since each may be left out. */
 export function searchKey(text: string) {
-  const lower = text.toLowerCase()
-  if (!NEEDS_FOLDING.test(lower)) return lower
-  return lower
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .replace(/[ßœæ]/g, (ligature) => LIGATURES[ligature])
+  const folded = foldText(text)
+  return NEEDS_FOLDING.test(folded) ? folded.replace(/['’]/g, '') : folded
 }
 
 export function initialsOf(words: string) {

@@ -1,5 +1,5 @@
-import { type ErrorCode, errorReplySchema } from '@glancewell/relay-server/contract/errors'
-import axios, { type AxiosResponse } from 'axios'
+import { type ErrorCode, errorReplySchema } from '@glancewell/core/contract/errors'
+import axios, { type AxiosResponse, isAxiosError } from 'axios'
 import type { z } from 'zod'
 import type { Secrets } from '@/lib/services'
 
@@ -11,8 +11,9 @@ export type TokenName = (typeof TOKEN_NAMES)[number]
 /**
  * Beyond the relay's own refusals: `unreachable` when the connection failed or something else
  * answered, and `timed_out` when the app stopped waiting. Either request may have arrived.
+ * `app_error` is a fault on this device, which the network has no part in.
  */
-export type Failure = ErrorCode | 'unreachable' | 'timed_out'
+export type Failure = ErrorCode | 'unreachable' | 'timed_out' | 'app_error'
 
 export type RelayRequest<Reply> = {
   method: 'GET' | 'POST'
@@ -38,7 +39,7 @@ export function createRelayClient(address: string, secrets: Secrets) {
 
   return {
     address,
-    /** Rejects only with a RelayError, which holds no token and none of the user's words. */
+    /** A failed request rejects with a RelayError, which holds no token and none of the user's words. */
     async call<Reply>(request: RelayRequest<Reply>): Promise<RelayReply<Reply>> {
       const { method, path, body, query, token, headers, timeoutMs, signal } = request
       if (!address) throw new RelayError('unreachable')
@@ -52,8 +53,9 @@ export function createRelayClient(address: string, secrets: Secrets) {
           timeout: timeoutMs ?? DEFAULT_TIMEOUT_MS,
           signal,
         })
-        .catch(({ code }: { code?: string }) => {
-          const gaveUp = code === 'ECONNABORTED' || code === 'ERR_CANCELED'
+        .catch((error: unknown) => {
+          if (!isAxiosError(error)) throw error
+          const gaveUp = error.code === 'ECONNABORTED' || error.code === 'ERR_CANCELED'
           throw new RelayError(gaveUp ? 'timed_out' : 'unreachable')
         })
       return { data: readReply(response, request.reply), header: (name) => response.headers[name] }
@@ -69,13 +71,13 @@ export function createRelayClient(address: string, secrets: Secrets) {
 }
 
 export class RelayError extends Error {
-  constructor(readonly failure: Failure) {
-    super(failure)
+  constructor(readonly code: Failure) {
+    super(code)
   }
 }
 
 export function failureOf(error: unknown): Failure {
-  return error instanceof RelayError ? error.failure : 'unreachable'
+  return error instanceof RelayError ? error.code : 'app_error'
 }
 
 function readReply<Reply>({ status, data }: AxiosResponse, schema: z.ZodType<Reply>) {

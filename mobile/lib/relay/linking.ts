@@ -1,10 +1,7 @@
-import {
-  type LinkStart,
-  linkStartSchema,
-  linkStatusSchema,
-} from '@glancewell/relay-server/contract/link'
+import { type LinkStart, linkStartSchema, linkStatusSchema } from '@glancewell/core/contract/link'
 import { z } from 'zod'
-import type { RelayClient } from './client'
+import type { Timer } from '@/lib/runtime/lifetime'
+import { type RelayClient, RelayError } from './client'
 import { startStopwatch } from './stopwatch'
 
 export async function requestCode(relay: RelayClient, signal: AbortSignal) {
@@ -13,11 +10,16 @@ export async function requestCode(relay: RelayClient, signal: AbortSignal) {
 }
 
 /** Gives the tokens once the supporter has confirmed the code, or null if they never do. */
-export async function awaitConfirmation(relay: RelayClient, start: LinkStart, signal: AbortSignal) {
+export async function awaitConfirmation(
+  relay: RelayClient,
+  start: LinkStart,
+  signal: AbortSignal,
+  timer: Timer
+) {
   const age = startStopwatch()
   let lastTry = false
   while (!signal.aborted && !lastTry) {
-    await new Promise((resolve) => setTimeout(resolve, start.pollInterval * 1000))
+    await new Promise<void>((resolve) => timer.start(resolve, start.pollInterval * 1000))
     // The app may have slept behind the browser, so it asks once more after the code has run out.
     lastTry = age() >= start.expiresIn * 1000
     const reply = await relay
@@ -28,7 +30,7 @@ export async function awaitConfirmation(relay: RelayClient, start: LinkStart, si
         reply: linkStatusSchema,
         signal,
       })
-      .catch(() => null)
+      .catch(ignoreRelayError)
     if (reply?.data.status === 'linked') return reply.data
     if (reply?.data.status === 'expired') break
   }
@@ -39,8 +41,10 @@ export async function awaitConfirmation(relay: RelayClient, start: LinkStart, si
 export function revoke(relay: RelayClient, refreshToken: string) {
   return relay
     .call({ method: 'POST', path: '/assistant/unlink', body: { refreshToken }, reply: z.unknown() })
-    .then(
-      () => true,
-      () => false
-    )
+    .then(() => true, ignoreRelayError)
+}
+
+function ignoreRelayError(error: unknown) {
+  if (error instanceof RelayError) return null
+  throw error
 }

@@ -1,6 +1,6 @@
-import { type AccessGrant, accessGrantSchema } from '@glancewell/relay-server/contract/tokens'
-import { failureOf, type RelayCall, type RelayClient, RelayError } from './client'
-import { setbackOf } from './setback'
+import { type AccessGrant, accessGrantSchema } from '@glancewell/core/contract/tokens'
+import { type RelayCall, type RelayClient, RelayError } from './client'
+import { reasonFor } from './failure-reason'
 import { startStopwatch } from './stopwatch'
 
 /** A token that ran out on the way would expire the link, so a fifth of its life goes unused. */
@@ -36,7 +36,7 @@ export function createSession(client: () => Promise<RelayClient>, onRefused: () 
   }
 
   function noteRefusal(error: unknown): never {
-    if (setbackOf(failureOf(error)) === 'signedOut') onRefused()
+    if (reasonFor(error) === 'signedOut') onRefused()
     throw error
   }
 

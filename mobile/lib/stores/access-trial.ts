@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow'
 import type { Profile } from '@/lib/profile'
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
 import { noticeStore } from './notices'
 import { accessChoice, profileStore } from './profile'
 
@@ -11,7 +11,7 @@ const STEPS_IN_A_CYCLE = 4
 /** Takes back a new way of selecting that nobody confirms. `endsAt` is a `performance.now()`. */
 export const accessTrialStore = defineStore<{ endsAt: number | null }>((app) => (set) => {
   const profiles = profileStore(app)
-  let expiry: ReturnType<typeof setTimeout> | undefined
+  const expiry = app.createTimer()
 
   function expire() {
     profiles.getState().revertAccess()
@@ -22,8 +22,8 @@ export const accessTrialStore = defineStore<{ endsAt: number | null }>((app) => 
 
   profiles.subscribe(({ profile, provenAccess }, before) => {
     if (provenAccess && shallow(accessChoice(profile), accessChoice(before.profile))) return
-    clearTimeout(expiry)
-    if (provenAccess) expiry = setTimeout(expire, trialMs(profile))
+    expiry.clear()
+    if (provenAccess) expiry.start(expire, trialMs(profile))
     set({ endsAt: provenAccess && performance.now() + trialMs(profile) })
   })
 

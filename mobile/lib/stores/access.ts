@@ -7,13 +7,11 @@ import {
   type SelectedVia,
 } from '@/lib/access/registry'
 import type { Size } from '@/lib/access/scene'
-import { createEmitter } from '@/lib/emitter'
-import type { Unsubscribe } from '@/lib/services'
-import type { FaceCamera } from '@/lib/tracking/face-camera'
-import type { Point } from '@/lib/tracking/pointer-sample'
+import { type AccessInput, createAccessLoop } from '@/lib/runtime/access-loop'
+import { defineStore } from '@/lib/runtime/app'
 import { needsCamera } from '@/lib/tracking/tracker'
-import { type AccessInput, createAccessLoop } from './access-loop'
-import { defineStore } from './app'
+import { createEmitter, type Unsubscribe } from '@/lib/utils/emitter'
+import type { Point } from '@/lib/utils/point'
 import { deviceStateStore } from './device-state'
 import { profileStore } from './profile'
 import { trackingStore } from './tracking'
@@ -44,7 +42,7 @@ type AccessState = {
 /** While the supporter has the screen the communicator has no switch, so it returns by itself. */
 const SUPPORTER_IDLE_MS = 30_000
 
-export const accessStore = defineStore<AccessState, { face: FaceCamera }>((app) => (set, get) => {
+export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   const profiles = profileStore(app)
   const tracking = trackingStore(app)
   const device = deviceStateStore(app)
@@ -53,10 +51,11 @@ export const accessStore = defineStore<AccessState, { face: FaceCamera }>((app) 
   let size: Size = { width: 0, height: 0 }
   let heldId: string | undefined
   let touchedAt = -Infinity
-  let supporterIdle: ReturnType<typeof setTimeout> | undefined
+  const supporterIdle = app.createTimer()
   let keyListener: ((key: string) => void) | undefined
 
   const loop = createAccessLoop({
+    timer: app.createTimer(),
     measure: () => registry.measure(size, get().dialogs.at(-1) ?? SCREEN_LAYER),
     profile: () => profiles.getState().profile,
     onOutcome,
@@ -98,7 +97,8 @@ export const accessStore = defineStore<AccessState, { face: FaceCamera }>((app) 
   }
 
   function restart() {
-    loop.drive(device.getState().foreground ? MODES[get().mode].createDriver?.() : undefined)
+    const active = device.getState().foreground && !app.signal.aborted
+    loop.drive(active ? MODES[get().mode].createDriver?.() : undefined)
   }
 
   profiles.subscribe(followMode)
@@ -111,6 +111,7 @@ export const accessStore = defineStore<AccessState, { face: FaceCamera }>((app) 
     const arrived = gesture && { ...gesture, beganAt: gesture.beganAt + delay }
     loop.send({ ...sample, type: 'face', gesture: arrived })
   })
+  app.onStop(restart)
   queueMicrotask(restart)
 
   return {
@@ -147,9 +148,9 @@ export const accessStore = defineStore<AccessState, { face: FaceCamera }>((app) 
       return () => setDialogs(get().dialogs.filter((open) => open !== id))
     },
     setSupporterTouching(supporterTouching) {
-      clearTimeout(supporterIdle)
+      supporterIdle.clear()
       if (supporterTouching) {
-        supporterIdle = setTimeout(() => get().setSupporterTouching(false), SUPPORTER_IDLE_MS)
+        supporterIdle.start(() => get().setSupporterTouching(false), SUPPORTER_IDLE_MS)
       }
       set({ supporterTouching })
       followMode()

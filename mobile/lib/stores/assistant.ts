@@ -1,8 +1,4 @@
-import {
-  askReplySchema,
-  MAX_ASK_LENGTH,
-  REPLY_HEADERS,
-} from '@glancewell/relay-server/contract/assistant'
+import { askReplySchema, MAX_ASK_LENGTH, REPLY_HEADERS } from '@glancewell/core/contract/assistant'
 import {
   deleteExchange,
   deleteExchanges,
@@ -10,12 +6,11 @@ import {
   listExchanges,
   writeExchange,
 } from '@/db/assistant-exchanges'
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
+import { createOutbox } from '@/lib/runtime/outbox'
 import { bedStore } from './bed'
 import { noticeStore } from './notices'
-import { createOutbox } from './outbox'
 import { profileStore } from './profile'
-import type { RelayNeeds } from './relay'
 import { speechStore } from './speech'
 
 const ANSWER_WITHIN_MS = 20_000
@@ -38,7 +33,7 @@ type AssistantState = {
   clear(): Promise<void>
 }
 
-export const assistantStore = defineStore<AssistantState, RelayNeeds>((app) => (set, get) => {
+export const assistantStore = defineStore<AssistantState>((app) => (set, get) => {
   const notices = noticeStore(app).getState()
 
   const outbox = createOutbox(app, {
@@ -59,15 +54,15 @@ export const assistantStore = defineStore<AssistantState, RelayNeeds>((app) => (
         speechStore(app).getState().announce(replyText)
       }
     },
-    onFailed(exchange, setback, waited) {
-      save({ ...exchange, status: 'failed', setback })
-      if (waited) complain(app.i18n.t(`assistant:setback.${setback}`))
+    onFailed(exchange, failureReason, waited) {
+      save({ ...exchange, status: 'failed', failureReason })
+      if (waited) complain(app.i18n.t(`assistant:failure.${failureReason}`))
     },
   })
 
   function save(changed: Exchange) {
     set({ exchanges: get().exchanges.map((one) => (one.id === changed.id ? changed : one)) })
-    writeExchange(app.db, changed).catch(notices.storageFailed)
+    writeExchange(app.db, changed).catch(notices.catchStorage('save request'))
   }
 
   function complain(text: string) {
@@ -77,7 +72,9 @@ export const assistantStore = defineStore<AssistantState, RelayNeeds>((app) => (
 
   async function read(skip: number) {
     const stored =
-      (await listExchanges(app.db, EXCHANGES_A_READ, skip).catch(notices.storageFailed)) ?? []
+      (await listExchanges(app.db, EXCHANGES_A_READ, skip).catch(
+        notices.catchStorage('read requests')
+      )) ?? []
     const shown = new Set(get().exchanges.map(({ id }) => id))
     const earlier = stored.filter(({ id }) => !shown.has(id))
     set({
@@ -107,11 +104,11 @@ export const assistantStore = defineStore<AssistantState, RelayNeeds>((app) => (
         requestText,
         replyText: null,
         status: 'queued',
-        setback: null,
+        failureReason: null,
         createdAt: Date.now(),
       }
       set({ exchanges: [...get().exchanges, exchange] })
-      writeExchange(app.db, exchange).catch(notices.storageFailed)
+      writeExchange(app.db, exchange).catch(notices.catchStorage('save request'))
       outbox.add(exchange)
       return true
     },
@@ -122,13 +119,13 @@ export const assistantStore = defineStore<AssistantState, RelayNeeds>((app) => (
     withdraw(id) {
       outbox.withdraw(id)
       set({ exchanges: get().exchanges.filter((exchange) => exchange.id !== id) })
-      deleteExchange(app.db, id).catch(notices.storageFailed)
+      deleteExchange(app.db, id).catch(notices.catchStorage('delete request'))
     },
     loadEarlier: () => read(get().exchanges.length),
     async clear() {
       get().exchanges.forEach(({ id }) => outbox.withdraw(id))
       set({ exchanges: [], hasEarlier: false })
-      await deleteExchanges(app.db).catch(notices.storageFailed)
+      await deleteExchanges(app.db).catch(notices.catchStorage('clear requests'))
     },
   }
 })

@@ -1,15 +1,14 @@
-import { REQUEST_HEADERS } from '@glancewell/relay-server/contract/assistant'
-import { type BedStepAction, deviceSchema } from '@glancewell/relay-server/contract/home'
-import { failureOf, RelayError } from '@/lib/relay/client'
+import { BED_SEND_LIMIT_MS } from '@glancewell/core/bed-rules'
+import { REQUEST_HEADERS } from '@glancewell/core/contract/assistant'
+import { type BedStepAction, deviceSchema } from '@glancewell/core/contract/home'
+import { RelayError } from '@/lib/relay/client'
 import { type Attempt, deliver } from '@/lib/relay/deliver'
-import { setbackOf } from '@/lib/relay/setback'
-import { defineStore } from './app'
+import { reasonFor } from '@/lib/relay/failure-reason'
+import { defineStore } from '@/lib/runtime/app'
 import { deviceStateStore } from './device-state'
 import { COMMAND_TIMEOUT_MS, homeDeviceStore } from './home-devices'
 import { linkStore } from './link'
 import { noticeStore } from './notices'
-import { PROMPT_MS } from './outbox'
-import type { RelayNeeds } from './relay'
 
 const STOP_OFFERED_MS = 30_000
 
@@ -26,14 +25,18 @@ type BedState = {
 }
 
 /** Bed commands pass by the outbox: each is sent once, at once, or not at all. */
-export const bedStore = defineStore<BedState, RelayNeeds>((app) => (set, get) => {
+export const bedStore = defineStore<BedState>((app) => (set, get) => {
   const devices = homeDeviceStore(app).getState()
   let sending: AbortController | undefined
-  let offerEnd: ReturnType<typeof setTimeout> | undefined
+  const offerEnd = app.createTimer()
+
+  /** Hanging up makes the relay drop a step that has not begun, so none can follow its own Stop. */
+  function dropStep() {
+    if (get().pending?.action !== 'stop') sending?.abort()
+  }
 
   async function send(command: BedCommand) {
-    // Hanging up makes the relay drop a step that has not begun, so none can follow its own Stop.
-    if (get().pending?.action !== 'stop') sending?.abort()
+    dropStep()
     const controller = (sending = new AbortController())
     set({ pending: command })
     try {
@@ -47,14 +50,16 @@ export const bedStore = defineStore<BedState, RelayNeeds>((app) => (set, get) =>
       }
     } catch (error) {
       if (sending !== controller) return
-      devices.reportFailure(command.endpointId, setbackOf(failureOf(error)))
+      app.log.record(`bed ${command.action}`, error)
+      devices.reportFailure(command.endpointId, reasonFor(error))
     }
     if (sending === controller) set({ pending: null })
   }
 
   async function post(command: BedCommand, { signal, elapsed }: Attempt) {
     const call = await linkStore(app).getState().authorise()
-    if (command.action !== 'stop' && elapsed() > PROMPT_MS) throw new RelayError('bed_request_late')
+    if (command.action !== 'stop' && elapsed() > BED_SEND_LIMIT_MS)
+      throw new RelayError('bed_request_late')
     return call({
       method: 'POST',
       path: '/home/command',
@@ -64,6 +69,8 @@ export const bedStore = defineStore<BedState, RelayNeeds>((app) => (set, get) =>
       signal,
     })
   }
+
+  app.onStop(() => sending && dropStep())
 
   return {
     pending: null,
@@ -76,8 +83,7 @@ export const bedStore = defineStore<BedState, RelayNeeds>((app) => (set, get) =>
     },
     stop: (endpointId) => send({ endpointId, action: 'stop' }),
     offerStop(stoppableId) {
-      clearTimeout(offerEnd)
-      offerEnd = setTimeout(() => set({ stoppableId: null }), STOP_OFFERED_MS)
+      offerEnd.start(() => set({ stoppableId: null }), STOP_OFFERED_MS)
       set({ stoppableId, stepsMade: get().stepsMade + 1 })
     },
   }

@@ -1,11 +1,11 @@
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
 
 export const deviceStateStore = defineStore<{ online: boolean; foreground: boolean }>(
-  ({ services }) =>
+  ({ services, onStop }) =>
     (set, get) => {
       set({ online: true, foreground: true })
-      services.watchOnline((online) => set({ online }))
-      services.watchForeground((foreground) => set({ foreground }))
+      onStop(services.watchOnline((online) => set({ online })))
+      onStop(services.watchForeground((foreground) => set({ foreground })))
       return get()
     }
 )

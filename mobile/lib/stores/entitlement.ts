@@ -1,6 +1,7 @@
+import pTimeout from 'p-timeout'
 import { shallow } from 'zustand/vanilla/shallow'
 import { deviceValue } from '@/db/device-values'
-import type { Billing } from '@/lib/plan/billing'
+import { STORE_WAIT_MS } from '@/lib/plan/billing'
 import {
   type Entitlement,
   entitlementSchema,
@@ -10,15 +11,12 @@ import {
   settleEntitlement,
   timeToNextChange,
 } from '@/lib/plan/entitlement'
-import { withinStoreWait } from '@/lib/plan/store-wait'
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
 import { deviceStateStore } from './device-state'
 import { noticeStore } from './notices'
 
 /** A device on a stand never leaves the foreground, and no store announces a cancellation. */
 const RECHECK_MS = 60 * 60 * 1000
-
-export type BillingNeeds = { billing: Billing }
 
 type EntitlementState = {
   /** Null until the last known one has been read. */
@@ -33,22 +31,24 @@ type EntitlementState = {
 
 const lastKnown = deviceValue('entitlement', entitlementSchema)
 
-export const entitlementStore = defineStore<EntitlementState, BillingNeeds>((app) => (set, get) => {
+export const entitlementStore = defineStore<EntitlementState>((app) => (set, get) => {
   const { billing } = app.services
   const device = deviceStateStore(app)
   const known = () => get().entitlement ?? NO_ENTITLEMENT
-  let nextCheck: ReturnType<typeof setTimeout> | undefined
+  const nextCheck = app.createTimer()
   let latestQuestion = 0
 
   const loaded = lastKnown
     .read(app.db)
-    .catch(() => null)
+    .catch(app.log.catching('read plan'))
     .then((stored) => set({ entitlement: get().entitlement ?? stored ?? NO_ENTITLEMENT }))
 
   async function refresh() {
     await loaded
     const question = ++latestQuestion
-    const answer = await withinStoreWait(billing.getEntitlement()).catch(known)
+    const wait = { milliseconds: STORE_WAIT_MS, signal: app.signal }
+    const asking = pTimeout(billing.getEntitlement(), wait)
+    const answer = (await asking.catch(app.log.catching('check plan'))) ?? known()
     if (question !== latestQuestion) return
     // Offline, a store answers from a cache that may be empty, which must not take a plan away.
     accept(device.getState().online || isEntitled(answer) ? answer : known())
@@ -60,15 +60,16 @@ export const entitlementStore = defineStore<EntitlementState, BillingNeeds>((app
     const now = Date.now()
     const entitlement = settleEntitlement(known(), answer, now)
     if (!shallow(entitlement, known())) {
-      lastKnown.write(app.db, entitlement).catch(noticeStore(app).getState().storageFailed)
+      lastKnown
+        .write(app.db, entitlement)
+        .catch(noticeStore(app).getState().catchStorage('save plan'))
     }
     set({ entitlement, endingSoon: isEndingSoon(entitlement, now) })
-    clearTimeout(nextCheck)
-    nextCheck = setTimeout(refresh, Math.min(timeToNextChange(entitlement, now), RECHECK_MS))
+    nextCheck.start(refresh, Math.min(timeToNextChange(entitlement, now), RECHECK_MS))
     return entitlement
   }
 
-  billing.onChange(refresh)
+  app.onStop(billing.onChange(refresh))
   device.subscribe(({ foreground }) => foreground && refresh())
   void refresh()
 

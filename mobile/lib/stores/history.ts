@@ -1,12 +1,13 @@
-import { deleteUtterances, insertUtterances, type Utterance } from '@/db/utterances'
-import { createEmitter } from '@/lib/emitter'
-import type { Unsubscribe } from '@/lib/services'
-import { defineStore } from './app'
+import { deleteUtterances, insertUtterances, listUtterances, type Utterance } from '@/db/utterances'
+import { defineStore } from '@/lib/runtime/app'
+import { createEmitter, type Unsubscribe } from '@/lib/utils/emitter'
 import { deviceStateStore } from './device-state'
 import { noticeStore } from './notices'
 
 type HistoryState = {
   record(text: string): void
+  /** The latest messages, newest first, each once. */
+  listRecent(): Promise<string[]>
   /** After false, the user has been told that storage failed. */
   clear(): Promise<boolean>
   /** Hears each message in the communicator's own voice, once speech has been handed the text. */
@@ -14,10 +15,12 @@ type HistoryState = {
   onCleared(listener: () => void): Unsubscribe
 }
 
+const LOOK_BACK = 100
+
 export const historyStore = defineStore<HistoryState>((app) => () => {
   const spoken = createEmitter<Utterance>()
   const cleared = createEmitter()
-  const { storageFailed } = noticeStore(app).getState()
+  const { storageFailed, catchStorage } = noticeStore(app).getState()
   return {
     record(text) {
       const utterance = {
@@ -26,14 +29,18 @@ export const historyStore = defineStore<HistoryState>((app) => () => {
         spokenAt: Date.now(),
         wasOffline: !deviceStateStore(app).getState().online,
       }
-      insertUtterances(app.db, [utterance]).catch(storageFailed)
+      insertUtterances(app.db, [utterance]).catch(catchStorage('save history'))
       spoken.emit(utterance)
+    },
+    async listRecent() {
+      const said = await listUtterances(app.db, LOOK_BACK).catch(catchStorage('read history'))
+      return [...new Set(said?.map(({ text }) => text))]
     },
     async clear() {
       try {
         await deleteUtterances(app.db)
-      } catch {
-        storageFailed()
+      } catch (cause) {
+        storageFailed('clear history', cause)
         return false
       }
       cleared.emit()

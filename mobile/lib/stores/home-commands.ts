@@ -1,4 +1,4 @@
-import { deviceSchema } from '@glancewell/relay-server/contract/home'
+import { deviceSchema } from '@glancewell/core/contract/home'
 import {
   deleteQueuedCommand,
   insertQueuedCommand,
@@ -6,11 +6,10 @@ import {
   type QueuedCommand,
   type Setting,
 } from '@/db/queued-commands'
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
+import { createOutbox, type Progress } from '@/lib/runtime/outbox'
 import { COMMAND_TIMEOUT_MS, homeDeviceStore } from './home-devices'
 import { noticeStore } from './notices'
-import { createOutbox, type Progress } from './outbox'
-import type { RelayNeeds } from './relay'
 
 /** `next` waits for the device to answer the command before it. */
 export type OpenCommand = QueuedCommand & { progress: Progress | 'next' }
@@ -23,8 +22,8 @@ type HomeCommandState = {
   withdraw(endpointId: string): void
 }
 
-export const homeCommandStore = defineStore<HomeCommandState, RelayNeeds>((app) => (set, get) => {
-  const { storageFailed } = noticeStore(app).getState()
+export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get) => {
+  const { catchStorage } = noticeStore(app).getState()
   const devices = homeDeviceStore(app).getState()
 
   const outbox = createOutbox(app, {
@@ -39,23 +38,24 @@ export const homeCommandStore = defineStore<HomeCommandState, RelayNeeds>((app) 
       set({
         commands: get().commands.map((one) => (one.id === item.id ? { ...item, progress } : one)),
       })
-      if (progress === 'queued') insertQueuedCommand(app.db, item).catch(storageFailed)
+      if (progress === 'queued')
+        insertQueuedCommand(app.db, item).catch(catchStorage('queue command'))
     },
     onAnswered({ id }, { data }) {
       devices.confirm(data)
       close(id)
     },
-    onFailed({ id, command }, setback) {
+    onFailed({ id, command }, failureReason) {
       close(id)
-      if (setback !== 'waitedTooLong') get().withdraw(command.endpointId)
-      devices.reportFailure(command.endpointId, setback)
+      if (failureReason !== 'waitedTooLong') get().withdraw(command.endpointId)
+      devices.reportFailure(command.endpointId, failureReason)
     },
   })
 
   function close(id: string) {
     outbox.withdraw(id)
     set({ commands: get().commands.filter((open) => open.id !== id) })
-    deleteQueuedCommand(app.db, id).catch(storageFailed)
+    deleteQueuedCommand(app.db, id).catch(catchStorage('dequeue command'))
   }
 
   function unsent(endpointId: string) {
@@ -68,7 +68,7 @@ export const homeCommandStore = defineStore<HomeCommandState, RelayNeeds>((app) 
     const queued = stored.map((item): OpenCommand => ({ ...item, progress: 'queued' }))
     set({ commands: [...queued, ...get().commands] })
     outbox.resume(stored)
-  }, storageFailed)
+  }, catchStorage('read queued commands'))
 
   return {
     commands: [],

@@ -1,12 +1,10 @@
-import { type Device, deviceListSchema } from '@glancewell/relay-server/contract/home'
+import { type Device, deviceListSchema } from '@glancewell/core/contract/home'
 import { shallow } from 'zustand/vanilla/shallow'
 import { listDevices, replaceDevices, writeDeviceState } from '@/db/devices'
-import { failureOf } from '@/lib/relay/client'
-import { type Setback, setbackOf } from '@/lib/relay/setback'
-import { defineStore } from './app'
+import { type FailureReason, reasonFor } from '@/lib/relay/failure-reason'
+import { defineStore } from '@/lib/runtime/app'
 import { linkStore } from './link'
 import { noticeStore } from './notices'
-import type { RelayNeeds } from './relay'
 
 export const COMMAND_TIMEOUT_MS = 8000
 
@@ -14,16 +12,16 @@ type HomeDeviceState = {
   /** As last confirmed by the home. A command that is on its way changes nothing here. */
   devices: Device[]
   /** How the last reading of the list went. */
-  reading: 'awaited' | 'done' | Setback
+  reading: 'awaited' | 'done' | FailureReason
   /** The devices whose last command failed, until their state next changes. */
   failedIds: string[]
   refresh(): Promise<void>
   confirm(device: Device): void
   /** A command that seemed to fail may still have worked, so this reads the state again. */
-  reportFailure(endpointId: string, setback: Setback): void
+  reportFailure(endpointId: string, failureReason: FailureReason): void
 }
 
-export const homeDeviceStore = defineStore<HomeDeviceState, RelayNeeds>((app) => (set, get) => {
+export const homeDeviceStore = defineStore<HomeDeviceState>((app) => (set, get) => {
   const notices = noticeStore(app).getState()
   const link = linkStore(app)
   // Replies can overtake each other, so each reading and confirmation takes a turn number.
@@ -32,7 +30,9 @@ export const homeDeviceStore = defineStore<HomeDeviceState, RelayNeeds>((app) =>
   let listedAt = 0
 
   function store(devices: Device[]) {
-    app.db.transaction((tx) => replaceDevices(tx, devices, Date.now())).catch(notices.storageFailed)
+    app.db
+      .transaction((tx) => replaceDevices(tx, devices, Date.now()))
+      .catch(notices.catchStorage('save devices'))
   }
 
   function takeList(listed: Device[], askedAt: number) {
@@ -59,7 +59,10 @@ export const homeDeviceStore = defineStore<HomeDeviceState, RelayNeeds>((app) =>
   link.subscribe(({ status }, before) => {
     if (before.status === 'linked' && status !== 'linked') forgetHome()
   })
-  listDevices(app.db).then((devices) => listedAt === 0 && set({ devices }), notices.storageFailed)
+  listDevices(app.db).then(
+    (devices) => listedAt === 0 && set({ devices }),
+    notices.catchStorage('read devices')
+  )
 
   return {
     devices: [],
@@ -76,8 +79,9 @@ export const homeDeviceStore = defineStore<HomeDeviceState, RelayNeeds>((app) =>
         })
         if (askedAt > listedAt) takeList(data, askedAt)
       } catch (error) {
-        const setback = setbackOf(failureOf(error))
-        if (askedAt > listedAt && setback !== 'signedOut') set({ reading: setback })
+        app.log.record('list devices', error)
+        const failureReason = reasonFor(error)
+        if (askedAt > listedAt && failureReason !== 'signedOut') set({ reading: failureReason })
       }
     },
     confirm(device) {
@@ -87,11 +91,11 @@ export const homeDeviceStore = defineStore<HomeDeviceState, RelayNeeds>((app) =>
         devices: get().devices.map((held) => (held.endpointId === endpointId ? device : held)),
         failedIds: get().failedIds.filter((id) => id !== endpointId),
       })
-      writeDeviceState(app.db, device, Date.now()).catch(notices.storageFailed)
+      writeDeviceState(app.db, device, Date.now()).catch(notices.catchStorage('save device state'))
     },
-    reportFailure(endpointId, setback) {
-      const worded = setback === 'noAnswer' ? 'deviceSilent' : setback
-      notices.show({ text: app.i18n.t(`assistant:setback.${worded}`), tone: 'error' })
+    reportFailure(endpointId, failureReason) {
+      const worded = failureReason === 'noAnswer' ? 'deviceSilent' : failureReason
+      notices.show({ text: app.i18n.t(`assistant:failure.${worded}`), tone: 'error' })
       set({ failedIds: [...new Set([...get().failedIds, endpointId])] })
       void get().refresh()
     },

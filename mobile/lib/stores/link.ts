@@ -1,13 +1,13 @@
-import type { LinkStart } from '@glancewell/relay-server/contract/link'
+import type { LinkStart } from '@glancewell/core/contract/link'
 import { z } from 'zod'
 import { deviceValue } from '@/db/device-values'
-import { failureOf, type RelayCall, RelayError } from '@/lib/relay/client'
+import { type RelayCall, RelayError } from '@/lib/relay/client'
+import { type FailureReason, reasonFor } from '@/lib/relay/failure-reason'
 import { awaitConfirmation, requestCode, revoke } from '@/lib/relay/linking'
 import { createSession, type Session } from '@/lib/relay/session'
-import { type Setback, setbackOf } from '@/lib/relay/setback'
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
 import { noticeStore } from './notices'
-import { type RelayNeeds, relayStore } from './relay'
+import { relayStore } from './relay'
 
 const linkSchema = z.object({
   status: z.enum(['unlinked', 'linked', 'expired']),
@@ -24,7 +24,7 @@ type LinkState = Omit<Link, 'status'> & {
   /** While linking, once the relay has given a code. */
   offer: LinkOffer | null
   /** Why the last try at linking ended. */
-  setback: Setback | 'codeExpired' | 'noAddress' | null
+  failureReason: FailureReason | 'codeExpired' | 'noAddress' | null
   loaded: Promise<void>
   authorise(): Promise<RelayCall>
   /** A link that already stands is kept until the new one is confirmed. */
@@ -38,7 +38,7 @@ type LinkState = Omit<Link, 'status'> & {
 const UNLINKED: Link = { status: 'unlinked', hasHome: false, linkedAt: null }
 const storedLink = deviceValue('assistantLink', linkSchema)
 
-export const linkStore = defineStore<LinkState, RelayNeeds>((app) => (set, get) => {
+export const linkStore = defineStore<LinkState>((app) => (set, get) => {
   const notices = noticeStore(app).getState()
   const { client, onAddressChanged } = relayStore(app).getState()
   let settled = UNLINKED
@@ -56,13 +56,13 @@ export const linkStore = defineStore<LinkState, RelayNeeds>((app) => (set, get) 
     linking?.abort()
     settled = { ...settled, ...change }
     if (settled.status !== 'linked') session = newSession()
-    set({ ...settled, offer: null, setback: null })
-    storedLink.write(app.db, settled).catch(notices.storageFailed)
+    set({ ...settled, offer: null, failureReason: null })
+    storedLink.write(app.db, settled).catch(notices.catchStorage('save link'))
   }
 
-  function stopLinking(setback: LinkState['setback']) {
+  function stopLinking(failureReason: LinkState['failureReason']) {
     linking?.abort()
-    set({ ...settled, offer: null, setback })
+    set({ ...settled, offer: null, failureReason })
   }
 
   async function link(signal: AbortSignal) {
@@ -71,7 +71,7 @@ export const linkStore = defineStore<LinkState, RelayNeeds>((app) => (set, get) 
     const start = await requestCode(relay, signal)
     const { code, verificationUrl, verificationUrlComplete } = start
     set({ offer: { code, verificationUrl, verificationUrlComplete } })
-    const grant = await awaitConfirmation(relay, start, signal)
+    const grant = await awaitConfirmation(relay, start, signal, app.createTimer())
     if (signal.aborted) return
     if (!grant) return stopLinking('codeExpired')
     const replaced = await relay.readToken('refreshToken')
@@ -84,17 +84,18 @@ export const linkStore = defineStore<LinkState, RelayNeeds>((app) => (set, get) 
 
   async function load() {
     const reading = client().then(() => storedLink.read(app.db))
-    settled = (await reading.catch(notices.storageFailed)) ?? UNLINKED
+    settled = (await reading.catch(notices.catchStorage('read link'))) ?? UNLINKED
     set(settled)
   }
 
   onAddressChanged(() => settle(UNLINKED))
+  app.onStop(() => linking?.abort())
 
   return {
     ...UNLINKED,
     status: 'loading',
     offer: null,
-    setback: null,
+    failureReason: null,
     loaded: load(),
     async authorise() {
       await get().loaded
@@ -104,9 +105,11 @@ export const linkStore = defineStore<LinkState, RelayNeeds>((app) => (set, get) 
     async begin() {
       if (get().status === 'linking') return
       const { signal } = (linking = new AbortController())
-      set({ status: 'linking', setback: null })
+      set({ status: 'linking', failureReason: null })
       await link(signal).catch((error) => {
-        if (!signal.aborted) stopLinking(setbackOf(failureOf(error)))
+        if (signal.aborted) return
+        app.log.record('link', error)
+        stopLinking(reasonFor(error))
       })
     },
     cancel: () => stopLinking(null),
@@ -116,7 +119,8 @@ export const linkStore = defineStore<LinkState, RelayNeeds>((app) => (set, get) 
         await tried.authorise()
         if (session === tried) settle({ status: 'linked' })
       } catch (error) {
-        if (session === tried) set({ setback: setbackOf(failureOf(error)) })
+        app.log.record('check link', error)
+        if (session === tried) set({ failureReason: reasonFor(error) })
       }
     },
     async unlink() {
@@ -129,8 +133,8 @@ export const linkStore = defineStore<LinkState, RelayNeeds>((app) => (set, get) 
         void revoke(relay, refreshToken).then((revoked) => {
           if (!revoked) notices.show({ text: app.i18n.t('assistant:settings.unlinkedHereOnly') })
         })
-      } catch {
-        notices.storageFailed()
+      } catch (cause) {
+        notices.storageFailed('unlink', cause)
       }
     },
   }

@@ -1,5 +1,5 @@
 import { delayAfter, pinMatches, sealPin, type StoredPin, storedPinSchema } from '@/lib/pin'
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
 import { deviceStateStore } from './device-state'
 import { noticeStore } from './notices'
 
@@ -24,7 +24,7 @@ const LONGEST_ABSENCE_MS = 5 * 60_000
 
 export const lockStore = defineStore<LockState>((app) => (set, get) => {
   const { secrets, newId } = app.services
-  const { storageFailed } = noticeStore(app).getState()
+  const { storageFailed, catchStorage } = noticeStore(app).getState()
   let stored: StoredPin | undefined
   let leftAt = 0
   let visit = 0
@@ -40,8 +40,11 @@ export const lockStore = defineStore<LockState>((app) => (set, get) => {
   secrets
     .read(SECRET)
     .then((text) => remember(text === null ? undefined : storedPinSchema.parse(JSON.parse(text))))
-    // A PIN that cannot be read counts as forgotten, which has its own way in.
-    .catch(() => set({ hasPin: true }))
+    .catch((cause) => {
+      app.log.record('read PIN', cause)
+      // A PIN that cannot be read counts as forgotten, which has its own way in.
+      set({ hasPin: true })
+    })
 
   deviceStateStore(app).subscribe(({ foreground }, before) => {
     if (foreground === before.foreground) return
@@ -59,7 +62,7 @@ export const lockStore = defineStore<LockState>((app) => (set, get) => {
       const [known, askedOn] = [stored, visit]
       const right = await pinMatches(pin, known)
       remember({ ...known, failures: right ? 0 : known.failures + 1 })
-      await save(stored).catch(storageFailed)
+      await save(stored).catch(catchStorage('save PIN'))
       set({ open: right && askedOn === visit })
       return right
     },
@@ -71,8 +74,8 @@ export const lockStore = defineStore<LockState>((app) => (set, get) => {
       const next = pin === null ? undefined : await sealPin(pin, newId())
       try {
         await save(next)
-      } catch {
-        storageFailed()
+      } catch (cause) {
+        storageFailed('save PIN', cause)
         return false
       }
       remember(next)

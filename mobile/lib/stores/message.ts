@@ -1,4 +1,3 @@
-import { z } from 'zod'
 import { deviceValue } from '@/db/device-values'
 import {
   type Edit,
@@ -6,8 +5,9 @@ import {
   MAX_MESSAGE_LENGTH,
   type Message,
   messageOf,
+  snapshotSchema,
 } from '@/lib/message/message'
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
 import { noticeStore } from './notices'
 import { speechStore } from './speech'
 
@@ -18,15 +18,14 @@ type MessageState = {
   speak(): void
 }
 
-const draft = deviceValue(
-  'draft',
-  z.object({ text: z.string(), caret: z.number(), finished: z.boolean() })
-)
+const draft = deviceValue('draft', snapshotSchema)
 
 export const messageStore = defineStore<MessageState>((app) => (set, get) => {
   const notices = noticeStore(app).getState()
   let saving = false
   let failing = false
+
+  const write = ({ past, ...snapshot }: Message) => draft.write(app.db, snapshot)
 
   /** One write at a time, always of the newest text. A run of failures is reported once. */
   async function saveDraft() {
@@ -34,21 +33,23 @@ export const messageStore = defineStore<MessageState>((app) => (set, get) => {
     saving = true
     const { message } = get()
     try {
-      const { text, caret, finished } = message
-      await draft.write(app.db, { text, caret, finished })
+      await write(message)
       failing = false
-    } catch {
-      if (!failing) notices.storageFailed()
+    } catch (cause) {
+      if (!failing) notices.storageFailed('save draft', cause)
       failing = true
     }
     saving = false
     if (get().message !== message) void saveDraft()
   }
 
+  // The write that is under way may be of older text, and no other could follow it.
+  app.onStop(() => saving && write(get().message).catch(app.log.catching('save draft')))
+
   return {
     message: messageOf(''),
     async load() {
-      const stored = await draft.read(app.db).catch(notices.storageFailed)
+      const stored = await draft.read(app.db).catch(notices.catchStorage('read draft'))
       if (stored && get().message.text === '') set({ message: { ...messageOf(''), ...stored } })
     },
     edit(edit) {

@@ -1,4 +1,4 @@
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
 
 export const NOTICE_MS = 5000
 
@@ -8,20 +8,25 @@ type NoticeState = {
   notice: Notice | null
   show(notice: Notice): void
   dismiss(): void
-  /** For a failed read or write. It takes no error, since one may quote the user's words. */
-  storageFailed(): void
+  /** Tells the user of a failed read or write, and records it in the error log. */
+  storageFailed(operation: string, cause: unknown): void
+  /** The same, for `.catch()`. */
+  catchStorage(operation: string): (cause: unknown) => undefined
 }
 
-export const noticeStore = defineStore<NoticeState>(({ i18n }) => (set, get) => {
-  let expiry: ReturnType<typeof setTimeout> | undefined
+export const noticeStore = defineStore<NoticeState>((app) => (set, get) => {
+  const expiry = app.createTimer()
   return {
     notice: null,
     show(notice) {
-      clearTimeout(expiry)
-      expiry = setTimeout(get().dismiss, NOTICE_MS)
+      expiry.start(get().dismiss, NOTICE_MS)
       set({ notice })
     },
     dismiss: () => set({ notice: null }),
-    storageFailed: () => get().show({ text: i18n.t('storageFailed'), tone: 'error' }),
+    storageFailed(operation, cause) {
+      app.log.record(operation, cause)
+      get().show({ text: app.i18n.t('storageFailed'), tone: 'error' })
+    },
+    catchStorage: (operation) => (cause) => void get().storageFailed(operation, cause),
   }
 })

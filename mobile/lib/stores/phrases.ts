@@ -19,9 +19,9 @@ import {
   type PhraseDraft,
   phraseDraftSchema,
 } from '@/lib/favourites/phrase'
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
 import { noticeStore } from './notices'
-import { type Bin, recentlyDeletedStore } from './recently-deleted'
+import { type Deletable, recentlyDeletedStore } from './recently-deleted'
 
 export type SaveResult =
   | { outcome: 'saved' | 'merged'; phrase: Phrase }
@@ -35,7 +35,7 @@ type SaveOptions = { id?: string; merge?: boolean }
 type PhraseState = {
   phrases: Phrase[]
   status: 'loading' | 'ready' | 'unreadable'
-  bin: Bin
+  deletable: Deletable
   reload(): Promise<void>
   save(draft: PhraseDraft, options?: SaveOptions): Promise<SaveResult>
   markUsed(id: string): void
@@ -43,12 +43,13 @@ type PhraseState = {
 }
 
 export const phraseStore = defineStore<PhraseState>((app) => (set, get) => {
-  const { storageFailed } = noticeStore(app).getState()
+  const { storageFailed, catchStorage } = noticeStore(app).getState()
 
   async function reload() {
     try {
       set({ phrases: await listPhrases(app.db), status: 'ready' })
-    } catch {
+    } catch (cause) {
+      app.log.record('read favourites', cause)
       if (get().status === 'loading') set({ status: 'unreadable' })
     }
   }
@@ -79,13 +80,13 @@ export const phraseStore = defineStore<PhraseState>((app) => (set, get) => {
     return listCategories(stored).find((known) => fold(known) === fold(category)) ?? category
   }
 
-  const bin: Bin = { kind: 'phrase', ...deletedPhrases, bringBack, changed: reload }
+  const deletable: Deletable = { kind: 'phrase', ...deletedPhrases, undelete, changed: reload }
   void reload()
 
   return {
     phrases: [],
     status: 'loading',
-    bin,
+    deletable,
     reload,
     async save(draft, options = {}) {
       const problems = findProblems(draft)
@@ -96,8 +97,8 @@ export const phraseStore = defineStore<PhraseState>((app) => (set, get) => {
         )
         await reload()
         return result
-      } catch {
-        storageFailed()
+      } catch (cause) {
+        storageFailed('save favourite', cause)
         return { outcome: 'failed' }
       }
     },
@@ -108,15 +109,15 @@ export const phraseStore = defineStore<PhraseState>((app) => (set, get) => {
           phrase.id === id ? { ...phrase, useCount: phrase.useCount + 1, lastUsedAt: now } : phrase
         ),
       })
-      countPhraseUse(app.db, id, now).catch(storageFailed)
+      countPhraseUse(app.db, id, now).catch(catchStorage('count favourite'))
     },
-    remove: (phrase) => recentlyDeletedStore(app).getState().discard(bin, phrase),
+    remove: (phrase) => recentlyDeletedStore(app).getState().discard(deletable, phrase),
   }
 })
 
 /** The same text may have been saved again in the meantime. */
-async function bringBack(tx: Db, id: string) {
-  await deletedPhrases.bringBack(tx, id)
+async function undelete(tx: Db, id: string) {
+  await deletedPhrases.undelete(tx, id)
   const stored = await listPhrases(tx)
   const restored = stored.find((phrase) => phrase.id === id)
   const twin = restored && findDuplicate(restored, stored)

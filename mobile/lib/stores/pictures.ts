@@ -1,13 +1,11 @@
 import { strFromU8 } from 'fflate'
 import type { Language } from '@/lib/profile'
-import type { Photos, PictureFile } from '@/lib/symbols/photos'
+import { defineStore } from '@/lib/runtime/app'
+import type { PictureFile } from '@/lib/symbols/photos'
 import { photoExtension, photoPathOf, type Picture } from '@/lib/symbols/picture'
 import { openPicturePack, type PicturePack } from '@/lib/symbols/picture-pack'
 import { createSymbolSearch, type SymbolSearch } from '@/lib/symbols/search'
 import { starterPictureWords } from '@/lib/symbols/starter'
-import { defineStore } from './app'
-
-export type PictureServices = { photos: Photos; readPicturePack(): Promise<Uint8Array> }
 
 type PictureState = {
   /** An address for an image view, if that takes no waiting. Null for a picture that is missing. */
@@ -17,7 +15,7 @@ type PictureState = {
   openSearch(language: Language): Promise<SymbolSearch>
 }
 
-export const pictureStore = defineStore<PictureState, PictureServices>(({ services }) => () => {
+export const pictureStore = defineStore<PictureState>(({ services }) => () => {
   const addresses = new Map<Picture, string | null>()
   const searches: Partial<Record<Language, SymbolSearch>> = {}
   let pack: PicturePack | undefined

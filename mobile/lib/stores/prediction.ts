@@ -2,134 +2,132 @@ import pLimit from 'p-limit'
 import type { Db } from '@/db/database'
 import { deleteAllLearnedMessages } from '@/db/learned-messages'
 import { findLearnedWords } from '@/db/learned-words'
-import { forgetEverything, forgetWord, readLessons, saveLesson } from '@/db/learning'
+import { forgetEverything, forgetWord, readUsage, saveUsage } from '@/db/learning'
 import { ABC_ROWS, QWERTY_ROWS } from '@/lib/keyboard/layouts'
-import { type LearnedWord, lessonFrom } from '@/lib/prediction/lesson'
 import { openModel } from '@/lib/prediction/model'
 import { createPredictor, type Predictor } from '@/lib/prediction/predictor'
+import { type LearnedWord, countUsage } from '@/lib/prediction/usage-counts'
 import type { Language } from '@/lib/profile'
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
 import { historyStore } from './history'
 import { noticeStore } from './notices'
 import { phraseStore } from './phrases'
 import { profileStore } from './profile'
 import { wordStore } from './words'
 
-export type Models = { read(language: Language): Promise<ArrayBuffer> }
-
 /** `suggest` and `nextCharacters` become new functions whenever their answers may have changed. */
 type PredictionState = Pick<Predictor, 'suggest' | 'nextCharacters'> & {
   status: 'loading' | 'ready' | 'failed'
   /** Reads the language's model and what has been learned. */
   reload(): Promise<void>
-  /** Null after the user has been told that storage failed. */
-  findLearned(sought: string): Promise<LearnedWord[] | null>
+  /** Undefined after the user has been told that storage failed. */
+  findLearned(sought: string): Promise<LearnedWord[] | undefined>
   /** After false, the user has been told that storage failed. */
   forget(word: string): Promise<boolean>
   clearLearning(): Promise<boolean>
 }
 
-const LESSONS_WAIT_MS = 50
+const USAGE_WAIT_MS = 50
 const NO_PREDICTIONS = { suggest: () => [], nextCharacters: () => new Map() }
 
-export const predictionStore = defineStore<PredictionState, { models: Models }>(
-  (app) => (set, get) => {
-    const profiles = profileStore(app)
-    const words = wordStore(app)
-    const phrases = phraseStore(app)
-    const history = historyStore(app).getState()
-    const { storageFailed } = noticeStore(app).getState()
-    // Reading takes many queries, and a lesson stored among them would be counted twice or not at all.
-    const inTurn = pLimit(1)
-    let loaded: { language: Language; predictor: Predictor } | undefined
+export const predictionStore = defineStore<PredictionState>((app) => (set, get) => {
+  const profiles = profileStore(app)
+  const words = wordStore(app)
+  const phrases = phraseStore(app)
+  const history = historyStore(app).getState()
+  const { storageFailed, catchStorage } = noticeStore(app).getState()
+  // Reading takes many queries, and a message stored among them would be counted twice or not at all.
+  const inTurn = pLimit(1)
+  let loaded: { language: Language; predictor: Predictor } | undefined
 
-    function change(work: (predictor: Predictor) => void) {
-      if (!loaded) return
-      const { predictor } = loaded
-      work(predictor)
-      set({
-        status: 'ready',
-        suggest: (...request) => predictor.suggest(...request),
-        nextCharacters: (before) => predictor.nextCharacters(before),
-      })
-    }
-
-    const followWords = (predictor: Predictor) =>
-      predictor.setCustomWords(words.getState().words.map(({ word }) => word))
-    const followPhrases = (predictor: Predictor) =>
-      predictor.setFavourites(phrases.getState().phrases)
-    const followKeyboard = (predictor: Predictor) =>
-      predictor.setKeyRows(
-        profiles.getState().profile.activeKeyboard === 'abc' ? ABC_ROWS : QWERTY_ROWS
-      )
-
-    async function load() {
-      const { language } = profiles.getState().profile
-      const predictor = createPredictor(openModel(await app.services.models.read(language)))
-      function serve() {
-        if (language !== profiles.getState().profile.language) return
-        loaded = { language, predictor }
-        for (const follow of [followWords, followPhrases, followKeyboard]) change(follow)
-      }
-      // The bundled model serves while years of lessons are read, and without storage at all.
-      const patience = setTimeout(serve, LESSONS_WAIT_MS)
-      await readLessons(app.db, language, predictor.learn).catch(storageFailed)
-      clearTimeout(patience)
-      serve()
-    }
-
-    const reload = () => inTurn(load).catch(() => unload('failed'))
-
-    function unload(status: 'loading' | 'failed') {
-      loaded = undefined
-      set({ ...NO_PREDICTIONS, status })
-    }
-
-    async function erase(work: (tx: Db) => Promise<void>) {
-      try {
-        await inTurn(() => app.db.transaction(work))
-      } catch {
-        storageFailed()
-        return false
-      }
-      await reload()
-      return true
-    }
-
-    history.onSpoken(({ text, spokenAt }) => {
-      const { language, learningPaused } = profiles.getState().profile
-      if (get().status === 'failed') void reload()
-      if (learningPaused) return
-      inTurn(() => {
-        const lesson = lessonFrom(text, spokenAt)
-        if (loaded?.language === language) change((predictor) => predictor.learn(lesson))
-        return app.db.transaction((tx) => saveLesson(tx, language, lesson))
-      }).catch(storageFailed)
+  function change(work: (predictor: Predictor) => void) {
+    if (!loaded) return
+    const { predictor } = loaded
+    work(predictor)
+    set({
+      status: 'ready',
+      suggest: (...request) => predictor.suggest(...request),
+      nextCharacters: (before) => predictor.nextCharacters(before),
     })
-    history.onCleared(() => void erase(deleteAllLearnedMessages))
-    words.subscribe((now, before) => now.words !== before.words && change(followWords))
-    phrases.subscribe((now, before) => now.phrases !== before.phrases && change(followPhrases))
-    profiles.subscribe(({ profile }, before) => {
-      if (profile.activeKeyboard !== before.profile.activeKeyboard) change(followKeyboard)
-      if (profile.language === before.profile.language) return
-      unload('loading')
-      void reload()
-    })
-    void reload()
-
-    return {
-      ...NO_PREDICTIONS,
-      status: 'loading',
-      reload,
-      findLearned: (sought) =>
-        inTurn(() => findLearnedWords(app.db, profiles.getState().profile.language, sought)).catch(
-          () => {
-            storageFailed()
-            return null
-          }
-        ),
-      forget: (word) => erase((tx) => forgetWord(tx, profiles.getState().profile.language, word)),
-      clearLearning: () => erase(forgetEverything),
-    }
   }
-)
+
+  const followWords = (predictor: Predictor) =>
+    predictor.setCustomWords(words.getState().words.map(({ word }) => word))
+  const followPhrases = (predictor: Predictor) =>
+    predictor.setFavourites(phrases.getState().phrases)
+  const followKeyboard = (predictor: Predictor) =>
+    predictor.setKeyRows(
+      profiles.getState().profile.activeKeyboard === 'abc' ? ABC_ROWS : QWERTY_ROWS
+    )
+
+  async function load() {
+    const { language } = profiles.getState().profile
+    const predictor = createPredictor(openModel(await app.services.models.read(language)))
+    function serve() {
+      if (language !== profiles.getState().profile.language) return
+      loaded = { language, predictor }
+      for (const follow of [followWords, followPhrases, followKeyboard]) change(follow)
+    }
+    // The bundled model serves while years of counts are read, and without storage at all.
+    const patience = app.createTimer()
+    patience.start(serve, USAGE_WAIT_MS)
+    await readUsage(app.db, language, predictor.learn).catch(catchStorage('read learning'))
+    patience.clear()
+    serve()
+  }
+
+  const reload = () =>
+    inTurn(load).catch((cause) => {
+      app.log.record('load language model', cause)
+      unload('failed')
+    })
+
+  function unload(status: 'loading' | 'failed') {
+    loaded = undefined
+    set({ ...NO_PREDICTIONS, status })
+  }
+
+  async function erase(work: (tx: Db) => Promise<void>) {
+    try {
+      await inTurn(() => app.db.transaction(work))
+    } catch (cause) {
+      storageFailed('erase learning', cause)
+      return false
+    }
+    await reload()
+    return true
+  }
+
+  history.onSpoken(({ text, spokenAt }) => {
+    const { language, learningPaused } = profiles.getState().profile
+    if (get().status === 'failed') void reload()
+    if (learningPaused) return
+    inTurn(() => {
+      const usage = countUsage(text, spokenAt)
+      if (loaded?.language === language) change((predictor) => predictor.learn(usage))
+      return app.db.transaction((tx) => saveUsage(tx, language, usage))
+    }).catch(catchStorage('save learning'))
+  })
+  history.onCleared(() => void erase(deleteAllLearnedMessages))
+  words.subscribe((now, before) => now.words !== before.words && change(followWords))
+  phrases.subscribe((now, before) => now.phrases !== before.phrases && change(followPhrases))
+  profiles.subscribe(({ profile }, before) => {
+    if (profile.activeKeyboard !== before.profile.activeKeyboard) change(followKeyboard)
+    if (profile.language === before.profile.language) return
+    unload('loading')
+    void reload()
+  })
+  void reload()
+
+  return {
+    ...NO_PREDICTIONS,
+    status: 'loading',
+    reload,
+    findLearned: (sought) =>
+      inTurn(() => findLearnedWords(app.db, profiles.getState().profile.language, sought)).catch(
+        catchStorage('find learned words')
+      ),
+    forget: (word) => erase((tx) => forgetWord(tx, profiles.getState().profile.language, word)),
+    clearLearning: () => erase(forgetEverything),
+  }
+})

@@ -1,6 +1,6 @@
 import { readProfile, writeProfile } from '@/db/profile'
 import { DEFAULT_PROFILE, LANGUAGES, type Profile, profileSchema } from '@/lib/profile'
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
 import { noticeStore } from './notices'
 
 /** A wrong value in any of these leaves the communicator unable to change it back. */
@@ -16,8 +16,6 @@ const STRANDING_SETTINGS = [
 
 /** A copy outside the database, so that a damaged one does not put a switch user back on touch. */
 const SPARE = 'spareProfile'
-/** After this the app starts on the spare copy, and takes the real one if it ever comes. */
-const LONGEST_WAIT_MS = 8000
 
 export type AccessChoice = Pick<Profile, (typeof STRANDING_SETTINGS)[number]>
 
@@ -29,6 +27,8 @@ type ProfileState = {
   /** While a new way of selecting is on trial, the way that worked. Storage keeps this one. */
   provenAccess: AccessChoice | null
   load(): Promise<void>
+  /** For a database that has failed, or has not answered yet. */
+  loadSpare(): Promise<void>
   update(change: Partial<Profile>): void
   finishSetup(): void
   confirmAccess(): void
@@ -37,27 +37,38 @@ type ProfileState = {
 
 export const profileStore = defineStore<ProfileState>((app) => (set, get) => {
   const { secrets } = app.services
-  const { storageFailed } = noticeStore(app).getState()
+  const notices = noticeStore(app).getState()
 
   function commit(change: Partial<ProfileState>) {
     set(change)
     const { profile, provenAccess, setupDone, stored } = get()
     followLanguage(profile)
     if (!setupDone) return
-    if (stored === 'unreadable') return storageFailed()
+    if (stored === 'unreadable')
+      return notices.show({ text: app.i18n.t('storageFailed'), tone: 'error' })
     const ifNew = { id: app.services.newId(), createdAt: Date.now() }
     const kept = { ...profile, ...provenAccess }
     Promise.all([
       writeProfile(app.db, kept, ifNew),
       secrets.write(SPARE, JSON.stringify(kept)),
-    ]).catch(storageFailed)
+    ]).catch(notices.catchStorage('save settings'))
   }
 
-  const readSpare = () =>
-    secrets
+  function adopt(profile: Profile | null, stored: ProfileState['stored']) {
+    const [language = 'en'] = app.services
+      .preferredLanguages()
+      .flatMap((code) => LANGUAGES.filter((known) => known === code))
+    set({ profile: profile ?? { ...DEFAULT_PROFILE, language }, stored, setupDone: !!profile })
+    followLanguage(get().profile)
+  }
+
+  async function loadSpare() {
+    const spare = await secrets
       .read(SPARE)
-      .then((text) => profileSchema.parse(JSON.parse(text ?? '')))
-      .catch(() => null)
+      .then((text) => (text === null ? null : profileSchema.parse(JSON.parse(text))))
+      .catch(app.log.catching('read spare settings'))
+    if (get().stored === 'loading') adopt(spare ?? null, 'unreadable')
+  }
 
   function followLanguage({ language }: Profile) {
     if (app.i18n.language !== language) void app.i18n.changeLanguage(language)
@@ -68,25 +79,15 @@ export const profileStore = defineStore<ProfileState>((app) => (set, get) => {
     stored: 'loading',
     setupDone: false,
     provenAccess: null,
-    load() {
-      const [language = 'en'] = app.services
-        .preferredLanguages()
-        .flatMap((code) => LANGUAGES.filter((known) => known === code))
-      function adopt(profile: Profile | null, stored: ProfileState['stored']) {
-        set({ profile: profile ?? { ...DEFAULT_PROFILE, language }, stored, setupDone: !!profile })
-        followLanguage(get().profile)
-      }
-      const adoptSpare = async () => {
-        const spare = await readSpare()
-        if (get().stored === 'loading') adopt(spare, 'unreadable')
-      }
-      return new Promise((started) => {
-        const patience = setTimeout(() => started(adoptSpare()), LONGEST_WAIT_MS)
-        void readProfile(app.db)
-          .then((profile) => adopt(profile, profile ? 'saved' : 'none'), adoptSpare)
-          .then(() => started(clearTimeout(patience)))
-      })
-    },
+    load: () =>
+      readProfile(app.db).then(
+        (profile) => adopt(profile, profile ? 'saved' : 'none'),
+        (cause) => {
+          app.log.record('read settings', cause)
+          return loadSpare()
+        }
+      ),
+    loadSpare,
     update(change) {
       const before = get()
       const profile = profileSchema.parse({ ...before.profile, ...change })

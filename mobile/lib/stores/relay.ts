@@ -1,15 +1,9 @@
 import { z } from 'zod'
 import { deviceValue } from '@/db/device-values'
-import { createEmitter } from '@/lib/emitter'
 import { createRelayClient, type RelayClient } from '@/lib/relay/client'
-import type { Unsubscribe } from '@/lib/services'
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
+import { createEmitter, type Unsubscribe } from '@/lib/utils/emitter'
 import { noticeStore } from './notices'
-
-export type RelayNeeds = {
-  /** The build's own relay. Empty when the build names none. */
-  relayAddress: string
-}
 
 type RelayState = {
   address: string
@@ -23,7 +17,7 @@ type RelayState = {
 /** Null follows the build's address, also when a later build changes it. */
 const chosenAddress = deviceValue('relayAddress', z.string().nullable())
 
-export const relayStore = defineStore<RelayState, RelayNeeds>((app) => (set, get) => {
+export const relayStore = defineStore<RelayState>((app) => (set, get) => {
   const { relayAddress: builtIn, secrets } = app.services
   const changed = createEmitter()
   let loading: Promise<RelayClient> | undefined
@@ -41,7 +35,10 @@ export const relayStore = defineStore<RelayState, RelayNeeds>((app) => (set, get
 
   return {
     address: builtIn,
-    client: () => (loading ??= load()),
+    async client() {
+      if (app.signal.aborted) throw new Error('The app has stopped.')
+      return (loading ??= load())
+    },
     async changeAddress(address) {
       try {
         const before = await get().client()
@@ -50,8 +47,8 @@ export const relayStore = defineStore<RelayState, RelayNeeds>((app) => (set, get
         loading = Promise.resolve(createRelayClient(address, secrets))
         set({ address })
         await before.removeEveryToken().finally(changed.emit)
-      } catch {
-        noticeStore(app).getState().storageFailed()
+      } catch (cause) {
+        noticeStore(app).getState().storageFailed('change relay', cause)
       }
     },
     onAddressChanged: changed.on,

@@ -1,4 +1,4 @@
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
 import { speechStore } from './speech'
 
 export type RestRequest = 'wake' | 'call'
@@ -17,14 +17,13 @@ type RestState = {
 const ANSWER_WITHIN_MS = 30_000
 
 export const restStore = defineStore<RestState>((app) => (set, get) => {
-  let lapse: ReturnType<typeof setTimeout> | undefined
+  const lapse = app.createTimer()
   return {
     resting: false,
     asked: null,
     rest: () => set({ resting: true }),
     ask(asked) {
-      clearTimeout(lapse)
-      lapse = setTimeout(() => set({ asked: null }), ANSWER_WITHIN_MS)
+      lapse.start(() => set({ asked: null }), ANSWER_WITHIN_MS)
       set({ asked })
     },
     confirm() {

@@ -1,8 +1,9 @@
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
+import { queueOf, type SpeechQueue, textLeftIn } from '@/lib/speech/segments'
+import { createSpeaker } from '@/lib/speech/speaker'
 import { historyStore } from './history'
 import { noticeStore } from './notices'
 import { profileStore } from './profile'
-import { createSpeaker } from './speaker'
 import { voicesFor, voiceStore } from './voices'
 import { wordStore } from './words'
 
@@ -10,10 +11,14 @@ export type Unspoken = { text: string; reason: 'noVoice' | 'engineFailed' }
 
 type SpeechState = {
   speaking: boolean
+  /** What was last begun, and how far it has got. `sayQueue` goes on from there. */
+  queue: SpeechQueue | null
   /** Words that no voice would say. They are shown in large type instead. */
   unspoken: Unspoken | null
   /** The communicator's own words: they interrupt anything, and are recorded and learned from. */
   say(text: string): void
+  /** The same, a segment at a time. Each is recorded as it is reached. */
+  sayQueue(queue: SpeechQueue): void
   /** A reply or a preview. It waits for the communicator's own words to end. */
   announce(text: string): void
   /** A quiet scan cue. It is dropped while anything else is being said. */
@@ -27,12 +32,12 @@ const CHIME_MS = 700
 const CUE_VOLUME = 0.5
 
 export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
-  const speaker = createSpeaker(app.services.speech)
+  const speaker = createSpeaker(app.services.speech, app.createTimer(), app.log.catching('speak'))
   const voices = voiceStore(app)
   const words = wordStore(app)
   let ownWords = false
   let waiting: string | undefined
-  let chiming: ReturnType<typeof setTimeout> | undefined
+  const chiming = app.createTimer()
   let reportedVoiceId: string | undefined
 
   function voiceSettings() {
@@ -53,57 +58,70 @@ export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
       .show({ text: app.i18n.t('speak:voiceGone') })
   }
 
-  /** `onHandedOver` runs once, when speech starts or is known never to. */
-  function sound(text: string, own: boolean, onHandedOver?: () => void) {
+  /** `onHandedOver` runs once a segment, when its speech starts or is known never to. */
+  function sound(first: SpeechQueue, own: boolean, onHandedOver?: (text: string) => void) {
     get().stop()
     ownWords = own
-    let handedOver = false
+    let queue = first
+    let handedOver = -1
     const handOver = () => {
-      if (!handedOver) onHandedOver?.()
-      handedOver = true
+      const segment = queue.segments.at(queue.position)
+      if (segment && handedOver < queue.position) onHandedOver?.(segment.text)
+      handedOver = queue.position
     }
     const settings = voiceSettings()
-    set({ speaking: true, unspoken: null })
+    set({ speaking: true, queue, unspoken: null })
     speaker.speak({
       ...settings,
-      text: words.getState().pronounce(text),
+      queue,
+      pronounce: words.getState().pronounce,
       volume: 1,
       onStart(voiceId) {
         reportOtherVoice(voiceId)
         handOver()
       },
+      onAdvance(next) {
+        handOver()
+        set({ queue: (queue = next) })
+      },
       onEnd(how) {
         handOver()
         ownWords = false
         set({ speaking: false })
-        if (how === 'done' && waiting) sound(waiting, false)
+        if (how === 'done' && waiting) sound(queueOf(waiting), false)
         if (how !== 'failed') return
-        set({ unspoken: { text, reason: settings.voiceIds[0] ? 'engineFailed' : 'noVoice' } })
+        const reason = settings.voiceIds[0] ? 'engineFailed' : 'noVoice'
+        set({ unspoken: { text: textLeftIn(queue), reason } })
         voices.getState().refresh()
       },
     })
   }
 
+  app.onStop(speaker.stop)
+
   return {
     speaking: false,
+    queue: null,
     unspoken: null,
-    say: (text) => sound(text, true, () => historyStore(app).getState().record(text)),
+    say: (text) => get().sayQueue(queueOf(text)),
+    sayQueue: (queue) => sound(queue, true, historyStore(app).getState().record),
     announce(text) {
       if (ownWords) waiting = text
-      else sound(text, false)
+      else sound(queueOf(text), false)
     },
     cue(text) {
-      if (!get().speaking) speaker.speak({ ...voiceSettings(), text, volume: CUE_VOLUME })
+      if (get().speaking) return
+      speaker.speak({ ...voiceSettings(), queue: queueOf(text), volume: CUE_VOLUME })
     },
     call() {
       get().stop()
       ownWords = true
       set({ speaking: true })
-      chiming = setTimeout(() => sound(app.i18n.t('callForHelp'), true), CHIME_MS)
+      chiming.start(() => sound(queueOf(app.i18n.t('callForHelp')), true), CHIME_MS)
       app.services.speech.playChime()
     },
     stop() {
-      clearTimeout(chiming)
+      chiming.clear()
       waiting = undefined
       ownWords = false
       speaker.stop()

@@ -1,7 +1,4 @@
-import {
-  MAX_SUPPORT_MESSAGE_LENGTH,
-  supportBodySchema,
-} from '@glancewell/relay-server/contract/support'
+import { MAX_SUPPORT_MESSAGE_LENGTH, supportBodySchema } from '@glancewell/core/contract/support'
 import pLimit from 'p-limit'
 import {
   appendChatMessages,
@@ -11,12 +8,13 @@ import {
   markChatRead,
   requeueFailedChatMessages,
 } from '@/db/chat-messages'
-import type { Unsubscribe } from '@/lib/services'
+import { defineStore } from '@/lib/runtime/app'
+import { formatReport } from '@/lib/runtime/error-log'
 import { fetchNextPage, sendNextMessage } from '@/lib/support/thread'
-import { defineStore } from './app'
+import type { Unsubscribe } from '@/lib/utils/emitter'
 import { deviceStateStore } from './device-state'
 import { noticeStore } from './notices'
-import { type RelayNeeds, relayStore } from './relay'
+import { relayStore } from './relay'
 
 export const OPEN_POLL_MS = 3000
 export const CLOSED_POLL_MS = 60_000
@@ -30,6 +28,9 @@ type SupportState = {
   /** Kept here so that leaving the chat loses nothing that was typed. */
   draft: string
   setDraft(draft: string): void
+  /** Whether the error log follows the next message. It is switched off again once that is queued. */
+  attachLog: boolean
+  setAttachLog(attachLog: boolean): void
   /** Queues the draft. One that cannot be stored stays the draft. */
   send(): Promise<void>
   /** Queues every failed message again, which keeps their order and takes one selection. */
@@ -40,12 +41,12 @@ type SupportState = {
   sync(): Promise<void>
 }
 
-export const supportStore = defineStore<SupportState, RelayNeeds>((app) => (set, get) => {
+export const supportStore = defineStore<SupportState>((app) => (set, get) => {
   const { db } = app
   const device = deviceStateStore(app)
-  const { show, storageFailed } = noticeStore(app).getState()
+  const { show, storageFailed, catchStorage } = noticeStore(app).getState()
   const inTurn = pLimit(1)
-  let nextSync: ReturnType<typeof setTimeout> | undefined
+  const nextSync = app.createTimer()
   /** How many messages the open chat shows. Zero while it is closed. */
   let shown = 0
 
@@ -59,7 +60,8 @@ export const supportStore = defineStore<SupportState, RelayNeeds>((app) => (set,
 
   async function exchange() {
     const relay = await relayStore(app).getState().client()
-    while (await sendNextMessage(db, relay).catch(() => false)) await reload()
+    while (await sendNextMessage(db, relay).catch(app.log.catching('send to support')))
+      await reload()
     // With no token nobody has written yet, and the relay need not hear of this device.
     const token = await relay.readToken('supportToken')
     while (token) {
@@ -71,16 +73,26 @@ export const supportStore = defineStore<SupportState, RelayNeeds>((app) => (set,
 
   const sync = () =>
     inTurn(async () => {
-      clearTimeout(nextSync)
+      nextSync.clear()
       const { online, foreground } = device.getState()
       if (!online || !foreground) return
-      await exchange().catch(() => undefined)
-      nextSync = setTimeout(sync, shown > 0 ? OPEN_POLL_MS : CLOSED_POLL_MS)
+      await exchange().catch(app.log.catching('fetch from support'))
+      nextSync.start(sync, shown > 0 ? OPEN_POLL_MS : CLOSED_POLL_MS)
     })
 
   async function reloadAndSync() {
-    await reload().catch(storageFailed)
+    await reload().catch(catchStorage('read support chat'))
     void sync()
+  }
+
+  function queuedMessage(body: string): ChatMessage {
+    return {
+      id: app.services.newId(),
+      body,
+      fromUser: true,
+      status: 'queued',
+      createdAt: Date.now(),
+    }
   }
 
   device.subscribe(sync)
@@ -92,25 +104,31 @@ export const supportStore = defineStore<SupportState, RelayNeeds>((app) => (set,
     unread: 0,
     draft: '',
     setDraft: (draft) => set({ draft }),
+    attachLog: false,
+    setAttachLog: (attachLog) => set({ attachLog }),
     async send() {
-      const { draft } = get()
+      const { draft, attachLog } = get()
       if (!draft.trim()) return
       const { data: body } = supportBodySchema.safeParse(draft.replaceAll('\0', ''))
       if (!body) {
         const text = app.i18n.t('support:tooLong', { limit: MAX_SUPPORT_MESSAGE_LENGTH })
         return show({ text, tone: 'error' })
       }
-      set({ draft: '' })
-      const message = { id: app.services.newId(), body, fromUser: true, createdAt: Date.now() }
-      await appendChatMessages(db, [{ ...message, status: 'queued' }]).then(reloadAndSync, () => {
-        set({ draft })
-        storageFailed()
-      })
+      set({ draft: '', attachLog: false })
+      const report = attachLog ? [formatReport(app.services.about, app.log.entries.getState())] : []
+      await appendChatMessages(db, [body, ...report].map(queuedMessage)).then(
+        reloadAndSync,
+        (cause) => {
+          set({ draft, attachLog })
+          storageFailed('queue support message', cause)
+        }
+      )
     },
-    retry: () => requeueFailedChatMessages(db).then(reloadAndSync, storageFailed),
+    retry: () =>
+      requeueFailedChatMessages(db).then(reloadAndSync, catchStorage('retry support messages')),
     showEarlier() {
       shown += MESSAGES_AT_A_TIME
-      return reload().catch(storageFailed)
+      return reload().catch(catchStorage('read support chat'))
     },
     open() {
       shown = MESSAGES_AT_A_TIME

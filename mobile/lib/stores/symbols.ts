@@ -1,27 +1,23 @@
+import { deletedSymbols } from '@/db/deleted-symbols'
 import { listPages, writePages } from '@/db/symbol-pages'
 import { listTiles, writeTiles } from '@/db/symbol-tiles'
+import { defineStore } from '@/lib/runtime/app'
 import { linkFromTopics, standAlone } from '@/lib/symbols/edits'
-import { wordsKey } from '@/lib/symbols/illustrate'
 import type { Picture } from '@/lib/symbols/picture'
 import { starterSet } from '@/lib/symbols/starter'
 import { type Page, pageSchema, type PageSet, type Tile, tileSchema } from '@/lib/symbols/tile'
 import { buildVocabulary, type Vocabulary } from '@/lib/symbols/vocabulary'
-import { defineStore } from './app'
 import { noticeStore } from './notices'
 import { profileStore } from './profile'
-import { type Bin, recentlyDeletedStore } from './recently-deleted'
-import { createSymbolBins } from './symbol-bins'
+import { type Deletable, recentlyDeletedStore } from './recently-deleted'
 
 type SymbolState = {
   /** The starter set alone while storage is unreadable, so that the user can still talk. */
   vocabulary: Vocabulary
   status: 'loading' | 'ready' | 'unreadable'
-  /** For each text, the picture of the tile that last put it into a message. */
-  chosen: ReadonlyMap<string, Picture | null>
-  tileBin: Bin
-  pageBin: Bin
+  deletableTiles: Deletable
+  deletablePages: Deletable
   reload(): Promise<void>
-  noteChosen(tile: Tile): void
   /** All or nothing. This and the three below give false, and tell the user, when storage fails. */
   save(change: Partial<PageSet>): Promise<boolean>
   /** The first page gets a tile on the Topics page. */
@@ -49,9 +45,10 @@ export const symbolStore = defineStore<SymbolState>((app) => (set, get) => {
   async function reload() {
     try {
       const { vocabulary, displaced } = await read()
-      set({ vocabulary, status: 'ready', chosen: new Map() })
+      set({ vocabulary, status: 'ready' })
       await writeTiles(app.db, displaced)
-    } catch {
+    } catch (cause) {
+      app.log.record('read tiles', cause)
       if (get().status === 'loading') set({ status: 'unreadable' })
     }
   }
@@ -63,15 +60,17 @@ export const symbolStore = defineStore<SymbolState>((app) => (set, get) => {
         await writePages(tx, pageSchema.array().parse(pages))
         await writeTiles(tx, tileSchema.array().parse(tiles))
       })
-    } catch {
-      noticeStore(app).getState().storageFailed()
+    } catch (cause) {
+      noticeStore(app).getState().storageFailed('save tiles', cause)
       return false
     }
     await reload()
     return true
   }
 
-  const { tileBin, pageBin } = createSymbolBins(() => get().vocabulary, reload)
+  const { deletedTiles, deletedPages } = deletedSymbols(() => get().vocabulary)
+  const deletableTiles: Deletable = { kind: 'tile', ...deletedTiles, changed: reload }
+  const deletablePages: Deletable = { kind: 'page', ...deletedPages, changed: reload }
   const loaded = reload()
   profileStore(app).subscribe(({ profile }, before) => {
     if (profile.language !== before.profile.language) set({ vocabulary: build().vocabulary })
@@ -80,13 +79,10 @@ export const symbolStore = defineStore<SymbolState>((app) => (set, get) => {
   return {
     vocabulary: build().vocabulary,
     status: 'loading',
-    chosen: new Map(),
-    tileBin,
-    pageBin,
+    deletableTiles,
+    deletablePages,
     reload,
     save,
-    noteChosen: ({ spokenText, picture }) =>
-      set({ chosen: new Map(get().chosen).set(wordsKey(spokenText), picture) }),
     async addPages({ pages, tiles }, picture = null) {
       await loaded
       return save({
@@ -94,8 +90,8 @@ export const symbolStore = defineStore<SymbolState>((app) => (set, get) => {
         tiles: [...tiles, ...linkFromTopics(get().vocabulary, pages[0], picture)],
       })
     },
-    removeTile: (tile) => discard(tileBin, tile),
-    removePage: ({ id, name }) => discard(pageBin, { id, label: name }),
+    removeTile: (tile) => discard(deletableTiles, tile),
+    removePage: ({ id, name }) => discard(deletablePages, { id, label: name }),
     whole: async () => standAlone((await read()).vocabulary),
   }
 })

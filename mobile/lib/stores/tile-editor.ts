@@ -1,5 +1,5 @@
 import { listTiles } from '@/db/symbol-tiles'
-import { photosUsedBy } from '@/lib/backup/gather'
+import { defineStore } from '@/lib/runtime/app'
 import {
   blankPage,
   blankTile,
@@ -10,11 +10,10 @@ import {
 } from '@/lib/symbols/edits'
 import type { PhotoSource } from '@/lib/symbols/photos'
 import { photoPath, photoPathOf, type Picture } from '@/lib/symbols/picture'
-import { type Page, shorten, type Tile } from '@/lib/symbols/tile'
+import { type Page, photosUsedBy, shorten, type Tile } from '@/lib/symbols/tile'
 import { allTiles, freePositions } from '@/lib/symbols/vocabulary'
-import { defineStore } from './app'
 import { NOTICE_MS, noticeStore } from './notices'
-import { type PictureServices, pictureStore } from './pictures'
+import { pictureStore } from './pictures'
 import { profileStore } from './profile'
 import { symbolStore } from './symbols'
 
@@ -31,7 +30,7 @@ type TileEditorState = {
   removePage(page: Page): Promise<boolean>
 }
 
-export const tileEditorStore = defineStore<TileEditorState, PictureServices>((app) => () => {
+export const tileEditorStore = defineStore<TileEditorState>((app) => () => {
   const { photos, newId } = app.services
   const symbols = symbolStore(app).getState
   const { show } = noticeStore(app).getState()
@@ -40,7 +39,7 @@ export const tileEditorStore = defineStore<TileEditorState, PictureServices>((ap
   async function openStyles() {
     const { language } = profileStore(app).getState().profile
     const { openSearch } = pictureStore(app).getState()
-    const search = await openSearch(language).catch(() => null)
+    const search = await openSearch(language).catch(app.log.catching('open pictures'))
     const classes = new Map(
       allTiles(symbols().vocabulary)
         .filter((tile) => tile.spokenText !== '')
@@ -60,12 +59,14 @@ export const tileEditorStore = defineStore<TileEditorState, PictureServices>((ap
 
   /** A photo that the work leaves unused is removed once Undo is past. If that fails, it stays. */
   function tidyingPhotos(work: () => Promise<boolean>) {
-    const before = photosInUse().catch(() => [])
+    const before = photosInUse().catch(app.log.catching('list photos'))
     async function tidy() {
       const kept = await photosInUse()
-      for (const path of await before) if (!kept.has(path)) await photos.remove(path)
+      for (const path of (await before) ?? []) if (!kept.has(path)) await photos.remove(path)
     }
-    return work().finally(() => setTimeout(() => tidy().catch(() => undefined), 2 * NOTICE_MS))
+    return work().finally(() =>
+      app.createTimer().start(() => tidy().catch(app.log.catching('remove photos')), 2 * NOTICE_MS)
+    )
   }
 
   function revise(tile: Tile, change: TileChange) {
@@ -114,7 +115,8 @@ export const tileEditorStore = defineStore<TileEditorState, PictureServices>((ap
         const saved = await setPicture(tile, `photo:${path}`)
         if (!saved) await photos.remove(path)
         return saved
-      } catch {
+      } catch (cause) {
+        app.log.record('add photo', cause)
         return refusePhoto('failed')
       }
     },

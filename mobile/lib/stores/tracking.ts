@@ -1,15 +1,14 @@
 import { shallow } from 'zustand/vanilla/shallow'
-import { createEmitter } from '@/lib/emitter'
-import type { Unsubscribe } from '@/lib/services'
+import { defineStore } from '@/lib/runtime/app'
+import { createCameraSession } from '@/lib/runtime/camera-session'
 import { createExposureController } from '@/lib/tracking/exposure'
-import type { CameraPermission, FaceCamera, FaceSupport } from '@/lib/tracking/face-camera'
+import type { CameraPermission, FaceSupport } from '@/lib/tracking/face-camera'
 import type { Face } from '@/lib/tracking/face-frame'
 import { isShaky } from '@/lib/tracking/frame-quality'
 import type { PointerSample } from '@/lib/tracking/pointer-sample'
 import { createSunlightDetector } from '@/lib/tracking/sunlight'
 import { createTracker, needsCamera } from '@/lib/tracking/tracker'
-import { defineStore } from './app'
-import { createCameraSession } from './camera-session'
+import { createEmitter, type Unsubscribe } from '@/lib/utils/emitter'
 import { deviceStateStore } from './device-state'
 import { profileStore } from './profile'
 
@@ -27,80 +26,82 @@ type TrackingState = typeof CALM & {
   onFace(listener: (face: Face | null) => void): Unsubscribe
 }
 
-export const trackingStore = defineStore<TrackingState, { face: FaceCamera }>(
-  (app) => (set, get) => {
-    const camera = app.services.face
-    const profiles = profileStore(app)
-    const device = deviceStateStore(app)
-    const samples = createEmitter<PointerSample>()
-    const faces = createEmitter<Face | null>()
-    const tracker = createTracker()
-    const biasFor = createExposureController()
-    const isSunny = createSunlightDetector()
+export const trackingStore = defineStore<TrackingState>((app) => (set, get) => {
+  const camera = app.services.face
+  const profiles = profileStore(app)
+  const device = deviceStateStore(app)
+  const samples = createEmitter<PointerSample>()
+  const faces = createEmitter<Face | null>()
+  const tracker = createTracker()
+  const biasFor = createExposureController()
+  const isSunny = createSunlightDetector()
 
-    const session = createCameraSession(camera, (frame) => {
-      const sample = tracker.step(frame, profiles.getState().profile)
-      const status = {
-        faceLost: sample.faceLost,
-        centring: sample.centring ?? false,
-        sunny: isSunny(frame.at, frame.light),
-        shaky: isShaky(tracker.noise(), get().shaky),
-      }
-      if (!shallow(get(), { ...get(), ...status })) set(status)
-      samples.emit(sample)
-      faces.emit(frame.face)
-      const bias = biasFor(frame)
-      if (bias !== null) camera.setExposureBias(bias)
-    })
-
-    function runIfNeeded() {
-      const running =
-        needsCamera(profiles.getState().profile) &&
-        device.getState().foreground &&
-        get().support === 'supported' &&
-        get().permission === 'granted'
-      if (running === get().running) return
-      set({ running, ...CALM })
-      tracker.resume()
-      if (running) session.start()
-      else session.stop()
+  const session = createCameraSession(app, camera, (frame) => {
+    const sample = tracker.step(frame, profiles.getState().profile)
+    const status = {
+      faceLost: sample.faceLost,
+      centring: sample.centring ?? false,
+      sunny: isSunny(frame.at, frame.light),
+      shaky: isShaky(tracker.noise(), get().shaky),
     }
+    if (!shallow(get(), { ...get(), ...status })) set(status)
+    samples.emit(sample)
+    faces.emit(frame.face)
+    const bias = biasFor(frame)
+    if (bias !== null) camera.setExposureBias(bias)
+  })
 
-    async function checkCamera() {
-      const [support, permission] = await Promise.all([
-        camera.checkSupport(),
-        camera.checkPermission(),
-      ])
-      set({ support, permission })
-      runIfNeeded()
-    }
+  function runIfNeeded() {
+    const running =
+      !app.signal.aborted &&
+      needsCamera(profiles.getState().profile) &&
+      device.getState().foreground &&
+      get().support === 'supported' &&
+      get().permission === 'granted'
+    if (running === get().running) return
+    set({ running, ...CALM })
+    tracker.resume()
+    if (running) session.start()
+    else session.stop()
+  }
 
-    profiles.subscribe(runIfNeeded)
-    device.subscribe(({ foreground }, before) => {
-      if (foreground && !before.foreground) void checkCamera()
-      else runIfNeeded()
-    })
+  async function checkCamera() {
+    const [support, permission] = await Promise.all([
+      camera.checkSupport(),
+      camera.checkPermission(),
+    ])
+    set({ support, permission })
+    runIfNeeded()
+  }
+
+  profiles.subscribe(runIfNeeded)
+  device.subscribe(({ foreground }, before) => {
+    if (foreground && !before.foreground) void checkCamera()
+    else runIfNeeded()
+  })
+  app.onStop(
     camera.onEvent((event) => {
       if (event === 'turned') tracker.recentre()
       if (event === 'failed') void checkCamera()
     })
-    void checkCamera()
+  )
+  app.onStop(runIfNeeded)
+  void checkCamera()
 
-    return {
-      support: 'checking',
-      permission: 'checking',
-      running: false,
-      ...CALM,
-      async requestPermission() {
-        const permission = await camera.requestPermission()
-        set({ permission })
-        runIfNeeded()
-        return permission
-      },
-      openSystemSettings: () => camera.openSystemSettings(),
-      recentre: tracker.recentre,
-      onSample: samples.on,
-      onFace: faces.on,
-    }
+  return {
+    support: 'checking',
+    permission: 'checking',
+    running: false,
+    ...CALM,
+    async requestPermission() {
+      const permission = await camera.requestPermission()
+      set({ permission })
+      runIfNeeded()
+      return permission
+    },
+    openSystemSettings: () => camera.openSystemSettings(),
+    recentre: tracker.recentre,
+    onSample: samples.on,
+    onFace: faces.on,
   }
-)
+})

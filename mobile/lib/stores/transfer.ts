@@ -1,24 +1,25 @@
-import { readBackup } from '@/lib/backup/read-backup'
-import type { OutgoingFile, PickedFile } from '@/lib/import/files'
-import type { Found } from '@/lib/import/found'
-import { createJob, type Job } from '@/lib/import/job'
-import { describeRefusal, Refusal } from '@/lib/import/refusal'
-import { readWordList, readWordListFile } from '@/lib/import/word-list'
-import { readBoards } from '@/lib/open-board/read-boards'
+import { defineStore } from '@/lib/runtime/app'
 import { shorten } from '@/lib/symbols/tile'
-import { defineStore } from './app'
+import type { OutgoingFile, PickedFile } from '@/lib/transfer/archive/files'
+import { createJob, type Job } from '@/lib/transfer/archive/job'
+import { describeRefusal, Refusal } from '@/lib/transfer/archive/refusal'
+import type { Backup } from '@/lib/transfer/backup/format'
+import { readBackup } from '@/lib/transfer/backup/read-backup'
+import { backupFile, boardsFile } from '@/lib/transfer/exports'
+import type { Found } from '@/lib/transfer/found'
+import { storeBackup, storeWithPhotos, storeWordList } from '@/lib/transfer/imports'
+import { linkStrays } from '@/lib/transfer/open-board/link-strays'
+import { type BoardSet, readBoards } from '@/lib/transfer/open-board/read-boards'
+import { writeBoards } from '@/lib/transfer/open-board/write-boards'
+import { readWordList, readWordListFile } from '@/lib/transfer/word-list'
 import { noticeStore } from './notices'
-import { profileStore } from './profile'
+import { phraseStore } from './phrases'
+import { pictureStore } from './pictures'
+import { predictionStore } from './prediction'
+import { accessChoice, profileStore } from './profile'
 import { symbolStore } from './symbols'
 import { tileEditorStore } from './tile-editor'
-import {
-  addBoards,
-  addEntries,
-  packBackup,
-  packBoards,
-  restoreBackup,
-  type TransferServices,
-} from './transfer-work'
+import { wordStore } from './words'
 
 type Work = 'reading' | 'storing' | 'packing'
 
@@ -40,8 +41,11 @@ type TransferState = {
   dismiss(): void
 }
 
-export const transferStore = defineStore<TransferState, TransferServices>((app) => (set, get) => {
-  const { files } = app.services
+export const transferStore = defineStore<TransferState>((app) => (set, get) => {
+  const { files, photos, newId } = app.services
+  const storage = { db: app.db, photos, newId }
+  const settings = profileStore(app).getState
+  const symbols = symbolStore(app).getState
   let running: Job | null = null
 
   async function run(stage: Work, work: (job: Job) => Promise<Found | void>) {
@@ -62,6 +66,7 @@ export const transferStore = defineStore<TransferState, TransferServices>((app) 
   }
 
   function refuse(cause: unknown) {
+    app.log.record('import or export', cause)
     set({ step: { stage: 'refused', message: describeRefusal(cause, app.i18n) } })
   }
 
@@ -74,28 +79,71 @@ export const transferStore = defineStore<TransferState, TransferServices>((app) 
     if (kind === 'list') {
       return { kind, entries: await readWordListFile(file), name: file.name.replace(/\.\w+$/, '') }
     }
-    const boards = await readBoards(file, profileStore(app).getState().profile.language, job)
-    const symbols = symbolStore(app).getState
+    const boards = await readBoards(file, settings().profile.language, job)
     await symbols().reload()
     // A second import would undo every edit made since the first.
-    const earlier = symbols().vocabulary.boards.get(boards.pages[0].id)
+    const earlier = symbols().vocabulary.grids.get(boards.pages[0].id)
     if (earlier) throw new Refusal('alreadyImported', { name: earlier.page.name })
     return { kind, boards }
   }
 
+  const reloadWordsAndPhrases = () =>
+    Promise.all([phraseStore(app).getState().reload(), wordStore(app).getState().reload()])
+
+  async function restoreBackup(backup: Backup, job: Job) {
+    // Storage keeps the way of selecting that works until the restored one has passed its trial.
+    function profile() {
+      const { setupDone, provenAccess, profile } = settings()
+      return { ...backup.profile, ...(setupDone && (provenAccess ?? accessChoice(profile))) }
+    }
+    await storeBackup(storage, backup, { now: Date.now(), profile }, job)
+    settings().update(backup.profile)
+    await Promise.all([
+      reloadWordsAndPhrases(),
+      symbols().reload(),
+      predictionStore(app).getState().reload(),
+    ])
+  }
+
+  function addBoards(boards: BoardSet, job: Job) {
+    const added = { pages: boards.pages, tiles: [...boards.tiles, ...linkStrays(boards)] }
+    return storeWithPhotos(storage, boards.photos, job, async () => {
+      if (!(await symbols().addPages(added))) throw new Refusal('deviceFailed')
+    })
+  }
+
+  async function addWordList(entries: string[]) {
+    await storeWordList(storage, entries, Date.now())
+    await reloadWordsAndPhrases()
+  }
+
   async function store(found: Found, listAsTiles: boolean, job: Job) {
-    if (found.kind === 'backup') return restoreBackup(app, found.backup, job)
-    if (found.kind === 'boards') return addBoards(app, found.boards, job)
-    if (!listAsTiles) return addEntries(app, found.entries)
+    if (found.kind === 'backup') return restoreBackup(found.backup, job)
+    if (found.kind === 'boards') return addBoards(found.boards, job)
+    if (!listAsTiles) return addWordList(found.entries)
     const name = shorten(found.name || app.i18n.t('backup:list.pageName'))
     const page = await tileEditorStore(app).getState().addPage(name, found.entries)
     if (!page) throw new Refusal('deviceFailed')
   }
 
+  app.onStop(() => (running = null))
+
   return {
     step: null,
-    exportBackup: (withHistory) => share((job) => packBackup(app, withHistory, job)),
-    exportBoards: () => share((job) => packBoards(app, job)),
+    exportBackup: (withHistory) =>
+      share((job) => {
+        const profile = { ...settings().profile, ...settings().provenAccess }
+        return backupFile({ ...storage, profile, withHistory }, new Date(), job)
+      }),
+    exportBoards: () =>
+      share(async (job) => {
+        const { read } = pictureStore(app).getState()
+        const pages = await symbols().whole()
+        return boardsFile(
+          await writeBoards(pages, settings().profile.language, read, job),
+          new Date()
+        )
+      }),
     async pick(kind) {
       const file = await files.pick().catch(refuse)
       if (file) await run('reading', (job) => read(kind, file, job))

@@ -1,6 +1,6 @@
 import type { Language } from '@/lib/profile'
+import { defineStore } from '@/lib/runtime/app'
 import type { Voice } from '@/lib/services'
-import { defineStore } from './app'
 import { deviceStateStore } from './device-state'
 
 const LIST_WITHIN_MS = 2000
@@ -10,11 +10,18 @@ export const voiceStore = defineStore<{ voices: Voice[] | null; refresh(): void 
   (app) => (set, get) => {
     function refresh() {
       const giveUp = () => set({ voices: get().voices ?? [] })
-      const patience = setTimeout(giveUp, LIST_WITHIN_MS)
+      const patience = app.createTimer()
+      patience.start(giveUp, LIST_WITHIN_MS)
       app.services.speech
         .listVoices()
-        .then((voices) => set({ voices }), giveUp)
-        .finally(() => clearTimeout(patience))
+        .then(
+          (voices) => set({ voices }),
+          (cause) => {
+            app.log.record('list voices', cause)
+            giveUp()
+          }
+        )
+        .finally(patience.clear)
     }
 
     // Voices are added and removed in the system's settings, while the app is behind them.

@@ -15,26 +15,22 @@ import {
   type WordProblem,
 } from '@/lib/prediction/custom-word'
 import { lowerCase } from '@/lib/prediction/text'
-import { defineStore } from './app'
+import { defineStore } from '@/lib/runtime/app'
 import { noticeStore } from './notices'
-import { type Bin, recentlyDeletedStore } from './recently-deleted'
+import { type Deletable, recentlyDeletedStore } from './recently-deleted'
 
 /** After `failed` the user has been told that storage failed. */
 export type WordResult =
-  | { outcome: 'saved'; added: number }
-  | { outcome: 'refused'; problem: WordProblem }
-  | { outcome: 'failed' }
+  { outcome: 'saved' } | { outcome: 'refused'; problem: WordProblem } | { outcome: 'failed' }
 
 type WordState = {
   /** The custom words, in alphabetical order. They serve every language. */
   words: CustomWord[]
   status: 'loading' | 'ready' | 'unreadable'
-  bin: Bin
+  deletable: Deletable
   reload(): Promise<void>
   /** Adds a word, or edits the one that `id` names. */
   save(draft: WordDraft, id?: string): Promise<WordResult>
-  /** All or nothing. Words that are there already are not counted in `added`. */
-  addMany(drafts: WordDraft[]): Promise<WordResult>
   remove(word: CustomWord): Promise<boolean>
   /** The text as the voice should get it. */
   pronounce(text: string): string
@@ -45,36 +41,36 @@ export const wordStore = defineStore<WordState>((app) => (set, get) => {
     try {
       const words = await listCustomWords(app.db)
       set({ words, status: 'ready', pronounce: createPronouncer(words) })
-    } catch {
+    } catch (cause) {
+      app.log.record('read words', cause)
       if (get().status === 'loading') set({ status: 'unreadable' })
     }
   }
 
-  async function write(drafts: WordDraft[], work: (tx: Db) => Promise<WordResult>) {
-    const problem = drafts.map(findWordProblem).find(Boolean)
+  async function save(draft: WordDraft, id?: string) {
+    const problem = findWordProblem(draft)
     if (problem) return refused(problem)
     try {
-      const result = await app.db.transaction(work)
+      const result = await app.db.transaction((tx) => saveOne(tx, draft, id))
       await reload()
       return result
-    } catch {
-      noticeStore(app).getState().storageFailed()
+    } catch (cause) {
+      noticeStore(app).getState().storageFailed('save word', cause)
       return { outcome: 'failed' } as const
     }
   }
 
-  const bin: Bin = { kind: 'word', ...deletedCustomWords, changed: reload }
+  const deletable: Deletable = { kind: 'word', ...deletedCustomWords, changed: reload }
   void reload()
 
   return {
     words: [],
     status: 'loading',
-    bin,
+    deletable,
     reload,
-    save: (draft, id) => write([draft], (tx) => saveOne(tx, draft, id)),
-    addMany: (drafts) => write(drafts, async (tx) => addNew(tx, drafts, await listCustomWords(tx))),
+    save,
     remove: ({ id, word }) =>
-      recentlyDeletedStore(app).getState().discard(bin, { id, label: word }),
+      recentlyDeletedStore(app).getState().discard(deletable, { id, label: word }),
     pronounce: (text) => text,
   }
 })
@@ -87,17 +83,9 @@ async function saveOne(tx: Db, draft: WordDraft, id?: string): Promise<WordResul
     return refused('duplicate')
   }
   const edited = stored.find((word) => word.id === id)
-  if (!edited) return addNew(tx, [tidy], stored)
-  await updateCustomWord(tx, { ...edited, ...tidy })
-  return { outcome: 'saved', added: 0 }
-}
-
-async function addNew(tx: Db, drafts: WordDraft[], stored: CustomWord[]): Promise<WordResult> {
-  const tidy = drafts.map((draft) => wordDraftSchema.parse(draft))
-  const total = new Set([...stored, ...tidy].map(({ word }) => lowerCase(word))).size
-  if (total > MAX_CUSTOM_WORDS) return refused('tooMany')
-  await mergeCustomWords(tx, tidy)
-  return { outcome: 'saved', added: total - stored.length }
+  if (!edited && stored.length >= MAX_CUSTOM_WORDS) return refused('tooMany')
+  await (edited ? updateCustomWord(tx, { ...edited, ...tidy }) : mergeCustomWords(tx, [tidy]))
+  return { outcome: 'saved' }
 }
 
 function refused(problem: WordProblem): WordResult {

@@ -3,7 +3,7 @@ import {
   supportMessageSchema,
   supportPageSchema,
   type SupportPost,
-} from '@glancewell/relay-server/contract/support'
+} from '@glancewell/core/contract/support'
 import { z } from 'zod'
 import { appendChatMessages, firstQueuedChatMessage, setChatStatus } from '@/db/chat-messages'
 import type { Database } from '@/db/database'
@@ -12,8 +12,14 @@ import { type Failure, failureOf, type RelayClient } from '@/lib/relay/client'
 
 const path = '/support/messages'
 
-/** These pass by themselves, so the message waits instead of costing its writer a Retry. */
-const PASSING: Failure[] = ['unreachable', 'timed_out', 'rate_limited', 'relay_unavailable']
+/** None of these is a refusal of the message, so the message waits instead of costing its writer a Retry. */
+const PASSING: Failure[] = [
+  'unreachable',
+  'timed_out',
+  'rate_limited',
+  'relay_unavailable',
+  'app_error',
+]
 
 const readUpTo = deviceValue('supportSince', z.string().nullable())
 

@@ -1,4 +1,4 @@
-import type { ThemeName } from '@/lib/theme'
+import type { ThemeName } from '@glancewell/core/palette'
 import type { WordClass } from './tile'
 
 const PASTELS: Record<WordClass, string> = {

@@ -29,20 +29,16 @@ export function blankTile(id: string, place: Place): Tile {
 }
 
 /** A tile that is already there takes the cell that this one leaves. No other tile moves. */
-export function moveTile({ boards }: Vocabulary, tile: Tile, to: Place): Tile[] {
-  const occupant = boards.get(to.pageId)?.cells.get(to.position)
+export function moveTile({ grids }: Vocabulary, tile: Tile, to: Place): Tile[] {
+  const occupant = grids.get(to.pageId)?.cells.get(to.position)
   const moved = { ...tile, ...to }
   if (!occupant || occupant.id === tile.id) return [moved]
   return [moved, { ...occupant, pageId: tile.pageId, position: tile.position }]
 }
 
 /** Nothing, when some tile on the Topics page opens the page already. */
-export function linkFromTopics(
-  { boards }: Vocabulary,
-  page: Page,
-  picture: Picture | null
-): Tile[] {
-  const topics = boards.get(TOPICS_PAGE_ID)!
+export function linkFromTopics({ grids }: Vocabulary, page: Page, picture: Picture | null): Tile[] {
+  const topics = grids.get(TOPICS_PAGE_ID)!
   if ([...topics.cells.values()].some((tile) => tile.opensPageId === page.id)) return []
   const place = { pageId: TOPICS_PAGE_ID, position: freePositions(topics).next().value }
   return [linkTo(page, place, picture)]
@@ -72,25 +68,25 @@ export function renamePage(vocabulary: Vocabulary, page: Page, name: string): Pa
 
 /** The page that opened first until now stays within reach. */
 export function openFirst(vocabulary: Vocabulary, pageId: string): PageSet {
-  const { boards, startId } = vocabulary
-  const former = boards.get(startId)!.page
+  const { grids, startId } = vocabulary
+  const former = grids.get(startId)!.page
   const reachable = [pageId, TOPICS_PAGE_ID].includes(startId)
   return {
-    pages: [...boards.values()]
+    pages: [...grids.values()]
       .filter(({ page }) => page.opensFirst !== (page.id === pageId))
       .map(({ page }) => ({ ...page, opensFirst: !page.opensFirst })),
-    tiles: reachable ? [] : showPage({ boards, startId: pageId }, former, true),
+    tiles: reachable ? [] : showPage({ grids, startId: pageId }, former, true),
   }
 }
 
 /** For another app, which has no Topics key: the start page comes first and leads to the topics. */
 export function standAlone(vocabulary: Vocabulary): PageSet {
-  const { boards, startId } = vocabulary
-  const start = boards.get(startId)!
+  const { grids, startId } = vocabulary
+  const start = grids.get(startId)!
   const place = { pageId: startId, position: freePositions(start).next().value }
-  const link = linkTo(boards.get(TOPICS_PAGE_ID)!.page, place, null)
+  const link = linkTo(grids.get(TOPICS_PAGE_ID)!.page, place, null)
   return {
-    pages: [...new Set([start, ...boards.values()])].map(({ page }) => page),
+    pages: [...new Set([start, ...grids.values()])].map(({ page }) => page),
     tiles: [...allTiles(vocabulary), ...(startId === TOPICS_PAGE_ID ? [] : [link])],
   }
 }

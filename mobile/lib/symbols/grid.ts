@@ -1,4 +1,4 @@
-import { clamp } from '@/lib/tracking/maths'
+import { clamp } from '@/lib/utils/numbers'
 import {
   type Area,
   cellSize,
@@ -9,7 +9,7 @@ import {
   TILE_GAP,
 } from './screens'
 import { PAGE_SHAPE } from './starter/ids'
-import type { Board } from './vocabulary'
+import type { PageGrid } from './vocabulary'
 
 const GRID_KEYS = 4
 const KEY_SIDE = { least: 48, most: 112 }
@@ -33,7 +33,7 @@ export function divideGrid({ width, height }: Area, size: SymbolSize) {
 }
 
 /** What shows after `turns` selections of Next. It skips empty screens and wraps to the first. */
-export function openScreen({ page, cells }: Board, area: Area, size: SymbolSize, turns: number) {
+export function openScreen({ page, cells }: PageGrid, area: Area, size: SymbolSize, turns: number) {
   const shape = screenShape(page, area, size)
   const shown = [...cells.values()].flatMap((tile) => (tile.hidden ? [] : tile.position))
   const screens = screensHolding(page, shape, shown)

@@ -1,4 +1,4 @@
-import { LINE_HEIGHT, widthInEms } from '@/lib/text-fit'
+import { LINE_HEIGHT, widthInEms } from '@/lib/utils/text-fit'
 import type { Segment } from './illustrate'
 import type { Area } from './screens'
 

@@ -1,3 +1,4 @@
+import { foldText } from '@glancewell/core/text'
 import type { Picture } from './picture'
 import type { PictureWords } from './picture-pack'
 
@@ -44,13 +45,6 @@ export function createSymbolSearch(catalogue: PictureWords[]): SymbolSearch {
 }
 
 function spaced(text: string) {
-  const plain = text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-  return ` ${plain
-    .replace(/ß/g, 'ss')
-    .replace(/œ/g, 'oe')
-    .replace(/[\s\-:,.'’?!¿¡()]+/g, ' ')
-    .trim()} `
+  const words = foldText(text).replace(/[\s\-:,.'’?!¿¡()]+/g, ' ')
+  return ` ${words.trim()} `
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { pictureSchema } from './picture'
+import { photoPathOf, pictureSchema } from './picture'
 
 export const SYMBOL_LIMITS = { label: 100, spokenText: 500, side: 40, position: 99_999 }
 
@@ -65,4 +65,8 @@ export type PageSet = { pages: Page[]; tiles: Tile[] }
 export function shorten(label: string) {
   if (label.length <= SYMBOL_LIMITS.label) return label
   return `${label.slice(0, SYMBOL_LIMITS.label - 1).replace(/[\ud800-\udbff]$/, '')}…`
+}
+
+export function photosUsedBy(tiles: Tile[]) {
+  return new Set(tiles.flatMap((tile) => photoPathOf(tile.picture) ?? []))
 }

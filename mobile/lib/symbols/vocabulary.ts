@@ -2,9 +2,9 @@ import { START_PAGE_ID, TOPICS_PAGE_ID } from './starter/ids'
 import type { Page, PageSet, Tile } from './tile'
 
 /** A page with its tiles by position, the hidden ones too. */
-export type Board = { page: Page; cells: Map<number, Tile> }
+export type PageGrid = { page: Page; cells: Map<number, Tile> }
 
-export type Vocabulary = { boards: Map<string, Board>; startId: string }
+export type Vocabulary = { grids: Map<string, PageGrid>; startId: string }
 
 /**
  * Lays what is stored over the starter set. A stored tile keeps its cell against a starter tile,
@@ -18,24 +18,24 @@ export function buildVocabulary(starter: PageSet, stored: PageSet) {
     spokenText,
   }))
 
-  const boards = new Map<string, Board>()
+  const grids = new Map<string, PageGrid>()
   for (const { id } of [...starter.pages, ...stored.pages]) {
     const page = pages.get(id)!
-    if (page.deletedAt === null || isPermanent(id)) boards.set(id, { page, cells: new Map() })
+    if (page.deletedAt === null || isPermanent(id)) grids.set(id, { page, cells: new Map() })
   }
 
   const homeless: Tile[] = []
   for (const tile of tiles.values()) {
-    const board = boards.get(tile.pageId)
-    const onDeletedPage = !board && pages.has(tile.pageId)
-    if (tile.deletedAt !== null || onDeletedPage || leadsNowhere(tile, boards)) continue
-    if (board && !board.cells.has(tile.position)) board.cells.set(tile.position, tile)
+    const grid = grids.get(tile.pageId)
+    const onDeletedPage = !grid && pages.has(tile.pageId)
+    if (tile.deletedAt !== null || onDeletedPage || leadsNowhere(tile, grids)) continue
+    if (grid && !grid.cells.has(tile.position)) grid.cells.set(tile.position, tile)
     else homeless.push(tile)
   }
 
-  const startId = [...boards.values()].filter(({ page }) => page.opensFirst).pop()?.page.id
-  const vocabulary: Vocabulary = { boards, startId: startId ?? START_PAGE_ID }
-  return { vocabulary, displaced: rehouse(homeless, boards) }
+  const startId = [...grids.values()].filter(({ page }) => page.opensFirst).pop()?.page.id
+  const vocabulary: Vocabulary = { grids, startId: startId ?? START_PAGE_ID }
+  return { vocabulary, displaced: rehouse(homeless, grids) }
 }
 
 /** The grid's own keys lead to these, so they cannot be deleted. */
@@ -47,7 +47,7 @@ export function isPermanent(pageId: string) {
 export function* freePositions({
   page: { rows, columns },
   cells,
-}: Board): Generator<number, never> {
+}: PageGrid): Generator<number, never> {
   for (let sheet = 0; ; sheet += rows * columns) {
     for (let index = 0; index < rows * columns; index++) {
       const position = sheet + (index % rows) * columns + Math.floor(index / rows)
@@ -56,11 +56,11 @@ export function* freePositions({
   }
 }
 
-export function pagesReachedFrom({ boards }: Vocabulary, ids: string[], avoiding?: string) {
+export function pagesReachedFrom({ grids }: Vocabulary, ids: string[], avoiding?: string) {
   const reached = new Set(ids)
   for (const id of reached) {
-    for (const { opensPageId } of boards.get(id)?.cells.values() ?? []) {
-      if (opensPageId && opensPageId !== avoiding && boards.has(opensPageId)) {
+    for (const { opensPageId } of grids.get(id)?.cells.values() ?? []) {
+      if (opensPageId && opensPageId !== avoiding && grids.has(opensPageId)) {
         reached.add(opensPageId)
       }
     }
@@ -71,15 +71,15 @@ export function pagesReachedFrom({ boards }: Vocabulary, ids: string[], avoiding
 /** The pages that can be reached only through this one. */
 export function pagesBehind(vocabulary: Vocabulary, pageId: string) {
   const ahead = pagesReachedFrom(vocabulary, [pageId])
-  const others = [...vocabulary.boards.keys()].filter(
+  const others = [...vocabulary.grids.keys()].filter(
     (id) => id !== pageId && (!ahead.has(id) || isPermanent(id) || id === vocabulary.startId)
   )
   const kept = pagesReachedFrom(vocabulary, others, pageId)
   return [...ahead].filter((id) => id !== pageId && !kept.has(id))
 }
 
-export function allTiles({ boards }: Vocabulary) {
-  return [...boards.values()].flatMap(({ cells }) => [...cells.values()])
+export function allTiles({ grids }: Vocabulary) {
+  return [...grids.values()].flatMap(({ cells }) => [...cells.values()])
 }
 
 function overlay<Item extends Page | Tile>(
@@ -96,17 +96,17 @@ function overlay<Item extends Page | Tile>(
   return merged
 }
 
-function leadsNowhere(tile: Tile, boards: Map<string, Board>) {
-  return tile.opensPageId !== null && !boards.has(tile.opensPageId) && tile.spokenText === ''
+function leadsNowhere(tile: Tile, grids: Map<string, PageGrid>) {
+  return tile.opensPageId !== null && !grids.has(tile.opensPageId) && tile.spokenText === ''
 }
 
-function rehouse(tiles: Tile[], boards: Map<string, Board>) {
-  const vacancies = new Map<Board, Generator<number, never>>()
+function rehouse(tiles: Tile[], grids: Map<string, PageGrid>) {
+  const vacancies = new Map<PageGrid, Generator<number, never>>()
   return tiles.map((tile) => {
-    const board = boards.get(tile.pageId) ?? boards.get(START_PAGE_ID)!
-    if (!vacancies.has(board)) vacancies.set(board, freePositions(board))
-    const moved = { ...tile, pageId: board.page.id, position: vacancies.get(board)!.next().value }
-    board.cells.set(moved.position, moved)
+    const grid = grids.get(tile.pageId) ?? grids.get(START_PAGE_ID)!
+    if (!vacancies.has(grid)) vacancies.set(grid, freePositions(grid))
+    const moved = { ...tile, pageId: grid.page.id, position: vacancies.get(grid)!.next().value }
+    grid.cells.set(moved.position, moved)
     return moved
   })
 }

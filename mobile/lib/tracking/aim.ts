@@ -1,7 +1,6 @@
 import type { Profile } from '@/lib/profile'
+import { add, type Point, RADIANS, rotate, scale } from '@/lib/utils/point'
 import type { Face } from './face-frame'
-import { add, RADIANS, rotate, scale } from './maths'
-import type { Point } from './pointer-sample'
 
 export type PointerSource = Profile['pointerSource']
 

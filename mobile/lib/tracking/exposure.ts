@@ -1,5 +1,5 @@
+import { clamp } from '@/lib/utils/numbers'
 import type { FaceFrame, RegionLight } from './face-frame'
-import { clamp } from './maths'
 import { FACE_LOST_MS } from './tracker'
 
 /** The bias moves in thirds of a stop, and is counted in them so that it never drifts. */

@@ -1,9 +1,10 @@
+import { median } from '@/lib/utils/numbers'
+import type { Point } from '@/lib/utils/point'
 import { lidsOf } from './blink'
 import type { Sighting } from './face-frame'
+import { keepRecent } from './filtering'
 import { TIGHTEST_SQUINT } from './lid-baseline'
-import { keepRecent, median } from './maths'
 import { createOnset } from './onset'
-import type { Point } from './pointer-sample'
 
 /** The eye direction goes wrong before the lids show a blink, so each aim waits this long. */
 const LOOK_AHEAD_MS = 30

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@/lib/services'
+import type { Unsubscribe } from '@/lib/utils/emitter'
 import type { FaceFrame } from './face-frame'
 
 export type FaceSupport = 'supported' | 'noDepthCamera' | 'unsupportedSystem'

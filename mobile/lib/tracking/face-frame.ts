@@ -34,6 +34,8 @@ export type Light = {
 /** `at` is in milliseconds. */
 export type FaceFrame = { at: number; face: Face | null; light: Light | null }
 
+export const FRAME_MS = 1000 / 60
+
 /** A longer wait between frames is a dropout. */
 export const LONGEST_FRAME_MS = 110
 

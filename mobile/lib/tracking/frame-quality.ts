@@ -1,5 +1,5 @@
+import { clamp } from '@/lib/utils/numbers'
 import type { RegionLight } from './face-frame'
-import { clamp } from './maths'
 
 /** The noise, in degrees, that is assumed of a face that can hardly be made out. */
 const WORST_NOISE = 0.4

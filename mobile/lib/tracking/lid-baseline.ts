@@ -1,4 +1,4 @@
-import { followShare } from './maths'
+import { followShare } from './filtering'
 
 const NARROW_MS = 700
 const WIDEN_MS = 250

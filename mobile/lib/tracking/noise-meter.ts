@@ -1,5 +1,5 @@
-import { median } from './maths'
-import type { Point } from './pointer-sample'
+import { median } from '@/lib/utils/numbers'
+import type { Point } from '@/lib/utils/point'
 
 const WINDOW_FRAMES = 45
 const FEWEST_FRAMES = 5

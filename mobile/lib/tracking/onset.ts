@@ -1,4 +1,4 @@
-import { keepRecent } from './maths'
+import { keepRecent } from './filtering'
 
 const AT_REST = 0.06
 

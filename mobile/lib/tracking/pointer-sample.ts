@@ -1,4 +1,4 @@
-export type Point = { x: number; y: number }
+import type { Point } from '@/lib/utils/point'
 
 export type FaceGesture = {
   kind: 'blink' | 'smile'

@@ -1,12 +1,11 @@
 import type { Profile } from '@/lib/profile'
+import { distance, type Point, subtract, towards } from '@/lib/utils/point'
 import { aimOf, EYE_SHARE, type PointerSource, SCREEN_DEGREES } from './aim'
+import { createCatchUp } from './catch-up'
 import { createEyeGuard } from './eye-guard'
-import type { Sighting } from './face-frame'
+import { FRAME_MS, type Sighting } from './face-frame'
 import { noiseFromLight } from './frame-quality'
-import { createGlide } from './glide'
-import { distance, FRAME_MS, subtract, towards } from './maths'
 import { createNoiseMeter } from './noise-meter'
-import type { Point } from './pointer-sample'
 import { createSpikeGate } from './spike-gate'
 import { createStabiliser } from './stabiliser'
 
@@ -25,7 +24,7 @@ export function createPointer(source: PointerSource, neutral: Point) {
   const measureNoise = createNoiseMeter()
   const admits = createSpikeGate()
   const follow = createStabiliser(neutral)
-  const ease = createGlide(neutral)
+  const ease = createCatchUp(neutral)
   let point = CENTRE
   let movedAt: number | null = null
 

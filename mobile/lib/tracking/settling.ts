@@ -1,7 +1,7 @@
+import { distance, medianPoint, type Point } from '@/lib/utils/point'
 import { aimOf, type PointerSource } from './aim'
 import type { Sighting } from './face-frame'
-import { distance, keepRecent, medianPoint } from './maths'
-import type { Point } from './pointer-sample'
+import { keepRecent } from './filtering'
 
 export const SETTLE_MS = 400
 const SETTLED_DEGREES = 1

@@ -1,5 +1,4 @@
-import { add, distance, ORIGIN, scale, subtract, towards } from './maths'
-import type { Point } from './pointer-sample'
+import { add, distance, ORIGIN, type Point, scale, subtract, towards } from '@/lib/utils/point'
 
 const SLACK_DEGREES = 1
 const NOISE_ALLOWANCE = 4.5

@@ -1,5 +1,5 @@
-import { followShare, length, ORIGIN, subtract, towards } from './maths'
-import type { Point } from './pointer-sample'
+import { length, ORIGIN, type Point, subtract, towards } from '@/lib/utils/point'
+import { followShare } from './filtering'
 
 const SWAY_DEGREES = 0.6
 const NOISE_SLACK = 0.8

@@ -1,9 +1,9 @@
 import type { Profile } from '@/lib/profile'
+import type { Point } from '@/lib/utils/point'
 import { createBlinkDetector } from './blink'
-import { type FaceFrame, LONGEST_FRAME_MS, type Sighting } from './face-frame'
-import { FRAME_MS } from './maths'
+import { type FaceFrame, FRAME_MS, LONGEST_FRAME_MS, type Sighting } from './face-frame'
 import { createPointer } from './pointer'
-import type { FaceGesture, Point, PointerSample } from './pointer-sample'
+import type { FaceGesture, PointerSample } from './pointer-sample'
 import { createSettling, type Neutral } from './settling'
 import { createSmileDetector } from './smile'
 

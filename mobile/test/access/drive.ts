@@ -5,7 +5,7 @@ import { DEFAULT_PROFILE, type Profile } from '@/lib/profile'
 
 export const SIZE = { width: 400, height: 400 }
 
-const ZONE = { id: 'keys', order: SCAN_ORDER.content }
+const GROUP = { id: 'keys', order: SCAN_ORDER.content }
 const FRAME_MS = 10
 
 /** Keys of 96 px with gaps of 4. Each is named by its character, and "<" repeats. */
@@ -14,7 +14,7 @@ export function keysOf(rows: string[]) {
     [...row].map((id, column) => ({
       id,
       label: id,
-      zone: ZONE,
+      group: GROUP,
       isKey: id !== '!',
       repeats: id === '<',
       supporterHold: id === '!',

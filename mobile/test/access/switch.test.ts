@@ -74,7 +74,7 @@ test('backspace stays lit for another press', () => {
 test('the highlight goes straight to Undo and stays for its 5 s, but a press already coming misses it', () => {
   const run = scan({ scanMs: 400 })
   const [undo] = keysOf(['u'])
-  run.show([...KEYS, { ...undo, urgent: true, zone: { id: 'notice', order: SCAN_ORDER.notice } }])
+  run.show([...KEYS, { ...undo, urgent: true, group: { id: 'notice', order: SCAN_ORDER.notice } }])
   run.wait(200)
   run.press()
   expect(run.selected).toBe('')

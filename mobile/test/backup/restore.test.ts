@@ -60,15 +60,15 @@ test('what was made or edited since the backup is not lost', async () => {
   await phrases().save({ ...water, text: 'I need iced water' }, { id: water.id })
   await phrases().remove(night)
   await symbols().save({ tiles: [{ ...tileNamed(install, 'Cousin 0'), label: 'Aunt Jo' }] })
-  const [deletedStarter] = await symbols().tileBin.listDeleted(app.db)
-  await symbols().tileBin.bringBack(app.db, deletedStarter.id)
+  const [deletedStarter] = await symbols().deletableTiles.listDeleted(app.db)
+  await symbols().deletableTiles.undelete(app.db, deletedStarter.id)
 
   for (let time = 0; time < 2; time++) {
     await install.take('backup', file)
     const texts = phrases().phrases.map(({ text }) => text)
     expect(texts).toEqual(['I need iced water', night.text, 'I need water'])
     expect(tileNamed(install, 'Cousin 0')).toMatchObject({ position: 0 })
-    expect(await symbols().tileBin.listDeleted(app.db)).toMatchObject([{ label: 'Aunt Jo' }])
+    expect(await symbols().deletableTiles.listDeleted(app.db)).toMatchObject([{ label: 'Aunt Jo' }])
   }
 })
 

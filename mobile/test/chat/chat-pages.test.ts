@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { pageChat } from '@/lib/chat-pages'
+import { pageChat } from '@/lib/utils/chat-pages'
 
 const message = fc.record({
   text: fc.oneof(fc.lorem({ maxCount: 300, size: 'max' }), fc.constant('x'.repeat(900))),

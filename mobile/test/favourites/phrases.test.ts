@@ -15,7 +15,7 @@ async function start() {
   const app = await device.launch()
   vi.useFakeTimers()
   const state = phraseStore(app).getState
-  const deleted = () => recentlyDeletedStore(app).getState().list([state().bin])
+  const deleted = () => recentlyDeletedStore(app).getState().list([state().deletable])
   return { device, app, state, deleted, notice: () => noticeStore(app).getState().notice }
 }
 
@@ -135,7 +135,7 @@ test('restoring a phrase that was saved again merges the two', async () => {
   await state().remove(first)
   await state().save(water)
   state().markUsed(state().phrases[0].id)
-  await recentlyDeletedStore(app).getState().restore(state().bin, first.id)
+  await recentlyDeletedStore(app).getState().restore(state().deletable, first.id)
   expect(state().phrases).toMatchObject([{ id: first.id, useCount: 2 }])
 })
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { readWordList, readWordListFile } from '@/lib/import/word-list'
+import { readWordList, readWordListFile } from '@/lib/transfer/word-list'
 import { fileOf, refusalOf } from '../support/memory-files'
 
 const WORDS = ['apple', 'Zoë', 'Yes, please', 'ice cream']

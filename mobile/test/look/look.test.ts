@@ -1,11 +1,11 @@
+import { THEMES } from '@glancewell/core/palette'
 import { colord, extend } from 'colord'
 import a11y from 'colord/plugins/a11y'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { resources } from '@/lib/i18n'
-import { paginate } from '@/lib/paginate'
-import { widthInEms, wrapLines } from '@/lib/text-fit'
-import { THEMES } from '@/lib/theme'
+import { paginate } from '@/lib/utils/paginate'
+import { widthInEms, wrapLines } from '@/lib/utils/text-fit'
 
 extend([a11y])
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { type Edit, editMessage, messageOf } from '@/lib/message/message'
-import { splitForSpeech } from '@/lib/message/split-for-speech'
 import { visiblePart } from '@/lib/message/visible-part'
+import { splitForSpeech } from '@/lib/speech/segments'
 
 const SEEDED = { seed: 7 }
 const FINISH = { type: 'finish' } as const

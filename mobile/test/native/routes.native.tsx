@@ -5,15 +5,11 @@ import { I18nextProvider } from 'react-i18next'
 import { View } from 'react-native'
 import { ThemeFrame } from '@/components/shell/theme-frame'
 import { createFaceCamera } from '@/lib/device/face'
-import { createApp } from '@/lib/stores/app'
 import { lockStore } from '@/lib/stores/lock'
 import { profileStore } from '@/lib/stores/profile'
-import { startUp } from '@/lib/stores/start-up'
 import { starterSet } from '@/lib/symbols/starter'
 import { AppContext } from '@/lib/use-app'
-import { readModel } from '@/scripts/read-model'
 import { createFakeBilling } from '../../../dev/stand-ins/billing'
-import { createMemoryPhotos } from '../support/memory-photos'
 import { createTestDevice } from '../support/test-app'
 
 jest.mock('expo-key-event', () => ({ useKeyEventListener() {} }))
@@ -36,6 +32,7 @@ const ROUTES = {
   'settings/assistant': 'Relay address',
   'settings/data': 'Export a backup',
   'settings/deleted': 'Recently deleted',
+  'settings/error-log': 'Nothing has failed',
   'settings/head-gaze': 'Dwell time',
   'settings/head-gaze-advanced': 'Sideways speed',
   'settings/keyboard': 'Large keys',
@@ -65,13 +62,9 @@ async function open(route: string) {
   const device = await createTestDevice({
     billing,
     face: { ...createFaceCamera(), checkPermission: async () => 'undetermined' },
-    models: { read: async (language) => readModel(language) },
-    photos: createMemoryPhotos(),
     readPicturePack: () => new Promise(() => {}),
-    relayAddress: '',
   })
-  const app = createApp(device.services)
-  await startUp(app)
+  const app = await device.launch()
   if (route !== 'setup') profileStore(app).getState().finishSetup()
   lockStore(app).setState({ open: true })
 

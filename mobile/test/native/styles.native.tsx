@@ -1,3 +1,4 @@
+import { THEMES } from '@glancewell/core/palette'
 import postcss from 'postcss'
 import { View } from 'react-native'
 import {
@@ -10,7 +11,6 @@ import {
 import tailwind from 'tailwindcss'
 import { ThemeFrame } from '@/components/shell/theme-frame'
 import { createFaceCamera } from '@/lib/device/face'
-import { THEMES } from '@/lib/theme'
 import { AppContext } from '@/lib/use-app'
 import { createTestDevice } from '../support/test-app'
 

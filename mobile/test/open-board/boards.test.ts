@@ -1,8 +1,8 @@
 import { strFromU8, unzipSync } from 'fflate'
 import { expect, test } from 'vitest'
-import { readBoards } from '@/lib/open-board/read-boards'
 import { TOPICS_PAGE_ID } from '@/lib/symbols/starter/ids'
 import { pagesReachedFrom } from '@/lib/symbols/vocabulary'
+import { readBoards } from '@/lib/transfer/open-board/read-boards'
 import { createTestJob, fileOf, refusalOf, zipOf } from '../support/memory-files'
 import { freshInstall } from '../support/transfer-app'
 

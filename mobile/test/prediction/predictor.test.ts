@@ -1,9 +1,9 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { ABC_ROWS } from '@/lib/keyboard/layouts'
-import { lessonFrom } from '@/lib/prediction/lesson'
 import { openModel } from '@/lib/prediction/model'
 import { createPredictor } from '@/lib/prediction/predictor'
+import { countUsage } from '@/lib/prediction/usage-counts'
 import type { Language } from '@/lib/profile'
 import { readModel } from '@/scripts/read-model'
 
@@ -14,7 +14,7 @@ function start(language: Language = 'en') {
     labels: (text: string) => predictor.suggest(text).map(({ label }) => label),
     results: (text: string) => predictor.suggest(text).map(({ before }) => before),
     say(text: string, times = 1) {
-      for (let time = 0; time < times; time++) predictor.learn(lessonFrom(text, 1000 * time))
+      for (let time = 0; time < times; time++) predictor.learn(countUsage(text, 1000 * time))
     },
   }
 }

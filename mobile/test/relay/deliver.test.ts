@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { createEmitter } from '@/lib/emitter'
 import { deliver } from '@/lib/relay/deliver'
+import { createEmitter } from '@/lib/utils/emitter'
 
 test('a slow request is sent again on a change of network, and not on its first report', async () => {
   vi.useFakeTimers()

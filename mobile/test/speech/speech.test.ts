@@ -80,3 +80,22 @@ test('Call chimes and asks for help, and during a rest takes two steps close tog
   await vi.advanceTimersByTimeAsync(1000)
   expect([said(), chime.mock.calls.length, rest().resting]).toEqual([[CALL], 1, true])
 })
+
+test('a queue that is stopped goes on from the segment that was cut off', async () => {
+  const segments = ['One.', 'Two.', 'Three.'].map((text) => ({ text }))
+  speech().sayQueue({ segments, position: 0 })
+  device.spoken[0].onDone()
+  speech().stop()
+  expect(speech()).toMatchObject({ speaking: false, queue: { position: 1 } })
+  speech().sayQueue(speech().queue)
+  device.spoken[2].onDone()
+  device.spoken[3].onDone()
+  expect([said(), speech().speaking]).toEqual([['One.', 'Two.', 'Two.', 'Three.'], false])
+})
+
+test('when the voice fails part way, the large type shows what is left', () => {
+  speech().sayQueue({ segments: ['One.', 'Two.', 'Three.'].map((text) => ({ text })), position: 0 })
+  device.services.speech.speak = (_, { onError }) => onError()
+  device.spoken[0].onDone()
+  expect(speech().unspoken.text).toBe('Two. Three.')
+})

@@ -49,7 +49,6 @@ test('a storage failure is shown and never stops speech, and saving resumes afte
   device.connection.runAsync = runAsync
   edit({ type: 'words', text: 'Better' })
   const reopened = messageStore(await device.launch())
-  await reopened.getState().load()
   expect(reopened.getState().message.text).toBe('Better ')
 })
 

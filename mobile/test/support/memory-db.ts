@@ -1,8 +1,10 @@
 import initSqlJs from 'sql.js'
-import type { Db, SqlValue } from '@/db/database'
+import type { Connection, SqlValue } from '@/db/database'
 
 /** Real SQLite in memory, behind the same calls that expo-sqlite answers. */
-export async function openMemoryDb(image?: Uint8Array): Promise<Db & { image(): Uint8Array }> {
+export async function openMemoryDb(
+  image?: Uint8Array
+): Promise<Connection & { image(): Uint8Array }> {
   const sqlite = new (await initSqlJs()).Database(image)
   function select<Row>(sql: string, values: SqlValue[]) {
     const statement = sqlite.prepare(sql, values)
@@ -20,6 +22,8 @@ export async function openMemoryDb(image?: Uint8Array): Promise<Db & { image(): 
     getAllAsync: async (sql, values) => select(sql, values),
     getFirstAsync: async <Row>(sql: string, values: SqlValue[]) =>
       select<Row>(sql, values)[0] ?? null,
+    // The data outlives a close, as a file's would.
+    closeAsync: async () => {},
     image: () => sqlite.export(),
   }
 }

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto'
 import { zipSync } from 'fflate'
 import { createI18n } from '@/lib/i18n'
-import type { Files, PickedFile } from '@/lib/import/files'
-import { createJob } from '@/lib/import/job'
-import { describeRefusal } from '@/lib/import/refusal'
+import type { Files, PickedFile } from '@/lib/transfer/archive/files'
+import { createJob } from '@/lib/transfer/archive/job'
+import { describeRefusal } from '@/lib/transfer/archive/refusal'
 
 const digest = async (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex')
 

@@ -1,22 +1,44 @@
 import { randomUUID } from 'node:crypto'
-import { createEmitter } from '@/lib/emitter'
-import type { CoreServices, SpeechRequest } from '@/lib/services'
-import { createApp } from '@/lib/stores/app'
-import { profileStore } from '@/lib/stores/profile'
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { NO_ENTITLEMENT } from '@/lib/plan/entitlement'
+import { type App, createApp } from '@/lib/runtime/app'
+import { startApp } from '@/lib/runtime/start-app'
+import type { Services, SpeechRequest } from '@/lib/services'
+import { createEmitter } from '@/lib/utils/emitter'
+import { readModel } from '@/scripts/read-model'
 import { openMemoryDb } from './memory-db'
+import { createMemoryFiles } from './memory-files'
+import { createMemoryPhotos } from './memory-photos'
+import { runningApps } from './running-apps'
+
+export const readPicturePack = () => readFile(join(__dirname, '../../assets/pictures.zip'))
 
 /** A device whose storage outlives each `launch`, so a test can restart the app. */
-export async function createTestDevice<Needs = unknown>(needs?: Needs) {
+export async function createTestDevice(replaced: Partial<Services> = {}) {
   const connection = await openMemoryDb()
   const secrets = new Map<string, string>()
+  const files = createMemoryFiles()
+  const photos = createMemoryPhotos()
   const spoken: ({ text: string } & SpeechRequest)[] = []
   const online = watchable(true)
   const foreground = watchable(true)
+  let errorLog: string | null = null
+  let app: App | undefined
 
-  const core: CoreServices = {
+  const services: Services = {
+    about: { version: '1.2.3', device: 'Test phone' },
     openDatabase: async () => connection,
-    newId: randomUUID,
-    preferredLanguages: () => ['en'],
+    errorLogFile: { read: async () => errorLog, write: async (text) => void (errorLog = text) },
+    secrets: {
+      read: async (name) => secrets.get(name) ?? null,
+      write: async (name, value) => void secrets.set(name, value),
+      remove: async (name) => void secrets.delete(name),
+    },
+    files,
+    photos,
+    readPicturePack,
+    models: { read: async (language) => readModel(language) },
     speech: {
       maxTextLength: 4000,
       listVoices: async () => [{ id: 'en-1', name: 'One', language: 'en-GB', enhanced: false }],
@@ -27,20 +49,41 @@ export async function createTestDevice<Needs = unknown>(needs?: Needs) {
       stop() {},
       playChime() {},
     },
-    secrets: {
-      read: async (name) => secrets.get(name) ?? null,
-      write: async (name, value) => void secrets.set(name, value),
-      remove: async (name) => void secrets.delete(name),
+    face: {
+      checkSupport: async () => 'noDepthCamera',
+      checkPermission: async () => 'undetermined',
+      requestPermission: async () => 'denied',
+      openSystemSettings() {},
+      start() {},
+      stop() {},
+      setExposureBias() {},
+      onFrame: createEmitter<never>().on,
+      onEvent: createEmitter<never>().on,
     },
+    billing: {
+      getProducts: async () => [],
+      purchase: async () => 'cancelled',
+      restore: async () => NO_ENTITLEMENT,
+      getEntitlement: async () => NO_ENTITLEMENT,
+      async manage() {},
+      onChange: createEmitter().on,
+    },
+    relayAddress: '',
+    newId: randomUUID,
+    preferredLanguages: () => ['en'],
     watchOnline: online.watch,
     watchForeground: foreground.watch,
+    ...replaced,
   }
-  const services = { ...core, ...needs } as CoreServices & Needs
 
+  /** Stops the app that is running, and starts another as the phone would. */
   async function launch() {
-    const app = createApp<Needs>(services)
-    await profileStore(app).getState().load()
-    return app
+    await app?.stop()
+    const started = (app = createApp(services))
+    runningApps.add(started)
+    started.onStop(() => runningApps.delete(started))
+    await startApp(started)
+    return started
   }
 
   return {
@@ -48,6 +91,8 @@ export async function createTestDevice<Needs = unknown>(needs?: Needs) {
     services,
     connection,
     secrets,
+    files,
+    photos,
     spoken,
     setOnline: online.set,
     setForeground: foreground.set,

@@ -2,10 +2,6 @@ import { addLearnedMessages } from '@/db/learned-messages'
 import { addLearnedWords } from '@/db/learned-words'
 import { addNGrams } from '@/db/ngrams'
 import { insertUtterances } from '@/db/utterances'
-import { gatherSections } from '@/lib/backup/gather'
-import type { PickedFile } from '@/lib/import/files'
-import type { Found } from '@/lib/import/found'
-import type { Language } from '@/lib/profile'
 import { phraseStore } from '@/lib/stores/phrases'
 import { profileStore } from '@/lib/stores/profile'
 import { symbolStore } from '@/lib/stores/symbols'
@@ -14,24 +10,17 @@ import { wordStore } from '@/lib/stores/words'
 import { photoPath } from '@/lib/symbols/picture'
 import { pageSchema, tileSchema } from '@/lib/symbols/tile'
 import { allTiles } from '@/lib/symbols/vocabulary'
-import { readModel } from '@/scripts/read-model'
-import { createMemoryFiles, createTestJob } from './memory-files'
-import { createMemoryPhotos } from './memory-photos'
-import { readPicturePack } from './picture-pack'
+import type { PickedFile } from '@/lib/transfer/archive/files'
+import { gatherSections } from '@/lib/transfer/backup/gather'
+import type { Found } from '@/lib/transfer/found'
+import { createTestJob } from './memory-files'
 import { createTestDevice } from './test-app'
 
 export type Install = Awaited<ReturnType<typeof freshInstall>>
 
 export async function freshInstall(services = {}) {
-  const files = createMemoryFiles()
-  const photos = createMemoryPhotos()
-  const device = await createTestDevice({
-    files,
-    photos,
-    readPicturePack,
-    models: { read: async (language: Language) => readModel(language) },
-    ...services,
-  })
+  const device = await createTestDevice(services)
+  const { files, photos } = device
   const app = await device.launch()
   const transfer = transferStore(app).getState
   const settings = profileStore(app).getState

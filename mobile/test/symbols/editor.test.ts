@@ -145,7 +145,7 @@ describe('photos', () => {
     const { picture } = tile('Mum')
     expect(picture).toMatch(/^photo:photos\/[\w-]+\.jpg$/)
     await editor.removeTile(tile('Mum'))
-    await vi.runAllTimersAsync()
+    await vi.advanceTimersByTimeAsync(60_000)
     expect([...photos.files.keys()]).toEqual([picture.slice('photo:'.length)])
   })
 
@@ -154,10 +154,10 @@ describe('photos', () => {
     const { picture } = tile('Mum')
     await editor.setPicture(tile('Mum'), null)
     notice().undo()
-    await vi.runAllTimersAsync()
+    await vi.advanceTimersByTimeAsync(60_000)
     expect([tile('Mum').picture, photos.files.size]).toEqual([picture, 1])
     await editor.setPicture(tile('Mum'), null)
-    await vi.runAllTimersAsync()
+    await vi.advanceTimersByTimeAsync(60_000)
     expect(photos.files.size).toBe(0)
   })
 

@@ -11,7 +11,7 @@ const areas = fc.record({
   height: fc.integer({ min: 110, max: 900 }),
 })
 const sizes = fc.constantFrom(...SYMBOL_SIZES)
-const boards = fc
+const grids = fc
   .tuple(side, side, fc.uniqueArray(fc.nat(250), { minLength: 1, maxLength: 40 }))
   .map(([rows, columns, positions]) => ({
     page: { ...blankPage('page', 'Page'), rows, columns },
@@ -23,9 +23,9 @@ const boards = fc
     ),
   }))
 
-function cellsSeen(board, area, size) {
-  const { count } = openScreen(board, area, size, 0)
-  return Array.from({ length: count }, (_, turns) => openScreen(board, area, size, turns)).flatMap(
+function cellsSeen(grid, area, size) {
+  const { count } = openScreen(grid, area, size, 0)
+  return Array.from({ length: count }, (_, turns) => openScreen(grid, area, size, turns)).flatMap(
     ({ rows, cell }) =>
       rows.flatMap((tiles, row) =>
         tiles.flatMap((tile, column) => (tile ? { id: tile.id, row, column, cell } : []))
@@ -33,12 +33,12 @@ function cellsSeen(board, area, size) {
   )
 }
 
-test('every tile of any board shows exactly once, in a cell of 48 points or more', () => {
+test('every tile of any grid shows exactly once, in a cell of 48 points or more', () => {
   fc.assert(
-    fc.property(boards, areas, sizes, (board, area, size) => {
+    fc.property(grids, areas, sizes, (grid, area, size) => {
       const { tiles, key } = divideGrid(area, size)
-      const seen = cellsSeen(board, tiles, size)
-      expect(seen.map(({ id }) => id).sort()).toEqual([...board.cells.keys()].map(String).sort())
+      const seen = cellsSeen(grid, tiles, size)
+      expect(seen.map(({ id }) => id).sort()).toEqual([...grid.cells.keys()].map(String).sort())
       for (const { width, height } of [key, seen[0].cell]) {
         expect(Math.min(width, height)).toBeGreaterThanOrEqual(48)
       }
@@ -49,12 +49,12 @@ test('every tile of any board shows exactly once, in a cell of 48 points or more
 
 test('hiding, deleting or adding a tile moves no other', () => {
   fc.assert(
-    fc.property(boards, areas, sizes, (board, area, size) => {
-      const [first, ...rest] = board.cells
-      const others = cellsSeen(board, area, size).filter(({ id }) => id !== first[1].id)
+    fc.property(grids, areas, sizes, (grid, area, size) => {
+      const [first, ...rest] = grid.cells
+      const others = cellsSeen(grid, area, size).filter(({ id }) => id !== first[1].id)
       const hidden = [first[0], { ...first[1], hidden: true }]
       for (const cells of [rest, [hidden, ...rest]]) {
-        expect(cellsSeen({ ...board, cells: new Map(cells) }, area, size)).toEqual(others)
+        expect(cellsSeen({ ...grid, cells: new Map(cells) }, area, size)).toEqual(others)
       }
     }),
     SEEDED

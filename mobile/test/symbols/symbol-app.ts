@@ -2,13 +2,10 @@ import { noticeStore } from '@/lib/stores/notices'
 import { symbolStore } from '@/lib/stores/symbols'
 import { tileEditorStore } from '@/lib/stores/tile-editor'
 import { allTiles } from '@/lib/symbols/vocabulary'
-import { createMemoryPhotos } from '../support/memory-photos'
-import { readPicturePack } from '../support/picture-pack'
 import { createTestDevice } from '../support/test-app'
 
 export async function openSymbolApp() {
-  const photos = createMemoryPhotos()
-  const device = await createTestDevice({ photos, readPicturePack })
+  const device = await createTestDevice()
 
   async function launch() {
     const app = await device.launch()
@@ -18,14 +15,14 @@ export async function openSymbolApp() {
     return {
       app,
       device,
-      photos,
+      photos: device.photos,
       symbols,
       tiles,
       launch,
       editor: tileEditorStore(app).getState(),
       notice: () => noticeStore(app).getState().notice,
       tile: (label: string) => tiles().find((tile) => tile.label === label)!,
-      page: (key: string) => symbols().vocabulary.boards.get(`starter:${key}`)!.page,
+      page: (key: string) => symbols().vocabulary.grids.get(`starter:${key}`)!.page,
     }
   }
 

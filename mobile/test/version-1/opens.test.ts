@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import { describe, expect, test } from 'vitest'
+import { describe, expect, onTestFinished, test, vi } from 'vitest'
 import { listExchanges } from '@/db/assistant-exchanges'
 import { listLatestChatMessages } from '@/db/chat-messages'
 import { listDevices } from '@/db/devices'
@@ -8,8 +8,8 @@ import { entitlementStore } from '@/lib/stores/entitlement'
 import { linkStore } from '@/lib/stores/link'
 import { messageStore } from '@/lib/stores/message'
 import { relayStore } from '@/lib/stores/relay'
-import { fileOf } from '../support/memory-files'
 import { openMemoryDb } from '../support/memory-db'
+import { fileOf } from '../support/memory-files'
 import { freshInstall } from '../support/transfer-app'
 
 // The two files stand for users' phones and backups. When a test fails, change the app, not them.
@@ -21,8 +21,13 @@ const COLUMNS = `SELECT tables.name AS tableName, columns.name, columns.type
 async function fromDatabase() {
   const connection = await openMemoryDb()
   await connection.execAsync(String(frozen('database.sql')))
-  const billing = { getEntitlement: () => Promise.reject(Error()), onChange() {} }
-  return freshInstall({ openDatabase: async () => connection, relayAddress: '', billing })
+  const billing = { getEntitlement: () => Promise.reject(Error()), onChange: () => () => {} }
+  // Offline, and just after the file's queued command was chosen, so that the command stays queued.
+  const watchOnline = (listener) => (listener(false), () => {})
+  const [queued] = await connection.getAllAsync('SELECT created_at FROM queued_commands', [])
+  vi.setSystemTime(queued.created_at)
+  onTestFinished(vi.useRealTimers)
+  return freshInstall({ openDatabase: async () => connection, watchOnline, billing })
 }
 
 async function fromBackup() {
@@ -53,8 +58,8 @@ describe.each([
   test('keeps its own page, and its edits to starter tiles', async () => {
     const { symbols } = await open()
     await symbols().reload()
-    const cell = (page, position) => symbols().vocabulary.boards.get(page).cells.get(position)
-    const start = [...symbols().vocabulary.boards.get('starter:start').cells.values()]
+    const cell = (page, position) => symbols().vocabulary.grids.get(page).cells.get(position)
+    const start = [...symbols().vocabulary.grids.get('starter:start').cells.values()]
     expect(start.filter(({ label }) => ['I', 'you'].includes(label))).toEqual([])
     expect(cell('starter:start', 0).label).toBe('Sam')
     expect(cell('starter:topics', 4).opensPageId).toBe('family')
@@ -68,9 +73,7 @@ test('the backup keeps its photos', async () => {
 })
 
 test('the database keeps the draft, plan, link, home and conversations', async () => {
-  const { app, device } = await fromDatabase()
-  device.secrets.set('refreshToken', 'https://relay.example.org token')
-  await messageStore(app).getState().load()
+  const { app } = await fromDatabase()
   await entitlementStore(app).getState().refresh()
   await linkStore(app).getState().loaded
   expect(messageStore(app).getState().message.text).toBe('I want ')

@@ -1,7 +1,7 @@
+import type { Language } from '@glancewell/core/contract/assistant'
 import { decodeHTML } from 'entities'
 import { parseFeed } from 'feedsmith'
 import { LRUCache } from 'lru-cache'
-import type { Language } from '../contract/assistant'
 import { request } from './http'
 import type { OutboundAgents } from './types'
 

@@ -1,8 +1,9 @@
-import type { Language, QuickTopic } from '../contract/assistant'
-import { isBedStep, type Command, type Device } from '../contract/home'
-import { BED_STEPS, refuseLateStep } from './bed-rules'
+import { BED_STEPS } from '@glancewell/core/bed-rules'
+import type { Language, QuickTopic } from '@glancewell/core/contract/assistant'
+import { isBedStep, type Command, type Device } from '@glancewell/core/contract/home'
 import { recite } from './collection'
 import type { Headlines } from './headlines'
+import { refuseLateStep } from './late-step'
 import { mayOnlyAsk, readBedAction, readTopic } from './phrases'
 import { REPLIES } from './replies'
 import {

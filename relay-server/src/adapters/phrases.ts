@@ -1,4 +1,4 @@
-import { QUICK_TOPICS, type Language, type QuickTopic } from '../contract/assistant'
+import { QUICK_TOPICS, type Language, type QuickTopic } from '@glancewell/core/contract/assistant'
 import type { BedWish } from './types'
 import { createLexicon, hasAnyOf, wordsOf } from './words'
 

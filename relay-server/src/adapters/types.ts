@@ -1,7 +1,7 @@
 import type { Agent as HttpAgent } from 'node:http'
 import type { Agent as HttpsAgent } from 'node:https'
-import type { AssistantErrorCode, Language, QuickTopic } from '../contract/assistant'
-import type { BedStepAction, Command, Device } from '../contract/home'
+import type { AssistantErrorCode, Language, QuickTopic } from '@glancewell/core/contract/assistant'
+import type { BedStepAction, Command, Device } from '@glancewell/core/contract/home'
 
 /** One instance serves every household. Each call settles within its own time limit. */
 export interface AssistantProvider {

@@ -1,7 +1,8 @@
+import { foldText } from '@glancewell/core/text'
+
 /** The words of a text, in lower case and without accents or punctuation. */
 export function wordsOf(text: string): string[] {
-  const plain = text.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '').replaceAll('ß', 'ss')
-  return plain.match(/[^\s\p{P}]+/gu) ?? []
+  return foldText(text).match(/[^\s\p{P}]+/gu) ?? []
 }
 
 export function hasAnyOf(text: string, list: string) {

@@ -1,5 +1,5 @@
+import type { SupportMessage } from '@glancewell/core/contract/support'
 import { DatabaseError } from 'pg'
-import type { SupportMessage } from '../contract/support'
 import type { Sql } from './sql'
 import type { NewSupportMessage, SupportStore } from './types'
 

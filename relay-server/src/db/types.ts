@@ -1,6 +1,6 @@
+import type { SupportMessage } from '@glancewell/core/contract/support'
 import type { RateLimiterAbstract } from 'rate-limiter-flexible'
 import type { NextTurn } from '../adapters/types'
-import type { SupportMessage } from '../contract/support'
 
 /** All that the relay remembers. Each call is atomic, however many instances share the storage. */
 export interface Storage {

@@ -1,7 +1,7 @@
+import { ERROR_STATUS, type ErrorReply } from '@glancewell/core/contract/errors'
 import type { ErrorRequestHandler, Response } from 'express'
 import type { Logger } from 'pino'
 import { AssistantError } from '../adapters/types'
-import { ERROR_STATUS, type ErrorReply } from '../contract/errors'
 import { MAX_BODY_KB } from '../limits'
 import { RateRefusal, Refusal } from '../refusal'
 

@@ -1,7 +1,7 @@
+import { REPLY_HEADERS } from '@glancewell/core/contract/assistant'
 import cors from 'cors'
 import type { RequestHandler } from 'express'
 import helmet from 'helmet'
-import { REPLY_HEADERS } from '../contract/assistant'
 import { HOUR } from '../time'
 
 export const securityHeaders: RequestHandler[] = [

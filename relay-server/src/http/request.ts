@@ -1,7 +1,7 @@
+import { languageSchema, type Language } from '@glancewell/core/contract/assistant'
 import express, { type Request } from 'express'
 import ipaddr from 'ipaddr.js'
 import type { z } from 'zod'
-import { languageSchema, type Language } from '../contract/assistant'
 import { MAX_BODY_KB } from '../limits'
 import { Refusal } from '../refusal'
 

@@ -1,8 +1,8 @@
 import { basename, join } from 'node:path'
+import { THEMES } from '@glancewell/core/palette'
 import cookieParser from 'cookie-parser'
 import { Eta } from 'eta'
 import express, { type CookieOptions, type Express, type RequestHandler } from 'express'
-import { THEMES } from '../../../mobile/lib/theme'
 import { MAX_BODY_KB } from '../limits'
 import { Refusal } from '../refusal'
 

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto'
-import { Router, type Request, type RequestHandler, type Response } from 'express'
-import { z } from 'zod'
-import { AssistantError, type Household, type RequestContext } from '../adapters/types'
 import {
   askRequestSchema,
   REPLY_HEADERS,
   REQUEST_HEADERS,
   type AskReply,
-} from '../contract/assistant'
-import { commandSchema, isBedStep } from '../contract/home'
+} from '@glancewell/core/contract/assistant'
+import { commandSchema, isBedStep } from '@glancewell/core/contract/home'
+import { Router, type Request, type RequestHandler, type Response } from 'express'
+import { z } from 'zod'
+import { AssistantError, type Household, type RequestContext } from '../adapters/types'
 import { bearerToken, parse, preferredLanguage } from '../http/request'
 import { createRunOnce } from '../run-once'
 import type { Services } from '../services'

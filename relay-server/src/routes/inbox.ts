@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
+import { MAX_SUPPORT_MESSAGE_LENGTH, supportPostSchema } from '@glancewell/core/contract/support'
 import { Router, type Request, type Response } from 'express'
 import { z } from 'zod'
-import { MAX_SUPPORT_MESSAGE_LENGTH, supportPostSchema } from '../contract/support'
 import type { SupportStore } from '../db/types'
 import { parse } from '../http/request'
 import { field } from '../pages'

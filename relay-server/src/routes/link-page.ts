@@ -1,6 +1,6 @@
+import { languageSchema } from '@glancewell/core/contract/assistant'
 import { Router, type Request, type RequestHandler, type Response } from 'express'
 import { SignInError } from '../adapters/types'
-import { languageSchema } from '../contract/assistant'
 import { clientNetwork, preferredLanguage } from '../http/request'
 import { randomToken } from '../keyring'
 import { CODE_LIFETIME } from '../linking'

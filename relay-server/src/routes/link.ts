@@ -1,6 +1,6 @@
+import { linkStatusRequestSchema, type LinkStart } from '@glancewell/core/contract/link'
+import { refreshRequestSchema } from '@glancewell/core/contract/tokens'
 import { Router } from 'express'
-import { linkStatusRequestSchema, type LinkStart } from '../contract/link'
-import { refreshRequestSchema } from '../contract/tokens'
 import { clientNetwork, parse } from '../http/request'
 import { CODE_LIFETIME } from '../linking'
 import type { Services } from '../services'

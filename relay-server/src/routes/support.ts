@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto'
+import {
+  supportPostSchema,
+  type SupportGrant,
+  type SupportPage,
+} from '@glancewell/core/contract/support'
 import { Router, type Request } from 'express'
 import { z } from 'zod'
-import { supportPostSchema, type SupportGrant, type SupportPage } from '../contract/support'
 import { bearerToken, clientNetwork, parse } from '../http/request'
 import { hashToken, randomToken } from '../keyring'
 import { Refusal } from '../refusal'

@@ -1,7 +1,7 @@
+import { QUICK_PROMPTS } from '@glancewell/core/contract/assistant'
 import { afterEach, describe, expect, test, vi } from 'vitest'
 import { COLLECTION } from '../../src/adapters/collection'
 import { REPLIES } from '../../src/adapters/replies'
-import { QUICK_PROMPTS } from '../../src/contract/assistant'
 import { recorded } from './support/exchanges'
 import { DRY_RUN, linkHome } from './support/linked-home'
 import { done } from './support/recorded-home'

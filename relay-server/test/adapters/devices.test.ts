@@ -1,5 +1,5 @@
+import { deviceListSchema } from '@glancewell/core/contract/home'
 import { describe, expect, test } from 'vitest'
-import { deviceListSchema } from '../../src/contract/home'
 import { recorded } from './support/exchanges'
 import { linkHome } from './support/linked-home'
 import { done } from './support/recorded-home'

@@ -1,8 +1,8 @@
+import { languageSchema, QUICK_PROMPTS, QUICK_TOPICS } from '@glancewell/core/contract/assistant'
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { readBedAction, readTopic } from '../../src/adapters/phrases'
 import { REPLIES } from '../../src/adapters/replies'
-import { languageSchema, QUICK_PROMPTS, QUICK_TOPICS } from '../../src/contract/assistant'
 import { contextOf, createTestAssistant } from './support/linked-home'
 import { listen } from './support/recorded-home'
 

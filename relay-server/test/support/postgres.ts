@@ -3,7 +3,7 @@ import { createScratchDatabase } from '../../../dev/relay/scratch-database'
 import { openPostgres } from '../../src/db'
 import { createLogger } from '../../src/log'
 
-export const NO_DATABASE = 'DATABASE_URL is not set, so there is no PostgreSQL to test against'
+const NO_DATABASE = 'DATABASE_URL is not set, so there is no PostgreSQL to test against'
 
 /** The address of an empty database that lasts as long as the test. */
 export async function scratchUrl({ skip }: TestContext): Promise<string> {

@@ -1,23 +1,24 @@
-import Constants from 'expo-constants'
+import { router } from 'expo-router'
 import BellRing from 'lucide-react-native/icons/bell-ring'
+import FileWarning from 'lucide-react-native/icons/file-exclamation-point'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import { useTranslation } from 'react-i18next'
 import { SettingsPage } from '@/components/settings/settings-page'
 import { Mark } from '@/components/shell/mark'
 import { Card, CardText } from '@/components/ui/card'
+import { LinkRow } from '@/components/ui/choice-row'
 import { StatusStrip } from '@/components/ui/status-strip'
 import { CREDITS } from '@/lib/credits'
+import { useApp } from '@/lib/use-app'
 
 export default function About() {
   const { t } = useTranslation('settings')
+  const { about } = useApp().services
   return (
     <SettingsPage title={t('topics.about.title')}>
       <Card className="flex-row items-center gap-3">
         <Mark side={48} />
-        <CardText
-          label="Glancewell"
-          description={t('about.version', { version: Constants.expoConfig?.version })}
-        />
+        <CardText label="Glancewell" description={t('about.version', { version: about.version })} />
       </Card>
       <StatusStrip
         icon={ShieldCheck}
@@ -29,6 +30,12 @@ export default function About() {
         mood="warning"
         label={t('about.call.label')}
         description={t('about.call.description')}
+      />
+      <LinkRow
+        icon={FileWarning}
+        label={t('errorLog.title')}
+        description={t('errorLog.summary')}
+        onSelect={() => router.navigate('/settings/error-log')}
       />
       {CREDITS.map(({ topic, sources }) => (
         <Card key={topic} className="flex-row">

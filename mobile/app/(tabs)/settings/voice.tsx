@@ -4,10 +4,10 @@ import Volume2 from 'lucide-react-native/icons/volume-2'
 import { useTranslation } from 'react-i18next'
 import { SettingStepper } from '@/components/settings/profile-controls'
 import { SettingsPage } from '@/components/settings/settings-page'
+import { useWording } from '@/components/settings/use-wording'
 import { Button } from '@/components/ui/button'
 import { LinkRow } from '@/components/ui/choice-row'
 import { speechStore } from '@/lib/stores/speech'
-import { useWording } from '@/components/settings/use-wording'
 import { useActions } from '@/lib/use-app'
 
 export default function VoiceSettings() {

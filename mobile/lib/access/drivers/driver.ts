@@ -1,5 +1,6 @@
 import type { Profile } from '@/lib/profile'
-import type { Point, PointerSample } from '@/lib/tracking/pointer-sample'
+import type { PointerSample } from '@/lib/tracking/pointer-sample'
+import type { Point } from '@/lib/utils/point'
 import type { SelectedVia } from '../registry'
 import type { Scene, SceneTarget } from '../scene'
 import type { FingerEvent } from '../steady-touch'

@@ -1,4 +1,4 @@
-import type { Point } from '@/lib/tracking/pointer-sample'
+import type { Point } from '@/lib/utils/point'
 import { dwellProgress, mutePointer, startPointer, stepPointer, toPixels } from '../pointer'
 import { NOT_STRAY, stepStray } from '../stray-pointer'
 import { type Driver, selectionOf } from './driver'

@@ -1,4 +1,4 @@
-import { distance } from '@/lib/tracking/maths'
+import { distance } from '@/lib/utils/point'
 import { targetAt } from '../hit-test'
 import type { FingerEvent } from '../steady-touch'
 import type { Driver } from './driver'

@@ -1,4 +1,4 @@
-import type { Point } from '@/lib/tracking/pointer-sample'
+import type { Point } from '@/lib/utils/point'
 import { targetAt } from '../hit-test'
 import { START_SWIPE, stepSwipe, type Stroke, strokeBetween } from '../swipe'
 import { type Driver, NO_FEEDBACK, selectionOf } from './driver'

@@ -1,5 +1,5 @@
+import { QUICK_PROMPTS, type QuickTopic } from '@glancewell/core/contract/assistant'
 import { z } from 'zod'
-import { QUICK_PROMPTS, type QuickTopic } from '../../contract/assistant'
 import type { RequestContext } from '../types'
 import { deadlineOf } from './deadline'
 import type { Socket } from './socket'

@@ -1,5 +1,5 @@
-import { BED_STEP_ACTIONS, type Device } from '../../contract/home'
-import { BED_STEPS, type BedEnd } from '../bed-rules'
+import { BED_STEPS, type BedEnd } from '@glancewell/core/bed-rules'
+import { BED_STEP_ACTIONS, type Device } from '@glancewell/core/contract/home'
 import { wordsOf } from '../words'
 import { domainOf, isAvailable, nameOf, type Entity } from './entity'
 import type { HomeView } from './home'

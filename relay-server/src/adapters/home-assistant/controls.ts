@@ -1,4 +1,4 @@
-import type { DeviceState, LevelAction, ToggleAction } from '../../contract/home'
+import type { DeviceState, LevelAction, ToggleAction } from '@glancewell/core/contract/home'
 import { domainOf, supports, toPercent, type Entity } from './entity'
 
 export type Setting = ToggleAction | LevelAction | 'source'

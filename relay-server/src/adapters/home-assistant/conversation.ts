@@ -1,5 +1,5 @@
-import type { Device } from '../../contract/home'
-import { BED_STEP_PERCENT } from '../bed-rules'
+import { BED_STEP_PERCENT } from '@glancewell/core/bed-rules'
+import type { Device } from '@glancewell/core/contract/home'
 import { mayOnlyAsk } from '../phrases'
 import { REPLIES } from '../replies'
 import { AssistantError, type BedWish, type RequestContext } from '../types'

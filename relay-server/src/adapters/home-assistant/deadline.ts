@@ -1,4 +1,5 @@
-import type { AssistantErrorCode } from '../../contract/assistant'
+import type { AssistantErrorCode } from '@glancewell/core/contract/assistant'
+import pTimeout from 'p-timeout'
 import { AssistantError, type RequestContext } from '../types'
 
 /** Just inside the app's 8 seconds, so that the app hears the reason. */
@@ -14,9 +15,7 @@ export function deadlineOf({ receivedAt }: RequestContext) {
 }
 
 export function settleBy<T>(deadline: number, work: Promise<T>, otherwise: AssistantErrorCode) {
-  return new Promise<T>((resolve, reject) => {
-    const wait = Math.max(0, deadline - performance.now())
-    const timer = setTimeout(() => reject(new AssistantError(otherwise)), wait)
-    work.then(resolve, reject).finally(() => clearTimeout(timer))
-  })
+  // The library refuses a wait of zero.
+  const milliseconds = Math.max(1, deadline - performance.now())
+  return pTimeout(work, { milliseconds, message: new AssistantError(otherwise) })
 }

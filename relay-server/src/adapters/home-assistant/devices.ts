@@ -1,4 +1,4 @@
-import type { Command, Device, DeviceKind, DeviceState } from '../../contract/home'
+import type { Command, Device, DeviceKind, DeviceState } from '@glancewell/core/contract/home'
 import { AssistantError } from '../types'
 import { controlsOf, type Setting } from './controls'
 import { domainOf, isAvailable, membersOf, nameOf, serviceCall, type Entity } from './entity'

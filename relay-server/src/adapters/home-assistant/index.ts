@@ -1,4 +1,4 @@
-import type { Device } from '../../contract/home'
+import type { Device } from '@glancewell/core/contract/home'
 import { AssistantError, type Household, type Hub, type OutboundAgents } from '../types'
 import { askOwnAgent } from './agent'
 import { beginSignIn, finishSignIn, revokeAccess } from './auth'

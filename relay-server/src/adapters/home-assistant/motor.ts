@@ -1,4 +1,4 @@
-import { BED_STEP_PERCENT } from '../bed-rules'
+import { BED_STEP_PERCENT } from '@glancewell/core/bed-rules'
 import { domainOf, serviceCall, supports, toPercent, type Entity } from './entity'
 
 // A bed's motor is a cover, or a number in its own unit, such as degrees.

@@ -1,6 +1,6 @@
+import type { AssistantErrorCode } from '@glancewell/core/contract/assistant'
 import { WebSocket } from 'ws'
 import { z } from 'zod'
-import type { AssistantErrorCode } from '../../contract/assistant'
 import { AssistantError, type OutboundAgents } from '../types'
 import { refreshAccess } from './auth'
 import { fromNow, REPLY_LIMIT_MS, settleBy } from './deadline'

@@ -1,5 +1,5 @@
+import type { Language } from '@glancewell/core/contract/assistant'
 import { z } from 'zod'
-import type { Language } from '../../contract/assistant'
 import { REPLIES } from '../replies'
 import type { RequestContext } from '../types'
 import { deadlineOf } from './deadline'

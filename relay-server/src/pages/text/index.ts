@@ -1,4 +1,4 @@
-import type { Language } from '../../contract/assistant'
+import type { Language } from '@glancewell/core/contract/assistant'
 import de from './de.json'
 import en from './en.json'
 import es from './es.json'

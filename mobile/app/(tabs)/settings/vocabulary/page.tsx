@@ -6,9 +6,9 @@ export default function PageRoute() {
   const { id } = useLocalSearchParams<{ id: string }>()
   return (
     <WithVocabulary>
-      {({ boards }) => {
-        const board = boards.get(id)
-        return board && <PageScreen board={board} />
+      {({ grids }) => {
+        const grid = grids.get(id)
+        return grid && <PageScreen grid={grid} />
       }}
     </WithVocabulary>
   )

@@ -1,0 +1,1 @@
+export { ErrorLogScreen as default } from '@/components/support/error-log-screen'

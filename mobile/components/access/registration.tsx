@@ -1,0 +1,34 @@
+import { type RefObject, useContext, useEffectEvent, useLayoutEffect } from 'react'
+import type { View } from 'react-native'
+import { useShallow } from 'zustand/react/shallow'
+import type { SelectedVia } from '@/lib/access/registry'
+import type { TargetTraits } from '@/lib/access/scene'
+import { accessStore } from '@/lib/stores/access'
+import { useApp } from '@/lib/use-app'
+import { rectOf } from './rect-of'
+import { LayerContext, ScanGroupContext } from './scan-group'
+
+type RegistrationProps = {
+  id: string
+  view: RefObject<View | null>
+  traits: TargetTraits
+  onSelect(via: SelectedVia): void
+  onHold?(held: boolean): void
+}
+
+/** A target's place in the registry. Apart, so that a change of tab renders no control again. */
+export function Registration({ id, view, onSelect, onHold, ...props }: RegistrationProps) {
+  const { registry } = accessStore(useApp()).getState()
+  const group = useContext(ScanGroupContext)
+  const layer = useContext(LayerContext)
+  const traits = useShallow((newest: TargetTraits) => newest)(props.traits)
+  const select = useEffectEvent(onSelect)
+  const hold = useEffectEvent((held: boolean) => onHold?.(held))
+
+  useLayoutEffect(() => {
+    if (layer === null) return
+    const measure = () => rectOf(view.current)
+    return registry.register(id, { traits, group, layer, measure, select, hold })
+  }, [registry, id, view, traits, group, layer])
+  return null
+}

@@ -1,0 +1,73 @@
+import Pencil from 'lucide-react-native/icons/pencil'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { CARD_PADDING } from '@/components/ui/card'
+import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
+import { Tile } from '@/components/ui/tile'
+import { cn } from '@/lib/utils/cn'
+import { TextEntry, type TextKind } from './text-entry'
+
+type TextFieldProps = {
+  label: string
+  value: string
+  onChange(value: string): void
+  placeholder?: string
+  error?: string
+  kind?: TextKind
+  className?: string
+}
+
+/** Shows a value, and opens our own keyboard to change it. */
+export function TextField({
+  label,
+  value,
+  onChange,
+  placeholder,
+  error,
+  kind,
+  className,
+}: TextFieldProps) {
+  const [editing, setEditing] = useState(false)
+  return (
+    <View className={cn('gap-1', className)}>
+      <Tile
+        label={label}
+        detail={value}
+        onSelect={() => setEditing(true)}
+        className={cn('flex-row items-center gap-3', CARD_PADDING, error && 'border-alert')}>
+        <View className="flex-1">
+          <Text variant="caption">{label}</Text>
+          <Text variant={value ? 'label' : 'body'} tone={value ? 'ink' : 'muted'} numberOfLines={2}>
+            {value || placeholder || ' '}
+          </Text>
+        </View>
+        <Icon shape={Pencil} tone="muted" />
+      </Tile>
+      {error ? <FieldError text={error} /> : null}
+      {editing && (
+        <TextEntry
+          title={label}
+          value={value}
+          kind={kind}
+          onClose={(text) => {
+            setEditing(false)
+            onChange(text)
+          }}
+        />
+      )}
+    </View>
+  )
+}
+
+export function FieldError({ text }: { text: string }) {
+  return (
+    <View role="alert" className="flex-row items-center gap-1.5 px-1">
+      <Icon shape={TriangleAlert} tone="alert" size={16} />
+      <Text variant="caption" tone="alert" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  )
+}

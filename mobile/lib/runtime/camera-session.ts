@@ -1,0 +1,71 @@
+import type { CameraEvent, FaceCamera } from '@/lib/tracking/face-camera'
+import type { FaceFrame } from '@/lib/tracking/face-frame'
+import type { Lifetime } from './lifetime'
+
+const WATCH_MS = 100
+const FIRST_RESTART_MS = 3000
+const SLOWEST_RESTART_MS = 12_000
+const FULL_RATE = 60
+const HOT_RATE = 30
+
+/** Keeps the camera delivering. While it is silent, the listener gets frames with no face. */
+export function createCameraSession(
+  { createTimer, onStop }: Lifetime,
+  camera: FaceCamera,
+  listener: (frame: FaceFrame) => void
+) {
+  const watch = createTimer()
+  let running = false
+  let rate = FULL_RATE
+  let lastAt = -Infinity
+  // Counted in ticks, so that a stall of our own thread is not blamed on the camera.
+  let silentMs = 0
+  let restartAtMs = FIRST_RESTART_MS
+
+  function deliver(frame: FaceFrame) {
+    if (frame.at <= lastAt) return
+    lastAt = frame.at
+    listener(frame)
+  }
+
+  function checkForSilence() {
+    watch.start(checkForSilence, WATCH_MS)
+    silentMs += WATCH_MS
+    if (silentMs > WATCH_MS) deliver({ at: performance.now(), face: null, light: null })
+    if (silentMs < restartAtMs) return
+    restartAtMs += Math.min(restartAtMs, SLOWEST_RESTART_MS)
+    camera.start(rate)
+  }
+
+  function onFrame(frame: FaceFrame) {
+    if (!running) return
+    silentMs = 0
+    restartAtMs = FIRST_RESTART_MS
+    deliver(frame)
+  }
+
+  function onEvent(event: CameraEvent) {
+    const before = rate
+    if (event === 'hot') rate = HOT_RATE
+    if (event === 'cool') rate = FULL_RATE
+    if (running && (event === 'resumed' || rate !== before)) camera.start(rate)
+  }
+
+  onStop(camera.onFrame(onFrame))
+  onStop(camera.onEvent(onEvent))
+
+  return {
+    start() {
+      silentMs = 0
+      restartAtMs = FIRST_RESTART_MS
+      running = true
+      watch.start(checkForSilence, WATCH_MS)
+      camera.start(rate)
+    },
+    stop() {
+      running = false
+      watch.clear()
+      camera.stop()
+    },
+  }
+}

@@ -1,0 +1,141 @@
+import { BED_SEND_LIMIT_MS } from '@glancewell/core/bed-rules'
+import { REQUEST_HEADERS } from '@glancewell/core/contract/assistant'
+import { RelayError, type RelayReply, type RelayRequest } from '@/lib/relay/client'
+import { type Attempt, deliver } from '@/lib/relay/deliver'
+import { type FailureReason, reasonFor } from '@/lib/relay/failure-reason'
+import { startStopwatch } from '@/lib/relay/stopwatch'
+import { deviceStateStore } from '@/lib/stores/device-state'
+import { linkStore } from '@/lib/stores/link'
+import type { App } from './app'
+
+export const QUEUE_MS = 5 * 60_000
+const AGE_CHECK_MS = 1000
+
+export type Progress = 'queued' | 'sent'
+
+type Request = { id: string; createdAt: number }
+
+type Rules<Item, Reply> = {
+  answerWithinMs: number
+  describe(item: Item): Pick<RelayRequest<Reply>, 'path' | 'body' | 'reply'>
+  /** Whether `item` waits until an earlier one has been answered. */
+  follows(item: Item, earlier: { item: Item; waited: boolean }): boolean
+  onProgress(item: Item, progress: Progress): void
+  onAnswered(item: Item, reply: RelayReply<Reply>): void
+  onFailed(item: Item, failureReason: FailureReason, waited: boolean): void
+}
+
+type Entry<Item> = {
+  item: Item
+  age(): number
+  waited: boolean
+  progress?: Progress
+  sending?: AbortController
+}
+
+/** Sends each request under one id until it is answered. Offline, it keeps it for five minutes. */
+export function createOutbox<Item extends Request, Reply>(app: App, rules: Rules<Item, Reply>) {
+  const link = linkStore(app)
+  const device = deviceStateStore(app)
+  const entries = new Map<string, Entry<Item>>()
+  const ageCheck = app.createTimer()
+
+  function advance() {
+    ageCheck.clear()
+    const { status } = link.getState()
+    if (status === 'loading') return
+    const ahead: Entry<Item>[] = []
+    for (const entry of entries.values()) {
+      if (status !== 'linked') fail(entry, 'signedOut')
+      else if (!entry.sending && entry.age() >= QUEUE_MS) fail(entry, 'waitedTooLong')
+      else {
+        if (!device.getState().online) holdBack(entry)
+        else if (!entry.sending) sendInTurn(entry, ahead)
+        ahead.push(entry)
+      }
+    }
+    if (ahead.some(({ sending }) => !sending)) ageCheck.start(advance, AGE_CHECK_MS)
+  }
+
+  function holdBack(entry: Entry<Item>) {
+    entry.sending?.abort()
+    entry.sending = undefined
+    entry.waited = true
+    report(entry, 'queued')
+  }
+
+  function report(entry: Entry<Item>, progress: Progress) {
+    if (entry.progress !== progress) rules.onProgress(entry.item, (entry.progress = progress))
+  }
+
+  function sendInTurn(entry: Entry<Item>, ahead: Entry<Item>[]) {
+    if (ahead.some((earlier) => rules.follows(entry.item, earlier))) entry.waited = true
+    else void send(entry)
+  }
+
+  async function send(entry: Entry<Item>) {
+    const controller = (entry.sending = new AbortController())
+    const isCurrent = () => entries.get(entry.item.id)?.sending === controller
+    report(entry, 'sent')
+    await deliver((attempt) => post(entry, attempt), {
+      withinMs: rules.answerWithinMs,
+      controller,
+      resendOn: app.services.watchOnline,
+    }).then(
+      (reply) => {
+        if (entries.delete(entry.item.id)) rules.onAnswered(entry.item, reply)
+      },
+      (error) => {
+        if (!isCurrent()) return
+        app.log.record(`send ${rules.describe(entry.item).path}`, error)
+        fail(entry, reasonFor(error))
+      }
+    )
+    advance()
+  }
+
+  async function post({ item, age, waited }: Entry<Item>, { again, signal, elapsed }: Attempt) {
+    const call = await link.getState().authorise()
+    if (age() >= QUEUE_MS || elapsed() >= rules.answerWithinMs) throw new RelayError('timed_out')
+    const late = waited || again || age() > BED_SEND_LIMIT_MS
+    return call({
+      ...rules.describe(item),
+      method: 'POST',
+      headers: {
+        [REQUEST_HEADERS.requestId]: item.id,
+        [REQUEST_HEADERS.language]: app.i18n.language,
+        [REQUEST_HEADERS.queuedAt]: late ? new Date(item.createdAt).toISOString() : undefined,
+      },
+      timeoutMs: rules.answerWithinMs,
+      signal,
+    })
+  }
+
+  function fail({ item, waited }: Entry<Item>, failureReason: FailureReason) {
+    withdraw(item.id)
+    rules.onFailed(item, failureReason, waited)
+  }
+
+  function withdraw(id: string) {
+    entries.get(id)?.sending?.abort()
+    entries.delete(id)
+  }
+
+  function enter(items: Item[], waited: boolean) {
+    for (const item of items) {
+      entries.set(item.id, { item, waited, age: startStopwatch(item.createdAt) })
+    }
+    advance()
+  }
+
+  link.subscribe(advance)
+  device.subscribe(advance)
+  app.onStop(() => [...entries.keys()].forEach(withdraw))
+
+  return {
+    add: (item: Item) => enter([item], false),
+    /** Takes back what was unanswered when the app last closed. */
+    resume: (items: Item[]) => enter(items, true),
+    withdraw,
+  }
+}

@@ -1,0 +1,54 @@
+import pTimeout from 'p-timeout'
+import { accessStore } from '@/lib/stores/access'
+import { accessTrialStore } from '@/lib/stores/access-trial'
+import { assistantStore } from '@/lib/stores/assistant'
+import { entitlementStore } from '@/lib/stores/entitlement'
+import { homeCommandStore } from '@/lib/stores/home-commands'
+import { linkStore } from '@/lib/stores/link'
+import { lockStore } from '@/lib/stores/lock'
+import { messageStore } from '@/lib/stores/message'
+import { predictionStore } from '@/lib/stores/prediction'
+import { profileStore } from '@/lib/stores/profile'
+import { speechStore } from '@/lib/stores/speech'
+import { supportStore } from '@/lib/stores/support'
+import { symbolStore } from '@/lib/stores/symbols'
+import type { App } from './app'
+
+/** After this the app starts on the spare profile, and takes the real one if it ever comes. */
+const LONGEST_STORAGE_WAIT_MS = 8000
+const SETTLED_MS = 1000
+
+/** The order in which the app starts. It resolves once the first screen can be drawn. */
+export async function startApp(app: App) {
+  // 1. What the first screen shows.
+  const profile = profileStore(app).getState()
+  await pTimeout(Promise.all([messageStore(app).getState().load(), profile.load()]), {
+    milliseconds: LONGEST_STORAGE_WAIT_MS,
+    signal: app.signal,
+  }).catch((cause) => {
+    app.log.record('start', cause)
+    return profile.loadSpare()
+  })
+
+  // 2. Selecting and speaking.
+  accessStore(app)
+  accessTrialStore(app)
+  speechStore(app)
+  predictionStore(app)
+  lockStore(app)
+
+  // 3. What must run although its screen is never opened.
+  entitlementStore(app)
+  supportStore(app)
+  void sendQueuedRequests(app)
+
+  // 4. Years of tiles take several frames to read, which nobody then has to wait for.
+  app.createTimer().start(() => symbolStore(app), SETTLED_MS)
+}
+
+async function sendQueuedRequests(app: App) {
+  await linkStore(app).getState().loaded
+  if (linkStore(app).getState().status !== 'linked') return
+  assistantStore(app)
+  homeCommandStore(app)
+}

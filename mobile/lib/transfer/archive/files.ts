@@ -1,0 +1,16 @@
+/** The entry that marks an archive as a backup, and not as a set of boards. */
+export const BACKUP_MANIFEST = 'glancewell-backup.json'
+
+/** `size` is known before anything is read. `read` is called at most once. */
+export type PickedFile = { name: string; size: number; read(): Promise<Uint8Array> }
+
+export type OutgoingFile = { name: string; mimeType: string; chunks: Uint8Array[] }
+
+/** `pick` and `share` open the system's own sheets, which only a finger can work. */
+export type Files = {
+  /** Null when the user cancels. */
+  pick(): Promise<PickedFile | null>
+  share(file: OutgoingFile): Promise<void>
+  /** SHA-256 as hex. The device does it, since Hermes would take minutes over a large backup. */
+  digest(bytes: Uint8Array): Promise<string>
+}

@@ -1,0 +1,95 @@
+import {
+  type Page,
+  pageSchema,
+  type PageSet,
+  shorten,
+  type Tile,
+  tileSchema,
+} from '@/lib/symbols/tile'
+import { readBytes } from '@/lib/transfer/archive/contents'
+import type { PickedFile } from '@/lib/transfer/archive/files'
+import { forEachPaced, type Job, stepOf } from '@/lib/transfer/archive/job'
+import { FILE_LIMITS } from '@/lib/transfer/archive/limits'
+import { tidyPath } from '@/lib/transfer/archive/read-archive'
+import { Refusal } from '@/lib/transfer/archive/refusal'
+import { type BoardPackage, openBoardPackage } from './board-package'
+import { isOnTheWeb, loadPictures } from './board-pictures'
+import type { BoardButton, BoardImage } from './format'
+import { layOut } from './layout'
+import { readButton, translatorFor } from './read-button'
+
+/** How many tiles lost each kind of thing on the way in. */
+export type LeftOut = Record<'webPictures' | 'pictures' | 'links' | 'actions' | 'sounds', number>
+
+export type BoardSet = PageSet & { photos: Map<string, Uint8Array>; leftOut: LeftOut }
+
+/** Open Board Format as pages and tiles, root page first. The same file gives the same ids. */
+export async function readBoards(file: PickedFile, language: string, job: Job): Promise<BoardSet> {
+  const bytes = await readBytes(file, FILE_LIMITS.archiveMegabytes)
+  const source = await openBoardPackage(bytes, file.name, stepOf(job, 0, 0.3))
+  const setId = `board-${(await job.digest(bytes)).slice(0, 16)}`
+  const pageIds = source.boards.map((_, index) => `${setId}-${index}`)
+  const findPage = createLinkFinder(source, pageIds)
+  const sharedImages = indexImages(source.boards.flatMap((board) => board.images))
+
+  const pages: Page[] = []
+  const tiles: Tile[] = []
+  const wanted = new Map<Tile, BoardImage>()
+  const leftOut: LeftOut = { webPictures: 0, pictures: 0, links: 0, actions: 0, sounds: 0 }
+
+  await forEachPaced(source.boards, stepOf(job, 0.3, 0.4), (board, index) => {
+    const pageId = pageIds[index]
+    const translate = translatorFor(board, language)
+    const name = shorten(translate(board.name) || board.path.replace(/^.*\/|\.\w+$/g, ''))
+    const { rows, columns, cells } = layOut(board, name)
+    if (tiles.length + cells.length > FILE_LIMITS.tiles) {
+      throw new Refusal('tooManyBoards', FILE_LIMITS)
+    }
+    const images = indexImages(board.images)
+    pages.push(pageSchema.parse({ id: pageId, name, rows, columns }))
+
+    for (const { button, position } of cells) {
+      const { image_id: imageId, load_board: link } = button
+      const opensPageId = findPage(link)
+      const { unknownAction, ...fields } = readButton(button, translate, opensPageId !== null)
+      if (!fields.label && !fields.action && !opensPageId && !imageId) continue
+      const id = `${pageId}-${position}`
+      const tile = tileSchema.parse({ ...fields, id, pageId, position, opensPageId })
+      tiles.push(tile)
+      if (imageId)
+        wanted.set(tile, images.get(imageId) ?? sharedImages.get(imageId) ?? { id: imageId })
+      if (link && !opensPageId) leftOut.links++
+      if (unknownAction) leftOut.actions++
+      if (button.sound_id) leftOut.sounds++
+    }
+  })
+
+  const images = [...new Set(wanted.values())]
+  const { photos, pictures } = await loadPictures(images, source, stepOf(job, 0.4, 1))
+  for (const [tile, image] of wanted) {
+    tile.picture = pictures.get(image) ?? null
+    if (!tile.picture) leftOut[isOnTheWeb(image) ? 'webPictures' : 'pictures']++
+  }
+  return { pages, tiles, photos, leftOut }
+}
+
+/** Apps link by path, by the board's id, by the manifest's name for it, or by its web address. */
+function createLinkFinder({ boards, manifest }: BoardPackage, pageIds: string[]) {
+  const byPath = new Map(boards.map(({ path }, index) => [path, pageIds[index]]))
+  const byName = new Map<unknown, string | undefined>()
+  boards.forEach(({ id, url, data_url }, index) => {
+    for (const name of [id, url, data_url]) if (name) byName.set(name, pageIds[index])
+  })
+  for (const [id, path] of Object.entries(manifest.paths.boards)) {
+    byName.set(id, byPath.get(tidyPath(String(path))) ?? byName.get(id))
+  }
+  return (link: BoardButton['load_board']) => {
+    if (!link) return null
+    const named = [link.id, link.path, link.url, link.data_url].map((name) => byName.get(name))
+    return byPath.get(tidyPath(link.path ?? '')) ?? named.find(Boolean) ?? null
+  }
+}
+
+function indexImages(images: BoardImage[]) {
+  return new Map(images.map((image) => [image.id, image]))
+}

@@ -1,0 +1,3 @@
+import type { App } from '@/lib/runtime/app'
+
+export const runningApps = new Set<App>()
