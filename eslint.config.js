@@ -1,4 +1,5 @@
 /* global __dirname */
+const { builtinModules } = require('node:module')
 const { defineConfig, globalIgnores } = require('eslint/config')
 const expo = require('eslint-config-expo/flat')
 const { workspaces } = require('./package.json')
@@ -13,15 +14,25 @@ const relayCode = {
 }
 const appCode = { ...relayCode, group: ['@/**', '**/mobile/**'] }
 const routes = { group: ['@/app/**'], message: 'Nothing imports a route.' }
-const components = { group: ['@/components/**'], message: 'Imports run downward.' }
+const components = { group: ['**/components/**'], message: 'Imports run downward.' }
 const screens = {
-  regex: '^@/components/(?!access/|ui/)',
+  regex: '^(@/components|\\.\\.)/(?!access/|ui/)',
   message: 'Shared pieces know no screen.',
 }
 const platform = {
-  regex: '^(react|expo|node:|@/modules/|@/lib/device/)',
+  regex: [
+    '^(react|@?expo|nativewind|@rn-|node:)',
+    'react-native',
+    `^(${builtinModules.join('|')})$`,
+    '^(@|\\.+)/(.*/)?(modules/|device/|use-app$)',
+  ].join('|'),
   allowTypeImports: true,
   message: 'Ask a service for it. Its real form belongs in lib/device/.',
+}
+const queries = {
+  group: ['**/db/**'],
+  allowTypeImports: true,
+  message: 'A screen asks a store, never the database.',
 }
 const state = { group: ['**/stores/**', 'zustand'], message: 'Pure logic knows no store.' }
 const otherFormats = {
@@ -114,8 +125,12 @@ module.exports = defineConfig([
     rules: { ...forbid([devCode, relayCode, routes], [outsideTarget]), 'no-console': 'error' },
   },
   {
+    files: ['mobile/{app,components}/**'],
+    rules: forbid([devCode, relayCode, routes, queries], [outsideTarget]),
+  },
+  {
     files: ['mobile/components/ui/**'],
-    rules: forbid([devCode, relayCode, routes, screens], [outsideTarget]),
+    rules: forbid([devCode, relayCode, routes, queries, screens], [outsideTarget]),
   },
   { files: [...LIB, 'mobile/modules/**'], rules: forbid(belowComponents, [outsideTarget]) },
   { files: LIB, ignores: MAY_USE_PLATFORM, rules: forbid([...belowComponents, platform]) },
