@@ -1,7 +1,9 @@
 /** A stretch of a message that one selection wrote: a tile, a phrase or a suggestion. */
 export type Span = { start: number; end: number; tileId?: string }
 
-const WORD_CHARACTER = /[\p{L}\p{N}]/u
+// An apostrophe or a hyphen joins as well: "can't" is not the tile "can".
+const JOINS_FROM_LEFT = /[\p{L}\p{N}]['’-]?$/u
+const JOINS_FROM_RIGHT = /^['’-]?[\p{L}\p{N}]/u
 
 /**
  * The spans whose words are untouched once the text has become `head + tail`. `tail` is an ending
@@ -20,7 +22,8 @@ export function keepSpans(
       if (span.start >= old.text.length - tail.length) return shiftSpan(span, shift)
       return span.end <= unchangedUntil ? span : []
     })
-    .filter(({ start, end }) => !WORD_CHARACTER.test(text.charAt(start - 1) + text.charAt(end)))
+    .filter(({ start }) => !JOINS_FROM_LEFT.test(text.substring(start - 2, start)))
+    .filter(({ end }) => !JOINS_FROM_RIGHT.test(text.substring(end, end + 2)))
 }
 
 /** Spans stay in order, and the new one replaces any that it overlaps. */

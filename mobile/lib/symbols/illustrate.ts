@@ -15,6 +15,8 @@ type PictureIndex = {
 }
 
 const PUNCTUATION = /[.,;:!?¿¡…"“”„«»()]/g
+/** French sets a space before these. Unless chosen alone, they belong to the word all the same. */
+const SPACED_MARKS = /^[?!:;»]+$/
 
 const indexes = new WeakMap<Vocabulary, PictureIndex>()
 
@@ -39,13 +41,14 @@ export function illustrate(
 function runsOf(text: string, spans: readonly Span[], from: number) {
   const runs: { span: Span | undefined; words: Span[] }[] = []
   let next = 0
-  // French sets a space before some marks, and they belong to the word all the same.
-  for (const match of text.slice(from).matchAll(/\S+(\s+[?!:;»]+(?!\S))*/g)) {
+  for (const match of text.slice(from).matchAll(/\S+/g)) {
     const word = { start: from + match.index, end: from + match.index + match[0].length }
     while (next < spans.length && spans[next].end <= word.start) next++
     const span = next < spans.length && spans[next].start < word.end ? spans[next] : undefined
     const run = runs.at(-1)
-    if (run && run.span === span) run.words.push(word)
+    const closesAWord = SPACED_MARKS.test(match[0]) && span?.start !== word.start
+    if (run && closesAWord) run.words[run.words.length - 1].end = word.end
+    else if (run && run.span === span) run.words.push(word)
     else runs.push({ span, words: [word] })
   }
   return runs
