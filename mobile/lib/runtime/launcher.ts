@@ -1,8 +1,12 @@
 import pLimit from 'p-limit'
+import pTimeout from 'p-timeout'
 import { createStore } from 'zustand/vanilla'
 import type { Services } from '@/lib/services'
 import { type App, createApp } from './app'
 import { startApp } from './start-app'
+
+/** A database that hangs never closes, and the screen is blank for as long as this waits. */
+const LONGEST_STOP_MS = 8000
 
 export type Launcher = ReturnType<typeof createLauncher>
 
@@ -12,13 +16,16 @@ export function createLauncher(services: Services) {
   const running = createStore<App | null>(() => null)
   const inTurn = pLimit(1)
 
-  /** `meanwhile` runs while no app does, so it may replace the database's file. */
+  /**
+   * `meanwhile` runs while no app does, so it may replace the database's file. If the database does
+   * not close, it is left out and this rejects. Either way an app is running afterwards.
+   */
   function restart(meanwhile?: () => Promise<void>) {
     return inTurn(async () => {
       const stopping = running.getState()
       running.setState(null, true)
       try {
-        await stopping?.stop()
+        if (stopping) await pTimeout(stopping.stop(), { milliseconds: LONGEST_STOP_MS })
         await meanwhile?.()
       } finally {
         const app = createApp(services)

@@ -43,8 +43,10 @@ export const messageStore = defineStore<MessageState>((app) => (set, get) => {
     if (get().message !== message) void saveDraft()
   }
 
-  // The write that is under way may be of older text, and no other could follow it.
-  app.onStop(() => saving && write(get().message).catch(app.log.catching('save draft')))
+  // The last write may have failed, or be of older text, and no other could follow it.
+  app.onStop(
+    () => (saving || failing) && write(get().message).catch(app.log.catching('save draft'))
+  )
 
   return {
     message: messageOf(''),

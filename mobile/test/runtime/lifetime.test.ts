@@ -77,10 +77,31 @@ test('the app starts again on another database, and the first keeps its last wri
   expect(message().message.text).toBe('first')
 })
 
+test('a draft that could not be saved is saved as the app stops', async () => {
+  const { launch, connection } = await createTestDevice()
+  const { edit } = messageStore(await launch()).getState()
+  const full = vi.spyOn(connection, 'runAsync').mockRejectedValue(new Error('full'))
+  edit({ type: 'type', text: 'hi' })
+  await vi.advanceTimersByTimeAsync(100)
+  full.mockRestore()
+  expect(messageStore(await launch()).getState().message.text).toBe('hi')
+})
+
 test('the app comes back although the work between two starts fails', async () => {
   const launcher = createLauncher((await createTestDevice()).services)
   await expect(launcher.restart(() => Promise.reject(new Error('full')))).rejects.toThrow('full')
   expect(launcher.running.getState()?.signal.aborted).toBe(false)
+})
+
+test('the app comes back although its database never closes, and the file is left alone', async () => {
+  const { services } = await createTestDevice({ openDatabase: () => new Promise(() => {}) })
+  const launcher = createLauncher(services)
+  const replaceFile = vi.fn()
+  const outcome = launcher.restart(replaceFile).catch(({ name }) => name)
+  await vi.advanceTimersByTimeAsync(30_000)
+  expect(launcher.running.getState()?.signal.aborted).toBe(false)
+  expect(await outcome).toBe('TimeoutError')
+  expect(replaceFile).not.toHaveBeenCalled()
 })
 
 test('a database that never answers holds up the start for 8 s and no longer', async () => {
