@@ -47,7 +47,6 @@ export function createErrorLog(file: TextFile) {
     record,
     /** For `.catch()`. */
     catching: (operation: string) => (cause: unknown) => void record(operation, cause),
-    clear: () => save([]),
     close() {
       closed = true
       return inTurn(() => undefined)

@@ -60,8 +60,8 @@ export const supportStore = defineStore<SupportState>((app) => (set, get) => {
 
   async function exchange() {
     const relay = await relayStore(app).getState().client()
-    while (await sendNextMessage(db, relay).catch(app.log.catching('send to support')))
-      await reload()
+    const record = app.log.catching('send to support')
+    while (await sendNextMessage(db, relay, record).catch(record)) await reload()
     // With no token nobody has written yet, and the relay need not hear of this device.
     const token = await relay.readToken('supportToken')
     while (token) {

@@ -24,7 +24,11 @@ const PASSING: Failure[] = [
 const readUpTo = deviceValue('supportSince', z.string().nullable())
 
 /** Sends the oldest queued message, if there is one. Rejects when it has to stay queued. */
-export async function sendNextMessage(db: Database, relay: RelayClient) {
+export async function sendNextMessage(
+  db: Database,
+  relay: RelayClient,
+  onRefused: (cause: unknown) => void
+) {
   const message = await firstQueuedChatMessage(db)
   if (!message) return false
   try {
@@ -32,6 +36,7 @@ export async function sendNextMessage(db: Database, relay: RelayClient) {
     await setChatStatus(db, message.id, 'sent')
   } catch (cause) {
     if (PASSING.includes(failureOf(cause))) throw cause
+    onRefused(cause)
     await setChatStatus(db, message.id, 'failed')
   }
   return true

@@ -1,9 +1,10 @@
 import { MAX_SUPPORT_MESSAGE_LENGTH } from '@glancewell/core/contract/support'
 import { expect, test } from 'vitest'
 import { z } from 'zod'
-import { createRelayClient, failureOf } from '@/lib/relay/client'
+import { createRelayClient, failureOf, RelayError } from '@/lib/relay/client'
 import { codeOf, formatReport, MAX_LOG_ENTRIES } from '@/lib/runtime/error-log'
 import { messageStore } from '@/lib/stores/message'
+import { relayStore } from '@/lib/stores/relay'
 import { supportStore } from '@/lib/stores/support'
 import { createTestDevice } from '../support/test-app'
 
@@ -45,6 +46,17 @@ test('a programming error in a request is not blamed on the network', async () =
   const relay = createRelayClient('http://127.0.0.1', services.secrets)
   const request = { method: 'POST', path: '/', body: { unwritable: 1n }, reply: z.unknown() }
   expect(await relay.call(request).catch(failureOf)).toBe('app_error')
+})
+
+test('a support message that the relay refuses leaves the reason', async () => {
+  const app = await (await createTestDevice()).launch()
+  const relay = await relayStore(app).getState().client()
+  relay.call = () => Promise.reject(new RelayError('too_large'))
+  supportStore(app).getState().setDraft('hello')
+  await supportStore(app).getState().send()
+  await expect
+    .poll(app.log.entries.getState)
+    .toMatchObject([{ operation: 'send to support', code: 'too_large' }])
 })
 
 test('the log goes to support only with the one message that it was attached to', async () => {
