@@ -187,9 +187,12 @@ test('Delete takes one tile, also after a restart, and Undo brings that tile bac
   app,
 }) => {
   await app.launch({ profile: SYMBOLS })
-  await tapOnGrid(app, 'I')
-  while (!(await onGrid(app, 'feel').isVisible())) await tapOnGrid(app, 'Next')
-  await tapOnGrid(app, 'feel')
+  await tapOnGrid(app, 'I', 'Topics')
+  for (const label of ['Actions', 'feel']) {
+    for (let turns = 0; turns < 5 && !(await onGrid(app, label).isVisible()); turns++)
+      await tapOnGrid(app, 'Next')
+    await tapOnGrid(app, label)
+  }
   await app.restart()
   await tapOnGrid(app, 'Delete')
   await expect(app.message).toHaveText('I')
