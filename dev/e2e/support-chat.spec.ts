@@ -52,3 +52,20 @@ test('a refused message shows as failed, and Retry sends it, all by switch', asy
   await choose(app, 'twoSwitches', 'Retry')
   await expect(thread(app)).toContainText('Sent ·')
 })
+
+test('on a phone on its side, the error log is attached from the row of buttons', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 667, height: 375 })
+  const relay = await launchUnlinked(app, { relay: { echo: false } })
+  await page.evaluate(() => glancewell.app.log.record('save draft', { code: 'SQLITE_FULL' }))
+  await app.openSettings('/settings/support')
+  await app.tap('Attach the error log')
+  const topOf = async (label: string) => (await app.control(label).boundingBox()).y
+  expect(await topOf('Attach the error log')).toBe(await topOf('Write'))
+  await app.tap('Write', 'q', 'Send')
+  await expect
+    .poll(() => relay.sentTo('/support/messages').flatMap((sent) => sent?.body ?? []))
+    .toEqual(['q', expect.stringContaining('save draft: SQLITE_FULL')])
+})

@@ -14,6 +14,7 @@ import { ToggleRow } from '@/components/ui/choice-row'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Column, Row } from '@/components/ui/row'
 import { StatusStrip } from '@/components/ui/status-strip'
+import { useLook } from '@/components/ui/use-look'
 import { supportStore } from '@/lib/stores/support'
 import { useApp, useAppStore } from '@/lib/use-app'
 import { SupportThread } from './support-thread'
@@ -21,6 +22,7 @@ import { SupportThread } from './support-thread'
 export function SupportScreen() {
   const { t } = useTranslation(['support', 'common'])
   const { messages, draft, open, send, setDraft } = useAppStore(supportStore, (chat) => chat)
+  const { short } = useLook()
   const [writing, setWriting] = useState(false)
   useFocusEffect(open)
 
@@ -48,9 +50,10 @@ export function SupportScreen() {
         ) : (
           <SupportThread />
         )}
-        <AttachLog />
+        {!short && <AttachLog />}
         <Row>
           <BackButton />
+          {short && <AttachLog className="flex-[3]" />}
           <Button
             label={t(draft ? 'resume' : 'write')}
             icon={Pencil}
@@ -72,10 +75,17 @@ export function SupportScreen() {
   )
 }
 
-function AttachLog() {
+function AttachLog({ className }: { className?: string }) {
   const { t } = useTranslation('support')
   const { attachLog, setAttachLog } = useAppStore(supportStore, (chat) => chat)
   const hasErrors = useStore(useApp().log.entries, (entries) => entries.length > 0)
   if (!hasErrors) return null
-  return <ToggleRow label={t('attachLog')} value={attachLog} onChange={setAttachLog} />
+  return (
+    <ToggleRow
+      label={t('attachLog')}
+      value={attachLog}
+      onChange={setAttachLog}
+      className={className}
+    />
+  )
 }
