@@ -1,16 +1,31 @@
 import type { DeviceKind } from '@glancewell/core/contract/home'
 import Bed from 'lucide-react-native/icons/bed'
+import Blinds from 'lucide-react-native/icons/blinds'
 import Fan from 'lucide-react-native/icons/fan'
 import Lightbulb from 'lucide-react-native/icons/lightbulb'
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import Plug from 'lucide-react-native/icons/plug'
+import Sparkles from 'lucide-react-native/icons/sparkles'
 import Speaker from 'lucide-react-native/icons/speaker'
+import Thermometer from 'lucide-react-native/icons/thermometer'
 import Tv from 'lucide-react-native/icons/tv'
 import { View } from 'react-native'
 import { IconTile } from '@/components/ui/icon'
 import { Spinner } from '@/components/ui/spinner'
 import type { DeviceStatus } from './use-device-status'
 
-const ICONS = { light: Lightbulb, fan: Fan, tv: Tv, speaker: Speaker, bed: Bed, other: Plug }
+const ICONS = {
+  light: Lightbulb,
+  fan: Fan,
+  tv: Tv,
+  speaker: Speaker,
+  bed: Bed,
+  blind: Blinds,
+  thermostat: Thermometer,
+  scene: Sparkles,
+  script: ListChecks,
+  other: Plug,
+}
 
 export function DeviceBadge({ kind, status }: { kind: DeviceKind; status: DeviceStatus }) {
   return (

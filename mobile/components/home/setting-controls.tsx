@@ -1,4 +1,5 @@
 import type { Device, LevelAction, ToggleAction } from '@glancewell/core/contract/home'
+import Blinds from 'lucide-react-native/icons/blinds'
 import Play from 'lucide-react-native/icons/play'
 import Power from 'lucide-react-native/icons/power'
 import VolumeX from 'lucide-react-native/icons/volume-x'
@@ -13,7 +14,7 @@ import { useActions } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 import { describeCommand, type DeviceStatus } from './use-device-status'
 
-const TOGGLE_ICONS = { power: Power, mute: VolumeX, play: Play, oscillate: Wind }
+const TOGGLE_ICONS = { power: Power, mute: VolumeX, play: Play, oscillate: Wind, open: Blinds }
 const PERCENT = { min: 0, max: 100, step: 10 }
 const BRIGHTNESS_SHORTCUTS = [10, 40, 70, 100]
 

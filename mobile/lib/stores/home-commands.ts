@@ -6,6 +6,7 @@ import {
   type QueuedCommand,
   type Setting,
 } from '@/db/queued-commands'
+import type { FailureReason } from '@/lib/relay/failure-reason'
 import { defineStore } from '@/lib/runtime/app'
 import { createOutbox, type Progress } from '@/lib/runtime/outbox'
 import { COMMAND_TIMEOUT_MS, homeDeviceStore } from './home-devices'
@@ -14,10 +15,14 @@ import { noticeStore } from './notices'
 /** `next` waits for the device to answer the command before it. */
 export type OpenCommand = QueuedCommand & { progress: Progress | 'next' }
 
+/** `withdrawn`: cancelled, or replaced by a newer value, before it was sent. */
+export type Ending = 'done' | 'withdrawn' | FailureReason
+
 type HomeCommandState = {
   /** Unanswered, oldest first. */
   commands: OpenCommand[]
-  send(command: Setting): void
+  /** With `quiet`, the caller tells the user of a failure, and no notice does. */
+  send(command: Setting, options?: { quiet?: boolean }): Promise<Ending>
   /** Drops what has not yet been sent to this device. */
   withdraw(endpointId: string): void
 }
@@ -25,6 +30,7 @@ type HomeCommandState = {
 export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get) => {
   const { catchStorage } = noticeStore(app).getState()
   const devices = homeDeviceStore(app).getState()
+  const callers = new Map<string, { quiet?: boolean; tell(ending: Ending): void }>()
 
   const outbox = createOutbox(app, {
     answerWithinMs: COMMAND_TIMEOUT_MS,
@@ -43,16 +49,18 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
     },
     onAnswered({ id }, { data }) {
       devices.confirm(data)
-      close(id)
+      close(id, 'done')
     },
     onFailed({ id, command }, failureReason) {
-      close(id)
+      close(id, failureReason)
       if (failureReason !== 'waitedTooLong') get().withdraw(command.endpointId)
       devices.reportFailure(command.endpointId, failureReason)
     },
   })
 
-  function close(id: string) {
+  function close(id: string, ending: Ending = 'withdrawn') {
+    callers.get(id)?.tell(ending)
+    callers.delete(id)
     outbox.withdraw(id)
     set({ commands: get().commands.filter((open) => open.id !== id) })
     deleteQueuedCommand(app.db, id).catch(catchStorage('dequeue command'))
@@ -72,13 +80,16 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
 
   return {
     commands: [],
-    send(command) {
+    send(command, { quiet } = {}) {
       for (const outdated of unsent(command.endpointId)) {
         if (outdated.command.action === command.action) close(outdated.id)
       }
       const item = { id: app.services.newId(), command, createdAt: Date.now() }
       set({ commands: [...get().commands, { ...item, progress: 'next' }] })
-      outbox.add(item)
+      return new Promise((tell) => {
+        callers.set(item.id, { quiet, tell })
+        outbox.add(item)
+      })
     },
     withdraw: (endpointId) => unsent(endpointId).forEach(({ id }) => close(id)),
   }

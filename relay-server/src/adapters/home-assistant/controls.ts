@@ -1,4 +1,4 @@
-import type { DeviceState, LevelAction, ToggleAction } from '@glancewell/core/contract/home'
+import type { Action, DeviceState, LevelAction, ToggleAction } from '@glancewell/core/contract/home'
 import { domainOf, supports, toPercent, type Entity } from './entity'
 
 export type Setting = ToggleAction | LevelAction | 'source'
@@ -72,6 +72,6 @@ const CONTROLS = new Map<string, Partial<Record<Setting, Control>>>(
 )
 
 export function controlsOf(entity: Entity) {
-  const all = Object.entries(CONTROLS.get(domainOf(entity.entity_id)) ?? {}) as [Setting, Control][]
+  const all = Object.entries(CONTROLS.get(domainOf(entity.entity_id)) ?? {}) as [Action, Control][]
   return new Map(all.filter(([, control]) => control.offered?.(entity) ?? true))
 }

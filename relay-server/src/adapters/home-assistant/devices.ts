@@ -1,12 +1,12 @@
-import type { Command, Device, DeviceKind, DeviceState } from '@glancewell/core/contract/home'
+import type { Device, DeviceCommand, DeviceKind, DeviceState } from '@glancewell/core/contract/home'
 import { AssistantError } from '../types'
-import { controlsOf, type Setting } from './controls'
+import { controlsOf } from './controls'
 import { domainOf, isAvailable, membersOf, nameOf, serviceCall, type Entity } from './entity'
 import { confirm, type Home, type HomeView } from './home'
 import { meaningsIn } from './names'
 import type { Entry } from './registry'
 
-export type Change = Pick<Extract<Command, { action: Setting }>, 'action' | 'value'>
+export type Change = Pick<DeviceCommand, 'action' | 'value'>
 
 const RISKY_DOMAINS = ['lock', 'alarm_control_panel', 'siren', 'valve', 'cover']
 const BED_PARTS = ['bed', 'back', 'head', 'legs', 'feet'] as const
@@ -61,6 +61,8 @@ export async function changeDevice(home: Home, entityId: string, change: Change,
 
 export function hasTakenEffect(home: HomeView, before: Device, { action, value }: Change) {
   const state = findDevice(home, before.endpointId)?.state
+  if (action === 'key' || action === 'channel' || action === 'search' || action === 'run')
+    return true
   // Many TVs leave the network as they turn off.
   const mayVanish = before.kind === 'tv' && action === 'power'
   if (!state || !(state.available || mayVanish)) return false
