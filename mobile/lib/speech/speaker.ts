@@ -8,6 +8,8 @@ export type Speech = Pick<SpeechRequest, 'language' | 'rate' | 'pitch' | 'volume
   pronounce?(text: string): string
   /** Tried in order. Undefined leaves the choice to the engine. */
   voiceIds: (string | undefined)[]
+  /** The first voice may have to be loaded, so it gets longer to start. */
+  cold?: boolean
   onStart?(voiceId: string | undefined): void
   /** Runs as each segment has been said to its end. */
   onAdvance?(queue: SpeechQueue): void
@@ -15,6 +17,7 @@ export type Speech = Pick<SpeechRequest, 'language' | 'rate' | 'pitch' | 'volume
 }
 
 const START_WITHIN_MS = 2000
+const COLD_START_WITHIN_MS = 5000
 /** Far slower than any voice, so that it catches only an engine that never reports the end. */
 const SLOWEST_MS_PER_CHARACTER = 400
 
@@ -72,7 +75,9 @@ export function createSpeaker(
       speech.onStart?.(voiceIds[0])
     })
 
-    watchdog.start(() => fail({ code: 'never_started' }), START_WITHIN_MS)
+    const limit =
+      speech.cold && voiceIds === speech.voiceIds ? COLD_START_WITHIN_MS : START_WITHIN_MS
+    watchdog.start(() => fail({ code: 'never_started' }), limit)
     const { language, rate, pitch, volume } = speech
     const request = { language, rate, pitch, volume, voiceId: voiceIds[0] }
     try {

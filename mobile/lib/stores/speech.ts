@@ -11,7 +11,7 @@ export type Unspoken = { text: string; reason: 'noVoice' | 'engineFailed' }
 
 type SpeechState = {
   speaking: boolean
-  /** What was last begun, and how far it has got. `sayQueue` goes on from there. */
+  /** The last of the communicator's own words, and how far they have got. `sayQueue` goes on from there. */
   queue: SpeechQueue | null
   /** Words that no voice would say. They are shown in large type instead. */
   unspoken: Unspoken | null
@@ -19,8 +19,12 @@ type SpeechState = {
   say(text: string): void
   /** The same, a segment at a time. Each is recorded as it is reached. */
   sayQueue(queue: SpeechQueue): void
-  /** A reply or a preview. It waits for the communicator's own words to end. */
+  /** A preview or a status. It waits for the communicator's own words, and replaces anything else. */
   announce(text: string): void
+  /** An answer from the assistant. It waits its turn, and cuts nothing off. */
+  reply(text: string): void
+  /** Ends the answer that is being said, and drops those that wait. */
+  silenceReplies(): void
   /** A quiet scan cue. It is dropped while anything else is being said. */
   cue(text: string): void
   call(): void
@@ -28,15 +32,20 @@ type SpeechState = {
   dismissUnspoken(): void
 }
 
+type Purpose = 'own' | 'call' | 'reply' | 'announcement'
+
 const CHIME_MS = 700
+/** The system unloads a voice that has not been used for a while, and takes seconds to load it. */
+const STAYS_LOADED_MS = 5 * 60_000
 const CUE_VOLUME = 0.5
 
 export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
   const speaker = createSpeaker(app.services.speech, app.createTimer(), app.log.catching('speak'))
   const voices = voiceStore(app)
   const words = wordStore(app)
-  let ownWords = false
-  let waiting: string | undefined
+  let current: { purpose: Purpose; text: string; started: boolean } | undefined
+  let waiting: { purpose: Purpose; text: string }[] = []
+  let lastTried: { voiceId: string | undefined; at: number } | undefined
   const chiming = app.createTimer()
   let reportedVoiceId: string | undefined
 
@@ -58,43 +67,67 @@ export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
       .show({ text: app.i18n.t('speak:voiceGone') })
   }
 
-  /** `onHandedOver` runs once a segment, when its speech starts or is known never to. */
-  function sound(first: SpeechQueue, own: boolean, onHandedOver?: (text: string) => void) {
-    get().stop()
-    ownWords = own
-    let queue = first
-    let handedOver = -1
-    const handOver = () => {
-      const segment = queue.segments.at(queue.position)
-      if (segment && handedOver < queue.position) onHandedOver?.(segment.text)
-      handedOver = queue.position
-    }
+  function isCold(voiceId: string | undefined) {
+    const before = lastTried
+    lastTried = { voiceId, at: Date.now() }
+    return !before || before.voiceId !== voiceId || lastTried.at - before.at > STAYS_LOADED_MS
+  }
+
+  function sound(first: SpeechQueue, purpose: Purpose) {
+    interrupt()
+    const mine = { purpose, text: textLeftIn(first), started: false }
+    current = mine
     const settings = voiceSettings()
-    set({ speaking: true, queue, unspoken: null })
+    let queue = first
+    let recorded = -1
+
+    /** Once a segment, when its speech starts or is known never to. */
+    function record() {
+      const segment = purpose === 'own' && queue.segments.at(queue.position)
+      if (segment && recorded < queue.position) historyStore(app).getState().record(segment.text)
+      recorded = queue.position
+    }
+
+    set({ speaking: true, unspoken: null, ...(purpose === 'own' && { queue }) })
     speaker.speak({
       ...settings,
       queue,
+      cold: isCold(settings.voiceIds[0]),
       pronounce: words.getState().pronounce,
       volume: 1,
       onStart(voiceId) {
+        mine.started = true
         reportOtherVoice(voiceId)
-        handOver()
+        record()
       },
       onAdvance(next) {
-        handOver()
-        set({ queue: (queue = next) })
+        record()
+        queue = next
+        if (purpose === 'own') set({ queue })
       },
       onEnd(how) {
-        handOver()
-        ownWords = false
+        record()
+        current = undefined
         set({ speaking: false })
-        if (how === 'done' && waiting) sound(queueOf(waiting), false)
+        if (how === 'done') soundNext()
         if (how !== 'failed') return
+        waiting = []
         const reason = settings.voiceIds[0] ? 'engineFailed' : 'noVoice'
         set({ unspoken: { text: textLeftIn(queue), reason } })
         voices.getState().refresh()
       },
     })
+  }
+
+  function soundNext() {
+    const next = current ? undefined : waiting.shift()
+    if (next) sound(queueOf(next.text), next.purpose)
+  }
+
+  function interrupt() {
+    chiming.clear()
+    speaker.stop()
+    current = undefined
   }
 
   app.onStop(speaker.stop)
@@ -104,27 +137,44 @@ export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
     queue: null,
     unspoken: null,
     say: (text) => get().sayQueue(queueOf(text)),
-    sayQueue: (queue) => sound(queue, true, historyStore(app).getState().record),
+    sayQueue(queue) {
+      // Someone who hears nothing presses again, which must not restart the wait for the voice.
+      if (current?.purpose === 'own' && !current.started && current.text === textLeftIn(queue))
+        return
+      waiting = []
+      sound(queue, 'own')
+    },
     announce(text) {
-      if (ownWords) waiting = text
-      else sound(queueOf(text), false)
+      const others = waiting.filter(({ purpose }) => purpose !== 'announcement')
+      waiting = [{ purpose: 'announcement', text }, ...others]
+      if (current?.purpose !== 'own' && current?.purpose !== 'call') interrupt()
+      soundNext()
+    },
+    reply(text) {
+      waiting.push({ purpose: 'reply', text })
+      soundNext()
+    },
+    silenceReplies() {
+      waiting = waiting.filter(({ purpose }) => purpose !== 'reply')
+      if (current?.purpose === 'reply') interrupt()
     },
     cue(text) {
       if (get().speaking) return
       speaker.speak({ ...voiceSettings(), queue: queueOf(text), volume: CUE_VOLUME })
     },
     call() {
+      // A frightened user presses again and again, and the words must still follow the chime.
+      if (current?.purpose === 'call') return
       get().stop()
-      ownWords = true
+      const text = app.i18n.t('callForHelp')
+      current = { purpose: 'call', text, started: false }
       set({ speaking: true })
-      chiming.start(() => sound(queueOf(app.i18n.t('callForHelp')), true), CHIME_MS)
+      chiming.start(() => sound(queueOf(text), 'call'), CHIME_MS)
       app.services.speech.playChime()
     },
     stop() {
-      chiming.clear()
-      waiting = undefined
-      ownWords = false
-      speaker.stop()
+      waiting = []
+      interrupt()
       set({ speaking: false })
     },
     dismissUnspoken: () => set({ unspoken: null }),

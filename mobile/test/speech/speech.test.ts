@@ -25,6 +25,7 @@ const said = () => device.spoken.map(({ text }) => text)
 
 test('a voice that does not start in 2 s gives way to the default, and then to large type', async () => {
   profileStore(app).getState().update({ voiceId: 'chosen' })
+  speech().announce('The voice is loaded')
   const tried = []
   device.services.speech.speak = (_, { voiceId }) => tried.push(voiceId)
   speech().say('Turn me over')
@@ -98,4 +99,49 @@ test('when the voice fails part way, the large type shows what is left', () => {
   device.services.speech.speak = (_, { onError }) => onError()
   device.spoken[0].onDone()
   expect(speech().unspoken.text).toBe('Two. Three.')
+})
+
+test('a cold voice that takes 4 s to start speaks once, in that voice', async () => {
+  const tried = []
+  device.services.speech.speak = (_, { voiceId, onStart }) => {
+    tried.push(voiceId)
+    setTimeout(onStart, 4000)
+  }
+  for (const voiceId of ['default', 'chosen', 'chosen']) {
+    profileStore(app).getState().update({ voiceId })
+    speech().say('Good morning')
+    await vi.advanceTimersByTimeAsync(voiceId === 'default' ? 4500 : 600_000)
+  }
+  expect([tried, speech().unspoken]).toEqual([['default', 'chosen', 'chosen'], null])
+})
+
+test('pressing Speak again and again does not hold back the large type', async () => {
+  device.services.speech.speak = () => {}
+  for (let press = 0; press < 7; press++) {
+    speech().say('Turn me over')
+    await vi.advanceTimersByTimeAsync(1000)
+  }
+  expect(speech().unspoken?.text).toBe('Turn me over')
+})
+
+test('pressing Call again and again lets its words come, and calls anew once they end', async () => {
+  const chime = vi.spyOn(device.services.speech, 'playChime')
+  for (let press = 0; press < 5; press++) {
+    speech().call()
+    await vi.advanceTimersByTimeAsync(300)
+  }
+  expect([said(), chime.mock.calls.length]).toEqual([[CALL], 1])
+  device.spoken[0].onDone()
+  speech().call()
+  expect(chime).toHaveBeenCalledTimes(2)
+})
+
+test("answers are said in turn, and silencing them spares the user's own words", () => {
+  for (const text of ['One', 'Two', 'Three']) speech().reply(text)
+  device.spoken[0].onDone()
+  speech().silenceReplies()
+  expect([said(), speech().speaking]).toEqual([['One', 'Two'], false])
+  speech().say('Mine')
+  speech().silenceReplies()
+  expect(speech().speaking).toBe(true)
 })
