@@ -9,6 +9,7 @@ import { createFakeBilling, FAKE_STORE_KEY } from './billing'
 import { openBrowserDatabase, wipeDatabaseAtNextLoad } from './database'
 import { createFaceStandIn } from './face'
 import { browserFiles } from './files'
+import { browserKeys } from './keys'
 import { browserPhotos } from './photos'
 import { browserSecrets } from './secrets'
 
@@ -30,6 +31,7 @@ export function createBrowser() {
     },
     secrets: browserSecrets,
     face: face.camera,
+    keys: browserKeys,
     files: browserFiles,
     photos: browserPhotos,
     readPicturePack: () => readBrowserAsset(picturePack),

@@ -1,3 +1,5 @@
+// Hermes has no plural rules of its own, and i18next would then count as English does.
+import 'intl-pluralrules'
 import { createInstance } from 'i18next'
 import { de } from '@/locales/de'
 import { en } from '@/locales/en'

@@ -28,6 +28,15 @@ export type SpeechEngine = {
   playChime(): void
 }
 
+/** `key` names its place, as in "Space" or "KeyA". `character` is what it types, or is empty. */
+export type KeyEdge = { key: string; down: boolean; character: string }
+
+/** Switch interfaces and hardware keyboards. A held key may report `down` again and again. */
+export type HardwareKeys = {
+  /** One listener at a time. With `exclusive`, keys neither move the focus nor press anything. */
+  listen(listener: (edge: KeyEdge) => void, options: { exclusive: boolean }): Unsubscribe
+}
+
 export type Secrets = {
   read(name: string): Promise<string | null>
   write(name: string, value: string): Promise<void>
@@ -56,6 +65,7 @@ export type Services = {
   models: Models
   speech: SpeechEngine
   face: FaceCamera
+  keys: HardwareKeys
   billing: Billing
   /** The build's own relay. Empty when the build names none. */
   relayAddress: string

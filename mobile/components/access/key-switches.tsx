@@ -1,10 +1,10 @@
-import { useKeyEventListener } from 'expo-key-event'
+import { useEffect } from 'react'
 import { accessStore } from '@/lib/stores/access'
 import { deviceStateStore } from '@/lib/stores/device-state'
-import { useActions, useAppStore } from '@/lib/use-app'
+import { useActions, useApp, useAppStore } from '@/lib/use-app'
 
-/** There must be only one: the library stops all listening when any of its hooks unmounts. */
 export function KeySwitches() {
+  const { services } = useApp()
   const { send } = useActions(accessStore)
   const foreground = useAppStore(deviceStateStore, (device) => device.foreground)
   const wanted = useAppStore(
@@ -12,10 +12,11 @@ export function KeySwitches() {
     ({ mode, keys }) => keys === 'captured' || (keys === 'switches' && mode === 'switch')
   )
 
-  // The library's hidden view takes focus only as it starts, so it starts afresh after each loss.
-  useKeyEventListener(
-    ({ key, eventType }) => send({ type: 'key', key, down: eventType === 'press' }),
-    { listenOnMount: wanted && foreground, listenToRelease: true, preventReload: true }
-  )
+  useEffect(() => {
+    if (!wanted || !foreground) return
+    return services.keys.listen(({ key, down }) => send({ type: 'key', key, down }), {
+      exclusive: true,
+    })
+  }, [services, wanted, foreground, send])
   return null
 }

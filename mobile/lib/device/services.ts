@@ -5,6 +5,7 @@ import { readDeviceAsset } from './assets'
 import { createStoreBilling } from './billing'
 import { createFaceCamera } from './face'
 import { deviceFiles, deviceTextFile } from './files'
+import { deviceKeys } from './keys'
 import { models } from './models'
 import { devicePhotos } from './photos'
 import { createSpeechEngine } from './speech'
@@ -17,6 +18,7 @@ export function createDeviceServices(): Services {
     errorLogFile: deviceTextFile('error-log.json'),
     secrets: secureSecrets,
     face: createFaceCamera(),
+    keys: deviceKeys,
     files: deviceFiles,
     photos: devicePhotos,
     readPicturePack: () => readDeviceAsset(picturePack),

@@ -12,8 +12,6 @@ import { AppContext } from '@/lib/use-app'
 import { createFakeBilling } from '../../../dev/stand-ins/billing'
 import { createTestDevice } from '../support/test-app'
 
-jest.mock('expo-key-event', () => ({ useKeyEventListener() {} }))
-
 const APP = join(__dirname, '../../app')
 const [TILE] = starterSet('en').tiles
 

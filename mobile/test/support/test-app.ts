@@ -60,6 +60,7 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
       onFrame: createEmitter<never>().on,
       onEvent: createEmitter<never>().on,
     },
+    keys: { listen: createEmitter<never>().on },
     billing: {
       getProducts: async () => [],
       purchase: async () => 'cancelled',
