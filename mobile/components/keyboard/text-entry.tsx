@@ -3,7 +3,7 @@ import Eraser from 'lucide-react-native/icons/eraser'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import X from 'lucide-react-native/icons/x'
-import { useReducer, useState } from 'react'
+import { useEffect, useEffectEvent, useReducer, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
@@ -29,6 +29,8 @@ type TextEntryProps = {
   title: string
   value: string
   kind?: TextKind
+  /** Hears each edit, for a draft that must outlive a restart. */
+  onChange?(text: string): void
   /** Gets the text as it stands, so that nothing typed is lost. */
   onClose(text: string): void
   /** The main action, in place of Done. */
@@ -36,12 +38,15 @@ type TextEntryProps = {
 }
 
 /** Our own keyboard, as a full dialog. */
-export function TextEntry({ title, value, kind = 'words', onClose, submit }: TextEntryProps) {
+export function TextEntry(props: TextEntryProps) {
+  const { title, value, kind = 'words', onChange, onClose, submit } = props
   const { t } = useTranslation()
   const { short } = useLook()
   const layout = useAppStore(profileStore, ({ profile }) => letterLayoutFor(profile))
   const [message, edit] = useReducer(editMessage, value, messageOf)
   const [onSystemKeyboard, setOnSystemKeyboard] = useState(false)
+  const report = useEffectEvent((text: string) => text !== value && onChange?.(text))
+  useEffect(() => void report(message.text), [message.text])
   const close = () => onClose(message.text)
   const ending = submit ?? { label: t('done'), icon: Check, onSelect: onClose }
   const main = { ...ending, onSelect: () => ending.onSelect(message.text) }

@@ -67,6 +67,7 @@ export function SupportScreen() {
         <TextEntry
           title={t('entry')}
           value={draft}
+          onChange={setDraft}
           onClose={stopWriting}
           submit={{ label: t('common:send'), icon: Send, onSelect: sendText }}
         />

@@ -8,6 +8,7 @@ import {
   snapshotSchema,
 } from '@/lib/message/message'
 import { defineStore } from '@/lib/runtime/app'
+import { createAutosave } from '@/lib/runtime/autosave'
 import { noticeStore } from './notices'
 import { speechStore } from './speech'
 
@@ -22,31 +23,10 @@ const draft = deviceValue('draft', snapshotSchema)
 
 export const messageStore = defineStore<MessageState>((app) => (set, get) => {
   const notices = noticeStore(app).getState()
-  let saving = false
-  let failing = false
-
-  const write = ({ past, ...snapshot }: Message) => draft.write(app.db, snapshot)
-
-  /** One write at a time, always of the newest text. A run of failures is reported once. */
-  async function saveDraft() {
-    if (saving) return
-    saving = true
-    const { message } = get()
-    try {
-      await write(message)
-      failing = false
-    } catch (cause) {
-      if (!failing) notices.storageFailed('save draft', cause)
-      failing = true
-    }
-    saving = false
-    if (get().message !== message) void saveDraft()
-  }
-
-  // The last write may have failed, or be of older text, and no other could follow it.
-  app.onStop(
-    () => (saving || failing) && write(get().message).catch(app.log.catching('save draft'))
-  )
+  const saveDraft = createAutosave(app, 'save draft', () => {
+    const { past, ...snapshot } = get().message
+    return draft.write(app.db, snapshot)
+  })
 
   return {
     message: messageOf(''),

@@ -13,6 +13,7 @@ import { formatReport } from '@/lib/runtime/error-log'
 import { fetchNextPage, sendNextMessage } from '@/lib/support/thread'
 import type { Unsubscribe } from '@/lib/utils/emitter'
 import { deviceStateStore } from './device-state'
+import { followDraft } from './drafts'
 import { noticeStore } from './notices'
 import { relayStore } from './relay'
 
@@ -25,7 +26,6 @@ type SupportState = {
   messages: ChatMessage[] | null
   hasEarlier: boolean
   unread: number
-  /** Kept here so that leaving the chat loses nothing that was typed. */
   draft: string
   setDraft(draft: string): void
   /** Whether the error log follows the next message. It is switched off again once that is queued. */
@@ -45,6 +45,7 @@ export const supportStore = defineStore<SupportState>((app) => (set, get) => {
   const { db } = app
   const device = deviceStateStore(app)
   const { show, storageFailed, catchStorage } = noticeStore(app).getState()
+  const kept = followDraft(app, 'support', (draft) => set({ draft }))
   const inTurn = pLimit(1)
   const nextSync = app.createTimer()
   /** How many messages the open chat shows. Zero while it is closed. */
@@ -102,8 +103,8 @@ export const supportStore = defineStore<SupportState>((app) => (set, get) => {
     messages: null,
     hasEarlier: false,
     unread: 0,
-    draft: '',
-    setDraft: (draft) => set({ draft }),
+    draft: kept.text,
+    setDraft: kept.keep,
     attachLog: false,
     setAttachLog: (attachLog) => set({ attachLog }),
     async send() {
@@ -114,12 +115,14 @@ export const supportStore = defineStore<SupportState>((app) => (set, get) => {
         const text = app.i18n.t('support:tooLong', { limit: MAX_SUPPORT_MESSAGE_LENGTH })
         return show({ text, tone: 'error' })
       }
-      set({ draft: '', attachLog: false })
+      kept.keep('')
+      set({ attachLog: false })
       const report = attachLog ? [formatReport(app.services.about, app.log.entries.getState())] : []
       await appendChatMessages(db, [body, ...report].map(queuedMessage)).then(
         reloadAndSync,
         (cause) => {
-          set({ draft, attachLog })
+          kept.keep(draft)
+          set({ attachLog })
           storageFailed('queue support message', cause)
         }
       )
