@@ -6,8 +6,10 @@ import { accessStore } from '@/lib/stores/access'
 import { linkStore } from '@/lib/stores/link'
 import { lockStore } from '@/lib/stores/lock'
 import { messageStore } from '@/lib/stores/message'
+import { noticeStore } from '@/lib/stores/notices'
 import { predictionStore } from '@/lib/stores/prediction'
 import { profileStore } from '@/lib/stores/profile'
+import { speechStore } from '@/lib/stores/speech'
 import { useApp } from '@/lib/use-app'
 import type { Browser } from '../stand-ins/browser'
 import { setSystemTextScale } from '../stand-ins/text-size'
@@ -61,6 +63,8 @@ function handlesOf(app: App, browser: Browser) {
     lock: () => lockStore(app).getState(),
     profile: () => profileStore(app).getState(),
     message: () => messageStore(app).getState(),
+    notices: () => noticeStore(app).getState(),
+    speech: () => speechStore(app).getState(),
     prediction: () => predictionStore(app).getState(),
     link: () => linkStore(app).getState(),
   }

@@ -77,7 +77,7 @@ function findMisfits() {
       control: element.matches(CONTROLS),
       name: JSON.stringify((element.ariaLabel ?? element.textContent).slice(0, 40)),
       box: element.getBoundingClientRect(),
-      floats: element.closest('[data-testid=notice], [data-testid=floating]'),
+      floats: element.closest('[data-testid=floating]'),
     }))
   const within = (inner, outer) =>
     inner.left > outer.left - 2 &&

@@ -132,15 +132,8 @@ function selectEach({ method, controls }) {
     },
   }[method]
 
-  // For its five seconds, a notice hides what lies under it from the pointer.
-  const underNotice = ({ x, y, name }) => {
-    const top = document.elementFromPoint(x, y)
-    return top?.closest('[data-testid=notice]') && top.closest('button')?.ariaLabel !== name
-  }
-
   try {
     return controls
-      .filter((control) => method !== 'dwell' || !underNotice(control))
       .filter((control) => {
         selected = undefined
         wait(600)

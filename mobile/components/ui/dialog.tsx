@@ -1,5 +1,6 @@
 import { Portal } from '@rn-primitives/portal'
 import {
+  createContext,
   type ReactNode,
   useContext,
   useEffect,
@@ -11,8 +12,8 @@ import { BackHandler, Platform, View } from 'react-native'
 import { LayerContext } from '@/components/access/scan-group'
 import { accessStore } from '@/lib/stores/access'
 import { useActions, useAppStore } from '@/lib/use-app'
-import { Card } from './card'
-import { Page } from './page'
+import { cn } from '@/lib/utils/cn'
+import { PAGE_FRAME, PageHeader } from './page'
 import { Row } from './row'
 import { Text } from './text'
 
@@ -30,10 +31,18 @@ export type DialogProps = {
   children?: ReactNode
 }
 
+const BACKDROP = 'items-center justify-center bg-black/50 px-3 pt-target'
+const CARD =
+  'w-full max-w-lg gap-3 rounded-2xl border border-edge bg-page p-4 tablet:max-w-2xl tablet:p-6'
+
+/** True for what is on another page of a screen in reach. A dialog that it opened stays open. */
+export const OnAnotherPageContext = createContext(false)
+
 /** Open while mounted. Only the top dialog, the notice and the header's keys are then in reach. */
 export function Dialog(props: DialogProps) {
   const id = useId()
-  if (useContext(LayerContext) === null) return null
+  const onAnotherPage = useContext(OnAnotherPageContext)
+  if (useContext(LayerContext) === null && !onAnotherPage) return null
   return (
     <Portal name={id}>
       <DialogInPlace {...props} />
@@ -58,14 +67,6 @@ export function DialogInPlace({
   useLayoutEffect(() => openDialog(id), [openDialog, id])
   useBackButton(onClose)
 
-  const content = (
-    <LayerContext value={id}>
-      {text ? <Text tone="muted">{text}</Text> : null}
-      {children}
-      {actions && <Row className={full ? '' : 'mt-1 h-14 tablet:h-20'}>{actions}</Row>}
-    </LayerContext>
-  )
-
   return (
     <View
       role="dialog"
@@ -73,20 +74,23 @@ export function DialogInPlace({
       {...outOfReach(buried)}
       className="absolute inset-0"
       style={{ zIndex: dialogs.indexOf(id) + 1 }}>
-      {full ? (
-        <Page title={title} headline={headline}>
-          {content}
-        </Page>
-      ) : (
-        <View className="flex-1 items-center justify-center bg-black/50 px-3 pt-target">
-          <Card className="w-full max-w-lg gap-3 rounded-2xl border-edge bg-page p-4 tablet:max-w-2xl tablet:p-6">
+      {/* One tree for both forms: a turn of the phone changes `full`, and must not reset a field. */}
+      <View className={cn('flex-1', !full && BACKDROP)}>
+        <View className={full ? PAGE_FRAME : CARD}>
+          {full ? (
+            <PageHeader title={title} headline={headline} />
+          ) : (
             <Text role="heading" variant="title">
               {title}
             </Text>
-            {content}
-          </Card>
+          )}
+          <LayerContext value={id}>
+            {text ? <Text tone="muted">{text}</Text> : null}
+            {children}
+            {actions && <Row className={full ? '' : 'mt-1 h-14 tablet:h-20'}>{actions}</Row>}
+          </LayerContext>
         </View>
-      )}
+      </View>
     </View>
   )
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
+import { noticeStore } from '@/lib/stores/notices'
 import { speechStore } from '@/lib/stores/speech'
 import { useAppStore } from '@/lib/use-app'
 import { FitText } from './fit-text'
@@ -12,27 +13,56 @@ export type PageProps = {
   children: ReactNode
 }
 
+export const PAGE_FRAME = 'flex-1 gap-gutter bg-page px-2 py-gutter tablet:px-3'
+
 /** The frame of a screen or a full dialog: a title beside the header's keys, then the content. */
-export function Page({ title, headline, children }: PageProps) {
+export function Page({ children, ...header }: PageProps) {
   return (
-    <View className="flex-1 gap-gutter bg-page px-2 py-gutter tablet:px-3">
-      <View className="h-target flex-row gap-gutter">
-        {headline ?? (
-          <FitText role="heading" variant="title" fill lines={2} className="ml-1">
-            {title}
-          </FitText>
-        )}
-        <HeaderKeySpace />
-      </View>
+    <View className={PAGE_FRAME}>
+      <PageHeader {...header} />
       {children}
     </View>
   )
 }
 
+/** It makes room for a notice, so that one covers nothing and moves no key. */
+export function PageHeader({ title, headline }: Omit<PageProps, 'children'>) {
+  const noticeShows = useAppStore(noticeStore, ({ notice }) => notice !== null)
+  const noticeSpan = useNoticeSpan()
+  return (
+    <View className="h-target flex-row gap-gutter">
+      <View
+        className="flex-1 flex-row gap-gutter"
+        style={{ opacity: noticeShows && !noticeSpan ? 0 : 1 }}>
+        {headline ?? (
+          <FitText role="heading" variant="title" fill lines={2} className="ml-1">
+            {title}
+          </FitText>
+        )}
+      </View>
+      {noticeShows && noticeSpan ? <View style={{ width: noticeSpan }} /> : <HeaderKeySpace />}
+    </View>
+  )
+}
+
+/**
+ * The width of a notice and the header's keys together. On an upright screen they need the whole
+ * header, and there is none.
+ */
+export function useNoticeSpan() {
+  const { width, height } = useWindowDimensions()
+  const { tablet } = useLook()
+  return width > height ? Math.round(width * (tablet ? 0.72 : 0.6)) : undefined
+}
+
 export function HeaderKeySpace() {
+  return <View style={{ width: useHeaderKeySpace() }} />
+}
+
+export function useHeaderKeySpace() {
   const { width, speaking } = useHeaderKeys()
   const { gutter } = useLook()
-  return <View style={{ width: (speaking ? 3 : 2) * (width + gutter) - gutter }} />
+  return (speaking ? 3 : 2) * (width + gutter) - gutter
 }
 
 /** The width of each key in the header, and whether Stop is among them. */

@@ -1,8 +1,16 @@
-import { Children, isValidElement, type ReactNode, useLayoutEffect, useState } from 'react'
+import {
+  Children,
+  isValidElement,
+  type ReactNode,
+  useContext,
+  useLayoutEffect,
+  useState,
+} from 'react'
 import { View } from 'react-native'
-import { InReach } from '@/components/access/scan-group'
+import { InReach, LayerContext } from '@/components/access/scan-group'
 import { cn } from '@/lib/utils/cn'
 import { paginate } from '@/lib/utils/paginate'
+import { OnAnotherPageContext } from './dialog'
 import { PageControls } from './page-controls'
 import { useBox } from './use-box'
 import { useLook } from './use-look'
@@ -61,6 +69,7 @@ type ItemProps = {
 /** Items of other pages stay mounted out of sight, since their heights decide the pages. */
 function Item({ id, shown, report, children }: ItemProps) {
   const { gutter } = useLook()
+  const stackInReach = useContext(LayerContext) !== null
   const [box, measured] = useBox()
   const height = box?.height ?? 0
   useLayoutEffect(() => report((known) => ({ ...known, [id]: height })), [report, id, height])
@@ -74,7 +83,9 @@ function Item({ id, shown, report, children }: ItemProps) {
         !shown && 'pointer-events-none invisible absolute inset-x-0 top-0'
       )}
       style={{ marginBottom: height && gutter }}>
-      <InReach when={shown}>{children}</InReach>
+      <OnAnotherPageContext value={stackInReach && !shown}>
+        <InReach when={shown}>{children}</InReach>
+      </OnAnotherPageContext>
     </View>
   )
 }

@@ -1,6 +1,7 @@
 import { defineStore } from '@/lib/runtime/app'
 
 export const NOTICE_MS = 5000
+const READING_MS_A_CHARACTER = 75
 
 export type Notice = { text: string; tone?: 'info' | 'error'; undo?: () => void }
 
@@ -19,7 +20,7 @@ export const noticeStore = defineStore<NoticeState>((app) => (set, get) => {
   return {
     notice: null,
     show(notice) {
-      expiry.start(get().dismiss, NOTICE_MS)
+      expiry.start(get().dismiss, durationOf(notice))
       set({ notice })
     },
     dismiss: () => set({ notice: null }),
@@ -30,3 +31,8 @@ export const noticeStore = defineStore<NoticeState>((app) => (set, get) => {
     catchStorage: (operation) => (cause) => void get().storageFailed(operation, cause),
   }
 })
+
+/** A long notice stays long enough to be read. Undo always has the same time. */
+export function durationOf({ text, undo }: Notice) {
+  return undo ? NOTICE_MS : Math.max(NOTICE_MS, text.length * READING_MS_A_CHARACTER)
+}

@@ -47,6 +47,19 @@ export function fittingSize(text: string, box: TextBox, largest: number, least: 
   return Math.max(least, size || largest)
 }
 
+/** The text cut between words into parts that each fit the box at this size. */
+export function partsThatFit(text: string, box: TextBox, size: number) {
+  const parts: string[] = []
+  for (const word of text.split(' ')) {
+    const longer = `${parts.at(-1)} ${word}`
+    const fits =
+      parts.length > 0 && wrapLines(longer, box.width / size).length <= linesIn(box, size)
+    if (fits) parts[parts.length - 1] = longer
+    else parts.push(word)
+  }
+  return parts
+}
+
 export function linesIn({ height = Infinity, lines = Infinity }: TextBox, size: number) {
   return Math.min(lines, Math.floor(height / (size * LINE_HEIGHT)))
 }
