@@ -118,6 +118,8 @@ export const deviceStateSchema = z.object({
   head: percent.optional(),
   feet: percent.optional(),
   moving: z.boolean().optional(),
+  /** The ends of a bed that cannot move until the household adds our script to its home. */
+  needsScript: z.array(z.enum(['head', 'feet'])).optional(),
 })
 export type DeviceState = z.infer<typeof deviceStateSchema>
 

@@ -24,6 +24,7 @@ export const entitySchema = z.object({
     source: text,
     source_list: texts,
     current_position: number,
+    assumed_state: flag,
     min: number,
     max: number,
     step: number,

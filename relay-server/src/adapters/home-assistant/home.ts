@@ -7,7 +7,17 @@ import { loadRegistry, REGISTRY_EVENTS, type Registry } from './registry'
 import { openSocket, type Socket } from './socket'
 
 const PING_LIMIT_MS = 2000
-const DOMAINS = ['light', 'fan', 'media_player', 'switch', 'cover', 'number', 'button', 'weather']
+const DOMAINS = [
+  'light',
+  'fan',
+  'media_player',
+  'switch',
+  'cover',
+  'number',
+  'button',
+  'script',
+  'weather',
+]
 
 const statesSchema = z.array(z.looseObject({ entity_id: z.string() }))
 const changeSchema = z.object({ entity_id: z.string(), new_state: z.unknown() })
