@@ -2,7 +2,7 @@ import { hash } from 'node:crypto'
 import { readFile, stat } from 'node:fs/promises'
 import { basename } from 'node:path'
 import { createI18n } from '@/lib/i18n'
-import type { PageSet } from '@/lib/symbols/tile'
+import { type PageSet, wordsOf } from '@/lib/symbols/tile'
 import { readBytes } from '@/lib/transfer/archive/contents'
 import { BACKUP_MANIFEST, type PickedFile } from '@/lib/transfer/archive/files'
 import { createJob } from '@/lib/transfer/archive/job'
@@ -41,9 +41,9 @@ async function inspect(picked: PickedFile) {
   if (isArchive(bytes) || opensAsJson || /\.(ob[fz]|json|zip)$/i.test(file.name)) {
     return { ...summarise(await readBoards(file, 'en', job)), words: [] }
   }
-  return { pages: 0, tiles: [], words: await readWordListFile(file) }
+  return { pages: 0, tiles: [], says: [], words: await readWordListFile(file) }
 }
 
 function summarise({ pages, tiles }: PageSet) {
-  return { pages: pages.length, tiles: tiles.map((tile) => tile.label) }
+  return { pages: pages.length, tiles: tiles.map((tile) => tile.label), says: tiles.map(wordsOf) }
 }

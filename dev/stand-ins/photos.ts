@@ -4,12 +4,11 @@ import { PHOTO_FOLDER, photoContentType } from '@/lib/symbols/picture'
 
 /** The real picker and scaler, with the browser's private file system as the app's storage. */
 export const browserPhotos: Photos = {
-  async pick(source) {
-    const picked = await pickPhoto(source)
-    if (typeof picked === 'string') return picked
-    const bytes = new Uint8Array(await (await fetch(picked.scaled)).arrayBuffer())
-    return { bytes, extension: picked.extension }
-  },
+  pick: (source) =>
+    pickPhoto(source, {
+      read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+      discard: (uri) => URL.revokeObjectURL(uri),
+    }),
   read,
   async write(path, bytes) {
     const handle = await (await folder()).getFileHandle(nameOf(path), { create: true })

@@ -3,6 +3,7 @@ import { messageStore } from '@/lib/stores/message'
 import { speechStore } from '@/lib/stores/speech'
 import { symbolStore } from '@/lib/stores/symbols'
 import { illustrate } from '@/lib/symbols/illustrate'
+import { rootOfImport } from '@/lib/symbols/imported-ids'
 import { TOPICS_PAGE_ID } from '@/lib/symbols/starter/ids'
 import type { Tile, TileAction } from '@/lib/symbols/tile'
 import { useActions, useApp, useAppStore, useSetting } from '@/lib/use-app'
@@ -11,7 +12,7 @@ export function useSymbolGrid() {
   const app = useApp()
   const vocabulary = useAppStore(symbolStore, (symbols) => symbols.vocabulary)
   const { edit, speak } = useActions(messageStore)
-  const { announce } = useActions(speechStore)
+  const { announce, say } = useActions(speechStore)
   const [sayEachSymbol] = useSetting('sayEachSymbol')
   const [{ trail, turns }, setPlace] = useState({ trail: [] as string[], turns: 0 })
 
@@ -37,13 +38,17 @@ export function useSymbolGrid() {
 
   const actions: Record<TileAction, (tile: Tile) => void> = {
     spell: ({ spokenText }) => edit({ type: 'type', text: spokenText }),
+    say: ({ spokenText, label }) => say(spokenText || label),
     backspace() {
       if (messageStore(app).getState().message.text.endsWith(' ')) deleteLast()
       else edit({ type: 'backspace' })
     },
     clear: () => edit({ type: 'clear' }),
     speak: () => speak(),
-    home: () => follow([]),
+    home({ pageId }) {
+      const root = rootOfImport(pageId)
+      open(root && grids.has(root) ? root : startId)
+    },
   }
 
   return {

@@ -4,14 +4,13 @@ import { PHOTO_FOLDER } from '@/lib/symbols/picture'
 import { pickPhoto } from './pick-photo'
 
 export const devicePhotos: Photos = {
-  async pick(source) {
-    const picked = await pickPhoto(source)
-    if (typeof picked === 'string') return picked
-    const bytes = await new File(picked.scaled).bytes()
-    const copies = [picked.original, picked.scaled].filter((uri) => uri.startsWith(Paths.cache.uri))
-    for (const uri of copies) new File(uri).delete()
-    return { bytes, extension: picked.extension }
-  },
+  pick: (source) =>
+    pickPhoto(source, {
+      read: (uri) => new File(uri).bytes(),
+      discard(uri) {
+        if (uri.startsWith(Paths.cache.uri)) new File(uri).delete()
+      },
+    }),
   read: async (path) => stored(path)?.bytes() ?? null,
   async write(path, bytes) {
     const file = new File(Paths.document, path)

@@ -10,6 +10,7 @@ import {
 } from '@/lib/symbols/edits'
 import type { PhotoSource } from '@/lib/symbols/photos'
 import { photoPath, photoPathOf, type Picture } from '@/lib/symbols/picture'
+import { PICTURE_LIMITS } from '@/lib/symbols/picture-size'
 import { type Page, photosUsedBy, shorten, type Tile } from '@/lib/symbols/tile'
 import { allTiles, freePositions } from '@/lib/symbols/vocabulary'
 import { NOTICE_MS, noticeStore } from './notices'
@@ -81,8 +82,8 @@ export const tileEditorStore = defineStore<TileEditorState>((app) => () => {
     return saved
   }
 
-  function refusePhoto(reason: 'denied' | 'failed') {
-    show({ text: app.i18n.t(`symbols:picture.${reason}`), tone: 'error' })
+  function refusePhoto(reason: 'denied' | 'tooLarge' | 'failed') {
+    show({ text: app.i18n.t(`symbols:picture.${reason}`, PICTURE_LIMITS), tone: 'error' })
     return false
   }
 
@@ -109,7 +110,7 @@ export const tileEditorStore = defineStore<TileEditorState>((app) => () => {
       try {
         const picked = await photos.pick(source)
         if (picked === 'cancelled') return false
-        if (picked === 'denied') return refusePhoto(picked)
+        if (typeof picked === 'string') return refusePhoto(picked)
         const path = photoPath(newId(), picked.extension)
         await photos.write(path, picked.bytes)
         const saved = await setPicture(tile, `photo:${path}`)

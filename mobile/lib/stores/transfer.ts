@@ -8,7 +8,7 @@ import { readBackup } from '@/lib/transfer/backup/read-backup'
 import { backupFile, boardsFile } from '@/lib/transfer/exports'
 import type { Found } from '@/lib/transfer/found'
 import { storeBackup, storeWithPhotos, storeWordList } from '@/lib/transfer/imports'
-import { linkStrays } from '@/lib/transfer/open-board/link-strays'
+import { chooseCover } from '@/lib/transfer/open-board/cover'
 import { type BoardSet, readBoards } from '@/lib/transfer/open-board/read-boards'
 import { writeBoards } from '@/lib/transfer/open-board/write-boards'
 import { readWordList, readWordListFile } from '@/lib/transfer/word-list'
@@ -105,10 +105,15 @@ export const transferStore = defineStore<TransferState>((app) => (set, get) => {
     ])
   }
 
-  function addBoards(boards: BoardSet, job: Job) {
-    const added = { pages: boards.pages, tiles: [...boards.tiles, ...linkStrays(boards)] }
+  async function addBoards(boards: BoardSet, job: Job) {
+    const added = { pages: boards.pages, tiles: [...boards.tiles, ...boards.links] }
+    const { openSearch } = pictureStore(app).getState()
+    const search = await openSearch(settings().profile.language).catch(
+      app.log.catching('open pictures')
+    )
+    const cover = chooseCover(boards, symbols().vocabulary, search?.named)
     return storeWithPhotos(storage, boards.photos, job, async () => {
-      if (!(await symbols().addPages(added))) throw new Refusal('deviceFailed')
+      if (!(await symbols().addPages(added, cover))) throw new Refusal('deviceFailed')
     })
   }
 

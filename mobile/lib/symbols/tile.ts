@@ -17,8 +17,11 @@ export const WORD_CLASSES = [
 
 export type WordClass = (typeof WORD_CLASSES)[number]
 
-/** What an imported board's key may do in place of adding words. `spell` types its spoken text. */
-export const TILE_ACTIONS = ['spell', 'backspace', 'clear', 'speak', 'home'] as const
+/**
+ * What an imported board's key may do in place of adding words. `spell` types its spoken text, `say`
+ * speaks that text at once, and `speak` speaks the message.
+ */
+export const TILE_ACTIONS = ['spell', 'say', 'backspace', 'clear', 'speak', 'home'] as const
 
 export type TileAction = (typeof TILE_ACTIONS)[number]
 
@@ -65,6 +68,11 @@ export type PageSet = { pages: Page[]; tiles: Tile[] }
 export function shorten(label: string) {
   if (label.length <= SYMBOL_LIMITS.label) return label
   return `${label.slice(0, SYMBOL_LIMITS.label - 1).replace(/[\ud800-\udbff]$/, '')}…`
+}
+
+/** What selecting the tile adds or speaks. */
+export function wordsOf({ action, spokenText }: Tile) {
+  return action === null || action === 'spell' || action === 'say' ? spokenText : ''
 }
 
 export function photosUsedBy(tiles: Tile[]) {

@@ -18,19 +18,45 @@ export function decodeText(bytes: Uint8Array) {
 }
 
 export function decodeJson(bytes: Uint8Array, name: string): unknown {
-  let document: unknown
+  const limit = FILE_LIMITS.values
+  if (countJsonValues(bytes) > limit) throw new Refusal('tooManyValues', { name, limit })
   try {
-    document = JSON.parse(decodeText(bytes))
+    return JSON.parse(decodeText(bytes))
   } catch {
     throw new Refusal('notJson', { name })
   }
-  if (nestsDeeper(document, FILE_LIMITS.nesting)) {
-    throw new Refusal('tooDeep', { limit: FILE_LIMITS.nesting })
-  }
-  return document
 }
 
-function nestsDeeper(value: unknown, levels: number): boolean {
-  if (typeof value !== 'object' || value === null) return false
-  return levels === 0 || Object.values(value).some((inner) => nestsDeeper(inner, levels - 1))
+const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = [
+  ...'"\\,[]{}',
+].map((mark) => mark.charCodeAt(0))
+
+/**
+ * Counts from the punctuation alone, and stops once past the limit. Parsing would come too late:
+ * "{}," is three bytes in a file, and twenty times that in memory.
+ */
+export function countJsonValues(bytes: Uint8Array) {
+  let values = 0
+  let depth = 0
+  for (let at = 0; at < bytes.length && values <= FILE_LIMITS.values; at++) {
+    const byte = bytes[at]
+    if (byte === QUOTE) at = endOfString(bytes, at)
+    else if (byte === COMMA) values++
+    else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) depth--
+    else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
+      values++
+      if (++depth > FILE_LIMITS.nesting)
+        throw new Refusal('tooDeep', { limit: FILE_LIMITS.nesting })
+    }
+  }
+  return values
+}
+
+function endOfString(bytes: Uint8Array, start: number) {
+  for (let end = bytes.indexOf(QUOTE, start + 1); end > 0; end = bytes.indexOf(QUOTE, end + 1)) {
+    let backslashes = 0
+    while (bytes[end - backslashes - 1] === BACKSLASH) backslashes++
+    if (backslashes % 2 === 0) return end
+  }
+  return bytes.length
 }

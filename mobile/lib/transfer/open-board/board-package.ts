@@ -1,5 +1,6 @@
+import { countJsonValues } from '@/lib/transfer/archive/contents'
 import { BACKUP_MANIFEST } from '@/lib/transfer/archive/files'
-import type { Job } from '@/lib/transfer/archive/job'
+import { forEachPaced, type Job, stepOf } from '@/lib/transfer/archive/job'
 import { FILE_LIMITS, MEGABYTE } from '@/lib/transfer/archive/limits'
 import { type Archive, isArchive, openArchive, tidyPath } from '@/lib/transfer/archive/read-archive'
 import { Refusal } from '@/lib/transfer/archive/refusal'
@@ -7,14 +8,16 @@ import {
   type Board,
   BOARD_MANIFEST,
   type BoardManifest,
-  decodeBoard,
+  type BoardOutline,
+  checkBoard,
   decodeBoardManifest,
+  decodeOutline,
   NO_MANIFEST,
 } from './format'
 
 export type BoardPackage = {
   /** The root board is first. */
-  boards: (Board & { path: string })[]
+  boards: Board[]
   manifest: BoardManifest
   archive: Archive | null
 }
@@ -25,11 +28,11 @@ export async function openBoardPackage(
   name: string,
   job: Job
 ): Promise<BoardPackage> {
+  const admit = createSizeCheck()
   if (!isArchive(bytes)) {
     const limit = FILE_LIMITS.entryMegabytes
     if (bytes.length > limit * MEGABYTE) throw new Refusal('tooLarge', { limit })
-    const board = { ...decodeBoard(bytes, name), path: name }
-    return { boards: [board], manifest: NO_MANIFEST, archive: null }
+    return { boards: [checkBoard(admit(bytes, name))], manifest: NO_MANIFEST, archive: null }
   }
 
   const archive = openArchive(bytes)
@@ -38,13 +41,34 @@ export async function openBoardPackage(
     ? decodeBoardManifest(archive.read(BOARD_MANIFEST))
     : NO_MANIFEST
   const paths = findBoardPaths(archive, manifest)
-  const decoded = new Map<string, Board>()
-  await archive.unpack(
-    paths,
-    job,
-    (path, board) => void decoded.set(path, decodeBoard(board, path))
-  )
-  return { boards: paths.map((path) => ({ ...decoded.get(path)!, path })), manifest, archive }
+  const outlines = new Map<string, BoardOutline>()
+  await archive.unpack(paths, stepOf(job, 0, 0.5), (path, board) => {
+    outlines.set(path, admit(board, path))
+  })
+  const boards: Board[] = []
+  await forEachPaced(paths, stepOf(job, 0.5, 1), (path) => {
+    boards.push(checkBoard(outlines.get(path)!))
+  })
+  return { boards, manifest, archive }
+}
+
+/** Decodes one board after another, and refuses as soon as they are too much together. */
+function createSizeCheck() {
+  const { values, setValues, tiles } = FILE_LIMITS
+  const total = { values: 0, tiles: 0 }
+  return (bytes: Uint8Array, name: string) => {
+    const held = countJsonValues(bytes)
+    total.values += held
+    if (held > values || total.values > setValues) throw new Refusal('tooManyBoards', FILE_LIMITS)
+
+    const outline = decodeOutline(bytes, name)
+    const cells = outline.grid?.order?.reduce((sum, row) => sum + row.filter(Boolean).length, 0)
+    total.tiles += Math.max(outline.buttons.length, cells ?? 0)
+    if (total.tiles > tiles || outline.images.length > tiles) {
+      throw new Refusal('tooManyBoards', FILE_LIMITS)
+    }
+    return outline
+  }
 }
 
 function findBoardPaths(archive: Archive, manifest: BoardManifest) {

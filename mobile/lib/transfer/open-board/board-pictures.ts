@@ -1,5 +1,6 @@
 import { strFromU8, strToU8 } from 'fflate'
 import { type PhotoExtension, photoPath, type Picture } from '@/lib/symbols/picture'
+import { isTooLargeToShow } from '@/lib/symbols/picture-size'
 import { forEachPaced, type Job, stepOf } from '@/lib/transfer/archive/job'
 import { tidyPath } from '@/lib/transfer/archive/read-archive'
 import type { BoardPackage } from './board-package'
@@ -19,12 +20,16 @@ const SIGNATURE_BYTES = 4096
 export async function loadPictures(images: BoardImage[], source: BoardPackage, job: Job) {
   const photos = new Map<string, Uint8Array>()
   const pictures = new Map<BoardImage, Picture>()
+  const huge = new Set<BoardImage>()
   const packed = new Map<string, BoardImage[]>()
 
   async function keep(bytes: Uint8Array, users: BoardImage[]) {
     const head = strFromU8(bytes.subarray(0, SIGNATURE_BYTES), true)
     const extension = SIGNATURES.find(([, signature]) => signature.test(head))?.[0]
     if (!extension) return
+    if ((extension === 'svg' ? embeddedIn(bytes) : [bytes]).some(isTooLargeToShow)) {
+      return users.forEach((image) => huge.add(image))
+    }
     const path = photoPath((await job.digest(bytes)).slice(0, 32), extension)
     photos.set(path, bytes)
     users.forEach((image) => pictures.set(image, `photo:${path}`))
@@ -41,7 +46,7 @@ export async function loadPictures(images: BoardImage[], source: BoardPackage, j
   await source.archive?.unpack(packed.keys(), stepOf(job, 0.2, 1), (path, bytes) =>
     keep(bytes, packed.get(path) ?? [])
   )
-  return { photos, pictures }
+  return { photos, pictures, huge }
 }
 
 export function isOnTheWeb({ url, data_url, data, path }: BoardImage) {
@@ -53,6 +58,12 @@ function findEntry({ id, path }: BoardImage, { archive, manifest }: BoardPackage
   return [path, lookUp(manifest.paths.images, id ?? '')]
     .map((candidate) => tidyPath(candidate ?? ''))
     .find((candidate) => archive?.paths.has(candidate))
+}
+
+/** A drawing is made at the size of its tile, but a photo inside it is decoded whole. */
+function embeddedIn(drawing: Uint8Array) {
+  const addresses = strFromU8(drawing).match(/data:[^"')]+/g) ?? []
+  return addresses.map(decodeDataUri).filter((bytes) => bytes !== null)
 }
 
 function decodeDataUri(uri: string | null | undefined) {

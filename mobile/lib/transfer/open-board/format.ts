@@ -8,8 +8,13 @@ export const BOARD_MANIFEST = 'manifest.json'
 /** The format asks for strings, but many apps write ids, and labels such as 7, as numbers. */
 const text = z.union([z.string(), z.number().transform(String)]).nullish()
 const count = z.coerce.number().int().nonnegative().catch(0)
-const flag = z.boolean().catch(false)
+const flag = z
+  .union([z.boolean(), z.coerce.string().pipe(z.stringbool())])
+  .default(false)
+  .catch(false)
+const offset = z.number().default(0).catch(0)
 const dictionary = z.record(z.string(), z.unknown()).catch({})
+const list = z.custom<unknown[]>(Array.isArray)
 
 const buttonSchema = z.object({
   id: text,
@@ -18,29 +23,42 @@ const buttonSchema = z.object({
   image_id: text,
   sound_id: text,
   action: text.catch(null),
-  actions: z.array(z.string()).catch([]),
+  actions: list
+    .transform((items) => items.flatMap((item) => textOf(item) ?? []))
+    .default([])
+    .catch([]),
   hidden: flag,
   background_color: text.catch(null),
-  load_board: z.object({ id: text, path: text, url: text, data_url: text }).nullish(),
-  top: z.number().catch(0),
-  left: z.number().catch(0),
+  load_board: z.object({ id: text, name: text, path: text, url: text, data_url: text }).nullish(),
+  top: offset,
+  left: offset,
+  /** The button adds its words as well as opening its board. */
   ext_coughdrop_add_vocalization: flag,
 })
 
 const imageSchema = z.object({ id: text, data: text, path: text, url: text, data_url: text })
 
-const boardSchema = z.object({
+/** A board whose long lists are not yet checked, so that they can be counted first. */
+const outlineSchema = z.object({
   id: text,
   name: text,
   locale: text,
   url: text,
   data_url: text,
-  buttons: listOf(buttonSchema),
-  images: listOf(imageSchema).catch([]),
+  buttons: list,
+  images: list.catch([]),
   grid: z
-    .object({ rows: count, columns: count, order: z.array(z.array(text).nullable()).nullish() })
+    .object({
+      rows: count,
+      columns: count,
+      order: list
+        .transform((rows) => rows.map((row) => (Array.isArray(row) ? row.map(textOf) : [])))
+        .nullish(),
+    })
     .nullish(),
   strings: z.record(z.string(), dictionary).catch({}),
+  /** The rows of one sheet, where the grid holds several. Only a board that we wrote has it. */
+  ext_glancewell_rows: count,
 })
 
 const manifestSchema = z.object({
@@ -48,24 +66,40 @@ const manifestSchema = z.object({
   paths: z.object({ boards: dictionary, images: dictionary }).catch({ boards: {}, images: {} }),
 })
 
-export type Board = z.infer<typeof boardSchema>
 export type BoardButton = z.infer<typeof buttonSchema>
 export type BoardImage = z.infer<typeof imageSchema>
 export type BoardManifest = z.infer<typeof manifestSchema>
+export type BoardOutline = z.infer<typeof outlineSchema> & { path: string }
+export type Board = Omit<BoardOutline, 'buttons' | 'images'> & {
+  buttons: BoardButton[]
+  images: BoardImage[]
+}
 
 export const NO_MANIFEST = manifestSchema.parse({})
 
-export function decodeBoard(bytes: Uint8Array, name: string): Board {
+export function decodeOutline(bytes: Uint8Array, name: string): BoardOutline {
   const document = decodeJson(bytes, name)
   if (Array.isArray(document)) throw new Refusal('listNotBoard', { name })
-  const { format, buttons } = dictionary.parse(document)
+  const { format, buttons }: Record<string, unknown> = Object(document)
   if (typeof format === 'string' && /^open-board-[1-9]/.test(format)) {
     throw new Refusal('boardFormat', { format })
   }
   if (!Array.isArray(buttons)) throw new Refusal('notBoard', { name })
-  const { data, error } = boardSchema.safeParse(document)
-  if (error) throw new Refusal('badBoard', { name, field: error.issues[0].path.join('.') })
-  return data
+  return { ...check(outlineSchema, document, name), path: name }
+}
+
+export function checkBoard({ buttons, images, ...outline }: BoardOutline): Board {
+  return {
+    ...outline,
+    buttons: buttons.flatMap((button, index) =>
+      button === null ? [] : check(buttonSchema, button, outline.path, ['buttons', index])
+    ),
+    images: images.flatMap((image) => imageSchema.safeParse(image).data ?? []),
+  }
+}
+
+export function isOwnExport(board: Board) {
+  return board.ext_glancewell_rows > 0
 }
 
 export function decodeBoardManifest(bytes: Uint8Array) {
@@ -77,6 +111,12 @@ export function lookUp(entries: Record<string, unknown> | undefined, key: string
   return typeof value === 'string' ? value : undefined
 }
 
-function listOf<Item>(item: z.ZodType<Item>) {
-  return z.array(item.nullable()).transform((items) => items.filter((each) => each !== null))
+function check<Part>(schema: z.ZodType<Part>, part: unknown, name: string, at: PropertyKey[] = []) {
+  const { data, error } = schema.safeParse(part)
+  if (!error) return data
+  throw new Refusal('badBoard', { name, field: [...at, ...error.issues[0].path].join('.') })
+}
+
+function textOf(value: unknown) {
+  return typeof value === 'string' || typeof value === 'number' ? String(value) : null
 }

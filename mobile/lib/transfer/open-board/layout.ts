@@ -6,9 +6,12 @@ import type { Board, BoardButton } from './format'
 const MOST_SHEETS = 4
 
 /** Buttons keep their cells. Any that the grid leaves out follow on a further sheet. */
-export function layOut({ grid: stated, buttons }: Board, name: string) {
+export function layOut(
+  { grid: stated, buttons, ext_glancewell_rows: sheetRows }: Board,
+  name: string
+) {
   const grid = buttons.length > MOST_SHEETS * countCells(stated) ? null : stated
-  const order = (grid?.order ?? []).map((row) => row ?? [])
+  const order = grid?.order ?? []
   const widest = order.reduce((most, row) => Math.max(most, usedWidth(row)), grid?.columns ?? 0)
   const square = Math.min(SYMBOL_LIMITS.side, Math.ceil(Math.sqrt(buttons.length)))
   const columns = widest || square || 1
@@ -31,7 +34,7 @@ export function layOut({ grid: stated, buttons }: Board, name: string) {
   if (columns > side || free > position + 1) {
     throw new Refusal('boardTooLarge', { name, columns: side, cells: position + 1 })
   }
-  return { rows: Math.min(rows, side), columns, cells }
+  return { rows: Math.min(sheetRows || rows, side), columns, cells }
 }
 
 function countCells(grid: Board['grid']) {

@@ -1,13 +1,16 @@
 import { linkTo } from '@/lib/symbols/edits'
+import type { Picture } from '@/lib/symbols/picture'
 import type { PageSet, Tile } from '@/lib/symbols/tile'
 import { freePositions } from '@/lib/symbols/vocabulary'
 
-/** A tile on the root page for each board that no visible tile leads to. */
+/** A tile on the root page for each board that no tile leads to. One behind a hidden tile stays so. */
 export function linkStrays({ pages, tiles }: PageSet): Tile[] {
   const [root] = pages
   const leadsTo = new Map(pages.map((page) => [page.id, [] as string[]]))
-  for (const { pageId, opensPageId, hidden } of tiles) {
-    if (opensPageId && !hidden) leadsTo.get(pageId)?.push(opensPageId)
+  const pictures = new Map<string, Picture>()
+  for (const { pageId, opensPageId, picture, spokenText } of tiles) {
+    if (opensPageId) leadsTo.get(pageId)?.push(opensPageId)
+    if (picture && spokenText && !pictures.has(pageId)) pictures.set(pageId, picture)
   }
   const onRoot = tiles.filter((tile) => tile.pageId === root.id)
   const vacancies = freePositions({
@@ -15,11 +18,13 @@ export function linkStrays({ pages, tiles }: PageSet): Tile[] {
     cells: new Map(onRoot.map((tile) => [tile.position, tile])),
   })
 
+  const opened = new Set([...leadsTo.values()].flat())
   const links: Tile[] = []
-  for (const page of pages) {
+  for (const page of [root, ...pages.filter(({ id }) => !opened.has(id)), ...pages]) {
     if (!leadsTo.has(page.id)) continue
     if (page !== root) {
-      links.push(linkTo(page, { pageId: root.id, position: vacancies.next().value }, null))
+      const place = { pageId: root.id, position: vacancies.next().value }
+      links.push(linkTo(page, place, pictures.get(page.id) ?? null))
     }
     const reached = new Set([page.id])
     for (const id of reached) {

@@ -1,3 +1,4 @@
+import { importedPageId } from '@/lib/symbols/imported-ids'
 import {
   type Page,
   pageSchema,
@@ -14,28 +15,41 @@ import { tidyPath } from '@/lib/transfer/archive/read-archive'
 import { Refusal } from '@/lib/transfer/archive/refusal'
 import { type BoardPackage, openBoardPackage } from './board-package'
 import { isOnTheWeb, loadPictures } from './board-pictures'
-import type { BoardButton, BoardImage } from './format'
+import { type BoardButton, type BoardImage, isOwnExport } from './format'
 import { layOut } from './layout'
-import { readButton, translatorFor } from './read-button'
+import { linkStrays } from './link-strays'
+import { createButtonReader, translatorFor } from './read-button'
 
 /** How many tiles lost each kind of thing on the way in. */
-export type LeftOut = Record<'webPictures' | 'pictures' | 'links' | 'actions' | 'sounds', number>
+const NONE_LEFT_OUT = {
+  webPictures: 0,
+  hugePictures: 0,
+  pictures: 0,
+  links: 0,
+  actions: 0,
+  sounds: 0,
+}
 
-export type BoardSet = PageSet & { photos: Map<string, Uint8Array>; leftOut: LeftOut }
+export type BoardSet = PageSet & {
+  /** Tiles that the file lacks, without which some of its pages could not be opened. */
+  links: Tile[]
+  photos: Map<string, Uint8Array>
+  leftOut: typeof NONE_LEFT_OUT
+}
 
 /** Open Board Format as pages and tiles, root page first. The same file gives the same ids. */
 export async function readBoards(file: PickedFile, language: string, job: Job): Promise<BoardSet> {
   const bytes = await readBytes(file, FILE_LIMITS.archiveMegabytes)
   const source = await openBoardPackage(bytes, file.name, stepOf(job, 0, 0.3))
-  const setId = `board-${(await job.digest(bytes)).slice(0, 16)}`
-  const pageIds = source.boards.map((_, index) => `${setId}-${index}`)
+  const digest = await job.digest(bytes)
+  const pageIds = source.boards.map((_, index) => importedPageId(digest, index))
   const findPage = createLinkFinder(source, pageIds)
   const sharedImages = indexImages(source.boards.flatMap((board) => board.images))
 
   const pages: Page[] = []
   const tiles: Tile[] = []
   const wanted = new Map<Tile, BoardImage>()
-  const leftOut: LeftOut = { webPictures: 0, pictures: 0, links: 0, actions: 0, sounds: 0 }
+  const leftOut = { ...NONE_LEFT_OUT }
 
   await forEachPaced(source.boards, stepOf(job, 0.3, 0.4), (board, index) => {
     const pageId = pageIds[index]
@@ -46,13 +60,14 @@ export async function readBoards(file: PickedFile, language: string, job: Job): 
       throw new Refusal('tooManyBoards', FILE_LIMITS)
     }
     const images = indexImages(board.images)
+    const readButton = createButtonReader(board, translate)
     pages.push(pageSchema.parse({ id: pageId, name, rows, columns }))
 
     for (const { button, position } of cells) {
       const { image_id: imageId, load_board: link } = button
       const opensPageId = findPage(link)
-      const { unknownAction, ...fields } = readButton(button, translate, opensPageId !== null)
-      if (!fields.label && !fields.action && !opensPageId && !imageId) continue
+      const { unknownAction, ...fields } = readButton(button, opensPageId !== null)
+      if (!(fields.label || fields.spokenText || fields.action || opensPageId || imageId)) continue
       const id = `${pageId}-${position}`
       const tile = tileSchema.parse({ ...fields, id, pageId, position, opensPageId })
       tiles.push(tile)
@@ -65,12 +80,16 @@ export async function readBoards(file: PickedFile, language: string, job: Job): 
   })
 
   const images = [...new Set(wanted.values())]
-  const { photos, pictures } = await loadPictures(images, source, stepOf(job, 0.4, 1))
+  const { photos, pictures, huge } = await loadPictures(images, source, stepOf(job, 0.4, 1))
   for (const [tile, image] of wanted) {
     tile.picture = pictures.get(image) ?? null
-    if (!tile.picture) leftOut[isOnTheWeb(image) ? 'webPictures' : 'pictures']++
+    if (tile.picture) continue
+    leftOut[huge.has(image) ? 'hugePictures' : isOnTheWeb(image) ? 'webPictures' : 'pictures']++
   }
-  return { pages, tiles, photos, leftOut }
+  // A page of ours that nothing opens was out of the user's sight, and stays so.
+  const hidden = isOwnExport(source.boards[0])
+  const links = linkStrays({ pages, tiles }).map((link) => ({ ...link, hidden }))
+  return { pages, tiles, links, photos, leftOut }
 }
 
 /** Apps link by path, by the board's id, by the manifest's name for it, or by its web address. */

@@ -1,6 +1,7 @@
 import { colord } from 'colord'
 import { imageDimensionsFromData } from 'image-dimensions'
 import { WORD_CLASS_COLOURS } from '@/lib/symbols/colours'
+import { rootOfImport } from '@/lib/symbols/imported-ids'
 import { PHOTO_TYPES, type PhotoExtension, type Picture } from '@/lib/symbols/picture'
 import type { Page, PageSet, Tile } from '@/lib/symbols/tile'
 import { forEachPaced, type Job, stepOf } from '@/lib/transfer/archive/job'
@@ -66,11 +67,12 @@ export async function writeBoards(
       locale,
       name: page.name,
       buttons: own.map((tile) =>
-        buttonOf(tile, images.get(tile.picture), boards.get(tile.opensPageId))
+        buttonOf(tile, images.get(tile.picture), boards.get(destinationOf(tile, pages[0])))
       ),
       grid: gridOf(page, own),
       images: [...new Set(own.flatMap((tile) => images.get(tile.picture) ?? []))],
       sounds: [],
+      ext_glancewell_rows: page.rows,
     }
     archive.add(path, encodeJson(board))
   })
@@ -81,17 +83,23 @@ export async function writeBoards(
   return archive.finish()
 }
 
+/** The Home key of an imported set leads to that set's first page, which the file's root may not be. */
+function destinationOf({ opensPageId, action, pageId }: Tile, root: Page) {
+  const home = action === 'home' ? rootOfImport(pageId) : null
+  return opensPageId ?? (home === root.id ? null : home)
+}
+
 function buttonOf(tile: Tile, image?: Entry, link?: Entry) {
   const { label, spokenText, action } = tile
-  const speaks = spokenText !== '' && action !== 'spell'
-  const implied = spokenText === label && !link && !action
+  const implied = action ? action !== 'say' : spokenText === (link ? '' : label)
   return {
     id: buttonId(tile.position),
     label,
-    vocalization: speaks && !implied ? spokenText : undefined,
+    vocalization: implied ? undefined : spokenText,
     action: commandOf(tile),
     image_id: image?.id,
     load_board: link,
+    ext_coughdrop_add_vocalization: (link && !implied) || undefined,
     hidden: tile.hidden || undefined,
     background_color: colord(WORD_CLASS_COLOURS.sunlight[tile.wordClass]).toRgbString(),
   }
