@@ -7,11 +7,13 @@ import { followMouse } from '../face/mouse'
 import { readBrowserAsset } from './assets'
 import { createFakeBilling, FAKE_STORE_KEY } from './billing'
 import { openBrowserDatabase, wipeDatabaseAtNextLoad } from './database'
+import { browserDatabaseFiles } from './database-files'
 import { createFaceStandIn } from './face'
 import { browserFiles } from './files'
 import { browserKeys } from './keys'
 import { browserPhotos } from './photos'
 import { browserSecrets } from './secrets'
+import { browserUserFiles } from './user-files'
 
 export type Browser = ReturnType<typeof createBrowser>
 
@@ -34,6 +36,8 @@ export function createBrowser() {
     keys: browserKeys,
     files: browserFiles,
     photos: browserPhotos,
+    userFiles: browserUserFiles,
+    databaseFiles: browserDatabaseFiles,
     readPicturePack: () => readBrowserAsset(picturePack),
     models,
     billing,

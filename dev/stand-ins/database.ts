@@ -11,7 +11,9 @@ export async function openBrowserDatabase() {
   }))
   if (localStorage.getItem(WIPE_KEY)) {
     const files = await navigator.storage.getDirectory()
-    await files.removeEntry('expo-sqlite', { recursive: true })
+    for (const name of await Array.fromAsync(files.keys())) {
+      await files.removeEntry(name, { recursive: true })
+    }
     localStorage.removeItem(WIPE_KEY)
   }
   return systemServices.openDatabase()

@@ -20,5 +20,6 @@ export const browserFiles: Files = {
     lastDownload = URL.createObjectURL(new Blob(chunks as BlobPart[], { type: mimeType }))
     Object.assign(document.createElement('a'), { href: lastDownload, download: name }).click()
   },
+  removeCopies: async () => URL.revokeObjectURL(lastDownload),
   digest: deviceDigest,
 }

@@ -15,6 +15,10 @@ export type Connection = Db & { closeAsync(): Promise<void> }
 export type Database = Db & {
   /** Use only `tx` inside `work`: the outer handle waits for the transaction to end. */
   transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>
+  /** The same without a transaction, for work on the file itself. */
+  exclusively<Result>(work: (db: Db) => Promise<Result>): Promise<Result>
+  /** How many calls have been rejected. */
+  failures(): number
   /** Waits for the calls already made. Any later call is rejected. */
   close(): Promise<void>
 }
@@ -27,10 +31,13 @@ export function createDatabase(connect: () => Promise<Connection>): Database {
   const inTurn = pLimit(1)
   let connection: Connection | undefined
   let closing: Promise<void> | undefined
+  let failures = 0
 
   function queued<Result>(work: (db: Db) => Promise<Result>) {
     if (closing) return Promise.reject(new Error('The database is closed.'))
-    return inTurn(async () => work((connection ??= await connect())))
+    const result = inTurn(async () => work((connection ??= await connect())))
+    result.catch(() => failures++)
+    return result
   }
 
   return {
@@ -39,6 +46,8 @@ export function createDatabase(connect: () => Promise<Connection>): Database {
     getAllAsync: (sql, values) => queued((db) => db.getAllAsync(sql, values)),
     getFirstAsync: (sql, values) => queued((db) => db.getFirstAsync(sql, values)),
     transaction: (work) => queued((db) => inTransaction(db, work)),
+    exclusively: queued,
+    failures: () => failures,
     close: () => (closing ??= inTurn(async () => connection?.closeAsync())),
   }
 }

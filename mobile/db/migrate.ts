@@ -5,8 +5,7 @@ import { initial } from './migrations/001-initial'
 export const MIGRATIONS: readonly string[] = [initial]
 
 export async function migrate(db: Db, migrations = MIGRATIONS) {
-  const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version', [])
-  const applied = row?.user_version ?? 0
+  const applied = await versionOf(db)
   if (applied > migrations.length) {
     throw new Error(`The database is version ${applied}; this app knows ${migrations.length}.`)
   }
@@ -17,4 +16,10 @@ export async function migrate(db: Db, migrations = MIGRATIONS) {
     })
   }
   await db.execAsync('PRAGMA foreign_keys = ON')
+}
+
+/** How many migrations it has had. */
+export async function versionOf(db: Db) {
+  const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version', [])
+  return row?.user_version ?? 0
 }

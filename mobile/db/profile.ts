@@ -18,3 +18,7 @@ export async function writeProfile(
     [ifNew.id, JSON.stringify(profile), ifNew.createdAt]
   )
 }
+
+export async function deleteProfile(db: Db) {
+  await db.runAsync('DELETE FROM profile', [])
+}

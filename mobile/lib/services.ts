@@ -1,9 +1,11 @@
 import type { Connection } from '@/db/database'
 import type { Billing } from './plan/billing'
 import type { Language } from './profile'
+import type { DatabaseFiles } from './recovery/database-files'
 import type { Photos } from './symbols/photos'
 import type { FaceCamera } from './tracking/face-camera'
 import type { Files } from './transfer/archive/files'
+import type { UserFiles } from './user-files'
 import type { Unsubscribe } from './utils/emitter'
 
 export type Voice = { id: string; name: string; language: string; enhanced: boolean }
@@ -37,10 +39,20 @@ export type HardwareKeys = {
   listen(listener: (edge: KeyEdge) => void, options: { exclusive: boolean }): Unsubscribe
 }
 
+/** The secure store cannot list what it holds, so erasing the device goes by this list. */
+export const SECRET_NAMES = [
+  'spareProfile',
+  'supporterPin',
+  'refreshToken',
+  'supportToken',
+] as const
+
+type SecretName = (typeof SECRET_NAMES)[number]
+
 export type Secrets = {
-  read(name: string): Promise<string | null>
-  write(name: string, value: string): Promise<void>
-  remove(name: string): Promise<void>
+  read(name: SecretName): Promise<string | null>
+  write(name: SecretName, value: string): Promise<void>
+  remove(name: SecretName): Promise<void>
 }
 
 /** Calls the listener with the present value, then with each change. */
@@ -56,10 +68,12 @@ export type Services = {
   /** `device` is the model and its system, never the name that its owner gave it. */
   about: { version: string; device: string }
   openDatabase(): Promise<Connection>
+  databaseFiles: DatabaseFiles
   /** Apart from the database, so that the database's own failures can be recorded. */
   errorLogFile: TextFile
   secrets: Secrets
   files: Files
+  userFiles: UserFiles
   photos: Photos
   readPicturePack(): Promise<Uint8Array>
   models: Models

@@ -1,44 +1,41 @@
 import FileCheck from 'lucide-react-native/icons/file-check'
-import { useMemo } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
-import { Card, Section } from '@/components/ui/card'
 import { Dialog } from '@/components/ui/dialog'
-import { FitText } from '@/components/ui/fit-text'
 import { PagedStack } from '@/components/ui/paged-stack'
 import { StatusStrip } from '@/components/ui/status-strip'
-import { type Counts, type Found, summarise } from '@/lib/transfer/found'
+import type { Found, FoundOf } from '@/lib/transfer/found'
 
-type FoundDialogProps = {
-  found: Found
-  onAccept(options: { listAsTiles: boolean }): void
+export type FoundProps<Kind extends Found['kind']> = {
+  found: FoundOf<Kind>
+  onAccept(choices?: Partial<FoundOf<Kind>>): void
   onClose(): void
 }
 
-export function FoundDialog({ found, onAccept, onClose }: FoundDialogProps) {
-  const { t } = useTranslation(['backup', 'common'])
-  const { subject, counts, leftOut } = useMemo(() => summarise(found), [found])
+type FoundDialogProps = FoundProps<Found['kind']> & {
+  subject: Date | string
+  /** Further buttons before the one that accepts, each with `flex-1`. */
+  actions?: ReactNode
+  children: ReactNode
+}
 
+/** The frame in which each kind of file shows what it holds. */
+export function FoundDialog({ found: { kind }, onAccept, onClose, ...content }: FoundDialogProps) {
+  const { t } = useTranslation(['backup', 'common'])
   return (
     <Dialog
       full
-      title={t(`${found.kind}.title`)}
+      title={t(`${kind}.title`)}
       onClose={onClose}
       actions={
         <>
           <Button label={t('common:cancel')} onSelect={onClose} className="flex-1" />
-          {found.kind === 'list' && (
-            <Button
-              label={t('list.asTiles')}
-              onSelect={() => onAccept({ listAsTiles: true })}
-              className="flex-1"
-            />
-          )}
+          {content.actions}
           <Button
-            label={t(`${found.kind}.accept`)}
+            label={t(`${kind}.accept`)}
             variant="primary"
-            onSelect={() => onAccept({ listAsTiles: false })}
+            onSelect={() => onAccept()}
             className="flex-1"
           />
         </>
@@ -46,32 +43,11 @@ export function FoundDialog({ found, onAccept, onClose }: FoundDialogProps) {
       <PagedStack>
         <StatusStrip
           icon={FileCheck}
-          label={t(`${found.kind}.subject`, { subject })}
-          description={t(`${found.kind}.effect`)}
+          label={t(`${kind}.subject`, { subject: content.subject })}
+          description={t(`${kind}.effect`)}
         />
-        <CountCard label={t('found')} counts={counts} />
-        {leftOut && <CountCard label={t('leftOut')} counts={leftOut} />}
+        {content.children}
       </PagedStack>
     </Dialog>
-  )
-}
-
-function CountCard({ label, counts }: { label: string; counts: Counts }) {
-  const { t, i18n } = useTranslation('backup')
-  const names = (Object.keys(counts) as (keyof Counts)[]).filter((name) => counts[name])
-  if (names.length === 0) return null
-  return (
-    <Section label={label}>
-      <Card className="flex-row flex-wrap gap-y-2">
-        {names.map((name) => (
-          <View key={name} accessible className="w-1/3 max-w-44 pr-2">
-            <FitText variant="title">{counts[name]!.toLocaleString(i18n.language)}</FitText>
-            <FitText variant="caption" lines={3}>
-              {t(`counts.${name}`)}
-            </FitText>
-          </View>
-        ))}
-      </Card>
-    </Section>
   )
 }

@@ -4,8 +4,11 @@ import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
 import { Text } from '@/components/ui/text'
 import { transferStore } from '@/lib/stores/transfer'
+import type { Found } from '@/lib/transfer/found'
 import { useActions, useAppStore } from '@/lib/use-app'
-import { FoundDialog } from './found-dialog'
+import { BackupFound } from './backup-found'
+import { BoardsFound } from './boards-found'
+import { ListFound } from './list-found'
 
 /** Shows whichever step an export, an import or a restore is at. */
 export function TransferDialog({ onStored }: { onStored?(): void }) {
@@ -15,13 +18,14 @@ export function TransferDialog({ onStored }: { onStored?(): void }) {
 
   if (!step) return null
   if (step.stage === 'found') {
-    return (
-      <FoundDialog
-        found={step.found}
-        onAccept={async (options) => (await accept(options)) && onStored?.()}
-        onClose={dismiss}
-      />
-    )
+    const { found } = step
+    const answers = {
+      onAccept: async (choices?: Partial<Found>) => (await accept(choices)) && onStored?.(),
+      onClose: dismiss,
+    }
+    if (found.kind === 'backup') return <BackupFound found={found} {...answers} />
+    if (found.kind === 'boards') return <BoardsFound found={found} {...answers} />
+    return <ListFound found={found} {...answers} />
   }
   const title = t(`stages.${step.stage}`)
   const leave = t(step.stage === 'refused' ? 'common:close' : 'common:cancel')

@@ -8,6 +8,9 @@ import { deviceDigest } from './digest'
 
 /** Android passes each read through the Java heap, which a whole archive could exhaust. */
 const READ_BYTES = 2 ** 21
+const EXPORTS = 'exports'
+/** Where expo-document-picker puts its copies. One that is refused unread stays there. */
+const PICKED = 'DocumentPicker'
 
 export const deviceFiles: Files = {
   async pick() {
@@ -19,14 +22,19 @@ export const deviceFiles: Files = {
   },
   async share({ name, mimeType, chunks }) {
     // The receiving app may still be reading when the sheet closes, so the next export tidies up.
-    const outbox = new Directory(Paths.cache, 'exports')
-    if (outbox.exists) outbox.delete()
-    const file = new File(outbox, name)
+    removeCached(EXPORTS)
+    const file = new File(Paths.cache, EXPORTS, name)
     file.create({ intermediates: true })
     await withHandle(file, FileMode.WriteOnly, chunks, (handle, chunk) => handle.writeBytes(chunk))
     await shareAsync(file.uri, { mimeType, dialogTitle: name })
   },
+  removeCopies: async () => [EXPORTS, PICKED].forEach(removeCached),
   digest: deviceDigest,
+}
+
+function removeCached(folder: string) {
+  const directory = new Directory(Paths.cache, folder)
+  if (directory.exists) directory.delete()
 }
 
 async function readAndRemove(file: File) {

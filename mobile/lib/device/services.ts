@@ -3,6 +3,7 @@ import picturePack from '@/assets/pictures.zip'
 import type { Secrets, Services } from '@/lib/services'
 import { readDeviceAsset } from './assets'
 import { createStoreBilling } from './billing'
+import { deviceDatabaseFiles } from './database-files'
 import { createFaceCamera } from './face'
 import { deviceFiles, deviceTextFile } from './files'
 import { deviceKeys } from './keys'
@@ -10,6 +11,7 @@ import { models } from './models'
 import { devicePhotos } from './photos'
 import { createSpeechEngine } from './speech'
 import { systemServices } from './system'
+import { deviceUserFiles } from './user-files'
 
 export function createDeviceServices(): Services {
   return {
@@ -21,6 +23,8 @@ export function createDeviceServices(): Services {
     keys: deviceKeys,
     files: deviceFiles,
     photos: devicePhotos,
+    userFiles: deviceUserFiles,
+    databaseFiles: deviceDatabaseFiles,
     readPicturePack: () => readDeviceAsset(picturePack),
     models,
     billing: createStoreBilling(),

@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization'
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network'
 import { openDatabaseAsync } from 'expo-sqlite'
 import { AppState } from 'react-native'
+import { LIVE_DATABASE } from '@/lib/recovery/database-files'
 import type { Services } from '@/lib/services'
 
 export const systemServices = {
@@ -12,7 +13,7 @@ export const systemServices = {
     version: Constants.expoConfig?.version ?? '',
     device: [modelName, osName, osVersion].filter(Boolean).join(' '),
   },
-  openDatabase: () => openDatabaseAsync('glancewell.db'),
+  openDatabase: () => openDatabaseAsync(LIVE_DATABASE),
   newId: randomUUID,
   preferredLanguages: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
   watchOnline(listener) {

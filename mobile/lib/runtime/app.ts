@@ -1,11 +1,11 @@
 import type { i18n } from 'i18next'
 import { createStore, type StateCreator, type StoreApi } from 'zustand/vanilla'
 import { createDatabase, type Database } from '@/db/database'
-import { migrate } from '@/db/migrate'
 import { createI18n } from '@/lib/i18n'
 import type { Services } from '@/lib/services'
 import { createErrorLog, type ErrorLog } from './error-log'
 import { createLifetime, type Lifetime } from './lifetime'
+import { openStorage } from './open-storage'
 
 export type App = Lifetime & {
   services: Services
@@ -15,23 +15,16 @@ export type App = Lifetime & {
   stores: Map<unknown, unknown>
   /** Releases every timer and listener, lets the writes that have begun end, and closes the database. */
   stop(): Promise<void>
+  /** Stops this app and starts another. `meanwhile` runs while the database is closed. */
+  restart(meanwhile?: () => Promise<void>): Promise<unknown>
 }
 
 export type StoreOf<State> = (app: App) => StoreApi<State>
 
-export function createApp(services: Services): App {
+export function createApp(services: Services, restart: App['restart']): App {
   const { end, ...lifetime } = createLifetime()
   const log = createErrorLog(services.errorLogFile)
-  const db = createDatabase(async () => {
-    const connection = await services.openDatabase()
-    try {
-      await migrate(connection)
-      return connection
-    } catch (cause) {
-      await connection.closeAsync().catch(log.catching('close database'))
-      throw cause
-    }
-  })
+  const db = createDatabase(() => openStorage(services, log))
 
   async function stop() {
     // Work that is cut short by the stop fails, and is no fault worth recording.
@@ -40,7 +33,7 @@ export function createApp(services: Services): App {
     await Promise.all([logClosed, db.close()])
   }
 
-  return { ...lifetime, services, db, i18n: createI18n(), log, stores: new Map(), stop }
+  return { ...lifetime, services, db, i18n: createI18n(), log, stores: new Map(), stop, restart }
 }
 
 /** A store is made on first use, once an app, so a feature costs nothing until it is opened. */

@@ -28,7 +28,7 @@ export function createLauncher(services: Services) {
         if (stopping) await pTimeout(stopping.stop(), { milliseconds: LONGEST_STOP_MS })
         await meanwhile?.()
       } finally {
-        const app = createApp(services)
+        const app = createApp(services, restart)
         await startApp(app).catch(app.log.catching('start'))
         running.setState(app, true)
       }

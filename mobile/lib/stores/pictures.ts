@@ -45,14 +45,14 @@ export const pictureStore = defineStore<PictureState>(({ services }) => () => {
     async locate(picture) {
       const path = photoPathOf(picture)
       if (!path) return openPack().then(() => peek(picture) ?? null)
-      const address = await services.photos.locate(path)
+      const address = await services.userFiles.locate(path)
       // A missing file is not remembered, since a restore may yet bring it.
       if (address) addresses.set(picture, address)
       return address
     },
     async read(picture) {
       const path = photoPathOf(picture)
-      const bytes = path ? await services.photos.read(path) : (await openPack()).svg(picture)
+      const bytes = path ? await services.userFiles.read(path) : (await openPack()).svg(picture)
       return bytes && { bytes, extension: path ? photoExtension(path) : 'svg' }
     },
     async openSearch(language) {

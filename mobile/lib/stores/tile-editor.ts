@@ -32,7 +32,7 @@ type TileEditorState = {
 }
 
 export const tileEditorStore = defineStore<TileEditorState>((app) => () => {
-  const { photos, newId } = app.services
+  const { photos, userFiles, newId } = app.services
   const symbols = symbolStore(app).getState
   const { show } = noticeStore(app).getState()
 
@@ -63,7 +63,7 @@ export const tileEditorStore = defineStore<TileEditorState>((app) => () => {
     const before = photosInUse().catch(app.log.catching('list photos'))
     async function tidy() {
       const kept = await photosInUse()
-      for (const path of (await before) ?? []) if (!kept.has(path)) await photos.remove(path)
+      for (const path of (await before) ?? []) if (!kept.has(path)) await userFiles.remove(path)
     }
     return work().finally(() =>
       app.createTimer().start(() => tidy().catch(app.log.catching('remove photos')), 2 * NOTICE_MS)
@@ -112,9 +112,9 @@ export const tileEditorStore = defineStore<TileEditorState>((app) => () => {
         if (picked === 'cancelled') return false
         if (typeof picked === 'string') return refusePhoto(picked)
         const path = photoPath(newId(), picked.extension)
-        await photos.write(path, picked.bytes)
+        await userFiles.write(path, picked.bytes)
         const saved = await setPicture(tile, `photo:${path}`)
-        if (!saved) await photos.remove(path)
+        if (!saved) await userFiles.remove(path)
         return saved
       } catch (cause) {
         app.log.record('add photo', cause)

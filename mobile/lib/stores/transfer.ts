@@ -1,25 +1,25 @@
 import { defineStore } from '@/lib/runtime/app'
-import { shorten } from '@/lib/symbols/tile'
-import type { OutgoingFile, PickedFile } from '@/lib/transfer/archive/files'
+import { backupImporter } from '@/lib/runtime/importers/backup'
+import { boardsImporter } from '@/lib/runtime/importers/boards'
+import type { Importer } from '@/lib/runtime/importers/importer'
+import { listImporter } from '@/lib/runtime/importers/list'
+import type { OutgoingFile } from '@/lib/transfer/archive/files'
 import { createJob, type Job } from '@/lib/transfer/archive/job'
-import { describeRefusal, Refusal } from '@/lib/transfer/archive/refusal'
-import type { Backup } from '@/lib/transfer/backup/format'
-import { readBackup } from '@/lib/transfer/backup/read-backup'
+import { describeRefusal } from '@/lib/transfer/archive/refusal'
 import { backupFile, boardsFile } from '@/lib/transfer/exports'
 import type { Found } from '@/lib/transfer/found'
-import { storeBackup, storeWithPhotos, storeWordList } from '@/lib/transfer/imports'
-import { chooseCover } from '@/lib/transfer/open-board/cover'
-import { type BoardSet, readBoards } from '@/lib/transfer/open-board/read-boards'
 import { writeBoards } from '@/lib/transfer/open-board/write-boards'
-import { readWordList, readWordListFile } from '@/lib/transfer/word-list'
+import { readWordList } from '@/lib/transfer/word-list'
 import { noticeStore } from './notices'
-import { phraseStore } from './phrases'
 import { pictureStore } from './pictures'
-import { predictionStore } from './prediction'
-import { accessChoice, profileStore } from './profile'
+import { profileStore } from './profile'
 import { symbolStore } from './symbols'
-import { tileEditorStore } from './tile-editor'
-import { wordStore } from './words'
+
+const IMPORTERS: Record<Found['kind'], Importer<Found>> = {
+  backup: backupImporter,
+  boards: boardsImporter,
+  list: listImporter,
+}
 
 type Work = 'reading' | 'storing' | 'packing'
 
@@ -35,15 +35,15 @@ type TransferState = {
   /** This and `pasteList` only read. Nothing is stored until `accept`. */
   pick(kind: Found['kind']): Promise<void>
   pasteList(text: string): Promise<boolean>
-  /** True once all that was found is stored. Otherwise none of it is. */
-  accept(options?: { listAsTiles: boolean }): Promise<boolean>
+  /** Stores what was found, with the user's `choices` laid over it. After false, none is stored. */
+  accept(choices?: Partial<Found>): Promise<boolean>
   /** Also stops work that is under way, and takes back what it had stored. */
   dismiss(): void
 }
 
 export const transferStore = defineStore<TransferState>((app) => (set, get) => {
-  const { files, photos, newId } = app.services
-  const storage = { db: app.db, photos, newId }
+  const { files, userFiles } = app.services
+  const storage = { db: app.db, photos: userFiles }
   const settings = profileStore(app).getState
   const symbols = symbolStore(app).getState
   let running: Job | null = null
@@ -74,63 +74,6 @@ export const transferStore = defineStore<TransferState>((app) => (set, get) => {
     return run('packing', async (job) => files.share(await pack(job)))
   }
 
-  async function read(kind: Found['kind'], file: PickedFile, job: Job): Promise<Found> {
-    if (kind === 'backup') return { kind, backup: await readBackup(file, job) }
-    if (kind === 'list') {
-      return { kind, entries: await readWordListFile(file), name: file.name.replace(/\.\w+$/, '') }
-    }
-    const boards = await readBoards(file, settings().profile.language, job)
-    await symbols().reload()
-    // A second import would undo every edit made since the first.
-    const earlier = symbols().vocabulary.grids.get(boards.pages[0].id)
-    if (earlier) throw new Refusal('alreadyImported', { name: earlier.page.name })
-    return { kind, boards }
-  }
-
-  const reloadWordsAndPhrases = () =>
-    Promise.all([phraseStore(app).getState().reload(), wordStore(app).getState().reload()])
-
-  async function restoreBackup(backup: Backup, job: Job) {
-    // Storage keeps the way of selecting that works until the restored one has passed its trial.
-    function profile() {
-      const { setupDone, provenAccess, profile } = settings()
-      return { ...backup.profile, ...(setupDone && (provenAccess ?? accessChoice(profile))) }
-    }
-    await storeBackup(storage, backup, { now: Date.now(), profile }, job)
-    settings().update(backup.profile)
-    await Promise.all([
-      reloadWordsAndPhrases(),
-      symbols().reload(),
-      predictionStore(app).getState().reload(),
-    ])
-  }
-
-  async function addBoards(boards: BoardSet, job: Job) {
-    const added = { pages: boards.pages, tiles: [...boards.tiles, ...boards.links] }
-    const { openSearch } = pictureStore(app).getState()
-    const search = await openSearch(settings().profile.language).catch(
-      app.log.catching('open pictures')
-    )
-    const cover = chooseCover(boards, symbols().vocabulary, search?.named)
-    return storeWithPhotos(storage, boards.photos, job, async () => {
-      if (!(await symbols().addPages(added, cover))) throw new Refusal('deviceFailed')
-    })
-  }
-
-  async function addWordList(entries: string[]) {
-    await storeWordList(storage, entries, Date.now())
-    await reloadWordsAndPhrases()
-  }
-
-  async function store(found: Found, listAsTiles: boolean, job: Job) {
-    if (found.kind === 'backup') return restoreBackup(found.backup, job)
-    if (found.kind === 'boards') return addBoards(found.boards, job)
-    if (!listAsTiles) return addWordList(found.entries)
-    const name = shorten(found.name || app.i18n.t('backup:list.pageName'))
-    const page = await tileEditorStore(app).getState().addPage(name, found.entries)
-    if (!page) throw new Refusal('deviceFailed')
-  }
-
   app.onStop(() => (running = null))
 
   return {
@@ -151,14 +94,16 @@ export const transferStore = defineStore<TransferState>((app) => (set, get) => {
       }),
     async pick(kind) {
       const file = await files.pick().catch(refuse)
-      if (file) await run('reading', (job) => read(kind, file, job))
+      if (file) await run('reading', (job) => IMPORTERS[kind].read(app, file, job))
     },
     pasteList: (text) =>
       run('reading', async () => ({ kind: 'list', entries: readWordList(text) })),
-    async accept({ listAsTiles } = { listAsTiles: false }) {
+    async accept(choices) {
       const { step } = get()
       if (step?.stage !== 'found') return false
-      if (!(await run('storing', (job) => store(step.found, listAsTiles, job)))) return false
+      const found = { ...step.found, ...choices } as Found
+      const { store } = IMPORTERS[found.kind]
+      if (!(await run('storing', (job) => store(app, found, job)))) return false
       noticeStore(app)
         .getState()
         .show({ text: app.i18n.t(`backup:${step.found.kind}.done`) })

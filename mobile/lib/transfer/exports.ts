@@ -1,12 +1,12 @@
 import type { Db } from '@/db/database'
 import type { Profile } from '@/lib/profile'
-import type { Photos } from '@/lib/symbols/photos'
+import type { UserFiles } from '@/lib/user-files'
 import type { OutgoingFile } from './archive/files'
 import { type Job, stepOf } from './archive/job'
 import { gatherPhotos, gatherSections } from './backup/gather'
 import { writeBackup } from './backup/write-backup'
 
-type BackupSource = { db: Db; photos: Photos; profile: Profile; withHistory: boolean }
+type BackupSource = { db: Db; photos: UserFiles; profile: Profile; withHistory: boolean }
 
 export async function backupFile(source: BackupSource, now: Date, job: Job): Promise<OutgoingFile> {
   const sections = await gatherSections(source.db, source.withHistory, job)

@@ -1,11 +1,18 @@
 import initSqlJs from 'sql.js'
 import type { Connection, SqlValue } from '@/db/database'
 
+export type MemoryDb = Connection & {
+  /** The file's bytes. */
+  image(): Uint8Array
+  /** Puts another file in its place. */
+  load(image?: Uint8Array): void
+  release(): void
+}
+
 /** Real SQLite in memory, behind the same calls that expo-sqlite answers. */
-export async function openMemoryDb(
-  image?: Uint8Array
-): Promise<Connection & { image(): Uint8Array }> {
-  const sqlite = new (await initSqlJs()).Database(image)
+export async function openMemoryDb(image?: Uint8Array): Promise<MemoryDb> {
+  const { Database } = await initSqlJs()
+  let sqlite = new Database(image?.slice())
   function select<Row>(sql: string, values: SqlValue[]) {
     const statement = sqlite.prepare(sql, values)
     const rows: Row[] = []
@@ -24,6 +31,19 @@ export async function openMemoryDb(
       select<Row>(sql, values)[0] ?? null,
     // The data outlives a close, as a file's would.
     closeAsync: async () => {},
-    image: () => sqlite.export(),
+    image() {
+      // sql.js reopens the database to export it, and that forgets these.
+      const pragmas = ['PRAGMA foreign_keys', 'PRAGMA query_only'].map(
+        (pragma) => `${pragma} = ${sqlite.exec(pragma)[0].values}`
+      )
+      const bytes = sqlite.export()
+      sqlite.exec(pragmas.join(';'))
+      return bytes
+    },
+    load(next) {
+      sqlite.close()
+      sqlite = new Database(next?.slice())
+    },
+    release: () => sqlite.close(),
   }
 }

@@ -7,7 +7,8 @@ import { startApp } from '@/lib/runtime/start-app'
 import type { Services, SpeechRequest } from '@/lib/services'
 import { createEmitter } from '@/lib/utils/emitter'
 import { readModel } from '@/scripts/read-model'
-import { openMemoryDb } from './memory-db'
+import { createMemoryDatabaseFiles } from './memory-database-files'
+import { type MemoryDb, openMemoryDb } from './memory-db'
 import { createMemoryFiles } from './memory-files'
 import { createMemoryPhotos } from './memory-photos'
 import { runningApps } from './running-apps'
@@ -20,6 +21,9 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
   const secrets = new Map<string, string>()
   const files = createMemoryFiles()
   const photos = createMemoryPhotos()
+  const databaseFiles = createMemoryDatabaseFiles(
+    () => services.openDatabase() as Promise<MemoryDb>
+  )
   const spoken: ({ text: string } & SpeechRequest)[] = []
   const online = watchable(true)
   const foreground = watchable(true)
@@ -29,6 +33,7 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
   const services: Services = {
     about: { version: '1.2.3', device: 'Test phone' },
     openDatabase: async () => connection,
+    databaseFiles,
     errorLogFile: { read: async () => errorLog, write: async (text) => void (errorLog = text) },
     secrets: {
       read: async (name) => secrets.get(name) ?? null,
@@ -37,6 +42,7 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
     },
     files,
     photos,
+    userFiles: photos,
     readPicturePack,
     models: { read: async (language) => readModel(language) },
     speech: {
@@ -78,9 +84,10 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
   }
 
   /** Stops the app that is running, and starts another as the phone would. */
-  async function launch() {
+  async function launch(meanwhile?: () => Promise<void>): Promise<App> {
     await app?.stop()
-    const started = (app = createApp(services))
+    await meanwhile?.()
+    const started = (app = createApp(services, launch))
     runningApps.add(started)
     started.onStop(() => runningApps.delete(started))
     await startApp(started)
@@ -89,8 +96,11 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
 
   return {
     launch,
+    /** The latest one, which differs from what `launch` gave once the app has restarted itself. */
+    runningApp: () => app!,
     services,
     connection,
+    databaseFiles,
     secrets,
     files,
     photos,

@@ -11,6 +11,8 @@ export type Files = {
   /** Null when the user cancels. */
   pick(): Promise<PickedFile | null>
   share(file: OutgoingFile): Promise<void>
+  /** Removes what picking and sharing have left in the app's cache. */
+  removeCopies(): Promise<void>
   /** SHA-256 as hex. The device does it, since Hermes would take minutes over a large backup. */
   digest(bytes: Uint8Array): Promise<string>
 }

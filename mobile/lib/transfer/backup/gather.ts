@@ -8,9 +8,9 @@ import { listPages } from '@/db/symbol-pages'
 import { listTiles } from '@/db/symbol-tiles'
 import { listUtterances } from '@/db/utterances'
 import { type Language, LANGUAGES } from '@/lib/profile'
-import type { Photos } from '@/lib/symbols/photos'
 import { photosUsedBy, type Tile } from '@/lib/symbols/tile'
 import { forEachPaced, type Job } from '@/lib/transfer/archive/job'
+import type { UserFiles } from '@/lib/user-files'
 import { ROWS_PER_PART, type Sections } from './format'
 
 export async function gatherSections(db: Db, withHistory: boolean, job: Job): Promise<Sections> {
@@ -27,7 +27,7 @@ export async function gatherSections(db: Db, withHistory: boolean, job: Job): Pr
   }
 }
 
-export async function gatherPhotos(photos: Photos, tiles: Tile[], job: Job) {
+export async function gatherPhotos(photos: UserFiles, tiles: Tile[], job: Job) {
   const found = new Map<string, Uint8Array>()
   await forEachPaced([...photosUsedBy(tiles)], job, async (path) => {
     const bytes = await photos.read(path)

@@ -1,0 +1,40 @@
+import { Directory, File, Paths } from 'expo-file-system'
+import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite'
+import { type DatabaseFiles, LIVE_DATABASE } from '@/lib/recovery/database-files'
+
+const COPIES = 'snapshots'
+const JOURNAL = '-journal'
+
+export const deviceDatabaseFiles: DatabaseFiles = {
+  async list() {
+    const names = copies().exists ? copies().list() : []
+    return names.map(({ name }) => name).filter((name) => !name.endsWith(JOURNAL))
+  },
+  open: (name) => openDatabaseAsync(name, {}, `${defaultDatabaseDirectory}/${COPIES}`),
+  async copy(from, to) {
+    copies().create({ idempotent: true, intermediates: true })
+    const unfinished = fileNamed('unfinished.db')
+    await fileNamed(from).copy(unfinished, { overwrite: true })
+    remove(to)
+    await unfinished.move(fileNamed(to))
+  },
+  remove: async (name) => remove(name),
+}
+
+/** A journal that stayed would be played into the next file of that name. */
+function remove(name: string) {
+  for (const file of [fileNamed(name + JOURNAL), fileNamed(name)]) if (file.exists) file.delete()
+}
+
+function fileNamed(name: string) {
+  return new File(name.startsWith(LIVE_DATABASE) ? databases() : copies(), name)
+}
+
+/** expo-sqlite's own folder, which it gives only as a bare path. */
+function databases() {
+  return new Directory(Paths.document, 'SQLite')
+}
+
+function copies() {
+  return new Directory(databases(), COPIES)
+}
