@@ -1,4 +1,5 @@
 import { useEffect } from 'react'
+import { withoutEmoji } from '@/lib/speech/emoji'
 import { accessStore } from '@/lib/stores/access'
 import { restStore } from '@/lib/stores/rest'
 import { speechStore } from '@/lib/stores/speech'
@@ -16,7 +17,7 @@ export function SpokenCues() {
     let said = ''
     return onFeedback(({ lit, look }) => {
       const ends = lit.filter((_, index) => index === 0 || index === lit.length - 1)
-      const text = look === 'scan' ? ends.map(({ label }) => label).join(', ') : ''
+      const text = look === 'scan' ? ends.map(({ label }) => withoutEmoji(label)).join(', ') : ''
       if (text && text !== said) cue(text)
       said = text
     })

@@ -2,29 +2,11 @@ import { strFromU8, unzipSync } from 'fflate'
 import { expect, test } from 'vitest'
 import { TOPICS_PAGE_ID } from '@/lib/symbols/starter/ids'
 import { pagesReachedFrom } from '@/lib/symbols/vocabulary'
-import { readBoards } from '@/lib/transfer/open-board/read-boards'
-import { createTestJob, fileOf, refusalOf, zipOf } from '../support/memory-files'
+import { fileOf, refusalOf, zipOf } from '../support/memory-files'
 import { freshInstall } from '../support/transfer-app'
+import { board, PNG, PNG_BASE64, read } from './board-files'
 
-const PNG_BASE64 =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg=='
-const PNG = new Uint8Array(Buffer.from(PNG_BASE64, 'base64'))
 const SVG = '<svg xmlns="http://www.w3.org/2000/svg"/>'
-
-const read = (contents, language = 'en') =>
-  readBoards(fileOf('board.obf', contents), language, createTestJob())
-
-function board(name, buttons, more = {}) {
-  const order = [buttons.map((_, id) => id)]
-  return {
-    format: 'open-board-0.1',
-    id: name,
-    name,
-    buttons: buttons.map((button, id) => ({ id, ...button })),
-    grid: { rows: 1, columns: buttons.length, order },
-    ...more,
-  }
-}
 
 const linkedSet = zipOf({
   'boards/drinks.obf': board('Drinks', [{ label: 'tea', vocalization: 'Tea, please' }]),

@@ -107,6 +107,7 @@ function buttonOf(tile: Tile, image?: Entry, link?: Entry) {
 
 function commandOf({ action, spokenText }: Tile) {
   if (action === 'spell') return spokenText === ' ' ? ':space' : `+${spokenText}`
+  if (action === 'say') return ':speak'
   return action ? `:${action}` : undefined
 }
 
