@@ -6,25 +6,31 @@ import { signInPage, standInSignIn } from './stand-in-sign-in'
 
 export { STAND_IN_CODE, TEST_LOGIN } from './stand-in-sign-in'
 
-const SAMPLES: Record<Language, { weather: string; done: string; headlines: string[] }> = {
+type Samples = { weather: string; door: string; locked: string; headlines: string[] }
+
+const SAMPLES: Record<Language, Samples> = {
   en: {
     weather: 'Now: sunny, 18°C. Tomorrow: rain, 9°C to 15°C.',
-    done: 'Done.',
+    door: 'front door',
+    locked: 'The front door is locked.',
     headlines: ['Town library stays open late.', 'Otters return to the river.'],
   },
   es: {
     weather: 'Ahora: soleado, 18 °C. Mañana: lluvia, 9 °C a 15 °C.',
-    done: 'Hecho.',
+    door: 'puerta',
+    locked: 'La puerta está cerrada con llave.',
     headlines: ['La biblioteca amplía su horario.', 'Las nutrias vuelven al río.'],
   },
   fr: {
     weather: 'En ce moment : ensoleillé, 18 °C. Demain : pluie, 9 °C à 15 °C.',
-    done: 'C’est fait.',
+    door: 'porte',
+    locked: 'La porte est verrouillée.',
     headlines: ['La bibliothèque ferme plus tard.', 'Les loutres reviennent dans la rivière.'],
   },
   de: {
     weather: 'Jetzt: sonnig, 18 °C. Morgen: Regen, 9 °C bis 15 °C.',
-    done: 'Erledigt.',
+    door: 'haustür',
+    locked: 'Die Haustür ist abgeschlossen.',
     headlines: ['Die Stadtbücherei öffnet länger.', 'Die Otter sind zurück im Fluss.'],
   },
 }
@@ -48,14 +54,8 @@ function createHub(): Hub {
     command: async (household, command) => homeOf(household).carryOut(command),
     tell: async (_household, topic, { language }) =>
       topic === 'weather' ? SAMPLES[language].weather : undefined,
-    async converse(household, text, { language }) {
-      const home = homeOf(household)
-      const [, power, name] = /^turn (on|off) (?:the )?(.+?)\.?$/.exec(text.toLowerCase()) ?? []
-      const device = name && home.list().find((each) => each.name.toLowerCase().endsWith(name))
-      if (!device) return undefined
-      home.carryOut({ endpointId: device.endpointId, action: 'power', value: power === 'on' })
-      return SAMPLES[language].done
-    },
+    converse: async (_household, text, { language }) =>
+      text.toLowerCase().includes(SAMPLES[language].door) ? SAMPLES[language].locked : undefined,
     revoke: async ({ id }) => void homes.delete(id),
     close: async () => homes.clear(),
   }

@@ -25,7 +25,9 @@ test('a link begun on one instance finishes on another, and no secret is stored'
 
   const { accessToken, refreshToken } = (await b.post('/assistant/link/status', { linkToken })).body
   const id = { 'idempotency-key': randomUUID() }
-  const { body } = await a.as(accessToken).post('/assistant/ask', { text: 'weather' }, id)
+  const { body } = await a
+    .as(accessToken)
+    .post('/assistant/ask', { text: 'What is the weather?' }, id)
   expect(body.replyText).toContain('sunny')
 
   const rows = [pending, await runSql(url, 'TABLE households'), await runSql(url, 'TABLE requests')]

@@ -35,10 +35,8 @@ describe('a repeated id', () => {
   test('gets the first reply, and moves a bed once', async () => {
     const { app } = await linked()
     const id = { 'idempotency-key': randomUUID() }
-    const replies = await times(3, () => app.post('/assistant/ask', { text: 'bed up' }, id))
-    for (const { body, headers } of replies) {
-      expect([body, headers.get('x-moved-bed')]).toEqual([replies[0].body, 'bed'])
-    }
+    const replies = await times(3, () => app.post('/home/command', RAISE_HEAD, id))
+    for (const { body } of replies) expect(body).toEqual(replies[0].body)
     expect((await stateOf(app, 'bed')).head).toBe(30)
   })
 
@@ -68,12 +66,12 @@ describe('a repeated id', () => {
 })
 
 describe('a bed', () => {
-  test('does not move for a queued command or text', async () => {
+  test('does not move for a queued command, or for any text', async () => {
     const { app } = await linked()
     const queued = { 'x-queued-at': new Date().toISOString() }
     const byTile = await app.post('/home/command', RAISE_HEAD, queued)
-    const byText = await app.post('/assistant/ask', { text: 'bed up' }, queued)
-    expect([byTile.body.error, byText.body.error]).toEqual(['bed_request_late', 'bed_request_late'])
+    await app.post('/assistant/ask', { text: 'bed up' })
+    expect(byTile.body.error).toBe('bed_request_late')
     expect((await stateOf(app, 'bed')).head).toBe(20)
   })
 

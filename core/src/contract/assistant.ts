@@ -20,11 +20,6 @@ export const REQUEST_HEADERS = {
   queuedAt: 'x-queued-at',
 } as const
 
-export const REPLY_HEADERS = {
-  /** The endpointId of the bed that this reply set moving. */
-  movedBed: 'x-moved-bed',
-} as const
-
 export const languageSchema = z.enum(['en', 'es', 'fr', 'de'])
 export type Language = z.infer<typeof languageSchema>
 
@@ -55,7 +50,7 @@ export type AssistantErrorCode = keyof typeof ASSISTANT_ERROR_STATUS
 export const QUICK_TOPICS = ['news', 'weather', 'story', 'fact', 'joke'] as const
 export type QuickTopic = (typeof QUICK_TOPICS)[number]
 
-/** What each quick tile sends as its text. */
+/** The text that asks the relay for each topic. */
 export const QUICK_PROMPTS: Record<Language, Record<QuickTopic, string>> = {
   en: {
     news: 'What is the news?',

@@ -2,7 +2,6 @@ import { expect, test, vi } from 'vitest'
 import { MINUTE, pass, settle, startLinkedApp, until } from './linked-app'
 
 const COMMAND = '/home/command'
-const RAISE = 'raise the bed head'
 
 async function startInBed() {
   const phone = await startLinkedApp()
@@ -47,14 +46,12 @@ test.each(['lose-reply', 'never'] as const)('a step is not sent again (%s)', asy
   expect(phone.sent(COMMAND)).toBe(1)
 })
 
-test('a step held up by a slow token is dropped, by tile and by text', async () => {
+test('a step held up by a slow token is dropped', async () => {
   const { phone, raisedBy } = await startInBed()
   await phone.restart()
   const step = phone.bed().step('bed', 'raise_head')
-  phone.assistant().ask(RAISE)
   vi.advanceTimersByTime(3000)
   await step
-  await until(() => phone.lastExchange()?.failureReason === 'bedLate')
   expect(phone.notice()).toContain('the bed did not move')
   expect(await raisedBy()).toBe(0)
 })
@@ -71,28 +68,4 @@ test('Stop overtakes a step that is still on its way', async () => {
   expect(phone.calls(COMMAND)[1].body).toEqual({ endpointId: 'bed', action: 'stop', value: null })
   expect(phone.notice()).toBe('The bed has stopped')
   expect(await raisedBy()).toBe(0)
-})
-
-test('queued text moves no bed until the user asks again', async () => {
-  const { phone, raisedBy } = await startInBed()
-  phone.device.setOnline(false)
-  phone.assistant().ask(RAISE)
-  phone.device.setOnline(true)
-  await until(() => phone.lastExchange()?.failureReason === 'bedLate')
-  expect(await raisedBy()).toBe(0)
-
-  phone.assistant().askAgain(phone.lastExchange()!)
-  await until(() => phone.bed().stoppableId === 'bed')
-  expect(await raisedBy()).toBe(10)
-})
-
-test('text whose reply was lost moves the bed once, and still offers Stop', async () => {
-  const { phone, raisedBy } = await startInBed()
-  phone.relay.setBehaviour({ mode: 'lose-reply' })
-  phone.assistant().ask(RAISE)
-  await until(() => phone.calls('/assistant/ask').length === 1)
-  expect(await raisedBy()).toBe(10)
-  await pass(1000)
-  await until(() => phone.bed().stoppableId === 'bed')
-  expect(await raisedBy()).toBe(10)
 })

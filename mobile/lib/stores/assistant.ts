@@ -1,4 +1,4 @@
-import { askReplySchema, MAX_ASK_LENGTH, REPLY_HEADERS } from '@glancewell/core/contract/assistant'
+import { askReplySchema, MAX_ASK_LENGTH } from '@glancewell/core/contract/assistant'
 import {
   deleteExchange,
   deleteExchanges,
@@ -8,7 +8,6 @@ import {
 } from '@/db/assistant-exchanges'
 import { defineStore } from '@/lib/runtime/app'
 import { createOutbox } from '@/lib/runtime/outbox'
-import { bedStore } from './bed'
 import { noticeStore } from './notices'
 import { profileStore } from './profile'
 import { speechStore } from './speech'
@@ -46,10 +45,8 @@ export const assistantStore = defineStore<AssistantState>((app) => (set, get) =>
     // A backlog keeps its order, but "stop" never waits behind a slow story.
     follows: (_, earlier) => earlier.waited,
     onProgress: (exchange, status) => save({ ...exchange, status }),
-    onAnswered(exchange, { data: { replyText }, header }) {
+    onAnswered(exchange, { data: { replyText } }) {
       save({ ...exchange, status: 'answered', replyText })
-      const movedBed = header(REPLY_HEADERS.movedBed)
-      if (movedBed) bedStore(app).getState().offerStop(movedBed)
       if (profileStore(app).getState().profile.replyRoute === 'speaker') {
         speechStore(app).getState().announce(replyText)
       }

@@ -1,7 +1,7 @@
 import type { Agent as HttpAgent } from 'node:http'
 import type { Agent as HttpsAgent } from 'node:https'
 import type { AssistantErrorCode, Language, QuickTopic } from '@glancewell/core/contract/assistant'
-import type { BedStepAction, Command, Device } from '@glancewell/core/contract/home'
+import type { Command, Device } from '@glancewell/core/contract/home'
 
 /** One instance serves every household. Each call settles within its own time limit. */
 export interface AssistantProvider {
@@ -23,26 +23,14 @@ export interface HomeProvider extends AssistantProvider {
 
 /** What a make of home hub implements. `createAssistant` adds everything that needs no hub. */
 export interface Hub extends Omit<HomeProvider, 'ask'> {
-  /**
-   * Answers or carries out free text, or gives undefined when it does not understand it.
-   * It moves no bed: such text comes back as a wish, for the caller to turn into one step.
-   */
-  converse(
-    household: Household,
-    text: string,
-    context: RequestContext
-  ): Promise<string | BedWish | undefined>
+  /** Answers a question about the home, and changes nothing. Any other text gives undefined. */
+  converse(household: Household, text: string, context: RequestContext): Promise<string | undefined>
   /** Gives undefined when the home has nothing to say on the topic. */
   tell(
     household: Household,
     topic: QuickTopic,
     context: RequestContext
   ): Promise<string | undefined>
-}
-
-export interface BedWish {
-  bed: Device
-  action: BedStepAction | 'stop'
 }
 
 export interface Household {
@@ -63,8 +51,6 @@ export interface RequestContext {
 
 export interface Answer {
   replyText: string
-  /** The endpointId of the bed that the text set moving. */
-  movedBed?: string
 }
 
 export interface SignInRequest {

@@ -5,11 +5,6 @@ export function wordsOf(text: string): string[] {
   return foldText(text).match(/[^\s\p{P}]+/gu) ?? []
 }
 
-export function hasAnyOf(text: string, list: string) {
-  const listed = wordsOf(list)
-  return wordsOf(text).some((word) => listed.includes(word))
-}
-
 /** Turns lists of words by meaning into the meaning of each word. */
 export function createLexicon<Meaning extends string>(lists: Record<Meaning, string>) {
   return new Map(

@@ -1,4 +1,3 @@
-import { REPLY_HEADERS } from '@glancewell/core/contract/assistant'
 import cors from 'cors'
 import type { RequestHandler } from 'express'
 import helmet from 'helmet'
@@ -22,6 +21,6 @@ export const securityHeaders: RequestHandler[] = [
 
 /** Safe on routes that take a bearer token and read no cookie. */
 export const allowAnyOrigin = cors({
-  exposedHeaders: [REPLY_HEADERS.movedBed, 'retry-after'],
+  exposedHeaders: ['retry-after'],
   maxAge: 2 * HOUR,
 })

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import {
-  askRequestSchema,
-  REPLY_HEADERS,
-  REQUEST_HEADERS,
   type AskReply,
+  askRequestSchema,
+  REQUEST_HEADERS,
 } from '@glancewell/core/contract/assistant'
 import { commandSchema, isBedStep } from '@glancewell/core/contract/home'
 import { Router, type Request, type RequestHandler, type Response } from 'express'
@@ -54,11 +53,10 @@ export function assistantRoutes(services: Services): Router {
   async function ask({ request, response, household, requestId, context }: Call) {
     const body = parse(askRequestSchema, request.body)
     await limits.householdCalls.spend(household.id)
-    const { replyText, movedBed } = await runOnce(
+    const { replyText } = await runOnce(
       { householdId: household.id, requestId, body, retryable: true },
       () => provider.ask(household, body.text, context)
     )
-    if (movedBed) response.set(REPLY_HEADERS.movedBed, movedBed)
     return { id: requestId ?? randomUUID(), replyText } satisfies AskReply
   }
 

@@ -1,7 +1,5 @@
-import { languageSchema, QUICK_PROMPTS, QUICK_TOPICS } from '@glancewell/core/contract/assistant'
-import fc from 'fast-check'
+import { languageSchema, QUICK_PROMPTS } from '@glancewell/core/contract/assistant'
 import { describe, expect, test } from 'vitest'
-import { readBedAction, readTopic } from '../../src/adapters/phrases'
 import { REPLIES } from '../../src/adapters/replies'
 import { contextOf, createTestAssistant } from './support/linked-home'
 import { listen } from './support/recorded-home'
@@ -16,10 +14,6 @@ function askerOf(options?) {
 
 describe.each(languageSchema.options)('in %s', (language) => {
   const prompts = QUICK_PROMPTS[language]
-
-  test('each tile’s prompt is its topic', () => {
-    expect(QUICK_TOPICS.map((topic) => readTopic(prompts[topic]))).toEqual(QUICK_TOPICS)
-  })
 
   test.each(Object.entries({ story: 14, fact: 40, joke: 30 }))(
     'no %s comes twice in %i turns',
@@ -55,64 +49,20 @@ describe('headlines', () => {
     ],
   ])('are read from %s as sentences', async (_format, body) => {
     const ask = askerOf(await serve(body))
-    expect(await ask('news')).toBe('Here are the headlines. Fish & chips cost less. Rain soon?')
+    expect(await ask(QUICK_PROMPTS.en.news)).toBe(
+      'Here are the headlines. Fish & chips cost less. Rain soon?'
+    )
   })
 
   test('are the first four, fetched once, and a failure is not kept', async () => {
     const ask = askerOf(await serve('<h1>Down</h1>', rss('A', 'B', 'C', 'D', 'E'), rss('Later')))
-    expect(await ask('news')).toBe(REPLIES.en.newsUnavailable)
-    expect(await ask('news')).toBe('Here are the headlines. A. B. C. D.')
-    expect(await ask('noticias', 'es')).toBe('Estos son los titulares. A. B. C. D.')
+    expect(await ask(QUICK_PROMPTS.en.news)).toBe(REPLIES.en.newsUnavailable)
+    expect(await ask(QUICK_PROMPTS.en.news)).toBe('Here are the headlines. A. B. C. D.')
+    expect(await ask(QUICK_PROMPTS.es.news, 'es')).toBe('Estos son los titulares. A. B. C. D.')
   })
 
   test('come from no unlisted private address', async () => {
     const ask = askerOf({ ...(await serve(rss('A'))), allowed: [] })
-    expect(await ask('news')).toBe(REPLIES.en.newsUnavailable)
-  })
-})
-
-describe('bed text', () => {
-  const REQUESTS = Object.entries({
-    'Raise the bed head': 'raise_head',
-    'bed up': 'raise_head',
-    'Could you lower my feet a little, please?': 'lower_feet',
-    'Sube los pies de la cama': 'raise_feet',
-    'Baissez la tête du lit, s’il vous plaît': 'lower_head',
-    'Fußteil etwas höher': 'raise_feet',
-    'STOP!': 'stop',
-    'stop the bed moving up': 'stop',
-    '¡Para!': 'stop',
-    Arrête: 'stop',
-    Stopp: 'stop',
-  })
-
-  test.each(REQUESTS)('"%s" means %s', (text, action) => {
-    expect(readBedAction(text)).toBe(action)
-  })
-
-  test.each([
-    '',
-    'up',
-    'Is the bed up?',
-    'bed up down',
-    'raise head feet',
-    'bed light up',
-    'stop the music',
-    'bed up 🚫',
-  ])('"%s" means nothing', (text) => {
-    expect(readBedAction(text)).toBeUndefined()
-  })
-
-  test('a negation or a delay anywhere cancels it', () => {
-    const doubt = fc.constantFrom("don't", 'not', 'never', 'later', 'no', 'pas', 'nicht', 'in 5')
-    const property = fc.property(
-      fc.constantFrom(...REQUESTS),
-      doubt,
-      fc.nat(9),
-      ([text], word, at) => {
-        expect(readBedAction(text.split(' ').toSpliced(at, 0, word).join(' '))).toBeUndefined()
-      }
-    )
-    fc.assert(property, { seed: 7 })
+    expect(await ask(QUICK_PROMPTS.en.news)).toBe(REPLIES.en.newsUnavailable)
   })
 })

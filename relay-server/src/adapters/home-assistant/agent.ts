@@ -10,16 +10,12 @@ export const answerSchema = z
   .object({
     response: z.object({
       speech: z.object({ plain: z.object({ speech: z.string() }).optional() }),
-      data: z.object({
-        code: z.string().optional(),
-        success: z.array(z.object({ id: z.string().nullish() })).default([]),
-      }),
+      data: z.object({ code: z.string().optional() }),
     }),
   })
   .transform(({ response: { speech, data } }) => ({
     speech: speech.plain?.speech.trim(),
     error: data.code,
-    acted: data.success.map((target) => target.id),
   }))
 
 const agentsSchema = z.object({
