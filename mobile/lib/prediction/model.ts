@@ -96,6 +96,14 @@ export function openModel(buffer: ArrayBuffer) {
       const id = idOf(word)
       return id < FIRST_WORD_ID ? undefined : wordAt(id)
     },
+    /** The words that differ from this search key only in accents and apostrophes. */
+    withKey(key: string) {
+      const found: Word[] = []
+      for (let id = firstFrom(key); id < allIds.to && wordAt(id).key === key; id++) {
+        found.push(wordAt(id))
+      }
+      return found
+    },
     knows(prefix: string) {
       const id = firstFrom(prefix)
       return id < allIds.to && wordAt(id).key.startsWith(prefix)

@@ -1,5 +1,6 @@
 import { QWERTY_ROWS } from '@/lib/keyboard/layouts'
 import { completions, customEntries, longerRuns, nextWords, sumOfScores } from './candidates'
+import { createGroupDecoder } from './group-decoder'
 import { createInitialsExpander } from './initials'
 import type { Model } from './model'
 import { createOwnWords } from './own-words'
@@ -26,6 +27,7 @@ export type Predictor = ReturnType<typeof createPredictor>
 export function createPredictor(model: Model) {
   const own = createOwnWords(model)
   const passedOver = createPassedOver()
+  const decodeGroups = createGroupDecoder(model, own)
   const spoken = createRecall(({ identity }) =>
     identity.split(' ').every((word) => own.offered(wordOf(word)))
   )
@@ -94,6 +96,18 @@ export function createPredictor(model: Model) {
       ]
       const total = sumOfScores(scores)
       return new Map(total > 0 ? scores.map(({ next, score }) => [next, score / total]) : [])
+    },
+
+    /** The words whose next letters lie, one each, in these groups of letters. Best first. */
+    decode(before: string, groups: string[]): (Suggestion & { whole: boolean })[] {
+      const { sentence, typed } = read(before)
+      const found = decodeGroups(typed, groups, rank(sentence))
+      const total = sumOfScores(found)
+      return found.map(({ word, score, whole }) => ({
+        ...present({ ...word, score }, before, typed),
+        probability: score / total,
+        whole,
+      }))
     },
 
     learn(usage: UsageCounts) {

@@ -15,8 +15,8 @@ import { phraseStore } from './phrases'
 import { profileStore } from './profile'
 import { wordStore } from './words'
 
-/** `suggest` and `nextCharacters` become new functions whenever their answers may have changed. */
-type PredictionState = Pick<Predictor, 'suggest' | 'nextCharacters'> & {
+/** The predictor's functions become new ones whenever their answers may have changed. */
+type PredictionState = Pick<Predictor, 'suggest' | 'nextCharacters' | 'decode'> & {
   status: 'loading' | 'ready' | 'failed'
   /** Reads the language's model and what has been learned. */
   reload(): Promise<void>
@@ -28,7 +28,7 @@ type PredictionState = Pick<Predictor, 'suggest' | 'nextCharacters'> & {
 }
 
 const USAGE_WAIT_MS = 50
-const NO_PREDICTIONS = { suggest: () => [], nextCharacters: () => new Map() }
+const NO_PREDICTIONS = { suggest: () => [], nextCharacters: () => new Map(), decode: () => [] }
 
 export const predictionStore = defineStore<PredictionState>((app) => (set, get) => {
   const profiles = profileStore(app)
@@ -48,6 +48,7 @@ export const predictionStore = defineStore<PredictionState>((app) => (set, get) 
       status: 'ready',
       suggest: (...request) => predictor.suggest(...request),
       nextCharacters: (before) => predictor.nextCharacters(before),
+      decode: (...request) => predictor.decode(...request),
     })
   }
 
