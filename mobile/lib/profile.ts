@@ -4,6 +4,7 @@ export const LANGUAGES = ['en', 'es', 'fr', 'de'] as const
 export const ACCESS_METHODS = ['headGaze', 'switch', 'touch', 'swipe'] as const
 export const SELECT_GESTURES = ['dwell', 'blink', 'smile'] as const
 export const POINTER_SOURCES = ['head', 'nose', 'eyes', 'headAndEyes'] as const
+export const ZONE_COUNTS = [2, 4, 6, 8] as const
 export const SWITCH_SOURCES = ['keys', 'screen', 'blink', 'smile'] as const
 export const KEYBOARDS = ['qwerty', 'abc', 'symbols'] as const
 export const SYMBOL_SIZES = ['large', 'medium', 'small'] as const
@@ -50,6 +51,9 @@ export const profileSchema = z.object({
   shortestBlinkMs: ranged('shortestBlinkMs', 150),
   cursorSize: ranged('cursorSize', 20),
   repeatEveryKey: z.boolean().default(false),
+  eyeZones: z.literal(ZONE_COUNTS).default(4),
+  offerZones: z.boolean().default(true),
+  eyeSounds: z.boolean().default(true),
 
   switchSource: z.enum(SWITCH_SOURCES).default('keys'),
   switchCount: z.literal([1, 2]).default(1),
@@ -85,6 +89,13 @@ export type Language = Profile['language']
 export type AccessMethod = Profile['accessMethod']
 
 export const DEFAULT_PROFILE: Profile = profileSchema.parse({})
+
+export function usesEyes({
+  accessMethod,
+  pointerSource,
+}: Pick<Profile, 'accessMethod' | 'pointerSource'>) {
+  return accessMethod === 'headGaze' && pointerSource === 'eyes'
+}
 
 function ranged(setting: RangedSetting, initial: number) {
   return z.number().min(RANGES[setting].min).max(RANGES[setting].max).default(initial)

@@ -13,10 +13,6 @@ export type TargetProps = TargetTraits &
   Pick<ViewProps, 'children' | 'className' | 'style' | 'testID'> & {
     onSelect(via: SelectedVia): void
     role?: 'button' | 'tab' | 'radio' | 'switch'
-    /** The state of a tab, radio or switch. */
-    chosen?: boolean
-    /** Read out after the label. Unlike the label, it may change under a resting pointer. */
-    detail?: string
     disabled?: boolean
     busy?: boolean
     /** It opens a sheet of the system's, which only a finger can work. */
@@ -36,6 +32,7 @@ export function Target(props: TargetProps) {
     disabled = false,
     supporterHold = props.touchOnly,
   } = props
+  const { detail, icon, picture, emphasis, shortcut, emergency, sends } = props
   const app = useApp()
   const access = accessStore(app)
   const id = useId()
@@ -75,7 +72,7 @@ export function Target(props: TargetProps) {
       accessible
       focusable={!disabled}
       role={role}
-      aria-label={props.detail ? `${label}, ${props.detail}` : label}
+      aria-label={detail ? `${label}, ${detail}` : label}
       aria-selected={role === 'tab' ? chosen : undefined}
       aria-checked={role === 'radio' || role === 'switch' ? chosen : undefined}
       aria-disabled={disabled}
@@ -90,6 +87,7 @@ export function Target(props: TargetProps) {
           id={id}
           view={view}
           traits={{
+            ...{ detail, chosen, icon, picture, emphasis, shortcut, emergency, sends },
             label,
             meaning,
             repeats,

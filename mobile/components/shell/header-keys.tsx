@@ -30,10 +30,13 @@ export function HeaderKeys() {
             style={{ width }}
           />
         )}
-        {!resting && <Button label={t('rest')} icon={Moon} onSelect={rest} style={{ width }} />}
+        {!resting && (
+          <Button label={t('rest')} icon={Moon} shortcut="rest" onSelect={rest} style={{ width }} />
+        )}
         <Button
           label={t('call')}
           icon={BellRing}
+          shortcut="call"
           variant="alert"
           onSelect={call}
           style={{ width }}

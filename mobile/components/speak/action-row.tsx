@@ -25,7 +25,13 @@ export function ActionRow({ className }: { className: string }) {
           icon={Eraser}
           onSelect={() => edit({ type: 'clear' })}
         />
-        <Button {...MINOR} label={t('undo')} icon={Undo2} onSelect={() => edit({ type: 'undo' })} />
+        <Button
+          {...MINOR}
+          label={t('undo')}
+          icon={Undo2}
+          shortcut="undo"
+          onSelect={() => edit({ type: 'undo' })}
+        />
         <SaveKey {...MINOR} />
         <SendKey className="flex-1" />
         <SpeakKey className="flex-[2]" />

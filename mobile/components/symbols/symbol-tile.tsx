@@ -31,7 +31,11 @@ type PictureKeyProps = SurfaceProps & SymbolFaceProps & { name?: string }
 
 export function PictureKey({ label, name, picture, cell, badge, style, ...rest }: PictureKeyProps) {
   return (
-    <Surface {...rest} label={name ?? label} style={[cell, { minHeight: 0 }, style]}>
+    <Surface
+      {...rest}
+      label={name ?? label}
+      picture={picture}
+      style={[cell, { minHeight: 0 }, style]}>
       <SymbolFace {...{ label, picture, cell, badge }} />
     </Surface>
   )

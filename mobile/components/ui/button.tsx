@@ -24,7 +24,7 @@ export function Button(props: ButtonProps) {
   const { icon, stacked, iconLast, iconOnly, textSize, ...rest } = props
   const { variant = 'function', className, ...tile } = rest
   return (
-    <Tile {...tile} variant={variant} className={cn('min-w-target', className)}>
+    <Tile {...tile} icon={icon} variant={variant} className={cn('min-w-target', className)}>
       {icon && iconOnly ? (
         <View className="absolute inset-0 items-center justify-center">
           <Icon shape={icon} size={textSize} />

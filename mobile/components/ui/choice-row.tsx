@@ -56,6 +56,7 @@ function WordedRow({ icon, description, className, children, ...tile }: RowProps
   return (
     <Tile
       detail={description}
+      icon={icon}
       {...tile}
       className={cn('flex-row items-center gap-3', CARD_PADDING, className)}>
       {icon && <IconTile shape={icon} tone={tile.variant === 'alert' ? 'alert' : 'accent'} />}

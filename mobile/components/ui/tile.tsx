@@ -32,8 +32,9 @@ export type TileProps = TargetProps & { variant?: keyof typeof TONES }
 /** A target with the look of a key or card, around any content. */
 export function Tile({ variant = 'plain', className, children, ...target }: TileProps) {
   const look = target.chosen ? 'chosen' : variant
+  const emphasis = variant === 'primary' || variant === 'alert' ? variant : undefined
   return (
-    <Target {...target} className={cn(surface({ variant: look }), className)}>
+    <Target {...target} emphasis={emphasis} className={cn(surface({ variant: look }), className)}>
       {look === 'chosen' && (
         <View className="absolute inset-0 rounded-[10px] border border-accent" />
       )}

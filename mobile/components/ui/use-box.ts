@@ -1,6 +1,5 @@
 import { useLayoutEffect, useRef, useState } from 'react'
 import type { View } from 'react-native'
-import { rectOf } from '@/components/access/rect-of'
 import type { Size } from '@/lib/access/scene'
 
 /** A view's size, known before its first paint. Spread the second value onto the view. */
@@ -9,10 +8,10 @@ export function useBox() {
   const [box, setBox] = useState<Size | null>(null)
 
   function onLayout() {
-    const rect = rectOf(ref.current)
     // A screen out of focus has no size, and keeps its last one.
-    if (!rect || rect.width === 0) return
-    const [width, height] = [Math.round(rect.width), Math.round(rect.height)]
+    if (!ref.current?.offsetWidth) return
+    // The size as laid out. Between the zones for the eyes, a screen is drawn smaller than that.
+    const { offsetWidth: width, offsetHeight: height } = ref.current
     if (width !== box?.width || height !== box.height) setBox({ width, height })
   }
 

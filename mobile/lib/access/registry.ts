@@ -5,11 +5,12 @@ import {
   EMPTY_SCENE,
   type Forecast,
   holdsUnchanged,
+  type ScanGroup,
   type Scene,
   type SceneTarget,
   type Size,
   type TargetTraits,
-  type ScanGroup,
+  type WritingPad,
 } from './scene'
 
 /** `assistive` is a screen reader, or the system's own switch or eye control. */
@@ -34,6 +35,7 @@ export function createRegistry() {
   const registered = new Map<string, Registration>()
   const covers = new Set<Registration['measure']>()
   const forecasts = new Map<Forecast, string>()
+  const pads = new Map<WritingPad, string>()
   const changes = createEmitter()
   let scene = EMPTY_SCENE
 
@@ -65,6 +67,11 @@ export function createRegistry() {
         () => forecasts.set(forecast, layer),
         () => forecasts.delete(forecast)
       ),
+    lendPad: (pad: WritingPad, layer: string) =>
+      whileMounted(
+        () => pads.set(pad, layer),
+        () => pads.delete(pad)
+      ),
     /** Gives the same object again for as long as nothing has changed. */
     measure(size: Size, topLayer: string): Scene {
       const targets = [...registered].flatMap(([id, { traits, group, layer, measure }]) => {
@@ -75,6 +82,8 @@ export function createRegistry() {
       if (!matches(scene, size, targets, hidden)) scene = buildScene(size, targets, hidden)
       const forecast = [...forecasts].find(([, layer]) => layer === topLayer)?.[0]
       if (forecast !== scene.forecast) scene = { ...scene, forecast }
+      const pad = [...pads].find(([, layer]) => layer === topLayer)?.[0]
+      if (pad !== scene.pad) scene = { ...scene, pad }
       return scene
     },
   }
@@ -86,7 +95,12 @@ function matches(scene: Scene, size: Size, targets: SceneTarget[], covers: Rect[
     scene.height === size.height &&
     scene.targets.length === targets.length &&
     scene.covers.length === covers.length &&
-    targets.every((target) => holdsUnchanged(scene, target)) &&
+    targets.every((target) => holdsUnchanged(scene, target) && inSameState(scene, target)) &&
     covers.every((cover, index) => sameRect(cover, scene.covers[index]))
   )
+}
+
+function inSameState(scene: Scene, { id, detail, chosen, emergency }: SceneTarget) {
+  const twin = scene.byId.get(id)
+  return twin && twin.detail === detail && twin.chosen === chosen && twin.emergency === emergency
 }

@@ -1,3 +1,6 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { Edit, Message } from '@/lib/message/message'
+import type { Picture } from '@/lib/symbols/picture'
 import { centreOf, type Rect, sameRect } from './geometry'
 
 export const LOCKOUT_MS = 500
@@ -19,8 +22,25 @@ export type ScanGroup = {
   oneRow?: boolean
 }
 
-export type TargetTraits = {
+/** What is needed to draw a target again somewhere else, as the zones for the eyes do. */
+export type TargetFace = {
   label: string
+  /** Read out after the label. Unlike the label, it may change under a resting pointer. */
+  detail?: string
+  /** The state of a tab, radio or switch. */
+  chosen?: boolean
+  icon?: LucideIcon
+  picture?: Picture | null
+  emphasis?: 'primary' | 'alert'
+}
+
+export type TargetTraits = TargetFace & {
+  /** It has a fixed place in the menu for the eyes. */
+  shortcut?: 'call' | 'rest' | 'undo'
+  /** It stops something that is moving, so for the eyes it takes over the zones. */
+  emergency?: boolean
+  /** It sends a request or a command, which the eyes must confirm. */
+  sends?: boolean
   /** Selects again while the pointer stays, and stays lit for another press of a switch. */
   repeats?: boolean
   /** A key of a keyboard, which a setting can make repeat under a resting pointer. */
@@ -46,6 +66,9 @@ export type Size = { width: number; height: number }
 /** The chance that the target with this meaning is the next one wanted, if that is known. */
 export type Forecast = (meaning: string) => number | undefined
 
+/** Text that is being written with a letter keyboard. The eyes write in it in a way of their own. */
+export type WritingPad = { message: Message; edit(edit: Edit): void }
+
 /** Everything that can be selected at one moment. */
 export type Scene = Size & {
   targets: SceneTarget[]
@@ -54,6 +77,7 @@ export type Scene = Size & {
   /** Areas where something hides the targets that do not float. */
   covers: Rect[]
   forecast?: Forecast
+  pad?: WritingPad
 }
 
 /** What a machine gives back for each event. */

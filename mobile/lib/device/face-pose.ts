@@ -12,6 +12,8 @@ const CAMERA_TO_SCREEN_DEGREES: Record<InterfaceOrientation, number> = {
   portraitUpsideDown: 90,
 }
 
+const DEVICE_TOP = { x: -1, y: 0 }
+
 /** ARKit sees the face as a mirror would, so its right is the right of the screen. */
 export function faceFrom(anchor: AnchorSample, orientation: InterfaceOrientation): Face {
   const [up, forward, position] = [4, 8, 12].map((start): Vector => {
@@ -35,6 +37,10 @@ export function faceFrom(anchor: AnchorSample, orientation: InterfaceOrientation
     // After a stroke, one side of the mouth may not move at all.
     smile: Math.max(anchor.smileLeft, anchor.smileRight),
   }
+}
+
+export function cameraSideIn(orientation: InterfaceOrientation) {
+  return rotate(DEVICE_TOP, CAMERA_TO_SCREEN_DEGREES[orientation])
 }
 
 function anglesOf({ x, y, z }: Vector) {

@@ -4,7 +4,7 @@ import type { CameraEvent, FaceCamera } from '@/lib/tracking/face-camera'
 import type { FaceFrame } from '@/lib/tracking/face-frame'
 import { createEmitter } from '@/lib/utils/emitter'
 import { depthFaceModule, type InterfaceOrientation } from '@/modules/expo-depth-face'
-import { faceFrom } from './face-pose'
+import { cameraSideIn, faceFrom } from './face-pose'
 
 const SERIOUS_HEAT = 2
 const NO_HEAT = 0
@@ -25,6 +25,7 @@ export function createFaceCamera(): FaceCamera {
       at: sample.timestamp * 1000 + clockOffset,
       face: anchor ? faceFrom(anchor, orientation) : null,
       light: frameRegion ? { frame: frameRegion, face: faceRegion, brightness } : null,
+      cameraSide: cameraSideIn(orientation),
     })
   })
   depthFaceModule?.addListener('onSession', ({ change }) => events.emit(change))

@@ -26,9 +26,10 @@ export function createEyeGuard() {
     keepRecent(tremors, { at, size: Math.abs(lids - (lastLids ?? lids)) }, 1000)
     lastLids = lids
     // Squinting lids tremble, which must not hold the pointer for good.
-    const moved = Math.max(LID_MOVE, TREMOR_ALLOWANCE * median(tremors.map(({ size }) => size)))
-    const closing = closingOf(at, lids).rise > moved
-    const opening = openingOf(at, -lids).rise > moved
+    const isMove = (rise: number) =>
+      rise > LID_MOVE && rise > TREMOR_ALLOWANCE * median(tremors.map(({ size }) => size))
+    const closing = isMove(closingOf(at, lids).rise)
+    const opening = isMove(openingOf(at, -lids).rise)
     if (closing || lidsOf(face) > TIGHTEST_SQUINT || (opening && at < clearAt)) {
       clearAt = at + SETTLE_MS
       waiting = []

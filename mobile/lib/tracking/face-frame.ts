@@ -1,3 +1,5 @@
+import type { Point } from '@/lib/utils/point'
+
 /** Angles are degrees. Directions are as the user sees the screen: right and up are positive. */
 export type Face = {
   /** Where the nose points, along the screen's axes, however the head is rolled. */
@@ -32,7 +34,13 @@ export type Light = {
 }
 
 /** `at` is in milliseconds. */
-export type FaceFrame = { at: number; face: Face | null; light: Light | null }
+export type FaceFrame = {
+  at: number
+  face: Face | null
+  light: Light | null
+  /** The edge of the screen that holds the camera, as a step from the screen's middle. */
+  cameraSide?: Point
+}
 
 export const FRAME_MS = 1000 / 60
 

@@ -1,4 +1,5 @@
 import type { Point } from '@/lib/utils/point'
+import type { EyeSample } from './eye-reader'
 
 export type FaceGesture = {
   kind: 'blink' | 'smile'
@@ -26,4 +27,6 @@ export type PointerSample = {
   centring?: boolean
   /** Set on the one frame that completes a gesture. */
   gesture: FaceGesture | null
+  /** In place of `point`, for someone who chooses with the eyes alone. */
+  eyes?: EyeSample
 }

@@ -1,6 +1,7 @@
-import type { Profile } from '@/lib/profile'
+import { type Profile, usesEyes } from '@/lib/profile'
 import type { Point } from '@/lib/utils/point'
 import { createBlinkDetector } from './blink'
+import { createEyeReader } from './eye-reader'
 import { type FaceFrame, FRAME_MS, LONGEST_FRAME_MS, type Sighting } from './face-frame'
 import { createPointer } from './pointer'
 import type { FaceGesture, PointerSample } from './pointer-sample'
@@ -15,6 +16,7 @@ export const TURN_BACK_MS = 1500
 /** Face frames in, pointer samples out. Frames must come in time order. */
 export function createTracker() {
   const detectors = { blink: createBlinkDetector(), smile: createSmileDetector() }
+  const readEyes = createEyeReader()
   let neutralFrom = createSettling()
   let neutral: Neutral | null = null
   let pointer: ReturnType<typeof createPointer> | null = null
@@ -37,15 +39,17 @@ export function createTracker() {
   function see(sighting: Sighting, profile: Profile) {
     const kind = gestureOf(profile)
     const reading = kind && detectors[kind](sighting, profile)
-    const moved = reading?.underWay ? null : aim(sighting, profile)
+    const gesturing = reading?.underWay ?? false
+    const eyes = usesEyes(profile) ? readEyes(sighting, gesturing) : undefined
+    const moved = gesturing || eyes ? null : aim(sighting, profile)
     shown = moved ?? shown
     const beganAt = reading?.completedFrom
     const gesture: FaceGesture | null = kind && beganAt !== undefined ? { kind, beganAt } : null
-    return { live: moved?.live, gesture }
+    return { live: moved?.live, gesture, eyes }
   }
 
   return {
-    step({ at, face, light }: FaceFrame, profile: Profile): PointerSample {
+    step({ at, face, light, cameraSide }: FaceFrame, profile: Profile): PointerSample {
       const repeated = at === lastAt
       const frameMs = lastAt === null || at - lastAt > LONGEST_FRAME_MS ? FRAME_MS : at - lastAt
       lastAt = at
@@ -58,6 +62,7 @@ export function createTracker() {
         faceLost: at - seenAt >= FACE_LOST_MS,
         centring: centreFrom !== null,
         gesture: seen?.gesture ?? null,
+        eyes: seen?.eyes && { ...seen.eyes, cameraSide },
       }
     },
     /** In degrees, as last measured. */

@@ -53,6 +53,7 @@ const ROUTES = {
 
 // The preset has no layout engine, so every view measures the same.
 View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0, width: 390, height: 600 })
+Object.assign(View.prototype, { offsetWidth: 390, offsetHeight: 600 })
 
 async function open(route: string) {
   const billing = createFakeBilling({ getItem: () => null, setItem() {}, removeItem() {} })
