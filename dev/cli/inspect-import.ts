@@ -12,7 +12,8 @@ import { describeRefusal, Refusal } from '@/lib/transfer/archive/refusal'
 import { withoutDeleted } from '@/lib/transfer/backup/format'
 import { readBackup } from '@/lib/transfer/backup/read-backup'
 import { readBoards } from '@/lib/transfer/open-board/read-boards'
-import { readWordListFile } from '@/lib/transfer/word-list'
+import { readListFile, readWordList } from '@/lib/transfer/word-list'
+import { keptEntries } from '@/lib/transfer/word-list/entries'
 
 const job = createJob(async (bytes) => hash('sha256', bytes))
 
@@ -35,13 +36,21 @@ async function inspect(picked: PickedFile) {
     const backup = await readBackup(file, job)
     return { ...summarise(withoutDeleted(backup)), words: backup.words.map(({ word }) => word) }
   }
-  const opensAsJson = /^\s*(\{\s*["}]|\[\s*[[{"\]])/.test(
+  const opensAsJson = /^\s*(\{\s*["}]|\[\s*([[{"]|\]\s*$))/.test(
     new TextDecoder().decode(bytes.subarray(0, 1000))
   )
   if (isArchive(bytes) || opensAsJson || /\.(ob[fz]|json|zip)$/i.test(file.name)) {
     return { ...summarise(await readBoards(file, 'en', job)), words: [] }
   }
-  return { pages: 0, tiles: [], says: [], words: await readWordListFile(file) }
+  return { pages: 0, tiles: [], says: [], words: listWords(await readListFile(file)) }
+}
+
+/** The app would ask which column is meant. Here nobody can answer. */
+function listWords(list: string) {
+  const { entries, columns } = readWordList(list)
+  if (entries.length > 0) return keptEntries(entries).map(({ text }) => text)
+  const text = columns.slice(0, 3).map(({ sample }) => sample[0])
+  throw new Refusal('whichColumn', { text: text.join(', ') })
 }
 
 function summarise({ pages, tiles }: PageSet) {

@@ -13,7 +13,7 @@ export type FoundProps<Kind extends Found['kind']> = {
   onClose(): void
 }
 
-type FoundDialogProps = FoundProps<Found['kind']> & {
+type FoundDialogProps = FoundProps<'backup' | 'boards'> & {
   subject: Date | string
   /** Further buttons before the one that accepts, each with `flex-1`. */
   actions?: ReactNode

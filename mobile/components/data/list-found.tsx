@@ -1,26 +1,55 @@
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
-import { suggestLabel } from '@/lib/favourites/phrase'
-import { sortEntries } from '@/lib/transfer/found'
-import { CountCard } from './count-card'
-import { FoundDialog, type FoundProps } from './found-dialog'
+import { Dialog } from '@/components/ui/dialog'
+import { FitText } from '@/components/ui/fit-text'
+import { Pager } from '@/components/ui/pager'
+import type { EntryUse } from '@/lib/transfer/word-list/entries'
+import type { FoundProps } from './found-dialog'
+import { ColumnDialog, ListChoiceRow } from './list-choices'
+import { ListEntryTile } from './list-entry-tile'
+import { useListReview } from './use-list-review'
 
-export function ListFound(props: FoundProps<'list'>) {
-  const { t } = useTranslation('backup')
-  const { entries } = props.found
-  const { words, phrases } = sortEntries(entries)
+export function ListFound({ found, onAccept, onClose }: FoundProps<'list'>) {
+  const { t } = useTranslation(['backup', 'common'])
+  const { list, entries, refusal, choose, changeUse } = useListReview(found)
+  const count = (wanted: EntryUse) => entries.filter(({ use }) => use === wanted).length
+  const counts = { words: count('word'), phrases: count('phrase'), leftOut: count('leftOut') }
+  const adding = { disabled: counts.leftOut === entries.length, className: 'flex-1' }
+
+  if (entries.length === 0) {
+    return <ColumnDialog list={list} text={refusal} onChoose={choose} onClose={onClose} />
+  }
   return (
-    <FoundDialog
-      {...props}
-      subject={suggestLabel(entries.slice(0, 20).join(', '))}
+    <Dialog
+      full
+      title={t('list.title')}
+      onClose={onClose}
       actions={
-        <Button
-          label={t('list.asTiles')}
-          onSelect={() => props.onAccept({ listAsTiles: true })}
-          className="flex-1"
-        />
+        <>
+          <Button label={t('common:cancel')} onSelect={onClose} className="flex-1" />
+          <Button
+            {...adding}
+            label={t('list.asTiles')}
+            onSelect={() => onAccept({ entries, listAsTiles: true })}
+          />
+          <Button
+            {...adding}
+            label={t('list.accept')}
+            variant="primary"
+            onSelect={() => onAccept({ entries })}
+          />
+        </>
       }>
-      <CountCard label={t('found')} counts={{ words: words.length, phrases: phrases.length }} />
-    </FoundDialog>
+      <FitText role="status" variant="caption" tone={refusal ? 'alert' : 'muted'} lines={3}>
+        {refusal ?? t('list.review', counts)}
+      </FitText>
+      <ListChoiceRow list={list} onChoose={choose} />
+      <Pager
+        items={entries}
+        keyOf={({ text }) => text}
+        cell={{ width: 150, height: 64 }}
+        renderItem={(entry) => <ListEntryTile entry={entry} onSelect={() => changeUse(entry)} />}
+      />
+    </Dialog>
   )
 }

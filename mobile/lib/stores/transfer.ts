@@ -2,14 +2,13 @@ import { defineStore } from '@/lib/runtime/app'
 import { backupImporter } from '@/lib/runtime/importers/backup'
 import { boardsImporter } from '@/lib/runtime/importers/boards'
 import type { Importer } from '@/lib/runtime/importers/importer'
-import { listImporter } from '@/lib/runtime/importers/list'
+import { listImporter, readListText } from '@/lib/runtime/importers/list'
 import type { OutgoingFile } from '@/lib/transfer/archive/files'
 import { createJob, type Job } from '@/lib/transfer/archive/job'
 import { describeRefusal } from '@/lib/transfer/archive/refusal'
 import { backupFile, boardsFile } from '@/lib/transfer/exports'
 import type { Found } from '@/lib/transfer/found'
 import { writeBoards } from '@/lib/transfer/open-board/write-boards'
-import { readWordList } from '@/lib/transfer/word-list'
 import { noticeStore } from './notices'
 import { pictureStore } from './pictures'
 import { profileStore } from './profile'
@@ -96,8 +95,7 @@ export const transferStore = defineStore<TransferState>((app) => (set, get) => {
       const file = await files.pick().catch(refuse)
       if (file) await run('reading', (job) => IMPORTERS[kind].read(app, file, job))
     },
-    pasteList: (text) =>
-      run('reading', async () => ({ kind: 'list', entries: readWordList(text) })),
+    pasteList: (text) => run('reading', () => readListText(app, text)),
     async accept(choices) {
       const { step } = get()
       if (step?.stage !== 'found') return false

@@ -4,14 +4,16 @@ import { listPhrases, writePhrases } from '@/db/phrases'
 import { draftOf, newPhrase, phrasesToAdd } from '@/lib/favourites/phrase'
 import { MAX_CUSTOM_WORDS } from '@/lib/prediction/custom-word'
 import { Refusal } from './archive/refusal'
-import { sortEntries } from './found'
+import type { ListEntry } from './word-list/entries'
 
 type Storage = { db: Database; newId(): string }
 
-export function storeWordList({ db, newId }: Storage, entries: string[], now: number) {
-  const { words, phrases } = sortEntries(entries)
-  const favourites = phrases.map((text) => newPhrase(newId(), draftOf(text), now))
-  const drafts = words.map((word) => ({ word }))
+export function storeWordList({ db, newId }: Storage, entries: ListEntry[], now: number) {
+  const [words, phrases] = ['word', 'phrase'].map((kind) =>
+    entries.filter(({ use }) => use === kind)
+  )
+  const favourites = phrases.map(({ text }) => newPhrase(newId(), draftOf(text), now))
+  const drafts = words.map(({ text, sayAs }) => ({ word: text, sayAs }))
   return db.transaction(async (tx) => {
     await mergeCustomWords(tx, drafts)
     if ((await listCustomWords(tx)).length > MAX_CUSTOM_WORDS) {

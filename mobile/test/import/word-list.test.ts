@@ -1,9 +1,24 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { readWordList, readWordListFile } from '@/lib/transfer/word-list'
+import { readListFile, readWordList } from '@/lib/transfer/word-list'
+import { keptEntries } from '@/lib/transfer/word-list/entries'
 import { fileOf, refusalOf } from '../support/memory-files'
 
 const WORDS = ['apple', 'Zoë', 'Yes, please', 'ice cream']
+
+const kept = (text, wanted?) =>
+  keptEntries(readWordList(text, wanted).entries).map((entry) => entry.text)
+const keptInFile = async (file) => kept(await readListFile(file))
+
+/** A word as it is, a favourite in quotes, and what is left out in brackets. */
+function outline(text, wanted?) {
+  const forms = { word: '$&', phrase: '"$&"', leftOut: '[$&]' }
+  return readWordList(text, wanted)
+    .entries.map(
+      (entry) => entry.text.replace(/.+/, forms[entry.use]) + (entry.sayAs ? `=${entry.sayAs}` : '')
+    )
+    .join('/')
+}
 
 test.each([
   ['one a line', 'apple\nZoë\nYes, please\nice cream'],
@@ -26,7 +41,7 @@ test.each([
   ['one line with semicolons', 'apple; Zoë; Yes, please; ice cream'],
   ['one line with commas', 'apple,Zoë,"Yes, please",ice cream'],
 ])('a list reads the same with %s', async (_, text) => {
-  expect(await readWordListFile(fileOf('words.txt', text))).toEqual(WORDS)
+  expect(await keptInFile(fileOf('words.txt', text))).toEqual(WORDS)
 })
 
 test('no mix of line ends, empty rows and stray spaces changes a list', () => {
@@ -35,7 +50,7 @@ test('no mix of line ends, empty rows and stray spaces changes a list', () => {
   fc.assert(
     fc.property(fc.array(gap, { minLength: 5, maxLength: 5 }), (gaps) => {
       const text = gaps.map((parts, index) => parts.join('') + (WORDS[index] ?? '')).join('')
-      expect(readWordList(text)).toEqual(WORDS)
+      expect(kept(text)).toEqual(WORDS)
     }),
     { seed: 6, numRuns: 500 }
   )
@@ -54,11 +69,10 @@ test.each([
   ['add;7\ncount;4\ntotal;3', ['add', 'count', 'total']],
   ['tea\nWords, words, words\ncake', ['tea', 'Words, words, words', 'cake']],
 ])('punctuation is told from layout in %j', (text, entries) => {
-  expect(readWordList(text)).toEqual(entries)
+  expect(kept(text)).toEqual(entries)
 })
 
 test.each([
-  ['apple,fruit\ndog,animal', 'several columns, as in “apple, fruit”'],
   ['word,topic\n"apple,fruit\ndog,animal', 'quotation mark'],
   [' \n,,\n', 'no words'],
   ['', 'empty'],
@@ -69,5 +83,95 @@ test.each([
   [Buffer.from('apple', 'utf16le'), 'UTF-8'],
   ['{\\rtf1\\ansi apple}', 'not plain text'],
 ])('a list that cannot be read is refused with the cause (%#)', async (contents, cause) => {
-  expect(await refusalOf(readWordListFile(fileOf('words.txt', contents)))).toContain(cause)
+  expect(await refusalOf(keptInFile(fileOf('words.txt', contents)))).toContain(cause)
+})
+
+test('no kind of bullet, box or numbering changes a list, with or without a title', () => {
+  const bullets = [
+    '•\t',
+    '•',
+    '  ◦ ',
+    'o\t',
+    '\uf0b7\t',
+    '-',
+    '-\t',
+    '+ ',
+    '– ',
+    '- [ ] ',
+    '* [x] ',
+    '[ ] ',
+    '☐ ',
+    '✔️ ',
+  ]
+  const marks = [
+    ...bullets.map((bullet) => () => bullet),
+    ...['#. ', '#.\t', '#)', '(#) ', '# - ', '#.- ', '# ', '#\t', '#. [ ] ', '1.#\t'].map(
+      (form) => (index) => form.replace('#', index + 1)
+    ),
+    (index) => `${index + 11}. `,
+    (index) => `${'abcd'[index]}) `,
+    (index) => `${['i', 'ii', 'iii', 'iv'][index]}. `,
+  ]
+  for (const title of ['', 'Spelling words\n', 'Week 3 list\n\n', '**Class 2**\n']) {
+    for (const mark of marks) {
+      const text = title + WORDS.map((word, index) => mark(index) + word).join('\n')
+      expect(kept(text), text).toEqual(WORDS)
+    }
+  }
+})
+
+test.each([
+  ['Autumn term\n1. because', '[Autumn term]/because'],
+  ['Class 2, autumn term\n1. because\n2. friend', '[Class 2, autumn term]/because/friend'],
+  ['1. because\t3. said\n2. friend\t4. was', 'because/said/friend/was'],
+  ['1. because 2. friend 3. said', 'because/friend/said'],
+  ['Food\n- pasta\n- rice\nDrinks\n- tea', '[Food]/pasta/rice/[Drinks]/tea'],
+  ['Food\npasta\nrice\n\nDrinks\ntea\nmilk', '[Food]/pasta/rice/[Drinks]/tea/milk'],
+  ['Food: pasta, hummus, mango', '[Food:]/pasta/hummus/mango'],
+  ['Food: pasta,rice\nDrinks: tea,milk', '[Food:]/pasta/rice/[Drinks:]/tea/milk'],
+  [
+    '- Food: fish and chips, pasta\n- Chat: Yes, please',
+    '[Food:]/fish and chips/pasta/[Chat:]/"Yes, please"',
+  ],
+  ['Anna, Ben, Carla,\nDavid, Emma and Finn.', 'Anna/Ben/Carla/David/Emma/Finn'],
+  ['Anna, Aunt May\nDr. Patel, Mary Jane Smith', 'Anna/Aunt May/Dr. Patel/Mary Jane Smith'],
+  ['Anna,Ben,Carla\nDavid,Emma,Finn', 'Anna/Ben/Carla/David/Emma/Finn'],
+  [
+    'pasta, rice, tea\nMum, come here\nNo, thank you',
+    'pasta/rice/tea/"Mum, come here"/"No, thank you"',
+  ],
+  ['tea\nPeople:\nAnna\nLieux :\nparc', 'tea/[People:]/Anna/[Lieux :]/parc'],
+  ['Name\nAnna\nBen', '[Name]/Anna/Ben'],
+  ['name\nage\nschool', 'name/age/school'],
+  ['Remember: no nuts\nWake me at 7:30\n-ing', '"Remember: no nuts"/"Wake me at 7:30"/-ing'],
+  ['24. Dezember\n25. Dezember', '24. Dezember/25. Dezember'],
+  ['Name,Relation\nAnna,sister\nBen,friend', 'Anna/Ben'],
+  ['Word,Say it as\nSiobhán,shiv awn\ntea\ncake', 'Siobhán=shiv awn/tea/cake'],
+  ['| Who | Pronunciation |\n|---|---|\n| Niamh | neev |', 'Niamh=neev'],
+  ['Nr.\tWort\tAussprache\n1.\tJoël\tscho ell', 'Joël=scho ell'],
+  ['COMER\nBAÑO\nTV\n¿DÓNDE ESTÁ?', 'comer/baño/TV/"¿Dónde está?"'],
+  ["NAMES:\nANNE-MARIE\nCHAT:\nYES, I'M COLD", `[NAMES:]/Anne-Marie/[CHAT:]/"Yes, I'm cold"`],
+  ['WORD;SAY IT AS\nUS;YOU ESS\nQUINOA;KEEN WAH', 'US=you ess/quinoa=keen wah'],
+  ['NASA\nrocket\nmoon', 'NASA/rocket/moon'],
+])('%j is read as %s', (text, expected) => {
+  expect(outline(text)).toBe(expected)
+})
+
+test.each([
+  ['Smith, John\nJones, Mary', { splitLines: false }, '"Smith, John"/"Jones, Mary"'],
+  ['Yes, please\nNo, thanks', { splitLines: true }, 'Yes/please/No/thanks'],
+  ['NASA\nUNICEF', { smallLetters: false }, 'NASA/UNICEF'],
+  ['apple,fruit\ndog,animal', { column: 1 }, 'fruit/animal'],
+  ['apple,fruit\ndog,animal', { column: 'all' }, 'apple/fruit/dog/animal'],
+])('the supporter can have %j read with %j', (text, wanted, expected) => {
+  expect(outline(text, wanted)).toBe(expected)
+  expect(readWordList(text, wanted).choices).toEqual(wanted)
+})
+
+test('columns of words with no heading wait for a choice, and a plain list raises none', () => {
+  expect(readWordList('apple,fruit\ndog,animal')).toMatchObject({
+    entries: [],
+    columns: [{ sample: ['apple', 'dog'] }, { sample: ['fruit', 'animal'] }],
+  })
+  expect(readWordList('apple\ndog').choices).toEqual({})
 })

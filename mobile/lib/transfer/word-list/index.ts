@@ -1,0 +1,100 @@
+import { decodeText, readBytes } from '@/lib/transfer/archive/contents'
+import type { PickedFile } from '@/lib/transfer/archive/files'
+import { FILE_LIMITS, MEGABYTE } from '@/lib/transfer/archive/limits'
+import { Refusal } from '@/lib/transfer/archive/refusal'
+import { hasNeedlessCapitals, type Speller, withUsualCase } from './capitals'
+import { checkLengths, likelyUse, type ListEntry, withoutRepeats } from './entries'
+import { markHeadings, namesColumn } from './headings'
+import { splitInlineLists } from './inline-lists'
+import { type Line, splitLines } from './lines'
+import { withoutMarks } from './marks'
+import { type Column, findBareTable, findHeadedTable, readColumn, type Table } from './table'
+
+const NOT_PLAIN_TEXT = /[\0-\x08\x0e-\x19]|^(\{\\rtf|%PDF|<(\?xml|!doctype|html))/i
+/** Room for headings and repeats, which the limit on entries does not count. */
+const MOST_LINES = 3 * FILE_LIMITS.wordListEntries
+
+/** What a list can leave open. */
+export type ListChoices = { column?: Column; splitLines?: boolean; smallLetters?: boolean }
+
+export type WordList = {
+  /** Each once and in order. There are none until a column is chosen, where one has to be. */
+  entries: ListEntry[]
+  /** How the list was read. A choice that it does not raise is undefined. */
+  choices: ListChoices
+  columns: Table['columns']
+}
+
+/** Reads a pasted list or a spreadsheet's text. What `wanted` leaves open goes the likelier way. */
+export function readWordList(text: string, wanted: ListChoices = {}, spell?: Speller): WordList {
+  const { wordListEntries, wordListMegabytes } = FILE_LIMITS
+  if (text.length > wordListMegabytes * MEGABYTE) {
+    throw new Refusal('tooLarge', { limit: wordListMegabytes })
+  }
+  if (NOT_PLAIN_TEXT.test(text)) throw new Refusal('notText')
+
+  const {
+    lines,
+    columns = [],
+    title = '',
+    ...layout
+  } = readLayout(atMost(MOST_LINES, splitLines(text)), wanted)
+  if (lines.length === 0 && columns.length < 2) throw new Refusal('noWords')
+  lines.forEach(checkLengths)
+
+  const needless = hasNeedlessCapitals(
+    lines.filter(({ heading }) => !heading),
+    spell
+  )
+  const smallLetters = needless === undefined ? undefined : (wanted.smallLetters ?? needless)
+  const entries = smallLetters ? inSmallLetters(lines, title, spell) : lines.map(entryOf)
+  return {
+    entries: atMost(wordListEntries, withoutRepeats(entries)),
+    choices: { ...layout, smallLetters },
+    columns,
+  }
+}
+
+export async function readListFile(file: PickedFile) {
+  return decodeText(await readBytes(file, FILE_LIMITS.wordListMegabytes))
+}
+
+type Layout = ListChoices & { lines: Line[]; columns?: Table['columns']; title?: string }
+
+function readLayout(written: Line[], wanted: ListChoices): Layout {
+  // Under a header, a bullet or a number fills a column, and taking it off would shift the others.
+  const headed = findHeadedTable(written)
+  const plain = headed ? written : withoutMarks(written)
+  const table = headed ?? findBareTable(plain)
+  if (!table) {
+    const { lines, isSplit } = splitInlineLists(plain, wanted.splitLines)
+    const parts = atMost(MOST_LINES, lines)
+    return { lines: markHeadings(withoutMarks(parts)), splitLines: isSplit }
+  }
+
+  const { columns, header, likely } = table
+  const column = wanted.column ?? likely
+  if (column === null) return { lines: [], columns }
+  const cells = withoutMarks(atMost(MOST_LINES, readColumn(table, column)))
+  const title = column === 'all' ? undefined : header?.[column]
+  return { lines: header ? cells : markHeadings(cells), columns, column, title }
+}
+
+function entryOf(line: Line): ListEntry {
+  return { text: line.text, sayAs: line.sayAs, use: likelyUse(line) }
+}
+
+function inSmallLetters(lines: Line[], title: string, spell?: Speller) {
+  let listsPeople = namesColumn(title, 'people')
+  return lines.map((line) => {
+    if (line.heading) listsPeople = namesColumn(line.text, 'people')
+    const entry = entryOf(line.heading ? line : withUsualCase(line, listsPeople, spell))
+    if (entry.use !== 'phrase') return entry
+    return { ...entry, text: entry.text.replace(/\p{L}/u, (first) => first.toUpperCase()) }
+  })
+}
+
+function atMost<Item>(most: number, items: Item[]) {
+  if (items.length > most) throw new Refusal('tooManyWords', { limit: FILE_LIMITS.wordListEntries })
+  return items
+}
