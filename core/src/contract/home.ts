@@ -9,6 +9,7 @@ export const PRESS_ACTIONS = ['key', 'channel', 'search', 'run'] as const
 /** Each is one bounded step. It is never queued and never sent again. */
 export const BED_STEP_ACTIONS = ['raise_head', 'lower_head', 'raise_feet', 'lower_feet'] as const
 
+/** `mute` turns the sound off or back on, and `stop` halts a blind. */
 export const REMOTE_KEYS = [
   'up',
   'down',
@@ -21,10 +22,12 @@ export const REMOTE_KEYS = [
   'channel_down',
   'volume_up',
   'volume_down',
+  'mute',
   'play',
   'pause',
   'previous',
   'next',
+  'stop',
 ] as const
 export const WHITES = ['warm_white', 'white', 'cool_white'] as const
 export const HUES = [
@@ -117,6 +120,7 @@ export const deviceStateSchema = z.object({
   /** How far each end of a bed is raised, as a share of its travel. */
   head: percent.optional(),
   feet: percent.optional(),
+  /** Of a bed or a blind. */
   moving: z.boolean().optional(),
   /** The ends of a bed that cannot move until the household adds our script to its home. */
   needsScript: z.array(z.enum(['head', 'feet'])).optional(),
@@ -164,6 +168,16 @@ export function isBedStep(action: Action): action is BedStepAction {
 
 export function isPress(command: Command): command is Press {
   return PRESS_ACTIONS.some((action) => action === command.action)
+}
+
+/** Whether the device offers both the action and the value. */
+export function takes({ capabilities, state }: Device, { action, value }: Command) {
+  if (!capabilities.includes(action)) return false
+  const { sources = [], colours = [], keys = [], temperatureRange: range } = state
+  if (action === 'source') return sources.includes(value)
+  if (action === 'colour') return colours.includes(value)
+  if (action === 'key') return keys.includes(value)
+  return action !== 'temperature' || Boolean(range && value >= range.min && value <= range.max)
 }
 
 /** Only the household knows what a plug powers or a script does, so a supporter must allow each. */

@@ -1,5 +1,20 @@
+import type { DeviceKind } from '@glancewell/core/contract/home'
 import { z } from 'zod'
 import type { Message } from './socket'
+
+export const DEVICE_KINDS = new Map(
+  Object.entries<DeviceKind>({
+    light: 'light',
+    fan: 'fan',
+    media_player: 'speaker',
+    cover: 'blind',
+    climate: 'thermostat',
+    scene: 'scene',
+    script: 'script',
+    switch: 'other',
+  })
+)
+const USED_DOMAINS = [...DEVICE_KINDS.keys(), 'number', 'button', 'remote', 'weather']
 
 // Integrations report what they like, so an odd attribute counts as absent.
 const number = z.number().optional().catch(undefined)
@@ -16,6 +31,10 @@ export const entitySchema = z.object({
     supported_features: number,
     supported_color_modes: texts,
     brightness: number,
+    color_temp_kelvin: number,
+    min_color_temp_kelvin: number,
+    max_color_temp_kelvin: number,
+    hs_color: z.tuple([z.number(), z.number()]).optional().catch(undefined),
     percentage: number,
     percentage_step: number,
     oscillating: flag,
@@ -30,6 +49,12 @@ export const entitySchema = z.object({
     step: number,
     unit_of_measurement: text,
     temperature: number,
+    current_temperature: number,
+    target_temp_low: number,
+    target_temp_high: number,
+    target_temp_step: number,
+    min_temp: number,
+    max_temp: number,
     entity_id: texts,
     group_entities: texts,
   }),
@@ -38,6 +63,11 @@ export type Entity = z.infer<typeof entitySchema>
 
 export function domainOf(entityId: string) {
   return entityId.slice(0, entityId.indexOf('.'))
+}
+
+/** The relay keeps nothing of any other entity. */
+export function isUsed(entityId: string) {
+  return USED_DOMAINS.includes(domainOf(entityId))
 }
 
 export function nameOf(entity: Entity) {

@@ -2,30 +2,17 @@ import { EventEmitter } from 'node:events'
 import { z } from 'zod'
 import type { OutboundAgents } from '../types'
 import { fromNow, settleBy } from './deadline'
-import { domainOf, entitySchema, type Entity } from './entity'
-import { loadRegistry, REGISTRY_EVENTS, type Registry } from './registry'
+import { entitySchema, isUsed } from './entity'
+import { createMirror, type HomeView } from './mirror'
+import { loadRegistry, REGISTRY_EVENTS } from './registry'
 import { openSocket, type Socket } from './socket'
 
 const PING_LIMIT_MS = 2000
-const DOMAINS = [
-  'light',
-  'fan',
-  'media_player',
-  'switch',
-  'cover',
-  'number',
-  'button',
-  'script',
-  'weather',
-]
 
 const statesSchema = z.array(z.looseObject({ entity_id: z.string() }))
 const changeSchema = z.object({ entity_id: z.string(), new_state: z.unknown() })
 
-export interface HomeView {
-  entities: ReadonlyMap<string, Entity>
-  registry: Registry
-}
+export type { HomeView }
 
 /** One open connection, and the home as its events keep it. */
 export interface Home extends HomeView {
@@ -37,28 +24,29 @@ export interface Home extends HomeView {
 }
 
 export async function openHome(agents: OutboundAgents, credentials: string): Promise<Home> {
-  const entities = new Map<string, Entity>()
+  const mirror = createMirror()
   const changes = new EventEmitter().setMaxListeners(0)
-  let registry: Promise<Registry> | undefined
-
-  function keep(entityId: string, state: unknown) {
-    if (!DOMAINS.includes(domainOf(entityId))) return
-    const { data } = entitySchema.safeParse(state)
-    if (data) entities.set(entityId, data)
-    else entities.delete(entityId)
-    changes.emit('change')
-  }
+  let registryLoad: Promise<void> | undefined
 
   const socket = await openSocket(agents, credentials, (type, data) => {
-    if (type !== 'state_changed') return void (registry = undefined)
+    if (type !== 'state_changed') return void (registryLoad = undefined)
     const change = changeSchema.parse(data)
-    keep(change.entity_id, change.new_state)
+    if (!isUsed(change.entity_id)) return
+    mirror.change(change.entity_id, entitySchema.safeParse(change.new_state).data)
+    changes.emit('change')
   })
 
   const home: Home = {
     socket,
-    entities,
-    registry: new Map(),
+    get entities() {
+      return mirror.view().entities
+    },
+    get registry() {
+      return mirror.view().registry
+    },
+    get fahrenheit() {
+      return mirror.view().fahrenheit
+    },
     async catchUp() {
       await socket.read({ type: 'ping' }, z.unknown(), fromNow(PING_LIMIT_MS))
       await updateRegistry()
@@ -76,15 +64,17 @@ export async function openHome(agents: OutboundAgents, credentials: string): Pro
     },
   }
 
-  async function updateRegistry() {
-    home.registry = await (registry ??= loadRegistry(socket))
+  function updateRegistry() {
+    return (registryLoad ??= loadRegistry(socket).then(mirror.replace))
   }
 
   async function loadStates() {
-    for (const state of await socket.read({ type: 'get_states' }, statesSchema)) {
-      // What an event has already brought is at least as new.
-      if (!entities.has(state.entity_id)) keep(state.entity_id, state)
-    }
+    const states = await socket.read({ type: 'get_states' }, statesSchema)
+    const listed = states
+      .flatMap((state) => (isUsed(state.entity_id) && entitySchema.safeParse(state).data) || [])
+      .map((entity) => [entity.entity_id, entity] as const)
+    // What an event has already brought is at least as new.
+    mirror.replace({ entities: new Map([...listed, ...home.entities]) })
   }
 
   try {

@@ -1,6 +1,8 @@
+import type { Device } from '@glancewell/core/contract/home'
 import { z } from 'zod'
-import { domainOf } from './entity'
-import type { Socket } from './socket'
+import { AssistantError } from '../types'
+import { DEVICE_KINDS, domainOf, isUsed } from './entity'
+import type { Message, Socket } from './socket'
 
 export const REGISTRY_EVENTS = ['area', 'device', 'entity'].map((of) => `${of}_registry_updated`)
 
@@ -11,12 +13,15 @@ export interface Entry {
   room: string
   /** The entity's own names, without its device's: the household's first. */
   labels: string[]
+  otherNames: Pick<Device, 'aliases' | 'roomAliases' | 'floorNames'>
   integration: string
   /** Hidden, disabled, or only there to configure or diagnose its device. */
   hidden: boolean
   /** Whether Assist may use it, once Home Assistant has decided. */
   exposed?: boolean
   appliance?: Appliance
+  /** The entity that takes the keys of a TV's remote. */
+  remoteId?: string
 }
 
 /** What Home Assistant calls a device: one piece of hardware with several entities. */
@@ -29,7 +34,15 @@ export interface Appliance {
 }
 
 const optional = z.string().nullish()
-const areasSchema = z.array(z.object({ area_id: z.string(), name: z.string() }))
+/** A null among them stands for the entity's own name. */
+const aliases = z
+  .array(optional)
+  .transform((names) => names.flatMap((name) => name || []))
+  .catch([])
+const areasSchema = z.array(
+  z.object({ area_id: z.string(), name: z.string(), floor_id: optional, aliases })
+)
+const floorsSchema = z.array(z.object({ floor_id: z.string(), name: z.string(), aliases }))
 const devicesSchema = z.array(
   z.object({
     id: z.string(),
@@ -59,14 +72,57 @@ const entriesSchema = z.array(
       .catch(undefined),
   })
 )
+type Listed = z.infer<typeof entriesSchema>[number]
+const aliasesSchema = z.record(z.string(), z.object({ aliases }).nullable())
+const configSchema = z.object({ unit_system: z.object({ temperature: z.string() }) })
 
-export async function loadRegistry(socket: Socket): Promise<Registry> {
-  const [areas, devices, entries] = await Promise.all([
+export async function loadRegistry(socket: Socket) {
+  const [areas, floors, devices, entries, config] = await Promise.all([
     socket.read({ type: 'config/area_registry/list' }, areasSchema),
+    readIfAble(socket, { type: 'config/floor_registry/list' }, floorsSchema),
     socket.read({ type: 'config/device_registry/list' }, devicesSchema),
     socket.read({ type: 'config/entity_registry/list' }, entriesSchema),
+    readIfAble(socket, { type: 'get_config' }, configSchema),
   ])
-  const rooms = new Map(areas.map((area) => [area.area_id, area.name]))
+  const rooms = new Map(areas.map((area) => [area.area_id, area]))
+  const floorNames = new Map(
+    floors?.map((floor) => [floor.floor_id, [floor.name, ...floor.aliases]])
+  )
+  const appliances = appliancesOf(devices, entries)
+  const used = entries.filter(({ entity_id }) => isUsed(entity_id))
+  const named = await loadAliases(socket, used)
+  // One TV can be served by two integrations, each with a remote of its own.
+  const ownerOf = ({ device_id, platform }: Listed) => `${device_id} ${platform}`
+  const remoteIds = new Map(
+    used
+      .filter(({ entity_id, device_id }) => device_id && domainOf(entity_id) === 'remote')
+      .map((remote) => [ownerOf(remote), remote.entity_id])
+  )
+
+  const registry = new Map<string, Entry>()
+  for (const entry of used) {
+    const appliance = appliances.get(entry.device_id ?? '')
+    const room = rooms.get(entry.area_id ?? appliance?.areaId ?? '')
+    const otherNames = Object.entries({
+      aliases: named?.[entry.entity_id]?.aliases,
+      roomAliases: room?.aliases,
+      floorNames: floorNames.get(room?.floor_id ?? ''),
+    })
+    registry.set(entry.entity_id, {
+      room: room?.name ?? '',
+      labels: [entry.name, entry.original_name, entry.translation_key].flatMap((l) => l || []),
+      otherNames: Object.fromEntries(otherNames.filter(([, names]) => names?.length)),
+      integration: entry.platform,
+      hidden: isHidden(entry),
+      exposed: entry.options?.conversation.should_expose,
+      appliance,
+      remoteId: remoteIds.get(ownerOf(entry)),
+    })
+  }
+  return { registry, fahrenheit: config?.unit_system.temperature === '°F' }
+}
+
+function appliancesOf(devices: z.infer<typeof devicesSchema>, entries: Listed[]) {
   const deviceAreas = new Map(devices.map((device) => [device.id, device.area_id]))
   const appliances = new Map(
     devices.map(({ id, name, name_by_user, manufacturer, model, area_id, parent_device_id }) => [
@@ -80,19 +136,32 @@ export async function loadRegistry(socket: Socket): Promise<Registry> {
       },
     ])
   )
-
-  const registry = new Map<string, Entry>()
-  for (const entry of entries) {
-    const appliance = appliances.get(entry.device_id ?? '')
-    appliance?.domains.add(domainOf(entry.entity_id))
-    registry.set(entry.entity_id, {
-      room: rooms.get(entry.area_id ?? appliance?.areaId ?? '') ?? '',
-      labels: [entry.name, entry.original_name, entry.translation_key].flatMap((l) => l || []),
-      integration: entry.platform,
-      hidden: Boolean(entry.hidden_by ?? entry.disabled_by ?? entry.entity_category),
-      exposed: entry.options?.conversation.should_expose,
-      appliance,
-    })
+  for (const { device_id, entity_id } of entries) {
+    appliances.get(device_id ?? '')?.domains.add(domainOf(entity_id))
   }
-  return registry
+  return appliances
+}
+
+/** The registry's list leaves them out. */
+function loadAliases(socket: Socket, entries: Listed[]) {
+  const entity_ids = entries
+    .filter((entry) => DEVICE_KINDS.has(domainOf(entry.entity_id)) && !isHidden(entry))
+    .map(({ entity_id }) => entity_id)
+  return readIfAble(
+    socket,
+    { type: 'config/entity_registry/get_entries', entity_ids },
+    aliasesSchema
+  )
+}
+
+function isHidden(entry: Listed) {
+  return Boolean(entry.hidden_by ?? entry.disabled_by ?? entry.entity_category)
+}
+
+/** For what a home works without, and an older release may not have. */
+function readIfAble<T>(socket: Socket, message: Message, shape: z.ZodType<T>) {
+  return socket.read(message, shape).catch((error) => {
+    if (error instanceof AssistantError && error.code !== 'home_unreachable') return undefined
+    throw error
+  })
 }

@@ -6,7 +6,8 @@ import { deadlineOf } from './deadline'
 import { serviceCall, supports, type Entity } from './entity'
 import type { Home } from './home'
 
-const DAILY_FORECAST = 1
+/** The feature bit of each kind, the best first. */
+const FORECASTS = { daily: 1, twice_daily: 4, hourly: 2 }
 
 const outlookSchema = z.object({
   condition: z.string().nullish(),
@@ -15,9 +16,14 @@ const outlookSchema = z.object({
 })
 type Outlook = z.infer<typeof outlookSchema>
 
-const daysSchema = z.array(outlookSchema.extend({ datetime: z.coerce.date() }))
+const periodSchema = outlookSchema.extend({
+  datetime: z.coerce.date(),
+  is_daytime: z.boolean().nullish(),
+})
+type Period = z.infer<typeof periodSchema>
+
 const forecastSchema = z.object({
-  response: z.record(z.string(), z.object({ forecast: daysSchema })),
+  response: z.record(z.string(), z.object({ forecast: z.array(periodSchema) })),
 })
 
 /** Read from the entity, since Assist knows no forecast and no weather is exposed by default. */
@@ -46,9 +52,10 @@ export async function readWeather(home: Home, context: RequestContext) {
 
 /** Today's and tomorrow's, by the home's own clock. */
 async function readForecast({ socket }: Home, station: Entity, deadline: number) {
-  if (!supports(station, DAILY_FORECAST)) return []
+  const [type] = Object.entries(FORECASTS).find(([, bit]) => supports(station, bit)) ?? []
+  if (!type) return []
   const call = {
-    ...serviceCall(station, 'get_forecasts', { type: 'daily' }),
+    ...serviceCall(station, 'get_forecasts', { type }),
     return_response: true,
   }
   const [{ response }, config] = await Promise.all([
@@ -56,10 +63,23 @@ async function readForecast({ socket }: Home, station: Entity, deadline: number)
     socket.read({ type: 'get_config' }, z.object({ time_zone: z.string() }), deadline),
   ])
   const { format: dayOf } = new Intl.DateTimeFormat('en', { timeZone: config.time_zone })
-  const days = response[station.entity_id]?.forecast ?? []
+  const periods = response[station.entity_id]?.forecast ?? []
   return [Date.now(), Date.now() + 24 * 3_600_000].map((time) =>
-    days.find(({ datetime }) => dayOf(datetime) === dayOf(time))
+    sumUp(periods.filter(({ datetime }) => dayOf(datetime) === dayOf(time)))
   )
+}
+
+/** A day that comes in parts has the daytime's sky, and the range of them all. */
+function sumUp(periods: Period[]): Outlook | undefined {
+  if (periods.length <= 1) return periods[0]
+  const main =
+    periods.find((period) => period.is_daytime) ?? periods[Math.floor(periods.length / 2)]
+  const readings = periods.flatMap(({ temperature, templow }) =>
+    [temperature ?? [], templow ?? []].flat()
+  )
+  if (readings.length === 0) return main
+  const [low, high] = [Math.min(...readings), Math.max(...readings)]
+  return { condition: main?.condition, temperature: high, templow: low < high ? low : undefined }
 }
 
 function describe({ condition, temperature, templow }: Outlook, language: Language) {
