@@ -1,8 +1,5 @@
-import type { Command } from '@glancewell/core/contract/home'
+import type { Setting } from '@glancewell/core/contract/home'
 import type { Db } from './database'
-
-/** A command that sets a value, so it is safe to send late or again. No bed command is one. */
-export type Setting = Exclude<Command, { value: null }>
 
 export type QueuedCommand = { id: string; command: Setting; createdAt: number }
 

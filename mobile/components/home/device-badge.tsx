@@ -14,7 +14,7 @@ import { IconTile } from '@/components/ui/icon'
 import { Spinner } from '@/components/ui/spinner'
 import type { DeviceStatus } from './use-device-status'
 
-const ICONS = {
+export const DEVICE_ICONS = {
   light: Lightbulb,
   fan: Fan,
   tv: Tv,
@@ -30,7 +30,7 @@ const ICONS = {
 export function DeviceBadge({ kind, status }: { kind: DeviceKind; status: DeviceStatus }) {
   return (
     <View className="self-start">
-      <IconTile shape={ICONS[kind]} tone={status.lit ? 'accent' : 'muted'} />
+      <IconTile shape={DEVICE_ICONS[kind]} tone={status.lit ? 'accent' : 'muted'} />
       {status.pending && (
         <View className="absolute inset-0.5 items-center justify-center rounded-lg bg-card">
           <Spinner />

@@ -1,10 +1,14 @@
-import { type Device, LEVEL_ACTIONS, TOGGLE_ACTIONS } from '@glancewell/core/contract/home'
+import type { Device } from '@glancewell/core/contract/home'
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
+import Tv from 'lucide-react-native/icons/tv'
 import X from 'lucide-react-native/icons/x'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
+import { LinkRow } from '@/components/ui/choice-row'
 import { Dialog } from '@/components/ui/dialog'
 import { FitText } from '@/components/ui/fit-text'
 import { PagedStack } from '@/components/ui/paged-stack'
@@ -12,26 +16,32 @@ import { Column, Row } from '@/components/ui/row'
 import { homeCommandStore } from '@/lib/stores/home-commands'
 import { useActions } from '@/lib/use-app'
 import { BedControls } from './bed-controls'
+import { controlsFor } from './control-list'
 import { DeviceBadge } from './device-badge'
-import { type ControlProps, LevelControl, SourceControl, ToggleControl } from './setting-controls'
+import { FavouriteKey } from './favourite-key'
+import type { ControlProps } from './setting-controls'
+import { hasRemote, TvRemote } from './tv-remote'
 import { useDeviceStatus } from './use-device-status'
-
-const SOURCES_A_ROW = 3
 
 export function DeviceDialog({ device, onClose }: { device: Device; onClose(): void }) {
   const { t } = useTranslation('home')
   const status = useDeviceStatus(device)
   const { withdraw } = useActions(homeCommandStore)
+  const [wantsRemote, setWantsRemote] = useState(true)
+  const showsRemote = wantsRemote && hasRemote(device)
+  const Unpaged = device.kind === 'bed' ? BedControls : showsRemote && TvRemote
   const footer = (
     <>
       <BackButton onSelect={onClose} />
-      {!status.online && status.open.length > 0 && (
+      {!status.online && status.open.length > 0 ? (
         <Button
           label={t('cancelQueued')}
           icon={X}
           onSelect={() => withdraw(device.endpointId)}
           className="flex-1"
         />
+      ) : (
+        !showsRemote && <FavouriteKey device={device} />
       )}
     </>
   )
@@ -39,14 +49,33 @@ export function DeviceDialog({ device, onClose }: { device: Device; onClose(): v
   return (
     <Dialog full title={device.name} onClose={onClose}>
       <Column className="w-full max-w-4xl flex-1 self-center">
-        <Standing device={device} status={status} />
-        {device.kind === 'bed' ? (
+        <Standing
+          device={device}
+          status={status}
+          pressesOnly={showsRemote || device.capabilities.includes('run')}
+        />
+        {Unpaged ? (
           <>
-            <BedControls device={device} status={status} />
-            <Row>{footer}</Row>
+            <Unpaged device={device} status={status} />
+            <Row>
+              {footer}
+              {showsRemote && (
+                <Button
+                  label={t('moreControls')}
+                  icon={SlidersHorizontal}
+                  onSelect={() => setWantsRemote(false)}
+                  className="flex-1"
+                />
+              )}
+            </Row>
           </>
         ) : (
-          <PagedStack footer={footer}>{controlsFor({ device, status })}</PagedStack>
+          <PagedStack footer={footer}>
+            {hasRemote(device) && (
+              <LinkRow label={t('remote')} icon={Tv} onSelect={() => setWantsRemote(true)} />
+            )}
+            {controlsFor({ device, status })}
+          </PagedStack>
         )}
       </Column>
     </Dialog>
@@ -54,11 +83,12 @@ export function DeviceDialog({ device, onClose }: { device: Device; onClose(): v
 }
 
 /** Its height is fixed, so that no control moves as the words change. */
-function Standing({ device, status }: ControlProps) {
+function Standing({ device, status, pressesOnly }: ControlProps & { pressesOnly: boolean }) {
   const { t } = useTranslation('home')
   const isBed = device.kind === 'bed'
 
   function explain() {
+    if (!status.online && pressesOnly) return t('hint.pressOffline')
     if (!status.online) return isBed ? t('hint.bedOffline') : t('hint.offline')
     if (!device.state.available) return t('hint.unavailable')
     return isBed ? t('hint.bed') : device.room || t('noRoom')
@@ -79,27 +109,4 @@ function Standing({ device, status }: ControlProps) {
       </View>
     </Card>
   )
-}
-
-function controlsFor(props: ControlProps) {
-  const { capabilities, state } = props.device
-  const toggles = TOGGLE_ACTIONS.filter((action) => capabilities.includes(action)).map((action) => (
-    <ToggleControl key={action} {...props} action={action} />
-  ))
-  const levels = LEVEL_ACTIONS.filter((action) => capabilities.includes(action)).map((action) => (
-    <LevelControl key={action} {...props} action={action} />
-  ))
-  const sources = (capabilities.includes('source') && state.sources) || []
-  const sourceRows = sources.flatMap((_, index) =>
-    index % SOURCES_A_ROW === 0 ? (
-      <SourceControl
-        key={index}
-        device={props.device}
-        sources={sources.slice(index, index + SOURCES_A_ROW)}
-      />
-    ) : (
-      []
-    )
-  )
-  return [...toggles.slice(0, 1), ...levels, ...toggles.slice(1), ...sourceRows]
 }

@@ -1,5 +1,5 @@
 import type { Device } from '@glancewell/core/contract/home'
-import { Fragment, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { FitText } from '@/components/ui/fit-text'
@@ -7,15 +7,15 @@ import { PageControls } from '@/components/ui/page-controls'
 import { Column, Row } from '@/components/ui/row'
 import { useBox } from '@/components/ui/use-box'
 import { useLook } from '@/components/ui/use-look'
-import { pageRooms } from '@/lib/home/room-pages'
+import { layOut, sectionsOf } from '@/lib/home/room-pages'
 import { bedStore } from '@/lib/stores/bed'
+import { homeChoiceStore } from '@/lib/stores/home-choices'
 import { useAppStore } from '@/lib/use-app'
 import { BedStop } from './bed-stop'
 import { DeviceTile } from './device-tile'
 
-const PHONE = { width: 150, height: 118, heading: 20 }
-const TABLET = { width: 230, height: 162, heading: 26 }
-const MOST_GROWTH = 1.35
+const PHONE = { width: 150, height: 118, heading: 20, mostGrowth: 1.35 }
+const TABLET = { width: 210, height: 162, heading: 26, mostGrowth: 2.5 }
 
 type DeviceGridProps = { devices: Device[]; onOpen(endpointId: string): void }
 
@@ -25,6 +25,7 @@ export function DeviceGrid({ devices, onOpen }: DeviceGridProps) {
   const [box, measured] = useBox()
   const [wanted, setPage] = useState(0)
   const stoppableId = useAppStore(bedStore, (bed) => bed.stoppableId)
+  const favouriteIds = useAppStore(homeChoiceStore, (choices) => choices.favouriteIds)
 
   const least = tablet ? TABLET : PHONE
   const across = (box?.width ?? 0) + gutter
@@ -34,37 +35,44 @@ export function DeviceGrid({ devices, onOpen }: DeviceGridProps) {
     rowHeight: least.height * textScale + gutter,
     headingHeight: least.heading * textScale + gutter,
   }
-  const pages = box ? pageRooms(devices, grid) : []
+  const { columns, pages } = layOut(box ? sectionsOf(devices, favouriteIds) : [], grid)
   const page = Math.min(wanted, pages.length - 1)
-  const sections = pages[page] ?? []
-  const share =
-    (grid.height - sections.length * grid.headingHeight) /
-    sections.flatMap(({ rows }) => rows).length
+  const rows = pages[page] ?? []
+  const headings = rows.filter(({ headed }) => headed).length * grid.headingHeight
+  const share = (grid.height - headings) / rows.length
   const cell = {
-    width: across / grid.columns - gutter,
-    height: Math.min(share, grid.rowHeight * MOST_GROWTH) - gutter,
+    width: across / columns - gutter,
+    height: Math.min(share, grid.rowHeight * least.mostGrowth) - gutter,
   }
 
   return (
     <View {...measured} className="flex-1">
       <Column className="flex-1">
-        {sections.map(({ room, rows }) => (
-          <Fragment key={room}>
-            <View className="justify-end px-1" style={{ height: grid.headingHeight - gutter }}>
-              <FitText role="heading" variant="heading" tone="muted" size={tablet ? 17 : 13}>
-                {room || t('noRoom')}
-              </FitText>
-            </View>
-            {rows.map((row) => (
-              <Row key={row[0].endpointId}>
-                {row.map((device) => (
-                  <View key={device.endpointId} style={cell}>
-                    <DeviceTile device={device} onOpen={onOpen} />
+        {rows.map(({ headed, parts }) => (
+          <Row key={parts[0].devices[0].endpointId}>
+            {parts.map(({ room, devices }) => (
+              <Column
+                key={devices[0].endpointId}
+                style={{ width: (cell.width + gutter) * devices.length - gutter }}>
+                {headed && (
+                  <View
+                    className="justify-end px-1"
+                    style={{ height: grid.headingHeight - gutter }}>
+                    <FitText role="heading" variant="heading" tone="muted" size={tablet ? 17 : 13}>
+                      {room === null ? t('favourites') : room || t('noRoom')}
+                    </FitText>
                   </View>
-                ))}
-              </Row>
+                )}
+                <Row>
+                  {devices.map((device) => (
+                    <View key={device.endpointId} style={cell}>
+                      <DeviceTile device={device} onOpen={onOpen} />
+                    </View>
+                  ))}
+                </Row>
+              </Column>
             ))}
-          </Fragment>
+          </Row>
         ))}
       </Column>
       <PageControls page={page} pages={pages.length} onChange={setPage}>

@@ -15,9 +15,10 @@ export function NoDevices() {
   const online = useOnline()
   const hasHome = useAppStore(linkStore, (link) => link.hasHome)
   const reading = useAppStore(homeDeviceStore, (home) => home.reading)
+  const hasUnticked = useAppStore(homeDeviceStore, (home) => home.allDevices.length > 0)
   const { refresh } = useActions(homeDeviceStore)
   const checkAgain = { label: t('assistant:checkAgain'), onSelect: () => void refresh() }
-  const wording = (state: 'noHome' | 'offline' | 'noDevices') => ({
+  const wording = (state: 'noHome' | 'offline' | 'noDevices' | 'unticked') => ({
     title: t(`empty.${state}.title`),
     text: t(`empty.${state}.text`),
   })
@@ -26,6 +27,11 @@ export function NoDevices() {
     const openSettings = () => router.navigate('/settings/assistant')
     const action = { label: t('empty.noHome.action'), onSelect: openSettings }
     return <EmptyState icon={House} {...wording('noHome')} action={action} />
+  }
+  if (hasUnticked) {
+    const openSettings = () => router.navigate('/settings/devices')
+    const action = { label: t('empty.noHome.action'), onSelect: openSettings }
+    return <EmptyState icon={House} {...wording('unticked')} action={action} />
   }
   if (!online) return <EmptyState icon={WifiOff} {...wording('offline')} />
   if (reading === 'done')

@@ -1,5 +1,4 @@
-import type { Device, LevelAction, ToggleAction } from '@glancewell/core/contract/home'
-import Blinds from 'lucide-react-native/icons/blinds'
+import type { Device, LevelAction } from '@glancewell/core/contract/home'
 import Play from 'lucide-react-native/icons/play'
 import Power from 'lucide-react-native/icons/power'
 import VolumeX from 'lucide-react-native/icons/volume-x'
@@ -8,19 +7,27 @@ import { useTranslation } from 'react-i18next'
 import { Chips } from '@/components/ui/chips'
 import { ToggleRow } from '@/components/ui/choice-row'
 import { Stepper } from '@/components/ui/stepper'
-import { levelOf, stepLevel } from '@/lib/home/levels'
+import { levelOf, stepLevel, stepTemperature } from '@/lib/home/levels'
 import { homeCommandStore } from '@/lib/stores/home-commands'
 import { useActions } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 import { describeCommand, type DeviceStatus } from './use-device-status'
 
-const TOGGLE_ICONS = { power: Power, mute: VolumeX, play: Play, oscillate: Wind, open: Blinds }
+export const TOGGLE_ICONS = { power: Power, mute: VolumeX, play: Play, oscillate: Wind }
 const PERCENT = { min: 0, max: 100, step: 10 }
-const BRIGHTNESS_SHORTCUTS = [10, 40, 70, 100]
+const DIRECTIONS = { min: -1, max: 1, step: 1 }
+const SHORTCUTS: Partial<Record<LevelAction, number[]>> = {
+  brightness: [10, 40, 70, 100],
+  position: [25, 50, 75],
+}
 
 export type ControlProps = { device: Device; status: DeviceStatus }
 
-export function ToggleControl({ device, status, action }: ControlProps & { action: ToggleAction }) {
+export function ToggleControl({
+  device,
+  status,
+  action,
+}: ControlProps & { action: keyof typeof TOGGLE_ICONS }) {
   const { t } = useTranslation('home')
   const { send } = useActions(homeCommandStore)
   const open = status.open.find((command) => command.action === action)
@@ -68,16 +75,42 @@ export function LevelControl({ device, status, action }: ControlProps & { action
         disabled={level === undefined}
         onChange={(next) => setLevel(stepLevel(level ?? 0, next > (level ?? 0) ? 1 : -1, gap))}
       />
-      {action === 'brightness' && (
+      {SHORTCUTS[action] && (
         <Chips
-          label={t('action.brightness')}
-          options={BRIGHTNESS_SHORTCUTS.map((value) => ({ value, label: percent(value) }))}
+          label={t(`action.${action}`)}
+          options={SHORTCUTS[action].map((value) => ({ value, label: percent(value) }))}
           value={level}
           onChange={setLevel}
           className="h-16 tablet:h-24"
         />
       )}
     </>
+  )
+}
+
+export function TemperatureControl({ device, status }: ControlProps) {
+  const { t } = useTranslation('home')
+  const { send } = useActions(homeCommandStore)
+  const { temperature, temperatureRange: range } = device.state
+  const asked = status.open.findLast((command) => command.action === 'temperature')?.value
+  const degrees = asked ?? temperature
+  if (!range) return null
+
+  function step(from: number, direction: 1 | -1) {
+    const value = stepTemperature(from, range, direction)
+    if (value !== undefined) send({ endpointId: device.endpointId, action: 'temperature', value })
+  }
+
+  return (
+    <Stepper
+      label={t('action.temperature')}
+      description={t('hint.temperature', range)}
+      value={0}
+      range={DIRECTIONS}
+      shown={degrees === undefined ? '–' : t('degrees', { degrees })}
+      disabled={degrees === undefined}
+      onChange={(direction) => degrees !== undefined && step(degrees, direction > 0 ? 1 : -1)}
+    />
   )
 }
 

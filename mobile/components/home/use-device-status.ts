@@ -1,10 +1,15 @@
-import { type Device, LEVEL_ACTIONS } from '@glancewell/core/contract/home'
+import {
+  type Device,
+  type DeviceCommand,
+  isPress,
+  LEVEL_ACTIONS,
+} from '@glancewell/core/contract/home'
 import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
-import type { Setting } from '@/db/queued-commands'
 import { type BedCommand, bedStore } from '@/lib/stores/bed'
 import { homeCommandStore } from '@/lib/stores/home-commands'
 import { homeDeviceStore } from '@/lib/stores/home-devices'
+import { homePressStore } from '@/lib/stores/home-presses'
 import { useAppStore, useOnline } from '@/lib/use-app'
 
 export type DeviceStatus = ReturnType<typeof useDeviceStatus>
@@ -20,7 +25,10 @@ export function useDeviceStatus(device: Device) {
   const open = useAppStore(homeCommandStore, ({ commands }) =>
     commands.map(({ command }) => command).filter((command) => command.endpointId === endpointId)
   )
-  const underway = step ?? (online ? open.at(-1) : undefined)
+  const press = useAppStore(homePressStore, ({ unanswered }) =>
+    unanswered.find((command) => command.endpointId === endpointId)
+  )
+  const underway = step ?? press ?? (online ? open.at(-1) : undefined)
 
   function words() {
     if (underway) return [describeCommand(underway, t)]
@@ -34,14 +42,18 @@ export function useDeviceStatus(device: Device) {
     online,
     greyed: !online || !state.available,
     lit: online && state.available && state.power === true,
+    takesPresses: online && state.available && state.power !== false,
     pending: Boolean(underway),
     /** The unanswered commands for this device, oldest first. */
     open,
   }
 }
 
-export function describeCommand(command: Setting | BedCommand, t: TFunction<'home'>) {
+export function describeCommand(command: DeviceCommand | BedCommand, t: TFunction<'home'>) {
   if (!('value' in command)) return command.action === 'stop' ? t('stopping') : t('moving')
+  if (isPress(command)) return t('sending')
+  if (command.action === 'open') return command.value ? t('opening') : t('closing')
+  if (command.action === 'temperature') return t('changing')
   if (command.action === 'power') return command.value ? t('turningOn') : t('turningOff')
   return typeof command.value === 'number'
     ? t('settingTo', { level: command.value })
@@ -51,11 +63,19 @@ export function describeCommand(command: Setting | BedCommand, t: TFunction<'hom
 function describeState({ state }: Device, t: TFunction<'home'>) {
   if (state.moving) return [t('moving')]
   if (state.power === false) return [t('off')]
+  if (state.open === false) return [t('closed')]
   const levels = ([...LEVEL_ACTIONS, 'head', 'feet'] as const).flatMap((name) => {
     const level = state[name]
     if (name === 'volume' && state.mute) return t('muted')
     return level === undefined ? [] : t(`level.${name}`, { level: Math.round(level) })
   })
-  const words = state.power ? [t('on'), ...levels] : levels
+  const { temperature, roomTemperature } = state
+  const words = [
+    state.open && t('isOpen'),
+    state.power && temperature === undefined && t('on'),
+    ...levels,
+    temperature !== undefined && t('degrees', { degrees: temperature }),
+    roomTemperature !== undefined && t('roomAt', { degrees: roomTemperature }),
+  ].filter(Boolean)
   return words.length > 0 ? words : [t('ready')]
 }

@@ -5,6 +5,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import Brain from 'lucide-react-native/icons/brain'
 import CircleDot from 'lucide-react-native/icons/circle-dot'
+import House from 'lucide-react-native/icons/house'
 import Info from 'lucide-react-native/icons/info'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import Languages from 'lucide-react-native/icons/languages'
@@ -38,6 +39,7 @@ const TOPICS = [
   { page: 'learning', icon: Brain },
   { page: 'language', icon: Languages },
   { page: 'assistant', icon: Sparkles },
+  { page: 'devices', icon: House },
   { page: 'plan', icon: BadgeCheck },
   { page: 'support', icon: MessagesSquare },
   { page: 'data', icon: Archive },

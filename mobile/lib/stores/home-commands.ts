@@ -1,15 +1,16 @@
-import { deviceSchema } from '@glancewell/core/contract/home'
+import { type DeviceCommand, deviceSchema, isPress } from '@glancewell/core/contract/home'
 import {
   deleteQueuedCommand,
   insertQueuedCommand,
   listQueuedCommands,
   type QueuedCommand,
-  type Setting,
 } from '@/db/queued-commands'
 import type { FailureReason } from '@/lib/relay/failure-reason'
 import { defineStore } from '@/lib/runtime/app'
 import { createOutbox, type Progress } from '@/lib/runtime/outbox'
-import { COMMAND_TIMEOUT_MS, homeDeviceStore } from './home-devices'
+import { homeChoiceStore, isAllowed } from './home-choices'
+import { COMMAND_TIMEOUT_MS, homeDeviceStore, type Reporting } from './home-devices'
+import { homePressStore } from './home-presses'
 import { noticeStore } from './notices'
 
 /** `next` waits for the device to answer the command before it. */
@@ -19,10 +20,9 @@ export type OpenCommand = QueuedCommand & { progress: Progress | 'next' }
 export type Ending = 'done' | 'withdrawn' | FailureReason
 
 type HomeCommandState = {
-  /** Unanswered, oldest first. */
+  /** The unanswered settings, oldest first. */
   commands: OpenCommand[]
-  /** With `quiet`, the caller tells the user of a failure, and no notice does. */
-  send(command: Setting, options?: { quiet?: boolean }): Promise<Ending>
+  send(command: DeviceCommand, reporting?: Reporting): Promise<Ending>
   /** Drops what has not yet been sent to this device. */
   withdraw(endpointId: string): void
 }
@@ -30,7 +30,7 @@ type HomeCommandState = {
 export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get) => {
   const { catchStorage } = noticeStore(app).getState()
   const devices = homeDeviceStore(app).getState()
-  const callers = new Map<string, { quiet?: boolean; tell(ending: Ending): void }>()
+  const callers = new Map<string, Reporting & { tell(ending: Ending): void }>()
 
   const outbox = createOutbox(app, {
     answerWithinMs: COMMAND_TIMEOUT_MS,
@@ -52,9 +52,8 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
       close(id, 'done')
     },
     onFailed({ id, command }, failureReason) {
-      close(id, failureReason)
+      close(id, devices.reportFailure(command.endpointId, failureReason, callers.get(id)))
       if (failureReason !== 'waitedTooLong') get().withdraw(command.endpointId)
-      devices.reportFailure(command.endpointId, failureReason)
     },
   })
 
@@ -72,6 +71,17 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
     )
   }
 
+  function isBarred(endpointId: string) {
+    const { allDevices } = homeDeviceStore(app).getState()
+    const device = allDevices.find((one) => one.endpointId === endpointId)
+    return device && !isAllowed(homeChoiceStore(app).getState(), device)
+  }
+
+  homeChoiceStore(app).subscribe(() => {
+    for (const { command } of get().commands) {
+      if (isBarred(command.endpointId)) get().withdraw(command.endpointId)
+    }
+  })
   listQueuedCommands(app.db).then((stored) => {
     const queued = stored.map((item): OpenCommand => ({ ...item, progress: 'queued' }))
     set({ commands: [...queued, ...get().commands] })
@@ -80,7 +90,13 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
 
   return {
     commands: [],
-    send(command, { quiet } = {}) {
+    async send(command, { quiet } = {}) {
+      if (isBarred(command.endpointId)) return 'withdrawn'
+      if (isPress(command)) {
+        // A move that is still waiting would start a blind again.
+        if (command.action === 'key' && command.value === 'stop') get().withdraw(command.endpointId)
+        return homePressStore(app).getState().press(command, { quiet })
+      }
       for (const outdated of unsent(command.endpointId)) {
         if (outdated.command.action === command.action) close(outdated.id)
       }

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { levelOf, stepLevel } from '@/lib/home/levels'
-import { pageRooms } from '@/lib/home/room-pages'
+import { levelOf, stepLevel, stepTemperature } from '@/lib/home/levels'
+import { layOut, sectionsOf } from '@/lib/home/room-pages'
 
 test.each([
   { level: 60, down: 50, up: 70 },
@@ -21,31 +21,58 @@ test('a light that is off steps up from 0, and an unreported volume is not guess
   expect(levelOf({ available: true, power: true }, 'volume')).toBeUndefined()
 })
 
-test('every device is on one page, under its room, and no page overflows', () => {
+test.each([
+  { from: 20, down: 19, up: 21 },
+  { from: 25.5, down: 24.5, up: 26 },
+  { from: 16, down: undefined, up: 17 },
+  { from: 7, down: undefined, up: 16 },
+  { from: 30, down: 26, up: undefined },
+])('from $from degrees the steps are $down and $up', ({ from, down, up }) => {
+  const range = { min: 16, max: 26, step: 0.5 }
+  expect([stepTemperature(from, range, -1), stepTemperature(from, range, 1)]).toEqual([down, up])
+})
+
+test('favourites come first, each device once under its heading, with no gap and no overflow', () => {
   const rooms = fc.array(fc.constantFrom('Bedroom', 'Hall', 'Kitchen', ''), {
+    minLength: 4,
     maxLength: 200,
     size: 'max',
   })
   const columns = fc.integer({ min: 1, max: 6 })
   const height = fc.integer({ min: 130, max: 1000 })
   fc.assert(
-    fc.property(rooms, columns, height, (rooms, columns, height) => {
+    fc.property(rooms, columns, height, (rooms, most, height) => {
       const devices = rooms.sort().map((room, index) => ({ endpointId: String(index), room }))
-      const pages = pageRooms(devices as never, {
-        columns,
+      const sections = sectionsOf(devices as never, ['3', 'gone', '1'])
+      const { columns, pages } = layOut(sections, {
+        columns: most,
         height,
         rowHeight: 100,
         headingHeight: 30,
       })
-      const placed = pages
+      const rows = pages
         .flat()
-        .flatMap(({ room, rows }) => rows.flat().map(({ endpointId }) => ({ endpointId, room })))
-      expect(placed).toEqual(devices)
+        .map(({ parts }) =>
+          parts.flatMap(({ room, devices }) =>
+            devices.map(({ endpointId }) => ({ endpointId, room }))
+          )
+        )
+      const favourites = ['3', '1'].map((endpointId) => ({ endpointId, room: null }))
+      expect(rows.flat()).toEqual([...favourites, devices[0], devices[2], ...devices.slice(4)])
+      expect(rows.slice(0, -1).filter((row) => row.length !== columns)).toEqual([])
       for (const page of pages) {
-        const rows = page.flatMap((section) => section.rows)
-        expect(page.length * 30 + rows.length * 100).toBeLessThanOrEqual(height)
+        const used = page.length * 100 + page.filter((row) => row.headed).length * 30
+        expect(page[0].headed).toBe(true)
+        expect(used).toBeLessThanOrEqual(height)
+        if (page !== pages.at(-1)) expect(height - used).toBeLessThan(130)
       }
     }),
     { seed: 7 }
   )
+})
+
+test('a few devices spread over a wide page', () => {
+  const devices = [...'abcd'].map((endpointId) => ({ endpointId, room: 'Bedroom' }))
+  const grid = { columns: 5, height: 300, rowHeight: 100, headingHeight: 30 }
+  expect(layOut(sectionsOf(devices as never, []), grid).columns).toBe(2)
 })

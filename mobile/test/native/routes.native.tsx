@@ -30,6 +30,7 @@ const ROUTES = {
   'settings/assistant': 'Relay address',
   'settings/data': 'Export a backup',
   'settings/deleted': 'Recently deleted',
+  'settings/devices': 'No devices yet',
   'settings/error-log': 'Nothing has failed',
   'settings/head-gaze': 'Dwell time',
   'settings/head-gaze-advanced': 'Sideways speed',

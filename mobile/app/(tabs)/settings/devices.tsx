@@ -1,0 +1,1 @@
+export { DeviceSettings as default } from '@/components/home/device-settings'

@@ -1,0 +1,66 @@
+import { type Device, needsTick } from '@glancewell/core/contract/home'
+import { z } from 'zod'
+import { deviceValue } from '@/db/device-values'
+import { defineStore } from '@/lib/runtime/app'
+import { createAutosave } from '@/lib/runtime/autosave'
+import { linkStore } from './link'
+import { noticeStore } from './notices'
+
+const choicesSchema = z.object({
+  /** A tick is for the name too, so it lapses when "Spare plug" becomes "Oxygen". */
+  ticks: z.array(z.object({ endpointId: z.string(), name: z.string() })),
+  /** When the home that the ticks are for was linked. Another may have a plug of the same name. */
+  linkedAt: z.number().nullable(),
+  favouriteIds: z.array(z.string()),
+})
+type Choices = z.infer<typeof choicesSchema>
+
+type HomeChoiceState = Choices & {
+  setTicked(device: Device, ticked: boolean): void
+  setFavourite(endpointId: string, favourite: boolean): void
+}
+
+const stored = deviceValue('homeChoices', choicesSchema)
+
+/** Which devices a supporter has allowed, and which come first. */
+export const homeChoiceStore = defineStore<HomeChoiceState>((app) => (set, get) => {
+  const link = linkStore(app)
+  const loaded = Promise.all([stored.read(app.db), link.getState().loaded]).then(([choices]) =>
+    adopt(choices ?? get())
+  )
+  loaded.catch(noticeStore(app).getState().catchStorage('read device choices'))
+  // What could not be read is never overwritten.
+  const save = createAutosave(app, 'save device choices', () =>
+    loaded.then(() => stored.write(app.db, choicesSchema.parse(get())))
+  )
+
+  function adopt({ ticks, favouriteIds, ...chosenFor }: Choices) {
+    const { linkedAt } = link.getState()
+    set({ favouriteIds, linkedAt, ticks: chosenFor.linkedAt === linkedAt ? ticks : [] })
+  }
+
+  link.subscribe(({ linkedAt }) => linkedAt !== get().linkedAt && adopt(get()))
+
+  return {
+    linkedAt: null,
+    ticks: [],
+    favouriteIds: [],
+    setTicked({ endpointId, name }, ticked) {
+      const others = get().ticks.filter((tick) => tick.endpointId !== endpointId)
+      set({ ticks: ticked ? [...others, { endpointId, name }] : others })
+      void save()
+    },
+    setFavourite(endpointId, favourite) {
+      const others = get().favouriteIds.filter((id) => id !== endpointId)
+      set({ favouriteIds: favourite ? [...others, endpointId] : others })
+      void save()
+    },
+  }
+})
+
+export function isAllowed({ ticks }: Choices, device: Device) {
+  const { endpointId, name } = device
+  return (
+    !needsTick(device) || ticks.some((tick) => tick.endpointId === endpointId && tick.name === name)
+  )
+}
