@@ -12,11 +12,11 @@ export const BED_STEPS: Record<BedStepAction, { end: BedEnd; up: boolean }> = {
 /** One step, as a share of the bed's travel. */
 export const BED_STEP_PERCENT = 10
 
-/** One step of a bed that cannot be sent to a position. */
+/** One step of a bed that cannot be sent to a position. The script in the home times it. */
 export const BED_STEP_MS = 1500
 
-/** A step must begin this soon after the request, while the user is still watching for it. */
+/** A step must begin this soon after its selection, while the user is still watching for it. */
 export const BED_START_LIMIT_MS = 3000
 
-/** A request that leaves the app later than this after its selection may move no bed. */
+/** The app drops a step that is not ready to leave this soon after its selection. */
 export const BED_SEND_LIMIT_MS = 2000

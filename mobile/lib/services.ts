@@ -44,6 +44,9 @@ export const SECRET_NAMES = [
   'spareProfile',
   'supporterPin',
   'refreshToken',
+  'stopToken',
+  'linkToken',
+  'retiredTokens',
   'supportToken',
 ] as const
 

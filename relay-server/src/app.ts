@@ -7,6 +7,7 @@ import { readJson } from './http/request'
 import { servePages } from './pages'
 import { Refusal } from './refusal'
 import { assistantRoutes } from './routes/assistant'
+import { bedRoutes } from './routes/bed'
 import { linkRoutes } from './routes/link'
 import { linkPageRoutes } from './routes/link-page'
 import { staffRoutes } from './routes/staff'
@@ -29,7 +30,8 @@ export function createApp(services: Services, pagesFolder: string): Express {
   })
 
   app.use(API_PATHS, allowAnyOrigin, readJson)
-  app.use(assistantRoutes(services), linkRoutes(services), supportRoutes(services))
+  app.use(bedRoutes(services), assistantRoutes(services))
+  app.use(linkRoutes(services), supportRoutes(services))
 
   servePages(app, pagesFolder)
   app.use(linkPageRoutes(services), staffRoutes(services))

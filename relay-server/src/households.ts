@@ -1,4 +1,6 @@
 import type { AccessGrant } from '@glancewell/core/contract/tokens'
+import { LRUCache } from 'lru-cache'
+import pTimeout from 'p-timeout'
 import type { AssistantProvider, Household } from './adapters/types'
 import type { HouseholdStore, StoredHousehold } from './db/types'
 import { hashToken, type Keyring } from './keyring'
@@ -6,6 +8,8 @@ import { Refusal } from './refusal'
 import { MINUTE } from './time'
 
 const ACCESS_LIFETIME = 30 * MINUTE
+/** The longest that a Stop waits to hear whether its household still exists. */
+const STOP_CHECK_MS = 150
 
 /** Linked households: their tokens and their homes' credentials. */
 export function createHouseholds(
@@ -15,21 +19,34 @@ export function createHouseholds(
 ) {
   const accessTokens = keyring.box<string>('access token')
   const credentials = keyring.box<string>('home credentials')
+  const stopTokens = keyring.box<StoredHousehold>('stop token')
+  const lately = new LRUCache<string, StoredHousehold>({ max: 10_000 })
 
   async function unseal({ id, sealedCredentials }: StoredHousehold): Promise<Household> {
     return { id, credentials: sealedCredentials ? await credentials.open(sealedCredentials) : '' }
   }
 
   async function grantAccess({ id, sealedCredentials }: StoredHousehold): Promise<AccessGrant> {
+    lately.set(id, { id, sealedCredentials })
     return {
       accessToken: await accessTokens.seal(id, ACCESS_LIFETIME),
       expiresIn: ACCESS_LIFETIME,
       hasHome: sealedCredentials !== null,
+      stopToken: sealedCredentials ? await stopTokens.seal({ id, sealedCredentials }) : undefined,
     }
+  }
+
+  async function authenticate(accessToken: string): Promise<Household> {
+    const id = await accessTokens.tryOpen(accessToken)
+    const stored = id && (await store.find(id))
+    if (!stored) throw new Refusal('unauthorized')
+    lately.set(id, stored)
+    return unseal(stored)
   }
 
   async function remove(household: Household) {
     await store.remove(household.id)
+    lately.delete(household.id)
     await provider.revoke(household)
   }
 
@@ -37,14 +54,19 @@ export function createHouseholds(
     grantAccess,
     unseal,
     remove,
+    authenticate,
 
     async seal({ id, credentials: plain }: Household): Promise<StoredHousehold> {
       return { id, sealedCredentials: plain ? await credentials.seal(plain) : null }
     },
 
-    async authenticate(accessToken: string): Promise<Household> {
-      const id = await accessTokens.tryOpen(accessToken)
-      const stored = id && (await store.find(id))
+    /** Takes a stop token too, and goes on without the database if that is slow or gone. */
+    async authenticateStop(token: string): Promise<Household> {
+      const known =
+        (await stopTokens.tryOpen(token)) ?? lately.get((await accessTokens.tryOpen(token)) ?? '')
+      if (!known) return authenticate(token)
+      const checking = pTimeout(store.find(known.id), { milliseconds: STOP_CHECK_MS })
+      const stored = await checking.catch(() => known)
       if (!stored) throw new Refusal('unauthorized')
       return unseal(stored)
     },

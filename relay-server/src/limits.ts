@@ -22,8 +22,6 @@ export function createLimits(storage: Storage) {
     supportReads: local(300, MINUTE),
     tokenCalls: local(3000, MINUTE),
     householdCalls: local(600, MINUTE),
-    /** Counted apart, so that no flood of other calls can hold back Stop. */
-    bedStops: local(600, MINUTE),
   }
 }
 

@@ -5,6 +5,8 @@ import { createHouseholds } from './households'
 import { createKeyring } from './keyring'
 import { createLimits } from './limits'
 import { createLinking } from './linking'
+import { createPermits } from './permits'
+import { createRunOnce } from './run-once'
 
 /** What an entry point hands in. */
 export interface Dependencies {
@@ -22,7 +24,7 @@ export interface Dependencies {
 }
 
 export function createServices(dependencies: Dependencies) {
-  const { storage, provider, settings } = dependencies
+  const { storage, provider, logger, settings } = dependencies
   const keyring = createKeyring(settings.secret)
   const households = createHouseholds(storage.households, provider, keyring)
   return {
@@ -31,6 +33,8 @@ export function createServices(dependencies: Dependencies) {
     households,
     linking: createLinking(storage, provider, keyring, households),
     limits: createLimits(storage),
+    permits: createPermits(storage.permits, logger),
+    runOnce: createRunOnce(storage.requests, keyring, logger),
   }
 }
 

@@ -8,7 +8,7 @@ import { expect, onTestFinished, test, vi } from 'vitest'
 import { runSql } from '../../dev/relay/scratch-database'
 import { STAND_IN_CODE } from '../../dev/relay/stand-in-sign-in'
 import { connect, scratchUrl } from './support/postgres'
-import { LIGHT_ON, RAISE_HEAD, startRelay, times } from './support/relay'
+import { LIGHT_ON, RAISE_HEAD, startRelay, STOP, times } from './support/relay'
 
 /** They start together on an empty database, so they also race to migrate it. */
 const startTwo = (url: string) => times(2, async () => startRelay({ storage: await connect(url) }))
@@ -45,15 +45,15 @@ test('a link begun on one instance finishes on another, and no secret is stored'
   }
 })
 
-test('one id sent to two instances at once moves the bed once', async (context) => {
+test('one step sent to two instances at once moves the bed once', async (context) => {
   const relays = await startTwo(await scratchUrl(context))
   const { accessToken } = await relays[0].linkHousehold()
   const command = vi.fn(() => sleep(300, { endpointId: 'bed' }))
   for (const relay of relays) relay.services.provider.command = command
 
-  const id = { 'idempotency-key': randomUUID() }
+  const permit = await relays[0].as(accessToken).permit()
   const replies = await times(6, (index) =>
-    relays[index % 2].as(accessToken).post('/home/command', RAISE_HEAD, id)
+    relays[index % 2].as(accessToken).post('/home/command', RAISE_HEAD, permit)
   )
   expect(replies.map(({ body }) => body)).toEqual(Array(6).fill({ endpointId: 'bed' }))
   expect(command).toHaveBeenCalledOnce()
@@ -65,7 +65,7 @@ test('wrong codes count across instances', async (context) => {
   expect(tries.filter(({ status }) => status === 429)).toHaveLength(4)
 })
 
-test('a database that goes away gives 503, never 401, and the relay recovers', async (context) => {
+test('a database that goes away gives 503, never 401, to all but Stop', async (context) => {
   const database = await startStoppableProxy(await scratchUrl(context))
   const relay = await startRelay({ storage: await connect(database.url) })
   const { accessToken, refreshToken } = await relay.linkHousehold()
@@ -83,6 +83,7 @@ test('a database that goes away gives 503, never 401, and the relay recovers', a
   expect(await statuses()).toEqual(Array(5).fill(200))
   database.stop()
   expect(await statuses()).toEqual(Array(5).fill(503))
+  expect((await relay.as(accessToken).post('/home/command', STOP)).status).toBe(200)
   database.start()
   expect(await statuses()).toEqual(Array(5).fill(200))
 })

@@ -30,10 +30,12 @@ export const ASSISTANT_ERROR_STATUS = {
   /** The home's account may not do this. */
   not_permitted: 403,
   device_not_found: 404,
-  /** It would move a bed, and it was queued or delayed. Nothing moved: ask the user again. */
+  /** The step has no permit, is late or was overtaken by Stop. Nothing moved: ask the user again. */
   bed_request_late: 409,
   /** The bed is still making its last step. Nothing more moved. */
   bed_moving: 409,
+  /** Only our script can end this motor's step, and the home lacks it. Nothing moved. */
+  bed_needs_script: 409,
   /** The device lacks this action or value. */
   unsupported_command: 422,
   /** The device or the home answered with an error. */

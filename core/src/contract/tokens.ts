@@ -12,5 +12,7 @@ export const accessGrantSchema = z.object({
   expiresIn: z.number(),
   /** False when the supporter continued without a home. */
   hasHome: z.boolean(),
+  /** Stops the home's beds and opens nothing else. It needs no refresh and no database. */
+  stopToken: z.string().optional(),
 })
 export type AccessGrant = z.infer<typeof accessGrantSchema>

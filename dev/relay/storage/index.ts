@@ -6,6 +6,7 @@ import type {
   StoredHousehold,
   StoredRequest,
 } from '../../../relay-server/src/db/types'
+import { createMemoryPermits } from './permits'
 import { createMemorySupport } from './support'
 
 interface HouseholdRow {
@@ -90,6 +91,7 @@ export function createMemoryStorage(): Storage {
       release: async (key) => void requests.delete(joinKey(key)),
     },
 
+    permits: createMemoryPermits(),
     support: createMemorySupport(),
 
     staffSessions: {

@@ -69,3 +69,59 @@ test('Stop overtakes a step that is still on its way', async () => {
   expect(phone.notice()).toBe('The bed has stopped')
   expect(await raisedBy()).toBe(0)
 })
+
+test('Stop is at hand from the moment of asking, and drops a step that has not left', async () => {
+  const { phone, raisedBy } = await startInBed()
+  const step = phone.bed().step('bed', 'raise_head')
+  expect(phone.bed().stoppableId).toBe('bed')
+  expect([await phone.bed().stop('bed'), await step]).toEqual([null, 'bedCancelled'])
+  expect(await raisedBy()).toBe(0)
+})
+
+test('a step whose reply was lost says that the bed may have moved', async () => {
+  const { phone, raisedBy } = await startInBed()
+  phone.relay.setBehaviour({ mode: 'lose-reply', path: COMMAND })
+  expect(await phone.bed().step('bed', 'raise_head')).toBe('bedMayHaveMoved')
+  expect(phone.notice()).toContain('may have moved')
+  expect(await raisedBy()).toBe(10)
+})
+
+test.each([
+  { mode: 'never' },
+  { mode: 'lose-reply' },
+  { mode: 'refuse', error: 'rate_limited' },
+  { mode: 'refuse', error: 'home_unreachable' },
+] as const)('Stop goes again within a second, even offline (%o)', async (behaviour) => {
+  const { phone } = await startInBed()
+  phone.device.setOnline(false)
+  phone.relay.setBehaviour(behaviour)
+  const stop = phone.bed().stop('bed')
+  await until(() => phone.calls(COMMAND).length === 1)
+  phone.relay.setBehaviour({ mode: 'normal' })
+  await pass(700)
+  expect(await stop).toBeNull()
+  await settle()
+  const sent = phone.sent(COMMAND)
+  await pass(MINUTE)
+  expect(phone.sent(COMMAND)).toBe(sent)
+})
+
+test('a Stop that is never confirmed says so, bars steps meanwhile, and stays at hand', async () => {
+  const { phone } = await startInBed()
+  phone.relay.setBehaviour({ mode: 'never', path: COMMAND })
+  const stop = phone.bed().stop('bed')
+  await pass(3000)
+  expect(phone.notice()).toContain('Still trying')
+  expect(await phone.bed().step('bed', 'raise_head')).toBe('bedMoving')
+  await pass(MINUTE - 3000)
+  expect(await stop).toBe('bedNotStopped')
+  expect(phone.notice()).toContain('Call for help')
+  expect(phone.bed()).toMatchObject({ stoppableId: 'bed', pending: null })
+})
+
+test('Stop needs no new token, even a day later and after a restart', async () => {
+  const { phone } = await startInBed()
+  phone.relay.setBehaviour({ mode: 'refuse', error: 'relay_unavailable', path: '/assistant/token' })
+  await phone.restart({ afterMs: 24 * 60 * MINUTE })
+  expect(await phone.bed().stop('bed')).toBeNull()
+})

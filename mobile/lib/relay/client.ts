@@ -4,7 +4,7 @@ import type { z } from 'zod'
 import type { Secrets } from '@/lib/services'
 
 const DEFAULT_TIMEOUT_MS = 10_000
-const TOKEN_NAMES = ['refreshToken', 'supportToken'] as const
+const TOKEN_NAMES = ['refreshToken', 'stopToken', 'supportToken'] as const
 
 export type TokenName = (typeof TOKEN_NAMES)[number]
 

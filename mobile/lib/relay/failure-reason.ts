@@ -7,6 +7,7 @@ const REASONS = {
   device_not_found: 'deviceGone',
   bed_request_late: 'bedLate',
   bed_moving: 'bedMoving',
+  bed_needs_script: 'bedNeedsScript',
   unsupported_command: 'deviceRefused',
   device_refused: 'deviceRefused',
   home_unreachable: 'homeUnreachable',
@@ -24,7 +25,13 @@ const REASONS = {
 } as const satisfies Record<Failure, string>
 
 /** Why a request came to nothing, as the user is told. Each is a key under `assistant:failure`. */
-export type FailureReason = (typeof REASONS)[Failure] | 'waitedTooLong'
+export type FailureReason =
+  | (typeof REASONS)[Failure]
+  | 'waitedTooLong'
+  | 'bedOffline'
+  | 'bedCancelled'
+  | 'bedMayHaveMoved'
+  | 'bedNotStopped'
 
 export function reasonFor(error: unknown): FailureReason {
   return REASONS[failureOf(error)]

@@ -1,9 +1,8 @@
-import { BED_SEND_LIMIT_MS } from '@glancewell/core/bed-rules'
-import { REQUEST_HEADERS } from '@glancewell/core/contract/assistant'
-import { type BedStepAction, deviceSchema } from '@glancewell/core/contract/home'
-import { RelayError } from '@/lib/relay/client'
-import { type Attempt, deliver } from '@/lib/relay/deliver'
-import { reasonFor } from '@/lib/relay/failure-reason'
+import type { BedStepAction } from '@glancewell/core/contract/home'
+import { type BedStep, mayHaveMoved, prepareStep } from '@/lib/relay/bed-step'
+import { stopUntilConfirmed } from '@/lib/relay/bed-stop'
+import { type FailureReason, reasonFor } from '@/lib/relay/failure-reason'
+import { startStopwatch } from '@/lib/relay/stopwatch'
 import { defineStore } from '@/lib/runtime/app'
 import { deviceStateStore } from './device-state'
 import { COMMAND_TIMEOUT_MS, homeDeviceStore } from './home-devices'
@@ -11,80 +10,143 @@ import { linkStore } from './link'
 import { noticeStore } from './notices'
 
 const STOP_OFFERED_MS = 30_000
+const SLOW_STOP_MS = 3000
 
 export type BedCommand = { endpointId: string; action: BedStepAction | 'stop' }
 
+/** Null when it was done. */
+type Outcome = FailureReason | null
+
 type BedState = {
   pending: BedCommand | null
-  /** The bed that was last set moving, for as long as Stop is kept at hand. */
+  /** The bed that was last asked to move, for as long as Stop is kept at hand. */
   stoppableId: string | null
   stepsMade: number
-  step(endpointId: string, action: BedStepAction): Promise<void>
-  stop(endpointId: string): Promise<void>
-  offerStop(endpointId: string): void
+  /** `age` gives the time since the selection, if that was not just now. */
+  step(endpointId: string, action: BedStepAction, age?: () => number): Promise<Outcome>
+  /** It also cancels any step that was selected before it. */
+  stop(endpointId: string): Promise<Outcome>
 }
 
-/** Bed commands pass by the outbox: each is sent once, at once, or not at all. */
+type Stepping = { step: BedStep; preparing: AbortController; cancelled: boolean }
+
+/** Bed commands pass by the outbox: a step is sent once, at once, or not at all. */
 export const bedStore = defineStore<BedState>((app) => (set, get) => {
   const devices = homeDeviceStore(app).getState()
-  let sending: AbortController | undefined
+  const link = linkStore(app)
+  const { show } = noticeStore(app).getState()
   const offerEnd = app.createTimer()
+  const stops = new Map<string, Promise<Outcome>>()
+  /** Steps that were sent and may yet start a bed, by their permits. */
+  const openSteps = new Map<string, BedStep>()
+  let stepping: Stepping | undefined
+  let aStopFailed = false
 
-  /** Hanging up makes the relay drop a step that has not begun, so none can follow its own Stop. */
-  function dropStep() {
-    if (get().pending?.action !== 'stop') sending?.abort()
+  function showPending() {
+    const endpointId = [...stops.keys()].at(-1)
+    set({ pending: endpointId ? { endpointId, action: 'stop' } : (stepping?.step ?? null) })
   }
 
-  async function send(command: BedCommand) {
-    dropStep()
-    const controller = (sending = new AbortController())
-    set({ pending: command })
+  function offerStop(stoppableId: string) {
+    set({ stoppableId })
+    offerEnd.start(
+      () => (stops.has(stoppableId) ? offerStop(stoppableId) : set({ stoppableId: null })),
+      STOP_OFFERED_MS
+    )
+  }
+
+  /** A step that has left is not hung up on, since its answer tells Stop when it is done. */
+  function cancelStep() {
+    if (!stepping) return
+    stepping.cancelled = true
+    stepping.preparing.abort()
+    stepping = undefined
+    showPending()
+  }
+
+  async function makeStep(current: Stepping, age: () => number): Promise<Outcome> {
+    const { step, preparing } = current
+    let sentWith: string | undefined
     try {
-      const delivery = { withinMs: COMMAND_TIMEOUT_MS, controller }
-      const { data: bed } = await deliver((attempt) => post(command, attempt), delivery)
-      devices.confirm(bed)
-      if (command.action === 'stop' && !bed.state.moving) {
-        noticeStore(app)
-          .getState()
-          .show({ text: app.i18n.t('home:stopped') })
-      }
+      const { permit, send } = await prepareStep(link.getState().authorise, age, preparing)
+      if (current.cancelled) return 'bedCancelled'
+      openSteps.set((sentWith = permit), step)
+      app.createTimer().start(() => openSteps.delete(permit), COMMAND_TIMEOUT_MS)
+      const bed = await send(step, COMMAND_TIMEOUT_MS - age())
+      openSteps.delete(permit)
+      if (!current.cancelled) devices.confirm(bed)
+      return null
     } catch (error) {
-      if (sending !== controller) return
-      app.log.record(`bed ${command.action}`, error)
-      devices.reportFailure(command.endpointId, reasonFor(error))
+      const uncertain = sentWith && mayHaveMoved(error)
+      if (sentWith && !uncertain) openSteps.delete(sentWith)
+      if (current.cancelled) return uncertain ? 'bedMayHaveMoved' : 'bedCancelled'
+      const failureReason = uncertain ? 'bedMayHaveMoved' : reasonFor(error)
+      app.log.record(`bed ${step.action}`, error)
+      devices.reportFailure(step.endpointId, failureReason)
+      return failureReason
     }
-    if (sending === controller) set({ pending: null })
   }
 
-  async function post(command: BedCommand, { signal, elapsed }: Attempt) {
-    const call = await linkStore(app).getState().authorise()
-    if (command.action !== 'stop' && elapsed() > BED_SEND_LIMIT_MS)
-      throw new RelayError('bed_request_late')
-    return call({
-      method: 'POST',
-      path: '/home/command',
-      body: { ...command, value: null },
-      headers: { [REQUEST_HEADERS.requestId]: app.services.newId() },
-      reply: deviceSchema,
-      signal,
-    })
+  async function makeStop(endpointId: string): Promise<Outcome> {
+    if (stops.size === 0) aStopFailed = false
+    const slow = app.createTimer()
+    slow.start(
+      () => show({ text: app.i18n.t('assistant:bed.stillStopping'), tone: 'error' }),
+      SLOW_STOP_MS
+    )
+    try {
+      const bed = await stopUntilConfirmed({
+        endpointId,
+        authorise: link.getState().authoriseStop,
+        openPermits: () =>
+          [...openSteps].flatMap(([permit, step]) =>
+            step.endpointId === endpointId ? permit : []
+          ),
+        createTimer: app.createTimer,
+      })
+      devices.confirm(bed)
+      // When several beds are stopped together, this must be true of them all.
+      if (stops.size === 1 && !aStopFailed) show({ text: app.i18n.t('home:stopped') })
+      return null
+    } catch (error) {
+      aStopFailed = true
+      app.log.record('bed stop', error)
+      devices.reportFailure(endpointId, 'bedNotStopped')
+      offerStop(endpointId)
+      return 'bedNotStopped'
+    } finally {
+      slow.clear()
+      stops.delete(endpointId)
+      showPending()
+    }
   }
 
-  app.onStop(() => sending && dropStep())
+  link.subscribe(({ status }) => status !== 'linked' && cancelStep())
+  app.onStop(cancelStep)
 
   return {
     pending: null,
     stoppableId: null,
     stepsMade: 0,
-    async step(endpointId, action) {
-      if (get().pending || !deviceStateStore(app).getState().online) return
-      get().offerStop(endpointId)
-      await send({ endpointId, action })
+    async step(endpointId, action, age = startStopwatch()) {
+      if (!deviceStateStore(app).getState().online) return 'bedOffline'
+      if (get().pending) return 'bedMoving'
+      const step = { endpointId, action }
+      const current = (stepping = { step, preparing: new AbortController(), cancelled: false })
+      set({ stepsMade: get().stepsMade + 1 })
+      offerStop(endpointId)
+      showPending()
+      const outcome = await makeStep(current, age)
+      if (stepping === current) stepping = undefined
+      showPending()
+      return outcome
     },
-    stop: (endpointId) => send({ endpointId, action: 'stop' }),
-    offerStop(stoppableId) {
-      offerEnd.start(() => set({ stoppableId: null }), STOP_OFFERED_MS)
-      set({ stoppableId, stepsMade: get().stepsMade + 1 })
+    stop(endpointId) {
+      const stopping = stops.get(endpointId) ?? makeStop(endpointId)
+      stops.set(endpointId, stopping)
+      cancelStep()
+      showPending()
+      return stopping
     },
   }
 })

@@ -27,6 +27,8 @@ type LinkState = Omit<Link, 'status'> & {
   failureReason: FailureReason | 'codeExpired' | 'noAddress' | null
   loaded: Promise<void>
   authorise(): Promise<RelayCall>
+  /** Also on a link that has expired, since that can be a passing fault. */
+  authoriseStop(): Promise<RelayCall>
   /** A link that already stands is kept until the new one is confirmed. */
   begin(): Promise<void>
   cancel(): void
@@ -46,8 +48,14 @@ export const linkStore = defineStore<LinkState>((app) => (set, get) => {
   let linking: AbortController | undefined
 
   function newSession(): Session {
-    const created = createSession(client, () => {
-      if (session === created && get().status === 'linked') settle({ status: 'expired' })
+    const created = createSession(client, {
+      onRefused() {
+        if (session === created && get().status === 'linked') settle({ status: 'expired' })
+      },
+      onStopToken(relay, token) {
+        if (session !== created) return
+        relay.writeToken('stopToken', token).catch(app.log.catching('save stop token'))
+      },
     })
     return created
   }
@@ -75,6 +83,7 @@ export const linkStore = defineStore<LinkState>((app) => (set, get) => {
     if (signal.aborted) return
     if (!grant) return stopLinking('codeExpired')
     const replaced = await relay.readToken('refreshToken')
+    await relay.removeToken('stopToken')
     await relay.writeToken('refreshToken', grant.refreshToken)
     session = newSession()
     session.hold(relay, grant)
@@ -102,6 +111,7 @@ export const linkStore = defineStore<LinkState>((app) => (set, get) => {
       if (get().status !== 'linked') throw new RelayError('unauthorized')
       return session.authorise()
     },
+    authoriseStop: () => session.authoriseStop(),
     async begin() {
       if (get().status === 'linking') return
       const { signal } = (linking = new AbortController())
@@ -129,6 +139,7 @@ export const linkStore = defineStore<LinkState>((app) => (set, get) => {
         const relay = await client()
         const refreshToken = await relay.readToken('refreshToken')
         await relay.removeToken('refreshToken')
+        await relay.removeToken('stopToken')
         if (!refreshToken) return
         void revoke(relay, refreshToken).then((revoked) => {
           if (!revoked) notices.show({ text: app.i18n.t('assistant:settings.unlinkedHereOnly') })

@@ -1,9 +1,9 @@
-import { BED_START_LIMIT_MS } from '@glancewell/core/bed-rules'
-import { AssistantError, type RequestContext } from './types'
+import { AssistantError, type Permit, type RequestContext } from './types'
 
 /** A hub calls this with no `await` between it and the step. */
-export function refuseLateStep({ queued, signal, receivedAt }: RequestContext) {
-  if (queued || signal.aborted || performance.now() - receivedAt > BED_START_LIMIT_MS) {
+export function refuseLateStep({ permit, queued, signal }: RequestContext): Permit {
+  if (!permit || queued || signal.aborted || performance.now() > permit.startBy) {
     throw new AssistantError('bed_request_late')
   }
+  return permit
 }

@@ -47,6 +47,15 @@ export interface RequestContext {
   receivedAt: number
   /** Aborts when the app hangs up. A bed step that has not begun is then dropped. */
   signal: AbortSignal
+  /** No bed moves without one. */
+  permit?: Permit
+}
+
+export interface Permit {
+  /** The step must leave for the home by this time on `performance.now()`. */
+  startBy: number
+  /** False once a Stop has reached any instance. A hub that waits asks this last of all. */
+  stands(): Promise<boolean>
 }
 
 export interface Answer {

@@ -5,6 +5,7 @@ import type { Logger } from 'pino'
 import { RateLimiterPostgres } from 'rate-limiter-flexible'
 import { householdStore } from './households'
 import { linkStore } from './links'
+import { permitStore } from './permits'
 import { requestStore } from './requests'
 import { createSql } from './sql'
 import { staffSessionStore } from './staff-sessions'
@@ -42,6 +43,7 @@ export async function openPostgres(url: string, logger: Logger): Promise<Postgre
     links: linkStore(sql),
     households: householdStore(sql),
     requests: requestStore(sql),
+    permits: permitStore(sql),
     support: supportStore(sql),
     staffSessions: staffSessionStore(sql),
 
@@ -59,6 +61,7 @@ export async function openPostgres(url: string, logger: Logger): Promise<Postgre
       for (const table of ['pending_links', 'requests', 'staff_sessions']) {
         await sql.run(`DELETE FROM ${table} WHERE expires_at <= $1`, new Date())
       }
+      await sql.run("DELETE FROM bed_permits WHERE issued_at < now() - interval '1 minute'")
       await sql.run('DELETE FROM rate_limits WHERE expire <= $1', Date.now())
     },
 

@@ -7,6 +7,7 @@ export interface Storage {
   links: LinkStore
   households: HouseholdStore
   requests: RequestStore
+  permits: PermitStore
   support: SupportStore
   staffSessions: StaffSessionStore
   /** A counter that every instance shares. */
@@ -65,6 +66,17 @@ export interface StoredRequest {
   fingerprint: string
   /** Null while the request is being carried out. */
   sealedOutcome: string | null
+}
+
+/** Each permit allows one step of a bed. */
+export interface PermitStore {
+  add(householdId: string, id: string): Promise<void>
+  /** Gives its age in milliseconds, to the first caller only, and to none once it is cancelled. */
+  spend(householdId: string, id: string): Promise<number | undefined>
+  /** False once it is cancelled. */
+  stands(householdId: string, id: string): Promise<boolean>
+  /** Gives those that were never spent, oldest first. */
+  cancelAll(householdId: string): Promise<string[]>
 }
 
 export interface SupportStore {

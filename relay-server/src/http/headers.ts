@@ -1,3 +1,4 @@
+import { BED_HEADERS } from '@glancewell/core/contract/bed'
 import cors from 'cors'
 import type { RequestHandler } from 'express'
 import helmet from 'helmet'
@@ -21,6 +22,6 @@ export const securityHeaders: RequestHandler[] = [
 
 /** Safe on routes that take a bearer token and read no cookie. */
 export const allowAnyOrigin = cors({
-  exposedHeaders: ['retry-after'],
+  exposedHeaders: [BED_HEADERS.cancelled, 'retry-after'],
   maxAge: 2 * HOUR,
 })

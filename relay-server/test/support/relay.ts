@@ -37,6 +37,8 @@ export function createClient(url: string, token?: string) {
     token,
     get: (path: string, headers?: object) => call('GET', path, undefined, headers),
     post: (path: string, body?: unknown, headers?: object) => call('POST', path, body, headers),
+    /** The header that a bed's step needs. */
+    permit: async () => ({ 'x-permit': (await call('POST', '/home/permit', {})).body.permit }),
   }
 }
 
@@ -67,4 +69,5 @@ export const times = <T>(count: number, make: (index: number) => T) =>
   Promise.all(Array.from({ length: count }, (_, index) => make(index)))
 
 export const LIGHT_ON = { endpointId: 'bedside-light', action: 'power', value: true }
+export const STOP = { endpointId: 'bed', action: 'stop', value: null }
 export const RAISE_HEAD = { endpointId: 'bed', action: 'raise_head', value: null }

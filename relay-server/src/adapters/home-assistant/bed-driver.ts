@@ -1,17 +1,17 @@
-import { once } from 'node:events'
-import { setTimeout as sleep } from 'node:timers/promises'
-import { BED_STEP_MS, BED_STEPS } from '@glancewell/core/bed-rules'
+import { BED_STEPS } from '@glancewell/core/bed-rules'
 import type { BedStepAction } from '@glancewell/core/contract/home'
-import { LRUCache } from 'lru-cache'
 import { refuseLateStep } from '../late-step'
 import { AssistantError, type Household, type RequestContext } from '../types'
-import { motorOf, partsOf, type Bed } from './beds'
+import { sendStop, sendToPosition, sendToScript, type Move } from './bed-calls'
+import { isMoving, mayBeScripted, motorOf, partsOf, type Bed } from './beds'
 import { deadlineOf, fromNow, REPLY_LIMIT_MS, settleBy } from './deadline'
-import { isAvailable, serviceCall, type Entity } from './entity'
-import { confirm, type Home } from './home'
-import { canSeek, canStop, isRunning, oneStepFrom, positionOf, readingOf, seekCall } from './motor'
-import type { Message } from './socket'
+import { isAvailable } from './entity'
+import type { Home } from './home'
+import { canSeek, canStop, isRunning, isTimed, positionOf } from './motor'
+import { hasStepScript, onHomeClock } from './step-script'
 
+/** Shorter than the wait that closes a silent line, so that a stop can still follow on that line. */
+const RECEIPT_LIMIT_MS = 1500
 const STOP_REPEAT_MS = 500
 const SHUTDOWN_LIMIT_MS = 3000
 /** By then a motor has reached its end. */
@@ -25,109 +25,129 @@ export interface BedSite {
 }
 
 interface Step {
-  motorId: string
-  /** Aborts when the user stops the bed. */
-  stopped: AbortController
   site: BedSite
+  motorId: string
+  /** Sent, but not yet seen to move. A stop that comes first may not hold the motor back. */
+  starting: boolean
 }
 
-/** Makes one bounded step at a time for each bed. */
+/** A stop that is being repeated. A newer one takes the repeating over. */
+interface Halt {
+  successor?: Promise<Home>
+}
+
+/** Makes one step at a time for each bed, and only such a step as the home itself will end. */
 export function createBedDriver(reach: (household: Household) => Promise<Home>) {
   const steps = new Map<string, Step>()
-  const halts = new Set<{ key: string }>()
-  const lastStops = new LRUCache<string, number>({ max: 1000 })
+  const halts = new Map<string, Halt>()
   const keyOf = ({ household, bed }: BedSite) => `${household.id} ${bed.endpointId}`
+  let closed = false
 
   /** Resolves once the bed is seen to move. The rest of the step is watched in the background. */
   async function step(site: BedSite, action: BedStepAction, context: RequestContext) {
+    const { home } = site
+    const { up } = BED_STEPS[action]
+    const { startBy, stands } = refuseLateStep(context)
+    const startByAtHome = isTimed(readyMotor(site, action)) ? await onHomeClock(home, startBy) : 0
+    if (!(await stands())) throw new AssistantError('bed_request_late')
+
+    // Nothing is awaited from here until the step has been sent.
+    const motor = readyMotor(site, action)
+    if (positionOf(motor) === (up ? 100 : 0)) return
+    refuseLateStep(context)
+    const move = isTimed(motor)
+      ? sendToScript(home, motor, up, deadlineOf(context), startByAtHome)
+      : sendToPosition(home, motor, up, deadlineOf(context))
+    follow({ site, motorId: motor.entity_id, starting: true }, move).catch(() => {})
+
+    // The home reads in order, so its answer to this proves that it had the step in time.
+    const receipt = home.socket
+      .act({ type: 'ping' }, Math.min(startBy, fromNow(RECEIPT_LIMIT_MS)))
+      .catch(() => Promise.reject(new AssistantError('device_no_response')))
+    try {
+      await Promise.race([move.begun, receipt.then(() => move.begun)])
+    } catch (error) {
+      // An unconfirmed step may still be on its way, so a stop goes right behind it.
+      halt(site).catch(() => {})
+      throw error
+    }
+  }
+
+  function readyMotor(site: BedSite, action: BedStepAction) {
     const { home, bed } = site
-    const { end, up } = BED_STEPS[action]
-    const motor = motorOf(home, bed, end)
+    const motor = motorOf(home, bed, BED_STEPS[action].end)
     if (motor && !isAvailable(motor)) throw new AssistantError('device_unavailable')
     if (!motor || !(canSeek(motor) || canStop(motor))) {
       throw new AssistantError('unsupported_command')
     }
-    const key = keyOf(site)
+    if (isTimed(motor) && !hasStepScript(home)) throw new AssistantError('bed_needs_script')
     // A stop that is still being repeated would cut the step short.
-    const busy = steps.has(key) || [...halts].some((each) => each.key === key)
-    if (busy || partsOf(home, bed).some(isRunning)) throw new AssistantError('bed_moving')
-    if (positionOf(motor) === (up ? 100 : 0)) return
-
-    refuseLateStep(context)
-    // A stop can overtake a step whose text was still being checked.
-    const overtaken = (lastStops.get(key) ?? -Infinity) > context.receivedAt
-    if (overtaken) throw new AssistantError('bed_request_late')
-
-    const stopped = new AbortController()
-    const current = { site, motorId: motor.entity_id, stopped }
-    const move = canSeek(motor) ? seek : runBriefly
-    const { begun, ended } = move(current, motor, up, deadlineOf(context))
-    steps.set(key, current)
-    void ended.catch(() => {}).then(() => steps.get(key) === current && steps.delete(key))
-    await Promise.race([begun, once(stopped.signal, 'abort')]).catch((error) => {
-      if (!stopped.signal.aborted) throw error
-    })
+    const busy = steps.has(keyOf(site)) || halts.has(keyOf(site))
+    if (busy || isMoving(home, bed)) throw new AssistantError('bed_moving')
+    return motor
   }
 
-  function seek({ site, stopped }: Step, motor: Entity, up: boolean, deadline: number) {
-    const { home } = site
-    const target = oneStepFrom(motor, up)
-    const now = () => home.entities.get(motor.entity_id) ?? motor
-    const covered = () => (readingOf(now()) - readingOf(motor)) / (target - readingOf(motor))
-    const call = home.socket.act(seekCall(motor, target), deadline)
-    let seenRunning = false
-    const hasRun = () => (seenRunning ||= isRunning(now()))
-    // The handset can end a step anywhere, and beds come to rest a little short of their mark.
-    const isOver = () => (hasRun() ? !isRunning(now()) : covered() >= 0.5)
-    const begun = confirm(home, call, () => hasRun() || covered() > 0, deadline)
-    const ended = begun.then(
-      () => home.until(isOver, fromNow(REPLY_LIMIT_MS)),
-      // An unconfirmed step may still be on its way, so a stop follows it.
-      () => (stopped.signal.aborted ? undefined : halt(site))
-    )
-    return { begun, ended }
-  }
-
-  function runBriefly({ site, stopped }: Step, motor: Entity, up: boolean, deadline: number) {
-    const { home, bed } = site
-    const call = home.socket.act(serviceCall(motor, up ? 'open_cover' : 'close_cover'), deadline)
-    const ended = sleep(BED_STEP_MS, site, { signal: stopped.signal }).then(halt)
-    // Some such motors report nothing, and then the two answers are all that there is.
-    const running = home.until(() => partsOf(home, bed).some(isRunning), deadline)
-    return { begun: Promise.race([running, Promise.all([call, ended])]), ended }
-  }
-
-  function halt(site: BedSite, motorId?: string) {
-    const current = { key: keyOf(site) }
-    halts.add(current)
-    return repeatStop(site, motorId).finally(() => halts.delete(current))
-  }
-
-  /** A stop is the one call that is safe to repeat, so it is sent until the bed takes it. */
-  async function repeatStop({ household, home, bed }: BedSite, motorId?: string) {
-    const giveUpAt = fromNow(STOP_PATIENCE_MS)
-    for (let line = Promise.resolve(home); ; line = reach(household)) {
-      try {
-        // Reaching again closes a dead line, which ends the wait for an answer on it.
-        const [, fresh] = await Promise.all([sendStop(await line, bed, motorId), reach(household)])
-        return fresh
-      } catch (error) {
-        if (!mayPass(error) || performance.now() > giveUpAt) throw error
-        await sleep(STOP_REPEAT_MS, undefined, { ref: false })
-      }
+  async function follow(current: Step, { begun, isOver }: Move) {
+    const { site, motorId } = current
+    steps.set(keyOf(site), current)
+    try {
+      await begun
+      current.starting = false
+      await site.home.until(isOver, fromNow(REPLY_LIMIT_MS)).catch(() => {})
+      // The home has failed to end it, as when someone turns the script off in mid-step.
+      const motor = site.home.entities.get(motorId)
+      if (steps.get(keyOf(site)) === current && motor && isRunning(motor)) await halt(site)
+    } finally {
+      if (steps.get(keyOf(site)) === current) steps.delete(keyOf(site))
     }
   }
 
-  async function stop(site: BedSite, deadline: number) {
+  function halt(site: BedSite) {
     const key = keyOf(site)
-    const current = steps.get(key)
-    current?.stopped.abort()
-    steps.delete(key)
-    lastStops.set(key, performance.now())
-    const home = await settleBy(deadline, halt(site, current?.motorId), 'device_no_response')
-    await home.until(() => !partsOf(home, site.bed).some(isRunning), deadline)
-    return home
+    const current: Halt = {}
+    const stopped = repeatStop(site, current).finally(() => {
+      if (halts.get(key) === current) halts.delete(key)
+    })
+    const earlier = halts.get(key)
+    if (earlier) earlier.successor = stopped
+    halts.set(key, current)
+    return stopped
   }
+
+  /** A stop is the one call that is safe to repeat, so it is sent until the bed is surely still. */
+  async function repeatStop(site: BedSite, current: Halt): Promise<Home> {
+    const giveUpAt = fromNow(STOP_PATIENCE_MS)
+    for (let line = Promise.resolve(site.home); ; line = reach(site.household)) {
+      const pause = new Promise((resolve) => setTimeout(resolve, STOP_REPEAT_MS))
+      try {
+        const stilled = await tryToStop({ ...site, home: await line })
+        if (stilled) return stilled
+      } catch (error) {
+        if (!mayPass(error)) throw error
+        await pause
+      }
+      if (current.successor) return current.successor
+      if (closed || performance.now() > giveUpAt) throw new AssistantError('device_no_response')
+    }
+  }
+
+  /** Gives nothing when a motor has started since the stop, which must then go again at once. */
+  async function tryToStop(site: BedSite) {
+    const { household, home, bed } = site
+    const stepping = steps.get(keyOf(site))
+    const mayYetStart = stepping?.starting || mayBeScripted(home, bed)
+    // Reaching again closes a dead line, which ends the wait for an answer on it.
+    const [, fresh] = await Promise.all([sendStop(home, bed, stepping?.motorId), reach(household)])
+    const runs = () => partsOf(fresh, bed).some(isRunning)
+    const nextTry = fromNow(STOP_REPEAT_MS)
+    await fresh.until(() => !runs(), nextTry)
+    if (mayYetStart) return void (await fresh.until(runs, nextTry))
+    if (steps.get(keyOf(site)) === stepping) steps.delete(keyOf(site))
+    return fresh
+  }
+
+  const stop = (site: BedSite, deadline: number) =>
+    settleBy(deadline, halt(site), 'device_no_response')
 
   /** Stops every step under way, or one household's, while a connection is still there. */
   async function stopSteps(only?: Household) {
@@ -137,28 +157,12 @@ export function createBedDriver(reach: (household: Household) => Promise<Home>) 
     await Promise.allSettled(chosen.map((site) => stop(site, deadline)))
   }
 
-  return { step, stop, stopSteps }
-}
-
-async function sendStop(home: Home, bed: Bed, steppingId?: string) {
-  const parts = partsOf(home, bed).filter(isAvailable)
-  if (parts.length === 0) throw new AssistantError('device_unavailable')
-  const send = (call: Message) => home.socket.act(call, fromNow(REPLY_LIMIT_MS))
-  const roleOf = (part: Entity) => bed.parts.get(part.entity_id)
-  const motors = parts.filter(canStop)
-  const buttons = parts.filter((part) => roleOf(part) === 'stop')
-  const calls = motors.map((motor) => serviceCall(motor, 'stop_cover'))
-  // A bed with no stop of its own is sent to where it now is.
-  const stepping = parts.find((part) => part.entity_id === steppingId && canSeek(part))
-  if (stepping && motors.length + buttons.length === 0) {
-    calls.push(seekCall(stepping, readingOf(stepping)))
+  async function close() {
+    await stopSteps()
+    closed = true
   }
-  const needsButton = [...bed.parts.values()].some(
-    (role) => role !== 'stop' && !motors.map(roleOf).includes(role)
-  )
-  const stops = calls.map(send)
-  const presses = buttons.map((button) => send(serviceCall(button, 'press')))
-  await Promise.all([...stops, needsButton ? Promise.all(presses) : Promise.allSettled(presses)])
+
+  return { step, stop, stopSteps, close }
 }
 
 function mayPass(error: unknown) {

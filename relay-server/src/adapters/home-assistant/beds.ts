@@ -3,14 +3,16 @@ import { BED_STEP_ACTIONS, type Device } from '@glancewell/core/contract/home'
 import { wordsOf } from '../words'
 import { domainOf, isAvailable, nameOf, type Entity } from './entity'
 import type { HomeView } from './home'
-import { canSeek, canStop, isRunning, positionOf } from './motor'
+import { canSeek, canStop, isRunning, isTimed, positionOf } from './motor'
 import { meaningsIn, NAME_WORDS } from './names'
 import type { Entry } from './registry'
+import { hasStepScript, isStepScriptRunning } from './step-script'
 
 /** Where a bed has both, "back" and "legs" are the main motors and the others only tilt. */
 const SECTIONS = { head: ['back', 'head'], feet: ['legs', 'feet'] } as const
 const ROLES = [...SECTIONS.head, ...SECTIONS.feet, 'stop'] as const
 type Role = (typeof ROLES)[number]
+const ENDS: BedEnd[] = ['head', 'feet']
 const NO_ROLE = ['bed', 'position', 'side', 'filler']
 
 export interface Bed {
@@ -39,6 +41,7 @@ export function findBeds({ entities, registry }: HomeView): Bed[] {
 
 export function describeBed(home: HomeView, bed: Bed): Device {
   const motors = { head: motorOf(home, bed, 'head'), feet: motorOf(home, bed, 'feet') }
+  const needsScript = hasStepScript(home) ? [] : timedEnds(home, bed)
   return {
     endpointId: bed.endpointId,
     name: bed.name,
@@ -49,16 +52,33 @@ export function describeBed(home: HomeView, bed: Bed): Device {
       available: Object.values(motors).some((motor) => motor && isAvailable(motor)),
       head: motors.head && positionOf(motors.head),
       feet: motors.feet && positionOf(motors.feet),
-      moving: partsOf(home, bed).some(isRunning),
+      moving: isMoving(home, bed),
+      ...(needsScript.length > 0 && { needsScript }),
     },
   }
+}
+
+export function isMoving(home: HomeView, bed: Bed) {
+  return partsOf(home, bed).some(isRunning) || mayBeScripted(home, bed)
+}
+
+/** Whether the script may be making a step of this bed, whose motor need not report it. */
+export function mayBeScripted(home: HomeView, bed: Bed) {
+  return isStepScriptRunning(home) && timedEnds(home, bed).length > 0
+}
+
+function timedEnds(home: HomeView, bed: Bed) {
+  return ENDS.filter((end) => {
+    const motor = motorOf(home, bed, end)
+    return motor && isTimed(motor)
+  })
 }
 
 export function partsOf(home: HomeView, bed: Bed): Entity[] {
   return [...bed.parts.keys()].flatMap((entityId) => home.entities.get(entityId) ?? [])
 }
 
-/** A motor that goes to a position is preferred: it ends its step even if the relay is cut off. */
+/** A motor that goes to a position is preferred, since it needs no script. */
 export function motorOf(home: HomeView, bed: Bed, end: BedEnd): Entity | undefined {
   const motors = partsOf(home, bed).filter((part) => endMovedBy(bed, part.entity_id) === end)
   return motors.find(canSeek) ?? motors.find(canStop) ?? motors[0]
@@ -67,7 +87,7 @@ export function motorOf(home: HomeView, bed: Bed, end: BedEnd): Entity | undefin
 export function endMovedBy(bed: Bed, entityId: string): BedEnd | undefined {
   const roles = [...bed.parts.values()]
   const role = bed.parts.get(entityId)
-  return (['head', 'feet'] as const).find(
+  return ENDS.find(
     (end) => role && role === SECTIONS[end].find((section) => roles.includes(section))
   )
 }

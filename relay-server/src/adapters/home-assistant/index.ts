@@ -62,7 +62,7 @@ export function createHomeAssistant(agents: OutboundAgents): Hub {
     },
 
     async close() {
-      await bedDriver.stopSteps()
+      await bedDriver.close()
       connections.dropAll()
     },
   }

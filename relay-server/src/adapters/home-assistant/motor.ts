@@ -11,9 +11,10 @@ export function readingOf(motor: Entity) {
   return isCover(motor) ? (motor.attributes.current_position ?? NaN) : parseFloat(motor.state)
 }
 
+/** An assumed position is only the last command. Going "one step" from it could be any distance. */
 export function positionOf(motor: Entity) {
-  const { min = 0, max = 100 } = motor.attributes
-  return toPercent(readingOf(motor) - min, max - min)
+  const { min = 0, max = 100, assumed_state } = motor.attributes
+  return assumed_state ? undefined : toPercent(readingOf(motor) - min, max - min)
 }
 
 export function isRunning({ state }: Entity) {
@@ -28,6 +29,11 @@ export function canSeek(motor: Entity) {
 
 export function canStop(motor: Entity) {
   return isCover(motor) && supports(motor, COVER.stop)
+}
+
+/** It can only run and stop, so its step is a length of time. */
+export function isTimed(motor: Entity) {
+  return !canSeek(motor) && canStop(motor)
 }
 
 /** The reading one step away, on the motor's own scale. */

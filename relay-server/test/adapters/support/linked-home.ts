@@ -1,3 +1,4 @@
+import { BED_START_LIMIT_MS } from '@glancewell/core/bed-rules'
 import { onTestFinished } from 'vitest'
 import { createAssistant } from '../../../src/adapters'
 import { createHeadlines } from '../../../src/adapters/headlines'
@@ -11,7 +12,9 @@ export const DRY_RUN = 'conversation/agent/homeassistant/debug'
 
 export function contextOf({ age = 0, ...rest } = {}) {
   const { signal } = new AbortController()
-  return { language: 'en', queued: false, receivedAt: performance.now() - age, signal, ...rest }
+  const receivedAt = performance.now() - age
+  const permit = { startBy: receivedAt + BED_START_LIMIT_MS, stands: async () => true }
+  return { language: 'en', queued: false, receivedAt, signal, permit, ...rest }
 }
 
 export function createTestAssistant({ feeds = {}, allowed = ['127.0.0.1'] } = {}) {
