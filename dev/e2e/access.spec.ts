@@ -1,4 +1,12 @@
-import { choose, highlight, holds, type Method, METHODS, press } from './support/methods'
+import {
+  choose,
+  highlight,
+  holdAndSlide,
+  holds,
+  type Method,
+  METHODS,
+  press,
+} from './support/methods'
 import { watchReact } from './support/react'
 import { expect, test } from './support/test'
 
@@ -74,7 +82,7 @@ test('a wrong row left alone returns to the rows, with nothing typed and no Reac
   await waitUntilLit(app, 'q')
   const before = await commits()
   await press(app, 'Space')
-  await app.wait(20_400)
+  await app.wait(21_400)
   expect(holds(await highlight(app), await app.suggestions.last().boundingBox())).toBe(true)
   expect(await app.written()).toBe('')
   expect(await commits()).toBe(before)
@@ -108,7 +116,7 @@ test('the halves of the screen are two switches, and a held finger still reaches
     await page.mouse.click(x, 500)
   }
   expect(await app.written()).toBe('w')
-  await app.hold(app.tab('Settings'), 1100)
+  await holdAndSlide(app, app.tab('Settings'))
   await app.hold('Hold for 3 seconds', 3100)
   await expect(page.getByTestId('settings-menu')).toBeVisible()
 })

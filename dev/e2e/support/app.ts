@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test'
 import type { Profile } from '@/lib/profile'
 import { installSpeechStandIn } from '../../browser/speech-stand-in'
+import { pauseBeforeTapping } from './unhurried'
 
 type Launch = {
   /** Skips Setup with these settings. Null leaves the app as after a fresh install. */
@@ -133,6 +134,7 @@ export function driveApp(page: Page) {
     },
 
     async hold(target: string | Locator, ms: number) {
+      await pauseBeforeTapping(locate(target))
       await locate(target).hover({ force: true })
       await page.mouse.down()
       for (let held = 0; held < ms; held += 100) await wait(100)

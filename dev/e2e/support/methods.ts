@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test'
+import { DELIBERATE_DWELL_MS } from '@/lib/access/scene'
 import type { App } from './app'
 
 type Box = { x: number; y: number; width: number; height: number }
@@ -31,7 +32,7 @@ const PAST_THE_LOCKOUT_MS = 520
 const CHOOSERS: Record<Method, (app: App, box: Box) => Promise<void>> = {
   async dwell(app, box) {
     await arriveAt(app, box)
-    await app.wait(await app.page.evaluate(() => glancewell.profile().profile.dwellMs))
+    await app.wait(await app.page.evaluate(dwellAt, { ...centre(box), least: DELIBERATE_DWELL_MS }))
     await lookAt(app, PARKING)
     await app.wait(150)
   },
@@ -71,6 +72,25 @@ export function highlight(app: App): Promise<Box> {
   )
 }
 
+export function atRowExit(app: App) {
+  return app.page.evaluate(
+    () => getComputedStyle(document.querySelector('[data-testid=row-exit]')).opacity === '1'
+  )
+}
+
+/** A supporter's way to a target while the whole screen is a switch or takes swipes. */
+export async function holdAndSlide(app: App, target: string | Locator) {
+  await app.locate(target).hover({ force: true })
+  await app.page.mouse.down()
+  await app.wait(1100)
+  for (let ring = 0; ring < 2; ring++) {
+    await app.page.getByTestId('supporter-ring').hover({ force: true })
+    await app.wait(200)
+  }
+  await app.page.mouse.up()
+  await app.wait(500)
+}
+
 export async function press(app: App, key: string) {
   await app.page.keyboard.press(key)
   await app.wait(40)
@@ -82,6 +102,16 @@ export async function swipe(app: App, right: number, down: number) {
   await app.page.mouse.move(180 + 90 * right, 200 + 90 * down)
   await app.page.mouse.up()
   await app.wait(40)
+}
+
+/** Runs in the page. */
+function dwellAt({ x, y, least }) {
+  const { targets } = glancewell.accessStore.getState().measure()
+  const deliberate = targets.some(
+    ({ deliberate, rect }) =>
+      deliberate && Math.hypot(rect.x + rect.width / 2 - x, rect.y + rect.height / 2 - y) < 2
+  )
+  return Math.max(glancewell.profile().profile.dwellMs, deliberate ? least : 0)
 }
 
 async function arriveAt(app: App, box: Box) {
@@ -102,7 +132,7 @@ async function gesture(app: App, box: Box, name: 'eyesClosed' | 'smiling') {
 async function scanTo(app: App, box: Box, advance: () => Promise<void>) {
   for (let step = 0; step < MOST_STEPS * 4; step++) {
     const lit = await highlight(app)
-    if (!holds(lit, box)) {
+    if (holds(lit, box) === (await atRowExit(app))) {
       await advance()
       continue
     }

@@ -78,7 +78,9 @@ function selectEach({ method, controls }) {
   let selected
   performance.now = () => now
   store.setState({ select: (id) => (selected ??= registry.get(id).measure()) })
-  const stopWatching = onFeedback((feedback) => (lit = feedback.lit.map(({ rect }) => rect)))
+  const stopWatching = onFeedback(
+    (feedback) => (lit = feedback.look === 'exit' ? [] : feedback.lit.map(({ rect }) => rect))
+  )
 
   const offBy = (rect, { x, y }) => ({
     x: x - rect.x - rect.width / 2,
@@ -118,7 +120,7 @@ function selectEach({ method, controls }) {
   const stepTowards = {
     dwell(control) {
       look({ x: control.x, y: control.y + innerHeight }, 200)
-      look(control, dwellMs + 300)
+      for (let ms = 0; ms < dwellMs + 2300 && !selected; ms += 100) look(control, 100)
     },
     oneSwitch: (control) => scan(control, () => wait(scanMs - 200)),
     twoSwitches: (control) => scan(control, () => press(advanceKey)),

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test'
 import { serveBuild } from '../../browser/serve-build'
 import { type App, driveApp } from './app'
+import { clickUnhurried } from './unhurried'
 
 export { expect }
 
@@ -18,7 +19,9 @@ export const test = base.extend<{ app: App }, { buildUrl: string }>({
   async app({ page }, provide) {
     const uncaught: string[] = []
     page.on('pageerror', (error) => uncaught.push(error.stack ?? error.message))
-    await provide(driveApp(page))
+    const app = driveApp(page)
+    await clickUnhurried(page, app.wait)
+    await provide(app)
     expect(uncaught).toEqual([])
   },
 })

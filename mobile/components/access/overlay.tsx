@@ -1,4 +1,6 @@
+import Undo2 from 'lucide-react-native/icons/undo-2'
 import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Animated, {
   useAnimatedProps,
@@ -6,6 +8,8 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated'
 import Svg, { Circle } from 'react-native-svg'
+import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
 import { useLook } from '@/components/ui/use-look'
 import type { Feedback } from '@/lib/access/drivers/driver'
 import { boundsOf, type Rect, sameRect } from '@/lib/access/geometry'
@@ -23,6 +27,7 @@ const UNLIT = { x: 0, y: 0, width: 0, height: 0, look: null }
 
 /** The cursor, the dwell ring and the highlight. They move on shared values, with no render. */
 export function Overlay() {
+  const { t } = useTranslation('access')
   const { onFeedback } = useActions(accessStore)
   const { colours } = useLook()
   const [cursorSize] = useSetting('cursorSize')
@@ -42,7 +47,10 @@ export function Overlay() {
   }, [onFeedback, lit, cursor, progress])
 
   const hoverStyle = useAnimatedStyle(() => placeAt(lit.get(), lit.get().look === 'hover'))
-  const scanStyle = useAnimatedStyle(() => placeAt(lit.get(), lit.get().look === 'scan'))
+  const scanStyle = useAnimatedStyle(() =>
+    placeAt(lit.get(), lit.get().look === 'scan' || lit.get().look === 'exit')
+  )
+  const exitStyle = useAnimatedStyle(() => placeAt(lit.get(), lit.get().look === 'exit'))
   const ringStyle = useAnimatedStyle(() => placeAt(lit.get(), progress.get() > 0))
   const cursorStyle = useAnimatedStyle(() => {
     const { x, y } = cursor.get() ?? UNLIT
@@ -60,6 +68,14 @@ export function Overlay() {
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
       <Animated.View testID="hover-highlight" style={[CORNER, hoverStyle]}>
         <View className="absolute -inset-0.5 rounded-[14px] border-[3px] border-accent" />
+      </Animated.View>
+      <Animated.View testID="row-exit" style={[CORNER, exitStyle]}>
+        <View className="flex-1 flex-row flex-wrap content-center items-center justify-center gap-2 overflow-hidden rounded-xl bg-ink opacity-90">
+          <Icon shape={Undo2} tone="page" />
+          <Text variant="heading" tone="page" className="text-center">
+            {t('leaveRow')}
+          </Text>
+        </View>
       </Animated.View>
       <Animated.View testID="scan-highlight" style={[CORNER, scanStyle]}>
         <View className="absolute -inset-1.5 rounded-[18px] border-[3px] border-halo" />

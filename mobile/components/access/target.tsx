@@ -26,6 +26,7 @@ export type TargetProps = TargetTraits &
 /** The only thing that can be selected. Whatever is built on it works by every access method. */
 export function Target(props: TargetProps) {
   const { label, meaning, repeats, isKey, urgent, floating, catchesStrayPointer } = props
+  const { risky, deliberate, plainTap } = props
   const {
     role = 'button',
     chosen = false,
@@ -46,13 +47,15 @@ export function Target(props: TargetProps) {
       .show({ text: app.i18n.t('access:needsSupporter') })
   }
 
+  function hold(isHeld: boolean) {
+    setHeld(isHeld)
+    props.onHold?.(isHeld)
+  }
+
   const finger = useFinger(view, {
-    onTap: () => access.getState().select(id, 'touch'),
+    onTap: (touch) => access.getState().select(id, 'touch', touch),
     onLongPress: props.onLongSelect,
-    onHold(isHeld) {
-      setHeld(isHeld)
-      props.onHold?.(isHeld)
-    },
+    onHold: hold,
   })
   const selectByAssistive = () => access.getState().select(id, 'assistive')
   const assistive = {
@@ -62,8 +65,6 @@ export function Target(props: TargetProps) {
       if (nativeEvent.pointerType || nativeEvent.detail) view.current?.blur()
       else selectByAssistive()
     },
-    // A focused target would answer Space and Enter, which are also the switches.
-    onFocus: () => !held && access.getState().mode === 'switch' && view.current?.blur(),
   }
 
   return (
@@ -96,9 +97,12 @@ export function Target(props: TargetProps) {
             floating,
             catchesStrayPointer,
             supporterHold,
+            risky,
+            deliberate,
+            plainTap,
           }}
           onSelect={select}
-          onHold={props.onHold}
+          onHold={hold}
         />
       )}
     </View>

@@ -1,8 +1,9 @@
 import { type GestureResponderEvent, View } from 'react-native'
+import type { FingerEvent } from '@/lib/access/finger'
 import { MODES } from '@/lib/access/mode'
-import type { FingerEvent } from '@/lib/access/steady-touch'
 import { accessStore } from '@/lib/stores/access'
 import { useActions, useAppStore } from '@/lib/use-app'
+import { fingersIn, onEachLift } from './fingers-in'
 
 /** Takes every touch, where the screen is a switch, takes swipes or steadies a hand. */
 export function TouchSurface() {
@@ -10,10 +11,8 @@ export function TouchSurface() {
   const inUse = useAppStore(accessStore, ({ mode }) => MODES[mode].surface)
   if (!inUse) return null
 
-  const report =
-    (phase: FingerEvent['phase']) =>
-    ({ nativeEvent: { pageX: x, pageY: y } }: GestureResponderEvent) =>
-      send({ type: 'finger', phase, point: { x, y } })
+  const report = (phase: FingerEvent['phase']) => (event: GestureResponderEvent) =>
+    fingersIn(event).forEach((finger) => send({ type: 'finger', phase, ...finger }))
 
   return (
     <View
@@ -21,9 +20,9 @@ export function TouchSurface() {
       className="absolute inset-0 web:touch-none web:select-none"
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={report('down')}
+      onResponderStart={report('down')}
       onResponderMove={report('move')}
-      onResponderRelease={report('up')}
+      {...onEachLift(report('up'))}
       onResponderTerminate={report('cancel')}
     />
   )

@@ -1,17 +1,28 @@
 import { type RefObject, useEffect, useRef } from 'react'
 import type { GestureResponderEvent, View } from 'react-native'
+import type { Touch } from '@/lib/access/finger'
 import { distanceTo } from '@/lib/access/geometry'
+import { fingersIn, isOnlyFinger, onEachLift } from './fingers-in'
 import { rectOf } from './rect-of'
 
 const LONG_PRESS_MS = 800
 const FORGIVEN_SLIP = 24
 
-type FingerHandlers = { onHold(held: boolean): void; onTap(): void; onLongPress?(): void }
+type FingerHandlers = {
+  onHold(held: boolean): void
+  onTap(touch: Touch): void
+  onLongPress?(): void
+}
 
-/** Pressable renders again whenever a mouse crosses it, and under a head mouse that is always. */
+type Press = { finger: number; landedAt: number; longPress?: ReturnType<typeof setTimeout> }
+
+/**
+ * Follows a finger that lands while no other is down. Pressable would render again whenever a
+ * mouse crosses it, and under a head mouse that is always.
+ */
 export function useFinger(view: RefObject<View | null>, handlers: FingerHandlers) {
   const { onHold, onTap, onLongPress } = handlers
-  const press = useRef<{ longPress?: ReturnType<typeof setTimeout> }>(null)
+  const press = useRef<Press>(null)
 
   useEffect(() => () => clearTimeout(press.current?.longPress), [])
 
@@ -27,17 +38,25 @@ export function useFinger(view: RefObject<View | null>, handlers: FingerHandlers
   }
 
   return {
-    onStartShouldSetResponder: () => true,
+    onStartShouldSetResponder: isOnlyFinger,
     onResponderTerminationRequest: () => false,
     onResponderTerminate: end,
-    onResponderGrant() {
-      press.current = { longPress: onLongPress && setTimeout(endAsLongPress, LONG_PRESS_MS) }
+    onResponderGrant(event: GestureResponderEvent) {
+      press.current = {
+        finger: fingersIn(event)[0].finger,
+        landedAt: performance.now(),
+        longPress: onLongPress && setTimeout(endAsLongPress, LONG_PRESS_MS),
+      }
       onHold(true)
     },
-    onResponderRelease({ nativeEvent: { pageX: x, pageY: y } }: GestureResponderEvent) {
-      const rect = press.current && rectOf(view.current)
+    ...onEachLift((event) => {
+      const began = press.current
+      const lifted = fingersIn(event).find(({ finger }) => finger === began?.finger)
+      if (!began || !lifted) return
+      const rect = rectOf(view.current)
       end()
-      if (rect && distanceTo(rect, { x, y }) <= FORGIVEN_SLIP) onTap()
-    },
+      if (!rect || distanceTo(rect, lifted.point) > FORGIVEN_SLIP) return
+      onTap({ landedAt: began.landedAt, point: lifted.point })
+    }),
   }
 }

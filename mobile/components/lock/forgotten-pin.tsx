@@ -1,10 +1,11 @@
 import Hourglass from 'lucide-react-native/icons/hourglass'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/ui/empty-state'
 import { useSecondsLeft } from '@/components/ui/use-seconds-left'
 import { useTimeout } from '@/components/ui/use-timeout'
 import { lockStore } from '@/lib/stores/lock'
+import { supporterTurnStore } from '@/lib/stores/supporter-turn'
 import { useActions } from '@/lib/use-app'
 import { PinPad } from './pin-pad'
 
@@ -36,6 +37,8 @@ function Wait({ endsAt }: { endsAt: number }) {
   const { t } = useTranslation('lock')
   const { resetPin } = useActions(lockStore)
   const seconds = useSecondsLeft(endsAt)
+  const { keepFor } = useActions(supporterTurnStore)
+  useEffect(() => keepFor(WAIT_MS), [keepFor])
   useTimeout(resetPin, WAIT_MS)
   return (
     <EmptyState

@@ -22,7 +22,12 @@ export function PinPad({ prompt, note, disabled, onSubmit }: PinPadProps) {
   const { short } = useLook()
   const [digits, setDigits] = useState('')
   const [busy, setBusy] = useState(false)
-  const key = { className: 'flex-1', textSize: useTextSize('display'), disabled: disabled || busy }
+  const key = {
+    plainTap: true,
+    className: 'flex-1',
+    textSize: useTextSize('display'),
+    disabled: disabled || busy,
+  }
 
   async function submit() {
     setBusy(true)

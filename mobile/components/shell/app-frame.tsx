@@ -8,7 +8,9 @@ import { Overlay } from '@/components/access/overlay'
 import { PointerRescue } from '@/components/access/pointer-rescue'
 import { LayerContext } from '@/components/access/scan-group'
 import { SpokenCues } from '@/components/access/spoken-cues'
+import { SupporterSlide } from '@/components/access/supporter-slide'
 import { TouchSurface } from '@/components/access/touch-surface'
+import { useFurtherFingers } from '@/components/access/use-further-fingers'
 import { CameraBanner } from '@/components/tracking/camera-banner'
 import { FaceStrip } from '@/components/tracking/face-strip'
 import { outOfReach } from '@/components/ui/dialog'
@@ -29,11 +31,12 @@ export function AppFrame({ children }: { children: ReactNode }) {
   const { resize } = useActions(accessStore)
   const insets = useSafeAreaInsets()
   const [box, measured] = useBox()
+  const furtherFingers = useFurtherFingers()
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
   useLayoutEffect(() => void (box && resize(box)), [box, resize])
 
   return (
-    <View {...measured} className="flex-1">
+    <View {...measured} {...furtherFingers} className="flex-1">
       <View className="absolute" style={insets}>
         <View className="z-0 flex-1">
           <CrashGuard frame={Page}>
@@ -54,6 +57,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
         <PointerRescue />
       </LayerContext>
       <Overlay />
+      <SupporterSlide />
       <TouchSurface />
       <KeySwitches />
       <SpokenCues />

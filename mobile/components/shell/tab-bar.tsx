@@ -13,8 +13,8 @@ import { FitText } from '@/components/ui/fit-text'
 import { Icon, type IconShape } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { ToneContext, useLook } from '@/components/ui/use-look'
-import { accessStore } from '@/lib/stores/access'
 import { supportStore } from '@/lib/stores/support'
+import { supporterTurnStore } from '@/lib/stores/supporter-turn'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 
@@ -29,7 +29,7 @@ const TABS = [
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation()
   const { short } = useLook()
-  const { setSupporterTouching } = useActions(accessStore)
+  const supporterTurn = useActions(supporterTurnStore)
   const unread = useAppStore(supportStore, (support) => support.unread)
   return (
     <ScanGroup order="tabs" oneRow>
@@ -48,7 +48,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             supporterHold={route === 'settings'}
             unread={route === 'settings' ? unread : 0}
             onSelect={(via) => {
-              setSupporterTouching(route === 'settings' && via === 'touch')
+              if (route === 'settings' && via === 'touch') supporterTurn.begin()
               navigation.navigate(route)
             }}
           />

@@ -28,6 +28,7 @@ export function ConfirmDialog({
           <Button
             label={confirmLabel}
             variant={destructive ? 'alert' : 'primary'}
+            risky={destructive}
             className="flex-1"
             onSelect={() => {
               dialog.onClose()

@@ -14,10 +14,6 @@ export const MODES = {
   switch: { surface: false, createDriver: createSwitchDriver },
   screenSwitch: { surface: true, createDriver: () => withSupporterHold(createSwitchDriver()) },
   swipe: { surface: true, createDriver: () => withSupporterHold(createSwipeDriver()) },
-  setupSwipe: {
-    surface: true,
-    createDriver: () => withSupporterHold(createSwipeDriver({ directUntilSwiped: true })),
-  },
 } satisfies Record<string, { surface: boolean; createDriver: (() => Driver) | undefined }>
 
 export type AccessMode = keyof typeof MODES
@@ -25,16 +21,15 @@ export type AccessMode = keyof typeof MODES
 export type Circumstances = {
   /** The profile needs the camera and cannot have it. */
   cameraBlocked: boolean
-  setupDone: boolean
   supporterTouching: boolean
 }
 
 export function modeFor(profile: Profile, circumstances: Circumstances): AccessMode {
-  const { cameraBlocked, setupDone, supporterTouching } = circumstances
+  const { cameraBlocked, supporterTouching } = circumstances
   const modes: Record<AccessMethod, AccessMode> = {
     headGaze: 'pointer',
     switch: profile.switchSource === 'screen' ? 'screenSwitch' : 'switch',
-    swipe: setupDone ? 'swipe' : 'setupSwipe',
+    swipe: 'swipe',
     touch: profile.touchHoldMs > 0 || profile.touchSelectsOnRelease ? 'steadyTouch' : 'tap',
   }
   const mode = modes[cameraBlocked ? 'touch' : profile.accessMethod]

@@ -1,10 +1,12 @@
 import type { Profile } from '@/lib/profile'
+import { followShare } from '@/lib/tracking/filtering'
 import type { PointerSample } from '@/lib/tracking/pointer-sample'
 import { clamp } from '@/lib/utils/numbers'
-import { distance, type Point } from '@/lib/utils/point'
+import { distance, type Point, towards } from '@/lib/utils/point'
 import { leanToLikely, weighedDwellMs } from './adaptive-dwell'
 import { targetAt } from './hit-test'
 import {
+  DELIBERATE_DWELL_MS,
   EMPTY_SCENE,
   holdsUnchanged,
   LOCKOUT_MS,
@@ -30,8 +32,11 @@ export type PointerState = {
   scene: Scene
   /** The scene as it was when the pointer last moved. Anything newer waits. */
   visited: Scene
-  /** Where the pointer was when the scene last changed, until it moves away. */
+  /** Where the pointer has come to rest. It follows a slow drift, which is therefore no move. */
   restingAt: Point | null
+  movedAt: number | null
+  /** When the pointer came onto the current target. */
+  enteredAt: number
   trail: Trail<SceneTarget | undefined>
 }
 
@@ -39,6 +44,12 @@ export type PointerState = {
 const LONGEST_FRAME_MS = 250
 /** In screen fractions at the default speed: 1.2°, six times the sway of a still head. */
 const DELIBERATE_MOVE = 0.04
+/** The resting place follows the pointer this slowly, so under 0.6° a second is drift. */
+const DRIFT_MS = 2000
+/** A pointer that comes onto a target this long after its last move has sagged onto it. */
+const AIMED_WITHIN_MS = 3000
+/** A pointer that has not moved for this long, and this many dwells, has nobody steering it. */
+const LONGEST_STARE = { ms: 5000, dwells: 5 }
 /** Further out than this the user is looking away, not overshooting a key at the edge. */
 const OVERSHOOT = 0.15
 
@@ -53,6 +64,8 @@ export function startPointer(scene = EMPTY_SCENE): PointerState {
     scene,
     visited: scene,
     restingAt: null,
+    movedAt: null,
+    enteredAt: -Infinity,
     trail: [],
   }
 }
@@ -65,13 +78,17 @@ export function stepPointer(
 ): Step<PointerState> {
   const { at, point, live } = sample
   // A face that comes back has not chosen the place where its pointer lands.
-  if (sample.faceLost || sample.centring) return { state: mutePointer(before, at) }
-  const sampled = { ...before, sampledAt: at }
-  const state = point ? follow(noteRest(sampled, point, scene, settings), at, point) : sampled
+  if (isAway(sample) || sample.centring) return { state: mutePointer(before, at) }
+  const moved = point ? follow(noteMove(before, at, point, scene, settings), at, point) : before
+  const state = { ...moved, sampledAt: at }
   if (settings.selectGesture !== 'dwell') return selectByGesture(state, sample)
   const frameMs = at - before.sampledAt
   const counts = live && frameMs <= LONGEST_FRAME_MS && state.current?.id === before.current?.id
   return dwell(state, sample, counts ? frameMs : 0, settings)
+}
+
+export function isAway({ faceLost, eyesShut = false }: PointerSample) {
+  return faceLost || eyesShut
 }
 
 /** Nothing is selected before `until`, and nothing is dwelt on before the pointer has moved. */
@@ -92,11 +109,27 @@ export function overshootOf({ x, y }: Point) {
   return Math.max(0, -x, x - 1, -y, y - 1)
 }
 
-function noteRest(state: PointerState, point: Point, scene: Scene, settings: PointerSettings) {
-  if (scene !== state.scene) return { ...state, scene, restingAt: point }
-  const enough = DELIBERATE_MOVE * Math.sqrt(settings.pointerGain)
-  const moved = state.restingAt && distance(state.restingAt, point) > enough
-  return moved ? { ...state, visited: scene, restingAt: null } : state
+function noteMove(
+  state: PointerState,
+  at: number,
+  point: Point,
+  scene: Scene,
+  { pointerGain }: PointerSettings
+): PointerState {
+  const { restingAt } = state
+  if (scene !== state.scene || !restingAt) {
+    return { ...state, scene, restingAt: point, movedAt: state.movedAt ?? at }
+  }
+  if (distance(restingAt, point) > DELIBERATE_MOVE * Math.sqrt(pointerGain)) {
+    return { ...state, visited: scene, restingAt: point, movedAt: at }
+  }
+  const frameMs = clamp(at - state.sampledAt, 0, LONGEST_FRAME_MS)
+  return { ...state, restingAt: towards(restingAt, point, followShare(frameMs, DRIFT_MS)) }
+}
+
+function isSteered({ movedAt, enteredAt }: PointerState, at: number, { dwellMs }: PointerSettings) {
+  if (movedAt === null || enteredAt - movedAt > AIMED_WITHIN_MS) return false
+  return at - movedAt <= LONGEST_STARE.ms + LONGEST_STARE.dwells * dwellMs
 }
 
 function follow(state: PointerState, at: number, point: Point): PointerState {
@@ -110,7 +143,9 @@ function follow(state: PointerState, at: number, point: Point): PointerState {
   const current = overshootOf(point) <= OVERSHOOT || hit?.catchesStrayPointer ? hit : undefined
   if (current === state.current) return state
   const next = { ...state, current, trail: extendTrail(state.trail, at, current) }
-  return current?.id === state.current?.id ? next : { ...next, dweltMs: 0, spent: false }
+  return current?.id === state.current?.id
+    ? next
+    : { ...next, dweltMs: 0, spent: false, enteredAt: at }
 }
 
 function dwell(
@@ -122,7 +157,8 @@ function dwell(
   const { current } = state
   const locked = at < state.lockedUntil
   const mayRepeat = !locked && (current?.repeats || (current?.isKey && settings.repeatEveryKey))
-  if (!current || !holdsUnchanged(state.visited, current) || (state.spent && !mayRepeat)) {
+  const aimed = current && holdsUnchanged(state.visited, current) && isSteered(state, at, settings)
+  if (!aimed || (state.spent && !mayRepeat)) {
     return { state: { ...state, dweltMs: 0 } }
   }
   const pace = point ? paceOf(state, current, point, settings) : 1
@@ -134,13 +170,18 @@ function dwell(
 /** How many times faster than usual the ring fills. A stare, which is no choice, never hurries it. */
 function paceOf(state: PointerState, target: SceneTarget, point: Point, settings: PointerSettings) {
   const { scene, visited, spent } = state
+  if (target.deliberate) return Math.min(1, settings.dwellMs / DELIBERATE_DWELL_MS)
   if (!settings.fasterTyping || spent || visited.forecast !== scene.forecast) return 1
   return settings.dwellMs / weighedDwellMs(scene, target, toPixels(point, scene), settings)
 }
 
 function selectByGesture(state: PointerState, { at, gesture }: PointerSample): Step<PointerState> {
   const target = gesture && at >= state.lockedUntil && valueAt(state.trail, gesture.beganAt)
-  return target && holdsUnchanged(state.scene, target) ? select(state, target, at) : { state }
+  if (!target) return { state }
+  // Blinks also come unmeant, so something risky that has opened under the pointer waits for a move.
+  const known = holdsUnchanged(state.scene, target)
+  const aimed = known && (!target.risky || holdsUnchanged(state.visited, target))
+  return aimed ? select(state, target, at) : { state }
 }
 
 function select(state: PointerState, { id }: SceneTarget, at: number): Step<PointerState> {

@@ -38,6 +38,7 @@ export function createRegistry() {
   const pads = new Map<WritingPad, string>()
   const changes = createEmitter()
   let scene = EMPTY_SCENE
+  let heldId: string | undefined
 
   function whileMounted(add: () => unknown, remove: () => unknown) {
     add()
@@ -61,6 +62,13 @@ export function createRegistry() {
         () => covers.add(measure),
         () => covers.delete(measure)
       ),
+    /** Tells a target that a finger is on it, and the one before that the finger has left. */
+    hold(id: string | undefined) {
+      if (id === heldId) return
+      if (heldId) registered.get(heldId)?.hold(false)
+      heldId = id
+      if (heldId) registered.get(heldId)?.hold(true)
+    },
     /** It goes past React, so that keys need not render when their chances change. */
     setForecast: (forecast: Forecast, layer: string) =>
       whileMounted(

@@ -7,13 +7,20 @@ export type ScanSettings = Pick<Profile, 'scanMs' | 'switchCount' | 'firstItemPa
 export type SwitchRole = 'advance' | 'select'
 
 export type ScanEvent =
-  { type: 'tick'; at: number } | { type: 'press'; at: number; beganAt: number; role: SwitchRole }
+  | { type: 'tick' | 'offerCall'; at: number }
+  | { type: 'press'; at: number; beganAt: number; role: SwitchRole }
+  /** A slow press is still down, and the highlight waits for it. */
+  | { type: 'held'; at: number }
 
-/** A whole row, or one target in it. */
-type Place = { rowKey: string; targetId?: string }
+/** A whole row, one target in it, or the way out of it. */
+type Place = { rowKey: string; targetId?: string; exit?: boolean }
 
 export type ScanState = {
   place: Place | null
+  /** The first target that was there when the place was lit. */
+  litId?: string
+  /** Where the scan goes on from if Call is offered and not taken. */
+  interrupted?: Place | null
   emptyPasses: number
   /** A repeating target stays lit for one step after its selection. */
   lingering: boolean
@@ -25,10 +32,11 @@ export type ScanState = {
 }
 
 const PASSES_BEFORE_LEAVING = 2
-/** Entering a row selects nothing, so it needs only to outlast a bouncing contact. */
+/** Entering or leaving a row selects nothing, so it needs no full lockout. */
 const BOUNCE_MS = 150
 /** As long as Undo is offered, since the scan would not come round again in time. */
 const URGENT_STAY_MS = 5000
+const CALL_STAY_MS = 3000
 
 export const START_SCAN: ScanState = {
   place: null,
@@ -49,13 +57,13 @@ export function stepScan(
   settings: ScanSettings
 ): Step<ScanState> {
   const context = { at: event.at, scene, settings }
-  const state = followScene(before, context)
+  const state = followScene(followSwitchCount(before, context), context)
   if (event.type === 'tick') {
     return { state: event.at >= state.dueAt ? advance(state, context) : state }
   }
-  if (settings.switchCount === 2 && event.role === 'advance') {
-    return { state: advance(state, context) }
-  }
+  if (event.type === 'held') return { state: stayUntil(state, event.at + settings.scanMs) }
+  if (event.type !== 'press') return { state: offerCall(state, context) }
+  if (event.role === 'advance') return { state: advance(state, context) }
   if (event.beganAt < state.lockedUntil) return { state }
   return choose(state, valueAt(state.trail, event.beganAt) ?? null, context)
 }
@@ -69,6 +77,12 @@ function rowOf(place: Place | null, scene: Scene): Row | undefined {
   return scene.rows.find(({ key }) => key === place?.rowKey)
 }
 
+function followSwitchCount(state: ScanState, context: Context) {
+  const movesByItself = state.dueAt < Infinity
+  const changed = state.place && movesByItself !== (context.settings.switchCount === 1)
+  return changed ? light(state, state.place, context) : state
+}
+
 function followScene(state: ScanState, context: Context): ScanState {
   const { at, scene } = context
   const urgentRow = scene.rows.find((row) => row.targets[0].urgent)
@@ -76,14 +90,15 @@ function followScene(state: ScanState, context: Context): ScanState {
   // A press already on its way was meant for what has just gone.
   const guarded = { ...state, urgentId, lockedUntil: at + LOCKOUT_MS }
   if (urgentRow && urgentId !== state.urgentId) {
-    const lit = begin(guarded, { rowKey: urgentRow.key }, context)
-    return { ...lit, dueAt: Math.max(lit.dueAt, at + URGENT_STAY_MS) }
+    return stayUntil(begin(guarded, { rowKey: urgentRow.key }, context), at + URGENT_STAY_MS)
   }
   if (!state.place) return beginAtTop(state, context)
-  if (litTargets(state.place, scene).length === 0) return beginAtTop(guarded, context)
+  const [first] = litTargets(state.place, scene)
+  if (!first || (first.risky && first.id !== state.litId)) return beginAtTop(guarded, context)
   // What a selection opens is drawn a moment later, and its first row must not be skipped.
-  const justRestarted = at < state.lockedUntil && state.trail.length === 1 && !state.place.targetId
-  const overtaken = justRestarted && !urgentRow && state.place.rowKey !== scene.rows[0].key
+  const inRow = state.place.targetId || state.place.exit
+  const justRestarted = at < state.lockedUntil && state.trail.length === 1 && !inRow
+  const overtaken = justRestarted && !urgentRow && state.place.rowKey !== topRow(scene)?.key
   return overtaken ? beginAtTop(state, context) : state
 }
 
@@ -91,15 +106,18 @@ function choose(state: ScanState, place: Place | null, context: Context): Step<S
   const [first, ...others] = litTargets(place, context.scene)
   if (!place || !first) return { state }
   const onFirst = { rowKey: place.rowKey, targetId: first.id }
+  const guarded = { ...state, lockedUntil: context.at + BOUNCE_MS }
+  if (place.exit) return { state: beginAtTop(guarded, context) }
   if (others.length > 0) {
-    return { state: begin({ ...state, lockedUntil: context.at + BOUNCE_MS }, onFirst, context) }
+    return { state: begin(guarded, first.risky ? { ...place, exit: true } : onFirst, context) }
   }
   const locked = { ...state, lockedUntil: context.at + LOCKOUT_MS }
   return {
     selected: first.id,
-    state: first.repeats
-      ? { ...begin(locked, onFirst, context), lingering: true }
-      : beginAtTop(locked, context),
+    state:
+      first.repeats && !first.risky
+        ? { ...begin(locked, onFirst, context), lingering: true }
+        : beginAtTop(locked, context),
   }
 }
 
@@ -107,30 +125,48 @@ function advance(state: ScanState, context: Context): ScanState {
   const { rows } = context.scene
   const row = rowOf(state.place, context.scene)
   if (!row || state.lingering) return beginAtTop(state, context)
-  if (!state.place?.targetId) {
+  if (state.interrupted) return begin(state, state.interrupted, context)
+  if (!state.place?.targetId && !state.place?.exit) {
     return light(state, { rowKey: rows[(rows.indexOf(row) + 1) % rows.length].key }, context)
   }
-  const next =
-    (row.targets.findIndex(({ id }) => id === state.place?.targetId) + 1) % row.targets.length
-  const emptyPasses = state.emptyPasses + Number(next === 0)
+  const next = row.targets.at(row.targets.findIndex(({ id }) => id === state.place?.targetId) + 1)
+  if (next) return light(state, { rowKey: row.key, targetId: next.id }, context)
+  const emptyPasses = state.emptyPasses + 1
   if (emptyPasses === PASSES_BEFORE_LEAVING) return beginAtTop(state, context)
-  const place = { rowKey: row.key, targetId: row.targets[next].id }
-  return light({ ...state, emptyPasses }, place, context)
+  return light({ ...state, emptyPasses }, { rowKey: row.key, exit: true }, context)
+}
+
+function offerCall(state: ScanState, context: Context): ScanState {
+  const call = context.scene.targets.find(({ shortcut }) => shortcut === 'call')
+  const row = call && context.scene.rows.find(({ targets }) => targets.includes(call))
+  if (!row) return state
+  const lit = begin(state, { rowKey: row.key, targetId: call.id }, context)
+  return { ...stayUntil(lit, context.at + CALL_STAY_MS), interrupted: state.place }
+}
+
+function stayUntil(state: ScanState, at: number): ScanState {
+  return { ...state, dueAt: Math.max(state.dueAt, at) }
+}
+
+function topRow({ rows }: Scene) {
+  return rows.find(({ targets }) => !targets.every(({ risky }) => risky)) ?? rows.at(0)
 }
 
 function beginAtTop(state: ScanState, context: Context) {
-  const [first] = context.scene.rows
+  const first = topRow(context.scene)
   return begin(state, first ? { rowKey: first.key } : null, context)
 }
 
 /** The first step of a pass always outlasts the lockout, so that it can be chosen at any speed. */
 function begin(state: ScanState, place: Place | null, context: Context): ScanState {
-  const fresh = light({ ...state, emptyPasses: 0, lingering: false, trail: [] }, place, context)
-  const dueAt = Math.max(fresh.dueAt, state.lockedUntil + RANGES.scanMs.min)
+  const { lockedUntil, urgentId } = state
+  const fresh = light({ ...START_SCAN, lockedUntil, urgentId }, place, context)
+  const dueAt = Math.max(fresh.dueAt, lockedUntil + RANGES.scanMs.min)
   return { ...fresh, dueAt: dueAt + context.settings.firstItemPauseMs }
 }
 
-function light(state: ScanState, place: Place | null, { at, settings }: Context): ScanState {
+function light(state: ScanState, place: Place | null, { at, scene, settings }: Context): ScanState {
   const dueAt = place && settings.switchCount === 1 ? at + settings.scanMs : Infinity
-  return { ...state, place, dueAt, trail: extendTrail(state.trail, at, place) }
+  const litId = litTargets(place, scene).at(0)?.id
+  return { ...state, place, litId, dueAt, trail: extendTrail(state.trail, at, place) }
 }

@@ -4,6 +4,8 @@ import type { Picture } from '@/lib/symbols/picture'
 import { centreOf, type Rect, sameRect } from './geometry'
 
 export const LOCKOUT_MS = 500
+/** The shortest dwell on a `deliberate` target. */
+export const DELIBERATE_DWELL_MS = 2000
 
 export const SCAN_ORDER = {
   notice: 0,
@@ -53,8 +55,14 @@ export type TargetTraits = TargetFace & {
   floating?: boolean
   /** A pointer that has left the screen still reaches it, along the edge. */
   catchesStrayPointer?: boolean
-  /** A held finger reaches it even while the whole screen is a switch or takes swipes. */
+  /** A supporter's hold and slide reaches it even while the screen is a switch or takes swipes. */
   supporterHold?: boolean
+  /** It deletes, or moves something in the room. No highlight starts on it. */
+  risky?: boolean
+  /** A pointer must rest on it for longer than an aimless look lasts. */
+  deliberate?: boolean
+  /** A supporter's key, which the communicator's touch filters leave alone. */
+  plainTap?: boolean
 }
 
 export type SceneTarget = TargetTraits & { id: string; rect: Rect; group: ScanGroup }

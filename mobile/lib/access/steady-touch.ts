@@ -1,36 +1,41 @@
 import type { Profile } from '@/lib/profile'
-import type { Point } from '@/lib/utils/point'
+import { distance, type Point } from '@/lib/utils/point'
+import { type FingerEvent, SLIP } from './finger'
 import { targetAt } from './hit-test'
-import { holdsUnchanged, type Scene, type SceneTarget, type Step } from './scene'
+import { holdsUnchanged, type Scene, type SceneTarget } from './scene'
 
 export type TouchSettings = Pick<Profile, 'touchHoldMs' | 'touchSelectsOnRelease'>
 
-export type FingerEvent = {
-  type: 'finger'
-  phase: 'down' | 'move' | 'up' | 'cancel'
-  at: number
-  point: Point
-}
+export const PLAIN_TAP: TouchSettings = { touchHoldMs: 0, touchSelectsOnRelease: true }
 
-/** Null while no finger is down, and once this touch has made its selection. */
-export type TouchState = { current: SceneTarget | undefined; since: number } | null
+/** One finger, on `current` from `since`. */
+export type TouchState = { current: SceneTarget | undefined; since: number; point: Point }
 
+/** `ended` once the finger has made its selection, or can no longer make one. */
 export function stepTouch(
   before: TouchState,
   event: FingerEvent | { type: 'tick'; at: number },
   scene: Scene,
   settings: TouchSettings
-): Step<TouchState> {
-  const phase = event.type === 'finger' ? event.phase : 'move'
-  const replaced = before?.current && !holdsUnchanged(scene, before.current)
-  if (phase === 'cancel' || (phase !== 'down' && (!before || replaced))) return { state: null }
-
-  const last = phase === 'down' ? undefined : before?.current
-  const current = event.type === 'finger' ? targetAt(scene, event.point, last) : last
-  const since = before && last && current?.id === last.id ? before.since : event.at
-  const heldEnough = event.at - since >= settings.touchHoldMs
-  if (current && heldEnough && (phase === 'up' || !settings.touchSelectsOnRelease)) {
-    return { state: null, selected: current.id }
+): { state: TouchState; ended: boolean; selected?: string } {
+  const { phase, point } = event.type === 'finger' ? event : { ...before, phase: 'move' }
+  const last = before.current
+  if (phase === 'cancel' || (last && !holdsUnchanged(scene, last))) {
+    return { state: before, ended: true }
   }
-  return { state: phase === 'up' ? null : { current, since } }
+
+  // What opens under a finger that lies still is not what it came for.
+  const lying = phase !== 'down' && !last && distance(point, before.point) < SLIP
+  if (lying) return { state: before, ended: phase === 'up' }
+
+  const current = targetAt(scene, point, last)
+  const state = { current, point, since: current?.id === last?.id ? before.since : event.at }
+  const { touchHoldMs, touchSelectsOnRelease } = settingsFor(current, settings)
+  const due = event.at - state.since >= touchHoldMs && (phase === 'up' || !touchSelectsOnRelease)
+  const selected = due ? current?.id : undefined
+  return { state, selected, ended: phase === 'up' || selected !== undefined }
+}
+
+export function settingsFor(target: SceneTarget | undefined, settings: TouchSettings) {
+  return target?.plainTap ? PLAIN_TAP : settings
 }

@@ -1,38 +1,65 @@
+import { clamp } from '@/lib/utils/numbers'
 import type { Point } from '@/lib/utils/point'
 import { toPixels } from './pointer'
 import type { Size } from './scene'
 
-type Side = -1 | 0 | 1
+/** Top and bottom come first, so that a pointer past a corner slides sideways. */
+const EDGES = [
+  { across: 'y', along: 'x', side: -1 },
+  { across: 'y', along: 'x', side: 1 },
+  { across: 'x', along: 'y', side: -1 },
+  { across: 'x', along: 'y', side: 1 },
+] as const
 
-export type StrayState = { sideX: Side; sideY: Side; since: number; rescueAt?: Point }
+/** Past which edge a pointer is, and how far along it in screen fractions. */
+type Stray = { edge: (typeof EDGES)[number]; position: number }
 
-export const NOT_STRAY: StrayState = { sideX: 0, sideY: 0, since: 0 }
+export type StrayState = { stray?: Stray; since: number; offer?: Stray & { place: Point } }
+
+export const NOT_STRAY: StrayState = { since: 0 }
 
 const STUCK_AFTER_MS = 2000
 /** Long enough for the longest dwell, as the pointer may come back on screen over the offer. */
 const OFFER_OUTLASTS_MS = 4000
-const SLIDE = 0.22
+const SLIDE = 0.3
+/** A pointer that goes further than this along the edge is stuck somewhere else, if at all. */
+const WANDER = 0.5
 
 /**
  * Finds a place for Re-centre that a pointer stuck past an edge can reach. It lies a little way
- * along that edge, so that merely looking away does not select it. In a corner the pointer cannot
- * slide, so it lies in the corner.
+ * along that edge, so that merely looking away does not select it.
  */
 export function stepStray(state: StrayState, at: number, point: Point | null, size: Size) {
   if (!point) return NOT_STRAY
-  const [sideX, sideY] = [sideOf(point.x), sideOf(point.y)]
-  if (sideX !== state.sideX || sideY !== state.sideY) return { ...state, sideX, sideY, since: at }
-  if (sideX === 0 && sideY === 0) return at - state.since > OFFER_OUTLASTS_MS ? NOT_STRAY : state
+  const { stray } = state
+  const edge = [stray?.edge, ...EDGES].find((each) => each && isPast(each, point))
+  if (edge !== stray?.edge || (stray && !isNear(stray, point))) {
+    return { ...state, stray: edge && { edge, position: point[edge.along] }, since: at }
+  }
+  if (!stray) return at - state.since > OFFER_OUTLASTS_MS ? NOT_STRAY : state
   if (at - state.since < STUCK_AFTER_MS) return state
-  const rescueAt = toPixels({ x: slide(point.x), y: slide(point.y) }, size)
-  return { ...state, since: Infinity, rescueAt }
+
+  const stuck = { ...stray, position: point[stray.edge.along] }
+  const shown = clamp(stuck.position, 0, 1)
+  const slid = { ...point, [stray.edge.along]: shown + (shown < 0.5 ? SLIDE : -SLIDE) }
+  return { stray: stuck, since: Infinity, offer: { ...stuck, place: toPixels(slid, size) } }
 }
 
-function sideOf(fraction: number): Side {
-  return fraction < 0 ? -1 : fraction > 1 ? 1 : 0
+/**
+ * A pointer that is stuck past a corner could never slide to the offer, so it is counted from the
+ * corner. It is kept well outside the edge, where nothing else can be selected.
+ */
+export function freedFromCorner({ offer }: StrayState, point: Point): Point {
+  const beyond = offer ? offer.position - clamp(offer.position, 0, 1) : 0
+  if (!offer || beyond === 0 || !isPast(offer.edge, point) || !isNear(offer, point)) return point
+  const { along, across, side } = offer.edge
+  return { ...point, [along]: point[along] - beyond, [across]: point[across] + side }
 }
 
-function slide(fraction: number) {
-  if (sideOf(fraction) !== 0) return fraction
-  return fraction < 0.5 ? fraction + SLIDE : fraction - SLIDE
+function isPast({ across, side }: Stray['edge'], point: Point) {
+  return (point[across] - 0.5) * side > 0.5
+}
+
+function isNear({ edge, position }: Stray, point: Point) {
+  return Math.abs(point[edge.along] - position) <= WANDER
 }

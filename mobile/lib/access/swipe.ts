@@ -2,7 +2,7 @@ import { distance, type Point } from '@/lib/utils/point'
 import { centreOf, distanceTo, nearest } from './geometry'
 import { linesOf, type Scene, type SceneTarget, type Step } from './scene'
 
-export type Stroke = 'left' | 'right' | 'up' | 'down' | 'tap'
+export type Stroke = 'left' | 'right' | 'up' | 'down' | 'tap' | 'toCall'
 
 export type SwipeState = {
   current: SceneTarget | undefined
@@ -30,6 +30,11 @@ export function stepSwipe(
   const { current } = state
   if (!current || !stroke) return { state }
   if (stroke === 'tap') return { state, selected: current.id }
+  if (stroke === 'toCall') {
+    return {
+      state: moveTo(state, scene.targets.find(({ shortcut }) => shortcut === 'call') ?? current),
+    }
+  }
 
   const lines = linesOf(scene.targets)
   const lineIndex = lines.findIndex((line) => line.includes(current))
@@ -51,13 +56,14 @@ function followScene(state: SwipeState, scene: Scene): SwipeState {
   const last = state.current
   const kept = last && scene.byId.get(last.id)
   if (kept) return { ...state, current: kept }
+  const safe = scene.rows.flatMap(({ targets }) => targets.filter(({ risky }) => !risky))
   const successor =
     last &&
     nearest(
-      scene.targets.filter(({ group }) => group.id === last.group.id),
+      safe.filter(({ group }) => group.id === last.group.id),
       ({ rect }) => distanceTo(rect, centreOf(last.rect))
     )
-  return moveTo(state, successor ?? scene.rows[0]?.targets[0])
+  return moveTo(state, successor ?? safe[0])
 }
 
 function moveTo(state: SwipeState, current: SceneTarget | undefined): SwipeState {

@@ -1,7 +1,7 @@
 /** What was current at each recent moment, oldest first. */
 export type Trail<Value> = readonly { since: number; value: Value }[]
 
-const MEMORY_MS = 3000
+const MEMORY_MS = 5000
 
 export function extendTrail<Value>(trail: Trail<Value>, since: number, value: Value): Trail<Value> {
   const recent = trail.filter((_, index) => (trail[index + 1]?.since ?? since) > since - MEMORY_MS)

@@ -1,4 +1,6 @@
+import { shallow } from 'zustand/vanilla/shallow'
 import { type Feedback, type Outcome } from '@/lib/access/drivers/driver'
+import type { Touch } from '@/lib/access/finger'
 import { type AccessMode, modeFor, MODES } from '@/lib/access/mode'
 import {
   createRegistry,
@@ -6,27 +8,32 @@ import {
   SCREEN_LAYER,
   type SelectedVia,
 } from '@/lib/access/registry'
-import type { Size } from '@/lib/access/scene'
+import type { Scene, SceneTarget, Size } from '@/lib/access/scene'
+import { createTapFilter } from '@/lib/access/tap-filter'
 import { type AccessInput, createAccessLoop } from '@/lib/runtime/access-loop'
 import { defineStore } from '@/lib/runtime/app'
 import { needsCamera } from '@/lib/tracking/tracker'
 import { createEmitter, type Unsubscribe } from '@/lib/utils/emitter'
-import type { Point } from '@/lib/utils/point'
 import { deviceStateStore } from './device-state'
 import { profileStore } from './profile'
 import { trackingStore } from './tracking'
 
-type AccessState = {
+export type Selection = { via: SelectedVia; target: SceneTarget | undefined }
+
+/** What a driver asks the frame to show. */
+type Prompts = Pick<Outcome, 'rescueAt' | 'awaitsMove' | 'slideTo'>
+
+type AccessState = Prompts & {
   mode: AccessMode
   /** The open dialogs, the top one last. */
   dialogs: string[]
-  rescueAt: Point | undefined
   supporterTouching: boolean
   /** Who hears a hardware key. */
   keys: 'switches' | 'captured' | 'system'
   registry: Registry
   send(input: AccessInput): void
-  select(id: string, via: SelectedVia): void
+  select(id: string, via: SelectedVia, touch?: Touch): void
+  measure(): Scene
   resize(size: Size): void
   openDialog(id: string): Unsubscribe
   /** Lets fingers reach targets directly where the screen is otherwise a switch or takes swipes. */
@@ -37,10 +44,9 @@ type AccessState = {
   lendKeys(): Unsubscribe
   /** Feedback bypasses the store's state, so that a moving pointer or highlight renders nothing. */
   onFeedback(listener: (feedback: Feedback) => void): Unsubscribe
+  /** Each selection, just before it is carried out. */
+  onSelected(listener: (selection: Selection) => void): Unsubscribe
 }
-
-/** While the supporter has the screen the communicator has no switch, so it returns by itself. */
-const SUPPORTER_IDLE_MS = 30_000
 
 export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   const profiles = profileStore(app)
@@ -48,38 +54,37 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   const device = deviceStateStore(app)
   const registry = createRegistry()
   const feedback = createEmitter<Feedback>()
+  const selections = createEmitter<Selection>()
+  const isMeant = createTapFilter()
   let size: Size = { width: 0, height: 0 }
   let heldId: string | undefined
-  let touchedAt = -Infinity
-  const supporterIdle = app.createTimer()
+  let prompts: Prompts = {}
   let keyListener: ((key: string) => void) | undefined
 
+  const measure = () => registry.measure(size, get().dialogs.at(-1) ?? SCREEN_LAYER)
   const loop = createAccessLoop({
     timer: app.createTimer(),
-    measure: () => registry.measure(size, get().dialogs.at(-1) ?? SCREEN_LAYER),
+    measure,
     profile: () => profiles.getState().profile,
     onOutcome,
   })
 
   function onOutcome(outcome: Outcome) {
     feedback.emit(outcome.feedback)
-    if (outcome.rescueAt !== get().rescueAt) set({ rescueAt: outcome.rescueAt })
-    if (outcome.heldId !== heldId) {
-      if (heldId) registry.get(heldId)?.hold(false)
-      heldId = outcome.heldId
-      if (heldId) registry.get(heldId)?.hold(true)
-    }
-    if (outcome.selection) get().select(outcome.selection.id, outcome.selection.via)
+    const { rescueAt, awaitsMove, slideTo, selection } = outcome
+    const asked = { rescueAt, awaitsMove, slideTo }
+    if (!shallow(asked, prompts)) set((prompts = asked))
+    if (outcome.heldId !== heldId) registry.hold((heldId = outcome.heldId))
+    if (selection) get().select(selection.id, selection.via, selection.touch)
   }
 
   function currentMode(supporterTouching: boolean) {
-    const { profile, setupDone, provenAccess } = profiles.getState()
+    const { profile, provenAccess } = profiles.getState()
     const { support, permission } = tracking.getState()
     const cameraPossible =
       ['supported', 'checking'].includes(support) && ['granted', 'checking'].includes(permission)
     return modeFor(profile, {
       cameraBlocked: needsCamera(profile) && !cameraPossible,
-      setupDone,
       supporterTouching: supporterTouching && !provenAccess,
     })
   }
@@ -117,22 +122,21 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   return {
     mode: currentMode(false),
     dialogs: [],
-    rescueAt: undefined,
     supporterTouching: false,
     keys: 'switches',
     registry,
+    measure,
     send(input) {
       if (get().keys === 'captured' && input.type === 'key' && input.down) keyListener?.(input.key)
       else loop.send(input)
     },
-    select(id, via) {
-      if (via === 'touch' || via === 'swipe') {
-        const now = performance.now()
-        if (now - touchedAt < profiles.getState().profile.touchRepeatMs) return
-        touchedAt = now
-      }
+    select(id, via, touch) {
+      const scene = measure()
+      const at = performance.now()
+      const tap = via === 'touch' || via === 'swipe' ? { id, at, landedAt: at, ...touch } : null
+      if (tap && !isMeant(tap, scene, profiles.getState().profile)) return
       if (via === 'touch') loop.send({ type: 'touched' })
-      if (get().supporterTouching) get().setSupporterTouching(true)
+      selections.emit({ via, target: scene.byId.get(id) })
       registry.get(id)?.select(via)
     },
     resize(next) {
@@ -148,10 +152,6 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
       return () => setDialogs(get().dialogs.filter((open) => open !== id))
     },
     setSupporterTouching(supporterTouching) {
-      supporterIdle.clear()
-      if (supporterTouching) {
-        supporterIdle.start(() => get().setSupporterTouching(false), SUPPORTER_IDLE_MS)
-      }
       set({ supporterTouching })
       followMode()
     },
@@ -161,5 +161,6 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     },
     lendKeys: () => handKeysTo('system'),
     onFeedback: feedback.on,
+    onSelected: selections.on,
   }
 })

@@ -23,6 +23,10 @@ export type PointerSample = {
   live: boolean
   /** True once the face has been gone for 2 s. */
   faceLost: boolean
+  /** True once the eyes have been shut for a second, and for a while after a doze. */
+  eyesShut?: boolean
+  /** Set on the one frame in which a face in another place is first followed. */
+  newcomer?: boolean
   /** True while Re-centre waits for the user to face the middle. */
   centring?: boolean
   /** Set on the one frame that completes a gesture. */

@@ -55,7 +55,8 @@ export function drive(driver: Driver, settings: Partial<Profile> = {}) {
       run.wait(ms)
       run.send({ type: 'key', key, down: false })
     },
-    finger: (phase, where) => run.send({ type: 'finger', phase, point: run.placeOf(where) }),
+    finger: (phase, where, finger = 0) =>
+      run.send({ type: 'finger', finger, phase, point: run.placeOf(where) }),
   }
   return run
 }

@@ -121,5 +121,5 @@ test('looking far away selects nothing, and Re-centre is offered along that edge
   const run = point()
   run.look({ x: 600, y: 50 }, 2100)
   expect(run.selected).toBe('')
-  expect(run.outcome.rescueAt).toEqual({ x: 400, y: 138 })
+  expect(run.outcome.rescueAt).toEqual({ x: 400, y: 170 })
 })

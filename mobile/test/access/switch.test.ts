@@ -18,7 +18,7 @@ test('rows are scanned in a ring, and a row is left after two empty passes', () 
   expect(watch(run, 4)).toBe('efg< ! abcd efg<')
   run.press()
   run.wait(100)
-  expect(watch(run, 8)).toBe('f g < e f g < abcd')
+  expect(watch(run, 9)).toBe('f g < efg< e f g < abcd')
   expect(run.selected).toBe('')
 })
 
@@ -83,14 +83,14 @@ test('the highlight goes straight to Undo and stays for its 5 s, but a press alr
   expect(run.selected).toBe('u')
 })
 
-test('on a screen switch a tap on the way to the lock is a press, and a hold is the supporter', () => {
+test('on a screen switch a tap on the way to the lock is a press, and a slide is the supporter', () => {
   const run = scan({ switchSource: 'screen' }, MODES.screenSwitch)
   run.finger('down', '!')
   run.finger('up', '!')
   expect([run.selected, run.lit()]).toEqual(['', 'a'])
   run.finger('down', '!')
   run.wait(1010)
-  run.finger('up', '!')
+  for (let ring = 0; ring < 2; ring++) run.finger('move', run.outcome.slideTo)
   expect(run.selected).toBe('!')
 })
 

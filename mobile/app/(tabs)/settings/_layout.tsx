@@ -3,6 +3,7 @@ import { useCallback } from 'react'
 import { LockScreen } from '@/components/lock/lock-screen'
 import { STILL_STACK } from '@/components/shell/still-stack'
 import { lockStore } from '@/lib/stores/lock'
+import { supporterTurnStore } from '@/lib/stores/supporter-turn'
 import { useActions, useAppStore } from '@/lib/use-app'
 
 export const unstable_settings = { anchor: 'index' }
@@ -10,6 +11,8 @@ export const unstable_settings = { anchor: 'index' }
 export default function SettingsLayout() {
   const open = useAppStore(lockStore, (lock) => lock.open)
   const { close } = useActions(lockStore)
+  const { end } = useActions(supporterTurnStore)
   useFocusEffect(useCallback(() => close, [close]))
+  useFocusEffect(useCallback(() => end, [end]))
   return open ? <Stack screenOptions={STILL_STACK} /> : <LockScreen />
 }

@@ -1,9 +1,9 @@
 import type { Profile } from '@/lib/profile'
 import type { PointerSample } from '@/lib/tracking/pointer-sample'
 import type { Point } from '@/lib/utils/point'
+import type { FingerEvent, Touch } from '../finger'
 import type { SelectedVia } from '../registry'
 import type { Scene, SceneTarget } from '../scene'
-import type { FingerEvent } from '../steady-touch'
 
 export type AccessEvent =
   | { type: 'tick'; at: number }
@@ -16,8 +16,8 @@ export type AccessEvent =
 
 export type Feedback = {
   lit: SceneTarget[]
-  /** `scan` is the heavy outline of switch and swipe. */
-  look: 'hover' | 'scan'
+  /** `scan` is the heavy outline of switch and swipe, and `exit` the way out of a scanned row. */
+  look: 'hover' | 'scan' | 'exit'
   /** How full the ring is, from 0 to 1. */
   progress: number
   cursor: Point | null
@@ -25,13 +25,17 @@ export type Feedback = {
 
 export type Outcome = {
   feedback: Feedback
-  selection?: { id: string; via: SelectedVia }
+  selection?: { id: string; via: SelectedVia; touch?: Touch }
   /** When the driver next needs a tick. */
   dueAt?: number
   /** The target under a finger. */
   heldId?: string
   /** Where to offer Re-centre to a pointer that is stuck at an edge. */
   rescueAt?: Point
+  /** A face is back, and nothing is selected until its pointer has moved. */
+  awaitsMove?: boolean
+  /** Where a supporter's finger must slide next. */
+  slideTo?: Point
 }
 
 /** One access method: its machines joined up. It holds no timer and reads no clock. */
@@ -39,6 +43,6 @@ export type Driver = (event: AccessEvent, scene: Scene, profile: Profile) => Out
 
 export const NO_FEEDBACK: Feedback = { lit: [], look: 'hover', progress: 0, cursor: null }
 
-export function selectionOf(id: string | undefined, via: SelectedVia) {
-  return id === undefined ? undefined : { id, via }
+export function selectionOf(id: string | undefined, via: SelectedVia, touch?: Touch) {
+  return id === undefined ? undefined : { id, via, touch }
 }

@@ -1,43 +1,58 @@
-import { distance } from '@/lib/utils/point'
+import { distance, type Point } from '@/lib/utils/point'
+import { type FingerEvent, SLIP } from '../finger'
 import { targetAt } from '../hit-test'
-import type { FingerEvent } from '../steady-touch'
+import type { Size } from '../scene'
 import type { Driver } from './driver'
 
+export const RING_RADIUS = 44
+
 const HOLD_MS = 1000
-const SLIP = 16
+const LONGEST_MS = 12_000
+const RING_HEIGHTS = [0.3, 0.7]
+
+type Slide = { down: FingerEvent; id: string; rings: Point[] }
 
 /**
- * Keeps a touch way in while the whole screen is a switch or takes swipes. A finger held on a
- * `supporterHold` target selects it. Any shorter touch there reaches `driver` as it began.
+ * Keeps a touch way in while the whole screen is a switch or takes swipes. A finger holds a
+ * `supporterHold` target, slides to one ring and turns back to another, which no press or swipe
+ * does. Any other touch there reaches `driver` as it began.
  */
 export function withSupporterHold(driver: Driver): Driver {
-  let waiting: { down: FingerEvent; id: string } | undefined
-  let taken = false
+  let slide: Slide | undefined
 
   return (event, scene, profile) => {
-    const finger = event.type === 'finger' ? event : undefined
-    if (finger?.phase === 'down') {
-      const target = targetAt(scene, finger.point)
-      waiting = target?.supporterHold ? { down: finger, id: target.id } : undefined
-      taken = waiting !== undefined
-    } else if (finger && waiting && endsHold(finger, waiting.down)) {
-      const early = driver(waiting.down, scene, profile)
-      const outcome = driver(finger, scene, profile)
-      waiting = undefined
-      taken = false
-      return { ...outcome, selection: early.selection ?? outcome.selection }
+    const { at } = event
+    if (slide && at - slide.down.at > LONGEST_MS) slide = undefined
+    if (event.type === 'finger' && event.phase === 'down') {
+      const target = targetAt(scene, event.point)
+      if (target?.supporterHold) {
+        slide = { down: event, id: target.id, rings: ringsFrom(event.point, scene) }
+      }
+    }
+    if (!slide) return driver(event, scene, profile)
+
+    const { down, id, rings } = slide
+    const held = at - down.at >= HOLD_MS
+    const own = event.type === 'finger' && event.finger === down.finger ? event : undefined
+    const strayed = own && !held && distance(own.point, down.point) > SLIP
+    if (strayed || own?.phase === 'up' || own?.phase === 'cancel') {
+      slide = undefined
+      const early = rings.length === RING_HEIGHTS.length ? driver(down, scene, profile) : undefined
+      const outcome = driver(event, scene, profile)
+      return { ...outcome, selection: early?.selection ?? outcome.selection }
     }
 
-    const outcome = driver(finger && taken ? { type: 'tick', at: event.at } : event, scene, profile)
-    if (!waiting) return outcome
-    const heldAt = waiting.down.at + HOLD_MS
-    if (event.at < heldAt) return { ...outcome, dueAt: Math.min(outcome.dueAt ?? heldAt, heldAt) }
-    const selection = { id: waiting.id, via: 'touch' as const }
-    waiting = undefined
-    return { ...outcome, selection }
+    const outcome = driver(own ? { type: 'tick', at } : event, scene, profile)
+    if (!held) return { ...outcome, dueAt: Math.min(outcome.dueAt ?? Infinity, down.at + HOLD_MS) }
+    if (own && distance(own.point, rings[0]) <= RING_RADIUS) rings.shift()
+    if (rings.length > 0) return { ...outcome, slideTo: rings[0] }
+    slide = undefined
+    return { ...outcome, selection: { id, via: 'touch' } }
   }
 }
 
-function endsHold(finger: FingerEvent, down: FingerEvent) {
-  return finger.phase !== 'move' || distance(finger.point, down.point) > SLIP
+/** The further one first, so that no straight stroke passes both in order. */
+function ringsFrom(start: Point, { width, height }: Size) {
+  const rings = RING_HEIGHTS.map((share) => ({ x: width / 2, y: share * height }))
+  return start.y > height / 2 ? rings : rings.reverse()
 }

@@ -1,0 +1,19 @@
+import type { Point } from '@/lib/utils/point'
+
+export type FingerEvent = {
+  type: 'finger'
+  /** The system's identifier, which a touch keeps from landing to lifting. */
+  finger: number
+  phase: 'down' | 'move' | 'up' | 'cancel'
+  at: number
+  point: Point
+}
+
+/** The touch that made a selection. It has no point where a tap anywhere selects. */
+export type Touch = { landedAt: number; point?: Point }
+
+/** Nobody presses this slowly. A finger or a switch that stays down for longer is rested on. */
+export const RESTING_MS = 5000
+
+/** How far a finger that means to keep still may move. */
+export const SLIP = 16

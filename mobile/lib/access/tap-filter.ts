@@ -1,0 +1,46 @@
+import type { Profile } from '@/lib/profile'
+import { distance } from '@/lib/utils/point'
+import { RESTING_MS, type Touch } from './finger'
+import { sameRect } from './geometry'
+import type { Scene, SceneTarget } from './scene'
+
+/** A touch that lands this soon after a selection, and this near, may be its second half. */
+export const DOUBLE_TAP = { ms: 400, pixels: 48 }
+/** A tremor's taps come faster than this, and the whole run of them is one. */
+const TREMOR_GAP_MS = 200
+
+type Tap = Touch & { id: string; at: number }
+
+/** Tells a meant tap from the second half of a double one, and from a resting finger as it lifts. */
+export function createTapFilter() {
+  let last: (Tap & { scene: Scene; doubledUntil: number }) | undefined
+
+  return function isMeant(tap: Tap, scene: Scene, settings: Pick<Profile, 'touchRepeatMs'>) {
+    const target = scene.byId.get(tap.id)
+    if (tap.at - tap.landedAt > RESTING_MS) return false
+    if (last && target) {
+      // Another finger has come and gone while this one lay there.
+      if (tap.landedAt < last.landedAt) return false
+      if (!target.plainTap && tap.at - last.at < settings.touchRepeatMs) return false
+      const near = !tap.point || !last.point || distance(tap.point, last.point) < DOUBLE_TAP.pixels
+      if (
+        near &&
+        tap.landedAt < last.doubledUntil &&
+        !mayFollowAtOnce(target, last.id, last.scene)
+      ) {
+        last.doubledUntil = Math.max(last.doubledUntil, tap.at + TREMOR_GAP_MS)
+        return false
+      }
+    }
+    last = { ...tap, scene, doubledUntil: tap.at + DOUBLE_TAP.ms }
+    return true
+  }
+}
+
+/** It must have been in view at the first tap. Only keys and what repeats are tapped twice on purpose. */
+function mayFollowAtOnce(target: SceneTarget, firstId: string, sceneThen: Scene) {
+  const then = sceneThen.byId.get(target.id)
+  if (!then || !sameRect(then.rect, target.rect) || target.risky) return false
+  if (target.isKey || target.repeats || target.plainTap) return true
+  return target.id !== firstId && target.label === then.label
+}
