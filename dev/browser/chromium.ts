@@ -1,6 +1,7 @@
 import which from 'which'
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome']
+/** The headless shell comes first, since it is much the quickest to open a page. */
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome', 'chrome']
 
 export function findChromium() {
   const path =
