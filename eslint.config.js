@@ -61,6 +61,18 @@ const forbid = (patterns, paths = []) => ({
   'no-restricted-imports': ['error', { patterns, paths }],
 })
 
+const NOT_IN_HERMES = [
+  'MemberExpression[property.name="toSorted"]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name="Array"][property.name="fromAsync"]',
+  'MemberExpression[object.name="Intl"][property.name=/^(Segmenter|RelativeTimeFormat)$/]',
+  'MemberExpression[object.name="Iterator"]',
+  'MemberExpression[property.name="toArray"]',
+  // An iterator's helper, as in `map.values().map()`. `Object.values()` gives an array.
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
+    '[object.callee.object.name!="Object"][property.name!="next"]',
+].map((selector) => ({ selector, message: "The phone's Hermes engine lacks this." }))
+
 const CODE = '**/*.{ts,tsx}'
 const LIB = ['mobile/lib/**', 'mobile/db/**']
 const MAY_USE_PLATFORM = ['mobile/lib/device/**', 'mobile/lib/use-app.ts']
@@ -107,7 +119,7 @@ module.exports = defineConfig([
         {
           packageDir: [__dirname, `${__dirname}/${workspace}`],
           includeTypes: true,
-          devDependencies: ['dev/**', '*/{test,scripts}/**', '*/*.{js,ts}'],
+          devDependencies: ['dev/**', '*/{test,scripts,plugins}/**', '*/*.{js,ts}'],
         },
       ],
     },
@@ -153,11 +165,17 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['mobile/**', 'core/src/**'],
+    ignores: ['mobile/{test,scripts}/**'],
+    rules: { 'no-restricted-syntax': ['error', ...NOT_IN_HERMES] },
+  },
+  {
     files: [...LIB, 'core/src/**'],
     ignores: MAY_READ_CLOCKS,
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...NOT_IN_HERMES,
         {
           selector: [
             'MemberExpression[object.name=/^(Date|performance)$/][property.name="now"]',

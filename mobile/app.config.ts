@@ -3,6 +3,7 @@ import { THEMES } from '@glancewell/core/palette'
 import type { ExpoConfig } from 'expo/config'
 import { PERMISSIONS } from './locales/permissions'
 import { version } from './package.json'
+import { withAndroidHardware } from './plugins/with-android-hardware'
 
 const VARIANTS = {
   development: { name: 'Glancewell Dev', id: 'app.glancewell.dev', scheme: 'glancewell-dev' },
@@ -17,7 +18,7 @@ export function appConfig(variant: string, images = './assets/images'): ExpoConf
     throw new Error(`APP_VARIANT must be one of: ${Object.keys(VARIANTS).join(', ')}.`)
   }
   const { name, id, scheme } = VARIANTS[variant as keyof typeof VARIANTS]
-  return {
+  return withAndroidHardware({
     name,
     slug: 'glancewell',
     version,
@@ -29,12 +30,21 @@ export function appConfig(variant: string, images = './assets/images'): ExpoConf
       bundleIdentifier: id,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { ...PERMISSIONS.en },
+      infoPlist: {
+        ...PERMISSIONS.en,
+        NSAppTransportSecurity: {
+          NSAllowsLocalNetworking: true,
+          NSExceptionDomains: {
+            'home.arpa': { NSIncludesSubdomains: true, NSExceptionAllowsInsecureHTTPLoads: true },
+          },
+        },
+      },
     },
     android: {
       package: id,
       // The system's backup would copy the user's words to a cloud account.
       allowBackup: false,
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
       adaptiveIcon: {
         foregroundImage: `${images}/adaptive-icon.png`,
         backgroundColor: THEMES.light.accent,
@@ -45,7 +55,16 @@ export function appConfig(variant: string, images = './assets/images'): ExpoConf
     ),
     web: { output: 'single', name: 'Glancewell', favicon: `${images}/favicon.png` },
     plugins: [
-      'expo-router',
+      // The router's own pages lie outside the app's frame, so they would have no Call.
+      ['expo-router', { sitemap: false }],
+      [
+        'expo-build-properties',
+        {
+          ios: { enableSceneSupport: true },
+          // Android cannot allow http for private addresses alone, so the app's own checks do that.
+          android: { usesCleartextTraffic: true },
+        },
+      ],
       'expo-iap',
       ['expo-localization', { supportedLocales: Object.keys(PERMISSIONS) }],
       ['expo-secure-store', { faceIDPermission: false }],
@@ -65,5 +84,5 @@ export function appConfig(variant: string, images = './assets/images'): ExpoConf
         },
       ],
     ],
-  }
+  })
 }

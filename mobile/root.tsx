@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { useStore } from 'zustand'
 import { ThemeFrame } from '@/components/shell/theme-frame'
+import { useAndroidActivity } from '@/components/shell/use-android-activity'
 import type { Launcher } from '@/lib/runtime/launcher'
 import { AppContext } from '@/lib/use-app'
 
@@ -14,6 +15,7 @@ void SplashScreen.preventAutoHideAsync()
 
 export function Root({ launcher, children }: { launcher: Launcher; children?: ReactNode }) {
   const app = useStore(launcher.running)
+  useAndroidActivity()
   useEffect(() => void (app && SplashScreen.hide()), [app])
 
   if (!app) return null

@@ -3,16 +3,33 @@ import { execFileSync } from 'node:child_process'
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
+const ALLOWED_PERMISSIONS = [
+  'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.CAMERA',
+  'android.permission.INTERNET',
+  'android.permission.MODIFY_AUDIO_SETTINGS',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.android.vending.BILLING',
+]
+const CHANGES_THAT_KEEP_THE_ACTIVITY = ['keyboard', 'navigation', 'fontScale', 'density']
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64'
+
 // Needs no SDK: it bundles the app, generates each native project, and asks what a build would link.
 checkBundles()
 for (const name of ['mobile', 'dev']) checkLinking(name)
 
 function checkBundles() {
-  run('mobile', 'expo export --platform ios --platform android --source-maps --no-bytecode')
+  const exporting = 'expo export --platform ios --platform android --source-maps'
+  run('mobile', HAS_HERMES_COMPILER ? exporting : `${exporting} --no-bytecode`)
+  if (!HAS_HERMES_COMPILER)
+    console.log('Bytecode skipped: Hermes has no compiler for Linux on Arm.')
   for (const platform of ['ios', 'android']) {
-    const sources = readFiles(pathOf('mobile/dist/_expo/static/js', platform), '.map').flatMap(
-      (map): string[] => JSON.parse(map).sources
-    )
+    const folder = pathOf('mobile/dist/_expo/static/js', platform)
+    const compiled = readFiles(folder, '.hbc').length > 0
+    ok(compiled || !HAS_HERMES_COMPILER, `The ${platform} bundle is not bytecode.`)
+    const sources = readFiles(folder, '.map').flatMap((map): string[] => JSON.parse(map).sources)
     ok(sources.includes('/mobile/root.tsx'), `The ${platform} bundle does not hold the app.`)
     const standIns = sources.filter((source) => source.startsWith('/dev/'))
     deepEqual(standIns, [], `The ${platform} bundle holds files of dev/: ${standIns.join(', ')}`)
@@ -29,16 +46,46 @@ function checkLinking(name: string) {
 
   try {
     run(name, 'expo prebuild --no-install')
-    const plists = readFiles(generated[0], 'Info.plist').join()
-    match(plists, /NSCameraUsageDescription/, `${name}: iOS has no camera permission text.`)
-    match(linkedFor('apple'), /"ExpoDepthFaceModule"/, `${name}: iOS lacks the face module.`)
-    ok(!linkedFor('android').includes('expo-depth-face'), `${name}: Android links the face module.`)
-    console.log(`${name}: prebuild passes, and iOS alone links the face module.`)
+    checkIos(name, generated[0], linkedFor('apple'))
+    checkAndroid(name, generated[1], linkedFor('android'))
+    console.log(`${name}: both native projects are as expected.`)
   } finally {
     for (const folder of ours) rmSync(folder, { recursive: true, force: true })
     // Prebuild adds scripts of its own.
     writeFileSync(pathOf(name, 'package.json'), manifest)
   }
+}
+
+function checkIos(name: string, project: string, linked: string) {
+  const plists = readFiles(project, 'Info.plist').join()
+  match(plists, /NSCameraUsageDescription/, `${name}: iOS has no camera permission text.`)
+  match(plists, /UIApplicationSceneManifest/, `${name}: iOS 27 needs a scene manifest to launch.`)
+  for (const module of ['ExpoDepthFaceModule', 'ExpoHardwareKeysModule']) {
+    ok(linked.includes(`"${module}"`), `${name}: iOS lacks ${module}.`)
+  }
+}
+
+function checkAndroid(name: string, project: string, linked: string) {
+  ok(!linked.includes('expo-depth-face'), `${name}: Android links the face module.`)
+  ok(linked.includes('ExpoHardwareKeysModule'), `${name}: Android lacks the key module.`)
+
+  const manifest = readFileSync(join(project, 'app/src/main/AndroidManifest.xml'), 'utf8')
+  const handled = /android:configChanges="(.*?)"/.exec(manifest)?.[1].split('|') ?? []
+  for (const change of CHANGES_THAT_KEEP_THE_ACTIVITY) {
+    ok(handled.includes(change), `${name}: a change of ${change} remakes the activity.`)
+  }
+  match(manifest, /usesCleartextTraffic="true"/, `${name}: a relay in the home is blocked.`)
+  match(manifest, /hardware\.camera" android:required="false"/, `${name}: a camera is required.`)
+
+  // A build merges in the manifest of every library.
+  const libraries = [...linked.matchAll(/"sourceDir":\s*(".*?")/g)]
+    .map(([, folder]) => join(JSON.parse(folder), 'src/main/AndroidManifest.xml'))
+    .flatMap((path) => (existsSync(path) ? readFileSync(path, 'utf8') : []))
+  const tags = [...[manifest, ...libraries].join().matchAll(/<uses-permission\s[^>]*>/g)].flat()
+  const nameIn = (tag: string) => /android:name="(.*?)"/.exec(tag)?.[1]
+  const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameIn)
+  const asked = [...new Set(tags.map(nameIn))].filter((permission) => !removed.includes(permission))
+  deepEqual(asked.sort(), ALLOWED_PERMISSIONS)
 }
 
 function run(project: string, command: string) {

@@ -1,14 +1,23 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
 import { getLocales } from 'expo-localization'
 import * as Speech from 'expo-speech'
+import { Platform } from 'react-native'
 import chimeSound from '@/assets/sounds/chime.wav'
-import type { SpeechEngine } from '@/lib/services'
+import type { SpeechEngine, SpeechRequest } from '@/lib/services'
 
 export function createSpeechEngine(): SpeechEngine {
   // The synthesiser sounds through the app's audio session, which by default obeys the mute switch.
   void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' })
   // A player that ends would otherwise close that session, and cut off the words after the chime.
   const chime = createAudioPlayer(chimeSound, { keepAudioSessionActive: true })
+
+  // Android holds on to whatever it is given while its engine starts, even through a stop, and then
+  // says it all. The list of voices comes once the engine has started.
+  let starting: Promise<void> | null =
+    Platform.OS === 'android'
+      ? Promise.allSettled([Speech.getAvailableVoicesAsync()]).then(() => void (starting = null))
+      : null
+  let stops = 0
 
   return {
     maxTextLength: Speech.maxSpeechInputLength,
@@ -25,19 +34,30 @@ export function createSpeechEngine(): SpeechEngine {
           enhanced: quality === Speech.VoiceQuality.Enhanced || identifier.includes('.premium.'),
         }))
     },
-    speak(text, { voiceId, onDone, ...options }) {
-      Speech.speak(text, {
-        ...options,
-        voice: voiceId,
-        useApplicationAudioSession: true,
-        onDone,
-        onStopped: onDone,
-      })
+    speak(text, request) {
+      const stopsBefore = stops
+      if (starting) void starting.then(() => stops === stopsBefore && say(text, request))
+      else say(text, request)
     },
-    // With no engine there is nothing to stop, and the next `speak` reports it.
-    stop: () => void Speech.stop().catch(() => undefined),
+    stop() {
+      stops++
+      // With no engine there is nothing to stop, and the next `speak` reports it.
+      Speech.stop().catch(() => undefined)
+    },
     playChime: () => void chime.seekTo(0).finally(() => chime.play()),
   }
+}
+
+function say(text: string, { voiceId, rate, onDone, ...options }: SpeechRequest) {
+  Speech.speak(text, {
+    ...options,
+    voice: voiceId,
+    // Above 1, the scale of iOS is three times as steep: its 2 is four times the usual speed.
+    rate: Platform.OS === 'ios' && rate > 1 ? 1 + (rate - 1) / 3 : rate,
+    useApplicationAudioSession: true,
+    onDone,
+    onStopped: onDone,
+  })
 }
 
 // Android has no flag for this, and names its online voices instead.
