@@ -87,9 +87,22 @@ test.each(['rate_limited', 'relay_unavailable'] as const)('%s only delays', asyn
 
 test('a token that the relay has forgotten is replaced', async () => {
   const { app, thread, write } = await openChat()
+  await write('one')
   await (await relayStore(app).getState().client()).writeToken('supportToken', 'forgotten')
-  await write('hello')
-  expect(thread()).toEqual(['sent: hello', 'sent: You wrote: hello'])
+  await write('two')
+  expect(thread()?.slice(2)).toEqual(['sent: two', 'sent: You wrote: two'])
+})
+
+test("after a reinstall, the token left in the keychain opens nobody's old chat", async () => {
+  const { device, relay, write } = await openChat()
+  await write('private')
+  const { secrets } = device.services
+  const reinstalled = await createTestDevice({ relayAddress: relay.url, secrets })
+  const chat = supportStore(await reinstalled.launch()).getState
+  chat().open()
+  await chat().sync()
+  await chat().showEarlier()
+  expect(chat().messages).toEqual([])
 })
 
 test('the thread stays when the relay changes, and the old token is not sent on', async () => {

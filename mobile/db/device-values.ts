@@ -11,6 +11,9 @@ export function deviceValue<Value>(name: string, schema: z.ZodType<Value>) {
       )
       return row && schema.parse(JSON.parse(row.value))
     },
+    async exists(db: Db) {
+      return (await db.getFirstAsync('SELECT 1 FROM device_values WHERE name = ?', [name])) !== null
+    },
     async write(db: Db, value: Value) {
       await db.runAsync('INSERT OR REPLACE INTO device_values (name, value) VALUES (?, ?)', [
         name,

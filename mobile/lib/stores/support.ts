@@ -10,7 +10,7 @@ import {
 } from '@/db/chat-messages'
 import { defineStore } from '@/lib/runtime/app'
 import { formatReport } from '@/lib/runtime/error-log'
-import { fetchNextPage, sendNextMessage } from '@/lib/support/thread'
+import { fetchNextPage, readThreadToken, sendNextMessage } from '@/lib/support/thread'
 import type { Unsubscribe } from '@/lib/utils/emitter'
 import { deviceStateStore } from './device-state'
 import { followDraft } from './drafts'
@@ -64,7 +64,7 @@ export const supportStore = defineStore<SupportState>((app) => (set, get) => {
     const record = app.log.catching('send to support')
     while (await sendNextMessage(db, relay, record).catch(record)) await reload()
     // With no token nobody has written yet, and the relay need not hear of this device.
-    const token = await relay.readToken('supportToken')
+    const token = await readThreadToken(db, relay)
     while (token) {
       const page = await fetchNextPage(db, relay, token)
       if (page) await reload()

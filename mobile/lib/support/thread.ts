@@ -23,6 +23,11 @@ const PASSING: Failure[] = [
 
 const readUpTo = deviceValue('supportSince', z.string().nullable())
 
+/** iOS keeps the keychain through an uninstall, so a token counts only if this install began a thread. */
+export async function readThreadToken(db: Database, relay: RelayClient) {
+  return (await readUpTo.exists(db)) ? relay.readToken('supportToken') : null
+}
+
 /** Sends the oldest queued message, if there is one. Rejects when it has to stay queued. */
 export async function sendNextMessage(
   db: Database,
@@ -62,7 +67,7 @@ export async function fetchNextPage(db: Database, relay: RelayClient, token: str
 async function post(db: Database, relay: RelayClient, body: SupportPost) {
   const postWith = (token: string) =>
     relay.call({ method: 'POST', path, body, token, reply: supportMessageSchema })
-  const token = await relay.readToken('supportToken')
+  const token = await readThreadToken(db, relay)
   try {
     if (token) return await postWith(token)
   } catch (cause) {
