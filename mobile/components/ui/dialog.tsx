@@ -97,7 +97,8 @@ export function DialogInPlace({
 
 /** Hides what lies under a dialog from screen readers, and from the Tab key of a browser. */
 export function outOfReach(hidden: boolean) {
-  return { 'aria-hidden': hidden, inert: hidden }
+  // A phone leaves out a view that has no such marks, and moves all its children when one is added.
+  return { 'aria-hidden': hidden, inert: hidden, collapsable: false }
 }
 
 function useBackButton(onBack: () => void) {

@@ -78,6 +78,7 @@ function Item({ id, shown, report, children }: ItemProps) {
     <View
       {...measured}
       aria-hidden={!shown}
+      collapsable={false}
       className={cn(
         'gap-gutter',
         !shown && 'pointer-events-none invisible absolute inset-x-0 top-0'
