@@ -142,3 +142,9 @@ test('a crash is in the error log, and the app talks after it is stopped and sta
   await app.openSettings('/settings/error-log')
   await expect(page.getByText(/^draw screen: TypeError/)).toBeVisible()
 })
+
+test("the router's own sitemap, which has no Call, leads to Speak", async ({ app }) => {
+  await app.launch()
+  await app.restart('/_sitemap')
+  await expect(app.message).toBeVisible()
+})

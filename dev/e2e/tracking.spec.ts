@@ -140,3 +140,18 @@ test('the meters follow the face with no React commit', async ({ app }) => {
   expect(before).toBeGreaterThan(0)
   expect(await commits()).toBe(before)
 })
+
+test('with the camera banner closed, Settings still gives the reason and the cure', async ({
+  app,
+  page,
+}) => {
+  await app.launch({
+    profile: METHODS.dwell,
+    storage: { 'face-switches': { permissionDenied: true } },
+  })
+  await app.tap('Close')
+  await app.openSettings('/settings/access')
+  await expect(page.getByText('The camera is not allowed.')).toBeVisible()
+  await app.tap('Open device settings')
+  await expect(page.getByText('The camera is not allowed.')).toBeHidden()
+})

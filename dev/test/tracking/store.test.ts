@@ -91,3 +91,12 @@ test('a recording plays around its own resting pose', async () => {
   await wait(4000)
   expect(samples.at(-1).point).toEqual({ x: expect.closeTo(0.7), y: expect.closeTo(0.5) })
 })
+
+test('the camera is left alone while a photo is being taken', async () => {
+  const { face, events } = await startTracking()
+  face.stop()
+  for (const event of ['interrupted', 'hot']) events.emit(event)
+  await wait(60_000)
+  events.emit('resumed')
+  expect(face.start.mock.calls.flat()).toEqual([60, 30])
+})

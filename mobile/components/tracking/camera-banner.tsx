@@ -1,3 +1,4 @@
+import CameraOff from 'lucide-react-native/icons/camera-off'
 import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -6,6 +7,7 @@ import { ScanGroup } from '@/components/access/scan-group'
 import { Button, type ButtonProps } from '@/components/ui/button'
 import { FitText } from '@/components/ui/fit-text'
 import { Row } from '@/components/ui/row'
+import { StatusStrip } from '@/components/ui/status-strip'
 import { profileStore } from '@/lib/stores/profile'
 import { trackingStore } from '@/lib/stores/tracking'
 import { needsCamera } from '@/lib/tracking/tracker'
@@ -13,23 +15,23 @@ import { useActions, useAppStore } from '@/lib/use-app'
 
 /** Says why the app has fallen back to touch, and leads to the cure where there is one. */
 export function CameraBanner() {
-  const { t } = useTranslation('tracking')
-  const needed = useAppStore(profileStore, ({ profile }) => needsCamera(profile))
-  const support = useAppStore(trackingStore, (tracking) => tracking.support)
-  const permission = useAppStore(trackingStore, (tracking) => tracking.permission)
-  const { openSystemSettings, requestPermission } = useActions(trackingStore)
+  const problem = useCameraProblem()
+  return problem && <Banner {...problem} />
+}
 
-  if (!needed || support === 'checking' || permission === 'checking') return null
-  if (support !== 'supported') return <Banner reason={t(`unsupported.${support}`)} />
-  if (permission === 'granted') return null
+/** The same for Settings, where it cannot be closed. */
+export function CameraProblem() {
+  const { t } = useTranslation('tracking')
+  const problem = useCameraProblem()
+  if (!problem) return null
   return (
-    <Banner
-      reason={t('banner.notAllowed')}
-      cure={{
-        label: t(`banner.${permission}`),
-        onSelect: () => (permission === 'denied' ? openSystemSettings() : requestPermission()),
-      }}
-    />
+    <StatusStrip
+      icon={CameraOff}
+      mood="warning"
+      label={t('banner.title')}
+      description={problem.reason}>
+      {problem.cure && <Cure {...problem.cure} />}
+    </StatusStrip>
   )
 }
 
@@ -50,7 +52,7 @@ function Banner({ reason, cure }: { reason: string; cure?: ButtonProps }) {
             {reason}
           </FitText>
         </View>
-        {cure && <Button {...cure} variant="plain" touchOnly className="w-28 tablet:w-64" />}
+        {cure && <Cure {...cure} />}
         <Button
           label={t('common:close')}
           icon={X}
@@ -61,4 +63,22 @@ function Banner({ reason, cure }: { reason: string; cure?: ButtonProps }) {
       </Row>
     </ScanGroup>
   )
+}
+
+function Cure(props: ButtonProps) {
+  return <Button {...props} variant="plain" touchOnly className="w-28 tablet:w-64" />
+}
+
+export function useCameraProblem() {
+  const { t } = useTranslation('tracking')
+  const needed = useAppStore(profileStore, ({ profile }) => needsCamera(profile))
+  const support = useAppStore(trackingStore, (tracking) => tracking.support)
+  const permission = useAppStore(trackingStore, (tracking) => tracking.permission)
+  const { openSystemSettings, requestPermission } = useActions(trackingStore)
+
+  if (!needed || support === 'checking' || permission === 'checking') return null
+  if (support !== 'supported') return { reason: t(`unsupported.${support}`) }
+  if (permission === 'granted') return null
+  const onSelect = () => (permission === 'denied' ? openSystemSettings() : requestPermission())
+  return { reason: t('banner.notAllowed'), cure: { label: t(`banner.${permission}`), onSelect } }
 }

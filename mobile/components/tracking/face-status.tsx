@@ -1,11 +1,13 @@
 import CameraOff from 'lucide-react-native/icons/camera-off'
 import Crosshair from 'lucide-react-native/icons/crosshair'
 import ScanFace from 'lucide-react-native/icons/scan-face'
+import Sun from 'lucide-react-native/icons/sun'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { StatusStrip } from '@/components/ui/status-strip'
 import { trackingStore } from '@/lib/stores/tracking'
 import { useAppStore } from '@/lib/use-app'
+import { CameraProblem, useCameraProblem } from './camera-banner'
 
 export function FaceStatus() {
   const { t } = useTranslation(['tracking', 'access'])
@@ -14,6 +16,7 @@ export function FaceStatus() {
     (all) => all
   )
 
+  if (useCameraProblem()) return <CameraProblem />
   if (!running) {
     const possible = support === 'supported' || support === 'checking'
     const description = t(possible ? 'advice.off' : `unsupported.${support}`)
@@ -43,4 +46,10 @@ export function FaceStatus() {
       />
     </StatusStrip>
   )
+}
+
+export function FixedExposureNote() {
+  const { t } = useTranslation('tracking')
+  if (!useAppStore(trackingStore, (tracking) => tracking.fixedExposure)) return null
+  return <StatusStrip icon={Sun} mood="plain" {...t('fixedExposure', { returnObjects: true })} />
 }

@@ -6,7 +6,7 @@ import { SettingsPage } from '@/components/settings/settings-page'
 import { useWording } from '@/components/settings/use-wording'
 import { Button } from '@/components/ui/button'
 import { SELECT_GESTURES } from '@/lib/profile'
-import { FaceStatus } from './face-status'
+import { FaceStatus, FixedExposureNote } from './face-status'
 import { TryOut } from './try-out'
 
 export function HeadGazePage() {
@@ -33,6 +33,7 @@ export function HeadGazePage() {
         options={SELECT_GESTURES.map((value) => ({ value, label: t(`gestures.${value}`) }))}
       />
       <TryOut />
+      <FixedExposureNote />
     </SettingsPage>
   )
 }

@@ -16,6 +16,8 @@ export function createCameraSession(
 ) {
   const watch = createTimer()
   let running = false
+  /** Something else has the camera, such as the sheet that takes a photo, and a restart would take it. */
+  let interrupted = false
   let rate = FULL_RATE
   let lastAt = -Infinity
   // Counted in ticks, so that a stall of our own thread is not blamed on the camera.
@@ -32,13 +34,14 @@ export function createCameraSession(
     watch.start(checkForSilence, WATCH_MS)
     silentMs += WATCH_MS
     if (silentMs > WATCH_MS) deliver({ at: performance.now(), face: null, light: null })
-    if (silentMs < restartAtMs) return
+    if (interrupted || silentMs < restartAtMs) return
     restartAtMs += Math.min(restartAtMs, SLOWEST_RESTART_MS)
     camera.start(rate)
   }
 
   function onFrame(frame: FaceFrame) {
     if (!running) return
+    interrupted = false
     silentMs = 0
     restartAtMs = FIRST_RESTART_MS
     deliver(frame)
@@ -48,7 +51,9 @@ export function createCameraSession(
     const before = rate
     if (event === 'hot') rate = HOT_RATE
     if (event === 'cool') rate = FULL_RATE
-    if (running && (event === 'resumed' || rate !== before)) camera.start(rate)
+    if (event === 'interrupted') interrupted = true
+    if (event === 'resumed' || event === 'failed') interrupted = false
+    if (running && !interrupted && (event === 'resumed' || rate !== before)) camera.start(rate)
   }
 
   onStop(camera.onFrame(onFrame))
@@ -59,6 +64,7 @@ export function createCameraSession(
       silentMs = 0
       restartAtMs = FIRST_RESTART_MS
       running = true
+      interrupted = false
       watch.start(checkForSilence, WATCH_MS)
       camera.start(rate)
     },

@@ -18,6 +18,7 @@ type TrackingState = typeof CALM & {
   support: 'checking' | FaceSupport
   permission: 'checking' | CameraPermission
   running: boolean
+  fixedExposure: boolean
   requestPermission(): Promise<CameraPermission>
   openSystemSettings(): void
   recentre(): void
@@ -82,6 +83,7 @@ export const trackingStore = defineStore<TrackingState>((app) => (set, get) => {
   app.onStop(
     camera.onEvent((event) => {
       if (event === 'turned') tracker.recentre()
+      if (event === 'fixedExposure') set({ fixedExposure: true })
       if (event === 'failed') void checkCamera()
     })
   )
@@ -92,6 +94,7 @@ export const trackingStore = defineStore<TrackingState>((app) => (set, get) => {
     support: 'checking',
     permission: 'checking',
     running: false,
+    fixedExposure: false,
     ...CALM,
     async requestPermission() {
       const permission = await camera.requestPermission()

@@ -4,8 +4,12 @@ import type { FaceFrame } from './face-frame'
 export type FaceSupport = 'supported' | 'noDepthCamera' | 'unsupportedSystem'
 export type CameraPermission = 'undetermined' | 'granted' | 'denied'
 
-/** `turned`: the interface has rotated, so the neutral pose no longer holds. */
-export type CameraEvent = 'interrupted' | 'resumed' | 'failed' | 'hot' | 'cool' | 'turned'
+/**
+ * `turned`: the interface has rotated, so the neutral pose no longer holds. `fixedExposure`: this
+ * device does not let the app adjust the exposure.
+ */
+export type CameraEvent =
+  'interrupted' | 'resumed' | 'failed' | 'hot' | 'cool' | 'turned' | 'fixedExposure'
 
 export type FaceCamera = {
   checkSupport(): Promise<FaceSupport>

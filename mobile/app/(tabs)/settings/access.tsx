@@ -3,6 +3,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import { useTranslation } from 'react-i18next'
 import { SettingsPage } from '@/components/settings/settings-page'
 import { MethodChoice } from '@/components/setup/method-choice'
+import { CameraProblem } from '@/components/tracking/camera-banner'
 import { Button } from '@/components/ui/button'
 import { ACCESS_METHODS } from '@/lib/profile'
 import { useSetting } from '@/lib/use-app'
@@ -23,6 +24,7 @@ export default function AccessSettings() {
           onSelect={() => router.navigate(`/settings/${PAGES[current]}`)}
         />
       }>
+      <CameraProblem />
       {ACCESS_METHODS.map((method) => (
         <MethodChoice key={method} method={method} />
       ))}
