@@ -8,9 +8,9 @@ const COLUMN_NAMES = {
     /^((core|target|new|my) )?(words?|word ?list|phrases?|vocab(ulary)?|palabras?|frases?|vocabulario|mots?|vocabulaire|wort|worter|wortliste|wortschatz)( (or |and |o |ou |oder )?(phrases?|frases?|satz))?$/,
   /** These are everyday words too. */
   others:
-    /^((first |full )?names?|nombres?|(pre)?noms?|(vor)?namen?|text[eo]?|labels?|terms?|items?|entry|entries|etiqueta|libelle|begriffe?|satz)$/,
+    /^((first |full )?names?|person|nombres?|(pre)?noms?|(vor)?namen?|text[eo]?|labels?|terms?|items?|entry|entries|etiqueta|libelle|begriffe?|satz)$/,
   sayAs:
-    /^(say ?(it ?)?(as|like)|said as|how to say( it)?|sounds like|spoken as|pronunciation|pronounced?( it)?( as)?|phonetic( spelling)?|decirl[ao] como|se (dice|pronuncia)|pronunciacion|(se )?prononcer?( comme)?|prononciation|aussprechen wie|aussprache|gesprochen)$/,
+    /^(say ?(it ?)?(as|like)|said as|how to say( it)?|sounds like|spoken as|pronunciation( guide)?|pronounced( as)?|pronounce( it)? as|phonetic( spelling)?|decirl[ao] como|se (dice|pronuncia)|pronunciacion|(se )?prononcer?( comme)?|prononciation|aussprechen wie|aussprache|gesprochen)$/,
   people:
     /\b(names?|people|family|friends|nombres?|personas|familia|(pre)?noms?|personnes|famille|namen|leute|familie)\b/,
 }
@@ -18,12 +18,13 @@ const COLUMN_NAMES = {
 const TITLE_WORD =
   /\b(words|list[ae]?|vocab\w*|spellings?|phrases|week \d+|palabras|frases|mots|\w*worter|wort(liste|schatz))\b/
 const ENDS_IN_COLON = /[\p{L}\p{N})*_] ?[:：][*_]*$/u
-const EMPHASIS = /^(\*\*|__|==+ ?|\[)(.+?)(\*\*|__| ?==+|\])$/
+const EMPHASIS = /^(\*\*|__|={2,6} ?|\[)(.{1,100}?)(\*\*|__| ?={2,6}|\])$/
 const MOST_TITLE_LINES = 3
 
 export function namesColumn(text: string, kind: keyof typeof COLUMN_NAMES) {
   return COLUMN_NAMES[kind].test(
     foldText(text)
+      .replace(/\([^()]*\)$/, '')
       .replace(/[\s:*_/&…."-]+/g, ' ')
       .trim()
   )
@@ -33,9 +34,11 @@ export function namesColumn(text: string, kind: keyof typeof COLUMN_NAMES) {
 export function markHeadings(lines: Line[]): Line[] {
   const headings = new Set([...findTitle(lines), ...overMarks(lines), ...overBlocks(lines)])
   const allEmphasised = holdsForMost(lines, ({ text }) => EMPHASIS.test(text))
+  const startsEmphasised = EMPHASIS.test(lines[0]?.text ?? '')
   return lines.map((line) => {
     const text = line.text.replace(EMPHASIS, '$2')
-    const emphasised = text !== line.text && !allEmphasised
+    const emphasised =
+      text !== line.text && !allEmphasised && !line.marked && (startsEmphasised || line.afterGap)
     const heading = headings.has(line) || emphasised || ENDS_IN_COLON.test(line.text)
     return { ...line, text, heading: line.heading || (heading && lines.length > 1) }
   })
@@ -53,19 +56,25 @@ function findTitle(lines: Line[]) {
   const standsApart = gap > 0 && gap <= MOST_TITLE_LINES && lines[gap + 1]?.afterGap !== true
   const top = lines.slice(0, standsApart ? gap : 1)
   const body = lines.slice(top.length)
-  if (standsApart && body.length > 1 && headsColumn(body[0], body[1])) return [...top, body[0]]
+  if (standsApart && couldHead(first) && body.length > 1 && headsColumn(body[0], body[1]))
+    return [...top, body[0]]
   const readsAsTitle =
-    TITLE_WORD.test(foldText(first.text)) ||
+    (TITLE_WORD.test(foldText(first.text)) &&
+      (standsApart || !holdsForMost(body, (line) => !isOneWord(line)))) ||
     (standsApart &&
       body.length > 2 &&
       top.every(({ text }) => countWords(text) > 2) &&
-      holdsForMost(body, ({ text }) => countWords(text) === 1))
+      holdsForMost(body, isOneWord))
   return readsAsTitle && couldHead(first) ? top : []
 }
 
 function headsColumn({ text }: Line, below: Line) {
   const isEverydayWord = !startsWithCapital(text) && !startsWithCapital(below.text)
-  return namesColumn(text, 'words') || (namesColumn(text, 'others') && !isEverydayWord)
+  const headsNames =
+    countWords(text) === 1 && namesColumn(text, 'people') && !namesColumn(below.text, 'people')
+  return (
+    namesColumn(text, 'words') || ((namesColumn(text, 'others') || headsNames) && !isEverydayWord)
+  )
 }
 
 /** Where the entries have bullets or numbers, a bare line above a run of them is its heading. */
@@ -82,11 +91,11 @@ function overMarks(lines: Line[]) {
   )
 }
 
-/** Blocks with empty lines between them, each under a first line in larger letters than the rest. */
+/** Groups that each stand under a line with more capitals than the rest have. */
 function overBlocks(lines: Line[]) {
   const blocks: Line[][] = []
   for (const line of lines) {
-    if (line.afterGap || blocks.length === 0) blocks.push([])
+    if (line.afterGap || blocks.length === 0 || /^[\p{Lu} ]{4,}$/u.test(line.text)) blocks.push([])
     blocks[blocks.length - 1].push(line)
   }
   const sizeOf = ({ text }: Line) => Number(startsWithCapital(text)) + Number(!/\p{Ll}/u.test(text))
@@ -97,6 +106,10 @@ function overBlocks(lines: Line[]) {
   return standOut.length > 1 && standOut.length * 2 > blocks.length
     ? headed.map(([first]) => first)
     : []
+}
+
+function isOneWord({ text }: Line) {
+  return countWords(text) === 1
 }
 
 function couldHead({ text, marked, inline }: Line) {

@@ -13,6 +13,7 @@ import { type Column, findBareTable, findHeadedTable, readColumn, type Table } f
 const NOT_PLAIN_TEXT = /[\0-\x08\x0e-\x19]|^(\{\\rtf|%PDF|<(\?xml|!doctype|html))/i
 /** Room for headings and repeats, which the limit on entries does not count. */
 const MOST_LINES = 3 * FILE_LIMITS.wordListEntries
+const MOST_CELLS = 15 * FILE_LIMITS.wordListEntries
 
 /** What a list can leave open. */
 export type ListChoices = { column?: Column; splitLines?: boolean; smallLetters?: boolean }
@@ -32,6 +33,7 @@ export function readWordList(text: string, wanted: ListChoices = {}, spell?: Spe
     throw new Refusal('tooLarge', { limit: wordListMegabytes })
   }
   if (NOT_PLAIN_TEXT.test(text)) throw new Refusal('notText')
+  atMost(MOST_CELLS, text.split(/[,;|\t\r\n]+/, MOST_CELLS + 1))
 
   const {
     lines,
@@ -66,18 +68,20 @@ function readLayout(written: Line[], wanted: ListChoices): Layout {
   const headed = findHeadedTable(written)
   const plain = headed ? written : withoutMarks(written)
   const table = headed ?? findBareTable(plain)
-  if (!table) {
-    const { lines, isSplit } = splitInlineLists(plain, wanted.splitLines)
-    const parts = atMost(MOST_LINES, lines)
-    return { lines: markHeadings(withoutMarks(parts)), splitLines: isSplit }
-  }
-
-  const { columns, header, likely } = table
-  const column = wanted.column ?? likely
+  const { columns, header } = table ?? {}
+  const column = wanted.column ?? table?.likely
   if (column === null) return { lines: [], columns }
-  const cells = withoutMarks(atMost(MOST_LINES, readColumn(table, column)))
-  const title = column === 'all' ? undefined : header?.[column]
-  return { lines: header ? cells : markHeadings(cells), columns, column, title }
+
+  const cells = table && column !== undefined ? withoutMarks(readColumn(table, column)) : plain
+  const { lines: pieces, isSplit } = splitInlineLists(atMost(MOST_LINES, cells), wanted.splitLines)
+  const lines = withoutMarks(atMost(MOST_LINES, pieces))
+  return {
+    lines: header ? lines : markHeadings(lines),
+    title: typeof column === 'number' ? header?.[column] : undefined,
+    splitLines: isSplit,
+    column,
+    columns,
+  }
 }
 
 function entryOf(line: Line): ListEntry {

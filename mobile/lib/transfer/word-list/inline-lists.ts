@@ -3,58 +3,67 @@ import { countWords, type Line, startsWithCapital, tidy } from './lines'
 import { endsPolitely, isTalk } from './talk'
 
 /** In order of strength: a line is split at the first kind that it has. "1,5" is one number. */
-const SEPARATORS = [/\t/, /\|/, / [•·] /, /[;；]/, /[，、،]|,(?!\d)|(?<!\d),/]
+const SEPARATORS = [/\t/, /\|/, / [•·/] /, /[;；]/, /[，、،]|,(?!\d)|(?<!\d),/]
 const ONLY_NUMBERS = /^\d+(,\d{1,2}){2,}$/
-const LEADING_HEADING = /^\s*([*_]*\p{L}[^:：,;.!?]{0,40}[:：][*_]*)(?!\/\/|\d)(.*\S)/u
+/** It ends in a colon, or else in a dash or a tab with a list after it. */
+const LEADING_HEADING =
+  /^\s*([*_]*\p{L}[^:：,;.!?\t]{0,40}(?:[:：][*_]*(?!\/\/|\d)|(?: [-–] |\t)(?=[^,\t]{1,25}, )))(.*\S)/u
 const AND = 'and|&|y|et|und'
 const LAST_AFTER_AND = new RegExp(`^(?:${AND}) (?=\\S+$)`)
-const TWO_NAMES = new RegExp(`^(\\S+) (?:${AND}) (\\S+)$`)
+const LAST_TWO = new RegExp(`^(\\S+) (?:${AND}) (\\S+)$`)
 
 type Verdict = 'list' | 'sentence' | 'unsure'
+type Row = { line: Line; heading: string; rest: string; parts: string[]; verdict: Verdict | null }
 
 /**
  * Splits the lines that hold several entries, such as "Food: pasta, hummus". With `wanted` false it
  * splits none, and with true it splits them all if none looks like a list.
  */
 export function splitInlineLists(lines: Line[], wanted?: boolean) {
-  const rows = lines.map((line) => {
-    const [, heading, rest = line.text] = LEADING_HEADING.exec(line.text) ?? []
-    const headed = heading !== undefined && !isTalk(heading)
-    const text = headed ? rest : line.text
-    const parts = partsOf(text)
-    const verdict = parts.length > 1 ? judge(text, parts, lines.length === 1) : null
-    return { line, heading: headed ? tidy(heading) : null, text: tidy(text), parts, verdict }
-  })
+  const rows = lines.map((line) => examine(line, lines.length === 1))
   const hasLists = rows.some(({ verdict }) => verdict === 'list')
   const hasSections = rows.filter(({ heading }) => heading).length > 1
-  const isList = ({ verdict, heading }: (typeof rows)[number]) =>
-    verdict === 'list' || (verdict === 'unsure' && (hasLists || heading !== null))
+  const isList = ({ verdict, heading }: Row) =>
+    verdict === 'list' || (verdict === 'unsure' && (hasLists || heading !== ''))
   const looksSplit = rows.some(isList)
+  const splits = (row: Row) =>
+    looksSplit ? wanted !== false && isList(row) : wanted && row.verdict !== null
 
-  const split = rows.flatMap((row): Line[] => {
-    const { line, heading, text, parts } = row
-    const splits = parts.length === 1 || (wanted !== false && (looksSplit ? isList(row) : wanted))
-    const inline = splits && parts.length > 1
-    const headed = heading && (isList(row) || inline || hasSections || countWords(text) === 1)
-    if (heading && !headed) return [{ ...line, text: tidy(line.text) }]
-    const entries = (inline ? withoutLastWords(parts) : splits ? parts : [text]).map((part) => ({
-      text: part,
-      inline,
-    }))
-    return [...(headed ? [{ text: heading, heading: true }] : []), ...entries].map(
-      (entry, index) => ({
-        ...entry,
-        marked: line.marked,
-        afterGap: line.afterGap && index === 0,
-      })
-    )
-  })
-  const canSplit = rows.some(({ verdict }) => verdict)
-  return { lines: split, isSplit: canSplit ? (wanted ?? looksSplit) : undefined }
+  function piecesOf(row: Row): Line[] {
+    const { line, heading, rest, parts } = row
+    const above = heading ? [{ text: heading, heading: true }] : []
+    if (splits(row)) {
+      return [...above, ...withoutLastWords(parts).map((text) => ({ text, inline: true }))]
+    }
+    if (!heading) return [{ text: parts.length === 1 ? parts[0] : rest }]
+    const headsSection = /[:：]/.test(heading) && (hasSections || countWords(rest) === 1)
+    return headsSection ? [...above, { text: rest }] : [{ text: tidy(line.text) }]
+  }
+
+  return {
+    lines: rows.flatMap((row) =>
+      piecesOf(row).map((piece, index) => ({
+        ...row.line,
+        ...piece,
+        afterGap: row.line.afterGap && index === 0,
+      }))
+    ),
+    isSplit: rows.some(({ verdict }) => verdict) ? (wanted ?? looksSplit) : undefined,
+  }
 }
 
 export function hasLeadingHeading(text: string) {
   return LEADING_HEADING.test(text)
+}
+
+function examine(line: Line, isOnlyLine: boolean): Row {
+  if (line.sayAs) return { line, heading: '', rest: line.text, parts: [line.text], verdict: null }
+  const [, lead = '', afterLead] = LEADING_HEADING.exec(line.text) ?? []
+  const heading = isTalk(lead) ? '' : tidy(lead)
+  const rest = heading ? afterLead : line.text
+  const parts = partsOf(rest)
+  const verdict = parts.length > 1 ? judge(rest, parts, isOnlyLine) : null
+  return { line, heading, rest: tidy(rest), parts, verdict }
 }
 
 function partsOf(line: string) {
@@ -74,7 +83,7 @@ function partsOf(line: string) {
 
 function judge(text: string, parts: string[], isOnlyLine: boolean): Verdict {
   // People put a space after punctuation, and no sentence ends in a comma.
-  if (!/[,;]\s/.test(text) || /[\t|•·]|[!?],|[,;]$/.test(text.trim())) return 'list'
+  if (!/[,;]\s/.test(text) || /[\t|•·]| \/ |[!?],|[,;]$/.test(text.trim())) return 'list'
   if (new Set(parts.map((part) => part.toLowerCase())).size === 1) return 'sentence'
 
   const last = parts[parts.length - 1]
@@ -92,7 +101,8 @@ function judge(text: string, parts: string[], isOnlyLine: boolean): Verdict {
   if (endsPolitely(last)) return 'sentence'
   if (isOnlyLine && !startsWithCapital(parts[0])) return 'list'
   if (clauses > 0) return clauses === 2 && oneWordEach && sameCase ? 'list' : 'sentence'
-  if (sameCase && (oneWordEach || startsWithCapital(last))) return 'list'
+  const allNames = withoutLastWords(parts).join(' ').split(' ').every(startsWithCapital)
+  if (allNames || (sameCase && oneWordEach)) return 'list'
   return oneWordEach || !startsWithCapital(parts[0]) ? 'unsure' : 'sentence'
 }
 
@@ -101,6 +111,5 @@ function withoutLastWords(parts: string[]) {
   const others = parts.slice(0, -1)
   if (others.some((part) => /[.!?]$/.test(part))) return parts
   const last = parts[others.length].replace(/\.$/, '').replace(LAST_AFTER_AND, '')
-  const names = TWO_NAMES.exec(last)?.slice(1)
-  return [...others, ...(names?.every(startsWithCapital) ? names : [last])]
+  return [...others, ...(LAST_TWO.exec(last)?.slice(1) ?? [last])]
 }

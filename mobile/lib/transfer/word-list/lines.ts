@@ -14,24 +14,39 @@ export type Line = {
 /** An empty row, a rule, a comment, a code fence, or the line in which Excel names its separator. */
 const NO_ENTRY = /^([\s,;|"]*$|[\s|:=_*+~—-]{3,}$|\s*#+ |```|"?sep=."?$)/
 const QUOTED_ROW = /^"[^"]*"$/gm
-const NUMBERED_RUN = /^\s*1[.)] .+ 2[.)] /
+const WEB_MARKUP = /<\/?(b|i|u|em|strong|span|p|li|ul|ol)>|&nbsp;/gi
+const IN_QUOTES = /^[“„«‘']([^“”„«»‘]+)[”“»’']$/
+const UNDERLINE = /^(-{3,}|={3,})$/
+/** Several lines' worth on one line: how such a line starts, and where it is cut. */
+const RUNS = [
+  { start: /^\s*1[.)] .+ 2[.)] /, cut: /[,;]? (?=\d+[.)] )/ },
+  { start: /^[\p{L} ]{1,30}: [^.;]+, /u, cut: /[.;] (?=[\p{L} ]{1,30}: )/u },
+]
 
 export function splitLines(text: string): Line[] {
   const rows = text
     .normalize('NFC')
     .replace(/[\ufeff\u200b\u00ad\u2060\x1a]/g, '')
+    .replace(WEB_MARKUP, (markup) => (markup.startsWith('&') ? ' ' : ''))
     .replace(QUOTED_ROW, (cell) => cell.replace(/[\r\n]+/g, ' '))
     .split(/\r\r?\n|[\r\n\v\f\u0085\u2028\u2029]/)
-    .flatMap((row) => (NUMBERED_RUN.test(row) ? row.split(/[,;]? (?=\d+[.)] )/) : row))
-  return rows.flatMap((row, index) =>
-    NO_ENTRY.test(row) ? [] : { text: row, afterGap: index > 0 && NO_ENTRY.test(rows[index - 1]) }
-  )
+  return rows.flatMap((row, index) => {
+    if (NO_ENTRY.test(row)) return []
+    const [above, below = ''] = [rows[index - 1], rows[index + 1]]
+    const afterGap = index > 0 && NO_ENTRY.test(above) && !UNDERLINE.test(above)
+    // A rule may also divide two groups, and then the line above it is an entry.
+    const heading =
+      UNDERLINE.test(below) && (index === 0 || afterGap || below.length === row.length)
+    const run = RUNS.find(({ start }) => start.test(row))
+    return (run ? row.split(run.cut) : [row]).map((piece) => ({ text: piece, afterGap, heading }))
+  })
 }
 
 export function tidy(cell: string) {
   const text = cell.trim()
   const quoted = /^".*"$/.test(text) && !text.slice(1, -1).replace(/""/g, '').includes('"')
-  return (quoted ? text.slice(1, -1).replace(/""/g, '"') : text).trim().replace(/\s+/g, ' ')
+  const bare = quoted ? text.slice(1, -1).replace(/""/g, '"') : text.replace(IN_QUOTES, '$1')
+  return bare.trim().replace(/\s+/g, ' ')
 }
 
 export function holdsForMost<Item>(items: Item[], holds: (item: Item, index: number) => unknown) {

@@ -24,7 +24,7 @@ export type Table = {
 /** A table whose header names the column of words. */
 export function findHeadedTable(lines: Line[]) {
   return findTable(lines, (rows, isTyped) => {
-    const top = rows.slice(0, TITLE_ROWS + 1)
+    const top = rows.slice(0, TITLE_ROWS + 1).map((row) => row.slice(0, MOST_COLUMNS))
     const start = top.findIndex(
       (row) => row.filter(isWords).length > 1 && findWordColumn(row, isTyped) >= 0
     )
