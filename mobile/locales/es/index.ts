@@ -2,6 +2,7 @@ import access from './access.json'
 import assistant from './assistant.json'
 import backup from './backup.json'
 import common from './common.json'
+import eyes from './eyes.json'
 import favourites from './favourites.json'
 import home from './home.json'
 import lock from './lock.json'
@@ -19,6 +20,7 @@ export const es = {
   assistant,
   backup,
   common,
+  eyes,
   favourites,
   home,
   lock,

@@ -13,6 +13,9 @@ export type AccessEvent =
   | FingerEvent
   /** A finger straight on a target. */
   | { type: 'touched'; at: number }
+  /** A finger on the card of one of the eyes' zones. */
+  | { type: 'zone'; at: number; zone: number }
+  | { type: 'practise'; at: number }
 
 export type Feedback = {
   lit: SceneTarget[]
@@ -21,6 +24,8 @@ export type Feedback = {
   /** How full the ring is, from 0 to 1. */
   progress: number
   cursor: Point | null
+  /** For the eyes, in place of the rest: where they look, and the zone that they dwell on. */
+  gaze?: { point: Point | null; zone?: number; progress: number }
 }
 
 export type Outcome = {
