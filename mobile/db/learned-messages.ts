@@ -39,13 +39,6 @@ export function mergeLearnedMessages(db: Db, rows: LearnedMessageRow[]) {
   return write(db, rows, 'max(count, excluded.count)')
 }
 
-export async function deleteLearnedMessagesWith(db: Db, language: Language, word: string) {
-  await db.runAsync(
-    "DELETE FROM learned_messages WHERE language = ? AND instr(' ' || words || ' ', ?)",
-    [language, ` ${lowerCase(word)} `]
-  )
-}
-
 export async function deleteAllLearnedMessages(db: Db) {
   await db.runAsync('DELETE FROM learned_messages', [])
 }

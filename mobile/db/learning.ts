@@ -1,19 +1,9 @@
 import type { LearnedWord, UsageCounts, NGram } from '@/lib/prediction/usage-counts'
 import type { Language } from '@/lib/profile'
 import type { Db } from './database'
-import {
-  addLearnedMessages,
-  deleteAllLearnedMessages,
-  deleteLearnedMessagesWith,
-  listLearnedMessages,
-} from './learned-messages'
-import {
-  addLearnedWords,
-  deleteAllLearnedWords,
-  deleteLearnedWord,
-  listLearnedWords,
-} from './learned-words'
-import { addNGrams, deleteAllNGrams, deleteNGramsWith, findCountFloor, listNGrams } from './ngrams'
+import { addLearnedMessages, listLearnedMessages } from './learned-messages'
+import { addLearnedWords, listLearnedWords } from './learned-words'
+import { addNGrams, findCountFloor, listNGrams } from './ngrams'
 
 const ROWS_A_PAGE = 500
 const MESSAGES_A_PAGE = 100
@@ -54,16 +44,4 @@ export async function readUsage(db: Db, language: Language, take: (usage: UsageC
     page({ messages })
     if (messages.length < MESSAGES_A_PAGE) break
   }
-}
-
-export async function forgetWord(db: Db, language: Language, word: string) {
-  await deleteLearnedWord(db, language, word)
-  await deleteNGramsWith(db, language, word)
-  await deleteLearnedMessagesWith(db, language, word)
-}
-
-export async function forgetEverything(db: Db) {
-  await deleteAllLearnedWords(db)
-  await deleteAllNGrams(db)
-  await deleteAllLearnedMessages(db)
 }

@@ -4,12 +4,42 @@ import { deletedRows } from './deleted-rows'
 
 const COLUMNS = `id, label, text, category, use_count AS useCount, last_used_at AS lastUsedAt,
   created_at AS createdAt, updated_at AS updatedAt`
+const ROWS_A_PAGE = 500
 
 /** In the order of saving, so that a phrase keeps its place however often it is used. */
 export function listPhrases(db: Db) {
   return db.getAllAsync<Phrase>(
     `SELECT ${COLUMNS} FROM phrases WHERE deleted_at IS NULL ORDER BY rowid`,
     []
+  )
+}
+
+/** The same in pages, so that key presses are served between them. */
+export async function readPhrases(db: Db) {
+  const phrases: Phrase[] = []
+  for (let after = 0, more = true; more;) {
+    const rows = await db.getAllAsync<Phrase & { place: number }>(
+      `SELECT rowid AS place, ${COLUMNS} FROM phrases WHERE deleted_at IS NULL AND rowid > ?
+       ORDER BY rowid LIMIT ?`,
+      [after, ROWS_A_PAGE]
+    )
+    for (const { place, ...phrase } of rows) {
+      phrases.push(phrase)
+      after = place
+    }
+    more = rows.length === ROWS_A_PAGE
+  }
+  return phrases
+}
+
+/** A phrase that is not deleted, with the id of the one that it follows in the list. */
+export function findPhrase(db: Db, id: string) {
+  return db.getFirstAsync<Phrase & { follows: string | null }>(
+    `SELECT ${COLUMNS},
+       (SELECT id FROM phrases WHERE deleted_at IS NULL AND rowid < found.rowid
+        ORDER BY rowid DESC LIMIT 1) AS follows
+     FROM phrases AS found WHERE id = ? AND deleted_at IS NULL`,
+    [id]
   )
 }
 

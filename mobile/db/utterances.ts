@@ -28,6 +28,22 @@ export async function listUtterances(db: Db, limit = -1): Promise<Utterance[]> {
   }))
 }
 
+/** The latest different texts, newest first, however often a few of them were repeated. */
+export async function listRecentTexts(db: Db, count: number) {
+  const texts = new Set<string>()
+  for (let more = true; more && texts.size < count;) {
+    const found = [...texts]
+    const rows = await db.getAllAsync<{ text: string }>(
+      `SELECT text FROM utterances WHERE text NOT IN (${found.map(() => '?').join()})
+       ORDER BY spoken_at DESC, rowid DESC LIMIT ?`,
+      [...found, count]
+    )
+    for (const { text } of rows) texts.add(text)
+    more = rows.length === count
+  }
+  return [...texts].slice(0, count)
+}
+
 export async function deleteUtterances(db: Db) {
   await db.runAsync('DELETE FROM utterances', [])
 }

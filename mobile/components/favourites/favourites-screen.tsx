@@ -38,17 +38,17 @@ export function FavouritesScreen() {
   return (
     <Screen title={t('common:tabs.favourites')}>
       <PhraseList
-        renderPhrase={(phrase) => (
+        renderPhrase={(phrase, caption) => (
           <Row className="flex-1">
             <PhraseTile
-              label={phrase.label}
+              {...caption}
               text={phrase.text}
               onSelect={() => apply(phrase, usualAction)}
               onLongSelect={() => setInMenu(phrase)}
             />
             <Button
               label={t('more')}
-              detail={phrase.label}
+              detail={caption.label}
               icon={Ellipsis}
               stacked
               onSelect={() => setInMenu(phrase)}

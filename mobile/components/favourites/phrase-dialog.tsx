@@ -13,6 +13,7 @@ import {
   PHRASE_LIMITS,
   type PhraseDraft,
   type PhraseField,
+  reviseDraft,
 } from '@/lib/favourites/phrase'
 import { noticeStore } from '@/lib/stores/notices'
 import { phraseStore } from '@/lib/stores/phrases'
@@ -33,7 +34,7 @@ export function PhraseDialog({ initial, id, onClose }: PhraseDialogProps) {
   const { save } = useActions(phraseStore)
   const { show } = useActions(noticeStore)
   const [draft, setDraft] = useState(initial)
-  const [duplicate, setDuplicate] = useState<PhraseDraft | null>(null)
+  const [duplicate, setDuplicate] = useState<{ label: string; kept: string } | null>(null)
   const [leaving, setLeaving] = useState(false)
   const problems = findProblems(draft)
   const typedIn = draft.label !== initial.label || draft.text !== initial.text
@@ -46,13 +47,14 @@ export function PhraseDialog({ initial, id, onClose }: PhraseDialogProps) {
       label: t(`fields.${name}`),
       value: draft[name],
       error: problem && t(`problems.${problem}`, { field: t(`fields.${name}`), ...sizes }),
-      onChange: (value: string) => setDraft({ ...draft, [name]: value }),
+      onChange: (value: string) => setDraft(reviseDraft(draft, { [name]: value })),
     }
   }
 
   async function submit(merge: boolean) {
     const result = await save(draft, { id, merge })
-    if (result.outcome === 'duplicate') setDuplicate(result.existing)
+    if (result.outcome === 'duplicate')
+      setDuplicate({ label: result.existing.label, kept: result.label })
     if (!('phrase' in result)) return
     onClose()
     show({ text: t(`form.${result.outcome}`, { label: result.phrase.label }) })
@@ -86,7 +88,7 @@ export function PhraseDialog({ initial, id, onClose }: PhraseDialogProps) {
       {duplicate && (
         <ConfirmDialog
           title={t('merge.title')}
-          text={t('merge.text', { label: duplicate.label })}
+          text={t(duplicate.kept === duplicate.label ? 'merge.text' : 'merge.renames', duplicate)}
           confirmLabel={t('merge.confirm')}
           onConfirm={() => submit(true)}
           onClose={() => setDuplicate(null)}

@@ -1,17 +1,18 @@
 import { router } from 'expo-router'
 import Star from 'lucide-react-native/icons/star'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Pager } from '@/components/ui/pager'
+import { captionOf } from '@/lib/favourites/caption'
 import { listCategories, type Phrase } from '@/lib/favourites/phrase'
 import { phraseStore } from '@/lib/stores/phrases'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { CategoryChips } from './category-chips'
 
 type PhraseListProps = {
-  renderPhrase(phrase: Phrase): ReactNode
+  renderPhrase(phrase: Phrase, caption: ReturnType<typeof captionOf>): ReactNode
   footer: ReactNode
 }
 
@@ -22,7 +23,7 @@ export function PhraseList({ renderPhrase, footer }: PhraseListProps) {
   const phrases = useAppStore(phraseStore, (state) => state.phrases)
   const status = useAppStore(phraseStore, (state) => state.status)
   const [wanted, setCategory] = useState<string | null>(null)
-  const categories = listCategories(phrases)
+  const categories = useMemo(() => listCategories(phrases), [phrases])
   const category = categories.find((each) => each === wanted) ?? null
 
   if (status === 'loading') return null
@@ -60,7 +61,7 @@ export function PhraseList({ renderPhrase, footer }: PhraseListProps) {
         key={category}
         items={category === null ? phrases : phrases.filter((each) => each.category === category)}
         keyOf={(phrase) => phrase.id}
-        renderItem={renderPhrase}
+        renderItem={(phrase) => renderPhrase(phrase, captionOf(phrase, phrases))}
         cell={{ width: 300, height: 56 }}
         footer={footer}
       />

@@ -9,10 +9,11 @@ import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Dialog } from '@/components/ui/dialog'
 import { Row } from '@/components/ui/row'
+import { shortCaptionOf } from '@/lib/favourites/caption'
 import type { Phrase } from '@/lib/favourites/phrase'
 import { phraseStore } from '@/lib/stores/phrases'
 import { KEPT_DAYS } from '@/lib/stores/recently-deleted'
-import { useActions } from '@/lib/use-app'
+import { useActions, useAppStore } from '@/lib/use-app'
 import { PhraseDialog } from './phrase-dialog'
 
 /** Selecting a phrase can be set to do either. */
@@ -34,13 +35,14 @@ type PhraseMenuProps = {
 export function PhraseMenu({ phrase, onAction, onClose }: PhraseMenuProps) {
   const { t } = useTranslation(['favourites', 'common'])
   const { remove } = useActions(phraseStore)
+  const label = useAppStore(phraseStore, ({ phrases }) => shortCaptionOf(phrase, phrases))
   const [step, setStep] = useState<'menu' | 'edit' | 'delete'>('menu')
 
   if (step === 'edit') return <PhraseDialog initial={phrase} id={phrase.id} onClose={onClose} />
   if (step === 'delete') {
     return (
       <ConfirmDialog
-        title={t('delete.title', { label: phrase.label })}
+        title={t('delete.title', { label })}
         text={t('delete.text', { days: KEPT_DAYS })}
         confirmLabel={t('common:delete')}
         destructive
@@ -51,7 +53,7 @@ export function PhraseMenu({ phrase, onAction, onClose }: PhraseMenuProps) {
   }
   return (
     <Dialog
-      title={phrase.label}
+      title={label}
       onClose={onClose}
       actions={
         <>

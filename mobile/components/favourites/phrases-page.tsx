@@ -1,20 +1,24 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FitText } from '@/components/ui/fit-text'
 import { Pager } from '@/components/ui/pager'
 import { Column } from '@/components/ui/row'
+import { shortCaptionOf } from '@/lib/favourites/caption'
 import { listCategories, suggestLabel } from '@/lib/favourites/phrase'
+import { QUICK_PICTURES } from '@/lib/favourites/quick-pictures'
+import { erasureStore } from '@/lib/stores/erasure'
 import { historyStore } from '@/lib/stores/history'
 import { messageStore } from '@/lib/stores/message'
 import { phraseStore } from '@/lib/stores/phrases'
 import { speechStore } from '@/lib/stores/speech'
+import type { Picture } from '@/lib/symbols/picture'
 import { useActions, useApp, useAppStore } from '@/lib/use-app'
 import { CategoryChips } from './category-chips'
 import { PhraseTile } from './phrase-tile'
 
 /** Only a favourite has an `id`. */
-type Entry = { id?: string; label: string; text: string }
-type Shelf = { value: string; label: string; entries: Entry[] }
+type Entry = { id?: string; label: string; text: string; picture?: Picture }
+type Shelf = { value: string; label: string; list(): Entry[] }
 
 /** A quick phrase is said at once and leaves the message alone. The others are typed into it. */
 export function PhrasesPage() {
@@ -23,8 +27,9 @@ export function PhrasesPage() {
   const { say } = useActions(speechStore)
   const { edit } = useActions(messageStore)
   const shelves = useShelves()
-  const [wanted, setShelf] = useState(shelves[0].entries.length > 0 ? 'favourites' : 'quick')
-  const { value: shelf, entries } = shelves.find(({ value }) => value === wanted) ?? shelves[0]
+  const [wanted, setShelf] = useState(shelves[0].list().length > 0 ? 'favourites' : 'quick')
+  const { value: shelf, list } = shelves.find(({ value }) => value === wanted) ?? shelves[0]
+  const entries = list()
 
   function choose({ id, text }: Entry) {
     if (shelf === 'quick') return say(text)
@@ -49,7 +54,14 @@ export function PhrasesPage() {
           items={entries}
           keyOf={({ id, text }) => id ?? text}
           cell={{ width: 150, height: 48 }}
-          renderItem={(entry) => <PhraseTile label={entry.label} onSelect={() => choose(entry)} />}
+          renderItem={(entry) => (
+            <PhraseTile
+              label={shortCaptionOf(entry, entries)}
+              text={entry.text}
+              picture={entry.picture}
+              onSelect={() => choose(entry)}
+            />
+          )}
         />
       )}
     </Column>
@@ -59,23 +71,27 @@ export function PhrasesPage() {
 function useShelves(): Shelf[] {
   const { t } = useTranslation('favourites')
   const phrases = useAppStore(phraseStore, (state) => state.phrases)
-  const recent = useRecentMessages().map((text) => ({ text, label: suggestLabel(text) }))
-  const quick = Object.values(t('quick', { returnObjects: true }))
+  const categories = useMemo(() => listCategories(phrases).filter(Boolean), [phrases])
+  const recent = useRecentMessages()
+  const quick = Object.entries(t('quick', { returnObjects: true }))
   return [
-    { value: 'favourites', label: t('shelves.favourites'), entries: phrases },
-    { value: 'recent', label: t('shelves.recent'), entries: recent },
+    { value: 'favourites', label: t('shelves.favourites'), list: () => phrases },
+    {
+      value: 'recent',
+      label: t('shelves.recent'),
+      list: () => recent.map((text) => ({ text, label: suggestLabel(text) })),
+    },
     {
       value: 'quick',
       label: t('shelves.quick'),
-      entries: quick.map((text) => ({ text, label: text })),
+      list: () =>
+        quick.map(([name, text]) => ({ text, label: text, picture: QUICK_PICTURES[name] })),
     },
-    ...listCategories(phrases)
-      .filter(Boolean)
-      .map((category) => ({
-        value: `category:${category}`,
-        label: category,
-        entries: phrases.filter((phrase) => phrase.category === category),
-      })),
+    ...categories.map((category) => ({
+      value: `category:${category}`,
+      label: category,
+      list: () => phrases.filter((phrase) => phrase.category === category),
+    })),
   ]
 }
 
@@ -85,11 +101,12 @@ function useRecentMessages() {
   const [texts, setTexts] = useState<string[]>([])
 
   useEffect(() => {
-    const { listRecent, onSpoken, onCleared } = historyStore(app).getState()
-    void listRecent().then(setTexts)
+    const { listRecent, onSpoken } = historyStore(app).getState()
+    const read = () => void listRecent().then(setTexts)
+    read()
     const subscriptions = [
       onSpoken(({ text }) => setTexts((old) => (old.includes(text) ? old : [text, ...old]))),
-      onCleared(() => setTexts([])),
+      erasureStore(app).getState().onErased(read),
     ]
     return () => subscriptions.forEach((unsubscribe) => unsubscribe())
   }, [app])

@@ -95,6 +95,7 @@ export function TextEntry(props: TextEntryProps) {
             {...minor}
             label={t('undo')}
             icon={Undo2}
+            shortcut="undo"
             onSelect={() => edit({ type: 'undo' })}
           />
           <Button

@@ -1,9 +1,9 @@
-import { useContext, useLayoutEffect } from 'react'
+import { useContext, useLayoutEffect, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import { LayerContext, ScanGroup } from '@/components/access/scan-group'
 import { Target } from '@/components/access/target'
-import { PictureForText } from '@/components/symbols/picture-for-text'
+import { SymbolPicture } from '@/components/symbols/symbol-picture'
 import { FitText } from '@/components/ui/fit-text'
 import { Column, Row } from '@/components/ui/row'
 import { Tile } from '@/components/ui/tile'
@@ -11,10 +11,12 @@ import { useLook } from '@/components/ui/use-look'
 import { suggestionHeight } from '@/lib/keyboard/suggestion-height'
 import { forecastFor, pickingSlot } from '@/lib/prediction/forecast'
 import { SLOTS } from '@/lib/prediction/slots'
-import type { CanShow, Suggestion } from '@/lib/prediction/suggestion'
+import type { Suggestion } from '@/lib/prediction/suggestion'
 import { accessStore } from '@/lib/stores/access'
 import { predictionStore } from '@/lib/stores/prediction'
 import { profileStore } from '@/lib/stores/profile'
+import { wordsKey } from '@/lib/symbols/picture-index'
+import type { Tile as SymbolTile } from '@/lib/symbols/tile'
 import { useActions, useApp, useAppStore } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 import { useSteadySuggestions } from './use-steady-suggestions'
@@ -22,10 +24,10 @@ import { useSteadySuggestions } from './use-steady-suggestions'
 export type SuggestionRowProps = {
   /** The text before the caret. */
   before: string
-  /** Gets the text before the caret as it stands after the pick. */
-  onPick(before: string): void
-  /** With this, each suggestion has a picture. */
-  pictures?: CanShow
+  /** Gets the text before the caret as it stands after the pick, and any tile that says the same. */
+  onPick(before: string, tileId?: string): void
+  /** With this, each suggestion has the picture of a tile, and words with none are not offered. */
+  tileFor?(text: string): SymbolTile | undefined
 }
 
 export function SuggestionRow(props: SuggestionRowProps) {
@@ -36,13 +38,14 @@ export function SuggestionRow(props: SuggestionRowProps) {
   )
 }
 
-function Slots({ before, onPick, pictures }: SuggestionRowProps) {
+function Slots({ before, onPick, tileFor }: SuggestionRowProps) {
   const { t } = useTranslation('prediction')
   const { tablet, wide } = useLook()
   const uprightPhone = !tablet && !wide
-  const columns = uprightPhone && !pictures ? SLOTS / 2 : SLOTS
-  const narrow = uprightPhone && pictures
-  const suggestions = useSteadySuggestions(before, pictures)
+  const columns = uprightPhone && !tileFor ? SLOTS / 2 : SLOTS
+  const narrow = uprightPhone && tileFor
+  const canShow = useMemo(() => tileFor && ((text: string) => Boolean(tileFor(text))), [tileFor])
+  const { suggestions, onHold } = useSteadySuggestions(before, canShow)
   useForecast(before, suggestions)
   const screen = useWindowDimensions()
   const height = useAppStore(profileStore, ({ profile }) =>
@@ -53,6 +56,8 @@ function Slots({ before, onPick, pictures }: SuggestionRowProps) {
     const suggestion = suggestions.at(place)
     if (!suggestion) return <View key={place} className="flex-1 rounded-xl border border-divider" />
     const { label } = suggestion
+    const tile = tileFor?.(label)
+    const saysTheSame = tile && wordsKey(tile.spokenText) === wordsKey(label)
     return (
       <Tile
         key={place}
@@ -60,9 +65,11 @@ function Slots({ before, onPick, pictures }: SuggestionRowProps) {
         // Heard aloud, "a" would be no different from the letter's key.
         label={label.length === 1 ? t('row.word', { word: label }) : label}
         meaning={pickingSlot(place)}
-        onSelect={() => onPick(suggestion.before)}
-        className={cn('flex-1 items-center p-0.5', pictures && wide && 'flex-row pl-2')}>
-        {pictures && <PictureForText text={label} size={tablet ? 40 : 26} />}
+        picture={tile?.picture}
+        onHold={onHold}
+        onSelect={() => onPick(suggestion.before, saysTheSame ? tile.id : undefined)}
+        className={cn('flex-1 items-center p-0.5', tileFor && wide && 'flex-row pl-2')}>
+        {tile?.picture && <SymbolPicture picture={tile.picture} size={tablet ? 40 : 26} />}
         <FitText fill centred variant={narrow ? 'label' : 'heading'} className="min-w-0">
           {label}
         </FitText>

@@ -7,12 +7,13 @@ import { useApp } from '@/lib/use-app'
 
 /**
  * Follows the text at once. Any other change, such as a message just learned, waits until the
- * pointer or the highlight has left the group.
+ * finger, the pointer or the highlight has left the group.
  */
 export function useSteadySuggestions(before: string, canShow?: CanShow) {
   const app = useApp()
   const group = useContext(ScanGroupContext)
   const aimedAt = useRef(false)
+  const [held, setHeld] = useState(false)
 
   function ask() {
     const { suggest } = predictionStore(app).getState()
@@ -20,10 +21,10 @@ export function useSteadySuggestions(before: string, canShow?: CanShow) {
   }
 
   const [shown, setShown] = useState(ask)
-  if (shown.before !== before || shown.canShow !== canShow) setShown(ask())
+  if (shown.before !== before || (shown.canShow !== canShow && !held)) setShown(ask())
 
   const catchUp = useEffectEvent(() => {
-    const frozen = aimedAt.current && shown.suggestions.length > 0
+    const frozen = (held || aimedAt.current) && shown.suggestions.length > 0
     if (!frozen && shown.suggest !== predictionStore(app).getState().suggest) setShown(ask())
   })
 
@@ -37,10 +38,10 @@ export function useSteadySuggestions(before: string, canShow?: CanShow) {
           catchUp()
         }),
     ]
-    // The model may have arrived between the first render and now.
+    // The model may have changed since the first render, or under a finger that has now lifted.
     queueMicrotask(() => catchUp())
     return () => stops.forEach((stop) => stop())
-  }, [app, group.id])
+  }, [app, group.id, held])
 
-  return shown.suggestions
+  return { suggestions: shown.suggestions, onHold: setHeld }
 }

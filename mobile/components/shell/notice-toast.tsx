@@ -72,6 +72,7 @@ function NoticeCard(notice: Notice) {
             icon={Undo2}
             variant="plain"
             stacked={!tablet}
+            shortcut="undo"
             urgent
             floating
             className="w-[58px] border-2 border-ink tablet:w-36"
@@ -82,7 +83,7 @@ function NoticeCard(notice: Notice) {
           />
         </ScanGroup>
       )}
-      <View className="flex-1 flex-row items-center gap-2 px-1.5 tablet:px-3">
+      <View className="flex-1 flex-row items-center gap-2 px-1.5 tablet:px-3 tablet:py-1">
         {wide && !undo && <Icon shape={tone === 'error' ? TriangleAlert : Info} tone="page" />}
         <NoticeText key={text} {...notice} />
       </View>

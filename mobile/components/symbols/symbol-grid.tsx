@@ -1,11 +1,13 @@
+import { useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
 import { useBox } from '@/components/ui/use-box'
+import { openPageStore } from '@/lib/stores/open-page'
 import { symbolStore } from '@/lib/stores/symbols'
 import { divideGrid, openScreen } from '@/lib/symbols/grid'
 import { type Area, TILE_GAP } from '@/lib/symbols/screens'
-import { useAppStore, useSetting } from '@/lib/use-app'
+import { useActions, useAppStore, useSetting } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 import { Cells } from './cells'
 import { PictureKey, SymbolTile } from './symbol-tile'
@@ -26,6 +28,9 @@ function SizedGrid({ area }: { area: Area }) {
   const { t } = useTranslation(['symbols', 'common'])
   const [size] = useSetting('symbolSize')
   const keyboard = useSymbolGrid()
+  const { setPageId } = useActions(openPageStore)
+  const pageId = keyboard.grid.page.id
+  useLayoutEffect(() => setPageId(pageId), [setPageId, pageId])
   const { keysBeside, key, tiles } = divideGrid(area, size)
   const { rows, cell, index, count } = openScreen(keyboard.grid, tiles, size, keyboard.turns)
   const gridKey = { variant: 'function', cell: key } as const

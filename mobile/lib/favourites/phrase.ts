@@ -1,9 +1,13 @@
 import { z } from 'zod'
+import { charactersOf } from '@/lib/utils/characters'
 
 export const PHRASE_LIMITS = { label: 40, text: 500, category: 30 } as const
 
 /** The category that needs no name. Screens show it as "General" in the user's language. */
 export const GENERAL = ''
+
+/** In UTF-16 units. Accents can be piled up without end, and a limit must still be one. */
+const LONGEST_CHARACTER = 16
 
 const time = z.number().int()
 
@@ -44,15 +48,35 @@ export function draftOf(text: string): PhraseDraft {
 
 /** Counts as a person would, so an emoji is one character. */
 export function countCharacters(text: string) {
-  return [...text.trim()].length
+  return charactersOf(text.trim()).length
 }
 
 /** The opening words of a message, as many as a label holds. */
 export function suggestLabel(text: string) {
-  const characters = [...text.trim().replace(/\s+/g, ' ')]
-  if (characters.length <= PHRASE_LIMITS.label) return characters.join('')
+  const line = text.trim().replace(/\s+/g, ' ')
+  if (fits('label')(line)) return line
+  const characters = charactersOf(line.slice(0, PHRASE_LIMITS.label * LONGEST_CHARACTER - 1))
   const lastSpace = characters.lastIndexOf(' ', PHRASE_LIMITS.label - 1)
   return `${characters.slice(0, lastSpace > 0 ? lastSpace : PHRASE_LIMITS.label - 1).join('')}…`
+}
+
+/** Whether the label is only the opening of the text, and not a name that the user gave it. */
+export function hasAutomaticLabel({ label, text }: Pick<Phrase, 'label' | 'text'>) {
+  return fold(label) === fold(suggestLabel(text))
+}
+
+/** An automatic label that was left alone follows the text. */
+export function reviseDraft(draft: PhraseDraft, change: Partial<PhraseDraft>): PhraseDraft {
+  const revised = { ...draft, ...change }
+  const follows =
+    revised.text !== draft.text && revised.label === draft.label && hasAutomaticLabel(draft)
+  return follows ? { ...revised, label: suggestLabel(revised.text) } : revised
+}
+
+/** A label that was just typed wins a merge, and any name that the user gave beats an automatic one. */
+export function labelAfterMerge(existing: PhraseDraft, draft: PhraseDraft, formerLabel?: string) {
+  const preferred = draft.label !== formerLabel || hasAutomaticLabel(existing)
+  return preferred && !hasAutomaticLabel(draft) ? draft.label : existing.label
 }
 
 /** Upper case first, because that is what makes "ß" and "SS" meet. */
@@ -80,17 +104,19 @@ export function phrasesToAdd(stored: Phrase[], incoming: Phrase[], newId: () => 
   const byKey = new Map(stored.map((phrase) => [duplicateKey(phrase), phrase]))
   const spellings = new Map(stored.map(({ category }) => [fold(category), category]))
   const taken = new Set(stored.map(({ id }) => id))
+  const seen = new Set<string>()
   return incoming.flatMap((phrase) => {
     const key = duplicateKey(phrase)
     const twin = byKey.get(key)
     if (twin) return twin.useCount < phrase.useCount ? { ...twin, useCount: phrase.useCount } : []
-    const added = {
+    // Recently deleted can leave one text under two labels, and a backup brings both.
+    if (seen.has(`${fold(phrase.label)}\n${key}`)) return []
+    seen.add(`${fold(phrase.label)}\n${key}`)
+    return {
       ...phrase,
       id: taken.has(phrase.id) ? newId() : phrase.id,
       category: spellings.get(fold(phrase.category)) ?? phrase.category,
     }
-    byKey.set(key, added)
-    return added
   })
 }
 
@@ -100,5 +126,8 @@ export function listCategories(phrases: Phrase[]) {
 }
 
 function fits(field: keyof typeof PHRASE_LIMITS) {
-  return (value: string) => countCharacters(value) <= PHRASE_LIMITS[field]
+  const limit = PHRASE_LIMITS[field]
+  return (value: string) =>
+    value.length <= limit ||
+    (value.length <= limit * LONGEST_CHARACTER && countCharacters(value) <= limit)
 }

@@ -1,17 +1,25 @@
 import { z } from 'zod'
+import { lowerCase, mentions, withoutMentions } from '@/lib/prediction/text'
+import { caretAfter, type CaretMove, wordAround, wordStart } from './caret'
+import { closes, endsInAWord, extendsWord, leansBack, readyForAWord } from './spacing'
 import { addSpan, keepSpans, sharedStart } from './spans'
 
 export const MAX_MESSAGE_LENGTH = 10_000
 const UNDO_STEPS = 200
 
-/** A message without its Undo steps. A draft that an earlier version stored lacks the last two. */
+/** A message without its Undo steps. A draft that an earlier version stored lacks the last three. */
 export const snapshotSchema = z.object({
   text: z.string(),
   caret: z.number(),
   /** It has been said, so the next letter, word or symbol starts a new message. */
   finished: z.boolean(),
-  /** The space before the caret came with a word, so punctuation may go in front of it. */
+  /**
+   * A space at the caret came with a word, so punctuation may go in front of it. Where punctuation
+   * follows already, that space is left out of the text until another word needs it.
+   */
   softSpace: z.boolean().default(false),
+  /** The caret was moved into a word. Letters typed in front of a word are not part of it. */
+  inWord: z.boolean().default(false),
   spans: z
     .array(z.object({ start: z.int(), end: z.int(), tileId: z.string().optional() }))
     .readonly()
@@ -22,115 +30,151 @@ type Snapshot = z.infer<typeof snapshotSchema>
 
 export type Message = Snapshot & { past: readonly Snapshot[] }
 
-export type CaretMove = 'left' | 'right' | 'wordLeft' | 'wordRight' | 'start' | 'end'
-
 export type Edit =
   | { type: 'type'; text: string }
   /** A symbol or a phrase, set off by spaces. */
   | { type: 'words'; text: string; tileId?: string }
   /** A suggestion: the text before the caret as it stands afterwards. */
-  | { type: 'complete'; before: string }
+  | { type: 'complete'; before: string; tileId?: string }
   | { type: 'replace'; text: string }
   /** Deletes from the start of a word to the end of the message. */
   | { type: 'deleteFrom'; index: number }
   | { type: 'move'; to: CaretMove }
-  | { type: 'backspace' | 'deleteWord' | 'clear' | 'undo' | 'finish' }
+  | { type: 'backspace' | 'deleteWord' | 'clear' }
+  | { type: 'undo' }
+  | { type: 'finish' }
+
+const SETTLED = { finished: false, softSpace: false, inWord: false }
 
 export function messageOf(text: string): Message {
-  return { text, caret: text.length, finished: false, softSpace: false, spans: [], past: [] }
+  return { ...SETTLED, text, caret: text.length, spans: [], past: [] }
 }
 
 /** What suggestions continue. After Speak that is nothing, since they start a new message. */
-export function textBeforeCaret({ text, caret, finished }: Snapshot) {
-  return finished ? '' : text.slice(0, caret)
+export function textBeforeCaret({ text, caret, finished, softSpace }: Snapshot) {
+  if (finished) return ''
+  return softSpace ? readyForAWord(text.slice(0, caret)) : text.slice(0, caret)
 }
 
 export function editMessage(message: Message, edit: Edit): Message {
   const { past, ...now } = message
+  if (edit.type === 'undo') return { ...(past.at(-1) ?? now), past: past.slice(0, -1) }
+  if (edit.type === 'finish') return { ...message, finished: true }
+
+  const afresh = now.finished && startsAMessage(now, edit)
+  const next = apply(afresh ? messageOf('') : { ...now, finished: false }, edit)
+  const undoable = next.text !== now.text || (now.finished && edit.type !== 'move')
+  return { ...next, past: undoable ? [...past.slice(1 - UNDO_STEPS), now] : past }
+}
+
+/** The message with no trace of a word. One that was spoken goes whole, as it does from Recent. */
+export function withoutWord(message: Message, word: string): Message {
+  const holdsIt = ({ text }: Snapshot) => mentions(text, word)
+  if (holdsIt(message))
+    return messageOf(message.finished ? '' : withoutMentions(message.text, word))
+  // Every step goes, since the others may show the word half typed.
+  return message.past.some(holdsIt) ? { ...message, past: [] } : message
+}
+
+function apply(now: Snapshot, edit: Exclude<Edit, { type: 'undo' | 'finish' }>): Snapshot {
   const before = now.text.slice(0, now.caret)
   const after = now.text.slice(now.caret)
-  const startsAfresh = now.finished && startsAMessage(edit)
-  const [kept, keptAfter] = startsAfresh ? ['', ''] : [before, after]
-
-  function write(head: string, tail: string, softSpace = false): Message {
-    const spans = startsAfresh ? [] : keepSpans(now, head, tail)
-    const next = { text: head + tail, caret: head.length, finished: false, softSpace, spans }
-    const unchanged = next.text === now.text && !now.finished
-    return { ...next, past: unchanged ? past : [...past.slice(1 - UNDO_STEPS), now] }
-  }
-
-  /** The chosen words run from `start` to the end of `head`. */
-  function writeWords(head: string, start: number, tileId?: string): Message {
-    const spaced = head.endsWith(' ')
-    const written = write(head, spaced ? keptAfter.replace(/^ /, '') : keptAfter, spaced)
-    const span = { start, end: head.trimEnd().length, ...(tileId && { tileId }) }
-    return { ...written, spans: addSpan(written.spans, span) }
-  }
-
   switch (edit.type) {
     case 'type':
-      if (startsAfresh) return write(kept + edit.text, keptAfter)
-      if (!now.softSpace || !CLOSES_A_WORD.test(edit.text)) return write(before + edit.text, after)
-      return write(`${before.slice(0, -1)}${edit.text} `, after, true)
-    case 'words': {
-      const lead = /\S$/.test(kept) ? `${kept} ` : kept
-      return writeWords(`${lead}${edit.text.trim()} `, lead.length, edit.tileId)
-    }
+      return type(now, edit.text)
+    case 'words':
+      return addWords(now, edit.text.trim(), edit.tileId)
     case 'complete':
-      return writeWords(edit.before, firstChangedWord(kept, edit.before))
+      return complete(now, edit.before, edit.tileId)
     case 'replace':
-      return { ...write(edit.text, ''), spans: [] }
+      return { ...SETTLED, text: edit.text, caret: edit.text.length, spans: [] }
     case 'deleteFrom':
-      return write(now.text.slice(0, edit.index), '', edit.index > 0)
+      return writeSpaced(now, now.text.slice(0, edit.index), '')
     case 'clear':
-      return write('', '')
+      return write(now, '', '')
     case 'backspace':
-      return write(before.slice(0, caretAfter(now, 'left')), after)
+      return write(now, before.slice(0, caretAfter(now, 'left')), after)
     case 'deleteWord':
-      return write(before.slice(0, wordStart(before)), after)
+      return writeSpaced(now, before.slice(0, wordStart(before)), after, true)
     case 'move':
-      return { ...message, caret: caretAfter(now, edit.to), finished: false, softSpace: false }
-    case 'finish':
-      return { ...message, finished: true }
-    case 'undo':
-      return { ...(past.at(-1) ?? now), past: past.slice(0, -1) }
+      return move(now, edit.to)
   }
 }
 
-const CLOSES_A_WORD = /^[.,?!:;)]$/
+/** `tail` is an ending of the text, and the caret goes in front of it. */
+function write(now: Snapshot, head: string, tail: string): Snapshot {
+  return {
+    ...SETTLED,
+    text: head + tail,
+    caret: head.length,
+    inWord: now.inWord && endsInAWord(head),
+    spans: keepSpans(now, head, tail),
+  }
+}
 
-function startsAMessage(edit: Edit) {
-  if (edit.type === 'type') return /^[\p{L}\p{N}]/u.test(edit.text)
-  return edit.type === 'words' || edit.type === 'complete'
+/** The same, ready for a next word. `keepGap` leaves a space on both sides, to type one into. */
+function writeSpaced(now: Snapshot, head: string, tail: string, keepGap = false): Snapshot {
+  const spaced = readyForAWord(head)
+  const softSpace = spaced.endsWith(' ')
+  const bare = softSpace ? spaced.slice(0, -1) : spaced
+  if (closes(bare, tail)) return { ...write(now, bare, tail), softSpace, inWord: false }
+  return { ...write(now, spaced, keepGap ? tail : tail.replace(/^ /, '')), softSpace }
+}
+
+function type(now: Snapshot, text: string) {
+  const before = textBeforeCaret(now)
+  const after = now.text.slice(now.caret)
+  if (text === ' ' && before.endsWith(' ')) return write(now, before, after)
+  const bare = before.slice(0, -1)
+  if (!now.softSpace || !leansBack(bare, text)) return write(now, before + text, after)
+  return (closes(bare, text) ? writeSpaced : write)(now, bare + text, after)
+}
+
+function addWords(now: Snapshot, words: string, tileId?: string) {
+  const after = now.text.slice(now.caret)
+  const rest = now.inWord ? wordAround(textBeforeCaret(now), after).rest : ''
+  const before = textBeforeCaret(now) + rest
+  const bare = before.trimEnd()
+  const lead = leansBack(bare, words) ? bare : readyForAWord(before)
+  return writeChosen(now, lead + words, after.slice(rest.length), lead.length, tileId)
+}
+
+/** A suggestion takes the place of the whole word that the caret is in. */
+function complete(now: Snapshot, completed: string, tileId?: string) {
+  const before = textBeforeCaret(now)
+  const after = now.text.slice(now.caret)
+  const { letters, rest } = wordAround(before, after)
+  const chosen = lowerCase(completed.slice(before.length - letters.length))
+  const replaced = now.inWord || chosen.startsWith(lowerCase(letters + rest)) ? rest : ''
+  const start = firstChange(before, completed)
+  return writeChosen(now, completed, after.slice(replaced.length), start, tileId)
+}
+
+/** The chosen words run from `start` to the end of `head`. */
+function writeChosen(now: Snapshot, head: string, tail: string, start: number, tileId?: string) {
+  const written = writeSpaced(now, head, tail)
+  const span = { start, end: head.trimEnd().length, ...(tileId && { tileId }) }
+  return { ...written, spans: addSpan(written.spans, span) }
+}
+
+/** A gap that was left for a word closes as the caret leaves it. */
+function move(now: Snapshot, to: CaretMove): Snapshot {
+  const [before, after] = [now.text.slice(0, now.caret), now.text.slice(now.caret)]
+  const inAGap = (before === '' || before.endsWith(' ')) && after.startsWith(' ')
+  const { text, spans } = inAGap ? write(now, before, after.slice(1)) : now
+  const caret = caretAfter({ text, caret: now.caret }, to)
+  const inWord = wordAround(text.slice(0, caret), text.slice(caret)).rest !== ''
+  return { ...SETTLED, text, caret, inWord, spans }
+}
+
+/** Only a space, a closing mark or a word's ending goes on with a message that has been said. */
+function startsAMessage({ text, caret }: Snapshot, edit: Edit) {
+  if (edit.type !== 'type' && edit.type !== 'words') return edit.type === 'complete'
+  const [said, next] = [text.slice(0, caret).trimEnd(), edit.text.trim()]
+  return next !== '' && !closes(said, next) && !extendsWord(said, next)
 }
 
 /** A suggestion completes the word at the caret, or leaves it whole and adds the next. */
-function firstChangedWord(before: string, completed: string) {
+function firstChange(before: string, completed: string) {
   return completed.lastIndexOf(' ', sharedStart(before, completed.trimEnd().slice(0, -1))) + 1
-}
-
-/** Word moves stop at the ends of words, where Delete word and Backspace correct them. */
-function caretAfter({ text, caret }: Snapshot, move: CaretMove) {
-  switch (move) {
-    case 'start':
-      return 0
-    case 'end':
-      return text.length
-    case 'left':
-      return caret - ([...text.slice(Math.max(0, caret - 2), caret)].at(-1)?.length ?? 0)
-    case 'right':
-      return caret + ([...text.slice(caret, caret + 2)][0]?.length ?? 0)
-    case 'wordLeft': {
-      const before = text.slice(0, caret)
-      const withoutWord = /\s$/.test(before) ? before : before.slice(0, wordStart(before))
-      return withoutWord.trimEnd().length
-    }
-    case 'wordRight':
-      return caret + (/^\s*\S*/.exec(text.slice(caret))?.[0].length ?? 0)
-  }
-}
-
-function wordStart(before: string) {
-  const trimmed = before.trimEnd()
-  return Math.max(trimmed.lastIndexOf(' '), trimmed.lastIndexOf('\n')) + 1
 }

@@ -1,9 +1,10 @@
+import { foldText } from '@glancewell/core/text'
 import type { Ranking } from './ranking'
 import { type Neighbours, slipsOf } from './slips'
 import { byScore, type Candidate, SLOTS } from './slots'
 import type { CanShow } from './suggestion'
 import type { Scored, Tally } from './tally'
-import { searchKey, type Word, wordOf } from './text'
+import { ELISION, lowerCase, searchKey, type Word, wordOf } from './text'
 
 const MOST_WORDS = 3
 const FIRST_WORDS = 14
@@ -11,10 +12,10 @@ const RUNS_CONTINUED = 4
 const NEXT_WORDS = 3
 const LEAST_NEXT_CHANCE = 0.08
 const CUSTOM_SCORE = { each: 0.01, together: 0.1 }
-const ELISION = /^(?:[cdjlmnst]|qu)'(?=.)/
+const UP_TO_LAST_HYPHEN = /^.+-(?=.)/
 
 /** How likely a user who wants a word is to have typed it like this. */
-const LIKELIHOOD = { markLeftOut: 0.2, wrongMark: 0.01, slip: 0.001, newElision: 0.001 }
+const LIKELIHOOD = { markLeftOut: 0.2, wrongMark: 0.01, slip: 0.001, newJoin: 0.001 }
 
 /** The word that is being typed, and what is known around it. */
 export type Typing = {
@@ -45,7 +46,7 @@ export function completions(typing: Typing, neighbours: Neighbours) {
       ranking.best(meant, 2)
     )
     runs.push(...slipped.map((scored) => weigh(scored, LIKELIHOOD.slip)))
-    runs.push(...afterElision(typing).map((scored) => weigh(scored, LIKELIHOOD.newElision)))
+    runs.push(...afterJoin(typing).map((scored) => weigh(scored, LIKELIHOOD.newJoin)))
   }
   const unlisted = Math.max(0, ranking.scoreUnder(typed.key) - sumOfScores(found))
   return { runs, total: sumOfScores(runs) + unlisted }
@@ -84,6 +85,12 @@ export function customEntries(custom: Tally, { typed, interestIn }: Typing): Can
   }))
 }
 
+/** A hyphen may be left out, but one that was typed is meant. */
+export function keepingHyphens(typed: Word, canShow: CanShow): CanShow {
+  const head = foldText(typed.identity.slice(0, typed.identity.lastIndexOf('-') + 1))
+  return head ? (text) => foldText(lowerCase(text)).startsWith(head) && canShow(text) : canShow
+}
+
 export function sumOfScores(scored: { score: number }[]) {
   return scored.reduce((sum, { score }) => sum + score, 0)
 }
@@ -95,9 +102,9 @@ function continuations(run: Run, { rankingAfter }: Typing, leastChance: number) 
   )
 }
 
-/** French joins "l'" to any noun, so the model cannot hold every pair. */
-function afterElision({ typed, ranking }: Typing): Scored[] {
-  const head = ELISION.exec(typed.identity)?.[0]
+/** French joins "l'" to any noun, and a hyphen joins any two words, so the model cannot hold every pair. */
+function afterJoin({ typed, ranking }: Typing): Scored[] {
+  const head = (UP_TO_LAST_HYPHEN.exec(typed.identity) ?? ELISION.exec(typed.identity))?.[0]
   if (!head) return []
   return ranking
     .best(searchKey(typed.identity.slice(head.length)), SLOTS)

@@ -41,7 +41,9 @@ export function createInitialsExpander(rank: (sentence: Word[]) => Ranking) {
 
   return ({ key }: Word, scoreToBeat: number): Candidate[] => {
     if (!INITIALS.test(key) || scoreToBeat > BEST_POSSIBLE) return []
-    return pathsFor(key).map(({ words, score, next }) => {
+    // Letters that all begin the first word are that word, and no initials.
+    const paths = pathsFor(key).filter(({ words }) => !words[0].key.startsWith(key))
+    return paths.map(({ words, score, next }) => {
       const ends = next.scoreOf(END) / next.total
       return runOf(words, score * (ends + (1 - ends) * LIKELIHOOD.unfinished))
     })

@@ -1,6 +1,6 @@
 import type { Model } from './model'
 import { Tally } from './tally'
-import { lowerCase, phraseOf, splitWords, type Word, wordOf } from './text'
+import { lowerCase, phraseOf, searchKey, splitWords, type Word, wordOf } from './text'
 import { contextsOf, type LearnedWord, type UsageCounts } from './usage-counts'
 
 const RECENCY_HALF_LIFE_MS = 60 * 60_000
@@ -45,6 +45,8 @@ export function createOwnWords(model: Model) {
     /** The words spoken more than once. */
     repeated,
     custom: () => custom,
+    beginsAWord: (letters: string) =>
+      [repeated, custom].some((words) => words.amountUnder(searchKey(letters)) > 0),
     /** The words spoken after the last word of `history`, then after its last two. */
     followers: (history: Word[]) =>
       contextsOf(history.map((word) => word.identity)).map((context) => followers.get(context)),

@@ -1,5 +1,13 @@
 import { QWERTY_ROWS } from '@/lib/keyboard/layouts'
-import { completions, customEntries, longerRuns, nextWords, sumOfScores } from './candidates'
+import {
+  completions,
+  customEntries,
+  keepingHyphens,
+  longerRuns,
+  nextWords,
+  sumOfScores,
+} from './candidates'
+import { createFavouriteRecall } from './favourite-recall'
 import { createGroupDecoder } from './group-decoder'
 import { createInitialsExpander } from './initials'
 import type { Model } from './model'
@@ -18,9 +26,8 @@ const END = START
 const LONGEST_HISTORY = 4
 /** Once this many words match an old message, more would not make it any surer. */
 const WORDS_THAT_TELL = 6
+const EVERYDAY_CHANCE = 1e-5
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz']
-
-type Favourite = { text: string; useCount: number }
 
 export type Predictor = ReturnType<typeof createPredictor>
 
@@ -31,9 +38,16 @@ export function createPredictor(model: Model) {
   const spoken = createRecall(({ identity }) =>
     identity.split(' ').every((word) => own.offered(wordOf(word)))
   )
-  let favourites = createRecall()
-  let counted: Favourite[] = []
+  const favourites = createFavouriteRecall()
   let neighbours = neighboursOn(QWERTY_ROWS)
+
+  function read(before: string) {
+    const { words, letters } = splitAtCaret(
+      before.slice(-LONGEST_RECALLED_MESSAGE),
+      own.beginsAWord
+    )
+    return { sentence: words.map(wordOf), typed: wordOf(letters) }
+  }
 
   const rank = (sentence: Word[]) =>
     rankAfter([START, ...sentence].slice(-LONGEST_HISTORY), model, own)
@@ -48,8 +62,9 @@ export function createPredictor(model: Model) {
 
   return {
     /** Up to six, best first. It remembers them, and plays down those that are then typed past. */
-    suggest(before: string, canShow: CanShow = () => true): Suggestion[] {
+    suggest(before: string, rowCanShow: CanShow = () => true): Suggestion[] {
       const { sentence, typed } = read(before)
+      const canShow = keepingHyphens(typed, rowCanShow)
       const { interestIn, show } = passedOver(before, typed.text !== '')
       const rankingAfter = (words: Word[]) => rank([...sentence, ...words])
       const typing = { typed, ranking: rank(sentence), rankingAfter, interestIn, canShow }
@@ -57,10 +72,11 @@ export function createPredictor(model: Model) {
       const { runs, total } = completions(typing, neighbours)
       const whole = own.offered(typed)
       const following = whole ? nextWords(whole, typing) : []
+      const recalled = [favourites, spoken].flatMap((recall) =>
+        recall.find(sentence, typing, () => chanceOfStart(sentence))
+      )
       const others = [
-        ...[favourites, spoken].flatMap((recall) =>
-          recall.find(sentence, typing, () => chanceOfStart(sentence))
-        ),
+        ...recalled,
         ...customEntries(own.custom(), typing),
         ...following,
         ...(sentence.length === 0 ? expandInitials(typed, runs[SLOTS - 1]?.score ?? 0) : []),
@@ -70,7 +86,7 @@ export function createPredictor(model: Model) {
       const chosen = fillSlots(candidates.filter(({ text }) => canShow(text)))
       const everything = total + sumOfScores(others)
       const offers = chosen.map((candidate) => ({
-        ...present(candidate, before, typed),
+        ...present(candidate, before, typed, recalled),
         identity: candidate.identity,
         probability: candidate.score / everything,
       }))
@@ -110,27 +126,19 @@ export function createPredictor(model: Model) {
       }))
     },
 
+    /** How the language writes these letters, if they are an everyday word. */
+    everydaySpelling(text: string) {
+      const word = model.find(wordOf(text))
+      return word && model.after([]).amountOf(word) > EVERYDAY_CHANCE ? word.text : undefined
+    },
+
     learn(usage: UsageCounts) {
       own.learn(usage)
       expandInitials = createInitialsExpander(rank)
       for (const { text, count } of usage.messages) spoken.add(text, count)
     },
     setCustomWords: own.setCustom,
-    setFavourites(phrases: Favourite[]) {
-      const onlyGrown = counted.every(({ text }, at) => text === phrases[at]?.text)
-      if (!onlyGrown) [favourites, counted] = [createRecall(), []]
-      phrases.forEach(({ text, useCount }, at) => {
-        // Saving a phrase says as much as having repeated it.
-        const uses = at in counted ? useCount - counted[at].useCount : 2 + useCount
-        if (uses > 0) favourites.add(text, uses)
-      })
-      counted = phrases
-    },
+    setFavourites: favourites.follow,
     setKeyRows: (rows: string[]) => void (neighbours = neighboursOn(rows)),
   }
-}
-
-function read(before: string) {
-  const { words, letters } = splitAtCaret(before.slice(-LONGEST_RECALLED_MESSAGE))
-  return { sentence: words.map(wordOf), typed: wordOf(letters) }
 }

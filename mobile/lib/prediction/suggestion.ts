@@ -1,3 +1,5 @@
+import { abridge, isLong } from '@/lib/message/abridge'
+import { readyForAWord } from '@/lib/message/spacing'
 import type { Candidate } from './slots'
 import { capitalise, textFromWord, type Word } from './text'
 
@@ -12,27 +14,30 @@ export type Suggestion = {
 /** Whether the row can show these words so that its user understands them. */
 export type CanShow = (text: string) => boolean
 
-const LONGEST_LABEL = 44
-const WANTS_A_SPACE = /[.,!?…:;)]$/
-const OPENING_MARKS = /^[¿¡"(]+/
+const MARKS_AT_START = /^[^\p{L}\p{N}]+/u
 
-/** Fits a candidate into the message, in place of the letters typed so far. */
-export function present({ text, identity }: Candidate, before: string, typed: Word) {
-  const kept = before.slice(0, before.length - typed.text.length)
-  const gap = WANTS_A_SPACE.test(before.slice(-1)) ? ' ' : ''
-  const opened = kept.endsWith(text[0]) ? text.replace(OPENING_MARKS, '') : text
-  const cased = /^\p{Lu}/u.test(typed.text) ? capitalise(opened) : opened
-  const followsTyped = identity.startsWith(`${typed.identity} `)
-  return {
-    label: shorten(textFromWord(cased, followsTyped ? 1 : 0)),
-    before: `${kept}${gap}${cased} `,
+/**
+ * Fits a candidate into the message, in place of the letters typed so far. Its label shows where it
+ * differs from the `others`.
+ */
+export function present(
+  candidate: Candidate,
+  before: string,
+  typed: Word,
+  others: Candidate[] = []
+) {
+  const kept = typed.text ? before.slice(0, -typed.text.length) : readyForAWord(before)
+
+  function written({ text }: Candidate) {
+    const marks = MARKS_AT_START.exec(text)?.[0] ?? ''
+    const opened = marks && kept.endsWith(marks.slice(-1)) ? text.slice(marks.length) : text
+    return /^\p{Lu}/u.test(typed.text) ? capitalise(opened) : opened
   }
-}
+  const added = (one: Candidate) =>
+    textFromWord(written(one), one.identity.startsWith(`${typed.identity} `) ? 1 : 0)
 
-/** Keeps both ends, since long messages often start alike. */
-function shorten(label: string) {
-  if (label.length <= LONGEST_LABEL) return label
-  const start = label.slice(0, LONGEST_LABEL / 2).replace(/\s+\S*$/, '')
-  const end = label.slice(-LONGEST_LABEL / 2).replace(/^\S*\s+/, '')
-  return `${start} … ${end}`
+  return {
+    label: abridge(added(candidate), isLong(candidate.text) ? others.map(added) : []),
+    before: `${kept}${written(candidate)} `,
+  }
 }

@@ -18,7 +18,8 @@ export function countUsage(text: string, spokenAt: number): UsageCounts {
     for (const written of sentence.filter((word) => word.length <= LONGEST_LEARNED_WORD)) {
       const next = lowerCase(written)
       // A capital at the start of a sentence says nothing about the word's own case.
-      const word = shouted || history.length === 1 ? next : written
+      const opens = history.length === 1 && !/.\p{Lu}/u.test(written)
+      const word = shouted || opens ? next : written
       usage.words.push({ word, frequency: 1, lastUsedAt: spokenAt })
       for (const context of contextsOf(history)) usage.ngrams.push({ context, next, count: 1 })
       history = [history[history.length - 1], next]

@@ -1,7 +1,10 @@
 import { z } from 'zod'
 import { deviceValue } from '@/db/device-values'
+import { DRAFT_NAMES } from '@/db/erasure'
+import { withoutMentions } from '@/lib/prediction/text'
 import { type App, defineStore } from '@/lib/runtime/app'
 import { createAutosave } from '@/lib/runtime/autosave'
+import { erasureStore } from './erasure'
 
 type DraftState = {
   /** Text that is typed and not yet sent, by the name of its field. It outlives a restart. */
@@ -9,7 +12,7 @@ type DraftState = {
   keep(name: string, text: string): void
 }
 
-const stored = deviceValue('fieldDrafts', z.record(z.string(), z.string()))
+const stored = deviceValue(DRAFT_NAMES.fields, z.record(z.string(), z.string()))
 
 export const draftStore = defineStore<DraftState>((app) => (set, get) => {
   const save = createAutosave(app, 'save draft', () => stored.write(app.db, get().drafts))
@@ -19,6 +22,15 @@ export const draftStore = defineStore<DraftState>((app) => (set, get) => {
     set({ drafts: { ...drafts, ...typedMeanwhile } })
     if (Object.keys(typedMeanwhile).length > 0) void save()
   }, app.log.catching('read draft'))
+
+  erasureStore(app)
+    .getState()
+    .onErased(({ word }) => {
+      for (const [name, text] of Object.entries(get().drafts)) {
+        get().keep(name, word ? withoutMentions(text, word) : '')
+      }
+      void save()
+    })
 
   return {
     drafts: {},

@@ -1,7 +1,8 @@
-import { deleteUtterances, insertUtterances, listUtterances, type Utterance } from '@/db/utterances'
+import { insertUtterances, listRecentTexts, type Utterance } from '@/db/utterances'
 import { defineStore } from '@/lib/runtime/app'
 import { createEmitter, type Unsubscribe } from '@/lib/utils/emitter'
 import { deviceStateStore } from './device-state'
+import { erasureStore } from './erasure'
 import { noticeStore } from './notices'
 
 type HistoryState = {
@@ -12,15 +13,13 @@ type HistoryState = {
   clear(): Promise<boolean>
   /** Hears each message in the communicator's own voice, once speech has been handed the text. */
   onSpoken(listener: (utterance: Utterance) => void): Unsubscribe
-  onCleared(listener: () => void): Unsubscribe
 }
 
-const LOOK_BACK = 100
+const RECENT_MESSAGES = 100
 
 export const historyStore = defineStore<HistoryState>((app) => () => {
   const spoken = createEmitter<Utterance>()
-  const cleared = createEmitter()
-  const { storageFailed, catchStorage } = noticeStore(app).getState()
+  const { catchStorage } = noticeStore(app).getState()
   return {
     record(text) {
       const utterance = {
@@ -32,21 +31,9 @@ export const historyStore = defineStore<HistoryState>((app) => () => {
       insertUtterances(app.db, [utterance]).catch(catchStorage('save history'))
       spoken.emit(utterance)
     },
-    async listRecent() {
-      const said = await listUtterances(app.db, LOOK_BACK).catch(catchStorage('read history'))
-      return [...new Set(said?.map(({ text }) => text))]
-    },
-    async clear() {
-      try {
-        await deleteUtterances(app.db)
-      } catch (cause) {
-        storageFailed('clear history', cause)
-        return false
-      }
-      cleared.emit()
-      return true
-    },
+    listRecent: async () =>
+      (await listRecentTexts(app.db, RECENT_MESSAGES).catch(catchStorage('read history'))) ?? [],
+    clear: () => erasureStore(app).getState().erase({ of: 'history' }),
     onSpoken: spoken.on,
-    onCleared: cleared.on,
   }
 })

@@ -1,4 +1,5 @@
 import { deviceValue } from '@/db/device-values'
+import { DRAFT_NAMES } from '@/db/erasure'
 import {
   type Edit,
   editMessage,
@@ -6,9 +7,11 @@ import {
   type Message,
   messageOf,
   snapshotSchema,
+  withoutWord,
 } from '@/lib/message/message'
 import { defineStore } from '@/lib/runtime/app'
 import { createAutosave } from '@/lib/runtime/autosave'
+import { erasureStore } from './erasure'
 import { noticeStore } from './notices'
 import { speechStore } from './speech'
 
@@ -19,7 +22,7 @@ type MessageState = {
   speak(): void
 }
 
-const draft = deviceValue('draft', snapshotSchema)
+const draft = deviceValue(DRAFT_NAMES.message, snapshotSchema)
 
 export const messageStore = defineStore<MessageState>((app) => (set, get) => {
   const notices = noticeStore(app).getState()
@@ -27,6 +30,14 @@ export const messageStore = defineStore<MessageState>((app) => (set, get) => {
     const { past, ...snapshot } = get().message
     return draft.write(app.db, snapshot)
   })
+
+  erasureStore(app)
+    .getState()
+    .onErased(({ word }) => {
+      set({ message: word ? withoutWord(get().message, word) : messageOf('') })
+      speechStore(app).setState({ queue: null, unspoken: null })
+      void saveDraft()
+    })
 
   return {
     message: messageOf(''),

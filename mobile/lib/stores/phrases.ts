@@ -1,9 +1,11 @@
+import pLimit from 'p-limit'
 import type { Db } from '@/db/database'
 import {
   countPhraseUse,
   deletedPhrases,
   erasePhrase,
-  listPhrases,
+  findPhrase,
+  readPhrases,
   writePhrases,
 } from '@/db/phrases'
 import {
@@ -12,20 +14,23 @@ import {
   findProblems,
   fold,
   GENERAL,
+  labelAfterMerge,
   listCategories,
   mergePhrases,
   newPhrase,
   type Phrase,
   type PhraseDraft,
   phraseDraftSchema,
+  reviseDraft,
 } from '@/lib/favourites/phrase'
 import { defineStore } from '@/lib/runtime/app'
 import { noticeStore } from './notices'
 import { type Deletable, recentlyDeletedStore } from './recently-deleted'
 
+/** The `label` of a duplicate is the one that a merge would keep. */
 export type SaveResult =
   | { outcome: 'saved' | 'merged'; phrase: Phrase }
-  | { outcome: 'duplicate'; existing: Phrase }
+  | { outcome: 'duplicate'; existing: Phrase; label: string }
   | { outcome: 'refused'; problems: DraftProblems }
   | { outcome: 'failed' }
 
@@ -45,33 +50,53 @@ type PhraseState = {
 export const phraseStore = defineStore<PhraseState>((app) => (set, get) => {
   const { storageFailed, catchStorage } = noticeStore(app).getState()
 
+  // Reading takes many queries, and a change that was shown among them would be overwritten.
+  const inTurn = pLimit(1)
+
   async function reload() {
     try {
-      set({ phrases: await listPhrases(app.db), status: 'ready' })
+      await inTurn(async () => set({ phrases: await readPhrases(app.db), status: 'ready' }))
     } catch (cause) {
       app.log.record('read favourites', cause)
       if (get().status === 'loading') set({ status: 'unreadable' })
     }
   }
 
+  /** Shows a change to one phrase without reading the others again. */
+  function refresh(id: string) {
+    if (get().status === 'unreadable') return reload()
+    return inTurn(async () => {
+      const found = await findPhrase(app.db, id)
+      const phrases = get().phrases.filter((phrase) => phrase.id !== id)
+      if (found) {
+        const { follows, ...phrase } = found
+        phrases.splice(phrases.findIndex((other) => other.id === follows) + 1, 0, phrase)
+      }
+      set({ phrases })
+    }).catch(app.log.catching('read favourites'))
+  }
+
   async function write(tx: Db, draft: PhraseDraft, { id, merge }: SaveOptions) {
-    const stored = await listPhrases(tx)
+    const stored = await readPhrases(tx)
     const now = Date.now()
     const edited = stored.find((phrase) => phrase.id === id)
     const phrase: Phrase = {
       ...(edited ?? newPhrase(app.services.newId(), draft, now)),
-      ...draft,
+      ...reviseDraft(edited ?? draft, draft),
       category: knownSpelling(draft.category, stored),
       updatedAt: now,
     }
-    const existing = findDuplicate(phrase, stored)
+    const onlyRenamed = edited && duplicateKey(edited) === duplicateKey(phrase)
+    const existing = onlyRenamed ? undefined : findDuplicate(phrase, stored)
     if (!existing) {
       await writePhrases(tx, [phrase])
       return { outcome: 'saved', phrase } as const
     }
-    if (!merge) return { outcome: 'duplicate', existing } as const
+    const label = labelAfterMerge(existing, phrase, edited?.label)
+    if (!merge) return { outcome: 'duplicate', existing, label } as const
     // A phrase that was never stored is the newer one, whatever the clock says.
-    const merged = edited ? await mergeRows(tx, existing, phrase) : existing
+    const createdAt = edited?.createdAt ?? existing.createdAt
+    const merged = await mergeRows(tx, existing, { ...phrase, createdAt }, label)
     return { outcome: 'merged', phrase: merged } as const
   }
 
@@ -80,7 +105,11 @@ export const phraseStore = defineStore<PhraseState>((app) => (set, get) => {
     return listCategories(stored).find((known) => fold(known) === fold(category)) ?? category
   }
 
-  const deletable: Deletable = { kind: 'phrase', ...deletedPhrases, undelete, changed: reload }
+  /** One that is not in the list has been restored, and may have been merged with another. */
+  const changed = (id: string) =>
+    get().phrases.some((phrase) => phrase.id === id) ? refresh(id) : reload()
+
+  const deletable: Deletable = { kind: 'phrase', ...deletedPhrases, undelete, changed }
   void reload()
 
   return {
@@ -95,7 +124,8 @@ export const phraseStore = defineStore<PhraseState>((app) => (set, get) => {
         const result = await app.db.transaction((tx) =>
           write(tx, phraseDraftSchema.parse(draft), options)
         )
-        await reload()
+        if (result.outcome === 'saved') await refresh(result.phrase.id)
+        if (result.outcome === 'merged') await reload()
         return result
       } catch (cause) {
         storageFailed('save favourite', cause)
@@ -115,13 +145,17 @@ export const phraseStore = defineStore<PhraseState>((app) => (set, get) => {
   }
 })
 
-/** The same text may have been saved again in the meantime. */
+/** The phrase may have been saved again in the meantime. Unless they are alike in all, both stay. */
 async function undelete(tx: Db, id: string) {
   await deletedPhrases.undelete(tx, id)
-  const stored = await listPhrases(tx)
+  const stored = await readPhrases(tx)
   const restored = stored.find((phrase) => phrase.id === id)
-  const twin = restored && findDuplicate(restored, stored)
-  if (twin) await mergeRows(tx, restored, twin)
+  if (!restored) return
+  const alike = stored.filter(
+    ({ label, text }) => label === restored.label && text === restored.text
+  )
+  const twin = findDuplicate(restored, alike)
+  if (twin) await mergeRows(tx, restored, twin, twin.label)
 }
 
 function findDuplicate(phrase: Phrase, stored: Phrase[]) {
@@ -129,8 +163,8 @@ function findDuplicate(phrase: Phrase, stored: Phrase[]) {
   return stored.find((other) => other.id !== phrase.id && duplicateKey(other) === key)
 }
 
-async function mergeRows(tx: Db, a: Phrase, b: Phrase) {
-  const merged = mergePhrases(a, b, Date.now())
+async function mergeRows(tx: Db, a: Phrase, b: Phrase, label: string) {
+  const merged = { ...mergePhrases(a, b, Date.now()), label }
   await erasePhrase(tx, merged.id === a.id ? b.id : a.id)
   await writePhrases(tx, [merged])
   return merged

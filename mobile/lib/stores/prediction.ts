@@ -1,14 +1,12 @@
-import pLimit from 'p-limit'
-import type { Db } from '@/db/database'
-import { deleteAllLearnedMessages } from '@/db/learned-messages'
 import { findLearnedWords } from '@/db/learned-words'
-import { forgetEverything, forgetWord, readUsage, saveUsage } from '@/db/learning'
+import { readUsage, saveUsage } from '@/db/learning'
 import { ABC_ROWS, QWERTY_ROWS } from '@/lib/keyboard/layouts'
 import { openModel } from '@/lib/prediction/model'
 import { createPredictor, type Predictor } from '@/lib/prediction/predictor'
 import { type LearnedWord, countUsage } from '@/lib/prediction/usage-counts'
 import type { Language } from '@/lib/profile'
 import { defineStore } from '@/lib/runtime/app'
+import { erasureStore } from './erasure'
 import { historyStore } from './history'
 import { noticeStore } from './notices'
 import { phraseStore } from './phrases'
@@ -28,6 +26,8 @@ type PredictionState = Pick<Predictor, 'suggest' | 'nextCharacters' | 'decode'> 
 }
 
 const USAGE_WAIT_MS = 50
+/** Key presses are served between two lots. */
+const FAVOURITES_AT_A_TIME = 250
 const NO_PREDICTIONS = { suggest: () => [], nextCharacters: () => new Map(), decode: () => [] }
 
 export const predictionStore = defineStore<PredictionState>((app) => (set, get) => {
@@ -35,9 +35,10 @@ export const predictionStore = defineStore<PredictionState>((app) => (set, get) 
   const words = wordStore(app)
   const phrases = phraseStore(app)
   const history = historyStore(app).getState()
-  const { storageFailed, catchStorage } = noticeStore(app).getState()
+  const { catchStorage } = noticeStore(app).getState()
   // Reading takes many queries, and a message stored among them would be counted twice or not at all.
-  const inTurn = pLimit(1)
+  const { inTurn, erase, onErased } = erasureStore(app).getState()
+  const nextFavourites = app.createTimer()
   let loaded: { language: Language; predictor: Predictor } | undefined
 
   function change(work: (predictor: Predictor) => void) {
@@ -54,8 +55,10 @@ export const predictionStore = defineStore<PredictionState>((app) => (set, get) 
 
   const followWords = (predictor: Predictor) =>
     predictor.setCustomWords(words.getState().words.map(({ word }) => word))
-  const followPhrases = (predictor: Predictor) =>
-    predictor.setFavourites(phrases.getState().phrases)
+  function followPhrases(predictor: Predictor) {
+    const done = predictor.setFavourites(phrases.getState().phrases, FAVOURITES_AT_A_TIME)
+    if (!done) nextFavourites.start(() => change(followPhrases), 0)
+  }
   const followKeyboard = (predictor: Predictor) =>
     predictor.setKeyRows(
       profiles.getState().profile.activeKeyboard === 'abc' ? ABC_ROWS : QWERTY_ROWS
@@ -67,6 +70,7 @@ export const predictionStore = defineStore<PredictionState>((app) => (set, get) 
     function serve() {
       if (language !== profiles.getState().profile.language) return
       loaded = { language, predictor }
+      words.setState({ everydaySpelling: predictor.everydaySpelling })
       for (const follow of [followWords, followPhrases, followKeyboard]) change(follow)
     }
     // The bundled model serves while years of counts are read, and without storage at all.
@@ -88,17 +92,6 @@ export const predictionStore = defineStore<PredictionState>((app) => (set, get) 
     set({ ...NO_PREDICTIONS, status })
   }
 
-  async function erase(work: (tx: Db) => Promise<void>) {
-    try {
-      await inTurn(() => app.db.transaction(work))
-    } catch (cause) {
-      storageFailed('erase learning', cause)
-      return false
-    }
-    await reload()
-    return true
-  }
-
   history.onSpoken(({ text, spokenAt }) => {
     const { language, learningPaused } = profiles.getState().profile
     if (get().status === 'failed') void reload()
@@ -109,7 +102,7 @@ export const predictionStore = defineStore<PredictionState>((app) => (set, get) 
       return app.db.transaction((tx) => saveUsage(tx, language, usage))
     }).catch(catchStorage('save learning'))
   })
-  history.onCleared(() => void erase(deleteAllLearnedMessages))
+  onErased(() => void reload())
   words.subscribe((now, before) => now.words !== before.words && change(followWords))
   phrases.subscribe((now, before) => now.phrases !== before.phrases && change(followPhrases))
   profiles.subscribe(({ profile }, before) => {
@@ -128,7 +121,7 @@ export const predictionStore = defineStore<PredictionState>((app) => (set, get) 
       inTurn(() => findLearnedWords(app.db, profiles.getState().profile.language, sought)).catch(
         catchStorage('find learned words')
       ),
-    forget: (word) => erase((tx) => forgetWord(tx, profiles.getState().profile.language, word)),
-    clearLearning: () => erase(forgetEverything),
+    forget: (word) => erase({ of: 'word', word, language: profiles.getState().profile.language }),
+    clearLearning: () => erase({ of: 'learning' }),
   }
 })

@@ -6,7 +6,6 @@ import {
 } from '@/db/custom-words'
 import type { Db } from '@/db/database'
 import {
-  createPronouncer,
   type CustomWord,
   findWordProblem,
   MAX_CUSTOM_WORDS,
@@ -14,6 +13,7 @@ import {
   wordDraftSchema,
   type WordProblem,
 } from '@/lib/prediction/custom-word'
+import { createPronouncer, type EverydaySpelling, guessSpelling } from '@/lib/prediction/pronouncer'
 import { lowerCase } from '@/lib/prediction/text'
 import { defineStore } from '@/lib/runtime/app'
 import { noticeStore } from './notices'
@@ -34,13 +34,16 @@ type WordState = {
   remove(word: CustomWord): Promise<boolean>
   /** The text as the voice should get it. */
   pronounce(text: string): string
+  /** Prediction replaces it, once the language's model is read. */
+  everydaySpelling: EverydaySpelling
 }
 
 export const wordStore = defineStore<WordState>((app) => (set, get) => {
   async function reload() {
     try {
       const words = await listCustomWords(app.db)
-      set({ words, status: 'ready', pronounce: createPronouncer(words) })
+      const pronounce = createPronouncer(words, (text) => get().everydaySpelling(text))
+      set({ words, status: 'ready', pronounce })
     } catch (cause) {
       app.log.record('read words', cause)
       if (get().status === 'loading') set({ status: 'unreadable' })
@@ -72,6 +75,7 @@ export const wordStore = defineStore<WordState>((app) => (set, get) => {
     remove: ({ id, word }) =>
       recentlyDeletedStore(app).getState().discard(deletable, { id, label: word }),
     pronounce: (text) => text,
+    everydaySpelling: guessSpelling,
   }
 })
 

@@ -5,6 +5,7 @@ import type { Area } from './screens'
 export const SEGMENT_GAP = 8
 
 const LINE_HEIGHTS = [120, 96, 80, 68, 58, 50, 44, 38]
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/
 
 /** As large as still shows every segment. When even the least size is too large, the oldest go. */
 export function fitSegments(segments: Segment[], area: Area) {
@@ -38,4 +39,22 @@ function fitAt(lineHeight: number, segments: Segment[], { width, height }: Area)
   if (whole.length <= mostLines) return { lines: whole, textSize, pictureSize, cut: false }
   const newest = wrap([...segments].reverse()).slice(0, mostLines)
   return { lines: newest.reverse().map((line) => line.reverse()), textSize, pictureSize, cut: true }
+}
+
+/** Whether the first letter is of a script such as Hebrew or Arabic. Undefined with no letter. */
+export function isRightToLeft(text: string) {
+  const letter = /\p{L}/u.exec(text)?.[0]
+  return letter === undefined ? undefined : RIGHT_TO_LEFT.test(letter)
+}
+
+/** A line parted wherever the direction of writing changes. A number goes with the word before it. */
+export function directionRuns(line: Segment[], lineRightToLeft: boolean) {
+  const runs: { rightToLeft: boolean; segments: Segment[] }[] = []
+  for (const segment of line) {
+    const run = runs.at(-1)
+    const rightToLeft = isRightToLeft(segment.text) ?? run?.rightToLeft ?? lineRightToLeft
+    if (run?.rightToLeft === rightToLeft) run.segments.push(segment)
+    else runs.push({ rightToLeft, segments: [segment] })
+  }
+  return runs
 }

@@ -25,6 +25,7 @@ const SWEARING: Record<Language, RegExp> = {
 export function createHoldBackTest(language: Language, blocklist: string[]) {
   const allowed = new Set(ALWAYS_OFFERED[language].split(/\s+/))
   const blocked = new Set(blocklist.map(lowerCase).filter((word) => !allowed.has(word)))
-  return (word: string) =>
+  const isHeldBack = (word: string) =>
     blocked.has(word) || blocked.has(word.replace(/s$/, '')) || SWEARING[language].test(word)
+  return (word: string) => [word, ...word.split('-')].some(isHeldBack)
 }

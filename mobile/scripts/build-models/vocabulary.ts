@@ -4,9 +4,10 @@ import type { Corpus } from './corpus'
 
 /** Sources whose spelling was checked by their contributors. The others are typed chat. */
 const PROOFREAD = ['tatoeba', 'common-voice']
-const LATIN_WORD = /^[\p{Script=Latin}']{1,30}$/u
+const LATIN_WORD = /^[\p{Script=Latin}'-]{1,30}$/u
 const USES_OUTSIDE_DICTIONARY = 4
 const MISSPELLING_RATIO = 40
+const MISPLACED_HYPHEN_RATIO = 5
 
 export type Sentence = number[]
 export type Vocabulary = { spellings: string[]; encode(lines: string[]): Sentence[] }
@@ -27,9 +28,13 @@ export function chooseVocabulary({ sources, care, dictionary }: Corpus): Vocabul
     if (uses(word) > uses(commonest.get(key) ?? '')) commonest.set(key, word)
   }
 
-  /** "dont" becomes "don't", and "tambien" becomes "también". */
+  /** "dont" becomes "don't", "tambien" becomes "también", and "peutêtre" becomes "peut-être". */
   function repair(word: string) {
-    const usual = commonest.get(word) ?? word
+    const twin = commonest.get(searchKey(word)) ?? word
+    const outnumbered = uses(twin) > MISPLACED_HYPHEN_RATIO * Math.max(1, uses(word))
+    if (outnumbered && unhyphenated(twin) === unhyphenated(word) && !ours.has(word)) return twin
+
+    const usual = commonest.get(unhyphenated(word)) ?? word
     const stray = uses(word) < USES_OUTSIDE_DICTIONARY && !ours.has(word)
     return stray && uses(usual) > MISSPELLING_RATIO * Math.max(1, uses(word)) ? usual : word
   }
@@ -61,6 +66,10 @@ export function chooseVocabulary({ sources, care, dictionary }: Corpus): Vocabul
     encode: (lines) =>
       lines.flatMap((line) => splitSentences(lowerCase(line)).map((words) => words.map(idOf))),
   }
+}
+
+function unhyphenated(word: string) {
+  return word.replaceAll('-', '')
 }
 
 function countUsage(lines: string[]) {

@@ -1,7 +1,9 @@
 import { afterEach, expect, test, vi } from 'vitest'
-import { suggestLabel } from '@/lib/favourites/phrase'
+import { writePhrases } from '@/db/phrases'
+import { draftOf, newPhrase, suggestLabel } from '@/lib/favourites/phrase'
 import { noticeStore } from '@/lib/stores/notices'
 import { phraseStore } from '@/lib/stores/phrases'
+import { predictionStore } from '@/lib/stores/prediction'
 import { recentlyDeletedStore } from '@/lib/stores/recently-deleted'
 import { createTestDevice } from '../support/test-app'
 
@@ -63,7 +65,7 @@ test('the same text asks to merge in its own category only', async () => {
   const again = { label: 'Drink', text: ' i NEED water', category: 'needs ' }
   expect(await state().save(again)).toMatchObject({ outcome: 'duplicate', existing: water })
   expect((await state().save(again, { merge: true })).outcome).toBe('merged')
-  expect(state().phrases).toMatchObject([water])
+  expect(state().phrases).toMatchObject([{ ...water, label: 'Drink' }])
   expect((await state().save({ ...again, category: 'Night' })).outcome).toBe('saved')
 })
 
@@ -147,4 +149,53 @@ test('when storage fails the user is told and the list stays', async () => {
   expect(await state().remove(state().phrases[0])).toBe(false)
   expect(notice().tone).toBe('error')
   expect(state().phrases).toMatchObject([water])
+})
+
+test('a merge keeps a name that the user gave over an automatic label', async () => {
+  const { state } = await start()
+  await state().save(water)
+  await state().save({ ...water, label: water.text }, { merge: true })
+  expect(state().phrases).toMatchObject([water])
+})
+
+test('restoring a phrase keeps a newer one with another label, and each can be renamed', async () => {
+  const { app, state } = await start()
+  await state().save(draftOf('tea'))
+  const [first] = state().phrases
+  await state().remove(first)
+  await state().save({ ...draftOf('tea'), label: 'Cuppa' })
+  await recentlyDeletedStore(app).getState().restore(state().deletable, first.id)
+  await state().save({ ...first, label: 'Brew' }, { id: first.id })
+  expect(state().phrases.map(({ label }) => label)).toEqual(['Brew', 'Cuppa'])
+})
+
+test.each([
+  ['turn me to the left', 'turn me to the right'],
+  ['Turn me to the left', 'turn me to the right'],
+  ['Turn', 'Turn'],
+])('when the text changes, the label "%s" becomes "%s"', async (label, expected) => {
+  const { state } = await start()
+  await state().save({ ...draftOf('turn me to the left'), label })
+  const [saved] = state().phrases
+  await state().save({ ...saved, text: 'turn me to the right' }, { id: saved.id })
+  expect(state().phrases).toMatchObject([{ label: expected }])
+})
+
+test('many favourites keep their order and are all suggested, and a deletion reads none again', async () => {
+  const device = await createTestDevice()
+  const many = Array.from({ length: 1100 }, (_, at) => newPhrase(`${at}`, draftOf(`zq${at} ok`), 0))
+  await writePhrases((await device.launch()).db, many)
+  const app = await device.launch()
+  const offered = () =>
+    predictionStore(app)
+      .getState()
+      .suggest('zq1099')
+      .map(({ label }) => label)
+  await expect.poll(offered, { timeout: 5000 }).toContain('ok')
+
+  const [before, reads] = [phraseStore(app).getState(), vi.spyOn(device.connection, 'getAllAsync')]
+  await before.remove(many[1099])
+  expect(phraseStore(app).getState().phrases).toEqual(many.slice(0, -1))
+  expect(reads.mock.calls.filter(([sql]) => sql.includes('use_count'))).toEqual([])
+  expect(offered()).not.toContain('ok')
 })

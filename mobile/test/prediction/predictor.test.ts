@@ -153,3 +153,52 @@ test('any text gets at most six different suggestions, and the same ones when as
     { seed: 1, numRuns: 600 }
   )
 })
+
+describe('hyphens and numbers', () => {
+  test.each([
+    ['ask an', 'ask Anne-Marie '],
+    ['annem', 'Anne-Marie '],
+    ['tell anne-', 'tell Anne-Marie '],
+    ['only 2', 'only 2.5 '],
+    ['only 2.', 'only 2.5 '],
+    ['by 1', 'by 10:30 '],
+  ])('once learned, "%s" leads to "%s"', (typed, result) => {
+    const { results, say } = start()
+    say('ask Anne-Marie for 2.5 mg at 10:30', 3)
+    const offered = results(typed)
+    expect(offered.filter((text) => text.startsWith(result))).not.toEqual([])
+    expect(offered.join()).not.toMatch(/anne marie|2\. 5|10 30/i)
+  })
+
+  test('the rest of a favourite keeps the sign in front of its number', () => {
+    const { results, setFavourites } = start()
+    setFavourites([{ text: 'it is -5 outside', useCount: 0 }])
+    expect(results('it is ')).toContain('it is -5 outside ')
+  })
+})
+
+test('two long favourites show their difference as suggestions', () => {
+  const { labels, setFavourites } = start()
+  const turn = (side) =>
+    `Whenever you next come in, turn me to the ${side} and put the pillow under my knees`
+  setFavourites(['left', 'right'].map((side) => ({ text: turn(side), useCount: 0 })))
+  expect(labels('whenev').join()).toMatch(/left.*right|right.*left/)
+})
+
+test('favourites that are taken in a few at a time end as if taken at once', () => {
+  const phrase = fc.record({
+    text: fc.constantFrom('zq a', 'Zq a!', 'zq b', 'zq c'),
+    useCount: fc.nat(2),
+  })
+  const [stepwise, atOnce] = [start(), start()]
+  const chances = ({ suggest }) => suggest('zq').map(({ probability }) => probability.toFixed(6))
+  const holds = fc.property(fc.array(phrase), (favourites) => {
+    while (!stepwise.setFavourites(favourites, 2));
+    atOnce.setFavourites([])
+    atOnce.setFavourites(favourites)
+    expect(chances(stepwise)).toEqual(chances(atOnce))
+    const offered = stepwise.results('zq').filter((text) => /^zq /i.test(text))
+    expect(favourites.map(({ text }) => `${text} `)).toEqual(expect.arrayContaining(offered))
+  })
+  fc.assert(holds, { seed: 16 })
+})

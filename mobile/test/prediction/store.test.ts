@@ -1,5 +1,7 @@
 import { expect, test, vi } from 'vitest'
+import { insertUtterances } from '@/db/utterances'
 import type { Language } from '@/lib/profile'
+import { draftStore } from '@/lib/stores/drafts'
 import { historyStore } from '@/lib/stores/history'
 import { messageStore } from '@/lib/stores/message'
 import { predictionStore } from '@/lib/stores/prediction'
@@ -111,4 +113,42 @@ test('with no model a message is still spoken and learned, and the model is trie
   await say('help')
   expect(device.spoken).toMatchObject([{ text: 'help' }])
   expect([prediction().status, await learned()]).toEqual(['ready', ['help']])
+})
+
+const SECRET = 'my bank pin is 4821'
+
+test.each([
+  ['Clear history', (app) => historyStore(app).getState().clear()],
+  ['Clear learning', (app) => predictionStore(app).getState().clearLearning()],
+  ['Forget a word', (app) => predictionStore(app).getState().forget('4821')],
+])('%s takes a secret from the message, Undo and every stored draft', async (_, erase) => {
+  const { app, say } = await (await createDevice()).launch()
+  await say(SECRET, 2)
+  draftStore(app).getState().keep('assistant', SECRET)
+  expect(await erase(app)).toBe(true)
+  const stored = await app.db.getAllAsync('SELECT value FROM device_values', [])
+  const held = [messageStore(app).getState().message, draftStore(app).getState().drafts, stored]
+  expect(JSON.stringify(held)).not.toContain('is 4821')
+})
+
+test('a forgotten word takes its sentences from Recent in any form, and no others', async () => {
+  const device = await createDevice()
+  const { app, say, prediction, learned } = await device.launch()
+  for (const text of ['Call Élodie.', "ÉLODIE's here", 'Marie-Élodie', 'a mélodie']) await say(text)
+  messageStore(app).getState().edit({ type: 'replace', text: 'tell élodie that I am well' })
+  await prediction().forget('élodie')
+  expect(await historyStore(app).getState().listRecent()).toEqual(['a mélodie'])
+  expect(await learned()).toEqual(['a', 'call', 'here', 'mélodie'])
+  const restarted = await device.launch()
+  expect(messageStore(restarted.app).getState().message.text).toBe('tell that I am well')
+})
+
+test('no number of short answers pushes a sentence out of Recent', async () => {
+  const { app } = await (await createDevice()).launch()
+  const said = ['Open the window', ...Array.from({ length: 500 }, (_, at) => ['Yes', 'No'][at % 2])]
+  await insertUtterances(
+    app.db,
+    said.map((text, at) => ({ id: `${at}`, text, spokenAt: at, wasOffline: false }))
+  )
+  expect(await historyStore(app).getState().listRecent()).toEqual(['No', 'Yes', 'Open the window'])
 })

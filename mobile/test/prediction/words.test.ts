@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
-import { createPronouncer } from '@/lib/prediction/custom-word'
+import { createPronouncer } from '@/lib/prediction/pronouncer'
+import { predictionStore } from '@/lib/stores/prediction'
 import { recentlyDeletedStore } from '@/lib/stores/recently-deleted'
 import { wordStore } from '@/lib/stores/words'
 import { createTestDevice } from '../support/test-app'
@@ -55,4 +56,25 @@ test('pronunciation swaps whole words, the longest first, and treats them as tex
   expect(pronounce("st  john's stop, High St. C++ first")).toBe(
     "sinjun's stop, High street. see $& plus first"
   )
+})
+
+test('pronunciation leaves alone the everyday words that only look like an entry', async () => {
+  const { app, words } = await start()
+  const entries = { Don: 'Dawn', US: 'you ess', Reading: 'Redding', ALS: 'ay el ess', 5: 'five' }
+  for (const [word, sayAs] of Object.entries(entries)) await words().save({ word, sayAs })
+  await predictionStore(app).getState().reload()
+  for (const text of [
+    "I don't",
+    'Don’t go',
+    'with us',
+    'COME WITH US',
+    'I like reading',
+    '2.5 mg',
+  ]) {
+    expect(words().pronounce(text)).toBe(text)
+  }
+  expect(words().pronounce("Don's in Reading or the US, and i have als")).toBe(
+    "Dawn's in Redding or the you ess, and i have ay el ess"
+  )
+  expect(words().pronounce('call don')).toBe('call Dawn')
 })
