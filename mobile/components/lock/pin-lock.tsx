@@ -10,27 +10,31 @@ import { PinPad } from './pin-pad'
 export function PinLock() {
   const { t } = useTranslation(['lock', 'common'])
   const { openByPin } = useActions(lockStore)
-  const seconds = useSecondsLeft(useAppStore(lockStore, (lock) => lock.blockedUntil))
-  const [wrong, setWrong] = useState(false)
   const [forgotten, setForgotten] = useState(false)
 
   return (
     <>
-      {forgotten ? (
-        <ForgottenPin />
-      ) : (
-        <PinPad
-          prompt={t('enterPin')}
-          note={seconds > 0 ? t('blocked', { seconds }) : wrong ? t('wrongPin') : undefined}
-          disabled={seconds > 0}
-          onSubmit={async (pin) => setWrong(!(await openByPin(pin)))}
-        />
-      )}
+      {forgotten ? <ForgottenPin /> : <PinQuestion onSubmit={openByPin} />}
       <Button
         label={t(forgotten ? 'common:cancel' : 'forgotten.start')}
         onSelect={() => setForgotten(!forgotten)}
         className="w-full max-w-xl self-center"
       />
     </>
+  )
+}
+
+/** `onSubmit` tells whether the PIN was right. */
+export function PinQuestion({ onSubmit }: { onSubmit(pin: string): Promise<boolean> }) {
+  const { t } = useTranslation('lock')
+  const seconds = useSecondsLeft(useAppStore(lockStore, (lock) => lock.blockedUntil))
+  const [wrong, setWrong] = useState(false)
+  return (
+    <PinPad
+      prompt={t('enterPin')}
+      note={seconds > 0 ? t('blocked', { seconds }) : wrong ? t('wrongPin') : undefined}
+      disabled={seconds > 0}
+      onSubmit={async (pin) => setWrong(!(await onSubmit(pin)))}
+    />
   )
 }

@@ -1,5 +1,7 @@
-import { delayAfter, pinMatches, sealPin, type StoredPin, storedPinSchema } from '@/lib/pin'
+import type { SelectedVia } from '@/lib/access/registry'
+import { pinMatches, sealPin, type StoredPin, storedPinSchema, waitLeft } from '@/lib/pin'
 import { defineStore } from '@/lib/runtime/app'
+import { accessStore } from './access'
 import { deviceStateStore } from './device-state'
 import { noticeStore } from './notices'
 
@@ -15,12 +17,17 @@ type LockState = {
   /** For a forgotten PIN, after the challenge and the wait. */
   resetPin(): Promise<void>
   setPin(pin: string | null): Promise<boolean>
+  /** It takes the PIN itself, so that no run of stray selections can do it. */
+  removePin(pin: string): Promise<boolean>
+  /** Starts the idle time again, for work that makes no selections, such as typing on the device's keys. */
+  keepOpen(): void
   close(): void
 }
 
 const SECRET = 'supporterPin'
 /** A photo picker or a browser sign-in also puts the app in the background, but not for this long. */
 const LONGEST_ABSENCE_MS = 5 * 60_000
+const LONGEST_IDLE_MS = 2 * 60_000
 
 export const lockStore = defineStore<LockState>((app) => (set, get) => {
   const { secrets, newId } = app.services
@@ -28,10 +35,15 @@ export const lockStore = defineStore<LockState>((app) => (set, get) => {
   let stored: StoredPin | undefined
   let leftAt = 0
   let visit = 0
+  let openedVia: SelectedVia | undefined
+  const idle = app.createTimer()
 
   function remember(pin: StoredPin | undefined) {
     stored = pin
-    set({ hasPin: Boolean(pin), blockedUntil: performance.now() + delayAfter(pin?.failures ?? 0) })
+    set({
+      hasPin: Boolean(pin),
+      blockedUntil: performance.now() + (pin ? waitLeft(pin, Date.now()) : 0),
+    })
   }
 
   const save = (pin: StoredPin | undefined) =>
@@ -50,24 +62,50 @@ export const lockStore = defineStore<LockState>((app) => (set, get) => {
     if (foreground === before.foreground) return
     if (!foreground) leftAt = Date.now()
     else if (Math.abs(Date.now() - leftAt) > LONGEST_ABSENCE_MS) get().close()
+    keepOpen()
   })
+
+  accessStore(app)
+    .getState()
+    .onSelected(({ via }) => {
+      if (!get().open) openedVia = via
+      // A supporter who walks away leaves the communicator's stray selections, which must not count.
+      else if (via === 'touch' || via === (openedVia ?? via)) keepOpen()
+    })
+
+  function keepOpen() {
+    if (get().open && deviceStateStore(app).getState().foreground)
+      idle.start(get().close, LONGEST_IDLE_MS)
+    else idle.clear()
+  }
+
+  function setOpen(open: boolean) {
+    set({ open })
+    keepOpen()
+  }
+
+  async function tryPin(pin: string) {
+    if (!stored || performance.now() < get().blockedUntil) return false
+    const known = stored
+    const right = await pinMatches(pin, known)
+    remember({ ...known, failures: right ? 0 : known.failures + 1, failedAt: Date.now() })
+    await save(stored).catch(catchStorage('save PIN'))
+    return right
+  }
 
   return {
     open: false,
     hasPin: null,
     blockedUntil: 0,
-    openByHold: () => set({ open: get().hasPin === false }),
+    openByHold: () => setOpen(get().hasPin === false),
     async openByPin(pin) {
-      if (!stored || performance.now() < get().blockedUntil) return false
-      const [known, askedOn] = [stored, visit]
-      const right = await pinMatches(pin, known)
-      remember({ ...known, failures: right ? 0 : known.failures + 1 })
-      await save(stored).catch(catchStorage('save PIN'))
-      set({ open: right && askedOn === visit })
+      const askedOn = visit
+      const right = await tryPin(pin)
+      if (right && askedOn === visit) setOpen(true)
       return right
     },
     async resetPin() {
-      set({ open: true })
+      setOpen(true)
       await get().setPin(null)
     },
     async setPin(pin) {
@@ -81,9 +119,11 @@ export const lockStore = defineStore<LockState>((app) => (set, get) => {
       remember(next)
       return true
     },
+    removePin: async (pin) => (await tryPin(pin)) && get().setPin(null),
+    keepOpen,
     close() {
       visit++
-      set({ open: false })
+      setOpen(false)
     },
   }
 })

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library'
 import { I18nextProvider } from 'react-i18next'
-import { View } from 'react-native'
+import { AccessibilityInfo, View } from 'react-native'
 import { ThemeFrame } from '@/components/shell/theme-frame'
 import { createFaceCamera } from '@/lib/device/face'
 import { lockStore } from '@/lib/stores/lock'
@@ -100,10 +100,13 @@ test.each(Object.entries(ROUTES))('%s renders for a phone', async (route, text) 
   expect(screen.queryByText('Something went wrong')).toBeNull()
 })
 
-test('VoiceOver types and speaks', async () => {
+test('a screen reader hears a notice, types and speaks', async () => {
   const device = await open('index')
-  for (const name of ['h', 'i', 'Speak']) {
+  for (const name of ['Speak', 'h', 'i', 'Speak']) {
     await act(async () => fireEvent(screen.getByRole('button', { name }), 'accessibilityTap'))
   }
   expect(device.spoken).toMatchObject([{ text: 'hi' }])
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining('first')
+  )
 })

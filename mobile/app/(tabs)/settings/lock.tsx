@@ -4,20 +4,28 @@ import LockOpen from 'lucide-react-native/icons/lock-open'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { NewPinDialog } from '@/components/lock/new-pin-dialog'
+import { PinQuestion } from '@/components/lock/pin-lock'
 import { SettingsPage } from '@/components/settings/settings-page'
+import { Button } from '@/components/ui/button'
 import { LinkRow } from '@/components/ui/choice-row'
-import { ConfirmDialog } from '@/components/ui/confirm-dialog'
+import { Dialog } from '@/components/ui/dialog'
 import { StatusStrip } from '@/components/ui/status-strip'
 import { lockStore } from '@/lib/stores/lock'
 import { useActions, useAppStore } from '@/lib/use-app'
 
 export default function LockSettings() {
-  const { t } = useTranslation(['lock', 'settings'])
+  const { t } = useTranslation(['lock', 'settings', 'common'])
   const hasPin = useAppStore(lockStore, (lock) => lock.hasPin)
-  const { setPin } = useActions(lockStore)
+  const { removePin } = useActions(lockStore)
   const [dialog, setDialog] = useState<'new' | 'remove' | null>(null)
   const close = () => setDialog(null)
   const status = hasPin ? 'byPin' : 'byHold'
+
+  async function remove(pin: string) {
+    const removed = await removePin(pin)
+    if (removed) close()
+    return removed
+  }
 
   return (
     <SettingsPage
@@ -26,13 +34,13 @@ export default function LockSettings() {
         <>
           {dialog === 'new' && <NewPinDialog onClose={close} />}
           {dialog === 'remove' && (
-            <ConfirmDialog
+            <Dialog
+              full
               title={t('remove.title')}
-              text={t('remove.text')}
-              confirmLabel={t('remove.label')}
-              onConfirm={() => setPin(null)}
               onClose={close}
-            />
+              actions={<Button label={t('common:cancel')} onSelect={close} className="flex-1" />}>
+              <PinQuestion onSubmit={remove} />
+            </Dialog>
           )}
         </>
       }>
