@@ -2,19 +2,22 @@ import { useTranslation } from 'react-i18next'
 import { Button } from './button'
 import { Dialog } from './dialog'
 
-type ConfirmDialogProps = {
+export type ConfirmDialogProps = {
   title: string
   text?: string
   confirmLabel: string
   destructive?: boolean
+  /** A milder answer, between Cancel and the main one. */
+  alternative?: { label: string; onSelect(): void }
   onConfirm(): void
-  /** Runs on either answer, before `onConfirm`. */
+  /** Runs on any answer, before the answer's own work. */
   onClose(): void
 }
 
 export function ConfirmDialog({
   confirmLabel,
   destructive,
+  alternative,
   onConfirm,
   ...dialog
 }: ConfirmDialogProps) {
@@ -25,6 +28,16 @@ export function ConfirmDialog({
       actions={
         <>
           <Button label={t('cancel')} onSelect={() => dialog.onClose()} className="flex-1" />
+          {alternative && (
+            <Button
+              label={alternative.label}
+              className="flex-1"
+              onSelect={() => {
+                dialog.onClose()
+                alternative.onSelect()
+              }}
+            />
+          )}
           <Button
             label={confirmLabel}
             variant={destructive ? 'alert' : 'primary'}
