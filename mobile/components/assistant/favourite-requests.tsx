@@ -2,6 +2,7 @@ import Star from 'lucide-react-native/icons/star'
 import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/ui/empty-state'
 import { PickDialog } from '@/components/ui/pick-dialog'
+import { shortCaptionOf } from '@/lib/favourites/caption'
 import { assistantStore } from '@/lib/stores/assistant'
 import { phraseStore } from '@/lib/stores/phrases'
 import { useActions, useAppStore } from '@/lib/use-app'
@@ -17,7 +18,14 @@ export function FavouriteRequests({ onClose }: { onClose(): void }) {
   const asked = new Set(exchanges.map(({ requestText }) => requestText))
   const options = [...phrases]
     .sort((a, b) => Number(asked.has(b.text)) - Number(asked.has(a.text)))
-    .map(({ id, label, text }) => ({ id, label, onSelect: () => ask(text) && markUsed(id) }))
+    .map((phrase) => ({
+      id: phrase.id,
+      // Worked out only for the page that is shown.
+      get label() {
+        return shortCaptionOf(phrase, phrases)
+      },
+      onSelect: () => ask(phrase.text) && markUsed(phrase.id),
+    }))
 
   return (
     <PickDialog
