@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { AccessibilityInfo, View } from 'react-native'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 import { Cover } from '@/components/access/cover'
 import { ScanGroup } from '@/components/access/scan-group'
@@ -34,8 +34,10 @@ export function NoticeToast() {
   const notice = useAppStore(noticeStore, (notices) => notices.notice)
 
   useEffect(() => {
-    if (notice) Toast.show({ props: notice })
-    else Toast.hide()
+    if (!notice) return Toast.hide()
+    Toast.show({ props: notice })
+    // A phone's screen reader does not read out an alert by itself.
+    AccessibilityInfo.announceForAccessibility(notice.text)
   }, [notice])
 
   return (
