@@ -1,6 +1,11 @@
-import { BED_SEND_LIMIT_MS } from '@glancewell/core/bed-rules'
 import { REQUEST_HEADERS } from '@glancewell/core/contract/assistant'
-import { RelayError, type RelayReply, type RelayRequest } from '@/lib/relay/client'
+import {
+  type Failure,
+  failureOf,
+  RelayError,
+  type RelayReply,
+  type RelayRequest,
+} from '@/lib/relay/client'
 import { type Attempt, deliver } from '@/lib/relay/deliver'
 import { type FailureReason, reasonFor } from '@/lib/relay/failure-reason'
 import { startStopwatch } from '@/lib/relay/stopwatch'
@@ -10,6 +15,10 @@ import type { App } from './app'
 
 export const QUEUE_MS = 5 * 60_000
 const AGE_CHECK_MS = 1000
+const TRY_AGAIN_AFTER_MS = 2000
+
+/** Wi-Fi is often back minutes before the internet is, for the device and for the home alike. */
+const NO_LINE_YET: Failure[] = ['unreachable', 'timed_out', 'relay_unavailable', 'home_unreachable']
 
 export type Progress = 'queued' | 'sent'
 
@@ -29,6 +38,10 @@ type Entry<Item> = {
   item: Item
   age(): number
   waited: boolean
+  /** It was kept for want of a network, so it has its five minutes to get through. */
+  queued: boolean
+  /** The time since it last found no line. */
+  sinceLastTry?: () => number
   progress?: Progress
   sending?: AbortController
 }
@@ -60,7 +73,7 @@ export function createOutbox<Item extends Request, Reply>(app: App, rules: Rules
   function holdBack(entry: Entry<Item>) {
     entry.sending?.abort()
     entry.sending = undefined
-    entry.waited = true
+    entry.waited = entry.queued = true
     report(entry, 'queued')
   }
 
@@ -69,14 +82,16 @@ export function createOutbox<Item extends Request, Reply>(app: App, rules: Rules
   }
 
   function sendInTurn(entry: Entry<Item>, ahead: Entry<Item>[]) {
-    if (ahead.some((earlier) => rules.follows(entry.item, earlier))) entry.waited = true
-    else void send(entry)
+    const followed = ahead.filter((earlier) => rules.follows(entry.item, earlier))
+    if (followed.some(({ sinceLastTry }) => sinceLastTry)) holdBack(entry)
+    else if (followed.length > 0) entry.waited = true
+    else if ((entry.sinceLastTry?.() ?? Infinity) >= TRY_AGAIN_AFTER_MS) void send(entry)
   }
 
   async function send(entry: Entry<Item>) {
     const controller = (entry.sending = new AbortController())
     const isCurrent = () => entries.get(entry.item.id)?.sending === controller
-    report(entry, 'sent')
+    if (!entry.sinceLastTry) report(entry, 'sent')
     await deliver((attempt) => post(entry, attempt), {
       withinMs: rules.answerWithinMs,
       controller,
@@ -88,7 +103,10 @@ export function createOutbox<Item extends Request, Reply>(app: App, rules: Rules
       (error) => {
         if (!isCurrent()) return
         app.log.record(`send ${rules.describe(entry.item).path}`, error)
-        fail(entry, reasonFor(error))
+        if (!entry.queued || !NO_LINE_YET.includes(failureOf(error)))
+          return fail(entry, reasonFor(error))
+        entry.sinceLastTry = startStopwatch()
+        holdBack(entry)
       }
     )
     advance()
@@ -97,7 +115,7 @@ export function createOutbox<Item extends Request, Reply>(app: App, rules: Rules
   async function post({ item, age, waited }: Entry<Item>, { again, signal, elapsed }: Attempt) {
     const call = await link.getState().authorise()
     if (age() >= QUEUE_MS || elapsed() >= rules.answerWithinMs) throw new RelayError('timed_out')
-    const late = waited || again || age() > BED_SEND_LIMIT_MS
+    const late = waited || again
     return call({
       ...rules.describe(item),
       method: 'POST',
@@ -123,7 +141,7 @@ export function createOutbox<Item extends Request, Reply>(app: App, rules: Rules
 
   function enter(items: Item[], waited: boolean) {
     for (const item of items) {
-      entries.set(item.id, { item, waited, age: startStopwatch(item.createdAt) })
+      entries.set(item.id, { item, waited, queued: waited, age: startStopwatch(item.createdAt) })
     }
     advance()
   }
