@@ -22,7 +22,9 @@ const { logger, stop } = await start().catch((error: Error) => {
 process.on('unhandledRejection', (error) => logger.error({ error }, 'a background task failed'))
 
 // The listeners stay, since npm and the terminal may each send the signal.
-await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve))
+await new Promise((resolve) => {
+  for (const signal of ['SIGTERM', 'SIGINT', 'SIGHUP']) process.on(signal, resolve)
+})
 logger.info('stopping')
 await stop()
 

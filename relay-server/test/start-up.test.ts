@@ -49,12 +49,15 @@ describe('settings', () => {
 })
 
 describe('the process', () => {
-  function run(env: object) {
-    const child = spawn(process.execPath, ['--import', 'tsx', '../src/index.ts'], {
+  const BY_NODE = [process.execPath, '--import', 'tsx', '../src/index.ts']
+  const BY_NPM = ['npm', '--prefix=../..', '--no-update-notifier', '--silent', 'run', 'start:relay']
+
+  function run(env: object, [program, ...options] = BY_NODE) {
+    const child = spawn(program, options, {
       cwd: import.meta.dirname,
       env: { PATH: process.env.PATH, PORT: '0', ...env },
     })
-    onTestFinished(() => void child.kill('SIGKILL'))
+    onTestFinished(() => void child.kill())
     const ended = Promise.all([once(child, 'exit'), text(child.stderr)])
     return {
       child,
@@ -75,9 +78,10 @@ describe('the process', () => {
     expect(errors.match(/\w+(?= is missing)/g)).toEqual(Object.keys(REQUIRED))
   }, 60_000)
 
-  test('serves with the guard on, stops on SIGTERM, and refuses a new secret', async (context) => {
+  test('serves with the guard on, stops on SIGTERM to npm, and refuses a new secret', async (context) => {
     const env = { ...REQUIRED, DATABASE_URL: await scratchUrl(context) }
-    const relay = run(env)
+    // A developer's own .env must not change what is tested.
+    const relay = run({ ...env, HOST: '', ALLOWED_PRIVATE_HOSTS: '', LOG_LEVEL: '' }, BY_NPM)
     const url = await relay.url()
     const onConnection = vi.fn()
     const home = createServer().on('connection', onConnection).listen(0, '127.0.0.1')
@@ -91,6 +95,7 @@ describe('the process', () => {
 
     relay.child.kill('SIGTERM')
     expect(await relay.ended).toEqual({ code: 0, errors: '' })
+    await expect(fetch(`${url}/health`)).rejects.toThrow()
     const { errors } = await run({ ...env, RELAY_SECRET: 'b'.repeat(32) }).ended
     expect(errors).toContain('RELAY_SECRET is not the one')
   }, 90_000)
