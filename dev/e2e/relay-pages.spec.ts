@@ -43,8 +43,17 @@ test('a supporter corrects a code and links a home on the link page', async ({ p
   await page.getByLabel('Password').fill(TEST_LOGIN.password)
   await press(page, 'Log in')
 
-  await expect(page.getByRole('heading')).toHaveText('Der Assistent ist verbunden')
+  await expect(page.getByRole('heading')).toHaveText('Warten auf die App')
+  await expectAccessible(page)
   expect(await relay.services.linking.status(link.linkToken)).toMatchObject({ hasHome: true })
+  await expect(page.getByRole('heading')).toHaveText('Der Assistent ist verbunden')
+})
+
+test('the page for a bed gives the script exactly as it is written', async ({ page, request }) => {
+  const script = await (await request.get(`${relay.url}/assets/bed-step.yaml`)).text()
+  await page.goto(`${relay.url}/bed-script`)
+  await expect(page.getByLabel('The script')).toHaveValue(script)
+  await expectAccessible(page)
 })
 
 test('the inbox shows new messages by itself and keeps a draft until it is sent', async ({

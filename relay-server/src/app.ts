@@ -8,6 +8,7 @@ import { servePages } from './pages'
 import { Refusal } from './refusal'
 import { assistantRoutes } from './routes/assistant'
 import { bedRoutes } from './routes/bed'
+import { bedScriptPageRoutes } from './routes/bed-script-page'
 import { linkRoutes } from './routes/link'
 import { linkPageRoutes } from './routes/link-page'
 import { staffRoutes } from './routes/staff'
@@ -34,7 +35,7 @@ export function createApp(services: Services, pagesFolder: string): Express {
   app.use(linkRoutes(services), supportRoutes(services))
 
   servePages(app, pagesFolder)
-  app.use(linkPageRoutes(services), staffRoutes(services))
+  app.use(linkPageRoutes(services), bedScriptPageRoutes(pagesFolder), staffRoutes(services))
 
   app.use((_request, _response, next) => next(new Refusal('not_found')))
   app.use(answerErrors(logger, sendErrorJson))

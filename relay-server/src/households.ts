@@ -1,21 +1,26 @@
 import type { AccessGrant } from '@glancewell/core/contract/tokens'
 import { LRUCache } from 'lru-cache'
 import pTimeout from 'p-timeout'
+import type { Logger } from 'pino'
 import type { AssistantProvider, Household } from './adapters/types'
-import type { HouseholdStore, StoredHousehold } from './db/types'
+import type { Storage, StoredHousehold } from './db/types'
 import { hashToken, type Keyring } from './keyring'
 import { Refusal } from './refusal'
-import { MINUTE } from './time'
+import { DAY, MINUTE, secondsFromNow } from './time'
 
 const ACCESS_LIFETIME = 30 * MINUTE
 /** The longest that a Stop waits to hear whether its household still exists. */
 const STOP_CHECK_MS = 150
+const REVOKE_AGAIN_AFTER = 10 * MINUTE
+/** By then Home Assistant has dropped the unused token itself. */
+const REVOKE_PATIENCE = 90 * DAY
 
 /** Linked households: their tokens and their homes' credentials. */
 export function createHouseholds(
-  store: HouseholdStore,
+  { households: store, revocations }: Storage,
   provider: AssistantProvider,
-  keyring: Keyring
+  keyring: Keyring,
+  logger: Logger
 ) {
   const accessTokens = keyring.box<string>('access token')
   const credentials = keyring.box<string>('home credentials')
@@ -44,15 +49,25 @@ export function createHouseholds(
     return unseal(stored)
   }
 
-  async function remove(household: Household) {
-    await store.remove(household.id)
-    lately.delete(household.id)
-    await provider.revoke(household)
+  /** The link ends at once. A home that cannot be told now is told later. */
+  async function remove(stored: StoredHousehold) {
+    await revocations.add(stored, secondsFromNow(REVOKE_PATIENCE))
+    await store.remove(stored.id)
+    lately.delete(stored.id)
+    await revoke(stored)
+  }
+
+  async function revoke(stored: StoredHousehold) {
+    try {
+      await provider.revoke(await unseal(stored))
+      await revocations.remove(stored.id)
+    } catch (error) {
+      logger.warn({ error }, 'a home was not told of an unlink')
+    }
   }
 
   return {
     grantAccess,
-    unseal,
     remove,
     authenticate,
 
@@ -79,7 +94,12 @@ export function createHouseholds(
 
     async unlink(refreshToken: string) {
       const stored = await store.findByRefresh(hashToken(refreshToken))
-      if (stored) await remove(await unseal(stored))
+      if (stored) await remove(stored)
+    },
+
+    async retryRevocations(limit: number) {
+      const due = await revocations.takeDue(secondsFromNow(REVOKE_AGAIN_AFTER), limit)
+      await Promise.all(due.map(revoke))
     },
   }
 }

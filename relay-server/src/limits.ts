@@ -14,8 +14,10 @@ export function createLimits(storage: Storage) {
 
   return {
     newLinks: shared('new-links', 30, 10 * MINUTE),
-    wrongCodes: shared('wrong-codes', 10, 10 * MINUTE),
-    signIns: shared('sign-ins', 30, 10 * MINUTE),
+    /** A whole care home shares an address. There are 25 billion codes, so this is few guesses. */
+    wrongCodes: shared('wrong-codes', 300, 10 * MINUTE),
+    /** For each code. */
+    signIns: shared('sign-ins', 10, 10 * MINUTE),
     wrongPasswords: shared('wrong-passwords', 5, 15 * MINUTE),
     newThreads: shared('new-threads', 60, HOUR),
     supportPosts: shared('support-posts', 120, 10 * MINUTE),

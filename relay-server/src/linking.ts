@@ -1,6 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto'
 import type { LinkStatus } from '@glancewell/core/contract/link'
-import type { AssistantProvider } from './adapters/types'
 import type { Storage } from './db/types'
 import type { Households } from './households'
 import { hashToken, randomToken, type Keyring } from './keyring'
@@ -8,17 +7,12 @@ import { HOUR, MINUTE, secondsFromNow } from './time'
 
 export const CODE_LIFETIME = 10 * MINUTE
 /** The app may be in the background while the supporter signs in on the same device. */
-const COLLECTION_TIME = HOUR
+export const COLLECTION_TIME = HOUR
 /** With no vowels a code spells no word, and with no digits no two characters look alike. */
 const CODE_LETTERS = 'BCDFGHJKLMNPQRSTVWXZ'
 
 /** The app begins a link, a supporter completes it with the code, and the app collects it. */
-export function createLinking(
-  storage: Storage,
-  provider: AssistantProvider,
-  keyring: Keyring,
-  households: Households
-) {
+export function createLinking(storage: Storage, keyring: Keyring, households: Households) {
   // Derived, so that an app whose reply was lost is given the same token though none is stored.
   const refreshTokenFor = keyring.digest('refresh token')
   const digestCode = keyring.digest('link code')
@@ -37,15 +31,18 @@ export function createLinking(
 
   return {
     begin,
+    hashCode,
 
     isOpen: (code: string) => storage.links.hasCode(hashCode(code)),
 
-    /** False when the code is unknown, used or past its time. The credentials are then given up. */
-    async complete(code: string, credentials: string): Promise<boolean> {
-      const household = { id: randomUUID(), credentials }
-      const linked = await storage.links.complete(hashCode(code), await households.seal(household))
-      if (!linked) await provider.revoke(household)
-      return linked
+    /**
+     * Gives the new household's id, or undefined when the code is unknown, used or past its time.
+     * The credentials are then given up.
+     */
+    async complete(code: string, credentials: string): Promise<string | undefined> {
+      const household = await households.seal({ id: randomUUID(), credentials })
+      if (await storage.links.complete(hashCode(code), household)) return household.id
+      await households.remove(household)
     },
 
     async status(linkToken: string): Promise<LinkStatus> {
@@ -58,10 +55,11 @@ export function createLinking(
       return { status: 'linked', refreshToken, ...(await households.grantAccess(stored)) }
     },
 
-    /** No app can use or unlink these, so their homes' access must not be kept. */
-    async revokeAbandoned() {
-      const abandoned = await storage.households.removeUncollected(secondsFromNow(-COLLECTION_TIME))
-      for (const stored of abandoned) await provider.revoke(await households.unseal(stored))
+    /** Ends the link, whether or not a supporter has completed it meanwhile. */
+    async cancel(linkToken: string) {
+      const refreshToken = refreshTokenFor(linkToken)
+      await storage.links.cancel(hashToken(refreshToken))
+      await households.unlink(refreshToken)
     },
   }
 }

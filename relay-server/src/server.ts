@@ -3,6 +3,7 @@ import type { Server } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import { clearInterval, setInterval } from 'node:timers'
 import type { Express } from 'express'
+import { tidy } from './housekeeping'
 import type { Services } from './services'
 
 const TIDY_EVERY_MS = 60_000
@@ -13,13 +14,13 @@ const KEEP_ALIVE_MS = 130_000
 
 /** Listens, and deletes what has expired, until `close`. */
 export async function serve(app: Express, services: Services, port: number, host: string) {
-  const { storage, linking, provider, logger } = services
+  const { provider, logger } = services
   const server = app.listen(port, host)
   server.keepAliveTimeout = KEEP_ALIVE_MS
   await once(server, 'listening')
 
   const tidying = setInterval(() => {
-    Promise.all([storage.deleteExpired(), linking.revokeAbandoned()]).catch((error: unknown) =>
+    tidy(services).catch((error: unknown) =>
       logger.warn({ error }, 'expired rows were not deleted')
     )
   }, TIDY_EVERY_MS)

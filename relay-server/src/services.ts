@@ -26,12 +26,12 @@ export interface Dependencies {
 export function createServices(dependencies: Dependencies) {
   const { storage, provider, logger, settings } = dependencies
   const keyring = createKeyring(settings.secret)
-  const households = createHouseholds(storage.households, provider, keyring)
+  const households = createHouseholds(storage, provider, keyring, logger)
   return {
     ...dependencies,
     keyring,
     households,
-    linking: createLinking(storage, provider, keyring, households),
+    linking: createLinking(storage, keyring, households),
     limits: createLimits(storage),
     permits: createPermits(storage.permits, logger),
     runOnce: createRunOnce(storage.requests, keyring, logger),

@@ -1,5 +1,6 @@
 export const MINUTE = 60
 export const HOUR = 60 * MINUTE
+export const DAY = 24 * HOUR
 
 export function secondsFromNow(seconds: number): Date {
   return new Date(Date.now() + seconds * 1000)

@@ -61,6 +61,9 @@ test('one step sent to two instances at once moves the bed once', async (context
 
 test('wrong codes count across instances', async (context) => {
   const relays = await startTwo(await scratchUrl(context))
+  await relays[0].services.storage
+    .createLimiter({ keyPrefix: 'wrong-codes', points: 300, duration: 600 })
+    .consume('127.0.0.1', 290)
   const tries = await times(14, (index) => relays[index % 2].browser()('/link', { code: 'BBBB' }))
   expect(tries.filter(({ status }) => status === 429)).toHaveLength(4)
 })

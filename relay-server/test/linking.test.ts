@@ -11,6 +11,7 @@ async function begin() {
   return {
     relay,
     code,
+    linkToken,
     visit,
     status: async (token = linkToken) =>
       linkStatusSchema.parse(
@@ -71,13 +72,23 @@ describe('linking', () => {
     expect(revoke).toHaveBeenCalledOnce()
   })
 
-  test('a link that no app collects gives its access back', async () => {
-    const { relay, code } = await begin()
+  test('the page says "linked" only once the app has collected the link', async () => {
+    const { relay, visit, status, signIn } = await begin()
+    await visit(await signIn())
+    expect((await visit('/link/done')).html).toContain('Waiting for the app')
+    await status()
+    expect((await visit('/link/done')).html).toContain('The assistant is linked')
+    expect((await relay.browser()('/link/done')).location).toBe('/link')
+  })
+
+  test.each(['before', 'after'])('cancelling %s the sign-in links nothing', async (when) => {
+    const { relay, linkToken, visit, status, signIn } = await begin()
     const revoke = vi.spyOn(relay.services.provider, 'revoke')
-    await relay.confirmLink(code)
-    await relay.linkHousehold()
-    skipMinutes(61)
-    await relay.services.linking.revokeAbandoned()
+    const callback = await signIn()
+    if (when === 'after') await visit(callback)
+    await relay.post('/assistant/link/cancel', { linkToken })
+    expect((await visit(when === 'after' ? '/link/done' : callback)).html).toContain('cancelled')
+    expect(await status()).toEqual({ status: 'expired' })
     expect(revoke).toHaveBeenCalledOnce()
   })
 
@@ -104,8 +115,18 @@ describe('linking', () => {
     expect((await visit(await signIn())).location).toBe('/link/done')
   })
 
-  test('ten wrong codes shut the page, even for the right one, and new links are limited', async () => {
+  test('typos in a care home block nobody else, by code or by address', async () => {
     const { relay, code, visit } = await begin()
+    await times(30, () => visit('/link', { code: 'BBBB-BBBB' }))
+    const typos = await times(11, () => visit('/link/home', { code, address: 'my home' }))
+    expect(typos.filter(({ status }) => status === 429)).toHaveLength(1)
+    const neighbours = { code: (await relay.beginLink()).code, address: 'home.example' }
+    expect((await relay.browser()('/link/home', neighbours)).status).toBe(303)
+  })
+
+  test('300 wrong codes shut the page, even for the right one, and new links are limited', async () => {
+    const { relay, code, visit } = await begin()
+    await times(290, () => relay.services.limits.wrongCodes.spend('127.0.0.1'))
     const guesses = await times(15, (index) =>
       visit('/link', { code: 'BBBB-BBBB' }, { 'x-forwarded-for': `203.0.113.${index}` })
     )

@@ -49,6 +49,12 @@ describe.each([
     expect(await storage.links.isPending('first')).toBe(false)
   })
 
+  test('a cancelled link cannot be completed', async () => {
+    await addLink('code', 'first')
+    await storage.links.cancel('first')
+    expect(await storage.links.complete('code', homeless())).toBe(false)
+  })
+
   test('a link past its time is absent, and tidying frees only its code', async () => {
     await addLink('old', 'first')
     skipMinutes(11)
@@ -76,8 +82,28 @@ describe.each([
     skipMinutes(5)
     await addHousehold('recent')
     expect(await storage.households.collect('abandoned', secondsFromNow(-60))).toBeUndefined()
-    expect(await storage.households.removeUncollected(secondsFromNow(-60))).toEqual([abandoned])
-    expect(await storage.households.find(abandoned.id)).toBeUndefined()
+    const since = { uncollectedSince: secondsFromNow(-60), unusedSince: new Date(0) }
+    expect(await storage.households.listAbandoned(since, 10)).toEqual([abandoned])
+    const ids = [kept.id, abandoned.id, randomUUID()]
+    expect(await Promise.all(ids.map(storage.households.isCollected))).toEqual([
+      true,
+      false,
+      undefined,
+    ])
+  })
+
+  test('a permit is spent once, by its own household, and never after a stop', async () => {
+    const { add, spend, stands, cancelAll } = storage.permits
+    const [mine, other, spent, unspent] = await times(4, () => randomUUID())
+    await Promise.all([add(mine, spent), add(mine, unspent), add(other, unspent)])
+    await storage.deleteExpired()
+    expect(await spend(other, spent)).toBeUndefined()
+    const ages = await times(5, () => spend(mine, spent))
+    expect(ages.filter((age) => age > 0 && age < 30_000)).toEqual([expect.any(Number)])
+
+    expect([await cancelAll(mine), await cancelAll(mine)]).toEqual([[unspent], [unspent]])
+    expect(await spend(mine, unspent)).toBeUndefined()
+    expect([await stands(mine, spent), await stands(other, unspent)]).toEqual([false, true])
   })
 
   test('turns count up for each household and topic', async () => {
@@ -123,6 +149,21 @@ describe.each([
     expect([...repeats, await say('help')]).toEqual([first, first, first])
     expect(bodies(await storage.support.listLatest(id, everything))).toEqual(['help', 'answer'])
     expect(await storage.support.listThreads(everything)).toMatchObject([{ waitingSince: null }])
+  })
+
+  test('a reply answers only what its writer had seen, even when they cross', async () => {
+    const { id, say } = await addThread()
+    const reply = (body, { createdAt }) =>
+      storage.support.append(id, { id: body, body, fromUser: false }, new Date(createdAt))
+    const waitingSince = async () => (await storage.support.listThreads(everything))[0].waitingSince
+    const first = await say('first')
+    const [second] = await Promise.all([say('second'), reply('a', first)])
+    const third = await say('third')
+    await reply('b', first)
+    expect(await waitingSince()).toEqual(new Date(second.createdAt))
+    await reply('c', third)
+    await reply('from an old tab', first)
+    expect(await waitingSince()).toBeNull()
   })
 
   test('a thread is found by its token and read backwards in pages', async () => {

@@ -71,6 +71,15 @@ describe('the staff inbox', () => {
     expect(await bodies(install)).toEqual(['help', 'one\ntwo', 'three'])
   })
 
+  test('a message that comes while a reply is being written stays unanswered', async () => {
+    const { relay, install, visit, thread } = await signedIn('help')
+    const [, seen] = (await visit(thread)).html.match(/name="seen" value="(.*?)"/)
+    const { createdAt } = (await write(install, 'one more thing')).body
+    await visit(thread, { body: 'Try this', seen })
+    const [summary] = await relay.services.storage.support.listThreads({ offset: 0, limit: 1 })
+    expect(summary.waitingSince).toEqual(new Date(createdAt))
+  })
+
   test('markup in a message stays text', async () => {
     const { visit, thread } = await signedIn('<img src=x onerror=alert(1)>')
     for (const { html } of [await visit('/staff'), await visit(thread)]) {

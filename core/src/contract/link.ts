@@ -14,7 +14,7 @@ export const linkStartSchema = z.object({
 })
 export type LinkStart = z.infer<typeof linkStartSchema>
 
-/** Body of `POST /assistant/link/status`. */
+/** Body of `POST /assistant/link/status` and of `POST /assistant/link/cancel`. */
 export const linkStatusRequestSchema = z.object({ linkToken: tokenSchema })
 
 export const linkStatusSchema = z.discriminatedUnion('status', [

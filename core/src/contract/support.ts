@@ -3,7 +3,7 @@ import { tokenSchema } from './tokens'
 
 export const MAX_SUPPORT_MESSAGE_LENGTH = 4000
 
-/** Reply to `POST /support/token`, which takes no body. The token opens one thread and no more. */
+/** Reply to `POST /support/token`, and body of `POST /support/close`. It opens one thread only. */
 export const supportGrantSchema = z.object({ supportToken: tokenSchema })
 export type SupportGrant = z.infer<typeof supportGrantSchema>
 

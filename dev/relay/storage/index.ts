@@ -13,6 +13,7 @@ interface HouseholdRow {
   household: StoredHousehold
   refreshHash: string
   linkedAt: Date
+  usedAt: Date
   collected: boolean
   turns: Map<string, number>
 }
@@ -25,6 +26,7 @@ interface Expiring {
 export function createMemoryStorage(): Storage {
   const links = new Map<string, PendingLink>()
   const households = new Map<string, HouseholdRow>()
+  const revocations = new Map<string, { household: StoredHousehold; nextTryAt: Date } & Expiring>()
   const requests = new Map<string, StoredRequest & Expiring>()
   const staffSessions = new Map<string, Expiring>()
 
@@ -37,6 +39,9 @@ export function createMemoryStorage(): Storage {
       hasCode: async (codeHash) => isLive(links.get(codeHash)),
       isPending: async (refreshHash) =>
         isLive([...links.values()].find((link) => link.refreshHash === refreshHash)),
+      async cancel(refreshHash) {
+        for (const [code, link] of links) if (link.refreshHash === refreshHash) links.delete(code)
+      },
       async complete(codeHash, household) {
         const link = links.get(codeHash)
         if (!link || !isLive(link)) return false
@@ -45,6 +50,7 @@ export function createMemoryStorage(): Storage {
           household,
           refreshHash: link.refreshHash,
           linkedAt: new Date(),
+          usedAt: new Date(),
           collected: false,
           turns: new Map(),
         })
@@ -54,7 +60,11 @@ export function createMemoryStorage(): Storage {
 
     households: {
       find: async (id) => households.get(id)?.household,
-      findByRefresh: async (refreshHash) => byRefresh(refreshHash)?.household,
+      async findByRefresh(refreshHash) {
+        const row = byRefresh(refreshHash)
+        if (row) row.usedAt = new Date()
+        return row?.household
+      },
       async collect(refreshHash, linkedAfter) {
         const row = byRefresh(refreshHash)
         if (!row || row.linkedAt <= linkedAfter) return undefined
@@ -62,19 +72,34 @@ export function createMemoryStorage(): Storage {
         return row.household
       },
       remove: async (id) => void households.delete(id),
-      async removeUncollected(linkedBefore) {
-        const abandoned = [...households.values()]
-          .filter((row) => !row.collected && row.linkedAt < linkedBefore)
-          .map((row) => row.household)
-        for (const { id } of abandoned) households.delete(id)
-        return abandoned
-      },
+      isCollected: async (id) => households.get(id)?.collected,
+      listAbandoned: async ({ uncollectedSince, unusedSince }, limit) =>
+        [...households.values()]
+          .filter(
+            (row) => (!row.collected && row.linkedAt < uncollectedSince) || row.usedAt < unusedSince
+          )
+          .slice(0, limit)
+          .map((row) => row.household),
       async nextTurn(householdId, topic) {
         const turns = households.get(householdId)?.turns
         const turn = turns?.get(topic) ?? 0
         turns?.set(topic, turn + 1)
         return turn
       },
+    },
+
+    revocations: {
+      add: async (household, expiresAt) =>
+        void addIfAbsent(revocations, household.id, {
+          household,
+          nextTryAt: new Date(),
+          expiresAt,
+        }),
+      async takeDue(nextTryAt, limit) {
+        const due = [...revocations.values()].filter((row) => row.nextTryAt <= new Date())
+        return due.slice(0, limit).map((row) => Object.assign(row, { nextTryAt }).household)
+      },
+      remove: async (id) => void revocations.delete(id),
     },
 
     requests: {
@@ -102,7 +127,7 @@ export function createMemoryStorage(): Storage {
 
     createLimiter: (options) => new RateLimiterMemory(options),
     async deleteExpired() {
-      for (const table of [links, requests, staffSessions]) {
+      for (const table of [links, requests, revocations, staffSessions]) {
         for (const [key, row] of table) if (!isLive(row)) table.delete(key)
       }
     },

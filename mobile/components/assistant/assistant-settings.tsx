@@ -21,7 +21,7 @@ import { RelayAddressField } from './relay-address-field'
 
 export function AssistantSettings() {
   const { t } = useTranslation('assistant')
-  const { status, hasHome } = useAppStore(linkStore, ({ status, hasHome }) => ({ status, hasHome }))
+  const { status, hasHome, linking } = useAppStore(linkStore, (link) => link)
   const { begin, cancel, unlink } = useActions(linkStore)
   const { clear } = useActions(assistantStore)
   const [asking, setAsking] = useState<'unlink' | 'clear'>()
@@ -35,7 +35,7 @@ export function AssistantSettings() {
       title={t('settings.title')}
       dialogs={
         <>
-          {status === 'linking' && (
+          {linking && (
             <Dialog full title={t('link.signIn')} onClose={cancel}>
               <LinkCode />
             </Dialog>

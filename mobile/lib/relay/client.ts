@@ -4,7 +4,7 @@ import type { z } from 'zod'
 import type { Secrets } from '@/lib/services'
 
 const DEFAULT_TIMEOUT_MS = 10_000
-const TOKEN_NAMES = ['refreshToken', 'stopToken', 'supportToken'] as const
+export const TOKEN_NAMES = ['refreshToken', 'stopToken', 'linkToken', 'supportToken'] as const
 
 export type TokenName = (typeof TOKEN_NAMES)[number]
 
@@ -61,13 +61,17 @@ export function createRelayClient(address: string, secrets: Secrets) {
       return { data: readReply(response, request.reply), header: (name) => response.headers[name] }
     },
     async readToken(name: TokenName) {
-      const [storedFor, token] = (await secrets.read(name))?.split(' ') ?? []
-      return storedFor === address ? token : null
+      const stored = await readStoredToken(secrets, name)
+      return stored?.address === address ? stored.token : null
     },
     writeToken: (name: TokenName, token: string) => secrets.write(name, `${address} ${token}`),
     removeToken: (name: TokenName) => secrets.remove(name),
-    removeEveryToken: () => Promise.all(TOKEN_NAMES.map((name) => secrets.remove(name))),
   }
+}
+
+export async function readStoredToken(secrets: Secrets, name: TokenName) {
+  const [address, token] = (await secrets.read(name))?.split(' ') ?? []
+  return token ? { address, token } : null
 }
 
 export class RelayError extends Error {

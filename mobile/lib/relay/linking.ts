@@ -1,5 +1,4 @@
 import { type LinkStart, linkStartSchema, linkStatusSchema } from '@glancewell/core/contract/link'
-import { z } from 'zod'
 import type { Timer } from '@/lib/runtime/lifetime'
 import { type RelayClient, RelayError } from './client'
 import { startStopwatch } from './stopwatch'
@@ -35,13 +34,6 @@ export async function awaitConfirmation(
     if (reply?.data.status === 'expired') break
   }
   return null
-}
-
-/** Asks the relay to forget the household, and tells whether it did. */
-export function revoke(relay: RelayClient, refreshToken: string) {
-  return relay
-    .call({ method: 'POST', path: '/assistant/unlink', body: { refreshToken }, reply: z.unknown() })
-    .then(() => true, ignoreRelayError)
 }
 
 function ignoreRelayError(error: unknown) {

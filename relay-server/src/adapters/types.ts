@@ -8,7 +8,7 @@ export interface AssistantProvider {
   ask(household: Household, text: string, context: RequestContext): Promise<Answer>
   listDevices(household: Household): Promise<Device[]>
   command(household: Household, command: Command, context: RequestContext): Promise<Device>
-  /** Gives up the household's access and connections. It never rejects. */
+  /** Gives up the household's access and connections. It rejects if the home was not told. */
   revoke(household: Household): Promise<void>
   /** Stops any bed in mid-step, then closes every connection. */
   close(): Promise<void>
@@ -95,6 +95,7 @@ export type SignInErrorCode =
   | 'address_invalid'
   | 'address_private'
   | 'address_unreachable'
+  | 'certificate_untrusted'
   | 'not_home_assistant'
   | 'sign_in_refused'
 

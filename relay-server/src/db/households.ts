@@ -8,7 +8,11 @@ export function householdStore(sql: Sql): HouseholdStore {
     find: (id) => sql.first(`SELECT ${COLUMNS} FROM households WHERE id = $1`, id),
 
     findByRefresh: (refreshHash) =>
-      sql.first(`SELECT ${COLUMNS} FROM households WHERE refresh_hash = $1`, refreshHash),
+      sql.first(
+        `UPDATE households SET used_at = $2 WHERE refresh_hash = $1 RETURNING ${COLUMNS}`,
+        refreshHash,
+        new Date()
+      ),
 
     collect: (refreshHash, linkedAfter) =>
       sql.first(
@@ -20,10 +24,18 @@ export function householdStore(sql: Sql): HouseholdStore {
 
     remove: (id) => sql.run('DELETE FROM households WHERE id = $1', id),
 
-    removeUncollected: (linkedBefore) =>
+    async isCollected(id) {
+      const query = 'SELECT collected FROM households WHERE id = $1'
+      return (await sql.first<{ collected: boolean }>(query, id))?.collected
+    },
+
+    listAbandoned: ({ uncollectedSince, unusedSince }, limit) =>
       sql.all(
-        `DELETE FROM households WHERE NOT collected AND linked_at < $1 RETURNING ${COLUMNS}`,
-        linkedBefore
+        `SELECT ${COLUMNS} FROM households
+         WHERE (NOT collected AND linked_at < $1) OR used_at < $2 LIMIT $3`,
+        uncollectedSince,
+        unusedSince,
+        limit
       ),
 
     async nextTurn(householdId, topic) {

@@ -7,6 +7,7 @@ import { householdStore } from './households'
 import { linkStore } from './links'
 import { permitStore } from './permits'
 import { requestStore } from './requests'
+import { revocationStore } from './revocations'
 import { createSql } from './sql'
 import { staffSessionStore } from './staff-sessions'
 import { supportStore } from './support'
@@ -42,6 +43,7 @@ export async function openPostgres(url: string, logger: Logger): Promise<Postgre
   return {
     links: linkStore(sql),
     households: householdStore(sql),
+    revocations: revocationStore(sql),
     requests: requestStore(sql),
     permits: permitStore(sql),
     support: supportStore(sql),
@@ -58,7 +60,7 @@ export async function openPostgres(url: string, logger: Logger): Promise<Postgre
       }),
 
     async deleteExpired() {
-      for (const table of ['pending_links', 'requests', 'staff_sessions']) {
+      for (const table of ['pending_links', 'requests', 'revocations', 'staff_sessions']) {
         await sql.run(`DELETE FROM ${table} WHERE expires_at <= $1`, new Date())
       }
       await sql.run("DELETE FROM bed_permits WHERE issued_at < now() - interval '1 minute'")

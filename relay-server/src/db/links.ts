@@ -19,13 +19,16 @@ export function linkStore(sql: Sql): LinkStore {
 
     isPending: (refreshHash) => isLive('refresh_hash', refreshHash),
 
+    cancel: (refreshHash) =>
+      sql.run('DELETE FROM pending_links WHERE refresh_hash = $1', refreshHash),
+
     complete: (codeHash, { id, sealedCredentials }) =>
       sql.hits(
         `WITH link AS (
            DELETE FROM pending_links WHERE code_hash = $1 AND expires_at > $2 RETURNING refresh_hash
          )
-         INSERT INTO households (id, refresh_hash, sealed_credentials, linked_at)
-         SELECT $3, refresh_hash, $4, $2 FROM link`,
+         INSERT INTO households (id, refresh_hash, sealed_credentials, linked_at, used_at)
+         SELECT $3, refresh_hash, $4, $2, $2 FROM link`,
         codeHash,
         new Date(),
         id,

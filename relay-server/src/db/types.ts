@@ -6,6 +6,7 @@ import type { NextTurn } from '../adapters/types'
 export interface Storage {
   links: LinkStore
   households: HouseholdStore
+  revocations: RevocationStore
   requests: RequestStore
   permits: PermitStore
   support: SupportStore
@@ -23,6 +24,7 @@ export interface LinkStore {
   add(link: PendingLink): Promise<boolean>
   hasCode(codeHash: string): Promise<boolean>
   isPending(refreshHash: string): Promise<boolean>
+  cancel(refreshHash: string): Promise<void>
   /** Turns the link into a household, which uses up the code. False when no link has the code. */
   complete(codeHash: string, household: StoredHousehold): Promise<boolean>
 }
@@ -35,11 +37,17 @@ export interface PendingLink {
 
 export interface HouseholdStore {
   find(id: string): Promise<StoredHousehold | undefined>
+  /** Also notes that the household is in use. */
   findByRefresh(refreshHash: string): Promise<StoredHousehold | undefined>
   /** Finds a household that was linked after the time, and notes that its app has the tokens. */
   collect(refreshHash: string, linkedAfter: Date): Promise<StoredHousehold | undefined>
   remove(id: string): Promise<void>
-  removeUncollected(linkedBefore: Date): Promise<StoredHousehold[]>
+  /** Undefined when there is no such household. */
+  isCollected(id: string): Promise<boolean | undefined>
+  listAbandoned(
+    since: { uncollectedSince: Date; unusedSince: Date },
+    limit: number
+  ): Promise<StoredHousehold[]>
   nextTurn: NextTurn
 }
 
@@ -47,6 +55,14 @@ export interface StoredHousehold {
   id: string
   /** Null for a link without a home. */
   sealedCredentials: string | null
+}
+
+/** Households that are gone, until their homes have been told. */
+export interface RevocationStore {
+  add(household: StoredHousehold, expiresAt: Date): Promise<void>
+  /** Gives those whose turn it is, and none of them again before `nextTryAt`. */
+  takeDue(nextTryAt: Date, limit: number): Promise<StoredHousehold[]>
+  remove(id: string): Promise<void>
 }
 
 export interface RequestStore {
@@ -81,9 +97,15 @@ export interface PermitStore {
 
 export interface SupportStore {
   addThread(id: string, tokenHash: string): Promise<void>
+  /** Also notes, to within a day, that the thread is in use. */
   findThreadId(tokenHash: string): Promise<string | undefined>
-  /** Dates the message after all others in its thread. A known id gives the stored message. */
-  append(threadId: string, message: NewSupportMessage): Promise<SupportMessage>
+  removeThread(tokenHash: string): Promise<void>
+  removeUnused(since: Date): Promise<void>
+  /**
+   * Dates the message after all others in its thread. A known id gives the stored message.
+   * A reply leaves the thread waiting if the user has written since `answersUpTo`.
+   */
+  append(threadId: string, message: NewSupportMessage, answersUpTo?: Date): Promise<SupportMessage>
   /** The first messages after the time, oldest first. */
   listAfter(threadId: string, after: Date, limit: number): Promise<SupportMessage[]>
   /** The last messages once the `offset` newest are left out, oldest first. */

@@ -37,7 +37,7 @@ export function forHousehold(
       response.json(await answer({ request, response, household, requestId, context }))
     } catch (error) {
       if (error instanceof AssistantError && error.code === 'link_expired') {
-        await households.remove(household)
+        await households.remove(await households.seal(household))
       }
       throw error
     }

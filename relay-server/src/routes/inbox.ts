@@ -10,6 +10,7 @@ import { Refusal } from '../refusal'
 const PAGE_SIZE = 50
 
 const pageSchema = z.coerce.number().int().min(0).max(100_000).catch(0)
+const seenSchema = z.iso.datetime().pipe(z.coerce.date()).optional().catch(undefined)
 
 export function inboxRoutes(support: SupportStore): Router {
   const router = Router()
@@ -40,8 +41,9 @@ export function inboxRoutes(support: SupportStore): Router {
     const { data: reply } = supportPostSchema.safeParse({ id: request.body?.id, body: draft })
     if (!reply) return sendThread(response.status(400), { ...thread, draft, refused: true })
 
+    const seen = seenSchema.parse(request.body.seen)
     const send = (id: string = randomUUID()) =>
-      support.append(thread.threadId, { id, body: reply.body, fromUser: false })
+      support.append(thread.threadId, { id, body: reply.body, fromUser: false }, seen)
     // A form sent twice is one reply, but a form sent again with other words is a second.
     if ((await send(reply.id)).body !== reply.body) await send()
     response.redirect(303, `/staff/threads/${thread.threadId}`)

@@ -18,8 +18,9 @@ interface SignIn {
 }
 
 export function linkPageRoutes(services: Services): Router {
-  const { linking, provider, limits, keyring, logger, settings } = services
+  const { linking, provider, storage, limits, keyring, logger, settings } = services
   const signIns = keyring.box<SignIn>('sign-in')
+  const completed = keyring.box<string>('completed link')
   const cookie = privateCookie(settings.publicUrl, '/link')
   const router = Router()
 
@@ -37,8 +38,8 @@ export function linkPageRoutes(services: Services): Router {
   }
 
   async function beginSignIn(request: Request, response: Response) {
-    await limits.signIns.spend(clientNetwork(request))
     const form = { code: field(request.body, 'code'), address: field(request.body, 'address') }
+    await limits.signIns.spend(linking.hashCode(form.code))
     await explainingRefusals(response, form, async () => {
       const state = randomToken()
       const { authorizeUrl, pending } = await provider.beginSignIn({
@@ -64,11 +65,19 @@ export function linkPageRoutes(services: Services): Router {
   }
 
   async function complete(response: Response, code: string, credentials: string) {
-    if (await linking.complete(code, credentials)) {
-      response.redirect(303, credentials ? '/link/done' : '/link/done?home=none')
-    } else {
-      askForCode(response.status(400), '', 'code_unknown')
-    }
+    const householdId = await linking.complete(code, credentials)
+    if (!householdId) return askForCode(response.status(400), '', 'code_unknown')
+    response.cookie('completed', await completed.seal(householdId), cookie)
+    response.redirect(303, credentials ? '/link/done' : '/link/done?home=none')
+  }
+
+  /** Nothing is linked until the app has collected its tokens, and it may have been closed. */
+  async function showOutcome(request: Request, response: Response) {
+    const householdId = await completed.tryOpen(field(request.cookies, 'completed'))
+    if (!householdId) return response.redirect('/link')
+    const collected = await storage.households.isCollected(householdId)
+    const stage = collected === undefined ? 'ended' : collected ? 'linked' : 'waiting'
+    response.render('link-done', { stage, hasHome: request.query.home !== 'none' })
   }
 
   router.get('/', (_request, response) => response.redirect('/link'))
@@ -82,9 +91,7 @@ export function linkPageRoutes(services: Services): Router {
     complete(response, field(request.body, 'code'), '')
   )
   router.get('/link/callback', finishSignIn)
-  router.get('/link/done', (request, response) =>
-    response.render('link-done', { hasHome: request.query.home !== 'none' })
-  )
+  router.get('/link/done', showOutcome)
   router.use(showProblems(logger, '/link'))
   return router
 }

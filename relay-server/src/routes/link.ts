@@ -30,6 +30,12 @@ export function linkRoutes({ linking, households, limits, settings }: Services):
     response.json(await linking.status(linkToken))
   })
 
+  router.post('/assistant/link/cancel', async (request, response) => {
+    await limits.tokenCalls.spend(clientNetwork(request))
+    await linking.cancel(parse(linkStatusRequestSchema, request.body).linkToken)
+    response.status(204).end()
+  })
+
   router.post('/assistant/token', async (request, response) => {
     await limits.tokenCalls.spend(clientNetwork(request))
     const { refreshToken } = parse(refreshRequestSchema, request.body)

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import {
+  supportGrantSchema,
   supportPostSchema,
   type SupportGrant,
   type SupportPage,
@@ -31,6 +32,12 @@ export function supportRoutes({ storage: { support }, limits }: Services): Route
     const supportToken = randomToken()
     await support.addThread(randomUUID(), hashToken(supportToken))
     response.json({ supportToken } satisfies SupportGrant)
+  })
+
+  router.post('/support/close', async (request, response) => {
+    await limits.tokenCalls.spend(clientNetwork(request))
+    await support.removeThread(hashToken(parse(supportGrantSchema, request.body).supportToken))
+    response.status(204).end()
   })
 
   router.post('/support/messages', async (request, response) => {

@@ -1,5 +1,8 @@
+import { execFileSync } from 'node:child_process'
+import { once } from 'node:events'
+import { createServer } from 'node:https'
 import express from 'express'
-import { describe, expect, test, vi } from 'vitest'
+import { describe, expect, onTestFinished, test, vi } from 'vitest'
 import { createTestAssistant, linkHome, SIGN_IN } from './support/linked-home'
 import { listen, startRecordedHome } from './support/recorded-home'
 
@@ -37,6 +40,17 @@ describe('signing in', () => {
     await expect(begin(origin)).rejects.toThrow('not_home_assistant')
     server.on('connection', (socket) => socket.destroy())
     await expect(begin(origin)).rejects.toThrow('address_unreachable')
+  })
+
+  test('names a self-signed certificate as the cause', async () => {
+    const request = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=home -keyout -'
+    const pem = execFileSync('openssl', request.split(' '), { stdio: 'pipe' })
+    const server = createServer({ key: pem, cert: pem }).listen(0, '127.0.0.1')
+    onTestFinished(() => void server.close())
+    await once(server, 'listening')
+    await expect(begin(`https://127.0.0.1:${server.address().port}`)).rejects.toThrow(
+      'certificate_untrusted'
+    )
   })
 
   test('follows a redirect, but never to an unlisted private address', async () => {
@@ -103,6 +117,15 @@ describe('the connection', () => {
     await assistant.revoke(household)
     expect(home.forms.at(-1)).toEqual({ path: '/auth/revoke', token: '<REFRESH_TOKEN_1>' })
     await vi.waitFor(() => expect(home.sockets.size).toBe(0))
+  })
+
+  test('does not count a proxy’s error page as a revoked token', async () => {
+    const { assistant, household } = await linkHome()
+    const { origin } = await listen((_request, response) => response.writeHead(502).end())
+    const credentials = JSON.stringify({ ...JSON.parse(household.credentials), origin })
+    await expect(assistant.revoke({ ...household, credentials })).rejects.toThrow(
+      'home_unreachable'
+    )
   })
 
   test('belongs to one household, which a hanging home does not hold up', async () => {

@@ -1,4 +1,5 @@
 import { isIP } from 'node:net'
+import { isAxiosError } from 'axios'
 import { z } from 'zod'
 import { isBlockedAddress } from '../../address-guard'
 import { request } from '../http'
@@ -65,7 +66,9 @@ export async function refreshAccess(agents: OutboundAgents, credentials: string)
 
 export async function revokeAccess(agents: OutboundAgents, credentials: string) {
   const { origin, refreshToken } = credentialsSchema.parse(JSON.parse(credentials))
-  await postForm(agents, `${origin}/auth/revoke`, { token: refreshToken })
+  const { status } = await postForm(agents, `${origin}/auth/revoke`, { token: refreshToken })
+  // Home Assistant always answers 200, so anything else is a proxy in front of a home that is down.
+  if (status !== 200) throw new AssistantError('home_unreachable')
 }
 
 async function requestToken(
@@ -95,5 +98,10 @@ function originOf(address: string) {
 }
 
 function explainConnection(error: unknown): never {
-  throw new SignInError(isBlockedAddress(error) ? 'address_private' : 'address_unreachable')
+  if (isBlockedAddress(error)) throw new SignInError('address_private')
+  const code = (isAxiosError(error) && error.code) || ''
+  // OpenSSL has a code for each fault: DEPTH_ZERO_SELF_SIGNED_CERT, CERT_HAS_EXPIRED and more.
+  throw new SignInError(
+    /CERT|LEAF_SIGNATURE/.test(code) ? 'certificate_untrusted' : 'address_unreachable'
+  )
 }

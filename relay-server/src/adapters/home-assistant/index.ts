@@ -57,8 +57,7 @@ export function createHomeAssistant(agents: OutboundAgents): Hub {
     async revoke(household) {
       await bedDriver.stopSteps(household)
       connections.drop(household)
-      // The link ends here whether or not the home can be told.
-      await revokeAccess(agents, household.credentials).catch(() => {})
+      await revokeAccess(agents, household.credentials)
     },
 
     async close() {

@@ -1,3 +1,5 @@
+import { fetchPage } from './fetch-page.js'
+
 const REFRESH_MS = 3000
 const timeFormat = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'short' })
 
@@ -12,7 +14,7 @@ function showLocalTimes(page) {
 }
 
 async function refresh() {
-  const page = await fetchPage().catch(() => undefined)
+  const page = await fetchPage()
   document.getElementById('stale').hidden = Boolean(page)
   setTimeout(refresh, REFRESH_MS)
   if (!page) return
@@ -23,23 +25,26 @@ async function refresh() {
   showLocalTimes(page)
   document.title = page.title
   if (!shown.isEqualNode(fresh)) shown.replaceWith(fresh)
-}
 
-async function fetchPage() {
-  const response = await fetch(location.href, { signal: AbortSignal.timeout(10_000) })
-  if (response.ok) return new DOMParser().parseFromString(await response.text(), 'text/html')
+  // A message that comes while a reply is being written may go unread, so it stays unanswered.
+  const { body, seen } = document.forms.reply?.elements ?? {}
+  if (body?.value === '') seen.value = page.forms.reply.elements.seen.value
 }
 
 /** Keeps what was typed until the thread shows it, through a failed send or an ended session. */
-function keepDraft({ id, body }) {
+function keepDraft({ id, body, seen }) {
   const draft = JSON.parse(sessionStorage.getItem(location.pathname))
   if (draft && document.getElementById(`message-${draft.id}`)) {
     sessionStorage.removeItem(location.pathname)
   } else if (draft) {
     id.value = draft.id
     body.value = draft.body
+    seen.value = draft.seen
   }
   body.addEventListener('input', () =>
-    sessionStorage.setItem(location.pathname, JSON.stringify({ id: id.value, body: body.value }))
+    sessionStorage.setItem(
+      location.pathname,
+      JSON.stringify({ id: id.value, body: body.value, seen: seen.value })
+    )
   )
 }

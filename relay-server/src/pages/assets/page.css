@@ -180,3 +180,13 @@ textarea,
   background: var(--alert-tint);
   stroke: var(--alert);
 }
+
+.steps {
+  padding-left: 2.25rem;
+}
+
+.script {
+  font:
+    0.8rem/1.4 ui-monospace,
+    monospace;
+}
