@@ -1,8 +1,9 @@
 import { type Db, inTransaction } from './database'
 import { initial } from './migrations/001-initial'
+import { editTimes } from './migrations/002-edit-times'
 
 /** A migration's number is its place in this list. A released one is never edited. */
-export const MIGRATIONS: readonly string[] = [initial]
+export const MIGRATIONS: readonly string[] = [initial, editTimes]
 
 export async function migrate(db: Db, migrations = MIGRATIONS) {
   const applied = await versionOf(db)
