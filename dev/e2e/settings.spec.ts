@@ -96,7 +96,7 @@ test('a new method reverts unless it is confirmed in the new way', async ({ app 
 
   await app.openSettings('/settings/access')
   await app.tap('Switch')
-  await choose(app, 'oneSwitch', 'Keep it')
+  await choose(app, 'oneSwitch', ...Array(4).fill('Keep it'))
   await app.wait(31_000)
   await app.restart()
   expect((await profileOf(app)).accessMethod).toBe('switch')

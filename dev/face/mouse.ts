@@ -9,10 +9,13 @@ export function followMouse(controls: FaceControls) {
     { capture: true }
   )
 
-  function onKey({ code, type }: KeyboardEvent) {
+  function onKey(event: KeyboardEvent) {
+    const { code, type } = event
+    // They would also be typed into the message.
+    if (controls.isRunning() && ['KeyB', 'KeyS'].includes(code)) event.stopImmediatePropagation()
     if (code === 'KeyB') controls.set({ eyesClosed: type === 'keydown' })
     if (code === 'KeyS') controls.set({ smiling: type === 'keydown' })
   }
-  window.addEventListener('keydown', onKey)
-  window.addEventListener('keyup', onKey)
+  window.addEventListener('keydown', onKey, { capture: true })
+  window.addEventListener('keyup', onKey, { capture: true })
 }

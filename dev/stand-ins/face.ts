@@ -74,6 +74,7 @@ export function createFaceStandIn(initial: Partial<FaceSwitches> = {}) {
 
   const controls = {
     switches,
+    isRunning: () => timer !== undefined,
     lookAt: (point: Point) => void (target = point),
     set(change: Partial<FaceSwitches>) {
       switches.setState(change)
@@ -97,7 +98,10 @@ export function createFaceStandIn(initial: Partial<FaceSwitches> = {}) {
       clearInterval(timer)
       timer = setInterval(tick, 1000 / framesPerSecond)
     },
-    stop: () => clearInterval(timer),
+    stop() {
+      clearInterval(timer)
+      timer = undefined
+    },
     setExposureBias: (stops) => void (bias = stops),
     onFrame: frames.on,
     onEvent: events.on,

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 export const LANGUAGES = ['en', 'es', 'fr', 'de'] as const
-export const ACCESS_METHODS = ['headGaze', 'switch', 'touch', 'swipe'] as const
+export const ACCESS_METHODS = ['headGaze', 'switch', 'touch', 'swipe', 'hover'] as const
 export const SELECT_GESTURES = ['dwell', 'blink', 'smile'] as const
 export const POINTER_SOURCES = ['head', 'nose', 'eyes', 'headAndEyes'] as const
 export const ZONE_COUNTS = [2, 4, 6, 8] as const

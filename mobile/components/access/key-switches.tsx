@@ -1,16 +1,16 @@
 import { useEffect } from 'react'
 import { accessStore } from '@/lib/stores/access'
 import { deviceStateStore } from '@/lib/stores/device-state'
+import { profileStore } from '@/lib/stores/profile'
 import { useActions, useApp, useAppStore } from '@/lib/use-app'
 
 export function KeySwitches() {
   const { services } = useApp()
   const { send } = useActions(accessStore)
   const foreground = useAppStore(deviceStateStore, (device) => device.foreground)
-  const wanted = useAppStore(
-    accessStore,
-    ({ mode, keys }) => keys === 'captured' || (keys === 'switches' && mode === 'switch')
-  )
+  const switches = useKeysAreSwitches()
+  const keys = useAppStore(accessStore, (access) => access.keys)
+  const wanted = keys === 'captured' || (keys === 'switches' && switches)
 
   useEffect(() => {
     if (!wanted || !foreground) return
@@ -19,4 +19,11 @@ export function KeySwitches() {
     })
   }, [services, wanted, foreground, send])
   return null
+}
+
+export function useKeysAreSwitches() {
+  return useAppStore(
+    profileStore,
+    ({ profile }) => profile.accessMethod === 'switch' && profile.switchSource === 'keys'
+  )
 }

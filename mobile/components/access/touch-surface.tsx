@@ -4,17 +4,18 @@ import { MODES } from '@/lib/access/mode'
 import { accessStore } from '@/lib/stores/access'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { fingersIn, onEachLift } from './fingers-in'
+import { HoverArea } from './hover-area'
 
-/** Takes every touch, where the screen is a switch, takes swipes or steadies a hand. */
+/** Takes every touch, where the screen is a switch, takes swipes, steadies a hand or follows a mouse. */
 export function TouchSurface() {
   const { send } = useActions(accessStore)
-  const inUse = useAppStore(accessStore, ({ mode }) => MODES[mode].surface)
-  if (!inUse) return null
+  const mode = useAppStore(accessStore, (access) => access.mode)
+  if (!MODES[mode].surface) return null
 
   const report = (phase: FingerEvent['phase']) => (event: GestureResponderEvent) =>
     fingersIn(event).forEach((finger) => send({ type: 'finger', phase, ...finger }))
 
-  return (
+  const surface = (
     <View
       aria-hidden
       className="absolute inset-0 web:touch-none web:select-none"
@@ -26,4 +27,5 @@ export function TouchSurface() {
       onResponderTerminate={report('cancel')}
     />
   )
+  return mode === 'hover' ? <HoverArea>{surface}</HoverArea> : surface
 }

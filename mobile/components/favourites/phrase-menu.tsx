@@ -68,6 +68,7 @@ export function PhraseMenu({ phrase, onAction, onClose }: PhraseMenuProps) {
             label={t('common:delete')}
             icon={Trash}
             variant="alert"
+            risky
             onSelect={() => setStep('delete')}
             className="flex-1"
           />

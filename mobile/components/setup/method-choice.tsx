@@ -1,4 +1,5 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot'
+import Mouse from 'lucide-react-native/icons/mouse'
 import Move from 'lucide-react-native/icons/move'
 import Pointer from 'lucide-react-native/icons/pointer'
 import ScanFace from 'lucide-react-native/icons/scan-face'
@@ -9,7 +10,7 @@ import type { AccessMethod } from '@/lib/profile'
 import { useSetting } from '@/lib/use-app'
 import { useCameraChoice } from './use-camera-choice'
 
-const ICONS = { headGaze: ScanFace, switch: CircleDot, touch: Pointer, swipe: Move }
+const ICONS = { headGaze: ScanFace, switch: CircleDot, touch: Pointer, swipe: Move, hover: Mouse }
 
 export function MethodChoice({ method }: { method: AccessMethod }) {
   const { t } = useTranslation('access')

@@ -7,7 +7,6 @@ import { KeySwitches } from '@/components/access/key-switches'
 import { Overlay } from '@/components/access/overlay'
 import { PointerRescue } from '@/components/access/pointer-rescue'
 import { LayerContext } from '@/components/access/scan-group'
-import { SpokenCues } from '@/components/access/spoken-cues'
 import { SupporterSlide } from '@/components/access/supporter-slide'
 import { TouchSurface } from '@/components/access/touch-surface'
 import { useFurtherFingers } from '@/components/access/use-further-fingers'
@@ -60,7 +59,6 @@ export function AppFrame({ children }: { children: ReactNode }) {
       <SupporterSlide />
       <TouchSurface />
       <KeySwitches />
-      <SpokenCues />
     </View>
   )
 }

@@ -2,56 +2,64 @@ import BellRing from 'lucide-react-native/icons/bell-ring'
 import Moon from 'lucide-react-native/icons/moon'
 import Sun from 'lucide-react-native/icons/sun'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
+import { CardText } from '@/components/ui/card'
 import { DialogInPlace } from '@/components/ui/dialog'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Row } from '@/components/ui/row'
+import { useTextSize } from '@/components/ui/text'
 import { restStore } from '@/lib/stores/rest'
 import { useActions, useAppStore } from '@/lib/use-app'
 
-/** The second step lies away from the first, and comes second in a scan: repeating one is no answer. */
+const STEP = { deliberate: true, className: 'h-14 w-24 tablet:h-20 tablet:w-44' }
+
+/**
+ * The two steps are small, far apart and slow to dwell on, and all the room between them takes
+ * the first back. In a scan the second step is never first, so repeating one is no answer.
+ */
 export function RestDialog() {
   const { t } = useTranslation('access')
   const { resting, asked } = useAppStore(restStore, (rest) => rest)
   const { ask, confirm } = useActions(restStore)
+  const textSize = useTextSize('title')
   if (!resting) return null
 
   return (
     <DialogInPlace full title={t('resting.title')} onClose={() => ask(null)}>
-      <EmptyState
-        icon={asked === 'call' ? BellRing : Moon}
-        title={t(`resting.${asked ?? 'paused'}.title`)}
-        text={t(`resting.${asked ?? 'paused'}.text`)}
-      />
-      <Row key={asked} className="h-24 tablet:h-36">
+      {asked ? (
+        <Button
+          label={t('resting.stay')}
+          icon={Moon}
+          textSize={textSize}
+          onSelect={() => ask(null)}
+          className="flex-1"
+        />
+      ) : (
+        <EmptyState icon={Moon} title={t('resting.paused.title')} text={t('resting.paused.text')} />
+      )}
+      <Row key={asked} className="m-3 items-center gap-3">
         {asked ? (
-          <Button
-            label={t('resting.stay')}
-            icon={Moon}
-            onSelect={() => ask(null)}
-            className="flex-[2]"
-          />
+          <>
+            <CardText
+              label={t(`resting.${asked}.title`)}
+              description={t(`resting.${asked}.text`)}
+            />
+            <Button
+              {...STEP}
+              label={t(`resting.${asked}.confirm`)}
+              icon={asked === 'call' ? BellRing : Sun}
+              variant={asked === 'call' ? 'alert' : 'primary'}
+              onSelect={confirm}
+            />
+          </>
         ) : (
           <Button
+            {...STEP}
             label={t('resting.wakeUp')}
             icon={Sun}
             variant="tinted"
             onSelect={() => ask('wake')}
-            className="flex-[2]"
           />
-        )}
-        <View className="flex-1" />
-        {asked ? (
-          <Button
-            label={t(`resting.${asked}.confirm`)}
-            icon={asked === 'call' ? BellRing : Sun}
-            variant={asked === 'call' ? 'alert' : 'primary'}
-            onSelect={confirm}
-            className="flex-[2]"
-          />
-        ) : (
-          <View className="flex-[2]" />
         )}
       </Row>
     </DialogInPlace>

@@ -1,53 +1,67 @@
+import Check from 'lucide-react-native/icons/check'
+import Dot from 'lucide-react-native/icons/dot'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { DialogInPlace } from '@/components/ui/dialog'
-import { Text } from '@/components/ui/text'
+import { FitText } from '@/components/ui/fit-text'
+import { Row } from '@/components/ui/row'
+import { useTextSize } from '@/components/ui/text'
 import { useSecondsLeft } from '@/components/ui/use-seconds-left'
-import { MODES } from '@/lib/access/mode'
-import { accessStore } from '@/lib/stores/access'
+import { PROOF } from '@/lib/access/trial'
 import { accessTrialStore } from '@/lib/stores/access-trial'
 import { profileStore } from '@/lib/stores/profile'
 import { useActions, useAppStore } from '@/lib/use-app'
 
+const LINE = Array.from({ length: PROOF.side }, (_, index) => index)
+
 export function TrialDialog() {
   const { t } = useTranslation('access')
-  const endsAt = useAppStore(accessTrialStore, (trial) => trial.endsAt)
-  const needsHold = useAppStore(accessStore, ({ mode }) => MODES[mode].surface)
-  const { confirmAccess, revertAccess } = useActions(profileStore)
-  const { setSupporterTouching } = useActions(accessStore)
+  const { endsAt, route, mistakes, choose } = useAppStore(accessTrialStore, (trial) => trial)
+  const { revertAccess } = useActions(profileStore)
+  const textSize = useTextSize('title')
   if (endsAt === null) return null
 
+  const faceOf = (place: number) =>
+    place === route[0]
+      ? ({ label: t('trial.keep'), icon: Check, variant: 'primary' } as const)
+      : { label: t('trial.empty', { number: place + 1 }), icon: Dot, iconOnly: true }
+
   return (
-    <DialogInPlace
-      title={t('trial.title')}
-      text={t(needsHold ? 'trial.textWithHold' : 'trial.text')}
-      onClose={revertAccess}
-      actions={
-        <>
-          <Button
-            label={t('trial.revert')}
-            supporterHold
-            onSelect={revertAccess}
-            className="flex-1"
-          />
-          <Button
-            label={t('trial.keep')}
-            variant="primary"
-            supporterHold
-            className="flex-1"
-            onSelect={(via) => {
-              confirmAccess()
-              setSupporterTouching(via === 'touch')
-            }}
-          />
-        </>
-      }>
-      <Countdown endsAt={endsAt} />
+    <DialogInPlace full title={t('trial.title')} onClose={revertAccess}>
+      <FitText variant="body" lines={2} aria-live="polite" className="mx-1 h-12 tablet:h-16">
+        {t(mistakes > 0 ? 'trial.again' : 'trial.text', { steps: PROOF.steps })}
+      </FitText>
+      {LINE.map((row) => (
+        <Row key={row} className="flex-1">
+          {LINE.map((column) => row * PROOF.side + column).map((place) => (
+            <Button
+              key={place}
+              {...faceOf(place)}
+              textSize={textSize}
+              onSelect={() => choose(place)}
+              className="flex-1"
+            />
+          ))}
+        </Row>
+      ))}
+      <Row className="items-center">
+        <Button
+          label={t('trial.revert')}
+          variant="plain"
+          onSelect={revertAccess}
+          className="flex-1"
+        />
+        <Progress done={PROOF.steps - route.length} endsAt={endsAt} />
+      </Row>
     </DialogInPlace>
   )
 }
 
-function Countdown({ endsAt }: { endsAt: number }) {
+function Progress({ done, endsAt }: { done: number; endsAt: number }) {
   const { t } = useTranslation('access')
-  return <Text variant="heading">{t('trial.countdown', { seconds: useSecondsLeft(endsAt) })}</Text>
+  return (
+    <FitText variant="heading" centred lines={2} className="flex-[2]">
+      {t('trial.progress', { done, steps: PROOF.steps, seconds: useSecondsLeft(endsAt) })}
+    </FitText>
+  )
 }

@@ -23,6 +23,7 @@ import { profileStore } from '@/lib/stores/profile'
 import { useActions, useAppStore, useSetting } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 import { ActionRow } from './action-row'
+import { HardwareTyping } from './hardware-typing'
 import { useSpeakAction } from './speak-key'
 
 const KEYBOARD_CHOICES = [...KEYBOARDS, 'phrases'] as const
@@ -70,6 +71,7 @@ export function SpeakScreen() {
           />
         </ScanGroup>
       </View>
+      <HardwareTyping />
     </Screen>
   )
 }

@@ -1,9 +1,11 @@
 import Crosshair from 'lucide-react-native/icons/crosshair'
+import EyeClosed from 'lucide-react-native/icons/eye-closed'
+import Move from 'lucide-react-native/icons/move'
 import ScanFace from 'lucide-react-native/icons/scan-face'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { FitText } from '@/components/ui/fit-text'
-import { Icon } from '@/components/ui/icon'
+import { Icon, type IconShape } from '@/components/ui/icon'
 import { HeaderKeySpace } from '@/components/ui/page'
 import { Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
@@ -13,16 +15,21 @@ import { useAppStore } from '@/lib/use-app'
 
 /** Says why the face selects nothing just now. It moves no key, and touches pass through it. */
 export function FaceStrip() {
+  const { t } = useTranslation(['tracking', 'access'])
   const pointing = useAppStore(accessStore, ({ mode }) => mode === 'pointer')
   const faceLost = useAppStore(trackingStore, (tracking) => tracking.faceLost)
   const centring = useAppStore(trackingStore, (tracking) => tracking.centring)
-  if (faceLost) return <FaceNotFound />
+  const hint = useAppStore(accessStore, (access) => access.hint)
+  if (faceLost) return <Strip icon={ScanFace} title={t('status.lost')} text={t('paused')} />
+  if (hint === 'eyesShut')
+    return <Strip icon={EyeClosed} title={t('access:hints.eyesShut')} text={t('paused')} />
+  if (hint === 'move')
+    return <Strip icon={Move} title={t('access:hints.move')} text={t('access:hints.toGoOn')} />
   return centring && pointing && <CentringMark />
 }
 
 /** It lies over the title. On a phone on its side the message is there, and must stay readable. */
-function FaceNotFound() {
-  const { t } = useTranslation('tracking')
+function Strip({ icon, title, text }: { icon: IconShape; title: string; text: string }) {
   const { short } = useLook()
   return (
     <Row
@@ -31,13 +38,13 @@ function FaceNotFound() {
         role="alert"
         testID="floating"
         className="h-target max-w-xs flex-1 flex-row items-center gap-2 rounded-xl bg-ink px-2.5">
-        <Icon shape={ScanFace} tone="page" />
+        <Icon shape={icon} tone="page" />
         <View className="flex-1">
           <FitText variant="heading" tone="page">
-            {t('status.lost')}
+            {title}
           </FitText>
           <FitText variant="caption" tone="page">
-            {t('paused')}
+            {text}
           </FitText>
         </View>
       </View>

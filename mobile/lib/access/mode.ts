@@ -1,5 +1,6 @@
 import type { AccessMethod, Profile } from '@/lib/profile'
 import type { Driver } from './drivers/driver'
+import { createHoverDriver } from './drivers/hover-driver'
 import { createPointerDriver } from './drivers/pointer-driver'
 import { withSupporterHold } from './drivers/supporter-hold'
 import { createSwipeDriver } from './drivers/swipe-driver'
@@ -11,6 +12,7 @@ export const MODES = {
   tap: { surface: false, createDriver: undefined },
   steadyTouch: { surface: true, createDriver: createTouchDriver },
   pointer: { surface: false, createDriver: createPointerDriver },
+  hover: { surface: true, createDriver: createHoverDriver },
   switch: { surface: false, createDriver: createSwitchDriver },
   screenSwitch: { surface: true, createDriver: () => withSupporterHold(createSwitchDriver()) },
   swipe: { surface: true, createDriver: () => withSupporterHold(createSwipeDriver()) },
@@ -30,6 +32,7 @@ export function modeFor(profile: Profile, circumstances: Circumstances): AccessM
     headGaze: 'pointer',
     switch: profile.switchSource === 'screen' ? 'screenSwitch' : 'switch',
     swipe: 'swipe',
+    hover: 'hover',
     touch: profile.touchHoldMs > 0 || profile.touchSelectsOnRelease ? 'steadyTouch' : 'tap',
   }
   const mode = modes[cameraBlocked ? 'touch' : profile.accessMethod]

@@ -8,6 +8,8 @@ import { cameraSideIn, faceFrom } from './face-pose'
 
 const SERIOUS_HEAT = 2
 const NO_HEAT = 0
+/** No frame is this late, so the clocks must have been linked by a bad timestamp. */
+const LATEST_FRAME_MS = 5000
 
 export function createFaceCamera(): FaceCamera {
   const frames = createEmitter<FaceFrame>()
@@ -19,7 +21,8 @@ export function createFaceCamera(): FaceCamera {
     if (orientation && orientation !== sample.orientation) events.emit('turned')
     orientation = sample.orientation
     // The quickest delivery so far links the two clocks, so late frames keep their true spacing.
-    clockOffset = Math.min(clockOffset, performance.now() - sample.timestamp * 1000)
+    const offset = performance.now() - sample.timestamp * 1000
+    clockOffset = offset - clockOffset < LATEST_FRAME_MS ? Math.min(clockOffset, offset) : offset
     const { anchor, frameRegion, faceRegion = null, brightness = null } = sample
     frames.emit({
       at: sample.timestamp * 1000 + clockOffset,

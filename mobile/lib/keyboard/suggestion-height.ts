@@ -10,7 +10,7 @@ export function suggestionHeight(profile: Profile, width: number, height: number
   // The other keyboards have more rows, and no height to spare.
   const roomy =
     profile.fasterTyping &&
-    profile.accessMethod === 'headGaze' &&
+    ['headGaze', 'hover'].includes(profile.accessMethod) &&
     profile.activeKeyboard === 'qwerty'
   const least = tablet ? TABLET_HEIGHT : target
   return roomy ? Math.max(least, Math.round(height * SHARE_FOR_A_POINTER)) : least

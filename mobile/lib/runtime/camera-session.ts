@@ -1,5 +1,6 @@
 import type { CameraEvent, FaceCamera } from '@/lib/tracking/face-camera'
 import type { FaceFrame } from '@/lib/tracking/face-frame'
+import { withoutBadNumbers } from '@/lib/tracking/frame-check'
 import type { Lifetime } from './lifetime'
 
 const WATCH_MS = 100
@@ -44,7 +45,9 @@ export function createCameraSession(
     interrupted = false
     silentMs = 0
     restartAtMs = FIRST_RESTART_MS
-    deliver(frame)
+    // A frame from the future would hold up every later one.
+    const now = performance.now()
+    deliver(withoutBadNumbers(frame.at <= now + WATCH_MS ? frame : { ...frame, at: now }))
   }
 
   function onEvent(event: CameraEvent) {

@@ -13,6 +13,7 @@ import { speechStore } from '@/lib/stores/speech'
 import { supportStore } from '@/lib/stores/support'
 import { symbolStore } from '@/lib/stores/symbols'
 import type { App } from './app'
+import { startSpokenCues } from './spoken-cues'
 
 /** After this the app starts on the spare profile, and takes the real one if it ever comes. */
 const LONGEST_STORAGE_WAIT_MS = 8000
@@ -34,6 +35,7 @@ export async function startApp(app: App) {
   accessStore(app)
   accessTrialStore(app)
   speechStore(app)
+  startSpokenCues(app)
   predictionStore(app)
   lockStore(app)
 

@@ -1,19 +1,33 @@
 import { shallow } from 'zustand/vanilla/shallow'
-import type { Profile } from '@/lib/profile'
+import { accessChoice, onlyThresholdsDiffer, PROOF, proofRoute, trialMs } from '@/lib/access/trial'
 import { defineStore } from '@/lib/runtime/app'
 import { noticeStore } from './notices'
-import { accessChoice, profileStore } from './profile'
+import { profileStore } from './profile'
 
-const SHORTEST_TRIAL_MS = 30_000
-/** The rows in reach during a trial, and the two answers. */
-const STEPS_IN_A_CYCLE = 4
+type TrialState = {
+  /** A `performance.now()`. Null unless the proof is being asked for. */
+  endsAt: number | null
+  /** The places of the keys that are still to be chosen, in order. */
+  route: number[]
+  mistakes: number
+  choose(place: number): void
+}
 
-/** Takes back a new way of selecting that nobody confirms. `endsAt` is a `performance.now()`. */
-export const accessTrialStore = defineStore<{ endsAt: number | null }>((app) => (set) => {
+/** A stepper is pressed several times, and only its last value needs a trial. */
+const STEPPING_MS = 2500
+
+/** Takes back a new way of selecting unless someone proves that they can aim with it. */
+export const accessTrialStore = defineStore<TrialState>((app) => (set, get) => {
   const profiles = profileStore(app)
   const expiry = app.createTimer()
+  const stepping = app.createTimer()
 
-  function expire() {
+  function ask(endsAt: number) {
+    expiry.start(fail, endsAt - performance.now())
+    set({ endsAt })
+  }
+
+  function fail() {
     profiles.getState().revertAccess()
     noticeStore(app)
       .getState()
@@ -21,16 +35,35 @@ export const accessTrialStore = defineStore<{ endsAt: number | null }>((app) => 
   }
 
   profiles.subscribe(({ profile, provenAccess }, before) => {
+    if (!provenAccess && !before.provenAccess) return
     if (provenAccess && shallow(accessChoice(profile), accessChoice(before.profile))) return
     expiry.clear()
-    if (provenAccess) expiry.start(expire, trialMs(profile))
-    set({ endsAt: provenAccess && performance.now() + trialMs(profile) })
+    stepping.clear()
+    set({ endsAt: null, route: proofRoute(Math.random), mistakes: 0 })
+    if (!provenAccess) return
+    const endsAt = performance.now() + trialMs(profile)
+    if (onlyThresholdsDiffer(profile, provenAccess)) stepping.start(() => ask(endsAt), STEPPING_MS)
+    else ask(endsAt)
   })
 
-  return { endsAt: null }
+  return {
+    endsAt: null,
+    route: [],
+    mistakes: 0,
+    choose(place) {
+      const { endsAt, mistakes } = get()
+      const [wanted, ...route] = get().route
+      if (endsAt === null) return
+      if (place !== wanted) {
+        if (mistakes + 1 === PROOF.mistakes) return fail()
+        return set({ route: proofRoute(Math.random), mistakes: mistakes + 1 })
+      }
+      if (route.length === 0) return profiles.getState().confirmAccess()
+      set({ route })
+      // Someone who is getting there, however slowly, is given time to finish. One key may be luck.
+      const furtherMs =
+        route.length < PROOF.steps - 1 ? trialMs(profiles.getState().profile) / 2 : 0
+      ask(Math.max(endsAt, performance.now() + furtherMs))
+    },
+  }
 })
-
-function trialMs({ accessMethod, scanMs, firstItemPauseMs }: Profile) {
-  const cycleMs = accessMethod === 'switch' ? STEPS_IN_A_CYCLE * scanMs + firstItemPauseMs : 0
-  return Math.max(SHORTEST_TRIAL_MS, 3 * cycleMs)
-}

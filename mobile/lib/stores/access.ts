@@ -21,7 +21,7 @@ import { trackingStore } from './tracking'
 export type Selection = { via: SelectedVia; target: SceneTarget | undefined }
 
 /** What a driver asks the frame to show. */
-type Prompts = Pick<Outcome, 'rescueAt' | 'awaitsMove' | 'slideTo'>
+type Prompts = Pick<Outcome, 'rescueAt' | 'hint' | 'slideTo'>
 
 type AccessState = Prompts & {
   mode: AccessMode
@@ -71,21 +71,21 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
 
   function onOutcome(outcome: Outcome) {
     feedback.emit(outcome.feedback)
-    const { rescueAt, awaitsMove, slideTo, selection } = outcome
-    const asked = { rescueAt, awaitsMove, slideTo }
+    const { rescueAt, hint, slideTo, selection } = outcome
+    const asked = { rescueAt, hint, slideTo }
     if (!shallow(asked, prompts)) set((prompts = asked))
     if (outcome.heldId !== heldId) registry.hold((heldId = outcome.heldId))
     if (selection) get().select(selection.id, selection.via, selection.touch)
   }
 
   function currentMode(supporterTouching: boolean) {
-    const { profile, provenAccess } = profiles.getState()
+    const { profile } = profiles.getState()
     const { support, permission } = tracking.getState()
     const cameraPossible =
       ['supported', 'checking'].includes(support) && ['granted', 'checking'].includes(permission)
     return modeFor(profile, {
       cameraBlocked: needsCamera(profile) && !cameraPossible,
-      supporterTouching: supporterTouching && !provenAccess,
+      supporterTouching,
     })
   }
 
@@ -136,6 +136,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
       const tap = via === 'touch' || via === 'swipe' ? { id, at, landedAt: at, ...touch } : null
       if (tap && !isMeant(tap, scene, profiles.getState().profile)) return
       if (via === 'touch') loop.send({ type: 'touched' })
+      profiles.getState().noteUse(via === 'touch' || via === 'assistive' ? 'touch' : 'method')
       selections.emit({ via, target: scene.byId.get(id) })
       registry.get(id)?.select(via)
     },

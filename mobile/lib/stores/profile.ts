@@ -1,23 +1,11 @@
 import { readProfile, writeProfile } from '@/db/profile'
+import { accessChoice, type AccessChoice, needsTrial, type ReliedOn } from '@/lib/access/trial'
 import { DEFAULT_PROFILE, LANGUAGES, type Profile, profileSchema } from '@/lib/profile'
 import { defineStore } from '@/lib/runtime/app'
 import { noticeStore } from './notices'
 
-/** A wrong value in any of these leaves the communicator unable to change it back. */
-const STRANDING_SETTINGS = [
-  'accessMethod',
-  'selectGesture',
-  'pointerSource',
-  'switchSource',
-  'switchCount',
-  'advanceKey',
-  'selectKey',
-] as const
-
 /** A copy outside the database, so that a damaged one does not put a switch user back on touch. */
 const SPARE = 'spareProfile'
-
-export type AccessChoice = Pick<Profile, (typeof STRANDING_SETTINGS)[number]>
 
 type ProfileState = {
   profile: Profile
@@ -30,6 +18,8 @@ type ProfileState = {
   /** For a database that has failed, or has not answered yet. */
   loadSpare(): Promise<void>
   update(change: Partial<Profile>): void
+  /** Setup puts a change on trial only if it could take away a way that has been used. */
+  noteUse(way: ReliedOn): void
   finishSetup(): void
   confirmAccess(): void
   revertAccess(): void
@@ -38,6 +28,7 @@ type ProfileState = {
 export const profileStore = defineStore<ProfileState>((app) => (set, get) => {
   const { secrets } = app.services
   const notices = noticeStore(app).getState()
+  let reliedOn: ReliedOn = 'nothing'
 
   function commit(change: Partial<ProfileState>) {
     set(change)
@@ -92,9 +83,11 @@ export const profileStore = defineStore<ProfileState>((app) => (set, get) => {
       const before = get()
       const profile = profileSchema.parse({ ...before.profile, ...change })
       const proven = before.provenAccess ?? accessChoice(before.profile)
-      const onTrial =
-        before.setupDone && STRANDING_SETTINGS.some((name) => profile[name] !== proven[name])
+      const onTrial = needsTrial(profile, proven, before.setupDone ? 'method' : reliedOn)
       commit({ profile, provenAccess: onTrial ? proven : null })
+    },
+    noteUse(way) {
+      if (reliedOn !== 'method') reliedOn = way
     },
     finishSetup: () => commit({ setupDone: true }),
     confirmAccess: () => commit({ provenAccess: null }),
@@ -102,7 +95,3 @@ export const profileStore = defineStore<ProfileState>((app) => (set, get) => {
       commit({ profile: { ...get().profile, ...get().provenAccess }, provenAccess: null }),
   }
 })
-
-export function accessChoice(profile: Profile) {
-  return Object.fromEntries(STRANDING_SETTINGS.map((name) => [name, profile[name]])) as AccessChoice
-}

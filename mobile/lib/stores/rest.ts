@@ -1,5 +1,6 @@
 import { defineStore } from '@/lib/runtime/app'
 import { speechStore } from './speech'
+import { trackingStore } from './tracking'
 
 export type RestRequest = 'wake' | 'call'
 
@@ -18,6 +19,10 @@ const ANSWER_WITHIN_MS = 30_000
 
 export const restStore = defineStore<RestState>((app) => (set, get) => {
   const lapse = app.createTimer()
+  // It may be a visitor's face, which must not select by looking about.
+  trackingStore(app)
+    .getState()
+    .onSample(({ newcomer }) => newcomer && get().rest())
   return {
     resting: false,
     asked: null,

@@ -43,6 +43,7 @@ const ROUTES = {
   'settings/support': 'Not for emergencies',
   'settings/switch': 'Scan speed',
   'settings/touch': 'Hold time',
+  'settings/hover': 'Dwell time',
   'settings/voice': 'Pitch',
   'settings/voices': 'One',
   'settings/vocabulary/index': 'Add a list',

@@ -8,7 +8,13 @@ import { Button } from '@/components/ui/button'
 import { ACCESS_METHODS } from '@/lib/profile'
 import { useSetting } from '@/lib/use-app'
 
-const PAGES = { headGaze: 'head-gaze', switch: 'switch', touch: 'touch', swipe: 'touch' }
+const PAGES = {
+  headGaze: 'head-gaze',
+  switch: 'switch',
+  touch: 'touch',
+  swipe: 'touch',
+  hover: 'hover',
+}
 
 export default function AccessSettings() {
   const { t } = useTranslation('settings')

@@ -11,6 +11,8 @@ export type AccessEvent =
   | { type: 'key'; at: number; key: string; down: boolean }
   /** A finger on the surface that covers the screen. */
   | FingerEvent
+  /** The system's own pointer, in pixels. Null once it has left. */
+  | { type: 'hover'; at: number; point: Point | null }
   /** A finger straight on a target. */
   | { type: 'touched'; at: number }
   /** A finger on the card of one of the eyes' zones. */
@@ -37,8 +39,8 @@ export type Outcome = {
   heldId?: string
   /** Where to offer Re-centre to a pointer that is stuck at an edge. */
   rescueAt?: Point
-  /** A face is back, and nothing is selected until its pointer has moved. */
-  awaitsMove?: boolean
+  /** Why a face that is in view selects nothing. One that comes back must first move. */
+  hint?: 'eyesShut' | 'move'
   /** Where a supporter's finger must slide next. */
   slideTo?: Point
 }

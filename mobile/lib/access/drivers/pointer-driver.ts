@@ -10,6 +10,7 @@ export function createPointerDriver(): Driver {
   let state = startPointer()
   let stray = NOT_STRAY
   let cursor: Point | null = null
+  let eyesShut = false
   let returning = false
 
   return (event, scene, profile) => {
@@ -22,15 +23,17 @@ export function createPointerDriver(): Driver {
       const step = stepPointer(state, { ...event, point }, scene, profile)
       state = step.state
       selected = step.selected
+      eyesShut = event.eyesShut ?? false
       returning = (returning || isAway(event)) && state.visited === EMPTY_SCENE
       cursor = point && toPixels(point, scene)
     }
     const lit = cursor && state.current ? [state.current] : []
+    const mustMove = returning && lit.length > 0 && profile.selectGesture === 'dwell'
     return {
       feedback: { lit, look: 'hover', progress: dwellProgress(state, profile), cursor },
       selection: selectionOf(selected, 'pointer'),
       rescueAt: stray.offer?.place,
-      awaitsMove: returning && lit.length > 0 && profile.selectGesture === 'dwell',
+      hint: eyesShut ? 'eyesShut' : mustMove ? 'move' : undefined,
     }
   }
 }
