@@ -1,3 +1,4 @@
+import { BED_STEPS } from '@glancewell/core/bed-rules'
 import type { BedStepAction } from '@glancewell/core/contract/home'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
@@ -7,6 +8,7 @@ import { Row } from '@/components/ui/row'
 import { useTextSize } from '@/components/ui/text'
 import { bedStore } from '@/lib/stores/bed'
 import { useActions } from '@/lib/use-app'
+import { BedSetup } from './bed-setup'
 import { BedStop } from './bed-stop'
 import type { ControlProps } from './setting-controls'
 
@@ -20,7 +22,10 @@ export function BedControls({ device, status }: ControlProps) {
   const { t } = useTranslation('home')
   const { step } = useActions(bedStore)
   const textSize = useTextSize('title')
-  const ends = ENDS.map((end) => end.filter((action) => device.capabilities.includes(action)))
+  const { needsScript = [] } = device.state
+  const works = (action: BedStepAction) =>
+    device.capabilities.includes(action) && !needsScript.includes(BED_STEPS[action].end)
+  const ends = ENDS.map((end) => end.filter(works))
 
   return (
     <>
@@ -37,12 +42,15 @@ export function BedControls({ device, status }: ControlProps) {
                 textSize={textSize}
                 disabled={!status.online}
                 busy={status.pending}
+                risky
+                sends
                 onSelect={() => void step(device.endpointId, action)}
                 className="flex-1"
               />
             ))}
           </Row>
         ))}
+      {needsScript.length > 0 && <BedSetup />}
       <BedStop endpointId={device.endpointId} className="flex-1" />
     </>
   )

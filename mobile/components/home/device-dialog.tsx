@@ -33,7 +33,7 @@ export function DeviceDialog({ device, onClose }: { device: Device; onClose(): v
   const footer = (
     <>
       <BackButton onSelect={onClose} />
-      {!status.online && status.open.length > 0 ? (
+      {status.queued ? (
         <Button
           label={t('cancelQueued')}
           icon={X}

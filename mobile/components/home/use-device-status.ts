@@ -28,11 +28,16 @@ export function useDeviceStatus(device: Device) {
   const press = useAppStore(homePressStore, ({ unanswered }) =>
     unanswered.find((command) => command.endpointId === endpointId)
   )
-  const underway = step ?? press ?? (online ? open.at(-1) : undefined)
+  const queued = useAppStore(homeCommandStore, ({ commands }) =>
+    commands.some(
+      ({ command, progress }) => command.endpointId === endpointId && progress === 'queued'
+    )
+  )
+  const underway = step ?? press ?? (queued ? undefined : open.at(-1))
 
   function words() {
     if (underway) return [describeCommand(underway, t)]
-    if (!online) return [t('offline'), open.length > 0 && t('queued')]
+    if (!online || queued) return [!online && t('offline'), queued && t('queued')]
     if (!state.available) return [t('unavailable')]
     return [...describeState(device, t), failed && t('lastTryFailed')]
   }
@@ -40,6 +45,8 @@ export function useDeviceStatus(device: Device) {
   return {
     text: words().filter(Boolean).join(' · '),
     online,
+    /** Also on Wi-Fi that has no internet yet. */
+    queued,
     greyed: !online || !state.available,
     lit: online && state.available && state.power === true,
     takesPresses: online && state.available && state.power !== false,

@@ -1,35 +1,25 @@
 import BellRing from 'lucide-react-native/icons/bell-ring'
 import Moon from 'lucide-react-native/icons/moon'
-import Square from 'lucide-react-native/icons/square'
 import { useTranslation } from 'react-i18next'
 import { ScanGroup } from '@/components/access/scan-group'
 import { Button } from '@/components/ui/button'
 import { useHeaderKeys } from '@/components/ui/page'
 import { Row } from '@/components/ui/row'
 import { restStore } from '@/lib/stores/rest'
-import { speechStore } from '@/lib/stores/speech'
 import { useActions, useAppStore } from '@/lib/use-app'
+import { StopKey } from './stop-key'
 
 /** Stop, Rest and Call. They lie above every screen and dialog, and outlive a crash of either. */
 export function HeaderKeys() {
   const { t } = useTranslation()
-  const { width, speaking } = useHeaderKeys()
+  const { width, hasStop } = useHeaderKeys()
   const resting = useAppStore(restStore, (rest) => rest.resting)
   const { rest, call } = useActions(restStore)
-  const { stop } = useActions(speechStore)
 
   return (
     <ScanGroup order="header">
       <Row role="banner" className="absolute right-2 top-gutter tablet:right-3">
-        {speaking && (
-          <Button
-            label={t('stop')}
-            icon={Square}
-            variant="primary"
-            onSelect={stop}
-            style={{ width }}
-          />
-        )}
+        {hasStop && <StopKey width={width} />}
         {!resting && (
           <Button label={t('rest')} icon={Moon} shortcut="rest" onSelect={rest} style={{ width }} />
         )}

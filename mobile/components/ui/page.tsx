@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
+import { bedStore } from '@/lib/stores/bed'
 import { noticeStore } from '@/lib/stores/notices'
 import { speechStore } from '@/lib/stores/speech'
 import { useAppStore } from '@/lib/use-app'
@@ -60,15 +61,14 @@ export function HeaderKeySpace() {
 }
 
 export function useHeaderKeySpace() {
-  const { width, speaking } = useHeaderKeys()
+  const { width, hasStop } = useHeaderKeys()
   const { gutter } = useLook()
-  return (speaking ? 3 : 2) * (width + gutter) - gutter
+  return (hasStop ? 3 : 2) * (width + gutter) - gutter
 }
 
 /** The width of each key in the header, and whether Stop is among them. */
 export function useHeaderKeys() {
-  return {
-    width: useLook().tablet ? 128 : 78,
-    speaking: useAppStore(speechStore, (speech) => speech.speaking),
-  }
+  const speaking = useAppStore(speechStore, (speech) => speech.speaking)
+  const bedAtHand = useAppStore(bedStore, ({ stoppableId }) => stoppableId !== null)
+  return { width: useLook().tablet ? 128 : 78, hasStop: speaking || bedAtHand }
 }

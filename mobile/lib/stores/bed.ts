@@ -10,6 +10,8 @@ import { linkStore } from './link'
 import { noticeStore } from './notices'
 
 const STOP_OFFERED_MS = 30_000
+/** A step is answered as the bed starts to move, and has ended this long after. */
+const STEP_LASTS_MS = 4000
 const SLOW_STOP_MS = 3000
 
 export type BedCommand = { endpointId: string; action: BedStepAction | 'stop' }
@@ -21,6 +23,8 @@ type BedState = {
   pending: BedCommand | null
   /** The bed that was last asked to move, for as long as Stop is kept at hand. */
   stoppableId: string | null
+  /** From a step's selection until it must be over, or Stop is selected. */
+  mayBeMoving: boolean
   stepsMade: number
   /** `age` gives the time since the selection, if that was not just now. */
   step(endpointId: string, action: BedStepAction, age?: () => number): Promise<Outcome>
@@ -32,10 +36,11 @@ type Stepping = { step: BedStep; preparing: AbortController; cancelled: boolean 
 
 /** Bed commands pass by the outbox: a step is sent once, at once, or not at all. */
 export const bedStore = defineStore<BedState>((app) => (set, get) => {
-  const devices = homeDeviceStore(app).getState()
+  const devices = () => homeDeviceStore(app).getState()
   const link = linkStore(app)
   const { show } = noticeStore(app).getState()
   const offerEnd = app.createTimer()
+  const stepEnd = app.createTimer()
   const stops = new Map<string, Promise<Outcome>>()
   /** Steps that were sent and may yet start a bed, by their permits. */
   const openSteps = new Map<string, BedStep>()
@@ -57,6 +62,7 @@ export const bedStore = defineStore<BedState>((app) => (set, get) => {
 
   /** A step that has left is not hung up on, since its answer tells Stop when it is done. */
   function cancelStep() {
+    set({ mayBeMoving: false })
     if (!stepping) return
     stepping.cancelled = true
     stepping.preparing.abort()
@@ -74,7 +80,7 @@ export const bedStore = defineStore<BedState>((app) => (set, get) => {
       app.createTimer().start(() => openSteps.delete(permit), COMMAND_TIMEOUT_MS)
       const bed = await send(step, COMMAND_TIMEOUT_MS - age())
       openSteps.delete(permit)
-      if (!current.cancelled) devices.confirm(bed)
+      if (!current.cancelled) devices().confirm(bed)
       return null
     } catch (error) {
       const uncertain = sentWith && mayHaveMoved(error)
@@ -82,7 +88,7 @@ export const bedStore = defineStore<BedState>((app) => (set, get) => {
       if (current.cancelled) return uncertain ? 'bedMayHaveMoved' : 'bedCancelled'
       const failureReason = uncertain ? 'bedMayHaveMoved' : reasonFor(error)
       app.log.record(`bed ${step.action}`, error)
-      devices.reportFailure(step.endpointId, failureReason)
+      devices().reportFailure(step.endpointId, failureReason)
       return failureReason
     }
   }
@@ -104,14 +110,14 @@ export const bedStore = defineStore<BedState>((app) => (set, get) => {
           ),
         createTimer: app.createTimer,
       })
-      devices.confirm(bed)
+      devices().confirm(bed)
       // When several beds are stopped together, this must be true of them all.
       if (stops.size === 1 && !aStopFailed) show({ text: app.i18n.t('home:stopped') })
       return null
     } catch (error) {
       aStopFailed = true
       app.log.record('bed stop', error)
-      devices.reportFailure(endpointId, 'bedNotStopped')
+      devices().reportFailure(endpointId, 'bedNotStopped')
       offerStop(endpointId)
       return 'bedNotStopped'
     } finally {
@@ -127,17 +133,21 @@ export const bedStore = defineStore<BedState>((app) => (set, get) => {
   return {
     pending: null,
     stoppableId: null,
+    mayBeMoving: false,
     stepsMade: 0,
     async step(endpointId, action, age = startStopwatch()) {
       if (!deviceStateStore(app).getState().online) return 'bedOffline'
       if (get().pending) return 'bedMoving'
       const step = { endpointId, action }
       const current = (stepping = { step, preparing: new AbortController(), cancelled: false })
-      set({ stepsMade: get().stepsMade + 1 })
+      stepEnd.clear()
+      set({ stepsMade: get().stepsMade + 1, mayBeMoving: true })
       offerStop(endpointId)
       showPending()
       const outcome = await makeStep(current, age)
-      if (stepping === current) stepping = undefined
+      if (stepping !== current) return outcome
+      stepping = undefined
+      stepEnd.start(() => set({ mayBeMoving: false }), STEP_LASTS_MS)
       showPending()
       return outcome
     },
