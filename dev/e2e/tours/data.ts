@@ -6,7 +6,11 @@ export const files: Tour = async (app, stop) => {
   await app.openSettings('/settings/vocabulary')
   await app.tap('Add a list')
   await stop('add a list')
-  await pickFile(app, 'Choose a file', 'words.txt', 'Niamh\nI need my glasses.')
+  const list = 'AT HOME:;\nNIAMH, OISÍN;COUSINS\nI NEED MY READING GLASSES.;CARE'
+  await pickFile(app, 'Choose a file', 'words.csv', list)
+  await app.control('All columns').waitFor()
+  await stop('which column')
+  await app.tap('Column 1')
   await app.control('Add').waitFor()
   await stop('list found')
   await app.tap('Add', 'Back')
