@@ -1,10 +1,8 @@
 import { strToU8, zipSync } from 'fflate'
 import type { App } from './support/app'
 import { pickFile } from './support/files'
+import { onGrid } from './support/symbols'
 import { expect, test } from './support/test'
-
-const onGrid = (app: App, label: string) =>
-  app.page.getByTestId('symbol-grid').getByRole('button', { name: new RegExp(`^${label}(, |$)`) })
 
 test('a supporter corrects a list in its summary, and a turn of the phone keeps that', async ({
   app,

@@ -1,12 +1,9 @@
 import type { App } from './support/app'
 import { choose, METHODS } from './support/methods'
+import { onGrid } from './support/symbols'
 import { expect, test } from './support/test'
 
 const SYMBOLS = { activeKeyboard: 'symbols' } as const
-
-/** Suggestions and the editor may have a control of the same name. */
-const onGrid = (app: App, label: string) =>
-  app.page.getByTestId('symbol-grid').getByRole('button', { name: new RegExp(`^${label}(, |$)`) })
 
 const tapOnGrid = (app: App, ...labels: string[]) =>
   app.tap(...labels.map((label) => onGrid(app, label)))
