@@ -77,8 +77,10 @@ describe('a TV’s remote', () => {
     expect([...box.state.keys, ...box.capabilities].join()).not.toContain('channel')
   })
 
-  test('sends nothing to a TV that is off', async () => {
+  test('sends nothing once the app has hung up, or to a TV that is off', async () => {
     const { home, command } = await homeWithTv()
+    const abandoned = command(TV, 'key', 'ok', { signal: AbortSignal.abort() })
+    await expect(abandoned).rejects.toThrow('device_no_response')
     home.set(TV, 'off')
     await expect(command(TV, 'key', 'ok')).rejects.toThrow('device_refused')
     expect(home.calls()).toEqual([])

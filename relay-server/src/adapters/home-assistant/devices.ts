@@ -6,8 +6,9 @@ import {
   type DeviceState,
   type Setting,
 } from '@glancewell/core/contract/home'
-import { AssistantError } from '../types'
+import { AssistantError, type RequestContext } from '../types'
 import { controlsOf } from './controls'
+import { deadlineOf } from './deadline'
 import { DEVICE_KINDS, domainOf, type Entity, isAvailable, nameOf, serviceCall } from './entity'
 import { confirm, type Home } from './home'
 import type { HomeView } from './mirror'
@@ -49,13 +50,8 @@ export function findDevice(home: HomeView, entityId: string): Device | undefined
 }
 
 /** Carries out any command but a bed's, and gives the device as it then is. */
-export async function changeDevice(
-  home: Home,
-  entityId: string,
-  asked: DeviceCommand,
-  deadline: number,
-  hangUp?: AbortSignal
-) {
+export async function changeDevice(home: Home, asked: DeviceCommand, context: RequestContext) {
+  const { endpointId: entityId } = asked
   const entity = home.entities.get(entityId)
   const device = findDevice(home, entityId)
   if (!entity || !device) throw new AssistantError('device_not_found')
@@ -63,8 +59,8 @@ export async function changeDevice(
   const command = takes(device, asked) ? asked : asKey(asked)
   if (!takes(device, command)) throw new AssistantError('unsupported_command')
 
-  if (isPress(command)) await press(home, entity, command, deadline, hangUp)
-  else await change(home, entity, command, deadline)
+  if (isPress(command)) await press(home, entity, command, context)
+  else await change(home, entity, command, deadlineOf(context))
   return findDevice(home, entityId) ?? device
 }
 

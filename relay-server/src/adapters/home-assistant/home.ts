@@ -12,8 +12,6 @@ const PING_LIMIT_MS = 2000
 const statesSchema = z.array(z.looseObject({ entity_id: z.string() }))
 const changeSchema = z.object({ entity_id: z.string(), new_state: z.unknown() })
 
-export type { HomeView }
-
 /** One open connection, and the home as its events keep it. */
 export interface Home extends HomeView {
   socket: Socket

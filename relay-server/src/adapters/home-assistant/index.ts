@@ -33,7 +33,7 @@ export function createHomeAssistant(agents: OutboundAgents): Hub {
       const home = await reach(household, deadline)
       const { endpointId } = command
       const bed = findBeds(home).find((each) => each.endpointId === endpointId)
-      if (!bed && command.value !== null) return changeDevice(home, endpointId, command, deadline)
+      if (!bed && command.value !== null) return changeDevice(home, command, context)
       if (!bed && !findDevice(home, endpointId)) throw new AssistantError('device_not_found')
       if (!bed || command.value !== null) throw new AssistantError('unsupported_command')
 

@@ -1,11 +1,12 @@
 import { deserialize, serialize } from 'node:v8'
-import { deflateRawSync, inflateRawSync } from 'node:zlib'
+import { brotliCompressSync, brotliDecompressSync, constants } from 'node:zlib'
 import { LRUCache } from 'lru-cache'
 import type { Entity } from './entity'
 import type { Registry } from './registry'
 
 const MAX_UNPACKED_HOMES = 4
 const MAX_LOOSE_CHANGES = 40
+const QUICK = { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } }
 
 export interface HomeView {
   readonly entities: ReadonlyMap<string, Entity>
@@ -24,15 +25,20 @@ const unpacked = new LRUCache<object, Copy>({ max: MAX_UNPACKED_HOMES })
 export function createMirror() {
   const changes = new Map<string, Entity | undefined>()
   let packed: Buffer
+  let size = 0
 
   function pack(copy: Copy) {
-    packed = deflateRawSync(serialize(copy), { level: 1 })
+    const bytes = serialize(copy)
+    size = bytes.length
+    packed = brotliCompressSync(bytes, QUICK)
     changes.clear()
     unpacked.set(changes, copy)
   }
 
   function unpack() {
-    const copy: Copy = deserialize(inflateRawSync(packed))
+    // In one chunk, which halves what is left for the garbage collector.
+    const chunkSize = size + constants.Z_MIN_CHUNK
+    const copy: Copy = deserialize(brotliDecompressSync(packed, { chunkSize }))
     changes.forEach((entity, entityId) => apply(copy, entityId, entity))
     unpacked.set(changes, copy)
     return copy

@@ -1,7 +1,8 @@
 import type { Press, RemoteKey } from '@glancewell/core/contract/home'
 import { z } from 'zod'
-import { AssistantError } from '../types'
+import { AssistantError, type RequestContext } from '../types'
 import { COVER } from './blinds'
+import { deadlineOf } from './deadline'
 import { domainOf, serviceCall, supports, type Entity } from './entity'
 import type { Home } from './home'
 import type { HomeView } from './mirror'
@@ -33,17 +34,12 @@ export function otherPressesOf(home: HomeView, entity: Entity): Press['action'][
 }
 
 /** No state shows a press, so the call's answer is all that there is. */
-export async function press(
-  home: Home,
-  entity: Entity,
-  command: Press,
-  deadline: number,
-  hangUp?: AbortSignal
-) {
+export async function press(home: Home, entity: Entity, command: Press, context: RequestContext) {
+  const deadline = deadlineOf(context)
   const call = await callFor(home, entity, command, deadline)
   if (!call) throw new AssistantError('device_refused')
   // An app that has hung up has already told the user that the press failed.
-  if (hangUp?.aborted) throw new AssistantError('device_no_response')
+  if (context.signal.aborted) throw new AssistantError('device_no_response')
   await home.socket.act(call, deadline)
 }
 

@@ -1,7 +1,8 @@
 import { z } from 'zod'
 import { AssistantError } from '../types'
 import { isAvailable, type Entity } from './entity'
-import type { Home, HomeView } from './home'
+import type { Home } from './home'
+import type { HomeView } from './mirror'
 import type { Message } from './socket'
 
 // The household adds the script from pages/assets/bed-step.yaml. It starts a motor and stops it
