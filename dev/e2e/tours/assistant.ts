@@ -64,7 +64,7 @@ export const home: Tour = async (app, stop) => {
   await app.tap('Living room', 'TV')
   await stop('tv')
   await app.page.context().setOffline(true)
-  await app.tap('Power, Select to queue')
+  await app.tap('Power')
   await stop('queued')
   await app.tap('Back')
   await stop('offline')

@@ -8,13 +8,8 @@ import {
 import { BlindControl } from './blind-control'
 import { ColourControl } from './colour-control'
 import { KeyRow, RunControl } from './press-controls'
-import {
-  type ControlProps,
-  LevelControl,
-  SourceControl,
-  TemperatureControl,
-  ToggleControl,
-} from './setting-controls'
+import { type ControlProps, LevelControl, SourceControl, ToggleControl } from './setting-controls'
+import { TemperatureControl } from './temperature-control'
 
 const SOURCES_A_ROW = 3
 const HUES_A_ROW = 4

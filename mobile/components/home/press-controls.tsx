@@ -68,7 +68,7 @@ export function KeyRow({ names, ...props }: ControlProps & { names: RemoteKey[] 
   return (
     <Row className="h-16 tablet:h-24">
       {names.map((name) => (
-        <Key key={name} {...props} name={name} />
+        <Key key={name} {...props} name={name} stacked />
       ))}
     </Row>
   )
@@ -82,6 +82,7 @@ export function RunControl({ device, status }: ControlProps) {
       label={t('action.run')}
       icon={Play}
       variant="primary"
+      risky
       textSize={useTextSize('title')}
       disabled={!status.takesPresses}
       busy={status.pending}

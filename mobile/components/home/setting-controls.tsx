@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { Chips } from '@/components/ui/chips'
 import { ToggleRow } from '@/components/ui/choice-row'
 import { Stepper } from '@/components/ui/stepper'
-import { levelOf, stepLevel, stepTemperature } from '@/lib/home/levels'
+import { levelOf, stepLevel } from '@/lib/home/levels'
 import { homeCommandStore } from '@/lib/stores/home-commands'
 import { useActions } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
@@ -15,7 +15,6 @@ import { describeCommand, type DeviceStatus } from './use-device-status'
 
 export const TOGGLE_ICONS = { power: Power, mute: VolumeX, play: Play, oscillate: Wind }
 const PERCENT = { min: 0, max: 100, step: 10 }
-const DIRECTIONS = { min: -1, max: 1, step: 1 }
 const SHORTCUTS: Partial<Record<LevelAction, number[]>> = {
   brightness: [10, 40, 70, 100],
   position: [25, 50, 75],
@@ -85,32 +84,6 @@ export function LevelControl({ device, status, action }: ControlProps & { action
         />
       )}
     </>
-  )
-}
-
-export function TemperatureControl({ device, status }: ControlProps) {
-  const { t } = useTranslation('home')
-  const { send } = useActions(homeCommandStore)
-  const { temperature, temperatureRange: range } = device.state
-  const asked = status.open.findLast((command) => command.action === 'temperature')?.value
-  const degrees = asked ?? temperature
-  if (!range) return null
-
-  function step(from: number, direction: 1 | -1) {
-    const value = stepTemperature(from, range, direction)
-    if (value !== undefined) send({ endpointId: device.endpointId, action: 'temperature', value })
-  }
-
-  return (
-    <Stepper
-      label={t('action.temperature')}
-      description={t('hint.temperature', range)}
-      value={0}
-      range={DIRECTIONS}
-      shown={degrees === undefined ? '–' : t('degrees', { degrees })}
-      disabled={degrees === undefined}
-      onChange={(direction) => degrees !== undefined && step(degrees, direction > 0 ? 1 : -1)}
-    />
   )
 }
 

@@ -1,12 +1,9 @@
-import Check from 'lucide-react-native/icons/check'
-import Delete from 'lucide-react-native/icons/delete'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Button } from '@/components/ui/button'
-import { Column, Row } from '@/components/ui/row'
-import { Text, useTextSize } from '@/components/ui/text'
-import { useLook } from '@/components/ui/use-look'
+import { DigitPad } from '@/components/ui/digit-pad'
+import { Column } from '@/components/ui/row'
+import { Text } from '@/components/ui/text'
 import { PIN_LENGTH } from '@/lib/pin'
 
 type PinPadProps = {
@@ -18,61 +15,16 @@ type PinPadProps = {
 }
 
 export function PinPad({ prompt, note, disabled, onSubmit }: PinPadProps) {
-  const { t } = useTranslation(['lock', 'speak'])
-  const { short } = useLook()
+  const { t } = useTranslation('lock')
   const [digits, setDigits] = useState('')
   const [busy, setBusy] = useState(false)
-  const key = {
-    plainTap: true,
-    className: 'flex-1',
-    textSize: useTextSize('display'),
-    disabled: disabled || busy,
-  }
+  const waiting = disabled || busy
 
   async function submit() {
     setBusy(true)
     await onSubmit(digits)
     setDigits('')
     setBusy(false)
-  }
-
-  function keyFor(sign: string) {
-    if (sign === '<') {
-      return (
-        <Button
-          key={sign}
-          {...key}
-          label={t('speak:keys.backspace')}
-          icon={Delete}
-          iconOnly
-          repeats
-          onSelect={() => setDigits(digits.slice(0, -1))}
-        />
-      )
-    }
-    if (sign === '=') {
-      return (
-        <Button
-          key={sign}
-          {...key}
-          label={t('enter')}
-          icon={Check}
-          iconOnly
-          variant="primary"
-          disabled={key.disabled || digits.length < PIN_LENGTH.min}
-          onSelect={submit}
-        />
-      )
-    }
-    return (
-      <Button
-        key={sign}
-        {...key}
-        label={sign}
-        variant="plain"
-        onSelect={() => setDigits((digits + sign).slice(0, PIN_LENGTH.max))}
-      />
-    )
   }
 
   return (
@@ -88,11 +40,18 @@ export function PinPad({ prompt, note, disabled, onSubmit }: PinPadProps) {
           {'●'.repeat(digits.length).padEnd(PIN_LENGTH.min, '○')}
         </Text>
       </View>
-      {(short ? ['12345<', '67890='] : ['123', '456', '789', '<0=']).map((row) => (
-        <Row key={row} className="max-h-24 flex-1 tablet:max-h-28">
-          {[...row].map(keyFor)}
-        </Row>
-      ))}
+      <DigitPad
+        plainTap
+        digits={digits}
+        maxLength={PIN_LENGTH.max}
+        disabled={waiting}
+        onChange={setDigits}
+        enter={{
+          label: t('enter'),
+          disabled: waiting || digits.length < PIN_LENGTH.min,
+          onSelect: submit,
+        }}
+      />
     </Column>
   )
 }

@@ -35,6 +35,8 @@ export const homePressStore = defineStore<HomePressState>((app) => (set, get) =>
       const delivery = { withinMs: COMMAND_TIMEOUT_MS, controller }
       const { data: device } = await deliver((attempt) => post(command, attempt), delivery)
       devices.confirm(device)
+      // A scene changes other devices.
+      if (command.action === 'run') void devices.refresh()
       if (command.action === 'run' && !reporting?.quiet) {
         noticeStore(app)
           .getState()
