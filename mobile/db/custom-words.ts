@@ -45,3 +45,8 @@ export const deletedCustomWords = {
     await mergeCustomWords(db, words)
   },
 }
+
+/** Recently deleted stays. */
+export async function deleteCustomWords(db: Db) {
+  await db.runAsync("DELETE FROM vocab_words WHERE source = 'custom' AND deleted_at IS NULL", [])
+}

@@ -19,8 +19,5 @@ export function deletedRows(table: string, labelColumn: string) {
          WHERE deleted_at IS NOT NULL`,
         []
       ),
-    async eraseDeleted(db: Db, before: number) {
-      await db.runAsync(`DELETE FROM ${table} WHERE deleted_at < ?`, [before])
-    },
   }
 }

@@ -80,3 +80,11 @@ export async function erasePhrase(db: Db, id: string) {
 }
 
 export const deletedPhrases = deletedRows('phrases', 'label')
+
+/** Recently deleted stays, but for those that are about to be written again in their own order. */
+export async function makeWayForPhrases(db: Db, incoming: Phrase[]) {
+  await db.runAsync(
+    'DELETE FROM phrases WHERE deleted_at IS NULL OR id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(incoming.map(({ id }) => id))]
+  )
+}

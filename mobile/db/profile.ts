@@ -1,10 +1,11 @@
-import { type Profile, profileSchema } from '@/lib/profile'
+import { parseProfile } from '@/lib/mend-profile'
+import type { Profile } from '@/lib/profile'
 import type { Db } from './database'
 
-/** Null until Setup has been finished. */
-export async function readProfile(db: Db): Promise<Profile | null> {
+/** Null until Setup has been finished, and for a row that holds no settings. */
+export async function readProfile(db: Db, readSpare?: () => Promise<Profile | null>) {
   const row = await db.getFirstAsync<{ settings: string }>('SELECT settings FROM profile', [])
-  return row && profileSchema.parse(JSON.parse(row.settings))
+  return parseProfile(row?.settings, readSpare)
 }
 
 export async function writeProfile(

@@ -1,6 +1,6 @@
-import { STARTER_PREFIX } from '@/lib/symbols/starter/ids'
 import type { Page } from '@/lib/symbols/tile'
 import { type Db, writeRows } from './database'
+import type { DeletedRow } from './deleted-rows'
 
 type Row = {
   id: string
@@ -9,6 +9,7 @@ type Row = {
   column_count: number
   opens_first: number
   follows_language: number
+  updated_at: number
   deleted_at: number | null
   deleted_with: string | null
 }
@@ -23,6 +24,7 @@ export async function listPages(db: Db): Promise<Page[]> {
     columns: row.column_count,
     opensFirst: row.opens_first === 1,
     followsLanguage: row.follows_language === 1,
+    updatedAt: row.updated_at,
     deletedAt: row.deleted_at,
     deletedWith: row.deleted_with,
   }))
@@ -33,13 +35,13 @@ export function writePages(db: Db, pages: Page[]) {
   return writeRows(
     db,
     (values) =>
-      `INSERT INTO symbol_pages
-         (id, name, row_count, column_count, opens_first, follows_language, deleted_at, deleted_with)
+      `INSERT INTO symbol_pages (id, name, row_count, column_count, opens_first, follows_language,
+         updated_at, deleted_at, deleted_with)
        VALUES ${values}
        ON CONFLICT (id) DO UPDATE SET name = excluded.name, row_count = excluded.row_count,
          column_count = excluded.column_count, opens_first = excluded.opens_first,
-         follows_language = excluded.follows_language, deleted_at = excluded.deleted_at,
-         deleted_with = excluded.deleted_with`,
+         follows_language = excluded.follows_language, updated_at = excluded.updated_at,
+         deleted_at = excluded.deleted_at, deleted_with = excluded.deleted_with`,
     pages.map((page) => [
       page.id,
       page.name,
@@ -47,20 +49,22 @@ export function writePages(db: Db, pages: Page[]) {
       page.columns,
       Number(page.opensFirst),
       Number(page.followsLanguage),
+      page.updatedAt,
       page.deletedAt,
       page.deletedWith,
     ])
   )
 }
 
-/** Their tiles go with them. A starter page keeps its row, or it would come back. */
-export async function eraseDeletedPages(db: Db, before: number) {
-  await db.runAsync(
-    'DELETE FROM symbol_tiles WHERE page_id IN (SELECT id FROM symbol_pages WHERE deleted_at < ?)',
-    [before]
+/** A page that went along with another comes back with it, so it is not listed. */
+export function listDeletedPages(db: Db) {
+  return db.getAllAsync<DeletedRow>(
+    `SELECT id, name AS label, deleted_at AS deletedAt FROM symbol_pages
+     WHERE deleted_at IS NOT NULL AND deleted_with IS NULL`,
+    []
   )
-  await db.runAsync('DELETE FROM symbol_pages WHERE deleted_at < ? AND id NOT LIKE ?', [
-    before,
-    `${STARTER_PREFIX}%`,
-  ])
+}
+
+export async function deleteAllPages(db: Db) {
+  await db.runAsync('DELETE FROM symbol_pages', [])
 }

@@ -1,7 +1,7 @@
 import type { Picture } from '@/lib/symbols/picture'
-import { STARTER_PREFIX } from '@/lib/symbols/starter/ids'
 import type { Tile, TileAction, WordClass } from '@/lib/symbols/tile'
 import { type Db, writeRows } from './database'
+import { deletedRows } from './deleted-rows'
 
 type Row = {
   id: string
@@ -15,6 +15,7 @@ type Row = {
   action: TileAction | null
   hidden: number
   follows_language: number
+  updated_at: number
   deleted_at: number | null
 }
 
@@ -33,6 +34,7 @@ export async function listTiles(db: Db): Promise<Tile[]> {
     action: row.action,
     hidden: row.hidden === 1,
     followsLanguage: row.follows_language === 1,
+    updatedAt: row.updated_at,
     deletedAt: row.deleted_at,
   }))
 }
@@ -43,7 +45,7 @@ export function writeTiles(db: Db, tiles: Tile[]) {
     db,
     (values) =>
       `INSERT OR REPLACE INTO symbol_tiles (id, page_id, position, label, spoken_text, picture,
-         word_class, opens_page_id, action, hidden, follows_language, deleted_at)
+         word_class, opens_page_id, action, hidden, follows_language, updated_at, deleted_at)
        VALUES ${values}`,
     tiles.map((tile) => [
       tile.id,
@@ -57,16 +59,14 @@ export function writeTiles(db: Db, tiles: Tile[]) {
       tile.action,
       Number(tile.hidden),
       Number(tile.followsLanguage),
+      tile.updatedAt,
       tile.deletedAt,
     ])
   )
 }
 
-/** A starter tile keeps its row, or it would come back. */
-export async function eraseDeletedTiles(db: Db, before: number) {
-  await db.runAsync('DELETE FROM symbol_tiles WHERE deleted_at < ? AND id NOT LIKE ?', [
-    before,
-    `${STARTER_PREFIX}%`,
-  ])
-  await db.runAsync('UPDATE symbol_tiles SET picture = NULL WHERE deleted_at < ?', [before])
+export const listDeletedTiles = deletedRows('symbol_tiles', 'label').listDeleted
+
+export async function deleteAllTiles(db: Db) {
+  await db.runAsync('DELETE FROM symbol_tiles', [])
 }

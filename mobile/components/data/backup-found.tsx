@@ -1,24 +1,60 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { withoutDeleted } from '@/lib/transfer/backup/format'
-import { CountCard } from './count-card'
+import { Chips } from '@/components/ui/chips'
+import { ToggleRow } from '@/components/ui/choice-row'
+import { Text } from '@/components/ui/text'
+import { EFFECTS } from '@/lib/transfer/backup/changes'
+import { RESTORE_MODES } from '@/lib/transfer/backup/restore'
+import { ChangeCard, type ChangeLine } from './change-card'
 import { FoundDialog, type FoundProps } from './found-dialog'
 
-export function BackupFound(props: FoundProps<'backup'>) {
+export function BackupFound({ found, onAccept, onClose }: FoundProps<'backup'>) {
   const { t } = useTranslation('backup')
-  const { createdAt, phrases, words, learnedWords, photos, history } = props.found.backup
-  const { pages, tiles } = withoutDeleted(props.found.backup)
-  const counts = {
-    phrases: phrases.length,
-    words: words.length,
-    learnedWords: learnedWords.length,
-    pages: pages.length,
-    tiles: tiles.length,
-    photos: photos.size,
-    history: history.length,
+  const [mode, setMode] = useState(found.mode)
+  const [withSettings, setWithSettings] = useState(found.withSettings)
+  const { differentSettings } = found
+
+  const lines: ChangeLine[] = found.changes[mode].map((change) => ({
+    ...change,
+    count: change.names.length,
+  }))
+  if (differentSettings > 0 && (mode === 'replace' || withSettings)) {
+    lines.push({ effect: 'changed', kind: 'settings', count: differentSettings, names: [] })
   }
+
   return (
-    <FoundDialog {...props} subject={new Date(createdAt)}>
-      <CountCard label={t('found')} counts={counts} />
+    <FoundDialog
+      wording={found.source}
+      subject={new Date(found.backup.createdAt)}
+      effect={t(`modes.${mode}.effect`)}
+      destructive={lines.some(({ effect }) => effect === 'removed')}
+      onAccept={() => onAccept({ mode, withSettings })}
+      onClose={onClose}>
+      <Chips
+        label={t('modes.label')}
+        options={RESTORE_MODES.map((value) => ({ value, label: t(`modes.${value}.label`) }))}
+        value={mode}
+        onChange={setMode}
+      />
+      {mode === 'add' && differentSettings > 0 && (
+        <ToggleRow
+          label={t('modes.withSettings')}
+          value={withSettings}
+          onChange={setWithSettings}
+        />
+      )}
+      {lines.length === 0 && (
+        <Text tone="muted" className="px-1 pt-1.5">
+          {t('effects.none')}
+        </Text>
+      )}
+      {EFFECTS.map((effect) => (
+        <ChangeCard
+          key={effect}
+          label={t(`effects.${effect}`)}
+          lines={lines.filter((line) => line.effect === effect)}
+        />
+      ))}
     </FoundDialog>
   )
 }

@@ -7,7 +7,7 @@ export function BoardsFound(props: FoundProps<'boards'>) {
   const { pages, tiles, photos, leftOut } = props.found.boards
   const counts = { pages: pages.length, tiles: tiles.length, photos: photos.size }
   return (
-    <FoundDialog {...props} subject={pages[0].name}>
+    <FoundDialog {...props} wording="boards" effect={t('boards.effect')} subject={pages[0].name}>
       <CountCard label={t('found')} counts={counts} />
       <CountCard label={t('leftOut')} counts={leftOut} />
     </FoundDialog>

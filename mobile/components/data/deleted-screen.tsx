@@ -7,6 +7,7 @@ import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
+import { ConfirmButton } from '@/components/ui/confirm-button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { FitText } from '@/components/ui/fit-text'
 import { Pager } from '@/components/ui/pager'
@@ -41,10 +42,30 @@ export function DeletedScreen() {
           keyOf={({ deletable, id }) => `${deletable.kind}:${id}`}
           cell={{ width: 300, height: 62 }}
           renderItem={(item) => <DeletedCard {...item} />}
-          footer={<BackButton />}
+          footer={
+            <>
+              <BackButton />
+              <EmptyButton />
+            </>
+          }
         />
       )}
     </Screen>
+  )
+}
+
+function EmptyButton() {
+  const { t } = useTranslation('favourites')
+  const { empty } = useActions(recentlyDeletedStore)
+  return (
+    <ConfirmButton
+      label={t('deleted.emptyAll')}
+      icon={Trash}
+      destructive
+      title={t('deleted.emptyAllTitle')}
+      text={t('deleted.emptyAllText')}
+      onConfirm={empty}
+    />
   )
 }
 
@@ -78,12 +99,12 @@ function useDeletedItems() {
   const [items, setItems] = useState<DeletedItem[] | null>(null)
 
   useEffect(() => {
-    const { deletableTiles, deletablePages } = symbolStore(app).getState()
+    const { deletedTiles, deletedPages } = symbolStore(app).getState()
     const deletables = [
       phraseStore(app).getState().deletable,
       wordStore(app).getState().deletable,
-      deletableTiles,
-      deletablePages,
+      deletedTiles,
+      deletedPages,
     ]
     const { list } = recentlyDeletedStore(app).getState()
     list(deletables).then(setItems, noticeStore(app).getState().catchStorage('read deleted'))

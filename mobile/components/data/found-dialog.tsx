@@ -13,28 +13,38 @@ export type FoundProps<Kind extends Found['kind']> = {
   onClose(): void
 }
 
-type FoundDialogProps = FoundProps<'backup' | 'boards'> & {
+type FoundDialogProps = {
+  wording: 'backup' | 'snapshot' | 'boards'
   subject: Date | string
-  /** Further buttons before the one that accepts, each with `flex-1`. */
-  actions?: ReactNode
+  effect: string
+  /** Accepting takes something away. */
+  destructive?: boolean
+  onAccept(): void
+  onClose(): void
   children: ReactNode
 }
 
 /** The frame in which each kind of file shows what it holds. */
-export function FoundDialog({ found: { kind }, onAccept, onClose, ...content }: FoundDialogProps) {
+export function FoundDialog({
+  wording,
+  destructive,
+  onAccept,
+  onClose,
+  ...content
+}: FoundDialogProps) {
   const { t } = useTranslation(['backup', 'common'])
   return (
     <Dialog
       full
-      title={t(`${kind}.title`)}
+      title={t(`${wording}.title`)}
       onClose={onClose}
       actions={
         <>
           <Button label={t('common:cancel')} onSelect={onClose} className="flex-1" />
-          {content.actions}
           <Button
-            label={t(`${kind}.accept`)}
-            variant="primary"
+            label={t(`${wording}.accept`)}
+            variant={destructive ? 'alert' : 'primary'}
+            risky={destructive}
             onSelect={() => onAccept()}
             className="flex-1"
           />
@@ -43,8 +53,8 @@ export function FoundDialog({ found: { kind }, onAccept, onClose, ...content }: 
       <PagedStack>
         <StatusStrip
           icon={FileCheck}
-          label={t(`${kind}.subject`, { subject: content.subject })}
-          description={t(`${kind}.effect`)}
+          label={t(`${wording}.subject`, { subject: content.subject })}
+          description={content.effect}
         />
         {content.children}
       </PagedStack>

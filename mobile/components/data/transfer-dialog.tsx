@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
 import { Text } from '@/components/ui/text'
+import { recoveryStore } from '@/lib/stores/recovery'
 import { transferStore } from '@/lib/stores/transfer'
 import type { Found } from '@/lib/transfer/found'
 import { useActions, useAppStore } from '@/lib/use-app'
@@ -13,6 +14,7 @@ import { ListFound } from './list-found'
 /** Shows whichever step an export, an import or a restore is at. */
 export function TransferDialog({ onStored }: { onStored?(): void }) {
   const { t } = useTranslation(['backup', 'common'])
+  const { repair } = useActions(recoveryStore)
   const { accept, dismiss } = useActions(transferStore)
   const step = useAppStore(transferStore, (transfer) => transfer.step)
 
@@ -28,13 +30,25 @@ export function TransferDialog({ onStored }: { onStored?(): void }) {
     return <ListFound found={found} {...answers} />
   }
   const title = t(`stages.${step.stage}`)
-  const leave = t(step.stage === 'refused' ? 'common:close' : 'common:cancel')
+  const leave = t('message' in step ? 'common:close' : 'common:cancel')
   return (
     <Dialog
       title={title}
       onClose={dismiss}
-      actions={<Button label={leave} onSelect={dismiss} className="flex-1" />}>
-      {step.stage === 'refused' ? (
+      actions={
+        <>
+          <Button label={leave} onSelect={dismiss} className="flex-1" />
+          {(step.stage === 'damaged' || step.stage === 'incomplete') && (
+            <Button
+              label={t('repair.now')}
+              variant="primary"
+              onSelect={repair}
+              className="flex-1"
+            />
+          )}
+        </>
+      }>
+      {'message' in step ? (
         <Text role="alert">{step.message}</Text>
       ) : (
         <ProgressBar label={title} percent={step.percent} />

@@ -4,20 +4,23 @@ import { BackButton } from '@/components/ui/back-button'
 import { ToggleRow } from '@/components/ui/choice-row'
 import { Dialog } from '@/components/ui/dialog'
 import { PagedStack } from '@/components/ui/paged-stack'
+import { Row } from '@/components/ui/row'
 import { symbolStore } from '@/lib/stores/symbols'
 import { tileEditorStore } from '@/lib/stores/tile-editor'
-import { isShown, openFirst, renamePage, showPage } from '@/lib/symbols/edits'
+import { isShown } from '@/lib/symbols/edits'
 import { START_PAGE_ID, TOPICS_PAGE_ID } from '@/lib/symbols/starter/ids'
 import { type Page, SYMBOL_LIMITS } from '@/lib/symbols/tile'
 import { isPermanent, pagesBehind } from '@/lib/symbols/vocabulary'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { SavedField } from './checked-text'
 import { DeleteButton } from './delete-button'
+import { ResetButton } from './reset-button'
+import { UndoButton } from './undo-button'
 
 export function PageOptions({ page, onClose }: { page: Page; onClose(): void }) {
   const { t } = useTranslation('symbols')
-  const { vocabulary, save } = useAppStore(symbolStore, (symbols) => symbols)
-  const { removePage } = useActions(tileEditorStore)
+  const vocabulary = useAppStore(symbolStore, (symbols) => symbols.vocabulary)
+  const { renamePage, openFirst, showPage, resetPage, removePage } = useActions(tileEditorStore)
   const opensFirst = page.id === vocabulary.startId
   const behind = pagesBehind(vocabulary, page.id).length
 
@@ -44,23 +47,27 @@ export function PageOptions({ page, onClose }: { page: Page; onClose(): void }) 
           label={t('pages.name')}
           value={page.name}
           limit={SYMBOL_LIMITS.label}
-          onSave={(name) => save(renamePage(vocabulary, page, name))}
+          onSave={(name) => renamePage(page, name)}
         />
         <ToggleRow
           label={t('pages.first')}
           description={t('pages.firstHelp')}
           value={opensFirst}
           disabled={opensFirst && page.id === START_PAGE_ID}
-          onChange={(first) => save(openFirst(vocabulary, first ? page.id : START_PAGE_ID))}
+          onChange={(first) => openFirst(page, first)}
         />
         {!opensFirst && page.id !== TOPICS_PAGE_ID && (
           <ToggleRow
             label={t('pages.hide')}
             description={t('pages.hideHelp')}
             value={!isShown(vocabulary, page)}
-            onChange={(hidden) => save({ tiles: showPage(vocabulary, page, !hidden) })}
+            onChange={(hidden) => showPage(page, !hidden)}
           />
         )}
+        <Row>
+          <UndoButton id={page.id} />
+          <ResetButton kind="page" id={page.id} name={page.name} onReset={() => resetPage(page)} />
+        </Row>
       </PagedStack>
     </Dialog>
   )

@@ -12,16 +12,18 @@ import type { TileChange } from '@/lib/symbols/edits'
 import { SYMBOL_LIMITS, type Tile } from '@/lib/symbols/tile'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { SavedField } from './checked-text'
-import { DeleteButton } from './delete-button'
+import { DeleteTileButton } from './delete-tile-button'
 import { ListenButton } from './listen-button'
 import { MoveDialog } from './move-dialog'
 import { PageChooser } from './page-list'
 import { PictureChoices } from './picture-choices'
+import { ResetButton } from './reset-button'
+import { UndoButton } from './undo-button'
 import { WordClassChoices } from './word-class-choices'
 
 export function TileScreen({ tile }: { tile: Tile }) {
   const { t } = useTranslation('symbols')
-  const { revise, removeTile } = useActions(tileEditorStore)
+  const { revise, resetTile } = useActions(tileEditorStore)
   const opens = useAppStore(
     symbolStore,
     ({ vocabulary }) => vocabulary.grids.get(tile.opensPageId ?? '')?.page
@@ -32,19 +34,15 @@ export function TileScreen({ tile }: { tile: Tile }) {
 
   const actions = (
     <>
+      <UndoButton id={tile.id} />
       <Button
         label={t('tile.move')}
         icon={Move}
         onSelect={() => setDialog('move')}
         className="flex-1"
       />
-      <DeleteButton
-        name={tile.label || t('unnamed')}
-        onDelete={() => {
-          router.back()
-          void removeTile(tile)
-        }}
-      />
+      <ResetButton kind="tile" id={tile.id} name={tile.label} onReset={() => resetTile(tile)} />
+      <DeleteTileButton tile={tile} />
     </>
   )
   const dialogs = {

@@ -3,7 +3,7 @@ import { type DatabaseFiles, LIVE_DATABASE } from './database-files'
 
 /** How many are kept for each reason, so that a run of imports cannot push out the others. */
 const KEPT = { daily: 3, update: 1, restore: 1, import: 2, damaged: 1 }
-export const SNAPSHOT_DAYS = 30
+const KEPT_MS = 30 * DAY_MS
 
 export type SnapshotReason = keyof typeof KEPT
 
@@ -44,7 +44,8 @@ export async function pruneSnapshots(files: DatabaseFiles, now: number) {
     if (snapshot === newest || (snapshot.reason === 'restore' && Math.abs(age) < DAY_MS))
       return true
     const rank = snapshots.filter(({ reason }) => reason === snapshot.reason).indexOf(snapshot)
-    return rank < KEPT[snapshot.reason] && age < SNAPSHOT_DAYS * DAY_MS
+    // Daily ones go only as others come, so that a clock which leaps ahead cannot take them all.
+    return rank < KEPT[snapshot.reason] && (snapshot.reason === 'daily' || age < KEPT_MS)
   })
   for (const name of await files.list()) {
     if (!kept.some((snapshot) => snapshot.name === name)) await files.remove(name)

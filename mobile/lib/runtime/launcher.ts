@@ -2,6 +2,7 @@ import pLimit from 'p-limit'
 import pTimeout from 'p-timeout'
 import { createStore } from 'zustand/vanilla'
 import type { Services } from '@/lib/services'
+import { noticeStore } from '@/lib/stores/notices'
 import { type App, createApp } from './app'
 import { startApp } from './start-app'
 
@@ -24,12 +25,16 @@ export function createLauncher(services: Services) {
     return inTurn(async () => {
       const stopping = running.getState()
       running.setState(null, true)
+      let failure: unknown
       try {
         if (stopping) await pTimeout(stopping.stop(), { milliseconds: LONGEST_STOP_MS })
         await meanwhile?.()
+      } catch (cause) {
+        throw (failure = cause)
       } finally {
         const app = createApp(services, restart)
         await startApp(app).catch(app.log.catching('start'))
+        if (failure) noticeStore(app).getState().storageFailed('restart', failure)
         running.setState(app, true)
       }
     })

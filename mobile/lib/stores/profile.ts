@@ -1,5 +1,6 @@
 import { readProfile, writeProfile } from '@/db/profile'
 import { accessChoice, type AccessChoice, needsTrial, type ReliedOn } from '@/lib/access/trial'
+import { parseProfile } from '@/lib/mend-profile'
 import { DEFAULT_PROFILE, LANGUAGES, type Profile, profileSchema } from '@/lib/profile'
 import { defineStore } from '@/lib/runtime/app'
 import { noticeStore } from './notices'
@@ -53,12 +54,21 @@ export const profileStore = defineStore<ProfileState>((app) => (set, get) => {
     followLanguage(get().profile)
   }
 
+  async function readSpare() {
+    return parseProfile(await secrets.read(SPARE).catch(app.log.catching('read spare settings')))
+  }
+
+  async function load() {
+    const profile = await readProfile(app.db, readSpare)
+    if (profile) return adopt(profile, 'saved')
+    const spare = await readSpare()
+    adopt(spare, spare ? 'saved' : 'none')
+    if (spare) commit({})
+  }
+
   async function loadSpare() {
-    const spare = await secrets
-      .read(SPARE)
-      .then((text) => (text === null ? null : profileSchema.parse(JSON.parse(text))))
-      .catch(app.log.catching('read spare settings'))
-    if (get().stored === 'loading') adopt(spare ?? null, 'unreadable')
+    const spare = await readSpare()
+    if (get().stored === 'loading') adopt(spare, 'unreadable')
   }
 
   function followLanguage({ language }: Profile) {
@@ -71,13 +81,10 @@ export const profileStore = defineStore<ProfileState>((app) => (set, get) => {
     setupDone: false,
     provenAccess: null,
     load: () =>
-      readProfile(app.db).then(
-        (profile) => adopt(profile, profile ? 'saved' : 'none'),
-        (cause) => {
-          app.log.record('read settings', cause)
-          return loadSpare()
-        }
-      ),
+      load().catch((cause) => {
+        app.log.record('read settings', cause)
+        return loadSpare()
+      }),
     loadSpare,
     update(change) {
       const before = get()

@@ -1,97 +1,137 @@
-import { deletedSymbols } from '@/db/deleted-symbols'
-import { listPages, writePages } from '@/db/symbol-pages'
-import { listTiles, writeTiles } from '@/db/symbol-tiles'
+import pLimit from 'p-limit'
+import { listDeletedPages, listPages, writePages } from '@/db/symbol-pages'
+import { listDeletedTiles, listTiles, writeTiles } from '@/db/symbol-tiles'
 import { defineStore } from '@/lib/runtime/app'
-import { linkFromTopics, standAlone } from '@/lib/symbols/edits'
+import { addPages, restorePage, restoreTile } from '@/lib/symbols/deletion'
+import { standAlone } from '@/lib/symbols/edits'
+import { type Change, createLibrary, type Library } from '@/lib/symbols/library'
 import type { Picture } from '@/lib/symbols/picture'
 import { starterSet } from '@/lib/symbols/starter'
-import { type Page, pageSchema, type PageSet, type Tile, tileSchema } from '@/lib/symbols/tile'
-import { buildVocabulary, type Vocabulary } from '@/lib/symbols/vocabulary'
+import {
+  isSameWork,
+  type Page,
+  pageSchema,
+  type PageSet,
+  type Tile,
+  tileSchema,
+} from '@/lib/symbols/tile'
+import type { Edit } from '@/lib/symbols/undo'
+import type { Vocabulary } from '@/lib/symbols/vocabulary'
 import { noticeStore } from './notices'
 import { profileStore } from './profile'
-import { type Deletable, recentlyDeletedStore } from './recently-deleted'
+import type { Restorable } from './recently-deleted'
+
+export type Plan = (library: Library) => Change
 
 type SymbolState = {
   /** The starter set alone while storage is unreadable, so that the user can still talk. */
   vocabulary: Vocabulary
+  /** It changes in place, whenever `vocabulary` does. */
+  library: Library
   status: 'loading' | 'ready' | 'unreadable'
-  deletableTiles: Deletable
-  deletablePages: Deletable
+  deletedTiles: Restorable
+  deletedPages: Restorable
   reload(): Promise<void>
-  /** All or nothing. This and the three below give false, and tell the user, when storage fails. */
-  save(change: Partial<PageSet>): Promise<boolean>
+  /**
+   * All or nothing. `plan` is asked once every earlier edit is stored. When storage fails, this and
+   * `addPages` tell the user, and give null or false.
+   */
+  edit(plan: Plan): Promise<Edit | null>
   /** The first page gets a tile on the Topics page. */
   addPages(added: PageSet, picture?: Picture | null): Promise<boolean>
-  removeTile(tile: Tile): Promise<boolean>
-  removePage(page: Page): Promise<boolean>
   /** Everything as the user sees it, in a form that another app can use. */
   whole(): Promise<PageSet>
 }
 
 export const symbolStore = defineStore<SymbolState>((app) => (set, get) => {
-  const { discard } = recentlyDeletedStore(app).getState()
-  let stored: PageSet = { pages: [], tiles: [] }
-
-  function build() {
-    return buildVocabulary(starterSet(profileStore(app).getState().profile.language), stored)
-  }
+  const { show, catchStorage } = noticeStore(app).getState()
+  const starter = () => starterSet(profileStore(app).getState().profile.language)
+  const inTurn = pLimit(1)
+  let library = createLibrary(starter(), { pages: [], tiles: [] })
+  let inStep = false
 
   async function read() {
+    inStep = false
     const [pages, tiles] = await Promise.all([listPages(app.db), listTiles(app.db)])
-    stored = { pages, tiles }
-    return build()
+    library = createLibrary(starter(), { pages, tiles })
+    set({ library, vocabulary: library.vocabulary, status: 'ready' })
+    await writeTiles(app.db, library.displaced)
+    inStep = true
   }
 
-  async function reload() {
-    try {
-      const { vocabulary, displaced } = await read()
-      set({ vocabulary, status: 'ready' })
-      await writeTiles(app.db, displaced)
-    } catch (cause) {
+  function reload() {
+    return inTurn(read).catch((cause) => {
       app.log.record('read tiles', cause)
       if (get().status === 'loading') set({ status: 'unreadable' })
-    }
+    })
   }
 
-  async function save({ pages = [], tiles = [] }: Partial<PageSet>) {
-    try {
-      await app.db.transaction(async (tx) => {
-        // One row that broke these rules would make every later backup unreadable.
-        await writePages(tx, pageSchema.array().parse(pages))
-        await writeTiles(tx, tileSchema.array().parse(tiles))
-      })
-    } catch (cause) {
-      noticeStore(app).getState().storageFailed('save tiles', cause)
-      return false
+  async function store(plan: Plan): Promise<Edit> {
+    if (!inStep) await read()
+    const { pages = [], tiles = [] } = plan(library)
+    const { rows, commit } = library.prepare({
+      // A row that broke these rules could not be backed up.
+      pages: pages.map((page) => stamp(pageSchema.parse(page), library.page(page.id))),
+      tiles: tiles.map((tile) => stamp(tileSchema.parse(tile), library.tile(tile.id))),
+    })
+    const before = {
+      pages: rows.pages.flatMap(({ id }) => library.page(id) ?? []),
+      tiles: rows.tiles.flatMap(({ id }) => library.tile(id) ?? []),
     }
-    await reload()
-    return true
+    await app.db.transaction(async (tx) => {
+      await writePages(tx, rows.pages)
+      await writeTiles(tx, rows.tiles)
+    })
+    commit()
+    set({ vocabulary: library.vocabulary })
+    return { before, after: rows }
   }
 
-  const { deletedTiles, deletedPages } = deletedSymbols(() => get().vocabulary)
-  const deletableTiles: Deletable = { kind: 'tile', ...deletedTiles, changed: reload }
-  const deletablePages: Deletable = { kind: 'page', ...deletedPages, changed: reload }
-  const loaded = reload()
+  const edit = async (plan: Plan) =>
+    (await inTurn(store, plan).catch(catchStorage('save tiles'))) ?? null
+
+  async function restoreDeletedTile(id: string) {
+    const restored = await edit(() => restoreTile(library, id))
+    const [page] = restored?.after.pages ?? []
+    if (page) show({ text: app.i18n.t('symbols:edits.pageReturned', { label: page.name }) })
+    return restored !== null
+  }
+
+  void reload()
   profileStore(app).subscribe(({ profile }, before) => {
-    if (profile.language !== before.profile.language) set({ vocabulary: build().vocabulary })
+    if (profile.language === before.profile.language) return
+    library.setStarter(starter())
+    set({ vocabulary: library.vocabulary })
   })
 
   return {
-    vocabulary: build().vocabulary,
+    vocabulary: library.vocabulary,
+    library,
     status: 'loading',
-    deletableTiles,
-    deletablePages,
-    reload,
-    save,
-    async addPages({ pages, tiles }, picture = null) {
-      await loaded
-      return save({
-        pages,
-        tiles: [...tiles, ...linkFromTopics(get().vocabulary, pages[0], picture)],
-      })
+    deletedTiles: { kind: 'tile', listDeleted: listDeletedTiles, restore: restoreDeletedTile },
+    deletedPages: {
+      kind: 'page',
+      listDeleted: listDeletedPages,
+      restore: async (id) => (await edit(() => restorePage(library, id))) !== null,
     },
-    removeTile: (tile) => discard(deletableTiles, tile),
-    removePage: ({ id, name }) => discard(deletablePages, { id, label: name }),
-    whole: async () => standAlone((await read()).vocabulary),
+    reload,
+    edit,
+    addPages: async (added, picture = null) =>
+      (await edit(() => addPages(library, added, picture))) !== null,
+    whole: () =>
+      inTurn(async () => {
+        if (!inStep) await read()
+        return standAlone(library.vocabulary)
+      }),
   }
 })
+
+/** Always later than the row's last change, also when the clock has been set back. */
+function stamp<Row extends Page | Tile>(row: Row, former: Row | undefined): Row {
+  if (!former) return row
+  const { updatedAt } = former
+  return {
+    ...row,
+    updatedAt: isSameWork(row, former) ? updatedAt : Math.max(Date.now(), updatedAt + 1),
+  }
+}

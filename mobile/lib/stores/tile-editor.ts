@@ -1,22 +1,32 @@
-import { listTiles } from '@/db/symbol-tiles'
 import { defineStore } from '@/lib/runtime/app'
+import { deletePage } from '@/lib/symbols/deletion'
 import {
   blankPage,
   blankTile,
   moveTile,
+  openFirst,
   type Place,
+  renamePage,
   reviseTile,
+  showPage,
   type TileChange,
 } from '@/lib/symbols/edits'
+import type { Library } from '@/lib/symbols/library'
 import type { PhotoSource } from '@/lib/symbols/photos'
-import { photoPath, photoPathOf, type Picture } from '@/lib/symbols/picture'
+import { photoPath } from '@/lib/symbols/picture'
 import { PICTURE_LIMITS } from '@/lib/symbols/picture-size'
-import { type Page, photosUsedBy, shorten, type Tile } from '@/lib/symbols/tile'
-import { allTiles, freePositions } from '@/lib/symbols/vocabulary'
-import { NOTICE_MS, noticeStore } from './notices'
+import { resetPage, resetTile } from '@/lib/symbols/reset'
+import { START_PAGE_ID } from '@/lib/symbols/starter/ids'
+import { type Page, shorten, type Tile } from '@/lib/symbols/tile'
+import { allTiles, freePositions, leadsNowhere } from '@/lib/symbols/vocabulary'
+import { Refusal } from '@/lib/transfer/archive/refusal'
+import { batchOf } from '@/lib/user-files'
+import { editHistoryStore, type EditKind } from './edit-history'
+import { noticeStore } from './notices'
 import { pictureStore } from './pictures'
 import { profileStore } from './profile'
 import { symbolStore } from './symbols'
+import { userFileStore } from './user-files'
 
 /** Each gives null or false when nothing was stored, and the user has then been told why. */
 type TileEditorState = {
@@ -24,17 +34,22 @@ type TileEditorState = {
   /** The page gets a tile for each label, and a tile on the Topics page. */
   addPage(name: string, labels?: string[]): Promise<Page | null>
   revise(tile: Tile, change: TileChange): Promise<boolean>
-  setPicture(tile: Tile, picture: Picture | null): Promise<boolean>
   setPhoto(tile: Tile, source: PhotoSource): Promise<boolean>
   move(tile: Tile, to: Place): Promise<boolean>
+  resetTile(tile: Tile): Promise<boolean>
   removeTile(tile: Tile): Promise<boolean>
+  renamePage(page: Page, name: string): Promise<boolean>
+  showPage(page: Page, shown: boolean): Promise<boolean>
+  openFirst(page: Page, first: boolean): Promise<boolean>
+  resetPage(page: Page): Promise<boolean>
   removePage(page: Page): Promise<boolean>
 }
 
 export const tileEditorStore = defineStore<TileEditorState>((app) => () => {
-  const { photos, userFiles, newId } = app.services
+  const { photos, newId } = app.services
   const symbols = symbolStore(app).getState
   const { show } = noticeStore(app).getState()
+  const { perform } = editHistoryStore(app).getState()
 
   /** A new tile takes the picture of its word, and the colour that this picture has elsewhere. */
   async function openStyles() {
@@ -54,45 +69,37 @@ export const tileEditorStore = defineStore<TileEditorState>((app) => () => {
     }
   }
 
-  async function photosInUse() {
-    return photosUsedBy(await listTiles(app.db))
-  }
-
-  /** A photo that the work leaves unused is removed once Undo is past. If that fails, it stays. */
-  function tidyingPhotos(work: () => Promise<boolean>) {
-    const before = photosInUse().catch(app.log.catching('list photos'))
-    async function tidy() {
-      const kept = await photosInUse()
-      for (const path of (await before) ?? []) if (!kept.has(path)) await userFiles.remove(path)
-    }
-    return work().finally(() =>
-      app.createTimer().start(() => tidy().catch(app.log.catching('remove photos')), 2 * NOTICE_MS)
-    )
+  /** `plan` gets the tile as it is by then, since the caller's may be an edit behind. */
+  function editTile(
+    kind: EditKind,
+    { id, label }: Tile,
+    plan: (tile: Tile, library: Library) => Tile[]
+  ) {
+    return perform(kind, label, (library) => {
+      const tile = library.tile(id)
+      return { tiles: tile?.deletedAt === null ? plan(tile, library) : [] }
+    })
   }
 
   function revise(tile: Tile, change: TileChange) {
-    return symbols().save({ tiles: [reviseTile(tile, change)] })
+    const kind = change.hidden === undefined ? 'changed' : change.hidden ? 'hidden' : 'shown'
+    return editTile(kind, tile, (current, { vocabulary }) => {
+      const revised = reviseTile(current, change)
+      // Left with no words and a page that is deleted, the tile would drop out of sight.
+      const stranded = leadsNowhere(revised, vocabulary.grids)
+      return [stranded ? reviseTile(revised, { opensPageId: null }) : revised]
+    })
   }
 
-  async function setPicture(tile: Tile, picture: Picture | null) {
-    const saved = await tidyingPhotos(() => revise(tile, { picture }))
-    if (saved && photoPathOf(tile.picture)) {
-      show({ text: app.i18n.t('symbols:picture.replaced'), undo: () => void revise(tile, {}) })
-    }
-    return saved
-  }
-
-  function refusePhoto(reason: 'denied' | 'tooLarge' | 'failed') {
+  function refusePhoto(reason: 'denied' | 'tooLarge' | 'noRoom' | 'failed') {
     show({ text: app.i18n.t(`symbols:picture.${reason}`, PICTURE_LIMITS), tone: 'error' })
     return false
   }
 
   return {
-    revise,
-    setPicture,
     async addTile(place, label) {
       const tile = reviseTile(blankTile(newId(), place), (await openStyles())(label))
-      return (await symbols().save({ tiles: [tile] })) ? tile : null
+      return (await symbols().edit(() => ({ tiles: [tile] })))?.after.tiles[0] ?? null
     },
     async addPage(name, labels = []) {
       const style = await openStyles()
@@ -106,31 +113,40 @@ export const tileEditorStore = defineStore<TileEditorState>((app) => () => {
       )
       return (await symbols().addPages({ pages: [page], tiles }, style(name).picture)) ? page : null
     },
+    revise,
     async setPhoto(tile, source) {
       try {
         const picked = await photos.pick(source)
         if (picked === 'cancelled') return false
         if (typeof picked === 'string') return refusePhoto(picked)
         const path = photoPath(newId(), picked.extension)
-        await userFiles.write(path, picked.bytes)
-        const saved = await setPicture(tile, `photo:${path}`)
-        if (!saved) await userFiles.remove(path)
-        return saved
+        const { add } = userFileStore(app).getState()
+        await add(batchOf(new Map([[path, picked.bytes]])), async () => {
+          if (!(await revise(tile, { picture: `photo:${path}` }))) throw new Error('Not stored.')
+        })
+        return true
       } catch (cause) {
         app.log.record('add photo', cause)
-        return refusePhoto('failed')
+        return refusePhoto(cause instanceof Refusal ? 'noRoom' : 'failed')
       }
     },
-    async move(tile, to) {
-      const { vocabulary, save } = symbols()
-      const tiles = moveTile(vocabulary, tile, to)
-      const before = allTiles(vocabulary).filter(({ id }) => tiles.some((moved) => moved.id === id))
-      const saved = await save({ tiles })
-      const text = app.i18n.t('symbols:tile.moved', { label: tile.label })
-      if (saved) show({ text, undo: () => void save({ tiles: before }) })
-      return saved
-    },
-    removeTile: (tile) => tidyingPhotos(() => symbols().removeTile(tile)),
-    removePage: (page) => tidyingPhotos(() => symbols().removePage(page)),
+    move: (tile, to) =>
+      editTile('moved', tile, (current, { vocabulary }) =>
+        vocabulary.grids.has(to.pageId) ? moveTile(vocabulary, current, to) : []
+      ),
+    resetTile: ({ id, label }) => perform('reset', label, (library) => resetTile(library, id)),
+    removeTile: (tile) =>
+      editTile('deleted', tile, (current) => [{ ...current, deletedAt: Date.now() }]),
+    renamePage: (page, name) =>
+      perform('changed', page.name, ({ vocabulary }) => renamePage(vocabulary, page, name)),
+    showPage: (page, shown) =>
+      perform(shown ? 'shown' : 'hidden', page.name, (library) => ({
+        tiles: showPage(library, page, shown),
+      })),
+    openFirst: ({ id, name }, first) =>
+      perform('changed', name, (library) => openFirst(library, first ? id : START_PAGE_ID)),
+    resetPage: ({ id, name }) => perform('reset', name, (library) => resetPage(library, id)),
+    removePage: ({ id, name }) =>
+      perform('deleted', name, (library) => deletePage(library, id, Date.now())),
   }
 })

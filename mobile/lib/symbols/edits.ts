@@ -1,7 +1,14 @@
+import type { Library } from './library'
 import type { Picture } from './picture'
 import { PAGE_SHAPE, TOPICS_PAGE_ID } from './starter/ids'
 import { type Page, pageSchema, type PageSet, type Tile, tileSchema } from './tile'
-import { allTiles, freePositions, pagesReachedFrom, type Vocabulary } from './vocabulary'
+import {
+  allTiles,
+  freePositions,
+  isPermanent,
+  pagesReachedFrom,
+  type Vocabulary,
+} from './vocabulary'
 
 export type Place = Pick<Tile, 'pageId' | 'position'>
 
@@ -14,7 +21,9 @@ export function reviseTile(tile: Tile, change: TileChange): Tile {
   const revised = { ...tile, ...change }
   const label = revised.label.trim()
   const saidLabel = tile.spokenText !== '' && tile.spokenText === tile.label
-  const ownText = change.spokenText?.trim() ?? (saidLabel ? label : tile.spokenText)
+  const becomesLink = revised.opensPageId !== null && tile.opensPageId === null
+  const labelText = becomesLink ? '' : label
+  const ownText = change.spokenText?.trim() ?? (saidLabel ? labelText : tile.spokenText)
   const spokenText = ownText || (revised.opensPageId || tile.action ? '' : label)
   const sameWords = label === tile.label && spokenText === tile.spokenText
   return { ...revised, label, spokenText, followsLanguage: tile.followsLanguage && sameWords }
@@ -36,12 +45,19 @@ export function moveTile({ grids }: Vocabulary, tile: Tile, to: Place): Tile[] {
   return [moved, { ...occupant, pageId: tile.pageId, position: tile.position }]
 }
 
-/** Nothing, when some tile on the Topics page opens the page already. */
-export function linkFromTopics({ grids }: Vocabulary, page: Page, picture: Picture | null): Tile[] {
-  const topics = grids.get(TOPICS_PAGE_ID)!
-  if ([...topics.cells.values()].some((tile) => tile.opensPageId === page.id)) return []
+/** Nothing, when some tile on the Topics page opens the page already. A deleted one comes back. */
+export function linkFromTopics(library: Library, page: Page, picture: Picture | null): Tile[] {
+  const topics = library.vocabulary.grids.get(TOPICS_PAGE_ID)!
+  const opensIt = (tile: Tile) => tile.pageId === TOPICS_PAGE_ID && tile.opensPageId === page.id
+  const links = [...topics.cells.values(), ...library.storedTiles()].filter(opensIt)
+  if (links.some((tile) => tile.deletedAt === null)) return []
+  if (links.length > 0) return [{ ...links[links.length - 1], hidden: false, deletedAt: null }]
+
   const place = { pageId: TOPICS_PAGE_ID, position: freePositions(topics).next().value }
-  return [linkTo(page, place, picture)]
+  const link = linkTo(page, place, picture)
+  // The first such tile may have been moved, or given another job.
+  while (library.tile(link.id)) link.id += '+'
+  return [link]
 }
 
 /** Whether the grid has a way to the page that is not hidden. */
@@ -50,9 +66,14 @@ export function isShown(vocabulary: Vocabulary, page: Page) {
 }
 
 /** A page that no tile opens any more gets one on the Topics page. */
-export function showPage(vocabulary: Vocabulary, page: Page, shown: boolean): Tile[] {
+export function showPage(
+  library: Library,
+  page: Page,
+  shown: boolean,
+  vocabulary = library.vocabulary
+): Tile[] {
   const ways = waysInto(vocabulary, page)
-  if (shown && ways.length === 0) return linkFromTopics(vocabulary, page, null)
+  if (shown && ways.length === 0) return linkFromTopics(library, page, null)
   return ways.map((tile) => ({ ...tile, hidden: !shown }))
 }
 
@@ -67,15 +88,15 @@ export function renamePage(vocabulary: Vocabulary, page: Page, name: string): Pa
 }
 
 /** The page that opened first until now stays within reach. */
-export function openFirst(vocabulary: Vocabulary, pageId: string): PageSet {
-  const { grids, startId } = vocabulary
+export function openFirst(library: Library, pageId: string): PageSet {
+  const { grids, startId } = library.vocabulary
   const former = grids.get(startId)!.page
   const reachable = [pageId, TOPICS_PAGE_ID].includes(startId)
   return {
     pages: [...grids.values()]
       .filter(({ page }) => page.opensFirst !== (page.id === pageId))
       .map(({ page }) => ({ ...page, opensFirst: !page.opensFirst })),
-    tiles: reachable ? [] : showPage({ grids, startId: pageId }, former, true),
+    tiles: reachable ? [] : showPage(library, former, true, { grids, startId: pageId }),
   }
 }
 
@@ -91,7 +112,15 @@ export function standAlone(vocabulary: Vocabulary): PageSet {
   }
 }
 
-function waysInto(vocabulary: Vocabulary, { id }: Page) {
+/** The page that nothing but this tile leads to, if there is one. */
+export function pageOnlyBehind(vocabulary: Vocabulary, tile: Tile) {
+  const page = vocabulary.grids.get(tile.opensPageId ?? '')?.page
+  if (!page || isPermanent(page.id) || page.id === vocabulary.startId) return null
+  const ways = waysInto(vocabulary, page)
+  return ways.length === 1 && ways[0].id === tile.id ? page : null
+}
+
+export function waysInto(vocabulary: Vocabulary, { id }: Page) {
   const reached = pagesReachedFrom(vocabulary, [vocabulary.startId, TOPICS_PAGE_ID], id)
   return allTiles(vocabulary).filter(
     ({ opensPageId, pageId }) => opensPageId === id && pageId !== id && reached.has(pageId)

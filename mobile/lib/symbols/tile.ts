@@ -30,6 +30,8 @@ const id = z.string().min(1).max(200)
 const history = {
   /** A starter tile or page whose words the user has left alone takes them from the language. */
   followsLanguage: z.boolean().default(false),
+  /** When the user last changed it. Zero for one that is as it was made or imported. */
+  updatedAt: z.int().default(0),
   deletedAt: z.int().nullable().default(null),
 }
 
@@ -63,6 +65,18 @@ export const tileSchema = z.object({
 export type Page = z.infer<typeof pageSchema>
 export type Tile = z.infer<typeof tileSchema>
 export type PageSet = { pages: Page[]; tiles: Tile[] }
+
+const DATES = ['updatedAt', 'deletedAt', 'deletedWith']
+
+/** Whether two rows differ in nothing but when they were changed or deleted. */
+export function isSameWork<Row extends Page | Tile>(one: Row, other: Row) {
+  const fields = Object.keys(one) as (keyof Row & string)[]
+  return fields.every((field) => one[field] === other[field] || DATES.includes(field))
+}
+
+export function isEmpty({ pages, tiles }: PageSet) {
+  return pages.length + tiles.length === 0
+}
 
 /** Only what is shown is ever shortened. What is spoken stays whole. */
 export function shorten(label: string) {

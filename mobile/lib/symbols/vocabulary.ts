@@ -12,11 +12,8 @@ export type Vocabulary = { grids: Map<string, PageGrid>; startId: string }
  * stored, so that it stays there.
  */
 export function buildVocabulary(starter: PageSet, stored: PageSet) {
-  const pages = overlay(starter.pages, stored.pages, ({ name }) => ({ name }))
-  const tiles = overlay(starter.tiles, stored.tiles, ({ label, spokenText }) => ({
-    label,
-    spokenText,
-  }))
+  const pages = overlay(starter.pages, stored.pages)
+  const tiles = overlay(starter.tiles, stored.tiles)
 
   const grids = new Map<string, PageGrid>()
   for (const { id } of [...starter.pages, ...stored.pages]) {
@@ -82,21 +79,28 @@ export function allTiles({ grids }: Vocabulary) {
   return [...grids.values()].flatMap(({ cells }) => [...cells.values()])
 }
 
-function overlay<Item extends Page | Tile>(
-  starter: Item[],
-  stored: Item[],
-  wordsOf: (item: Item) => Partial<Item>
-) {
-  const merged = new Map(stored.map((item) => [item.id, item]))
+/** A stored row, with the starter's words where it still follows the language. */
+export function inLanguage<Row extends Page | Tile>(row: Row, original: Row | undefined): Row {
+  if (!original || !row.followsLanguage) return row
+  if ('name' in original) return { ...row, name: original.name }
+  return { ...row, label: original.label, spokenText: original.spokenText }
+}
+
+export function byId<Row extends { id: string }>(rows: Row[]) {
+  return new Map(rows.map((row) => [row.id, row]))
+}
+
+function overlay<Row extends Page | Tile>(starter: Row[], stored: Row[]) {
+  const merged = byId(stored)
   for (const original of starter) {
     const changed = merged.get(original.id)
-    if (!changed) merged.set(original.id, original)
-    else if (changed.followsLanguage) merged.set(original.id, { ...changed, ...wordsOf(original) })
+    merged.set(original.id, changed ? inLanguage(changed, original) : original)
   }
   return merged
 }
 
-function leadsNowhere(tile: Tile, grids: Map<string, PageGrid>) {
+/** Such a tile is out of sight for as long as its page is deleted. */
+export function leadsNowhere(tile: Tile, grids: Map<string, PageGrid>) {
   return tile.opensPageId !== null && !grids.has(tile.opensPageId) && tile.spokenText === ''
 }
 

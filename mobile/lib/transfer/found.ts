@@ -1,10 +1,21 @@
+import type { Change } from './backup/changes'
 import type { Backup } from './backup/format'
+import type { RestoreMode } from './backup/restore'
 import type { BoardSet } from './open-board/read-boards'
 import type { ListChoices, WordList } from './word-list'
 
 /** What a file holds, read and checked but not yet stored. */
 export type Found =
-  | { kind: 'backup'; backup: Backup }
+  | {
+      kind: 'backup'
+      source: 'backup' | 'snapshot'
+      backup: Backup
+      changes: Record<RestoreMode, Change[]>
+      differentSettings: number
+      mode: RestoreMode
+      /** Whether Add takes the settings. Replace always does. */
+      withSettings: boolean
+    }
   | { kind: 'boards'; boards: BoardSet }
   | (WordList & {
       kind: 'list'

@@ -4,6 +4,7 @@ import { unzipSync } from 'fflate'
 import { expect, test } from 'vitest'
 import { BACKUP_MANIFEST } from '@/lib/transfer/archive/files'
 import { Refusal } from '@/lib/transfer/archive/refusal'
+import { BACKUP_VERSION } from '@/lib/transfer/backup/format'
 import { readBackup } from '@/lib/transfer/backup/read-backup'
 import { createTestJob, fileOf, zipOf } from '../support/memory-files'
 import { freshInstall, usedInstall } from '../support/transfer-app'
@@ -14,6 +15,15 @@ const backupOf = (contents) => fileOf('backup.zip', contents)
 const changed = (change) => backupOf(zipOf({ ...entries, ...change }))
 const rezipped = (rewrite) => backupOf(zipOf(Object.fromEntries(rewrite(Object.entries(entries)))))
 
+async function contentsOf(file) {
+  const { files, ...backup } = await readBackup(file, createTestJob())
+  const photos = new Map()
+  await files.read([...files.sizes.keys()], createTestJob(), async (...photo) =>
+    photos.set(...photo)
+  )
+  return { ...backup, photos }
+}
+
 function claimingSize(size) {
   const bytes = Buffer.from(zipOf({ 'tiles/1.json': randomBytes(size / 1000) }))
   bytes.writeUInt32LE(size, bytes.lastIndexOf('PK\x01\x02') + 24)
@@ -22,12 +32,12 @@ function claimingSize(size) {
 
 test.each([
   ['cut off or damaged', backupOf(good.subarray(0, good.length - 40))],
-  ['newer version of Glancewell', changed({ [BACKUP_MANIFEST]: { version: 2 } })],
+  ['newer version of Glancewell', changed({ [BACKUP_MANIFEST]: { version: BACKUP_VERSION + 1 } })],
   ['“../escape.jpg” leads outside', changed({ '../escape.jpg': 'x' })],
   ['“photos\\..\\..\\a.jpg” leads outside', changed({ 'photos\\..\\..\\a.jpg': 'x' })],
   ['“/a.jpg” leads outside', changed({ '/a.jpg': 'x' })],
-  ['The limit is 300 MB', { name: 'big.zip', size: 300_000_001, read: expect.unreachable }],
-  ['too large once unpacked', claimingSize(700_000_000)],
+  ['The limit is 500 MB', { name: 'big.zip', size: 500_000_001, read: expect.unreachable }],
+  ['too large once unpacked', claimingSize(1_100_000_000)],
   ['The limit for one part is 50 MB', claimingSize(60_000_000)],
   ['“photos/cousin-1.jpg” in this file is damaged', changed({ 'photos/cousin-1.jpg': 'other' })],
   ['“tiles/1.json” is missing', rezipped((all) => all.filter(([path]) => path !== 'tiles/1.json'))],
@@ -48,16 +58,16 @@ test('a backup that was unpacked and zipped again on a computer reads the same',
     ['backup/.DS_Store', 'x'],
     ...all.reverse().map(([path, bytes]) => [`backup/${path}`, bytes]),
   ])
-  const expected = await readBackup(backupOf(good), createTestJob())
-  expect(await readBackup(file, createTestJob())).toEqual(expected)
+  const expected = await contentsOf(backupOf(good))
+  expect(await contentsOf(file)).toEqual(expected)
 })
 
 test('a flipped bit is refused or does no harm', async () => {
-  const expected = await readBackup(backupOf(good), createTestJob())
+  const expected = await contentsOf(backupOf(good))
   const flips = fc.asyncProperty(fc.nat(good.length - 1), fc.nat(7), async (at, bit) => {
     const bytes = good.slice()
     bytes[at] ^= 1 << bit
-    const result = await readBackup(backupOf(bytes), createTestJob()).catch((error) => error)
+    const result = await contentsOf(backupOf(bytes)).catch((error) => error)
     if (result instanceof Refusal) return
     expect(result).toEqual({ ...expected, createdAt: expect.any(String) })
   })

@@ -40,6 +40,7 @@ const ROUTES = {
   'settings/learning': 'Pause learning',
   'settings/lock': 'Set a PIN',
   'settings/plan': 'Lifetime plan',
+  'settings/snapshots': 'No snapshots yet',
   'settings/support': 'Not for emergencies',
   'settings/switch': 'Scan speed',
   'settings/touch': 'Hold time',

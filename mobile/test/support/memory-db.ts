@@ -13,6 +13,7 @@ export type MemoryDb = Connection & {
 export async function openMemoryDb(image?: Uint8Array): Promise<MemoryDb> {
   const { Database } = await initSqlJs()
   let sqlite = new Database(image?.slice())
+  let settings: string[] = []
   function select<Row>(sql: string, values: SqlValue[]) {
     const statement = sqlite.prepare(sql, values)
     const rows: Row[] = []
@@ -24,7 +25,10 @@ export async function openMemoryDb(image?: Uint8Array): Promise<MemoryDb> {
     return rows
   }
   return {
-    execAsync: async (sql) => void sqlite.exec(sql),
+    async execAsync(sql) {
+      sqlite.exec(sql)
+      if (/^PRAGMA (foreign_keys|query_only) = \w+$/.test(sql)) settings.push(sql)
+    },
     runAsync: async (sql, values) => ({ changes: sqlite.run(sql, values).getRowsModified() }),
     getAllAsync: async (sql, values) => select(sql, values),
     getFirstAsync: async <Row>(sql: string, values: SqlValue[]) =>
@@ -32,15 +36,13 @@ export async function openMemoryDb(image?: Uint8Array): Promise<MemoryDb> {
     // The data outlives a close, as a file's would.
     closeAsync: async () => {},
     image() {
-      // sql.js reopens the database to export it, and that forgets these.
-      const pragmas = ['PRAGMA foreign_keys', 'PRAGMA query_only'].map(
-        (pragma) => `${pragma} = ${sqlite.exec(pragma)[0].values}`
-      )
+      // sql.js reopens the database to export it, and that forgets the connection's own settings.
       const bytes = sqlite.export()
-      sqlite.exec(pragmas.join(';'))
+      settings.forEach((sql) => sqlite.exec(sql))
       return bytes
     },
     load(next) {
+      settings = []
       sqlite.close()
       sqlite = new Database(next?.slice())
     },

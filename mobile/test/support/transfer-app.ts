@@ -5,23 +5,36 @@ import { insertUtterances } from '@/db/utterances'
 import { phraseStore } from '@/lib/stores/phrases'
 import { profileStore } from '@/lib/stores/profile'
 import { symbolStore } from '@/lib/stores/symbols'
+import { tileEditorStore } from '@/lib/stores/tile-editor'
 import { transferStore } from '@/lib/stores/transfer'
 import { wordStore } from '@/lib/stores/words'
 import { photoPath } from '@/lib/symbols/picture'
 import { pageSchema, tileSchema } from '@/lib/symbols/tile'
-import { allTiles } from '@/lib/symbols/vocabulary'
+import { allTiles, byId } from '@/lib/symbols/vocabulary'
 import type { PickedFile } from '@/lib/transfer/archive/files'
 import { gatherSections } from '@/lib/transfer/backup/gather'
+import { SECTION_NAMES } from '@/lib/transfer/backup/sections'
 import type { Found } from '@/lib/transfer/found'
 import { createTestJob } from './memory-files'
 import { createTestDevice } from './test-app'
 
+type Device = Awaited<ReturnType<typeof createTestDevice>>
+
 export type Install = Awaited<ReturnType<typeof freshInstall>>
 
 export async function freshInstall(services = {}) {
-  const device = await createTestDevice(services)
+  return relaunch(await createTestDevice(services))
+}
+
+export async function relaunch(device: Device) {
+  await device.launch()
+  return installOn(device)
+}
+
+/** Handles on the app that is running now. */
+export function installOn(device: Device) {
   const { files, photos } = device
-  const app = await device.launch()
+  const app = device.runningApp()
   const transfer = transferStore(app).getState
   const settings = profileStore(app).getState
   return {
@@ -32,22 +45,25 @@ export async function freshInstall(services = {}) {
     transfer,
     settings,
     symbols: symbolStore(app).getState,
+    editor: tileEditorStore(app).getState(),
     phrases: phraseStore(app).getState,
     words: wordStore(app).getState,
+    tile: (label: string) =>
+      allTiles(symbolStore(app).getState().vocabulary).find((tile) => tile.label === label)!,
     async backUp(withHistory = false) {
       await transfer().exportBackup(withHistory)
       return files.shared.pop()!
     },
-    async take(kind: Found['kind'], file: PickedFile) {
+    async take(kind: Found['kind'], file: PickedFile, choices?: Partial<Found>) {
       files.toPick.push(file)
       await transfer().pick(kind)
-      return transfer().accept()
+      return transfer().accept(choices)
     },
     async snapshot() {
-      const { tiles, ...sections } = await gatherSections(app.db, true, createTestJob())
+      const { sections } = await gatherSections(app.db, SECTION_NAMES, createTestJob())
       return {
         ...sections,
-        tiles: new Map(tiles.map((tile) => [tile.id, tile])),
+        tiles: byId(sections.tiles),
         profile: settings().profile,
         photos: new Map(photos.files),
       }
@@ -58,7 +74,7 @@ export async function freshInstall(services = {}) {
 /** A switch user's app, with something of every kind in it. */
 export async function usedInstall(photoCount = 3) {
   const install = await freshInstall()
-  const { app, photos, settings, symbols, phrases, words } = install
+  const { app, photos, settings, symbols, editor, phrases, words } = install
   settings().update({ accessMethod: 'switch', switchCount: 2, scanMs: 2500, rate: 0.8 })
   settings().finishSetup()
   await phrases().save({ label: 'Water', text: 'I need water', category: 'Needs' })
@@ -75,8 +91,8 @@ export async function usedInstall(photoCount = 3) {
   ])
 
   const [renamed, removed] = allTiles(symbols().vocabulary)
-  await symbols().save({ tiles: [{ ...renamed, label: 'Sam', followsLanguage: false }] })
-  await symbols().removeTile(removed)
+  await editor.revise(renamed, { label: 'Sam' })
+  await editor.removeTile(removed)
   const page = pageSchema.parse({ id: 'family', name: 'Family', rows: 4, columns: 12 })
   const tiles = Array.from({ length: photoCount }, (_, index) => {
     const path = photoPath(`cousin-${index}`, 'jpg')

@@ -2,7 +2,8 @@ import { afterEach, describe, expect, test, vi } from 'vitest'
 import { listPages } from '@/db/symbol-pages'
 import { listTiles } from '@/db/symbol-tiles'
 import { profileStore } from '@/lib/stores/profile'
-import { isShown, openFirst, renamePage, showPage } from '@/lib/symbols/edits'
+import { userFileStore } from '@/lib/stores/user-files'
+import { isShown } from '@/lib/symbols/edits'
 import { starterSet } from '@/lib/symbols/starter'
 import { allTiles, buildVocabulary } from '@/lib/symbols/vocabulary'
 import { openSymbolApp } from './symbol-app'
@@ -29,6 +30,26 @@ describe('tiles', () => {
     await editor.revise(tile('Mum'), { label: 'Mam' })
     await editor.revise(tile('dizzy'), { label: 'woozy' })
     expect([tile('Mam').spokenText, tile('woozy').spokenText]).toEqual(['Mam', 'I feel dizzy'])
+  })
+
+  test('a tile that is made to open a page only opens it, unless it has words of its own', async () => {
+    const { editor, tile } = await openSymbolApp()
+    await editor.addTile(FREE, 'Pets')
+    for (const label of ['Pets', 'dizzy'])
+      await editor.revise(tile(label), { opensPageId: 'starter:animals' })
+    expect([tile('Pets').spokenText, tile('dizzy').spokenText]).toEqual(['', 'I feel dizzy'])
+    await editor.revise(tile('Pets'), { opensPageId: null })
+    expect(tile('Pets').spokenText).toBe('Pets')
+  })
+
+  test('two edits at once both count, and neither reads a tile or touches another page', async () => {
+    const { editor, device, symbols, tile } = await openSymbolApp()
+    const [mum, food] = [tile('Mum'), symbols().vocabulary.grids.get('starter:food')]
+    const reads = vi.spyOn(device.connection, 'getAllAsync')
+    await Promise.all([editor.revise(mum, { label: 'Mam' }), editor.revise(mum, { hidden: true })])
+    expect(tile('Mam').hidden).toBe(true)
+    expect(reads.mock.calls.filter(([sql]) => sql.includes('symbol_'))).toEqual([])
+    expect(symbols().vocabulary.grids.get('starter:food')).toBe(food)
   })
 
   test('a move onto another tile swaps the two and shifts no third', async () => {
@@ -101,8 +122,8 @@ describe('pages', () => {
   })
 
   test('the tile that opens a page is renamed, deleted and brought back with it', async () => {
-    const { editor, symbols, page, tile, tiles, notice } = await openSymbolApp()
-    await symbols().save(renamePage(symbols().vocabulary, page('food'), 'Meals'))
+    const { editor, page, tile, tiles, notice } = await openSymbolApp()
+    await editor.renamePage(page('food'), 'Meals')
     const before = placesOf(tiles())
     await editor.removePage(page('food'))
     expect([tile('Meals'), tile('juice')]).toEqual([undefined, undefined])
@@ -113,19 +134,19 @@ describe('pages', () => {
 
   test('a page whose tile was hidden, deleted or moved onto itself can be shown again', async () => {
     const { editor, symbols, page, tile } = await openSymbolApp()
-    await symbols().save({ tiles: showPage(symbols().vocabulary, page('food'), false) })
+    await editor.showPage(page('food'), false)
     await editor.removeTile(tile('Animals'))
     await editor.move(tile('Clothes'), { pageId: 'starter:clothes', position: 47 })
     for (const key of ['food', 'animals', 'clothes']) {
       expect(isShown(symbols().vocabulary, page(key))).toBe(false)
-      await symbols().save({ tiles: showPage(symbols().vocabulary, page(key), true) })
+      await editor.showPage(page(key), true)
       expect(isShown(symbols().vocabulary, page(key))).toBe(true)
     }
   })
 
   test('the core words stay within reach when another page opens first', async () => {
-    const { symbols, page } = await openSymbolApp()
-    await symbols().save(openFirst(symbols().vocabulary, 'starter:care'))
+    const { editor, symbols, page } = await openSymbolApp()
+    await editor.openFirst(page('care'), true)
     expect(symbols().vocabulary.startId).toBe('starter:care')
     expect(isShown(symbols().vocabulary, page('start'))).toBe(true)
   })
@@ -141,23 +162,30 @@ describe('photos', () => {
   }
 
   test('one is kept by relative path, also while its tile is in Recently deleted', async () => {
-    const { editor, photos, tile } = await withPhoto()
+    const { app, editor, photos, tile } = await withPhoto()
     const { picture } = tile('Mum')
     expect(picture).toMatch(/^photo:photos\/[\w-]+\.jpg$/)
     await editor.removeTile(tile('Mum'))
-    await vi.advanceTimersByTimeAsync(60_000)
+    await userFileStore(app).getState().sweep()
     expect([...photos.files.keys()]).toEqual([picture.slice('photo:'.length)])
   })
 
-  test('a replaced one can be had back by undo, and is removed if it is not', async () => {
-    const { editor, photos, tile, notice } = await withPhoto()
-    const { picture } = tile('Mum')
-    await editor.setPicture(tile('Mum'), null)
-    notice().undo()
-    await vi.advanceTimersByTimeAsync(60_000)
-    expect([tile('Mum').picture, photos.files.size]).toEqual([picture, 1])
-    await editor.setPicture(tile('Mum'), null)
-    await vi.advanceTimersByTimeAsync(60_000)
+  test('a replaced one is kept for as long as Undo can bring it back, and no longer', async () => {
+    const { app, editor, photos, tile, notice } = await withPhoto()
+    const { sweep } = userFileStore(app).getState()
+    const kept = [...photos.files.keys()]
+    for (let time = 0; time < 2; time++) {
+      await editor.setPhoto(tile('Mum'), 'library')
+      await vi.advanceTimersByTimeAsync(4000)
+      await sweep()
+      notice().undo()
+      await vi.advanceTimersByTimeAsync(7000)
+      await sweep()
+      expect([tile('Mum').picture, [...photos.files.keys()]]).toEqual([`photo:${kept}`, kept])
+    }
+    await editor.revise(tile('Mum'), { picture: null })
+    await vi.advanceTimersByTimeAsync(30 * 60_000)
+    await sweep()
     expect(photos.files.size).toBe(0)
   })
 

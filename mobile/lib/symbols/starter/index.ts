@@ -40,7 +40,7 @@ const TOPICS = {
 const START = 'start | little | Core words | Palabras básicas | Mots de base | Kernwörter'
 const ALL_TOPICS = 'topics | little | Topics | Temas | Thèmes | Themen'
 
-const UNCHANGED = { followsLanguage: true, deletedAt: null }
+const UNCHANGED = { followsLanguage: true, updatedAt: 0, deletedAt: null }
 
 export function starterSet(language: Language): PageSet {
   const topics = Object.entries(TOPICS)

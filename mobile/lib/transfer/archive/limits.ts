@@ -16,3 +16,8 @@ export const FILE_LIMITS = {
   wordListMegabytes: 2,
   wordListEntries: 20_000,
 } as const
+
+export type ArchiveLimits = Record<
+  'archiveMegabytes' | 'unpackedMegabytes' | 'entryMegabytes' | 'entries' | 'nesting',
+  number
+>

@@ -1,6 +1,6 @@
 import { type UnzipFileFilter, type UnzipFileInfo, unzipSync } from 'fflate'
 import type { Job } from './job'
-import { FILE_LIMITS, MEGABYTE } from './limits'
+import { type ArchiveLimits, FILE_LIMITS, MEGABYTE } from './limits'
 import { Refusal } from './refusal'
 
 /** Unpacking is costed in bytes inflated. These weigh the other work against that. */
@@ -19,8 +19,8 @@ export type Archive = {
   read(path: string): Uint8Array
 }
 
-export function openArchive(bytes: Uint8Array): Archive {
-  const listed = listEntries(bytes)
+export function openArchive(bytes: Uint8Array, limits: ArchiveLimits = FILE_LIMITS): Archive {
+  const listed = listEntries(bytes, limits)
   const files = listed.filter(({ name }) => !/[/\\]$|(^|\/)(__MACOSX\/|\.DS_Store$)/.test(name))
   const folder = sharedFolder(files.map(({ name }) => tidyPath(name)))
   const entries = new Map(files.map((file) => [tidyPath(file.name).slice(folder.length), file]))
@@ -60,8 +60,8 @@ export function tidyPath(path: string) {
 }
 
 /** Counts entries against the limits. Reading and writing share it, so neither can outgrow the other. */
-export function createEntryCheck() {
-  const { entries, entryMegabytes, nesting, unpackedMegabytes } = FILE_LIMITS
+export function createEntryCheck(limits: ArchiveLimits) {
+  const { entries, entryMegabytes, nesting, unpackedMegabytes } = limits
   let count = 0
   let unpacked = 0
   return (name: string, size: number) => {
@@ -80,8 +80,8 @@ export function createEntryCheck() {
   }
 }
 
-function listEntries(bytes: Uint8Array) {
-  const check = createEntryCheck()
+function listEntries(bytes: Uint8Array, limits: ArchiveLimits) {
+  const check = createEntryCheck(limits)
   const entries: UnzipFileInfo[] = []
   unzip(bytes, (entry) => {
     check(entry.name, entry.originalSize)

@@ -1,13 +1,13 @@
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate'
-import { FILE_LIMITS, MEGABYTE } from './limits'
+import { type ArchiveLimits, FILE_LIMITS, MEGABYTE } from './limits'
 import { createEntryCheck } from './read-archive'
 import { Refusal } from './refusal'
 
 const ALREADY_PACKED = /\.(jpg|png|gif|webp)$/
 
 /** Refuses to grow past what `openArchive` takes, so whatever it writes can be read back. */
-export function createArchiveWriter() {
-  const check = createEntryCheck()
+export function createArchiveWriter(limits: ArchiveLimits = FILE_LIMITS) {
+  const check = createEntryCheck(limits)
   const chunks: Uint8Array[] = []
   let size = 0
   const zip = new Zip((error, chunk) => {
@@ -17,7 +17,7 @@ export function createArchiveWriter() {
   })
 
   function checkSize() {
-    if (size > FILE_LIMITS.archiveMegabytes * MEGABYTE) throw tooMuch()
+    if (size > limits.archiveMegabytes * MEGABYTE) throw tooMuch(limits)
   }
 
   return {
@@ -25,7 +25,7 @@ export function createArchiveWriter() {
       try {
         check(path, bytes.length)
       } catch {
-        throw tooMuch()
+        throw tooMuch(limits)
       }
       const entry = ALREADY_PACKED.test(path)
         ? new ZipPassThrough(path)
@@ -46,7 +46,6 @@ export function encodeJson(document: unknown) {
   return strToU8(JSON.stringify(document))
 }
 
-function tooMuch() {
-  const { archiveMegabytes, entries } = FILE_LIMITS
+function tooMuch({ archiveMegabytes, entries }: ArchiveLimits) {
   return new Refusal('tooMuchToExport', { limit: archiveMegabytes, entries })
 }

@@ -1,52 +1,50 @@
-import { listCustomWords } from '@/db/custom-words'
 import type { Db } from '@/db/database'
-import { listAllLearnedMessages } from '@/db/learned-messages'
-import { listLearnedWords } from '@/db/learned-words'
-import { listNGrams } from '@/db/ngrams'
-import { listPhrases } from '@/db/phrases'
-import { listPages } from '@/db/symbol-pages'
-import { listTiles } from '@/db/symbol-tiles'
-import { listUtterances } from '@/db/utterances'
-import { type Language, LANGUAGES } from '@/lib/profile'
-import { photosUsedBy, type Tile } from '@/lib/symbols/tile'
+import { filesInUse } from '@/db/files-in-use'
 import { forEachPaced, type Job } from '@/lib/transfer/archive/job'
-import type { UserFiles } from '@/lib/user-files'
-import { ROWS_PER_PART, type Sections } from './format'
+import { type FileBatch, listUserFiles, type UserFiles } from '@/lib/user-files'
+import { inParts, SECTION_NAMES, type SectionName, SECTIONS, type Sections } from './sections'
 
-export async function gatherSections(db: Db, withHistory: boolean, job: Job): Promise<Sections> {
+/**
+ * Reads the named sections, and leaves the others empty. Damage costs only the rows that it touches,
+ * and `incomplete` names their sections. It rejects when no section can be read.
+ */
+export async function gatherSections(db: Db, names: SectionName[], job: Job) {
+  const gathered = new Map(SECTION_NAMES.map((name) => [name, [] as unknown[]]))
+  const failures = new Map<SectionName, unknown>()
+  const garbled = new Set<SectionName>()
+  for (const name of names) {
+    const { read, row: schema } = SECTIONS[name]
+    async function take(rows: unknown[]) {
+      for (const part of inParts(rows)) {
+        // One row that a restore would refuse would cost the user all the others.
+        for (const { data, error } of part.map((row) => schema.safeParse(row))) {
+          if (error) garbled.add(name)
+          else gathered.get(name)!.push(data)
+        }
+        await job.advance(0)
+      }
+    }
+    await read(db, take).catch((cause) => failures.set(name, cause))
+    await job.advance(0)
+  }
+  if (failures.size === names.length) throw failures.get(names[0])
   return {
-    phrases: await listPhrases(db),
-    words: (await listCustomWords(db)).map(({ word, sayAs }) => ({ word, sayAs })),
-    learnedWords: await inEveryLanguage(db, listLearnedWords, job),
-    ngrams: await inEveryLanguage(db, listNGrams, job),
-    pages: await listPages(db),
-    tiles: await listTiles(db),
-    // Prediction's whole messages tell as much as the history does.
-    learnedMessages: withHistory ? await listAllLearnedMessages(db) : [],
-    history: withHistory ? (await listUtterances(db)).reverse() : [],
+    sections: Object.fromEntries(gathered) as Sections,
+    incomplete: names.filter((name) => failures.has(name) || garbled.has(name)),
+    failures: [...failures.values()],
   }
 }
 
-export async function gatherPhotos(photos: UserFiles, tiles: Tile[], job: Job) {
-  const found = new Map<string, Uint8Array>()
-  await forEachPaced([...photosUsedBy(tiles)], job, async (path) => {
-    const bytes = await photos.read(path)
-    if (bytes) found.set(path, bytes)
-  })
-  return found
-}
-
-type ListAfter<Row> = (db: Db, language: Language, limit: number, after?: Row) => Promise<Row[]>
-
-async function inEveryLanguage<Row>(db: Db, list: ListAfter<Row>, job: Job) {
-  const rows: (Row & { language: Language })[] = []
-  for (const language of LANGUAGES) {
-    let page: Row[] = []
-    do {
-      page = await list(db, language, ROWS_PER_PART, page[page.length - 1])
-      rows.push(...page.map((row) => ({ language, ...row })))
-      await job.advance(0)
-    } while (page.length === ROWS_PER_PART)
+/** The files that the database names. When that cannot be read, all of them. */
+export async function gatherFiles(db: Db, userFiles: UserFiles): Promise<FileBatch> {
+  const used = await filesInUse(db).catch(() => null)
+  const stored = [...(await listUserFiles(userFiles))]
+  return {
+    sizes: new Map(stored.filter(([path]) => used?.has(path) ?? true)),
+    read: (paths, job, visit) =>
+      forEachPaced(paths, job, async (path) => {
+        const bytes = await userFiles.read(path)
+        if (bytes) await visit(path, bytes)
+      }),
   }
-  return rows
 }

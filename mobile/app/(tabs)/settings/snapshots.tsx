@@ -1,0 +1,1 @@
+export { SnapshotsScreen as default } from '@/components/data/snapshots-screen'
