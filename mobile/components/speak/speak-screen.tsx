@@ -91,7 +91,9 @@ function Suggestions({ pictures }: { pictures: boolean }) {
   const { edit } = useActions(messageStore)
   const before = useAppStore(messageStore, ({ message }) => textBeforeCaret(message))
   const Row = pictures ? PicturedSuggestions : SuggestionRow
-  return <Row before={before} onPick={(before) => edit({ type: 'complete', before })} />
+  return (
+    <Row before={before} onPick={(before, tileId) => edit({ type: 'complete', before, tileId })} />
+  )
 }
 
 function Keys({ choice }: { choice: KeyboardChoice }) {
