@@ -15,7 +15,13 @@ const CUSTOM_SCORE = { each: 0.01, together: 0.1 }
 const UP_TO_LAST_HYPHEN = /^.+-(?=.)/
 
 /** How likely a user who wants a word is to have typed it like this. */
-const LIKELIHOOD = { markLeftOut: 0.2, wrongMark: 0.01, slip: 0.001, newJoin: 0.001 }
+const LIKELIHOOD = {
+  markLeftOut: 0.2,
+  wrongMark: 0.01,
+  slip: 0.001,
+  newJoin: 0.001,
+  spaceForHyphen: 0.1,
+}
 
 /** The word that is being typed, and what is known around it. */
 export type Typing = {
@@ -73,6 +79,27 @@ export function nextWords(whole: Word, typing: Typing) {
   return continuations(runOf([whole], typing.ranking.scoreOf(whole)), typing, 0).map(
     (run, place) => (place === 0 ? run : { ...run, score: run.score * interest })
   )
+}
+
+/**
+ * What a hyphen may add to the `last` word although a space has followed it: "pouvez " is offered
+ * "-vous". `ranking` is the one in which that word came next.
+ */
+export function hyphenEndings(last: Word, ranking: Ranking, typing: Typing): Candidate[] {
+  const head = `${last.identity}-`
+  const compounds = ranking.best(last.key + typing.typed.key, SLOTS, 0, (text) =>
+    lowerCase(text).startsWith(head)
+  )
+  const total = sumOfScores(compounds) + ranking.scoreOf(last) / LIKELIHOOD.spaceForHyphen
+  return compounds.map(({ word, score }) => {
+    const identity = word.identity.slice(last.identity.length)
+    const chance = (score / total) * typing.interestIn(identity)
+    return {
+      text: word.text.slice(-identity.length),
+      identity,
+      score: chance * typing.ranking.total,
+    }
+  })
 }
 
 export function customEntries(custom: Tally, { typed, interestIn }: Typing): Candidate[] {

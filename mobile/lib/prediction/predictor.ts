@@ -2,6 +2,7 @@ import { QWERTY_ROWS } from '@/lib/keyboard/layouts'
 import {
   completions,
   customEntries,
+  hyphenEndings,
   keepingHyphens,
   longerRuns,
   nextWords,
@@ -26,6 +27,7 @@ const END = START
 const LONGEST_HISTORY = 4
 /** Once this many words match an old message, more would not make it any surer. */
 const WORDS_THAT_TELL = 6
+const LONGEST_ENDING_TYPED = 2
 const EVERYDAY_CHANCE = 1e-5
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz']
 
@@ -72,6 +74,9 @@ export function createPredictor(model: Model) {
       const { runs, total } = completions(typing, neighbours)
       const whole = own.offered(typed)
       const following = whole ? nextWords(whole, typing) : []
+      const last = sentence.at(-1)
+      const mayBeAnEnding =
+        typed.key.length <= LONGEST_ENDING_TYPED && before.endsWith(`${last?.text} ${typed.text}`)
       const recalled = [favourites, spoken].flatMap((recall) =>
         recall.find(sentence, typing, () => chanceOfStart(sentence))
       )
@@ -79,6 +84,7 @@ export function createPredictor(model: Model) {
         ...recalled,
         ...customEntries(own.custom(), typing),
         ...following,
+        ...(last && mayBeAnEnding ? hyphenEndings(last, rank(sentence.slice(0, -1)), typing) : []),
         ...(sentence.length === 0 ? expandInitials(typed, runs[SLOTS - 1]?.score ?? 0) : []),
       ].filter(({ text }) => text !== typed.text)
 

@@ -38,6 +38,6 @@ export function present(
 
   return {
     label: abridge(added(candidate), isLong(candidate.text) ? others.map(added) : []),
-    before: `${kept}${written(candidate)} `,
+    before: `${candidate.identity.startsWith('-') ? kept.trimEnd() : kept}${written(candidate)} `,
   }
 }

@@ -156,6 +156,20 @@ test('any text gets at most six different suggestions, and the same ones when as
 
 describe('hyphens and numbers', () => {
   test.each([
+    ['fr', 'peut', 'peut-être '],
+    ['fr', 'y a', 'y a-t-il '],
+    ['fr', 'y a ', 'y a-t-il '],
+    ['fr', 'pouvez v', 'pouvez-vous '],
+    ['fr', 'pouvez-', 'pouvez-vous '],
+    ['en', 'I need an x', 'I need an X-ray '],
+    ['de', 'eine ema', 'eine E-Mail '],
+  ] as const)('in %s, "%s" leads to "%s"', (language, typed, result) => {
+    const offered = start(language).results(typed)
+    expect(offered).toContain(result)
+    expect(offered.join()).not.toMatch(/peutêtre| t il|x ray/)
+  })
+
+  test.each([
     ['ask an', 'ask Anne-Marie '],
     ['annem', 'Anne-Marie '],
     ['tell anne-', 'tell Anne-Marie '],
