@@ -8,6 +8,7 @@ import home from './home.json'
 import lock from './lock.json'
 import plan from './plan.json'
 import prediction from './prediction.json'
+import requests from './requests.json'
 import settings from './settings.json'
 import setup from './setup.json'
 import speak from './speak.json'
@@ -26,6 +27,7 @@ export const fr = {
   lock,
   plan,
   prediction,
+  requests,
   settings,
   setup,
   speak,
