@@ -29,6 +29,8 @@ type TextEntryProps = {
   title: string
   value: string
   kind?: TextKind
+  /** Suggested in this field only, the likeliest first. */
+  names?: string[]
   /** Hears each edit, for a draft that must outlive a restart. */
   onChange?(text: string): void
   /** Gets the text as it stands, so that nothing typed is lost. */
@@ -39,7 +41,7 @@ type TextEntryProps = {
 
 /** Our own keyboard, as a full dialog. */
 export function TextEntry(props: TextEntryProps) {
-  const { title, value, kind = 'words', onChange, onClose, submit } = props
+  const { title, value, kind = 'words', names, onChange, onClose, submit } = props
   const { t } = useTranslation()
   const { short } = useLook()
   const layout = useAppStore(profileStore, ({ profile }) => letterLayoutFor(profile))
@@ -70,6 +72,7 @@ export function TextEntry(props: TextEntryProps) {
       {kind === 'words' && !onSystemKeyboard && (
         <SuggestionRow
           before={textBeforeCaret(message)}
+          names={names}
           onPick={(before) => edit({ type: 'complete', before })}
         />
       )}

@@ -24,6 +24,7 @@ import { useSteadySuggestions } from './use-steady-suggestions'
 export type SuggestionRowProps = {
   /** The text before the caret. */
   before: string
+  names?: string[]
   /** Gets the text before the caret as it stands after the pick, and any tile that says the same. */
   onPick(before: string, tileId?: string): void
   /** With this, each suggestion has the picture of a tile, and words with none are not offered. */
@@ -38,14 +39,14 @@ export function SuggestionRow(props: SuggestionRowProps) {
   )
 }
 
-function Slots({ before, onPick, tileFor }: SuggestionRowProps) {
+function Slots({ before, onPick, names, tileFor }: SuggestionRowProps) {
   const { t } = useTranslation('prediction')
   const { tablet, wide } = useLook()
   const uprightPhone = !tablet && !wide
   const columns = uprightPhone && !tileFor ? SLOTS / 2 : SLOTS
   const narrow = uprightPhone && tileFor
   const canShow = useMemo(() => tileFor && ((text: string) => Boolean(tileFor(text))), [tileFor])
-  const { suggestions, onHold } = useSteadySuggestions(before, canShow)
+  const { suggestions, onHold } = useSteadySuggestions(before, canShow, names)
   useForecast(before, suggestions)
   const screen = useWindowDimensions()
   const height = useAppStore(profileStore, ({ profile }) =>

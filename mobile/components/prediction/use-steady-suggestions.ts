@@ -1,5 +1,6 @@
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { ScanGroupContext } from '@/components/access/scan-group'
+import { withNames } from '@/lib/prediction/names'
 import type { CanShow } from '@/lib/prediction/suggestion'
 import { accessStore } from '@/lib/stores/access'
 import { predictionStore } from '@/lib/stores/prediction'
@@ -9,7 +10,7 @@ import { useApp } from '@/lib/use-app'
  * Follows the text at once. Any other change, such as a message just learned, waits until the
  * finger, the pointer or the highlight has left the group.
  */
-export function useSteadySuggestions(before: string, canShow?: CanShow) {
+export function useSteadySuggestions(before: string, canShow?: CanShow, names?: string[]) {
   const app = useApp()
   const group = useContext(ScanGroupContext)
   const aimedAt = useRef(false)
@@ -17,7 +18,12 @@ export function useSteadySuggestions(before: string, canShow?: CanShow) {
 
   function ask() {
     const { suggest } = predictionStore(app).getState()
-    return { before, canShow, suggest, suggestions: suggest(before, canShow) }
+    return {
+      before,
+      canShow,
+      suggest,
+      suggestions: withNames(suggest(before, canShow), before, names),
+    }
   }
 
   const [shown, setShown] = useState(ask)
