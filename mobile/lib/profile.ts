@@ -81,6 +81,8 @@ export const profileSchema = z.object({
   fasterTyping: z.boolean().default(false),
   learningPaused: z.boolean().default(false),
   favouriteAction: z.enum(['speak', 'load']).default('speak'),
+  /** Where the communicator is, by the home's own name for the room. */
+  room: z.string().max(255).default(''),
   replyRoute: z.enum(['speaker', 'silent']).default('speaker'),
 })
 

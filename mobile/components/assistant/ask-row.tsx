@@ -11,17 +11,27 @@ import { Icon } from '@/components/ui/icon'
 import { Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { Tile } from '@/components/ui/tile'
+import { namesIn } from '@/lib/requests/names'
 import { assistantStore } from '@/lib/stores/assistant'
-import { useActions, useAppStore, useSetting } from '@/lib/use-app'
+import { homeDeviceStore } from '@/lib/stores/home-devices'
+import { useActions, useApp, useAppStore, useSetting } from '@/lib/use-app'
 import { FavouriteRequests } from './favourite-requests'
 
 export function AskRow({ className }: { className: string }) {
   const { t } = useTranslation(['assistant', 'common'])
   const draft = useAppStore(assistantStore, (assistant) => assistant.draft)
   const { ask, keepDraft } = useActions(assistantStore)
+  const app = useApp()
+  const [room] = useSetting('room')
   const [route, setRoute] = useSetting('replyRoute')
   const [open, setOpen] = useState<'keyboard' | 'favourites'>()
+  const [names, setNames] = useState<string[]>()
   const aloud = route === 'speaker'
+
+  function openKeyboard() {
+    setNames(namesIn(homeDeviceStore(app).getState().devices, room))
+    setOpen('keyboard')
+  }
 
   function closeKeyboard(text: string) {
     keepDraft(text)
@@ -33,7 +43,7 @@ export function AskRow({ className }: { className: string }) {
       <Tile
         label={t('type')}
         detail={draft}
-        onSelect={() => setOpen('keyboard')}
+        onSelect={openKeyboard}
         className="flex-[2] flex-row items-center gap-2 px-3 tablet:flex-[3] tablet:gap-3 tablet:px-5">
         <Icon shape={Keyboard} tone="accent" />
         <Text variant="label" numberOfLines={2} className="flex-1">
@@ -61,6 +71,8 @@ export function AskRow({ className }: { className: string }) {
         <TextEntry
           title={t('type')}
           value={draft}
+          names={names}
+          onChange={keepDraft}
           onClose={closeKeyboard}
           submit={{
             label: t('common:send'),

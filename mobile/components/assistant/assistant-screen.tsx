@@ -4,10 +4,12 @@ import { BedStop } from '@/components/home/bed-stop'
 import { Screen } from '@/components/shell/screen'
 import { Column } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
+import { assistantStore } from '@/lib/stores/assistant'
 import { bedStore } from '@/lib/stores/bed'
 import { useAppStore } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 import { AskRow } from './ask-row'
+import { Choices } from './choices'
 import { Conversation } from './conversation'
 import { LinkGate } from './link-gate'
 import { QuickTiles } from './quick-tiles'
@@ -15,6 +17,7 @@ import { QuickTiles } from './quick-tiles'
 export function AssistantScreen() {
   const { t } = useTranslation()
   const { short } = useLook()
+  const offer = useAppStore(assistantStore, (assistant) => assistant.offer)
   const stoppableId = useAppStore(bedStore, (bed) => bed.stoppableId)
 
   return (
@@ -28,7 +31,15 @@ export function AssistantScreen() {
             {stoppableId && <BedStop endpointId={stoppableId} className="h-16 tablet:h-24" />}
           </Column>
           <Column className={cn(short && 'w-[44%]')}>
-            <QuickTiles className={short ? 'flex-[3]' : 'h-20 tablet:h-28'} />
+            {offer ? (
+              <Choices
+                choices={offer.choices}
+                className={cn(short && 'flex-[4]')}
+                rowClassName={short ? 'flex-1' : 'h-16 tablet:h-24'}
+              />
+            ) : (
+              <QuickTiles className={short ? 'flex-[3]' : 'h-20 tablet:h-28'} />
+            )}
             <AskRow className={short ? 'flex-[2]' : 'h-14 tablet:h-20'} />
           </Column>
         </Column>

@@ -18,6 +18,7 @@ import { useActions, useAppStore } from '@/lib/use-app'
 import { LinkCode } from './link-code'
 import { LinkFailure } from './link-gate'
 import { RelayAddressField } from './relay-address-field'
+import { RoomSetting } from './room-setting'
 
 export function AssistantSettings() {
   const { t } = useTranslation('assistant')
@@ -65,6 +66,7 @@ export function AssistantSettings() {
         description={linked ? t('settings.linkAgainWhy') : t('settings.linkHow')}
         onSelect={() => void begin()}
       />
+      <RoomSetting />
       <SettingChips
         setting="replyRoute"
         label={t('settings.replies')}

@@ -9,9 +9,10 @@ import { ChatThread } from '@/components/chat/chat-thread'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Column } from '@/components/ui/row'
 import type { Exchange } from '@/db/assistant-exchanges'
+import { movesBed } from '@/lib/requests/understanding'
 import { assistantStore } from '@/lib/stores/assistant'
 import { speechStore } from '@/lib/stores/speech'
-import { useActions, useAppStore } from '@/lib/use-app'
+import { useActions, useAppStore, useSetting } from '@/lib/use-app'
 
 export function Conversation() {
   const { t } = useTranslation('assistant')
@@ -36,9 +37,11 @@ export function Conversation() {
 }
 
 function useMessages() {
-  const { t } = useTranslation(['assistant', 'common'])
+  const { t } = useTranslation(['assistant', 'common', 'requests'])
   const exchanges = useAppStore(assistantStore, (assistant) => assistant.exchanges)
-  const { askAgain, withdraw } = useActions(assistantStore)
+  const offer = useAppStore(assistantStore, (assistant) => assistant.offer)
+  const [room] = useSetting('room')
+  const { askAgain, dismissOffer, withdraw } = useActions(assistantStore)
   const { announce } = useActions(speechStore)
 
   return useMemo(() => {
@@ -50,16 +53,38 @@ function useMessages() {
         const action = { label: t('common:cancel'), icon: X, onSelect: () => withdraw(id) }
         return [{ ...request, tone: 'waiting', note: t('queued'), action }]
       }
-      if (failureReason) {
-        const action = { label: t('askAgain'), icon: RotateCw, onSelect: () => askAgain(exchange) }
-        const note = t('failed', { reason: t(`failure.${failureReason}`) })
-        return [{ ...request, tone: 'failed', note, action }]
+      const again = {
+        label: t('askAgain'),
+        icon: RotateCw,
+        risky: movesBed(exchange.order?.commands),
+        onSelect: () => askAgain(exchange),
       }
       const text = exchange.replyText ?? ''
+      const reply = { id: `${id} reply`, mine: false, text }
+      if (failureReason) {
+        const reason = t(`failure.${failureReason}`)
+        const ending =
+          failureReason === 'bedMayHaveMoved'
+            ? { note: reason }
+            : { note: t('failed', { reason }), action: again }
+        return [{ ...request, tone: 'failed', ...ending }, ...(text ? [reply] : [])]
+      }
+      if (offer?.exchangeId === id) {
+        const question = t(offer.choices.length > 1 ? 'requests:whichOne' : 'requests:thisOne')
+        const spansRooms = new Set(offer.choices.map((choice) => choice.room)).size > 1
+        const note = !room && spansRooms ? t('requests:roomHint') : undefined
+        const action = { label: t('common:cancel'), icon: X, onSelect: dismissOffer }
+        return [request, { ...reply, text: question, note, action }]
+      }
+      const isNewest = exchange === exchanges.at(-1)
+      if (!text)
+        return [
+          request,
+          { ...reply, text: t('requests:noChoice'), action: isNewest ? again : undefined },
+        ]
       const read = { label: t('readAloud'), icon: Volume2, onSelect: () => announce(text) }
-      const action = exchange === exchanges.at(-1) ? read : undefined
-      return [request, { id: `${id} reply`, mine: false, text, action }]
+      return [request, { ...reply, action: isNewest ? read : undefined }]
     }
     return exchanges.flatMap(messagesOf)
-  }, [announce, askAgain, exchanges, t, withdraw])
+  }, [announce, askAgain, dismissOffer, exchanges, offer, room, t, withdraw])
 }

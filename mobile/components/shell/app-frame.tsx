@@ -10,6 +10,7 @@ import { LayerContext } from '@/components/access/scan-group'
 import { SupporterSlide } from '@/components/access/supporter-slide'
 import { TouchSurface } from '@/components/access/touch-surface'
 import { useFurtherFingers } from '@/components/access/use-further-fingers'
+import { ReminderDialog } from '@/components/assistant/reminder-dialog'
 import { CameraBanner } from '@/components/tracking/camera-banner'
 import { FaceStrip } from '@/components/tracking/face-strip'
 import { outOfReach } from '@/components/ui/dialog'
@@ -42,6 +43,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
             <UnderDialogs>{children}</UnderDialogs>
             <PortalHost />
           </CrashGuard>
+          <ReminderDialog />
           <TrialDialog />
           <RestDialog />
           <UnspokenDialog />

@@ -9,6 +9,7 @@ import { lockStore } from '@/lib/stores/lock'
 import { messageStore } from '@/lib/stores/message'
 import { predictionStore } from '@/lib/stores/prediction'
 import { profileStore } from '@/lib/stores/profile'
+import { reminderStore } from '@/lib/stores/reminders'
 import { speechStore } from '@/lib/stores/speech'
 import { supportStore } from '@/lib/stores/support'
 import { symbolStore } from '@/lib/stores/symbols'
@@ -42,6 +43,7 @@ export async function startApp(app: App) {
   // 3. What must run although its screen is never opened.
   entitlementStore(app)
   supportStore(app)
+  reminderStore(app)
   void sendQueuedRequests(app)
 
   // 4. Years of tiles take several frames to read, which nobody then has to wait for.
@@ -50,7 +52,6 @@ export async function startApp(app: App) {
 
 async function sendQueuedRequests(app: App) {
   await linkStore(app).getState().loaded
-  if (linkStore(app).getState().status !== 'linked') return
   assistantStore(app)
   homeCommandStore(app)
 }

@@ -1,4 +1,5 @@
-import { askReplySchema, MAX_ASK_LENGTH } from '@glancewell/core/contract/assistant'
+import { MAX_ASK_LENGTH } from '@glancewell/core/contract/assistant'
+import { shallow } from 'zustand/vanilla/shallow'
 import {
   deleteExchange,
   deleteExchanges,
@@ -7,12 +8,17 @@ import {
   writeExchange,
 } from '@/db/assistant-exchanges'
 import { defineStore } from '@/lib/runtime/app'
-import { createOutbox } from '@/lib/runtime/outbox'
+import { type Choice, createResponder } from '@/lib/runtime/requests/responder'
+import { sayReply } from '@/lib/runtime/requests/say-reply'
+import { followDraft } from './drafts'
+import { homeCommandStore } from './home-commands'
+import { linkStore } from './link'
 import { noticeStore } from './notices'
 import { profileStore } from './profile'
 import { speechStore } from './speech'
 
-const ANSWER_WITHIN_MS = 20_000
+/** Choices rest on the states of their moment, and cost a scanning user time while they stand. */
+const OFFERED_MS = 5 * 60_000
 const EXCHANGES_A_READ = 50
 
 type AssistantState = {
@@ -20,11 +26,15 @@ type AssistantState = {
   exchanges: Exchange[]
   ready: boolean
   hasEarlier: boolean
+  /** The likely meanings of the newest request, while none has been picked. */
+  offer: { exchangeId: string; choices: Choice[] } | null
   /** Written but not sent. */
   draft: string
   keepDraft(text: string): void
   /** False when the text is refused, with the reason shown. */
   ask(text: string): boolean
+  pick(choice: Choice): void
+  dismissOffer(): void
   /** Sends a failed request as a new one, which the user has just asked for. */
   askAgain(exchange: Exchange): void
   withdraw(id: string): void
@@ -34,32 +44,72 @@ type AssistantState = {
 
 export const assistantStore = defineStore<AssistantState>((app) => (set, get) => {
   const notices = noticeStore(app).getState()
+  const commands = homeCommandStore(app)
+  const kept = followDraft(app, 'assistant', (draft) => set({ draft }))
+  const offerEnd = app.createTimer()
+  /** The user may have left the screen by the time one of these fails. */
+  const everQueued = new Set<string>()
+  const find = (id: string) => get().exchanges.find((exchange) => exchange.id === id)
 
-  const outbox = createOutbox(app, {
-    answerWithinMs: ANSWER_WITHIN_MS,
-    describe: ({ requestText }: Exchange) => ({
-      path: '/assistant/ask',
-      body: { text: requestText },
-      reply: askReplySchema,
-    }),
-    // A backlog keeps its order, but "stop" never waits behind a slow story.
-    follows: (_, earlier) => earlier.waited,
-    onProgress: (exchange, status) => save({ ...exchange, status }),
-    onAnswered(exchange, { data: { replyText } }) {
-      save({ ...exchange, status: 'answered', replyText })
-      if (profileStore(app).getState().profile.replyRoute === 'speaker') {
-        speechStore(app).getState().announce(replyText)
-      }
-    },
-    onFailed(exchange, failureReason, waited) {
-      save({ ...exchange, status: 'failed', failureReason })
-      if (waited) complain(app.i18n.t(`assistant:failure.${failureReason}`))
+  const responder = createResponder(app, {
+    isOpen: (id) => Boolean(find(id)),
+    update,
+    offer(exchangeId, choices) {
+      update(exchangeId, { status: 'answered' })
+      if (get().exchanges.at(-1)?.id !== exchangeId) return
+      offerEnd.start(get().dismissOffer, OFFERED_MS)
+      set({ offer: { exchangeId, choices } })
     },
   })
 
-  function save(changed: Exchange) {
-    set({ exchanges: get().exchanges.map((one) => (one.id === changed.id ? changed : one)) })
-    writeExchange(app.db, changed).catch(notices.catchStorage('save request'))
+  function begin(requestText: string) {
+    const exchange: Exchange = {
+      id: app.services.newId(),
+      requestText,
+      replyText: null,
+      status: 'sent',
+      failureReason: null,
+      createdAt: Date.now(),
+    }
+    set({ exchanges: [...get().exchanges, exchange], offer: null })
+    store(exchange)
+    return exchange
+  }
+
+  function update(id: string, change: Partial<Exchange>) {
+    const before = find(id)
+    if (!before) return
+    const changed = { ...before, ...change }
+    set({ exchanges: get().exchanges.map((one) => (one === before ? changed : one)) })
+    store(changed)
+    if (change.status === 'queued') everQueued.add(id)
+    if (change.replyText) sayReply(app, change.replyText)
+    if (change.failureReason && everQueued.has(id)) {
+      complain(app.i18n.t(`assistant:failure.${change.failureReason}`))
+    }
+  }
+
+  function store(exchange: Exchange) {
+    writeExchange(app.db, exchange).catch(notices.catchStorage('save request'))
+  }
+
+  function showQueuedCommands() {
+    const queued = commands.getState().commands.filter(({ progress }) => progress === 'queued')
+    for (const { id, status, order } of get().exchanges.filter(isUnanswered)) {
+      const waits = order?.commands.some((own) =>
+        queued.some(({ command }) => shallow(command, own))
+      )
+      if (order && waits !== (status === 'queued'))
+        update(id, { status: waits ? 'queued' : 'sent' })
+    }
+  }
+
+  function callOff(exchange: Exchange) {
+    responder.withdraw(exchange.id)
+    if (!isUnanswered(exchange)) return
+    exchange.order?.commands.forEach(({ endpointId, action }) =>
+      commands.getState().withdraw(endpointId, action)
+    )
   }
 
   function complain(text: string) {
@@ -79,50 +129,64 @@ export const assistantStore = defineStore<AssistantState>((app) => (set, get) =>
       hasEarlier: stored.length === EXCHANGES_A_READ,
       ready: true,
     })
-    outbox.resume(earlier.filter(({ status }) => status === 'queued' || status === 'sent'))
+    const unanswered = earlier.filter(isUnanswered)
+    unanswered.forEach(({ id }) => everQueued.add(id))
+    responder.resume(unanswered)
   }
 
+  commands.subscribe(showQueuedCommands)
+  linkStore(app).subscribe(
+    ({ linkedAt }, before) => linkedAt !== before.linkedAt && set({ offer: null })
+  )
+  profileStore(app).subscribe(({ profile }, before) => {
+    const wasSilenced = profile.replyRoute === 'silent' && before.profile.replyRoute !== 'silent'
+    if (wasSilenced) speechStore(app).getState().silenceReplies()
+  })
   void read(0)
 
   return {
     exchanges: [],
     ready: false,
     hasEarlier: false,
-    draft: '',
-    keepDraft: (draft) => set({ draft }),
+    offer: null,
+    draft: kept.text,
+    keepDraft: kept.keep,
     ask(text) {
       const requestText = text.trim()
       if (!requestText) return complain(app.i18n.t('assistant:writeFirst'))
       if (requestText.length > MAX_ASK_LENGTH) {
         return complain(app.i18n.t('assistant:tooLong', { limit: MAX_ASK_LENGTH }))
       }
-      const exchange: Exchange = {
-        id: app.services.newId(),
-        requestText,
-        replyText: null,
-        status: 'queued',
-        failureReason: null,
-        createdAt: Date.now(),
-      }
-      set({ exchanges: [...get().exchanges, exchange] })
-      writeExchange(app.db, exchange).catch(notices.catchStorage('save request'))
-      outbox.add(exchange)
+      void responder.respond(begin(requestText))
       return true
     },
-    askAgain({ id, requestText }) {
-      get().withdraw(id)
-      get().ask(requestText)
+    pick(choice) {
+      if (!get().offer?.choices.includes(choice)) return
+      set({ offer: null })
+      choice.take()
+    },
+    dismissOffer: () => set({ offer: null }),
+    askAgain(earlier) {
+      if (!find(earlier.id) || earlier.failureReason === 'bedMayHaveMoved') return
+      get().withdraw(earlier.id)
+      responder.respondAgain(begin(earlier.requestText), earlier)
     },
     withdraw(id) {
-      outbox.withdraw(id)
+      get()
+        .exchanges.filter((exchange) => exchange.id === id)
+        .forEach(callOff)
       set({ exchanges: get().exchanges.filter((exchange) => exchange.id !== id) })
       deleteExchange(app.db, id).catch(notices.catchStorage('delete request'))
     },
     loadEarlier: () => read(get().exchanges.length),
     async clear() {
-      get().exchanges.forEach(({ id }) => outbox.withdraw(id))
-      set({ exchanges: [], hasEarlier: false })
+      get().exchanges.forEach(callOff)
+      set({ exchanges: [], hasEarlier: false, offer: null })
       await deleteExchanges(app.db).catch(notices.catchStorage('clear requests'))
     },
   }
 })
+
+function isUnanswered({ status }: Exchange) {
+  return status === 'queued' || status === 'sent'
+}

@@ -1,4 +1,11 @@
-import { type DeviceCommand, deviceSchema, isPress } from '@glancewell/core/contract/home'
+import {
+  type Action,
+  type Command,
+  type DeviceCommand,
+  deviceSchema,
+  isPress,
+} from '@glancewell/core/contract/home'
+import { shallow } from 'zustand/vanilla/shallow'
 import {
   deleteQueuedCommand,
   insertQueuedCommand,
@@ -23,8 +30,10 @@ type HomeCommandState = {
   /** The unanswered settings, oldest first. */
   commands: OpenCommand[]
   send(command: DeviceCommand, reporting?: Reporting): Promise<Ending>
-  /** Drops what has not yet been sent to this device. */
-  withdraw(endpointId: string): void
+  /** How a command ends that was queued when the app last closed. Undefined for any other. */
+  endingOfResumed(command: Command): Promise<Ending | undefined>
+  /** Drops what has not yet been sent to this device: one action, or all. */
+  withdraw(endpointId: string, action?: Action): void
 }
 
 export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get) => {
@@ -82,10 +91,15 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
       if (isBarred(command.endpointId)) get().withdraw(command.endpointId)
     }
   })
-  listQueuedCommands(app.db).then((stored) => {
+  const resumed = listQueuedCommands(app.db).then((stored) => {
+    const endings = stored.map(({ id, command }) => ({
+      command,
+      ending: new Promise<Ending>((tell) => callers.set(id, { tell })),
+    }))
     const queued = stored.map((item): OpenCommand => ({ ...item, progress: 'queued' }))
     set({ commands: [...queued, ...get().commands] })
     outbox.resume(stored)
+    return endings
   }, catchStorage('read queued commands'))
 
   return {
@@ -97,9 +111,7 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
         if (command.action === 'key' && command.value === 'stop') get().withdraw(command.endpointId)
         return homePressStore(app).getState().press(command, { quiet })
       }
-      for (const outdated of unsent(command.endpointId)) {
-        if (outdated.command.action === command.action) close(outdated.id)
-      }
+      get().withdraw(command.endpointId, command.action)
       const item = { id: app.services.newId(), command, createdAt: Date.now() }
       set({ commands: [...get().commands, { ...item, progress: 'next' }] })
       return new Promise((tell) => {
@@ -107,6 +119,12 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
         outbox.add(item)
       })
     },
-    withdraw: (endpointId) => unsent(endpointId).forEach(({ id }) => close(id)),
+    endingOfResumed: async (sought) =>
+      (await resumed)?.find(({ command }) => shallow(command, sought))?.ending,
+    withdraw(endpointId, action) {
+      for (const { id, command } of unsent(endpointId)) {
+        if (!action || command.action === action) close(id)
+      }
+    },
   }
 })
