@@ -34,6 +34,8 @@ export const RANGES = {
 
 export type RangedSetting = keyof typeof RANGES
 
+const voiceId = z.string().max(300).nullable()
+
 export const profileSchema = z.object({
   language: z.enum(LANGUAGES).default('en'),
   theme: z.enum(THEME_CHOICES).default('automatic'),
@@ -70,7 +72,9 @@ export const profileSchema = z.object({
   touchSelectsOnRelease: z.boolean().default(false),
   touchRepeatMs: ranged('touchRepeatMs', 0),
 
-  voiceId: z.string().max(300).nullable().default(null),
+  voiceId: voiceId.default(null),
+  /** The voice that each language had when it was last in use. */
+  voicesByLanguage: z.partialRecord(z.enum(LANGUAGES), voiceId).default({}),
   rate: ranged('rate', 1),
   pitch: ranged('pitch', 1),
 
@@ -97,6 +101,13 @@ export function usesEyes({
   pointerSource,
 }: Pick<Profile, 'accessMethod' | 'pointerSource'>) {
   return accessMethod === 'headGaze' && pointerSource === 'eyes'
+}
+
+/** A change of language puts the voice by, and brings back that of the new language. */
+export function inLanguage(profile: Profile, language = profile.language): Profile {
+  if (language === profile.language) return profile
+  const voicesByLanguage = { ...profile.voicesByLanguage, [profile.language]: profile.voiceId }
+  return { ...profile, language, voicesByLanguage, voiceId: voicesByLanguage[language] ?? null }
 }
 
 function ranged(setting: RangedSetting, initial: number) {
