@@ -21,7 +21,7 @@ export function LanguageChoices() {
           key={language}
           label={OWN_NAMES[language]}
           chosen={language === current}
-          onSelect={() => language !== current && update({ language, voiceId: null })}
+          onSelect={() => language !== current && update({ language })}
         />
       ))}
     </Column>

@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/text'
 import { useLook } from '@/components/ui/use-look'
 import { ACCESS_METHODS } from '@/lib/profile'
 import { profileStore } from '@/lib/stores/profile'
+import { voiceStore } from '@/lib/stores/voices'
 import { useActions, useSetting } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 import { LanguageChoices } from './language-choices'
@@ -27,10 +28,16 @@ export function SetupScreen() {
   const { t } = useTranslation('setup')
   const { short } = useLook()
   const { finishSetup } = useActions(profileStore)
+  const { keepDefault } = useActions(voiceStore)
   const [method] = useSetting('accessMethod')
   const [index, setIndex] = useState(0)
   const step = STEPS[index]
   const last = index === STEPS.length - 1
+
+  function finish() {
+    keepDefault()
+    finishSetup()
+  }
 
   return (
     <Screen title="Glancewell" headline={<Brand />}>
@@ -66,7 +73,7 @@ export function SetupScreen() {
                 label={t(last ? 'finish' : 'continue')}
                 variant="primary"
                 className="flex-[2]"
-                onSelect={last ? finishSetup : () => setIndex(index + 1)}
+                onSelect={last ? finish : () => setIndex(index + 1)}
               />
             </Row>
           </ScanGroup>

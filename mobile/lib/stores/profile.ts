@@ -1,7 +1,7 @@
 import { readProfile, writeProfile } from '@/db/profile'
 import { accessChoice, type AccessChoice, needsTrial, type ReliedOn } from '@/lib/access/trial'
 import { parseProfile } from '@/lib/mend-profile'
-import { DEFAULT_PROFILE, LANGUAGES, type Profile, profileSchema } from '@/lib/profile'
+import { DEFAULT_PROFILE, inLanguage, LANGUAGES, type Profile, profileSchema } from '@/lib/profile'
 import { defineStore } from '@/lib/runtime/app'
 import { noticeStore } from './notices'
 
@@ -88,7 +88,10 @@ export const profileStore = defineStore<ProfileState>((app) => (set, get) => {
     loadSpare,
     update(change) {
       const before = get()
-      const profile = profileSchema.parse({ ...before.profile, ...change })
+      const profile = profileSchema.parse({
+        ...inLanguage(before.profile, change.language),
+        ...change,
+      })
       const proven = before.provenAccess ?? accessChoice(before.profile)
       const onTrial = needsTrial(profile, proven, before.setupDone ? 'method' : reliedOn)
       commit({ profile, provenAccess: onTrial ? proven : null })
