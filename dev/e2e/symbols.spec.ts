@@ -109,8 +109,8 @@ test('a photo is made small, upright and placeless, and shows after the cache is
     .poll(() => app.query('SELECT picture FROM symbol_tiles'))
     .toEqual([{ picture: expect.stringMatching(/^photo:photos\/[\w-]+\.jpg$/) }])
   const stored = await page.evaluate(async () => {
-    const { photos } = glancewell.services
-    return [...(await photos.read((await photos.list())[0]))]
+    const { userFiles } = glancewell.services
+    return [...(await userFiles.read((await userFiles.list('photos'))[0][0]))]
   })
   expect(Buffer.from(stored).includes('Exif')).toBe(false)
 

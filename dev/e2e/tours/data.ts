@@ -1,3 +1,4 @@
+import { damageWordPairs } from '../support/damage'
 import { BOARD, download, pickFile } from '../support/files'
 import type { Tour } from '../support/tour'
 
@@ -46,4 +47,30 @@ export const learning: Tour = async (app, stop) => {
   await app.tap('Cancel', 'Back', 'Vocabulary', 'Recently deleted')
   await app.page.getByRole('heading', { name: 'Recently deleted' }).waitFor()
   await stop('nothing deleted')
+}
+
+export const recovery: Tour = async (app, stop) => {
+  await app.launch()
+  await app.openSettings('/settings/data')
+  await pickFile(app, 'Import boards', 'garden.obf', BOARD)
+  await app.tap('Import')
+  await app.page.getByTestId('notice').waitFor()
+  await damageWordPairs(app)
+  await app.tap('Export a backup')
+  await app.control('Repair').waitFor()
+  await stop('incomplete backup')
+  await app.tap('Repair')
+  await app.page.getByText('Your data was repaired').waitFor()
+  await stop('repaired')
+  await app.tap('Close')
+  await app.set({ rate: 1.3 })
+  await app.openSettings('/settings/data')
+  await app.tap('Snapshots')
+  await app.control(/Before an import$/).waitFor()
+  await stop('snapshots')
+  await app.tap(/Before an import$/)
+  await app.control('Restore').waitFor()
+  await stop('going back')
+  await app.tap('Cancel', 'Back', 'Erase everything')
+  await stop('erasing')
 }

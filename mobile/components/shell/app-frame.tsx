@@ -11,6 +11,7 @@ import { SupporterSlide } from '@/components/access/supporter-slide'
 import { TouchSurface } from '@/components/access/touch-surface'
 import { useFurtherFingers } from '@/components/access/use-further-fingers'
 import { ReminderDialog } from '@/components/assistant/reminder-dialog'
+import { RepairDialog } from '@/components/data/repair-dialog'
 import { CameraBanner } from '@/components/tracking/camera-banner'
 import { FaceStrip } from '@/components/tracking/face-strip'
 import { outOfReach } from '@/components/ui/dialog'
@@ -44,6 +45,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
             <PortalHost />
           </CrashGuard>
           <ReminderDialog />
+          <RepairDialog />
           <TrialDialog />
           <RestDialog />
           <UnspokenDialog />

@@ -15,6 +15,7 @@ import { supportStore } from '@/lib/stores/support'
 import { symbolStore } from '@/lib/stores/symbols'
 import type { App } from './app'
 import { startSpokenCues } from './spoken-cues'
+import { startUpkeep } from './upkeep'
 
 /** After this the app starts on the spare profile, and takes the real one if it ever comes. */
 const LONGEST_STORAGE_WAIT_MS = 8000
@@ -48,6 +49,7 @@ export async function startApp(app: App) {
 
   // 4. Years of tiles take several frames to read, which nobody then has to wait for.
   app.createTimer().start(() => symbolStore(app), SETTLED_MS)
+  app.createTimer().start(() => startUpkeep(app), SETTLED_MS)
 }
 
 async function sendQueuedRequests(app: App) {

@@ -1,9 +1,7 @@
-import pTimeout from 'p-timeout'
 import { isDamaged } from '@/db/integrity'
 import { eraseDevice } from '@/lib/recovery/erase-device'
 import { type Repair, repairDatabase, untoldRepair } from '@/lib/recovery/repair'
 import { defineStore } from '@/lib/runtime/app'
-import { linkStore } from './link'
 
 type RecoveryState = {
   /** The last repair, until the user has read of it. */
@@ -14,8 +12,6 @@ type RecoveryState = {
   repair(): Promise<void>
   eraseEverything(): Promise<void>
 }
-
-const LONGEST_UNLINK_MS = 3000
 
 export const recoveryStore = defineStore<RecoveryState>((app) => (set) => {
   const { db, services, log } = app
@@ -37,10 +33,6 @@ export const recoveryStore = defineStore<RecoveryState>((app) => (set) => {
     findDamage: async () =>
       (await isDamaged(db, 'integrity_check').catch(log.catching('check database'))) ?? false,
     repair: () => restart(() => repairDatabase(services, Date.now())),
-    async eraseEverything() {
-      const unlinked = linkStore(app).getState().unlink()
-      await pTimeout(unlinked, { milliseconds: LONGEST_UNLINK_MS, message: false })
-      await restart(() => eraseDevice(services))
-    },
+    eraseEverything: () => restart(() => eraseDevice(services)),
   }
 })

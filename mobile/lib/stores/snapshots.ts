@@ -32,6 +32,8 @@ type SnapshotState = {
 }
 
 const OPENED = 'opened.db'
+/** Old copies of a row linger in a file's free space until the file is written anew. */
+const REWRITE = 'VACUUM'
 
 export const snapshotStore = defineStore<SnapshotState>((app) => (set) => {
   const files = app.services.databaseFiles
@@ -48,17 +50,15 @@ export const snapshotStore = defineStore<SnapshotState>((app) => (set) => {
     })
   }
 
-  /** Deleted rows linger in a file's free space until it is written anew. */
-  async function eraseFrom(db: Db, work: (tx: Db) => Promise<unknown>) {
-    await inTransaction(db, work)
-    await db.execAsync('VACUUM')
-  }
-
   /** A copy that cannot be cleaned is not kept. */
   async function eraseFromCopy(snapshot: Snapshot, work: (tx: Db) => Promise<unknown>) {
     if (isSetAside(snapshot)) return files.remove(snapshot.name)
     try {
-      await withDatabase(files, snapshot.name, (db) => migrate(db).then(() => eraseFrom(db, work)))
+      await withDatabase(files, snapshot.name, async (db) => {
+        await migrate(db)
+        await inTransaction(db, work)
+        await db.execAsync(REWRITE)
+      })
     } catch (cause) {
       app.log.record('erase from snapshot', cause)
       await files.remove(snapshot.name)
@@ -84,7 +84,10 @@ export const snapshotStore = defineStore<SnapshotState>((app) => (set) => {
       inTurn(async () => {
         // The database comes last, so that work which is cut off never looks done.
         for (const snapshot of await listSnapshots(files)) await eraseFromCopy(snapshot, work)
-        await app.db.exclusively((db) => eraseFrom(db, work))
+        await app.db.execAsync('PRAGMA secure_delete = ON')
+        await app.db.transaction(work)
+        // A full device has no room for this, and the rows themselves are overwritten already.
+        await app.db.execAsync(REWRITE).catch(app.log.catching('rewrite database'))
       }),
     withoutNeeded: (paths) =>
       inTurn(async () => {
