@@ -1,16 +1,19 @@
 import type { Device } from '@glancewell/core/contract/home'
 import { type Db, writeRows } from './database'
 
-type Row = Omit<Device, 'capabilities' | 'state'> & { capabilities: string; state: string }
+type Row = Omit<Device, 'capabilities' | 'state'> &
+  Record<'capabilities' | 'state' | 'otherNames', string>
 
 export async function listDevices(db: Db): Promise<Device[]> {
   const rows = await db.getAllAsync<Row>(
-    `SELECT endpoint_id AS endpointId, name, room, kind, capabilities, state
+    `SELECT endpoint_id AS endpointId, name, room, kind, capabilities, state,
+       other_names AS otherNames
      FROM devices ORDER BY rowid`,
     []
   )
-  return rows.map((row) => ({
+  return rows.map(({ otherNames, ...row }) => ({
     ...row,
+    ...JSON.parse(otherNames),
     capabilities: JSON.parse(row.capabilities),
     state: JSON.parse(row.state),
   }))
@@ -22,14 +25,16 @@ export async function replaceDevices(tx: Db, devices: Device[], syncedAt: number
     tx,
     (values) =>
       `INSERT OR REPLACE INTO devices
-       (endpoint_id, name, room, kind, capabilities, state, last_sync_at) VALUES ${values}`,
-    devices.map(({ endpointId, name, room, kind, capabilities, state }) => [
+       (endpoint_id, name, room, kind, capabilities, state, other_names, last_sync_at)
+       VALUES ${values}`,
+    devices.map(({ endpointId, name, room, kind, capabilities, state, ...otherNames }) => [
       endpointId,
       name,
       room,
       kind,
       JSON.stringify(capabilities),
       JSON.stringify(state),
+      JSON.stringify(otherNames),
       syncedAt,
     ])
   )

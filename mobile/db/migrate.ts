@@ -2,9 +2,10 @@ import { type Db, inTransaction } from './database'
 import { initial } from './migrations/001-initial'
 import { editTimes } from './migrations/002-edit-times'
 import { exchangeOrders } from './migrations/003-exchange-orders'
+import { deviceAliases } from './migrations/004-device-aliases'
 
 /** A migration's number is its place in this list. A released one is never edited. */
-export const MIGRATIONS: readonly string[] = [initial, editTimes, exchangeOrders]
+export const MIGRATIONS: readonly string[] = [initial, editTimes, exchangeOrders, deviceAliases]
 
 export async function migrate(db: Db, migrations = MIGRATIONS) {
   const applied = await versionOf(db)

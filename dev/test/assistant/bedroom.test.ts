@@ -108,3 +108,12 @@ test('a double press runs a script once', async () => {
   expect(phone.sent(COMMAND)).toBe(2)
   expect(phone.notice()).toBe('Started')
 })
+
+test('a device’s other names are still known after a restart offline', async () => {
+  const phone = await startBedroom()
+  const lamp = { ...phone.find('floor-lamp'), aliases: ['Tall lamp'], roomAliases: ['Lounge'] }
+  phone.relay.services.provider.listDevices = async () => [lamp]
+  await phone.home().refresh()
+  await phone.restart({ online: false })
+  expect(phone.home().devices).toEqual([lamp])
+})

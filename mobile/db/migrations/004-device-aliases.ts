@@ -1,0 +1,3 @@
+export const deviceAliases = `
+ALTER TABLE devices ADD COLUMN other_names TEXT NOT NULL DEFAULT '{}';
+`
