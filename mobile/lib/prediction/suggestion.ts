@@ -30,7 +30,7 @@ export function present(
 
   function written({ text }: Candidate) {
     const marks = MARKS_AT_START.exec(text)?.[0] ?? ''
-    const opened = marks && kept.endsWith(marks.slice(-1)) ? text.slice(marks.length) : text
+    const opened = marks && kept.endsWith(marks.trim().slice(-1)) ? text.slice(marks.length) : text
     return /^\p{Lu}/u.test(typed.text) ? capitalise(opened) : opened
   }
   const added = (one: Candidate) =>
