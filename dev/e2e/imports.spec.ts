@@ -1,5 +1,4 @@
 import { strToU8, zipSync } from 'fflate'
-import type { App } from './support/app'
 import { pickFile } from './support/files'
 import { onGrid } from './support/symbols'
 import { expect, test } from './support/test'

@@ -1,7 +1,7 @@
 import { withoutEmoji } from '@/lib/speech/emoji'
 import { shorten, SYMBOL_LIMITS, type TileAction } from '@/lib/symbols/tile'
 import { Refusal } from '@/lib/transfer/archive/refusal'
-import { isFirstPerson } from '@/lib/transfer/first-person'
+import { isFirstPerson } from '@/lib/utils/first-person'
 import { type Board, type BoardButton, isOwnExport, lookUp } from './format'
 import { wordClassOf } from './word-class'
 

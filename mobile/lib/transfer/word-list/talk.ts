@@ -1,5 +1,5 @@
 import { foldText } from '@glancewell/core/text'
-import { isFirstPerson } from '@/lib/transfer/first-person'
+import { isFirstPerson } from '@/lib/utils/first-person'
 
 const POLITE = 'please|thanks|thank you|por favor|gracias|merci|s.il (te|vous) plait|bitte|danke'
 const GREETING =
