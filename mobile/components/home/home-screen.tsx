@@ -6,9 +6,10 @@ import { ScanGroup } from '@/components/access/scan-group'
 import { LinkGate } from '@/components/assistant/link-gate'
 import { Screen } from '@/components/shell/screen'
 import { StatusStrip } from '@/components/ui/status-strip'
-import { groupByRoom } from '@/lib/home/room-pages'
+import { groupByRoom, withRoomFirst } from '@/lib/home/room-pages'
 import { deviceStateStore } from '@/lib/stores/device-state'
 import { homeDeviceStore } from '@/lib/stores/home-devices'
+import { profileStore } from '@/lib/stores/profile'
 import { useActions, useAppStore, useOnline } from '@/lib/use-app'
 import { DeviceDialog } from './device-dialog'
 import { DeviceGrid } from './device-grid'
@@ -29,7 +30,8 @@ export function HomeScreen() {
 function Devices() {
   const { t } = useTranslation('assistant')
   const online = useOnline()
-  const devices = useFreshDevices()
+  const ownRoom = useAppStore(profileStore, ({ profile }) => profile.room)
+  const devices = withRoomFirst(useFreshDevices(), ownRoom)
   const reading = useAppStore(homeDeviceStore, (home) => home.reading)
   const [wantedRoom, setRoom] = useState<string | null>(null)
   const [openId, setOpenId] = useState<string>()

@@ -19,6 +19,11 @@ export function groupByRoom(devices: Device[]) {
   return rooms
 }
 
+export function withRoomFirst(devices: Device[], room: string) {
+  const isThere = (device: Device) => room !== '' && device.room === room
+  return [...devices.filter(isThere), ...devices.filter((device) => !isThere(device))]
+}
+
 /** Favourites keep the order in which they were chosen, so that a new one moves none of them. */
 export function sectionsOf(devices: Device[], favouriteIds: string[]): Section[] {
   const favourites = favouriteIds.flatMap(

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { levelOf, stepLevel, stepTemperature } from '@/lib/home/levels'
-import { layOut, sectionsOf } from '@/lib/home/room-pages'
+import { layOut, sectionsOf, withRoomFirst } from '@/lib/home/room-pages'
 
 test.each([
   { level: 60, down: 50, up: 70 },
@@ -75,4 +75,10 @@ test('a few devices spread over a wide page', () => {
   const devices = [...'abcd'].map((endpointId) => ({ endpointId, room: 'Bedroom' }))
   const grid = { columns: 5, height: 300, rowHeight: 100, headingHeight: 30 }
   expect(layOut(sectionsOf(devices as never, []), grid).columns).toBe(2)
+})
+
+test('the communicator’s own room comes first, once it is set', () => {
+  const devices = ['Hall', 'Study', ''].map((room) => ({ room })) as never
+  expect(withRoomFirst(devices, 'Study').map(({ room }) => room)).toEqual(['Study', 'Hall', ''])
+  expect(withRoomFirst(devices, '')).toEqual(devices)
 })
