@@ -5,6 +5,7 @@ import { useActions, useApp } from '@/lib/use-app'
 import { parseRecording } from '../face/recording'
 import type { FaceControls, FaceSwitches } from '../stand-ins/face'
 import { DrawerButton, DrawerSection } from './drawer'
+import { EyesSection } from './eyes-section'
 
 const LABELS: Record<keyof FaceSwitches, string> = {
   eyesClosed: 'Eyes closed (hold B)',
@@ -33,17 +34,20 @@ export function FaceSection({ face }: { face: FaceControls }) {
   }
 
   return (
-    <DrawerSection title="Face: the mouse turns the head">
-      {(Object.keys(LABELS) as (keyof FaceSwitches)[]).map((name) => (
-        <DrawerButton
-          key={name}
-          label={LABELS[name]}
-          on={switches[name]}
-          onPress={() => face.set({ [name]: !switches[name] })}
-        />
-      ))}
-      <DrawerButton label="Play a recording" onPress={playRecording} />
-      <DrawerButton label="Back to the mouse" onPress={() => face.play(null)} />
-    </DrawerSection>
+    <>
+      <DrawerSection title="Face: the mouse turns the head">
+        {(Object.keys(LABELS) as (keyof FaceSwitches)[]).map((name) => (
+          <DrawerButton
+            key={name}
+            label={LABELS[name]}
+            on={switches[name]}
+            onPress={() => face.set({ [name]: !switches[name] })}
+          />
+        ))}
+        <DrawerButton label="Play a recording" onPress={playRecording} />
+        <DrawerButton label="Back to the mouse" onPress={() => face.play(null)} />
+      </DrawerSection>
+      <EyesSection face={face} />
+    </>
   )
 }

@@ -62,7 +62,7 @@ for (const method of Object.keys(METHODS) as Method[]) {
 
 for (const [choice, method] of [
   ['Switch', 'oneSwitch'],
-  ['Head or gaze', 'dwell'],
+  ['Head', 'dwell'],
 ] as const) {
   test(`Setup is finished by ${method} as soon as that is chosen`, async ({ app }) => {
     await app.launch({ profile: null, pausedClock: true })

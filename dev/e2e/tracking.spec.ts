@@ -45,8 +45,8 @@ test('check 6: with no depth camera, head and gaze is disabled with the reason',
 }) => {
   await app.launch({ storage: { 'face-switches': { noDepthCamera: true } } })
   await app.openSettings('/settings/access')
-  await expect(app.control('Head or gaze')).toBeDisabled()
-  await expect(app.control('Head or gaze')).toContainText('no depth-sensing front camera')
+  await expect(app.control('Head')).toBeDisabled()
+  await expect(app.control('Head')).toContainText('no depth-sensing front camera')
 })
 
 test('a smile types', async ({ app }) => {

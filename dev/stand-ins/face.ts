@@ -1,12 +1,16 @@
 import { createStore } from 'zustand/vanilla'
+import type { Size } from '@/lib/access/scene'
+import type { EyesView } from '@/lib/eyes/pages/view'
 import type { CameraEvent, CameraPermission, FaceCamera } from '@/lib/tracking/face-camera'
-import type { Face, FaceFrame, Light } from '@/lib/tracking/face-frame'
+import { type Face, type FaceFrame, type Light, LONGEST_FRAME_MS } from '@/lib/tracking/face-frame'
 import { CENTRE } from '@/lib/tracking/pointer'
 import { SETTLE_MS } from '@/lib/tracking/settling'
 import { TURN_BACK_MS } from '@/lib/tracking/tracker'
 import { createEmitter } from '@/lib/utils/emitter'
 import type { Point } from '@/lib/utils/point'
 import { lidsAt } from '../face/acting'
+import { createMouseEyes } from '../face/mouse-eyes'
+import { STEADY } from '../face/people'
 import { createPlayback } from '../face/playback'
 import { facing } from '../face/resting-face'
 import { createDropouts, createShaking, exposed, squinting } from '../face/sun'
@@ -39,6 +43,11 @@ export function createFaceStandIn(initial: Partial<FaceSwitches> = {}) {
   let firstAt: number | null = null
   let target = CENTRE
   let bias = 0
+  const person = createStore(() => STEADY)
+  let screen: Size | null = null
+  let eyes: ReturnType<typeof createMouseEyes> | null = null
+  let lastAt = 0
+  person.subscribe(() => (eyes = null))
 
   function tick() {
     const at = performance.now()
@@ -53,6 +62,12 @@ export function createFaceStandIn(initial: Partial<FaceSwitches> = {}) {
 
   /** Like a person, it faces the middle until the neutral pose has been taken. */
   function steered(at: number) {
+    const frameMs = Math.min(at - lastAt, LONGEST_FRAME_MS)
+    lastAt = at
+    if (screen) {
+      eyes ??= createMouseEyes(person.getState(), screen)
+      return eyes(frameMs, target, controls.zones()?.page.length ?? 0)
+    }
     if (firstAt === null || (switches.getState().faceAway && at - firstAt < SETTLE_MS)) firstAt = at
     return facing(at - firstAt < SETTLE_MS + 50 ? CENTRE : target)
   }
@@ -74,6 +89,15 @@ export function createFaceStandIn(initial: Partial<FaceSwitches> = {}) {
 
   const controls = {
     switches,
+    person,
+    /** What the eyes' zones hold. */
+    zones: (): EyesView | null => null,
+    showZones: (zones: () => EyesView | null) => void (controls.zones = zones),
+    /** Given a screen, the mouse moves the eyes over it and leaves the head still. */
+    moveEyes(over: Size | null) {
+      screen = over
+      eyes = null
+    },
     isRunning: () => timer !== undefined,
     lookAt: (point: Point) => void (target = point),
     set(change: Partial<FaceSwitches>) {

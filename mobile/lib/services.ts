@@ -21,6 +21,8 @@ export type SpeechRequest = {
   onError(): void
 }
 
+export type SoundName = 'enter' | 'select'
+
 export type SpeechEngine = {
   maxTextLength: number
   /** Only the voices that work with no network, the best first. */
@@ -81,6 +83,7 @@ export type Services = {
   readPicturePack(): Promise<Uint8Array>
   models: Models
   speech: SpeechEngine
+  playSound(name: SoundName): void
   face: FaceCamera
   keys: HardwareKeys
   billing: Billing

@@ -19,20 +19,29 @@ for (const [name, { side, ...shape }] of Object.entries(IMAGES)) {
 }
 
 const SAMPLES_PER_SECOND = 22_050
-const CHIME_SECONDS = 0.7
-const NOTES = [
-  { hertz: 988, startsAt: 0 },
-  { hertz: 784, startsAt: 0.22 },
-]
+const SOUNDS = {
+  chime: {
+    seconds: 0.7,
+    peak: 19_000,
+    notes: [
+      { hertz: 988, startsAt: 0 },
+      { hertz: 784, startsAt: 0.22 },
+    ],
+  },
+  enter: { seconds: 0.04, peak: 4000, notes: [{ hertz: 587, startsAt: 0 }] },
+  select: { seconds: 0.11, peak: 8000, notes: [{ hertz: 1175, startsAt: 0 }] },
+}
 
-const samples = Array.from({ length: SAMPLES_PER_SECOND * CHIME_SECONDS }, (_, index) => {
-  const at = index / SAMPLES_PER_SECOND
-  const level = NOTES.reduce((sum, { hertz, startsAt }) => sum + bell(hertz, at - startsAt), 0)
-  return Math.round(19_000 * level * Math.min(1, (CHIME_SECONDS - at) * 20))
-})
-const chime = new WaveFile()
-chime.fromScratch(1, SAMPLES_PER_SECOND, '16', samples)
-writeFileSync(join(ASSETS, 'sounds/chime.wav'), chime.toBuffer())
+for (const [name, { seconds, peak, notes }] of Object.entries(SOUNDS)) {
+  const samples = Array.from({ length: SAMPLES_PER_SECOND * seconds }, (_, index) => {
+    const at = index / SAMPLES_PER_SECOND
+    const level = notes.reduce((sum, { hertz, startsAt }) => sum + bell(hertz, at - startsAt), 0)
+    return Math.round(peak * level * Math.min(1, (seconds - at) * 20))
+  })
+  const sound = new WaveFile()
+  sound.fromScratch(1, SAMPLES_PER_SECOND, '16', samples)
+  writeFileSync(join(ASSETS, `sounds/${name}.wav`), sound.toBuffer())
+}
 
 function bell(hertz: number, seconds: number) {
   if (seconds < 0) return 0

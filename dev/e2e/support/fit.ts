@@ -110,7 +110,10 @@ function findMisfits() {
       !within(box, frame.getBoundingClientRect()) && `${name} spills out of its frame`,
       !control && cut && `${name} is cut`,
       breaksAWord(element) && `${name} breaks a word`,
-      control && !phoneKey && Math.min(box.width, box.height) < 47 && `${name} is under 48 pt`,
+      control &&
+        !phoneKey &&
+        Math.min(element.offsetWidth, element.offsetHeight) < 47 &&
+        `${name} is under 48 pt`,
       ...things
         .slice(index + 1)
         .filter((other) => other.floats === floats && !element.contains(other.element))

@@ -7,6 +7,7 @@ import { useEffect, useEffectEvent, useReducer, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
+import { WritingPad } from '@/components/eyes/writing-pad'
 import { SuggestionRow } from '@/components/prediction/suggestion-row'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
@@ -108,9 +109,10 @@ export function TextEntry(props: TextEntryProps) {
             touchOnly
             onSelect={() => setOnSystemKeyboard(true)}
           />
-          <Button {...main} variant="primary" className="flex-[1.7]" />
+          <Button {...main} sends={submit !== undefined} variant="primary" className="flex-[1.7]" />
         </Row>
       </ScanGroup>
+      {kind === 'words' && !onSystemKeyboard && <WritingPad message={message} edit={edit} />}
     </Dialog>
   )
 }

@@ -6,6 +6,7 @@ import BookOpen from 'lucide-react-native/icons/book-open'
 import Brain from 'lucide-react-native/icons/brain'
 import CircleDot from 'lucide-react-native/icons/circle-dot'
 import House from 'lucide-react-native/icons/house'
+import Eye from 'lucide-react-native/icons/eye'
 import Info from 'lucide-react-native/icons/info'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import Languages from 'lucide-react-native/icons/languages'
@@ -31,6 +32,7 @@ import { useAppStore } from '@/lib/use-app'
 const TOPICS = [
   { page: 'access', icon: Accessibility },
   { page: 'head-gaze', icon: ScanFace },
+  { page: 'eyes', icon: Eye },
   { page: 'switch', icon: CircleDot },
   { page: 'touch', icon: Pointer },
   { page: 'voice', icon: Volume2 },

@@ -1,4 +1,5 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot'
+import Eye from 'lucide-react-native/icons/eye'
 import Mouse from 'lucide-react-native/icons/mouse'
 import Move from 'lucide-react-native/icons/move'
 import Pointer from 'lucide-react-native/icons/pointer'
@@ -6,25 +7,53 @@ import ScanFace from 'lucide-react-native/icons/scan-face'
 import { useTranslation } from 'react-i18next'
 import { ChoiceRow } from '@/components/ui/choice-row'
 import { useLook } from '@/components/ui/use-look'
-import type { AccessMethod } from '@/lib/profile'
-import { useSetting } from '@/lib/use-app'
+import { ACCESS_METHODS, type Profile, usesEyes } from '@/lib/profile'
+import { profileStore } from '@/lib/stores/profile'
+import { useAppStore } from '@/lib/use-app'
 import { useCameraChoice } from './use-camera-choice'
 
-const ICONS = { headGaze: ScanFace, switch: CircleDot, touch: Pointer, swipe: Move, hover: Mouse }
+const ICONS = {
+  headGaze: ScanFace,
+  eyes: Eye,
+  switch: CircleDot,
+  touch: Pointer,
+  swipe: Move,
+  hover: Mouse,
+}
 
-export function MethodChoice({ method }: { method: AccessMethod }) {
+type Method = keyof typeof ICONS
+
+/** Eyes are a choice of their own, though a profile stores them as a source of the head's method. */
+export const METHOD_CHOICES = ACCESS_METHODS.flatMap((method): Method[] =>
+  method === 'headGaze' ? [method, 'eyes'] : [method]
+)
+
+export function useChosenMethod(): Method {
+  return useAppStore(profileStore, ({ profile }) =>
+    usesEyes(profile) ? 'eyes' : profile.accessMethod
+  )
+}
+
+export function MethodChoice({ method }: { method: Method }) {
   const { t } = useTranslation('access')
-  const [current, setMethod] = useSetting('accessMethod')
-  const camera = useCameraChoice(() => setMethod(method))
+  const { profile, update } = useAppStore(profileStore, (profiles) => profiles)
+  const choose = () => update(settingsFor(method, profile))
+  const camera = useCameraChoice(choose)
   return (
     <ChoiceRow
       icon={ICONS[method]}
       label={t(`methods.${method}.label`)}
       description={t(`methods.${method}.description`)}
-      chosen={method === current}
-      onSelect={() => setMethod(method)}
-      className={useLook().short ? '' : 'min-h-20 tablet:min-h-28'}
-      {...(method === 'headGaze' && camera)}
+      chosen={method === useChosenMethod()}
+      onSelect={choose}
+      className={useLook().short ? '' : 'min-h-16 tablet:min-h-20'}
+      {...((method === 'headGaze' || method === 'eyes') && camera)}
     />
   )
+}
+
+function settingsFor(method: Method, { pointerSource }: Profile): Partial<Profile> {
+  if (method === 'eyes') return { accessMethod: 'headGaze', pointerSource: 'eyes' }
+  const leavesEyes = method === 'headGaze' && pointerSource === 'eyes'
+  return { accessMethod: method, ...(leavesEyes && { pointerSource: 'head' }) }
 }

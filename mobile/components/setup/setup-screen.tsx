@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
 import { RestoreBackup } from '@/components/data/restore-backup'
+import { PracticeRow } from '@/components/eyes/practice-row'
 import { Mark } from '@/components/shell/mark'
 import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
@@ -12,13 +13,12 @@ import { PagedStack } from '@/components/ui/paged-stack'
 import { Column, Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { useLook } from '@/components/ui/use-look'
-import { ACCESS_METHODS } from '@/lib/profile'
 import { profileStore } from '@/lib/stores/profile'
 import { voiceStore } from '@/lib/stores/voices'
-import { useActions, useSetting } from '@/lib/use-app'
+import { useActions } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 import { LanguageChoices } from './language-choices'
-import { MethodChoice } from './method-choice'
+import { METHOD_CHOICES, MethodChoice, useChosenMethod } from './method-choice'
 import { SwitchChoices } from './switch-choices'
 import { VoiceList } from './voice-list'
 
@@ -29,7 +29,7 @@ export function SetupScreen() {
   const { short } = useLook()
   const { finishSetup } = useActions(profileStore)
   const { keepDefault } = useActions(voiceStore)
-  const [method] = useSetting('accessMethod')
+  const method = useChosenMethod()
   const [index, setIndex] = useState(0)
   const step = STEPS[index]
   const last = index === STEPS.length - 1
@@ -58,9 +58,10 @@ export function SetupScreen() {
           )}
           {step === 'method' && (
             <PagedStack>
-              {ACCESS_METHODS.flatMap((option) => [
+              {METHOD_CHOICES.flatMap((option) => [
                 <MethodChoice key={option} method={option} />,
                 option === 'switch' && method === 'switch' && <SwitchChoices key="switches" />,
+                option === 'eyes' && method === 'eyes' && <PracticeRow key="practice" />,
               ])}
             </PagedStack>
           )}

@@ -12,6 +12,7 @@ import { TouchSurface } from '@/components/access/touch-surface'
 import { useFurtherFingers } from '@/components/access/use-further-fingers'
 import { ReminderDialog } from '@/components/assistant/reminder-dialog'
 import { RepairDialog } from '@/components/data/repair-dialog'
+import { EyesFrame } from '@/components/eyes/eyes-frame'
 import { CameraBanner } from '@/components/tracking/camera-banner'
 import { FaceStrip } from '@/components/tracking/face-strip'
 import { outOfReach } from '@/components/ui/dialog'
@@ -39,22 +40,24 @@ export function AppFrame({ children }: { children: ReactNode }) {
   return (
     <View {...measured} {...furtherFingers} className="flex-1">
       <View className="absolute" style={insets}>
-        <View className="z-0 flex-1">
-          <CrashGuard frame={Page}>
-            <UnderDialogs>{children}</UnderDialogs>
-            <PortalHost />
-          </CrashGuard>
-          <ReminderDialog />
-          <RepairDialog />
-          <TrialDialog />
-          <RestDialog />
-          <UnspokenDialog />
-        </View>
-        <FaceStrip />
-        <LayerContext value={ALWAYS_LAYER}>
-          <HeaderKeys />
-          <NoticeToast />
-        </LayerContext>
+        <EyesFrame>
+          <View className="z-0 flex-1">
+            <CrashGuard frame={Page}>
+              <UnderDialogs>{children}</UnderDialogs>
+              <PortalHost />
+            </CrashGuard>
+            <ReminderDialog />
+            <RepairDialog />
+            <TrialDialog />
+            <RestDialog />
+            <UnspokenDialog />
+          </View>
+          <FaceStrip />
+          <LayerContext value={ALWAYS_LAYER}>
+            <HeaderKeys />
+            <NoticeToast />
+          </LayerContext>
+        </EyesFrame>
       </View>
       <LayerContext value={ALWAYS_LAYER}>
         <PointerRescue />

@@ -50,5 +50,7 @@ function SendKey({ className }: { className: string }) {
     if (sendToAssistant(message.text)) edit({ type: 'finish' })
   }
 
-  return <Button label={t('send')} icon={Send} stacked onSelect={send} className={className} />
+  return (
+    <Button label={t('send')} icon={Send} sends stacked onSelect={send} className={className} />
+  )
 }

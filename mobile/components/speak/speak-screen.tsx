@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
+import { WritingPad } from '@/components/eyes/writing-pad'
 import { PhrasesPage } from '@/components/favourites/phrases-page'
 import { LetterKeyboard } from '@/components/keyboard/letter-keyboard'
 import { MainActionContext } from '@/components/keyboard/main-action'
@@ -72,6 +73,7 @@ export function SpeakScreen() {
         </ScanGroup>
       </View>
       <HardwareTyping />
+      {choice !== 'phrases' && choice !== 'symbols' && <MessagePad />}
     </Screen>
   )
 }
@@ -85,6 +87,11 @@ function MessageBar() {
       {keyboard === 'symbols' ? <IllustratedMessage message={message} /> : undefined}
     </MessageView>
   )
+}
+
+function MessagePad() {
+  const { message, edit } = useAppStore(messageStore, (state) => state)
+  return <WritingPad message={message} edit={edit} />
 }
 
 function Suggestions({ pictures }: { pictures: boolean }) {

@@ -1,4 +1,4 @@
-import type { AccessMethod, Profile } from '@/lib/profile'
+import { type AccessMethod, type Profile, usesEyes } from '@/lib/profile'
 import type { Driver } from './drivers/driver'
 import { createHoverDriver } from './drivers/hover-driver'
 import { createPointerDriver } from './drivers/pointer-driver'
@@ -12,6 +12,8 @@ export const MODES = {
   tap: { surface: false, createDriver: undefined },
   steadyTouch: { surface: true, createDriver: createTouchDriver },
   pointer: { surface: false, createDriver: createPointerDriver },
+  /** Its driver needs stores, so the eyes' own store makes it. */
+  eyes: { surface: false, createDriver: undefined },
   hover: { surface: true, createDriver: createHoverDriver },
   switch: { surface: false, createDriver: createSwitchDriver },
   screenSwitch: { surface: true, createDriver: () => withSupporterHold(createSwitchDriver()) },
@@ -29,7 +31,7 @@ export type Circumstances = {
 export function modeFor(profile: Profile, circumstances: Circumstances): AccessMode {
   const { cameraBlocked, supporterTouching } = circumstances
   const modes: Record<AccessMethod, AccessMode> = {
-    headGaze: 'pointer',
+    headGaze: usesEyes(profile) ? 'eyes' : 'pointer',
     switch: profile.switchSource === 'screen' ? 'screenSwitch' : 'switch',
     swipe: 'swipe',
     hover: 'hover',

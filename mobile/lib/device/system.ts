@@ -7,6 +7,7 @@ import { openDatabaseAsync } from 'expo-sqlite'
 import { AppState } from 'react-native'
 import { LIVE_DATABASE } from '@/lib/recovery/database-files'
 import type { Services } from '@/lib/services'
+import { playSound } from './sounds'
 
 export const systemServices = {
   about: {
@@ -15,6 +16,7 @@ export const systemServices = {
   },
   openDatabase: () => openDatabaseAsync(LIVE_DATABASE),
   newId: randomUUID,
+  playSound,
   preferredLanguages: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
   watchOnline(listener) {
     // Wi-Fi with no internet still reaches a relay in the home, so any connection counts.

@@ -15,6 +15,7 @@ import { defineStore } from '@/lib/runtime/app'
 import { needsCamera } from '@/lib/tracking/tracker'
 import { createEmitter, type Unsubscribe } from '@/lib/utils/emitter'
 import { deviceStateStore } from './device-state'
+import { eyesStore } from './eyes'
 import { profileStore } from './profile'
 import { trackingStore } from './tracking'
 
@@ -103,7 +104,9 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
 
   function restart() {
     const active = device.getState().foreground && !app.signal.aborted
-    loop.drive(active ? MODES[get().mode].createDriver?.() : undefined)
+    const { mode } = get()
+    const { createDriver } = active && mode === 'eyes' ? eyesStore(app).getState() : MODES[mode]
+    loop.drive(active ? createDriver?.() : undefined)
   }
 
   profiles.subscribe(followMode)

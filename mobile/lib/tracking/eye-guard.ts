@@ -21,13 +21,14 @@ export function createEyeGuard() {
   let lastLids: number | null = null
   let clearAt = -Infinity
 
+  // Squinting lids tremble, which must not hold the pointer for good.
+  const isMove = (rise: number) =>
+    rise > LID_MOVE && rise > TREMOR_ALLOWANCE * median(tremors.map(({ size }) => size))
+
   return function trusted({ at, face }: Sighting, aim: Point): Point | null {
     const lids = (face.blinkLeft + face.blinkRight) / 2
     keepRecent(tremors, { at, size: Math.abs(lids - (lastLids ?? lids)) }, 1000)
     lastLids = lids
-    // Squinting lids tremble, which must not hold the pointer for good.
-    const isMove = (rise: number) =>
-      rise > LID_MOVE && rise > TREMOR_ALLOWANCE * median(tremors.map(({ size }) => size))
     const closing = isMove(closingOf(at, lids).rise)
     const opening = isMove(openingOf(at, -lids).rise)
     if (closing || lidsOf(face) > TIGHTEST_SQUINT || (opening && at < clearAt)) {

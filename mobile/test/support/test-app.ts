@@ -75,6 +75,7 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
       async manage() {},
       onChange: createEmitter().on,
     },
+    playSound() {},
     relayAddress: '',
     newId: randomUUID,
     preferredLanguages: () => ['en'],

@@ -2,14 +2,13 @@ import { router } from 'expo-router'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import { useTranslation } from 'react-i18next'
 import { SettingsPage } from '@/components/settings/settings-page'
-import { MethodChoice } from '@/components/setup/method-choice'
+import { METHOD_CHOICES, MethodChoice, useChosenMethod } from '@/components/setup/method-choice'
 import { CameraProblem } from '@/components/tracking/camera-banner'
 import { Button } from '@/components/ui/button'
-import { ACCESS_METHODS } from '@/lib/profile'
-import { useSetting } from '@/lib/use-app'
 
 const PAGES = {
   headGaze: 'head-gaze',
+  eyes: 'eyes',
   switch: 'switch',
   touch: 'touch',
   swipe: 'touch',
@@ -18,7 +17,7 @@ const PAGES = {
 
 export default function AccessSettings() {
   const { t } = useTranslation('settings')
-  const [current] = useSetting('accessMethod')
+  const current = useChosenMethod()
   return (
     <SettingsPage
       title={t('topics.access.title')}
@@ -31,7 +30,7 @@ export default function AccessSettings() {
         />
       }>
       <CameraProblem />
-      {ACCESS_METHODS.map((method) => (
+      {METHOD_CHOICES.map((method) => (
         <MethodChoice key={method} method={method} />
       ))}
     </SettingsPage>

@@ -1,0 +1,1 @@
+export { EyesPage as default } from '@/components/eyes/eyes-page'

@@ -1,0 +1,127 @@
+import { useContext, useLayoutEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { LayerContext } from '@/components/access/scan-group'
+import { MessageView } from '@/components/keyboard/message-view'
+import { FitText } from '@/components/ui/fit-text'
+import { Text, useTextSize } from '@/components/ui/text'
+import { useBox } from '@/components/ui/use-box'
+import { useLook } from '@/components/ui/use-look'
+import type { Size, WritingPad as Pad } from '@/lib/access/scene'
+import type { Writing } from '@/lib/eyes/pages/surfaces'
+import { writingLayout, type ZoneLayout } from '@/lib/eyes/zones'
+import { accessStore } from '@/lib/stores/access'
+import { eyesStore } from '@/lib/stores/eyes'
+import { useAppStore } from '@/lib/use-app'
+import { cn } from '@/lib/utils/cn'
+import { ZoneLayoutContext } from './eyes-frame'
+import { placed } from './placed'
+import { Arrow } from './zone-card'
+
+/** Lets the eyes write in a message. Put it last in a page, which it covers while they do. */
+export function WritingPad(pad: Pad) {
+  const layout = useContext(ZoneLayoutContext)
+  return layout && <LentPad {...pad} layout={layout} />
+}
+
+function LentPad({ message, edit, layout }: Pad & { layout: ZoneLayout }) {
+  const layer = useContext(LayerContext)
+  const registry = useAppStore(accessStore, (access) => access.registry)
+  const writing = useAppStore(eyesStore, ({ view }) => view?.writing)
+  const { target, gutter } = useLook()
+  useLayoutEffect(() => {
+    if (layer !== null) return registry.lendPad({ message, edit }, layer)
+  }, [registry, layer, message, edit])
+  if (!writing) return null
+
+  return (
+    <View
+      testID="floating"
+      onStartShouldSetResponder={() => true}
+      className="absolute inset-x-0 bottom-0 bg-page px-2 pt-gutter tablet:px-3"
+      style={{ top: target + gutter }}>
+      <Desk {...{ message, writing, layout }} />
+    </View>
+  )
+}
+
+type DeskProps = Pick<Pad, 'message'> & { writing: Writing; layout: ZoneLayout }
+
+function Desk({ message, writing, layout }: DeskProps) {
+  const { t } = useTranslation(['eyes', 'common'])
+  const { gutter, tablet } = useLook()
+  const wordSize = useTextSize('display')
+  const [box, measured] = useBox()
+  const { words, slots, firstWordZone, groups } = writing
+  const places = box && writingLayout(box, slots, gutter)
+
+  return (
+    <View {...measured} className="flex-1">
+      {places && (
+        <>
+          {/* The message under this is the one that screen readers are given. */}
+          <View aria-hidden style={placed(places.message)}>
+            <MessageView label={t('common:message')} message={message} className="flex-1" />
+          </View>
+          <View style={placed(places.letters)}>
+            <LetterTrail groups={groups} box={places.letters} />
+          </View>
+          {places.words.map((rect, place) => (
+            <View
+              key={place}
+              testID="offered-word"
+              style={placed(rect)}
+              className={cn(
+                'flex-row items-center gap-2 rounded-xl border px-2',
+                words[place] ? 'border-accent bg-accent-tint' : 'border-dashed border-divider'
+              )}>
+              <FitText fill centred variant="heading" size={wordSize}>
+                {words[place] ?? ''}
+              </FitText>
+              {words[place] && firstWordZone ? (
+                <Arrow
+                  degrees={layout.cards[firstWordZone + place]?.arrow}
+                  side={tablet ? 36 : 26}
+                />
+              ) : null}
+            </View>
+          ))}
+          <View style={placed(places.help)}>
+            <FitText fill centred variant="body" tone="muted">
+              {t(`writing.${helpFor(writing)}`)}
+            </FitText>
+          </View>
+        </>
+      )}
+    </View>
+  )
+}
+
+/** The group of each letter so far, and an empty place for the next. */
+function LetterTrail({ groups, box }: { groups: string[]; box: Size }) {
+  const height = Math.min(box.height, 52)
+  const chip = { width: height * 1.15, height: height * 0.8 }
+  const room = Math.floor(box.width / (chip.width + 4)) - 1
+  return (
+    <View testID="letter-trail" className="flex-1 flex-row items-center justify-center gap-1">
+      {groups.slice(-room).map((group, place) => (
+        <View
+          key={place}
+          style={chip}
+          className="items-center justify-center rounded-lg bg-function">
+          <Text variant="heading" size={height * 0.36}>
+            {`${group[0]}–${group.at(-1)}`}
+          </Text>
+        </View>
+      ))}
+      <View style={chip} className="rounded-lg border border-dashed border-edge" />
+    </View>
+  )
+}
+
+function helpFor({ spelling, groups, words, firstWordZone }: Writing) {
+  if (spelling) return 'spelling'
+  if (groups.length === 0) return 'start'
+  if (words.length === 0) return 'none'
+  return firstWordZone ? 'pickAtOnce' : 'pick'
+}

@@ -1,0 +1,60 @@
+import { clamp } from '@/lib/utils/numbers'
+import type { Visit } from './gaze/watcher'
+import type { Choice } from './pages/choice'
+
+/**
+ * Eyes that are choosing go from the screen to a zone, stay, and come back. Eyes that are looking
+ * round the room land between the zones, beyond them, or go from one straight to another.
+ */
+export type Attention = {
+  /** Rises with each selection that looks meant, and falls faster with anything else. */
+  trust: number
+  /** Rises with each look that comes to nothing. */
+  strays: number
+  lastZone?: number
+}
+
+export const NO_ATTENTION: Attention = { trust: 0, strays: 0 }
+
+const TRUST = { most: 5, toAct: 3, toSend: 5, afterLapse: 1 }
+const STRAYS = { most: 5, wandering: 3 }
+const MOST_CHECKS = 2
+/** The reading of a short glance at the screen is sometimes wild, and is no stray. */
+const SHORTEST_STRAY_MS = { near: 500, far: 250 }
+
+export const isWandering = ({ strays }: Attention) => strays >= STRAYS.wandering
+
+export function afterVisit(attention: Attention, { place, ms, selected }: Visit): Attention {
+  const far = place === 'far'
+  if (place === 'screen' || selected || ms < SHORTEST_STRAY_MS[far ? 'far' : 'near']) {
+    return attention
+  }
+  return moved(attention, far ? -4 : -2, far ? 2 : 1)
+}
+
+export function afterSelection(attention: Attention, zone: number, { from }: Visit): Attention {
+  // A face or a television beside the screen draws the eyes to one zone again and again.
+  const earned = zone === attention.lastZone ? 0 : 1
+  const next = from === 'screen' ? moved(attention, earned, -1) : moved(attention, -2, -0.25)
+  return { ...next, lastZone: zone }
+}
+
+export function afterLapse(attention: Attention): Attention {
+  return { ...attention, trust: Math.min(attention.trust, TRUST.afterLapse) }
+}
+
+/** How many times to ask before acting on a choice. */
+export function checksFor({ weight }: Choice, attention: Attention) {
+  const lacking = (needed: number) => Math.min(MOST_CHECKS, needed - attention.trust)
+  if (weight === 'sends') return Math.max(1, lacking(TRUST.toSend))
+  if (weight === 'acts') return Math.max(0, lacking(TRUST.toAct))
+  return Number(weight === 'near' && isWandering(attention))
+}
+
+function moved(attention: Attention, trust: number, strays: number): Attention {
+  return {
+    ...attention,
+    trust: clamp(attention.trust + trust, 0, TRUST.most),
+    strays: clamp(attention.strays + strays, 0, STRAYS.most),
+  }
+}

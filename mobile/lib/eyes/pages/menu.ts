@@ -1,0 +1,102 @@
+import type { Choice, Context, Page, Position, Sign } from './choice'
+import { deal, groupOf } from './deal'
+import { choiceOf, partsOf } from './targets'
+
+/** What a surface puts in the menu: three choices on its first page, and others behind. */
+export type MenuParts = { lead: Page; others: Choice[]; undo?: Pick<Choice, 'sets' | 'effect'> }
+
+/** The pages that the last zone turns through. `again` is the one that follows the last. */
+type Menu = { pages: Page[]; again: number }
+
+const OWN = {
+  back: { sign: 'back', sets: {}, takesBack: true },
+  write: { sign: 'write', sets: { surface: 'writing' } },
+  screen: { sign: 'screen', sets: { surface: 'screen', draft: null } },
+  spell: { sign: 'spell', sets: { surface: 'spelling' } },
+  drop: { sign: 'drop', sets: { draft: null } },
+  yesNo: { sign: 'yesNo', sets: { surface: 'yesNo', answer: '' }, weight: 'acts' },
+  practise: { sign: 'star', sets: { practice: { hits: [] } }, weight: 'acts' },
+  leave: { sign: 'no', sets: { surface: 'writing', practice: null }, weight: 'acts' },
+  carryOn: { sign: 'goTo', sets: { pastEmergency: true } },
+} satisfies Record<string, Partial<Choice> & { sign: Sign; sets: Partial<Position> }>
+
+/** A choice that moves among the pages. */
+export function ownChoice(key: keyof typeof OWN, { t }: Pick<Context, 't'>): Choice {
+  return { ...OWN[key], key, label: t(`eyes:choices.${key}`) }
+}
+
+export function answers({ t }: Context): Choice[] {
+  return (['yes', 'no'] as const).map((key) => {
+    const text = t(`eyes:${key}`)
+    const effect = { type: 'say', text } as const
+    return {
+      key,
+      label: text,
+      kind: 'word',
+      sign: key,
+      effect,
+      sets: { answer: text },
+      weight: 'near',
+    }
+  })
+}
+
+/** With four zones Call is the same three looks on every screen. It never shares a page with Rest. */
+export function menuPages(context: Context, { lead, others, undo }: MenuParts): Menu {
+  const { room } = context
+  const near = nearChoices(context, undo)
+  const [yes, no] = answers(context)
+  const back = ownChoice('back', context)
+  const first = [lead[0], lead[1], lead[2]]
+
+  if (room === 3) {
+    // Yes and No get opposite corners.
+    const replies = groupOf([yes, no, ...(near.rest ? [near.rest] : [])], () => [
+      near.rest,
+      yes,
+      no,
+    ])
+    const pages = [first, [near.undo, near.call, replies], [back, ...others.slice(0, 2)]]
+    return { pages: others.length > 2 ? [...pages, deal(others.slice(2), room)] : pages, again: 1 }
+  }
+  const fixed = [...first, near.undo, near.call, yes, no, back, near.rest]
+  const left = fixed.slice(room)
+  return {
+    pages: [fixed.slice(0, room), [...left, ...deal(others, room - left.length, room)]],
+    again: 0,
+  }
+}
+
+/** While something moves, Stop is on every page. */
+export function emergencyPages(context: Context, stop: Choice): Menu {
+  const { call, undo, rest } = nearChoices(context)
+  const [yes, no] = answers(context)
+  const last = [stop, ownChoice('carryOn', context), rest]
+  const pages =
+    context.room === 3
+      ? [[stop, call, undo], [stop, yes, no], last]
+      : [[stop, call, undo, yes, no], last]
+  return { pages, again: 0 }
+}
+
+function nearChoices({ t, scene }: Context, ownUndo?: MenuParts['undo']) {
+  const { call, rest, undo } = partsOf(scene)
+  const byScene = undo
+    ? { effect: choiceOf(undo).effect }
+    : scene.pad && ({ effect: { type: 'edit', edit: { type: 'undo' } } } as const)
+  const undoing: MenuParts['undo'] = ownUndo ?? byScene
+  // Neither takes the user away from what they were doing.
+  const inPlace = (target: typeof call) => target && { ...choiceOf(target), sets: {} }
+  return {
+    call: inPlace(call),
+    rest: inPlace(rest),
+    undo: {
+      ...undoing,
+      key: 'undo',
+      label: t('undo'),
+      sign: 'undo',
+      takesBack: true,
+      weight: undoing?.effect && 'near',
+    } satisfies Choice,
+  }
+}

@@ -1,0 +1,61 @@
+import { shownCharacter } from '@/lib/keyboard/keyboard'
+import { ACCENTED_LETTERS } from '@/lib/keyboard/layouts'
+import type { Choice, Context } from './choice'
+import { deal, groupOf } from './deal'
+import { letterGroupsFor, wordChoice } from './writing'
+
+const MARKS = "?.,!'-"
+const DIGITS = '1234567890'
+
+/** Exact letters, for a name. The groups that were chosen already are not asked for again. */
+export function spellingPages({ t, room, position, profile, suggest }: Context, before: string) {
+  const { draft, capital } = position
+  const spelled =
+    draft && before.startsWith(draft.before) ? before.length - draft.before.length : -1
+  const groups = spelled < 0 ? [] : (draft?.steps ?? []).slice(spelled).map(({ group }) => group)
+
+  const charactersOf = (characters: string) =>
+    [...characters].map((character): Choice => {
+      const text = shownCharacter(character, capital)
+      return {
+        key: `${before} ${text}`,
+        label: text,
+        kind: 'letters',
+        effect: { type: 'edit', edit: { type: 'type', text } },
+        sets: { capital: false },
+      }
+    })
+  const groupFor = (characters: string) =>
+    groupOf(charactersOf(characters), () => deal(charactersOf(characters), room)) as Choice
+
+  const done: Choice = {
+    key: 'wordDone',
+    label: t('eyes:wordDone'),
+    sign: 'yes',
+    sets: { surface: 'writing', draft: null, capital: false },
+    effect: /[^\s'-]$/.test(before)
+      ? { type: 'edit', edit: { type: 'type', text: ' ' } }
+      : undefined,
+  }
+  const signs = [MARKS, ACCENTED_LETTERS[profile.language], DIGITS].map(groupFor)
+  const shift: Choice = {
+    key: 'capital',
+    label: t('eyes:capital'),
+    sign: 'capital',
+    chosen: capital,
+    sets: { capital: !capital },
+  }
+  const [completion] = /\p{L}$/u.test(before) ? suggest(before) : []
+
+  return {
+    groups,
+    top: groups[0] ? deal(charactersOf(groups[0]), room) : letterGroupsFor(room).map(groupFor),
+    lead: [
+      done,
+      { key: 'signs', label: t('eyes:signs'), members: signs, opens: () => signs },
+      // A name wants its capital first, and a long word is worth completing only later.
+      completion ? wordChoice(completion) : shift,
+    ],
+    hasBegun: spelled !== 0,
+  }
+}

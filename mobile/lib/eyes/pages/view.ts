@@ -1,0 +1,96 @@
+import type { SceneTarget } from '@/lib/access/scene'
+import { type Choice, type Context, namedIn, type Page } from './choice'
+import { deal, halve } from './deal'
+import { emergencyPages, menuPages, ownChoice } from './menu'
+import { checkQuestion, offerQuestion, practiceQuestion, unreadableQuestion } from './questions'
+import { type Placard, type Surface, surfaceOf, type Writing } from './surfaces'
+import { choiceOf, partsOf } from './targets'
+
+/** All that the screen draws for the eyes. */
+export type EyesView = {
+  /** One entry a zone. */
+  page: Page
+  /** As much of the position's path as still leads anywhere. */
+  path: string[]
+  writing?: Writing
+  placard?: Placard
+}
+
+/** Two zones show the pages of four, a half at a time. */
+export const roomIn = (zones: number) => Math.max(4, zones) - 1
+
+export function viewOf(context: Context, unreadable: boolean): EyesView {
+  const { t, scene, position, profile, room, resting } = context
+  const { emergency, all } = partsOf(scene)
+  const stop = emergency && !position.pastEmergency ? choiceOf(emergency) : undefined
+  const back = ownChoice('back', context)
+  const plainMenu: Choice = { key: 'menu', label: t('eyes:menu'), sign: 'menu', sets: { menu: 0 } }
+
+  function shownSurface(): Surface {
+    const nothingElse = { lead: [], others: [] }
+    if (stop) return { ...nothingElse, top: Array(profile.eyeZones - 1).fill(stop) }
+    const under = resting
+      ? { ...nothingElse, top: deal(all.map(restingChoice), room + 1, room) }
+      : surfaceOf(context)
+    const question = position.check
+      ? checkQuestion(context, position.check)
+      : resting
+        ? undefined
+        : position.practice
+          ? practiceQuestion(context, position.practice, plainMenu)
+          : unreadable
+            ? unreadableQuestion(context)
+            : position.offer && offerQuestion(context, position.offer)
+    return question ? { ...under, menuFace: undefined, zones: undefined, ...question } : under
+  }
+
+  const surface = shownSurface()
+  const { pages, again } = stop ? emergencyPages(context, stop) : menuPages(context, surface)
+  const asleep = resting && !stop
+
+  /** The way to a page of the menu names what is most wanted from there on. */
+  function wayTo(index: number): Choice {
+    const ahead = pages[index].flatMap((choice) => (choice ? namedIn(choice) : []))
+    const face =
+      index === 0 && position.menu === null
+        ? {
+            ...surface.menuFace,
+            detail: [t('call'), t('undo'), t('eyes:yes'), t('eyes:no')].join(' · '),
+          }
+        : {
+            label: t('eyes:more'),
+            sign: 'more' as const,
+            detail: ahead.map(({ label }) => label).join(' · '),
+          }
+    return { ...plainMenu, ...face, sets: { menu: index } }
+  }
+
+  function filled(choices: Page, last: Choice | undefined, zones?: number): Page {
+    const page = Array.from({ length: zones ?? room + 1 }, (_, zone) => {
+      const choice = choices[zone]
+      const opens = choice?.opens
+      if (!opens) return choice ?? (zone === (zones ?? room + 1) - 1 ? last : undefined)
+      return { ...choice, opens: () => filled(opens(), asleep ? back : wayTo(0)) }
+    })
+    return profile.eyeZones === 2 && !zones ? halve(page, back) : page
+  }
+
+  const menu = asleep || position.menu === null ? null : Math.min(position.menu, pages.length - 1)
+  let page =
+    menu === null
+      ? filled(surface.top, asleep ? undefined : wayTo(0), surface.zones)
+      : filled(pages[menu], wayTo(menu + 1 < pages.length ? menu + 1 : again))
+  const path: string[] = []
+  for (const key of position.path) {
+    const opened = page.find((choice) => choice?.key === key)?.opens?.()
+    if (!opened) break
+    page = opened
+    path.push(key)
+  }
+  return { page, path, writing: surface.writing, placard: surface.placard }
+}
+
+/** In Rest a first step does nothing by itself, so only the second is ever checked. */
+function restingChoice(target: SceneTarget): Choice {
+  return { ...choiceOf(target), weight: target.emphasis && !target.shortcut ? 'acts' : undefined }
+}
