@@ -120,6 +120,7 @@ test('each setting survives a restart', async ({ app }) => {
     advanceKey: 'KeyA',
     selectKey: 'KeyB',
     voiceId: 'rivière',
+    voicesByLanguage: { en: 'brook' },
     activeKeyboard: 'abc',
     symbolSize: 'large',
     favouriteAction: 'load',
