@@ -6,7 +6,7 @@ import type { TargetTraits } from '@/lib/access/scene'
 import { accessStore } from '@/lib/stores/access'
 import { useApp } from '@/lib/use-app'
 import { rectOf } from './rect-of'
-import { LayerContext, ScanGroupContext } from './scan-group'
+import { LayerContext, ScanGroupContext, SendsContext } from './scan-group'
 
 type RegistrationProps = {
   id: string
@@ -21,7 +21,8 @@ export function Registration({ id, view, onSelect, onHold, ...props }: Registrat
   const { registry } = accessStore(useApp()).getState()
   const group = useContext(ScanGroupContext)
   const layer = useContext(LayerContext)
-  const traits = useShallow((newest: TargetTraits) => newest)(props.traits)
+  const sends = useContext(SendsContext) || props.traits.sends
+  const traits = useShallow((newest: TargetTraits) => newest)({ ...props.traits, sends })
   const select = useEffectEvent(onSelect)
   const hold = useEffectEvent((held: boolean) => onHold?.(held))
 

@@ -7,6 +7,9 @@ export const ScanGroupContext = createContext<Group>({ id: 'content', order: SCA
 /** Null where targets are mounted but out of sight. */
 export const LayerContext = createContext<string | null>(SCREEN_LAYER)
 
+/** True around controls that all send a request or a command. */
+export const SendsContext = createContext(false)
+
 type ScanGroupProps = {
   order?: keyof typeof SCAN_ORDER
   /** Scanned as one row, however its targets wrap. */

@@ -23,6 +23,7 @@ export function Choices({ choices, className, rowClassName }: ChoicesProps) {
               key={`${place} ${choice.label}`}
               label={choice.label}
               variant="tinted"
+              sends
               risky={choice.movesBed}
               onSelect={() => pick(choice)}
               className="flex-1"

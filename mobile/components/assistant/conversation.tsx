@@ -56,6 +56,7 @@ function useMessages() {
       const again = {
         label: t('askAgain'),
         icon: RotateCw,
+        sends: true,
         risky: movesBed(exchange.order?.commands),
         onSelect: () => askAgain(exchange),
       }

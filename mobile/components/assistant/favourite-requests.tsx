@@ -24,6 +24,7 @@ export function FavouriteRequests({ onClose }: { onClose(): void }) {
       get label() {
         return shortCaptionOf(phrase, phrases)
       },
+      sends: true,
       onSelect: () => ask(phrase.text) && markUsed(phrase.id),
     }))
 

@@ -37,6 +37,8 @@ export function QuickTiles({ className }: { className: string }) {
         <Tile
           key={topic}
           label={t(`topic.${topic}`)}
+          icon={ICONS[topic]}
+          sends
           detail={online ? undefined : t('offline')}
           variant={online ? 'tinted' : 'function'}
           onSelect={() => (online ? askAbout(topic) : setOffered(topic))}

@@ -13,7 +13,7 @@ export type ChatMessage = {
   note?: string
   /** For a message that has not arrived. Its note says why. */
   tone?: 'waiting' | 'failed'
-  action?: Pick<ButtonProps, 'label' | 'icon' | 'risky' | 'onSelect'>
+  action?: Pick<ButtonProps, 'label' | 'icon' | 'risky' | 'sends' | 'onSelect'>
 }
 
 export const BUBBLE_PADDING = { paddingHorizontal: 14, paddingVertical: 10 }

@@ -5,6 +5,7 @@ import {
   type ToggleAction,
   WHITES,
 } from '@glancewell/core/contract/home'
+import { SendsContext } from '@/components/access/scan-group'
 import { BlindControl } from './blind-control'
 import { ColourControl } from './colour-control'
 import { KeyRow, RunControl } from './press-controls'
@@ -30,7 +31,7 @@ export function controlsFor(props: ControlProps) {
     ...inRows(colours.slice(WHITES.length), HUES_A_ROW),
   ]
 
-  return [
+  const controls = [
     has('run') && <RunControl key="run" {...props} />,
     has('open') && <BlindControl key="open" {...props} />,
     has('temperature') && <TemperatureControl key="temperature" {...props} />,
@@ -48,6 +49,14 @@ export function controlsFor(props: ControlProps) {
         <SourceControl key={index} device={device} sources={row} />
       )),
   ]
+  return controls.flat().map(
+    (control) =>
+      control && (
+        <SendsContext key={control.key} value>
+          {control}
+        </SendsContext>
+      )
+  )
 }
 
 function inRows<Item>(items: Item[], length: number) {

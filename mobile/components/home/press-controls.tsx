@@ -58,6 +58,7 @@ export function Key({ device, status, name, variant = 'plain', stacked }: KeyPro
       variant={variant}
       stacked={stacked}
       disabled={!status.takesPresses}
+      sends
       onSelect={() => send({ endpointId: device.endpointId, action: 'key', value: name })}
       className="flex-1"
     />

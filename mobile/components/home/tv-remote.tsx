@@ -78,6 +78,7 @@ function SwitchKey({ action, ...props }: ControlProps & { action: 'power' | 'mut
       stacked
       chosen={state[action]}
       busy={isOpen}
+      sends
       onSelect={() => isOpen || send({ endpointId, action, value: !state[action] })}
       className="flex-1"
     />

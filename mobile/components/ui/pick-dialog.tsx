@@ -4,7 +4,7 @@ import { Button } from './button'
 import { Dialog } from './dialog'
 import { Pager } from './pager'
 
-export type PickOption = { id: string; label: string; onSelect(): void }
+export type PickOption = { id: string; label: string; sends?: boolean; onSelect(): void }
 
 type PickDialogProps = { title: string; options: PickOption[]; empty?: ReactNode; onClose(): void }
 
@@ -21,9 +21,10 @@ export function PickDialog({ title, options, empty, onClose }: PickDialogProps) 
           keyOf={({ id }) => id}
           cell={{ width: 160, height: 68 }}
           footer={back}
-          renderItem={({ label, onSelect }) => (
+          renderItem={({ label, sends, onSelect }) => (
             <Button
               label={label}
+              sends={sends}
               variant="plain"
               className="flex-1"
               onSelect={() => {
