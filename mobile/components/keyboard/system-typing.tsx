@@ -2,6 +2,7 @@ import { useEffect } from 'react'
 import { TextInput } from 'react-native'
 import { useTimeout } from '@/components/ui/use-timeout'
 import { accessStore } from '@/lib/stores/access'
+import { lockStore } from '@/lib/stores/lock'
 import { useActions } from '@/lib/use-app'
 import type { TextKind } from './text-entry'
 
@@ -20,6 +21,8 @@ type SystemTypingProps = {
 export function SystemTyping({ label, kind, text, onChange, onEnd }: SystemTypingProps) {
   const { lendKeys } = useActions(accessStore)
   useEffect(() => lendKeys(), [lendKeys])
+  const { keepOpen } = useActions(lockStore)
+  useEffect(() => keepOpen(), [keepOpen, text])
   useTimeout(onEnd, IDLE_MS, text)
 
   return (
