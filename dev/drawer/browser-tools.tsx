@@ -9,6 +9,7 @@ import { messageStore } from '@/lib/stores/message'
 import { noticeStore } from '@/lib/stores/notices'
 import { predictionStore } from '@/lib/stores/prediction'
 import { profileStore } from '@/lib/stores/profile'
+import { restStore } from '@/lib/stores/rest'
 import { speechStore } from '@/lib/stores/speech'
 import { useApp } from '@/lib/use-app'
 import type { Browser } from '../stand-ins/browser'
@@ -60,6 +61,7 @@ function handlesOf(app: App, browser: Browser) {
     setSystemTextScale,
     accessStore: accessStore(app),
     profileStore: profileStore(app),
+    rest: () => restStore(app).getState(),
     lock: () => lockStore(app).getState(),
     profile: () => profileStore(app).getState(),
     message: () => messageStore(app).getState(),
