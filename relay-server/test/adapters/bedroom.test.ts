@@ -178,6 +178,14 @@ test('a device comes with its aliases, and those of its room and floor', async (
   })
 })
 
+test('a device’s own settings stay off the list when they change', async () => {
+  const { home, named } = await linkHome()
+  home.add('switch.led', 'on', { friendly_name: 'LED' }, { entity_category: 'config' })
+  expect(await named('LED')).toBeUndefined()
+  home.set('switch.led', 'off')
+  expect(await named('LED')).toBeUndefined()
+})
+
 test('homes that are packed away miss no change', () => {
   const homes = Array.from({ length: 10 }, () => ({ mirror: createMirror(), plain: new Map() }))
   for (let turn = 0; turn < 3000; turn++) {

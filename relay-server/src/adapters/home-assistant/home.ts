@@ -68,11 +68,13 @@ export async function openHome(agents: OutboundAgents, credentials: string): Pro
 
   async function loadStates() {
     const states = await socket.read({ type: 'get_states' }, statesSchema)
+    const { registry, entities } = mirror.view()
     const listed = states
-      .flatMap((state) => (isUsed(state.entity_id) && entitySchema.safeParse(state).data) || [])
+      .filter(({ entity_id }) => isUsed(entity_id) && !registry.get(entity_id)?.auxiliary)
+      .flatMap((state) => entitySchema.safeParse(state).data ?? [])
       .map((entity) => [entity.entity_id, entity] as const)
     // What an event has already brought is at least as new.
-    mirror.replace({ entities: new Map([...listed, ...home.entities]) })
+    mirror.replace({ entities: new Map([...listed, ...entities]) })
   }
 
   try {

@@ -4,7 +4,8 @@ import { LRUCache } from 'lru-cache'
 import type { Entity } from './entity'
 import type { Registry } from './registry'
 
-const MAX_UNPACKED_HOMES = 4
+/** Any more would live long enough to reach the old heap, which is swept only when it has grown. */
+const MAX_UNPACKED_HOMES = 2
 const MAX_LOOSE_CHANGES = 40
 const QUICK = { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } }
 
@@ -28,6 +29,7 @@ export function createMirror() {
   let size = 0
 
   function pack(copy: Copy) {
+    copy.registry.forEach(({ auxiliary }, entityId) => auxiliary && copy.entities.delete(entityId))
     const bytes = serialize(copy)
     size = bytes.length
     packed = brotliCompressSync(bytes, QUICK)

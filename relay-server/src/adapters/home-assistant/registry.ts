@@ -17,6 +17,8 @@ export interface Entry {
   integration: string
   /** Hidden, disabled, or only there to configure or diagnose its device. */
   hidden: boolean
+  /** The last of those. No household can change that, so its state is not kept. */
+  auxiliary?: boolean
   /** Whether Assist may use it, once Home Assistant has decided. */
   exposed?: boolean
   appliance?: Appliance
@@ -31,6 +33,15 @@ export interface Appliance {
   /** Every name that it goes by, with its maker and model. */
   description: string
   domains: Set<string>
+}
+
+const AUXILIARY: Entry = {
+  room: '',
+  labels: [],
+  otherNames: {},
+  integration: '',
+  hidden: true,
+  auxiliary: true,
 }
 
 const optional = z.string().nullish()
@@ -101,6 +112,10 @@ export async function loadRegistry(socket: Socket) {
 
   const registry = new Map<string, Entry>()
   for (const entry of used) {
+    if (entry.entity_category) {
+      registry.set(entry.entity_id, AUXILIARY)
+      continue
+    }
     const appliance = appliances.get(entry.device_id ?? '')
     const room = rooms.get(entry.area_id ?? appliance?.areaId ?? '')
     const otherNames = Object.entries({
