@@ -27,6 +27,7 @@ export function StopKey({ width }: { width: number }) {
       label={forBed ? t('assistant:bed.stop') : t('stop')}
       icon={forBed ? OctagonX : Square}
       variant={forBed ? 'alert' : 'primary'}
+      stacked={forBed}
       emergency={mayBeMoving}
       onSelect={stop}
       style={{ width }}
