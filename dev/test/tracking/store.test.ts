@@ -1,5 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest'
 import { profileStore } from '@/lib/stores/profile'
+import { restStore } from '@/lib/stores/rest'
 import { trackingStore } from '@/lib/stores/tracking'
 import { createEmitter } from '@/lib/utils/emitter'
 import { createTestDevice } from '@/test/support/test-app'
@@ -13,12 +14,15 @@ const wait = (ms) => vi.advanceTimersByTimeAsync(ms)
 async function startTracking(switches) {
   const { camera, controls } = createFaceStandIn(switches)
   const events = createEmitter()
+  const frames = createEmitter()
   camera.onEvent(events.emit)
+  camera.onFrame(frames.emit)
   const face = {
     ...camera,
     start: vi.fn(camera.start),
     setExposureBias: vi.fn(camera.setExposureBias),
     onEvent: events.on,
+    onFrame: frames.on,
   }
   const device = await createTestDevice({ face })
   const app = await device.launch()
@@ -28,7 +32,7 @@ async function startTracking(switches) {
   state().onSample((sample) => samples.push(sample))
   profileStore(app).getState().update({ accessMethod: 'headGaze' })
   await wait(700)
-  return { app, device, face, controls, events, state, samples }
+  return { app, device, face, controls, events, frames, state, samples }
 }
 
 test('the pointer goes where the face looks, and changes no state on the way', async () => {
@@ -99,4 +103,22 @@ test('the camera is left alone while a photo is being taken', async () => {
   await wait(60_000)
   events.emit('resumed')
   expect(face.start.mock.calls.flat()).toEqual([60, 30])
+})
+
+test.each([NaN, 1e9])('a frame stamped %d holds up no later one', async (at) => {
+  const { controls, frames, samples } = await startTracking()
+  frames.emit({ at, face: null, light: null })
+  controls.lookAt({ x: 0.1, y: 0.8 })
+  await wait(400)
+  expect(samples.at(-1)).toMatchObject({ live: true, point: { x: expect.closeTo(0.1) } })
+})
+
+test('a face that settles in another place starts Rest', async () => {
+  const { app, controls } = await startTracking()
+  const rest = restStore(app).getState
+  controls.play(acted(9000, (at) => ({ x: at > 1000 ? 25 : 0 })))
+  await wait(7000)
+  expect(rest().resting).toBe(false)
+  await wait(1000)
+  expect(rest().resting).toBe(true)
 })

@@ -37,10 +37,12 @@ export function createTapFilter() {
   }
 }
 
-/** It must have been in view at the first tap. Only keys and what repeats are tapped twice on purpose. */
+/** It must have been in view at the first tap. Few things are tapped twice on purpose. */
 function mayFollowAtOnce(target: SceneTarget, firstId: string, sceneThen: Scene) {
   const then = sceneThen.byId.get(target.id)
   if (!then || !sameRect(then.rect, target.rect) || target.risky) return false
-  if (target.isKey || target.repeats || target.plainTap) return true
-  return target.id !== firstId && target.label === then.label
+  // Shift changes a key's label and nothing else.
+  if (target.label.toLowerCase() !== then.label.toLowerCase()) return false
+  const typesACharacter = target.isKey && target.meaning !== undefined
+  return target.id !== firstId || typesACharacter || target.repeats || target.plainTap
 }

@@ -8,16 +8,18 @@ export const SIZE = { width: 400, height: 400 }
 const GROUP = { id: 'keys', order: SCAN_ORDER.content }
 const FRAME_MS = 10
 
-/** Keys of 96 px with gaps of 4. Each is named by its character, and "<" repeats. */
+/** Keys of 96 px with gaps of 4. Each is named by its character, "<" repeats, "X" is risky and "C" calls. */
 export function keysOf(rows: string[]) {
   return rows.flatMap((row, line) =>
     [...row].map((id, column) => ({
       id,
       label: id,
       group: GROUP,
-      isKey: id !== '!',
+      isKey: !'!XC'.includes(id),
       repeats: id === '<',
       supporterHold: id === '!',
+      risky: id === 'X',
+      shortcut: id === 'C' ? 'call' : undefined,
       rect: { x: column * 100 + 2, y: line * 100 + 2, width: 96, height: 96 },
     }))
   )
@@ -30,6 +32,7 @@ export function drive(driver: Driver, settings: Partial<Profile> = {}) {
   const profile = { ...DEFAULT_PROFILE, ...settings }
   const run = {
     now: 0,
+    profile,
     scene: buildScene(SIZE, KEYS),
     selected: '',
     outcome: undefined as Outcome,

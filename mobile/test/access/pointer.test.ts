@@ -123,3 +123,61 @@ test('looking far away selects nothing, and Re-centre is offered along that edge
   expect(run.selected).toBe('')
   expect(run.outcome.rescueAt).toEqual({ x: 400, y: 170 })
 })
+
+test('looking past a corner does not select Re-centre, but a pointer stuck there can', () => {
+  const run = point()
+  run.look({ x: 700, y: -200 }, 2100)
+  const { x, y } = run.outcome.rescueAt
+  const rect = { x: x - 44, y, width: 88, height: 88 }
+  run.show([...KEYS, { ...keysOf(['r'])[0], rect, floating: true, catchesStrayPointer: true }])
+  for (const aside of [0, 40, -40, 80]) run.look({ x: 700 + aside, y: -200 + aside }, 1500)
+  expect(run.selected).toBe('')
+  run.look({ x: 580, y: -200 }, 1100)
+  expect(run.selected).toBe('r')
+})
+
+test('a head that sags slowly across the keys selects nothing more', () => {
+  const run = point()
+  run.look('d', 1100)
+  for (let y = 50; y < 190; y += 0.4) run.look({ x: 350, y }, 100)
+  expect([run.selected, run.lit()]).toEqual(['d', '<'])
+})
+
+test('Backspace stops repeating after a stare of 10 s, and a move starts it again', () => {
+  const run = point()
+  run.look('<', 60_000)
+  expect(run.selected).toHaveLength(7)
+  run.look({ x: 375, y: 150 }, 1100)
+  expect(run.selected).toHaveLength(8)
+})
+
+test('a face that comes back on a key is told to move, until it does', () => {
+  const run = point()
+  run.look('a', 100, { faceLost: true, live: false })
+  run.look('a', 100)
+  expect(run.outcome.hint).toBe('move')
+  run.look('b', 10)
+  expect(run.outcome.hint).toBeUndefined()
+})
+
+test('a deliberate target takes 2 s, however short the dwell', () => {
+  const run = point({ dwellMs: 300 })
+  run.show([{ ...KEYS[0], deliberate: true }])
+  run.look(NOWHERE, 10)
+  run.look('a', 1950)
+  expect(run.selected).toBe('')
+  run.look('a', 100)
+  expect(run.selected).toBe('a')
+})
+
+test('a blink does not select something risky that has opened under the pointer', () => {
+  const run = point({ selectGesture: 'blink' })
+  run.look('a', 500)
+  run.show(keysOf(['X']))
+  const blinkOn = (place) => {
+    run.look(place, 600)
+    run.look(place, 10, { gesture: { beganAt: run.now - 300 } })
+    return run.selected
+  }
+  expect([blinkOn('X'), blinkOn({ x: 80, y: 80 })]).toEqual(['', 'X'])
+})

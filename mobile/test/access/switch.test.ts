@@ -98,3 +98,106 @@ test('two switches never share a key', () => {
   const keys = { advanceKey: 'Space', selectKey: 'Enter' }
   expect(assignKey(keys, 'selectKey', 'Space')).toEqual({ advanceKey: 'Enter', selectKey: 'Space' })
 })
+
+test.each([1200, 2900])('a press of %i ms over the lock is still a press', (ms) => {
+  const run = scan({ switchSource: 'screen' }, MODES.screenSwitch)
+  run.finger('down', '!')
+  run.wait(ms)
+  run.finger('up', '!')
+  expect([run.selected, run.lit(), run.outcome.slideTo]).toEqual(['', 'a', undefined])
+})
+
+test('no straight stroke from the lock passes both rings in order', () => {
+  const run = scan({ switchSource: 'screen' }, MODES.screenSwitch)
+  run.show(keysOf(['abcd', '', '', 'e!']))
+  run.finger('down', { x: 190, y: 390 })
+  run.wait(1100)
+  for (let y = 390; y > 0; y -= 10) run.finger('move', { x: 195, y })
+  expect(run.selected).toBe('')
+})
+
+test.each([5, 150])('a switch that closes again %i ms after a slow press selects nothing', (ms) => {
+  const run = scan()
+  run.press('Space', 1500)
+  run.now += ms
+  run.press('Space', 10)
+  expect([run.selected, run.lit()]).toEqual(['', 'a'])
+})
+
+test('a contact that bounces as it closes still makes a long enough press', () => {
+  const run = scan({ shortestPressMs: 300 })
+  run.press('Space', 10)
+  run.press('Space', 320)
+  expect(run.lit()).toBe('a')
+})
+
+test('the scan starts to move when two switches become one, and stops when they are two again', () => {
+  const run = scan({ switchCount: 2 })
+  run.profile.switchCount = 1
+  run.wait(1100)
+  run.profile.switchCount = 2
+  expect(watch(run, 2)).toBe('efg< efg<')
+})
+
+test('a row ends with its exit, which selects nothing', () => {
+  const run = scan()
+  run.wait(1000)
+  run.press()
+  run.wait(4100)
+  expect(run.outcome.feedback.look).toBe('exit')
+  run.press()
+  expect([run.selected, run.lit(), run.outcome.feedback.look]).toEqual(['', 'abcd', 'scan'])
+})
+
+test.each([
+  [['X', 'a'], 'a', 'scan'],
+  [['Xa'], 'Xa', 'exit'],
+])('no highlight starts on the risky target of %j', (rows, lit, look) => {
+  const run = scan()
+  run.show(keysOf(rows))
+  run.wait(600)
+  if (rows.length === 1) run.press()
+  expect([run.lit(), run.outcome.feedback.look]).toEqual([lit, look])
+})
+
+function scanWithCall(settings) {
+  const run = scan({ scanMs: 3000, ...settings })
+  run.show(keysOf(['abcd', 'efg<', '!C']))
+  return run
+}
+
+test.each([1, 2])('with %i switches, a press held for 3 s is offered Call', (switchCount) => {
+  const run = scanWithCall({ switchCount })
+  run.press('Enter', 3100)
+  run.wait(2500)
+  run.press('Enter')
+  expect(run.selected).toBe('C')
+})
+
+test('someone whose every press is that slow goes on from where they were', () => {
+  const run = scanWithCall()
+  run.press('Enter', 3500)
+  run.wait(3100)
+  run.press('Enter', 3500)
+  expect(run.selected).toBe('a')
+})
+
+test.each([
+  [500, 'abcd'],
+  [1500, 'C'],
+  [4000, 'efg<'],
+])('by a face switch, eyes taken as shut for %i ms lead to %s', (ms, lit) => {
+  const run = scanWithCall({ switchSource: 'smile' })
+  run.look('a', ms, { eyesShut: true })
+  run.look('a', 10)
+  expect(run.lit()).toBe(lit)
+})
+
+test('a resting finger is one press, and holds up no other', () => {
+  const run = scan({ switchSource: 'screen' }, MODES.screenSwitch)
+  run.finger('down', 'g', 1)
+  run.wait(500)
+  run.finger('down', 'd')
+  run.finger('up', 'd')
+  expect(run.selected).toBe('a')
+})

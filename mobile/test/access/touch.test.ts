@@ -48,3 +48,49 @@ test('what appears under a finger is not selected when it lifts', () => {
   run.finger('up', 'x')
   expect(run.selected).toBe('')
 })
+
+test('a resting finger neither blocks swipes nor taps as it lifts', () => {
+  const run = drive(createSwipeDriver())
+  run.finger('down', 'g', 1)
+  expect(stroke(run, 50, 0)).toBe('b')
+  run.wait(6000)
+  run.finger('up', 'g', 1)
+  expect(run.selected).toBe('')
+})
+
+test('a finger that bounces at the end of its swipe selects nothing', () => {
+  const run = drive(createSwipeDriver())
+  stroke(run, 50, 0)
+  run.wait(30)
+  for (const phase of ['down', 'up']) run.finger(phase, { x: 252, y: 200 })
+  expect(run.selected).toBe('')
+})
+
+test('a swipe up that stays on the glass goes to Call', () => {
+  const run = drive(createSwipeDriver())
+  run.show(keysOf(['abcd', 'efgC', 'h']))
+  run.finger('down', 'f')
+  run.finger('move', 'b')
+  run.wait(2100)
+  run.finger('up', 'b')
+  expect([run.lit(), run.selected]).toEqual(['C', ''])
+})
+
+test('the swipe highlight does not start on a risky target', () => {
+  const run = drive(createSwipeDriver())
+  run.wait(10)
+  run.show(keysOf(['Xy']))
+  run.wait(10)
+  expect(run.lit()).toBe('y')
+})
+
+test('a finger that rests on nothing holds up no other, and selects nothing that opens under it', () => {
+  const run = drive(createTouchDriver(), { touchHoldMs: 500 })
+  run.finger('down', { x: 350, y: 350 }, 1)
+  run.finger('down', 'a')
+  run.wait(600)
+  run.show(keysOf(['', '', '', 'wxyz']))
+  run.finger('move', { x: 353, y: 350 }, 1)
+  run.wait(600)
+  expect(run.selected).toBe('a')
+})
