@@ -10,6 +10,7 @@ import { FILE_LIMITS } from '@/lib/transfer/archive/limits'
 import { isArchive, openArchive } from '@/lib/transfer/archive/read-archive'
 import { describeRefusal, Refusal } from '@/lib/transfer/archive/refusal'
 import { withoutDeleted } from '@/lib/transfer/backup/format'
+import { BACKUP_LIMITS } from '@/lib/transfer/backup/limits'
 import { readBackup } from '@/lib/transfer/backup/read-backup'
 import { readBoards } from '@/lib/transfer/open-board/read-boards'
 import { readListFile, readWordList } from '@/lib/transfer/word-list'
@@ -30,9 +31,10 @@ async function main([path, ...extra]: string[]) {
 
 /** In the app, the button that was pressed chooses the reader. Here the file has to. */
 async function inspect(picked: PickedFile) {
-  const bytes = await readBytes(picked, FILE_LIMITS.archiveMegabytes)
+  const limits = /\.zip$/i.test(picked.name) ? BACKUP_LIMITS : FILE_LIMITS
+  const bytes = await readBytes(picked, limits.archiveMegabytes)
   const file = { ...picked, read: async () => bytes }
-  if (isArchive(bytes) && openArchive(bytes).paths.has(BACKUP_MANIFEST)) {
+  if (isArchive(bytes) && openArchive(bytes, limits).paths.has(BACKUP_MANIFEST)) {
     const backup = await readBackup(file, job)
     return { ...summarise(withoutDeleted(backup)), words: backup.words.map(({ word }) => word) }
   }

@@ -34,8 +34,11 @@ export const browserDatabaseFiles: DatabaseFiles = {
 async function read(name: string) {
   if (name !== LIVE_DATABASE) return storage.read(`${FOLDER}/${name}`)
   const db = await openDatabaseAsync(name, ALONE)
-  // SQLite gives no bytes of a file whose first page is damaged, so its copy is empty here.
-  const bytes = await db.serializeAsync().catch(() => null)
+  // The pragma lets SQLite read a file that is cut short. One with a bad header is copied as empty.
+  const bytes = await db
+    .execAsync('PRAGMA writable_schema = ON')
+    .then(() => db.serializeAsync())
+    .catch(() => null)
   await db.closeAsync()
   return bytes
 }

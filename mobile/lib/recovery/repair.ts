@@ -29,9 +29,9 @@ export async function needsRepair(db: Db, files: DatabaseFiles) {
  * that can still be read laid over it. Until the last step, the database itself is not changed.
  */
 export async function repairDatabase({ databaseFiles: files, secrets }: Services, now: number) {
-  const snapshot = await newestGoodSnapshot(files)
   const setAside = await takeSnapshot(files, 'damaged', now)
-  await (snapshot ? files.copy(snapshot.name, REPAIRED) : files.remove(REPAIRED))
+  const snapshot = await newestGoodSnapshot(files)
+  if (snapshot) await files.copy(snapshot.name, REPAIRED)
 
   await withDatabase(files, REPAIRED, async (repaired) => {
     const incomplete = await withDatabase(files, setAside, (damaged) =>

@@ -31,6 +31,7 @@ export async function takeSnapshot(files: DatabaseFiles, reason: SnapshotReason,
   const [newest] = await listSnapshots(files)
   const name = `${(newest?.number ?? 0) + 1}-${now}-${reason}.db`
   await files.copy(LIVE_DATABASE, name)
+  await pruneSnapshots(files, now)
   return name
 }
 

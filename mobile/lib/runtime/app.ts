@@ -5,7 +5,7 @@ import { createI18n } from '@/lib/i18n'
 import type { Services } from '@/lib/services'
 import { createErrorLog, type ErrorLog } from './error-log'
 import { createLifetime, type Lifetime } from './lifetime'
-import { openStorage } from './open-storage'
+import { createStorageOpener } from './open-storage'
 
 export type App = Lifetime & {
   services: Services
@@ -24,7 +24,7 @@ export type StoreOf<State> = (app: App) => StoreApi<State>
 export function createApp(services: Services, restart: App['restart']): App {
   const { end, ...lifetime } = createLifetime()
   const log = createErrorLog(services.errorLogFile)
-  const db = createDatabase(() => openStorage(services, log))
+  const db = createDatabase(createStorageOpener(services, log))
 
   async function stop() {
     // Work that is cut short by the stop fails, and is no fault worth recording.

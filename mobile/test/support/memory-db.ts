@@ -13,7 +13,6 @@ export type MemoryDb = Connection & {
 export async function openMemoryDb(image?: Uint8Array): Promise<MemoryDb> {
   const { Database } = await initSqlJs()
   let sqlite = new Database(image?.slice())
-  let settings: string[] = []
   function select<Row>(sql: string, values: SqlValue[]) {
     const statement = sqlite.prepare(sql, values)
     const rows: Row[] = []
@@ -25,10 +24,7 @@ export async function openMemoryDb(image?: Uint8Array): Promise<MemoryDb> {
     return rows
   }
   return {
-    async execAsync(sql) {
-      sqlite.exec(sql)
-      if (/^PRAGMA (foreign_keys|query_only) = \w+$/.test(sql)) settings.push(sql)
-    },
+    execAsync: async (sql) => void sqlite.exec(sql),
     runAsync: async (sql, values) => ({ changes: sqlite.run(sql, values).getRowsModified() }),
     getAllAsync: async (sql, values) => select(sql, values),
     getFirstAsync: async <Row>(sql: string, values: SqlValue[]) =>
@@ -36,13 +32,15 @@ export async function openMemoryDb(image?: Uint8Array): Promise<MemoryDb> {
     // The data outlives a close, as a file's would.
     closeAsync: async () => {},
     image() {
-      // sql.js reopens the database to export it, and that forgets the connection's own settings.
-      const bytes = sqlite.export()
-      settings.forEach((sql) => sqlite.exec(sql))
-      return bytes
+      try {
+        return sqlite.export()
+      } catch {
+        // A file that SQLite cannot open has not changed since it was loaded.
+        return image!.slice()
+      }
     },
     load(next) {
-      settings = []
+      image = next
       sqlite.close()
       sqlite = new Database(next?.slice())
     },
