@@ -46,7 +46,7 @@ test('after 8 s with no answer a command says so and reverts', async ({ app, pag
   const relay = await launchLinked(app, { pausedClock: true })
   relay.setBehaviour({ mode: 'never', path: COMMAND })
   const level = page.getByRole('group', { name: 'Brightness' })
-  await app.tap(app.tab('Home'), 'Next', 'Floor lamp', 'Increase Brightness')
+  await app.tap(app.tab('Home'), 'Floor lamp', 'Increase Brightness')
   await expect.poll(() => relay.sentTo(COMMAND)).toHaveLength(1)
 
   await app.wait(7900)
