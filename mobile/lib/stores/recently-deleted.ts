@@ -40,7 +40,7 @@ type RecentlyDeletedState = {
 }
 
 export const recentlyDeletedStore = defineStore<RecentlyDeletedState>((app) => (set, get) => {
-  const { show, storageFailed } = noticeStore(app).getState()
+  const { show, dismiss, storageFailed } = noticeStore(app).getState()
 
   const revise = () => set({ revision: get().revision + 1 })
 
@@ -71,6 +71,8 @@ export const recentlyDeletedStore = defineStore<RecentlyDeletedState>((app) => (
   return {
     revision: 0,
     async discard(deletable, { id, label }) {
+      // A quick Undo must not reach whatever was done before.
+      dismiss()
       const deleted = await write(deletable, id, (tx) => deletable.markDeleted(tx, id, Date.now()))
       if (deleted) {
         show({
