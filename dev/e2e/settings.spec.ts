@@ -125,6 +125,8 @@ test('each setting survives a restart', async ({ app }) => {
     symbolSize: 'large',
     favouriteAction: 'load',
     replyRoute: 'silent',
+    eyeZones: 6,
+    room: 'Lounge',
   }
   const changed = Object.fromEntries(
     Object.entries(DEFAULT_PROFILE).map(([name, value]) => [
