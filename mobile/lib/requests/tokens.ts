@@ -1,6 +1,6 @@
 import { foldText } from '@glancewell/core/text'
 import { type Lexicon, lexicons, type Sense } from './lexicon'
-import type { Meaning } from './words/meanings'
+import { FACETS, type Meaning } from './words/meanings'
 
 /** A folded word, number or mark, and where it stands in the text. */
 export type Word = { word: string; from: number; to: number }
@@ -131,3 +131,10 @@ export const PADDING: readonly Meaning[] = [
   'polite',
   'break',
 ]
+
+/** "Volume" names a setting, while "louder" and "speak" only imply one. */
+export function namesSetting(token: Token | undefined) {
+  return (
+    is(token, FACETS) && !is(token, ['up', 'down', 'high', 'low', 'most', 'least', 'set', 'want'])
+  )
+}

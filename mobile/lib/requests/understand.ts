@@ -10,7 +10,7 @@ import { lexicons } from './lexicon'
 import { hasQuestionMark, isQuestion } from './mood'
 import { readClockQuestion } from './time/clock'
 import { readReminder } from './time/reminders'
-import { has, is, type Token, tokensOf, type Word, wordsIn } from './tokens'
+import { has, is, namesSetting, type Token, tokensOf, type Word, wordsIn } from './tokens'
 import { readTopic } from './topics'
 import { respell } from './typos'
 import {
@@ -95,6 +95,14 @@ function hasSubject(tokens: Token[]) {
   )
 }
 
+/** "I want fun" is a slip from "I want fan", so a guess acts only with a device and what to do. */
+function isFullOrder(tokens: Token[]) {
+  if (is(tokens[0], 'stop') || (tokens.length === 2 && is(tokens[1], 'stop'))) return true
+  const namesDevice = (token: Token) =>
+    token.means.length === 0 || is(token, [...THINGS, 'kettle']) || namesSetting(token)
+  return tokens.some(namesDevice) && has(tokens, [...CHANGES, 'number', 'maybeOff'])
+}
+
 type Written = { words: Word[]; tokens: Token[]; text: string }
 
 /** Tries each way to spell the unknown words, and takes one only if no other makes sense. */
@@ -120,11 +128,7 @@ function withTyposMended(
       const read = tokensOf(mended, lexicon, context.home.nouns)
       if (read.some((token) => isUnknown(token, context)) || !hasSubject(read)) return []
       const meaning = interpret(read, text, context)
-      // "I want fun" is one slip from "I want fan".
-      return {
-        meaning,
-        sure: sure && (meaning.kind !== 'command' || !has(read, 'want') || has(read, CHANGES)),
-      }
+      return { meaning, sure: sure && (meaning.kind !== 'command' || isFullOrder(read)) }
     }
   )
   if (guesses.length === 0) return asWritten

@@ -156,6 +156,11 @@ test.each([
 test.each([
   'I want to pay',
   'I want fun',
+  'I want to die',
+  'I need to shower',
+  'please talk faster',
+  'I want to speak to you',
+  'es demasiado tarde para mí',
   'more flights',
   'get me the highlights',
   'make tea',

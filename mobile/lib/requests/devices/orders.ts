@@ -1,17 +1,19 @@
 import { readMood } from '../mood'
-import { besides, has, is, PADDING, type Token, without } from '../tokens'
+import { besides, has, is, namesSetting, PADDING, type Token, without } from '../tokens'
 import { choose, decline, movesBed, order, type Understanding } from '../understanding'
 import { ACTS, FACETS, type Meaning, NOUNS } from '../words/meanings'
 import { readBedStep } from './bed'
 import { splitClauses } from './clauses'
 import { usualCommands } from './commands'
 import type { Context } from './home'
+import { ofImplied } from './implied'
 import { findSearch, findSource } from './media'
+import { ofNamed } from './named'
 import { type Naming, readNaming } from './naming'
 import type { Reading } from './reading'
 import { readRoutine } from './routines'
 import { isFor } from './stop'
-import { best, locate, optionsFor } from './targets'
+import { best, locate, type Request } from './targets'
 import { COLOURS, readWishes, type Wish } from './wish'
 
 /** The words that a request about a device can hold. Any other is a stray. */
@@ -20,6 +22,7 @@ const EXPECTED: Meaning[] = [
   ...ACTS,
   ...FACETS,
   ...COLOURS,
+  'maybeOff',
   ...(['on', 'up', 'down', 'more', 'less', 'high', 'low', 'too', 'most', 'least', 'half'] as const),
   ...(['bit', 'lot', 'number', 'percent', 'degrees', 'set', 'want', 'all', 'here', 'but'] as const),
   ...(['plural', 'press', 'ok', 'back', 'menu', 'left', 'right', 'distress', 'past'] as const),
@@ -159,6 +162,10 @@ function readDevices(clause: Token[], context: Context): Reading | undefined {
   }
 }
 
+function optionsFor(request: Request) {
+  return request.naming.namesDevice ? ofNamed(request) : ofImplied(request)
+}
+
 function withSource(
   wishes: Wish[],
   sources: Map<string, string> | undefined,
@@ -184,14 +191,14 @@ function devicesNamed(naming: Naming, tokens: Token[], context: Context) {
  * name a device that we lack: "the aquarium light", "the light in the porch".
  */
 function mayIgnore(strays: Token[], wish: Wish, tokens: Token[]) {
-  const isSetting = (token?: Token) => is(token, ['light', 'lamp', 'volume', 'brightness'])
+  const isSetting = (token?: Token) =>
+    is(token, ['light', 'lamp']) || (namesSetting(token) && is(token, ['volume', 'brightness']))
   const mayName = ({ before, after }: Token) => {
     const [previous, next] = [
       is(before, 'article') ? before?.before : before,
       is(after, 'article') ? after?.after : after,
     ]
-    const namesNext =
-      isSetting(next) && !is(next, ['up', 'down']) && (next === after || after?.word === 's')
+    const namesNext = isSetting(next) && (next === after || after?.word === 's')
     return namesNext || is(previous, ['in', 'of', 'on', 'at', 'for'])
   }
   const isHarmless = wish.act === 'step' && !wish.faint && tokens.some(isSetting)

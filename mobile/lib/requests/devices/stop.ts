@@ -3,7 +3,7 @@ import { lexicons } from '../lexicon'
 import { isQuestion } from '../mood'
 import { besides, has, is, PADDING, type Token } from '../tokens'
 import { isOneSlipFrom, withoutRepeats } from '../typos'
-import { ACTS, type Meaning, THINGS } from '../words/meanings'
+import { type Meaning, THINGS } from '../words/meanings'
 import { commandsFor } from './commands'
 import type { Context } from './home'
 import { isNaming, isPlace } from './naming'
@@ -68,10 +68,7 @@ export function asksBedToStop(tokens: Token[], { home }: Context) {
 
 /** Spanish "para" is also "for", as in "sube la cama para comer". */
 export function isFor(token: Token, earlier: Token[]) {
-  const leadsOn = token.after && !is(token.after, ['break', 'stop', 'polite', 'filler', 'distress'])
-  return (
-    is(token, 'for') &&
-    leadsOn &&
-    has(besides(earlier, 'stop'), [...ACTS, 'up', 'down', 'want', 'timer', 'weather'])
-  )
+  const leadsOn = token.after && !is(token.after, ['break', 'stop', 'polite', 'distress'])
+  const isCry = besides(earlier, [...PADDING, ...THINGS, 'stop', 'no', 'distress']).length === 0
+  return is(token, 'for') && leadsOn && !isCry && !is(token.before, ['break', 'and'])
 }

@@ -65,7 +65,7 @@ export function readWishes(tokens: Token[]): Wish[] {
       : tokens
   const facet = FACETS.find((each) => has(words, each))
   const colours = COLOURS.filter((colour) => has(words, colour))
-  const levels = readLevels(words, complaint)
+  const levels = readLevels(words, isComplaint(words))
 
   if (has(words, 'press') && !facet && levels[0]?.act === 'step') {
     return [{ act: 'key', key: levels[0].direction === 1 ? 'up' : 'down' }]

@@ -42,7 +42,7 @@ export const de: Vocabulary = {
     speed: 'geschwindigkeit tempo schnell schneller langsam langsamer',
     volume: 'lautstärke ton laut lauter leise leiser sprich höre-nichts',
     temperature: 'temperatur warm wärmer heiß kalt kälter kühl kühler friere',
-    channel: 'kanal sender programm',
+    channel: 'kanal sender programm sehen schauen',
     music: 'musik lied song titel stück wiedergabe sendung film video',
     swing: 'schwenken schwenke drehung oszillieren',
 
@@ -112,7 +112,7 @@ export const de: Vocabulary = {
     no: 'no nein',
     later:
       'später nachher gleich bald nach vor bevor wenn falls sobald bis während woche nachts immer',
-    doubt: 'vielleicht oder lass lasse lassen nicht-so zweimal gut',
+    doubt: 'vielleicht oder lass lasse lassen nicht-so zweimal gut war mag',
     question:
       'was wie wieviel wann wo wer warum wieso welche welcher welches welchen ob soll status gibt-es',
     opener: 'ist sind war wird hat hast haben läuft brauche-ich',

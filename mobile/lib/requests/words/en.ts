@@ -45,14 +45,14 @@ export const en: Vocabulary = {
       softer softly noisy noise speak talk voice cant-hear cannot-hear`,
     temperature: `temperature temp warm warmer hot hotter cold colder cool cooler chilly freezing
       boiling`,
-    channel: 'channel channels ch station',
+    channel: 'channel channels ch station watch',
     music: 'music song songs track tune media player playback programme program film movie video',
     swing: 'swing swinging oscillate oscillating oscillation rotate',
 
     start: 'start activate enable run launch trigger execute illuminate boil fire-up power-up',
     on: 'on',
-    off: `off out deactivate disable kill cut extinguish shutdown shut-down power-down cease finished`,
-    maybeOff: 'of',
+    off: `off deactivate disable kill cut extinguish shutdown shut-down power-down cease finished`,
+    maybeOff: 'of out',
     open: 'open opened',
     close: 'close closed shut',
     toggle: 'toggle',
@@ -118,7 +118,8 @@ export const en: Vocabulary = {
     no: 'no nope',
     later: `later soon after afterwards before until till when whenever while if unless once
       eventually shortly sometime bedtime night sunset sunrise moment week weekend always`,
-    doubt: 'maybe perhaps or might keep leave not-so not-as twice times nice good fine perfect',
+    doubt:
+      'maybe perhaps or might keep leave not-so not-as twice times nice good fine perfect was were',
     question: `what whats when whens where wheres who whos why how hows which whether did does should
       shall do-i do-you do-we have-i have-you will-it will-i will-we will-the will-there am-i is-it
       is-there can-the wonder status state`,

@@ -43,7 +43,7 @@ export const es: Vocabulary = {
     speed: 'velocidad rápido rápida deprisa lento lenta despacio acelera',
     volume: 'volumen sonido audio voz ruido ruidoso bajito habla no-oigo no-se-oye no-oigo-nada',
     temperature: 'temperatura calor caliente cálida cálido frío fría fresco calienta enfría',
-    channel: 'canal canales cadena emisora',
+    channel: 'canal canales cadena emisora ver',
     music: 'música canción pista tema reproductor reproducción programa película vídeo',
     swing: 'oscila oscilar oscilación giro girar',
 
@@ -119,7 +119,7 @@ export const es: Vocabulary = {
     no: 'no',
     later:
       'luego después más-tarde antes cuando si mientras hasta-que hasta-las rato momento pronto siempre semana',
-    doubt: 'quizá quizás tal-vez o deja dejar mantén no-tan no-tan-alto veces bien',
+    doubt: 'quizá quizás tal-vez o deja dejar mantén no-tan no-tan-alto veces bien estaba gusta',
     question:
       'qué cuál cuáles cuándo dónde quién cómo por-qué cuánto cuánta cuántos cuántas estado debo va-a',
     opener: 'hay',
