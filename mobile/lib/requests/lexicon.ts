@@ -73,6 +73,7 @@ function readVocabulary({ words, counted, joinNumber }: Vocabulary) {
   }
   formsOf(counted.weekdays).forEach((forms, day) => add(forms, 'weekday', day))
   formsOf(counted.months).forEach((forms, month) => add(forms, 'month', month))
+  formsOf(counted.feasts).forEach((forms, feast) => add(forms, 'feast', feast))
   const units = formsOf(counted.units)
   units.forEach((forms, unit) => add(forms, 'number', unit))
   formsOf(counted.tens).forEach((tenForms, index) => {

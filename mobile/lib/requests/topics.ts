@@ -8,7 +8,8 @@ import { NOUNS } from './words/meanings'
 const MOST_UNKNOWN = { news: Infinity, weather: Infinity, joke: Infinity, story: 2, fact: 2 }
 
 export function readTopic(tokens: Token[], situation: Situation): Understanding | undefined {
-  if (is(besides(tokens, [...PADDING, 'set', 'want'])[0], 'errand')) return undefined
+  const isErrand = is(besides(tokens, [...PADDING, 'set', 'want'])[0], 'errand')
+  if (isErrand && !has(tokens, 'news')) return undefined
   const asks = isQuestion(tokens) || hasQuestionMark(tokens)
   const found = readNamedTopic(tokens) ?? readHintedTopic(tokens, asks, situation)
   return found && has(tokens, 'negation') && !asks ? decline('negated') : found
@@ -29,7 +30,7 @@ function readHintedTopic(
 ): Understanding | undefined {
   if (has(tokens, [...NOUNS, 'errand', 'barrier'])) return undefined
   const allKnown = tokens.every(({ means }) => means.length > 0)
-  const isOutdoors = has(tokens, ['outside', 'today', 'tomorrow', 'weekday', 'later'])
+  const isOutdoors = has(tokens, ['outside', 'today', 'tomorrow', 'weekday', 'later', 'pm'])
   const words = besides(tokens, PADDING)
 
   if (has(tokens, 'weatherHint') && (asks || (allKnown && isOutdoors) || words.length === 1)) {
@@ -42,7 +43,7 @@ function readHintedTopic(
       return readTemperature(tokens, situation)
     }
   }
-  return has(tokens, 'newsHint') && !has(tokens, 'here') ? { kind: 'news' } : undefined
+  return has(tokens, 'newsHint') ? { kind: 'news' } : undefined
 }
 
 /** "What is the temperature?" may mean indoors or out, so both are told. */

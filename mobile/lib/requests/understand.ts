@@ -4,6 +4,7 @@ import { namesOtherDevice } from './devices/bed'
 import { CHANGES } from './devices/clauses'
 import { type Context, indexHome } from './devices/home'
 import { readOrders } from './devices/orders'
+import { readOrderWithReason } from './devices/reasons'
 import { readRoom } from './devices/room'
 import { asksBedToStop, isBedMoving, mentionsStop, stopCommands } from './devices/stop'
 import { lexicons } from './lexicon'
@@ -79,6 +80,7 @@ function interpret(tokens: Token[], text: string, context: Context): Understandi
     readReminder(tokens, text, context.now) ??
     readClockQuestion(tokens, context.now) ??
     readRoom(tokens, context) ??
+    readOrderWithReason(tokens, text, context) ??
     aboutDevice ??
     readTopic(tokens, context) ??
     orders ?? { kind: isQuestion(tokens) || hasQuestionMark(tokens) ? 'question' : 'unknown' }

@@ -47,14 +47,16 @@ export function readNaming(tokens: Token[], home: Home, entries = home.entries):
   const places = naming.filter((token) => isPlace(token, home))
   const things = without(naming, places)
   const findName = createNameFinder(tokens)
-  const mayNameMore = without(tokens, naming).some(({ key }) => home.keys.has(key))
+  const mayName = without(tokens, naming).filter(({ key }) => home.keys.has(key))
 
   function fitting(required: Token[]) {
     const found = entries
       .filter(({ keys }) => required.every(({ key }) => keys.has(key)))
       .map((entry) => ({
         entry,
-        used: mayNameMore ? withWholeNames(required, entry, findName) : required,
+        used: mayName.some(({ key }) => entry.keys.has(key))
+          ? withWholeNames(required, entry, findName)
+          : required,
       }))
     const most = Math.max(...found.map(({ used }) => used.length))
     return found.filter(({ used }) => used.length === most)

@@ -1,4 +1,4 @@
-import { readMood } from '../mood'
+import { isQuestion, readMood } from '../mood'
 import { besides, has, is, namesSetting, PADDING, type Token, without } from '../tokens'
 import { choose, decline, movesBed, order, type Understanding } from '../understanding'
 import { ACTS, FACETS, type Meaning, NOUNS } from '../words/meanings'
@@ -9,7 +9,7 @@ import type { Context } from './home'
 import { ofImplied } from './implied'
 import { findSearch, findSource } from './media'
 import { ofNamed } from './named'
-import { type Naming, readNaming } from './naming'
+import { isNaming, type Naming, readNaming } from './naming'
 import type { Reading } from './reading'
 import { readRoutine } from './routines'
 import { isFor } from './stop'
@@ -23,6 +23,7 @@ const EXPECTED: Meaning[] = [
   ...FACETS,
   ...COLOURS,
   'maybeOff',
+  'scene',
   ...(['on', 'up', 'down', 'more', 'less', 'high', 'low', 'too', 'most', 'least', 'half'] as const),
   ...(['bit', 'lot', 'number', 'percent', 'degrees', 'set', 'want', 'all', 'here', 'but'] as const),
   ...(['plural', 'press', 'ok', 'back', 'menu', 'left', 'right', 'distress', 'past'] as const),
@@ -84,6 +85,7 @@ export function readOrders(
 function readClauses(tokens: Token[], text: string, context: Context) {
   const whole = readRoutine(tokens, context) ?? readSearch(tokens, text, context)
   if (whole) return [whole]
+  if (isQuestion(tokens) && !tokens.some((token) => isNaming(token, context.home))) return undefined
   const clauses = splitClauses(tokens, context.home)
   if (!clauses || clauses.length > MOST_CLAUSES) return undefined
 
@@ -119,6 +121,12 @@ function readSearch(tokens: Token[], text: string, context: Context): Reading | 
 }
 
 function readDevices(clause: Token[], context: Context): Reading | undefined {
+  const { keys, bySourceKey } = context.home
+  const unnamed = besides(clause, [...EXPECTED, ...NOUNS]).filter(
+    ({ key }) => !keys.has(key) && !bySourceKey.has(key)
+  )
+  if (has(unnamed, 'errand') || unnamed.length > MOST_STRAYS.withName) return undefined
+
   const source = findSource(clause, context.home)
   const tokens = without(clause, source?.used ?? []).filter(
     (token, index, all) => !isFor(token, all.slice(0, index))

@@ -1,5 +1,5 @@
 import { isQuestion } from '../mood'
-import { besides, has, PADDING, type Token, without } from '../tokens'
+import { besides, has, is, PADDING, type Token, without } from '../tokens'
 import type { Understanding } from '../understanding'
 import type { Meaning } from '../words/meanings'
 import { readDay } from './when'
@@ -20,10 +20,16 @@ const ASKING: Meaning[] = [
   'today',
 ]
 
-/** Every word must fit, since "what time is the train?" does not ask for the clock. */
+/** Every word but a lead-in must fit, since "what time is the train?" does not ask for the clock. */
 export function readClockQuestion(tokens: Token[], now: number): Understanding | undefined {
   const day = readDay(tokens, now)
-  if (besides(without(tokens, day?.used ?? []), ASKING).length > 0) return undefined
+  const asking = without(tokens, day?.used ?? [])
+  const strays = besides(asking, ASKING)
+  const subject = asking.findIndex((token) => is(token, ['clock', 'date']))
+  const question = asking.slice(asking.indexOf(strays[strays.length - 1]) + 1, Math.max(subject, 0))
+  // "I forgot my watch, what time is it?"
+  if (strays.length > 0 && (!has(question, ['question', 'tell']) || has(strays, 'errand')))
+    return undefined
   if (has(tokens, 'clock')) return { kind: 'time', tell: 'clock', at: now }
   if (has(tokens, 'next') && !day) return undefined
   const asksForDay =

@@ -1,5 +1,6 @@
 import { TIME_UNITS } from '../mood'
 import { has, is, isNumber, type Token } from '../tokens'
+import { FEASTS } from '../words/meanings'
 
 export const MINUTE_MS = 60_000
 const UNIT_MS = { seconds: 1000, minutes: MINUTE_MS, hours: 60 * MINUTE_MS, days: 1440 * MINUTE_MS }
@@ -120,19 +121,16 @@ export function readDay(tokens: Token[], now: number) {
   const today = new Date(now)
   today.setHours(0, 0, 0, 0)
 
-  for (const month of tokens.filter((token) => is(token, 'month'))) {
-    const number = [nearestNumber(month, 'before'), nearestNumber(month, 'after')].find(
-      (token) => token && Number(token.value) <= 31
-    )
-    if (!number) continue
+  const written = tokens.map(readDate).find(Boolean)
+  if (written) {
     const year = tokens.find(
       (token) => isNumber(token) && token.value >= 1900 && token.value < 3000
     )
-    const dateIn = (inYear: number) => new Date(inYear, Number(month.value), number.value)
-    const hasPassed = !year && dateIn(today.getFullYear()) < today
+    const dateIn = (inYear: number) => new Date(inYear, written.month, written.day)
+    const hasPassed = dateIn(today.getFullYear()) < today
     const date = dateIn(year?.value ?? today.getFullYear() + Number(hasPassed))
-    if (date.getDate() !== number.value) return undefined
-    return { date, used: year ? [month, number, year] : [month, number] }
+    if (date.getDate() !== written.day) return undefined
+    return { date, used: year ? [...written.used, year] : written.used }
   }
 
   const named = tokens.filter((token) => is(token, ['today', 'tomorrow', 'yesterday', 'weekday']))
@@ -144,6 +142,18 @@ export function readDay(tokens: Token[], now: number) {
     : Number(is(word, 'tomorrow')) - Number(is(word, 'yesterday'))
   today.setDate(today.getDate() + ahead)
   return { date: today, used: named }
+}
+
+function readDate(token: Token) {
+  if (is(token, 'feast')) {
+    const [month, day] = FEASTS[Number(token.value)]
+    return { month: month - 1, day, used: [token] }
+  }
+  if (!is(token, 'month')) return undefined
+  const day = [nearestNumber(token, 'before'), nearestNumber(token, 'after')].find(
+    (each) => each && each.value <= 31
+  )
+  return day && { month: Number(token.value), day: day.value, used: [token, day] }
 }
 
 function nearestNumber(month: Token, side: 'before' | 'after') {

@@ -133,6 +133,7 @@ export const de: Vocabulary = {
     in: 'in im',
     for: 'für',
     and: 'und dann auch sowie',
+    because: 'weil damit denn',
     but: 'aber',
     filler: `ich mir mich uns wir du sie es ihn s jetzt sofort mal doch danke vielen-dank dankeschön hallo hey ok
       okay ja sehr so nur gern gerne wieder noch-mal nochmal stufe farbe große aktuelle aktuellen mit
@@ -178,6 +179,7 @@ export const de: Vocabulary = {
       vierzehn fünfzehn sechzehn siebzehn achtzehn neunzehn`,
     tens: 'zwanzig dreißig vierzig fünfzig sechzig siebzig achtzig neunzig hundert/einhundert',
     weekdays: 'sonntag montag dienstag mittwoch donnerstag freitag samstag/sonnabend',
+    feasts: 'weihnachten heiligabend neujahr silvester halloween valentinstag',
     months: 'januar februar märz april mai juni juli august september oktober november dezember',
   },
   joinNumber: (ten, unit) => [`${unit}und${ten}`],

@@ -38,20 +38,22 @@ export const en: Vocabulary = {
     here: 'here room area inside indoors nearest nearby',
     all: 'all every everything everywhere house home whole entire apartment',
 
-    brightness: `brightness bright brighter brighten brightest dim dimmer dimmest dimmed dark darker
-      darken lighter lighten intensity gloomy cant-see cannot-see blinding`,
+    brightness: `brightness bright brighter brighten brightest dim dimmer dimmest dimmed dark
+      darker darken lighter lighten intensity gloomy cant-see cannot-see blinding luminosity glare
+      dimming brightening fade`,
     speed: 'speed fast faster fastest slow slower slowest quicker',
-    volume: `volume vol sound audio loud louder loudly loudest loudness quiet quieter quietly quieten
-      softer softly noisy noise speak talk voice cant-hear cannot-hear`,
+    volume: `volume vol sound audio loud louder loudly loudest loudness quiet quieter quietly
+      quieten noisy noise speak talk voice cant-hear cannot-hear volumes blast deafening`,
     temperature: `temperature temp warm warmer hot hotter cold colder cool cooler chilly freezing
-      boiling`,
+      boiling temperatures`,
     channel: 'channel channels ch station watch',
     music: 'music song songs track tune media player playback programme program film movie video',
     swing: 'swing swinging oscillate oscillating oscillation rotate',
 
     start: 'start activate enable run launch trigger execute illuminate boil fire-up power-up',
     on: 'on',
-    off: `off deactivate disable kill cut extinguish shutdown shut-down power-down cease finished`,
+    off: `off deactivate disable kill cut extinguish shutdown shut-down power-down cease finished
+      douse blackout`,
     maybeOff: 'of out',
     open: 'open opened',
     close: 'close closed shut',
@@ -63,29 +65,33 @@ export const en: Vocabulary = {
     unmute: 'unmute un-mute unmuted',
     next: 'next skip forward',
     previous: 'previous prev last',
-    up: `up right-up raise rise increase higher lift elevate boost amplify crank brighter brighten lighter
-      lighten louder faster quicker stronger warmer hotter upwards sit-up sit-me-up
-      prop-me-up sit-upright`,
-    down: `down right-down lower decrease reduce lessen drop dim dimmer dimmed darker darken quieter quieten softer
-      soften slower weaker cooler colder downwards lie-down lay-down lie-me-down
-      lay-me-down lie-back recline`,
-    more: 'more extra further',
+    up: `up right-up raise rise increase higher lift elevate boost amplify crank brighter
+      brighten lighter lighten louder faster quicker stronger warmer hotter upwards sit-up
+      sit-me-up prop-me-up sit-upright enhance heighten intensify increased raised brightened
+      increasing raising brightening`,
+    down: `down right-down lower decrease reduce lessen drop dim dimmer dimmed darker darken
+      quieter quieten softer soften slower weaker cooler colder downwards lie-down lay-down
+      lie-me-down lay-me-down lie-back recline diminish attenuate fade lowered reduced decreased
+      dimming lowering reducing decreasing cut-down cut-back`,
+    more: 'more extra further softer',
     less: 'less fewer not-so not-as',
-    high: `high bright loud loudly noisy fast strong warm hot boiling blinding too-much`,
+    high: 'high bright loud loudly noisy fast strong warm hot boiling blinding too-much deafening',
     low: `low dark gloomy quiet quietly soft softly slow weak cold cool chilly freezing cant-see
       cannot-see cant-hear cannot-hear`,
-    too: 'too too-much cant-see cannot-see cant-hear cannot-hear noisy blinding',
+    too: 'too too-much cant-see cannot-see cant-hear cannot-hear noisy blinding deafening',
     most: `right-up right-down max maximum maximise maximize full fully highest brightest loudest fastest completely
       all-the-way`,
     least: 'min minimum minimise minimize lowest dimmest slowest',
     half: 'half halfway half-way medium middle',
-    bit: 'bit little slightly touch tad notch step steps somewhat',
+    bit: 'bit little slightly touch tad notch step steps somewhat notches bits tiny',
     lot: 'lot lots much way',
-    percent: 'percent per-cent pct',
+    percent: 'percent per-cent pct percentage',
     degrees: 'degree degrees celsius fahrenheit kelvin c f k',
-    set: 'turn switch set put make change adjust move bring flip power pull roll tune go flick speak talk',
-    want: `want wanna need would-like d-like id-like give get watch listen hear can-i-have could-i-have
-      may-i-have let-there-be`,
+    set: `turn switch set put make change adjust move bring flip power pull roll tune go flick
+      speak talk take bump pump jack kick ramp tone dial knock say repeat turning switching modify
+      alter`,
+    want: `want wanna need would-like d-like id-like give get watch listen hear can-i-have
+      could-i-have may-i-have let-there-be needs wish prefer would-prefer would-love require`,
     press: 'press push button arrow key',
     ok: 'ok okay select enter',
     back: 'back return exit',
@@ -124,15 +130,19 @@ export const en: Vocabulary = {
       shall do-i do-you do-we have-i have-you will-it will-i will-we will-the will-there am-i is-it
       is-there can-the wonder status state`,
     opener: 'is are was were has isnt arent any anything',
-    tell: 'tell show read check know find search look-up say explain describe',
+    tell: 'tell show read check know find search look-up explain describe',
     copula:
       'is are was were am im i-m its it-s thats that-s feel feels feeling seems getting has been',
     iAm: 'am im i-m',
     still: 'still already',
-    past: 'turned switched went goes going came comes',
+    past: `turned switched went goes going came comes turning switching increased raised
+      brightened lowered reduced decreased increasing raising brightening dimming lowering
+      reducing decreasing`,
     finite: '',
-    polite: `please pls plz kindly can-you could-you would-you will-you can-u can-we could-we can-i
-      could-i may-i can-i-have could-i-have may-i-have would-you-mind`,
+    polite: `please pls plz kindly can-you could-you would-you will-you can-u can-we could-we
+      can-i could-i may-i can-i-have could-i-have may-i-have would-you-mind is-it-possible
+      would-it-be-possible if-possible if-you-can if-you-could if-you-would do-you-mind
+      are-you-able do-you-think-you-could be-so-kind do-me-a-favour do-me-a-favor`,
 
     article: 'the a an my our your this that these those some one s',
     of: 'of',
@@ -142,31 +152,42 @@ export const en: Vocabulary = {
     in: 'in next-to near beside',
     for: 'for',
     and: 'and then also plus as-well-as',
+    because: 'because since so-that so-i so-we as-i',
     but: 'but',
-    filler: `i me us we you u it them d ll be do have lets let now right-now right-away immediately just
-      again thanks thank-you thanks-a-lot thank-you-very-much thx cheers hi hey hello ok okay oh uh um
-      yes so very really quite only main big level levels setting settings colour color current
-      currently good good-night goodnight good-morning nice as-well there with from about another
-      assistant computer glancewell alexa siri google cortana echo olly pda st nd rd th new smart
-      be-like look-like actual exact exactly`,
+    filler: `i me us we you u it them d ll be do have lets let now right-now right-away
+      immediately just again thanks thank-you thanks-a-lot thank-you-very-much thx cheers hi hey
+      hello ok okay oh uh um yes so very really quite only main big level levels setting settings
+      colour color current currently good good-night goodnight good-morning nice as-well there
+      with from about another assistant computer glancewell alexa siri google cortana echo olly
+      pda st nd rd th new smart be-like look-like actual exact exactly go-ahead even possible as
+      system device output amount point points present local correct precise dear buddy well kinda
+      kind-of pretty overall`,
 
     news: 'news headline headlines top-stories top-story newspaper bulletin current-events current-affairs',
-    newsHint: `happening happened going-on updates update-me the-latest-on trending breaking election
-      elections politics political economy economic articles whats-new what-s-new world-events`,
-    weather: 'weather forecast weather-like climate',
-    weatherHint: `rain raining rainy rains snow snowing snowy sunny sun sunshine cloudy clouds wind windy
-      storm storms stormy thunder fog foggy frost icy hail humid humidity showers umbrella raincoat
-      sunscreen sunglasses coat jacket jumper sweater gloves scarf hat shorts boots i-wear`,
-    outside: 'outside outdoors out-there like-outside',
+    newsHint: `happening happened going-on updates update-me the-latest-on trending breaking
+      election elections politics political economy economic articles whats-new what-s-new
+      world-events latest update recent developments report reports article stories highlights
+      polls government president parliament minister war scandal scores sports world bbc cnn npr
+      reuters`,
+    weather: 'weather forecast weather-like climate forecasts',
+    weatherHint: `rain raining rainy rains snow snowing snowy sunny sun sunshine cloudy clouds
+      wind windy storm storms stormy thunder fog foggy frost icy hail humid humidity showers
+      umbrella raincoat sunscreen sunglasses coat jacket jumper sweater gloves scarf hat shorts
+      boots i-wear drizzle drizzling downpour precipitation rainfall snowfall sleet blizzard
+      thunderstorm thunderstorms lightning hurricane tornado heatwave overcast breeze breezy winds
+      sky skies muggy wet dry shovel sandals sunblock wellies mittens layers highs lows nice-out
+      nice-day be-nice i-dress`,
+    outside: 'outside outdoors out-there like-outside out',
     story: 'story stories tale fairy-tale bedtime-story',
     fact: 'fact facts trivia fun-fact interesting',
-    joke: 'joke jokes pun riddle funny laugh giggle cheer-me-up amuse humour humor',
+    joke: `joke jokes pun riddle funny laugh giggle cheer-me-up amuse humour humor puns riddles
+      gag hilarious humorous amusing knock-knock one-liner make-me-smile entertain-me`,
     errand: `email emails mail inbox tweet tweets twitter facebook instagram social post text message
       messages contact contacts list lists order buy purchase book ticket tickets train trains bus
       flight flights taxi cab uber traffic route recipe recipes cook stock stocks shares market price
       restaurant shop store add pick-up set-up make-up event events sign-up log-on log-off take-out takeout game`,
 
-    clock: 'time clock',
+    clock: 'time clock hour',
     date: 'date day month year day-of-the-week day-of-week weekday fall falls',
     today: 'today todays tonight',
     tomorrow: 'tomorrow tomorrows tmrw',
@@ -194,6 +215,8 @@ export const en: Vocabulary = {
       fifteen sixteen seventeen eighteen nineteen`,
     tens: 'twenty thirty forty fifty sixty seventy eighty ninety hundred/one-hundred',
     weekdays: 'sunday monday tuesday wednesday thursday friday saturday',
+    feasts:
+      'christmas/christmas-day/xmas christmas-eve new-year/new-years/new-year-s new-years-eve/new-year-s-eve halloween valentines/valentine-s',
     months: `january/jan february/feb march april may june july august/aug september/sept october/oct
       november/nov december/dec`,
   },

@@ -140,6 +140,7 @@ export const es: Vocabulary = {
     in: 'en dentro-de',
     for: 'para durante',
     and: 'y e también además y-luego',
+    because: 'porque para-que ya-que',
     but: 'pero',
     filler: `yo me te le lo nos tú esto eso ya ahora ahora-mismo mismo gracias muchas-gracias hola oye
       vale ok muy tan solo otra-vez de-nuevo otro otra nivel color principal actual con sobre
@@ -186,6 +187,7 @@ export const es: Vocabulary = {
       quince dieciséis diecisiete dieciocho diecinueve`,
     tens: 'veinte treinta cuarenta cincuenta sesenta setenta ochenta noventa cien',
     weekdays: 'domingo lunes martes miércoles jueves viernes sábado',
+    feasts: 'navidad nochebuena año-nuevo nochevieja halloween san-valentín',
     months:
       'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre',
   },

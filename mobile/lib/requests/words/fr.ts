@@ -137,6 +137,7 @@ export const fr: Vocabulary = {
     in: 'dans',
     for: 'pour pendant',
     and: 'et puis aussi ensuite',
+    because: 'parce-que car pour-que',
     but: 'mais',
     filler: `je j me m moi tu te t vous nous il elle c ça cela y maintenant tout-de-suite merci
       merci-beaucoup bonjour salut ok oui très juste à-nouveau autre niveau couleur principale grande
@@ -183,6 +184,7 @@ export const fr: Vocabulary = {
       seize dix-sept dix-huit dix-neuf`,
     tens: 'vingt trente quarante cinquante soixante septante quatre-vingt/quatre-vingts nonante cent',
     weekdays: 'dimanche lundi mardi mercredi jeudi vendredi samedi',
+    feasts: 'noël réveillon nouvel-an/jour-de-l-an saint-sylvestre halloween saint-valentin',
     months: 'janvier février mars avril mai juin juillet août septembre octobre novembre décembre',
   },
   joinNumber: (ten, unit) => [`${ten}-${unit}`, `${ten}-et-${unit}`],

@@ -63,6 +63,16 @@ export const ACTS = [
 ] as const
 export type Act = (typeof ACTS)[number]
 
+/** Month and day of Christmas and its eve, New Year and its eve, Halloween and Valentine's Day. */
+export const FEASTS = [
+  [12, 25],
+  [12, 24],
+  [1, 1],
+  [12, 31],
+  [10, 31],
+  [2, 14],
+]
+
 type ChangeMeaning =
   /** Also a preposition or an article, so it counts only where nothing else says what to do. */
   | 'on'
@@ -129,6 +139,7 @@ type GrammarMeaning =
   | 'for'
   | 'and'
   | 'but'
+  | 'because'
   | 'all'
   | 'here'
   | 'plural'
@@ -183,8 +194,8 @@ type WordMeaning =
   | TopicMeaning
   | TimeMeaning
 
-/** The last four come with a value. */
-export type Meaning = WordMeaning | 'break' | 'number' | 'timeOfDay' | 'weekday' | 'month'
+/** A number, weekday, month or feast comes with a value. */
+export type Meaning = WordMeaning | 'break' | 'number' | 'timeOfDay' | 'weekday' | 'month' | 'feast'
 
 /** In each list, spaces part the entries and hyphens join a phrase. A word may have many meanings. */
 export type Vocabulary = {
@@ -198,6 +209,8 @@ export type Vocabulary = {
     /** From Sunday. */
     weekdays: string
     months: string
+    /** Those of `FEASTS`. */
+    feasts: string
   }
   /** The ways to write a ten and a unit as one number. */
   joinNumber(ten: string, unit: string): string[]
