@@ -6,7 +6,8 @@ import type { Context } from './home'
 import { readOrders } from './orders'
 
 /** As in "lamp off, I mean the fan". People do go to bed, and watch TV. */
-const mayCorrect = (token: Token) => is(token, NOUNS) && (!is(token, ['bed', 'tv']) || is(token.before, 'article'))
+const mayCorrect = (token: Token) =>
+  is(token, NOUNS) && (!is(token, ['bed', 'tv']) || is(token.before, 'article'))
 
 /**
  * "Dim the light so I can sleep", or "I have a headache, lights off". Only light and volume, which
