@@ -112,7 +112,7 @@ export const de: Vocabulary = {
     no: 'no nein',
     later:
       'später nachher gleich bald nach vor bevor wenn falls sobald bis während woche nachts immer',
-    doubt: 'vielleicht oder lass lasse lassen nicht-so zweimal gut war mag',
+    doubt: 'vielleicht oder lass lasse lassen nicht-so zweimal gut war mag sondern',
     question:
       'was wie wieviel wann wo wer warum wieso welche welcher welches welchen ob soll status gibt-es',
     opener: 'ist sind war wird hat hast haben läuft brauche-ich',

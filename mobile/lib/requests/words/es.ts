@@ -119,7 +119,8 @@ export const es: Vocabulary = {
     no: 'no',
     later:
       'luego después más-tarde antes cuando si mientras hasta-que hasta-las rato momento pronto siempre semana',
-    doubt: 'quizá quizás tal-vez o deja dejar mantén no-tan no-tan-alto veces bien estaba gusta',
+    doubt:
+      'quizá quizás tal-vez o deja dejar mantén no-tan no-tan-alto veces bien estaba gusta digo',
     question:
       'qué cuál cuáles cuándo dónde quién cómo por-qué cuánto cuánta cuántos cuántas estado debo va-a',
     opener: 'hay',

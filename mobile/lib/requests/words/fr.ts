@@ -116,7 +116,7 @@ export const fr: Vocabulary = {
     no: 'no non',
     later: `tard plus-tard après avant quand lorsque si dès-que bientôt tout-à-l-heure tantôt moment
       instant semaine`,
-    doubt: 'peut-être ou laisse laissez laisser garde pas-si pas-aussi fois bien était aime',
+    doubt: 'peut-être ou laisse laissez laisser garde pas-si pas-aussi fois bien était aime plutôt',
     question: `quel quelle quels quelles quoi que qu quand où qui comment pourquoi combien est-ce est-il
       est-elle sont-ils sont-elles fait-il fera-t-il va-t-il y-a-t-il dois-je état`,
     opener: '',
