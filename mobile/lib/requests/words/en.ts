@@ -124,8 +124,7 @@ export const en: Vocabulary = {
     no: 'no nope',
     later: `later soon after afterwards before until till when whenever while if unless once
       eventually shortly sometime bedtime night sunset sunrise moment week weekend always`,
-    doubt:
-      'maybe perhaps or might keep leave not-so not-as twice times nice good fine perfect was were
+    doubt: `maybe perhaps or might keep leave not-so not-as twice times nice good fine perfect was were
       mean meant rather oops`,
     question: `what whats when whens where wheres who whos why how hows which whether did does should
       shall do-i do-you do-we have-i have-you will-it will-i will-we will-the will-there am-i is-it
