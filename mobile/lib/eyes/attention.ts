@@ -11,10 +11,11 @@ export type Attention = {
   trust: number
   /** Rises with each look that comes to nothing. */
   strays: number
+  straysInARow: number
   lastZone?: number
 }
 
-export const NO_ATTENTION: Attention = { trust: 0, strays: 0 }
+export const NO_ATTENTION: Attention = { trust: 0, strays: 0, straysInARow: 0 }
 
 const TRUST = { most: 5, toAct: 3, toSend: 5, afterLapse: 1 }
 const STRAYS = { most: 5, wandering: 3 }
@@ -24,19 +25,24 @@ const SHORTEST_STRAY_MS = { near: 500, far: 250 }
 
 export const isWandering = ({ strays }: Attention) => strays >= STRAYS.wandering
 
+/** One stray may be a miss, by someone who is struggling and must not be sent back to the start. */
+export const hasLeft = (attention: Attention) =>
+  isWandering(attention) && attention.straysInARow > 1
+
 export function afterVisit(attention: Attention, { place, ms, selected }: Visit): Attention {
   const far = place === 'far'
   if (place === 'screen' || selected || ms < SHORTEST_STRAY_MS[far ? 'far' : 'near']) {
     return attention
   }
-  return moved(attention, far ? -4 : -2, far ? 2 : 1)
+  const straysInARow = attention.straysInARow + 1
+  return { ...moved(attention, far ? -4 : -2, far ? 2 : 1), straysInARow }
 }
 
 export function afterSelection(attention: Attention, zone: number, { from }: Visit): Attention {
   // A face or a television beside the screen draws the eyes to one zone again and again.
   const earned = zone === attention.lastZone ? 0 : 1
   const next = from === 'screen' ? moved(attention, earned, -1) : moved(attention, -2, -0.25)
-  return { ...next, lastZone: zone }
+  return { ...next, straysInARow: 0, lastZone: zone }
 }
 
 export function afterLapse(attention: Attention): Attention {

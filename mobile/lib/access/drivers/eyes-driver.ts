@@ -4,6 +4,7 @@ import {
   afterSelection,
   afterVisit,
   checksFor,
+  hasLeft,
   isWandering,
   NO_ATTENTION,
 } from '@/lib/eyes/attention'
@@ -76,9 +77,9 @@ export function createEyesDriver(learner: Learner, worldNow: () => World) {
     attention = afterVisit(attention, visit)
     if (attention === before) return
     if (navigator.position().check && attention.strays > 1) navigator.move({ check: null })
-    if (!isWandering(attention) || navigator.position().practice) return
+    if (!hasLeft(attention) || navigator.position().practice) return
     navigator.move({ ...AT_THE_TOP, draft: meantDraft })
-    learner.takeBack()
+    learner.takeBack(1, 1)
   }
 
   /** `visit` is the look that chose. A finger on the card has none, and is never doubted. */
@@ -121,8 +122,9 @@ export function createEyesDriver(learner: Learner, worldNow: () => World) {
   }
 
   function look(sample: PointerSample, view: EyesView, scene: Scene, profile: Profile) {
-    const { at, eyes, gesture, faceLost } = sample
-    const watched = watcher.step(at, eyes, scene, view.page.length, wantedZone(profile))
+    const { at, eyes, gesture, faceLost, eyesShut } = sample
+    const awake = eyesShut ? undefined : eyes
+    const watched = watcher.step(at, awake, scene, view.page.length, wantedZone(profile))
     const { visit, ended, point, live } = watched
     lastEyes = faceLost ? undefined : (eyes ?? lastEyes)
     if (ended) noteEnded(ended)
@@ -158,6 +160,7 @@ export function createEyesDriver(learner: Learner, worldNow: () => World) {
 
   function passTime(at: number, profile: Profile) {
     if (wantedZone(profile) !== undefined) {
+      actedAt = Math.min(actedAt, at)
       if (at - actedAt > STAR_MS + profile.dwellMs) scoreStar(at, false)
     } else if (at - actedAt > LAPSE_MS) {
       navigator.move(AT_THE_TOP)

@@ -32,7 +32,7 @@ const UNKNOWN: Learned = {
   x: { gain: 0.5, leak: -0.2, bias: 0 },
   y: { gain: 0.38, leak: -0.15, bias: 0 },
 }
-const DEVIATION = { gain: 0.22, rememberedGain: 0.1, leak: 0.3, bias: 6 }
+const DEVIATION = { gain: 0.22, rememberedGain: 0.1, leak: 0.3, bias: 6, lostBias: 30 }
 /** Where the camera sees little of the eyes' turn, it also leaks more of the head's. */
 const LEAK_PER_GAIN = 0.7
 const DRIFT_IN_TEN_MINUTES = [0.02, 0.02, 1.5]
@@ -92,7 +92,7 @@ export function aged(calibration: Calibration, ms: number) {
 }
 
 export function withBiasInDoubt(calibration: Calibration) {
-  return loosened(calibration, [0, 0, DEVIATION.bias ** 2])
+  return loosened(calibration, [0, 0, DEVIATION.lostBias ** 2])
 }
 
 /** How far off the gain may be, as a share of itself: about a half at first, and soon a tenth. */

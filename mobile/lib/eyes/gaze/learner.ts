@@ -16,15 +16,18 @@ import type { Reading } from './reading'
 
 /** A lesson can be taken back for this many selections, which is enough to reach Undo. */
 const OPEN_LESSONS = 8
+/** By the time that a knock is noticed, this many may have come after it. */
+const SUSPECT_LESSONS = 2
 /** In degrees: of a look about its zone, of a glance about the others, and of text about the middle. */
 const SPREAD = { zone: 4.5, glance: 5, text: 3 }
-const GLANCES = { kept: 9, toOverrule: 4 }
 const SAME_POSE_DEGREES = 6
-/** Glances whose middle lies further out than the screen, and than this, cannot be reading. */
-const OFF_SCREEN = { least: 7, margin: 2.5, spreads: 2 }
-/** A stare this many spreads out from the glances is an attempt at a zone. */
-const ATTEMPT_SPREADS = 2.2
-const FAILURES = { toDoubtBias: 2, toStartAfresh: 3 }
+const GLANCES = { kept: 9, enough: 4, latest: 3 }
+/** In degrees: how far past the screen's edge glances must lie before they cannot be reading. */
+const MARGIN = { ofAll: 2.5, ofLatest: 7, ofLatestAfterFailure: 1, leastEdge: 7 }
+/** Glances agree on a place if it is this many of their spreads away. So is an attempt at a zone. */
+const CLEAR_SPREADS = 2.2
+/** Attempts are one run if the eyes come back between them, but do not settle down to read. */
+const FAILURES = { toStartAfresh: 3, mostLooksBetween: 8 }
 
 export type Learner = ReturnType<typeof createLearner>
 
@@ -40,34 +43,34 @@ export function createLearner(remembered?: Learned | null) {
   let open: (Lesson | null)[] = []
   let glances: Reading[] = []
   let failures: Reading[] = []
+  let looksSinceFailure = Infinity
 
-  /** The middle of the glances, and how far they lie from it. */
-  function cloud() {
-    const middleOf = (part: 'eye' | 'head' | 'toMiddle') =>
-      medianPoint(glances.map((glance) => glance[part]))
-    const { roll } = glances[glances.length - 1]
-    const reading = {
-      eye: middleOf('eye'),
-      head: middleOf('head'),
-      toMiddle: middleOf('toMiddle'),
-      roll,
-    }
+  /** The middle of some glances, and how far each lies from it. */
+  function cloudOf(readings: Reading[]) {
+    const [eye, head, toMiddle] = (['eye', 'head', 'toMiddle'] as const).map((part) =>
+      medianPoint(readings.map((each) => each[part]))
+    )
+    const reading = { eye, head, toMiddle, roll: readings[readings.length - 1].roll }
     const centre = gazeOf(current, reading)
-    const spread = median(glances.map((glance) => distance(gazeOf(current, glance), centre)))
-    return { reading, centre, spread }
+    const distances = readings.map((each) => distance(gazeOf(current, each), centre))
+    return { reading, centre, spread: median(distances), widest: Math.max(...distances) }
+  }
+
+  function taughtBy(lessons: typeof open) {
+    return lessons.reduce((sofar, lesson) => (lesson ? learn(sofar, lesson) : sofar), settled)
   }
 
   /** The glances count once, afresh each time, or long reading at one edge would move the middle. */
   function rework() {
-    const taught = open.reduce((sofar, lesson) => (lesson ? learn(sofar, lesson) : sofar), settled)
+    const taught = taughtBy(open)
     if (glances.length === 0) return void (current = taught)
-    const { reading, spread } = cloud()
+    const { reading, spread } = cloudOf(glances)
     const error = (1.25 * Math.max(spread, SPREAD.glance)) / Math.sqrt(glances.length)
     current = learn(taught, { reading, gaze: ORIGIN, spread: Math.hypot(error, SPREAD.text) })
   }
 
   function doubtBias() {
-    settled = withBiasInDoubt(settled)
+    settled = withBiasInDoubt(taughtBy(open.slice(0, -SUSPECT_LESSONS)))
     open = []
     rework()
   }
@@ -97,7 +100,7 @@ export function createLearner(remembered?: Learned | null) {
     startAfresh,
 
     /** Forgets the lessons of some recent selections. The newest is 1. */
-    takeBack(newest = 1, oldest = OPEN_LESSONS) {
+    takeBack(newest: number, oldest: number) {
       const isMeant = (back: number) => back >= newest && back <= oldest
       open = open.map((lesson, at) => (isMeant(open.length - at) ? null : lesson))
       rework()
@@ -105,33 +108,48 @@ export function createLearner(remembered?: Learned | null) {
 
     /** A short look that selected nothing. */
     glance(reading: Reading, edges: Point) {
+      looksSinceFailure++
       glances = [...glances.filter((old) => inOnePose(old, reading)), reading].slice(-GLANCES.kept)
       rework()
-      const { centre, spread } = cloud()
-      const isOff = (axis: 'x' | 'y') =>
-        Math.abs(centre[axis]) > Math.max(edges[axis], OFF_SCREEN.least) + OFF_SCREEN.margin
-      const agree =
-        glances.length >= GLANCES.toOverrule && length(centre) > OFF_SCREEN.spreads * spread
-      if (agree && (isOff('x') || isOff('y'))) doubtBias()
+      if (glances.length < GLANCES.latest) return
+
+      const isOffScreen = (centre: Point, spread: number, margin: number) =>
+        length(centre) > CLEAR_SPREADS * spread &&
+        (['x', 'y'] as const).some(
+          (axis) => Math.abs(centre[axis]) > Math.max(edges[axis], MARGIN.leastEdge) + margin
+        )
+      const [all, latest] = [glances, glances.slice(-GLANCES.latest)].map(cloudOf)
+      const justFailed = looksSinceFailure <= GLANCES.latest
+      const margin = MARGIN[justFailed ? 'ofLatestAfterFailure' : 'ofLatest']
+      const hasJumped = isOffScreen(latest.centre, latest.widest, margin)
+      const isAstray =
+        glances.length >= GLANCES.enough && isOffScreen(all.centre, all.spread, MARGIN.ofAll)
+      if (hasJumped) glances = glances.slice(-GLANCES.latest)
+      if (hasJumped || isAstray) doubtBias()
     },
 
     /** A long look that was in no zone. `wanted` is where it was meant to be, if that is known. */
     stare(reading: Reading, aims: Point[], wanted?: Point) {
       if (glances.length === 0) return
-      const { centre, spread } = cloud()
+      const { centre, spread } = cloudOf(glances)
       const gaze = gazeOf(current, reading)
       const reach = distance(gaze, centre)
-      if (reach <= ATTEMPT_SPREADS * Math.max(spread, 1)) return void (failures = [])
+      if (reach <= CLEAR_SPREADS * Math.max(spread, 1)) return void looksSinceFailure++
       if (wanted) return teach(reading, wanted)
 
-      failures = [...failures, reading].slice(-OPEN_LESSONS)
-      if (failures.length === FAILURES.toDoubtBias) doubtBias()
-      const alike = failures.filter((old) => distance(gazeOf(current, old), gaze) < reach / 2)
-      if (alike.length < FAILURES.toStartAfresh || glances.length < GLANCES.toOverrule) return
+      const isAlike = failures.every((old) => distance(gazeOf(current, old), gaze) < 0.6 * reach)
+      if (!isAlike || looksSinceFailure > FAILURES.mostLooksBetween) failures = []
+      if (looksSinceFailure > 0) failures.push(reading)
+      looksSinceFailure = 0
+      if (failures.length < FAILURES.toStartAfresh) return
+
+      const attempt = cloudOf(failures).reading
       startAfresh()
-      const seen = medianPoint(alike.map((attempt) => gazeOf(current, attempt)))
-      const aim = nearest(aims, (each) => distance(each, seen))
-      if (aim) for (const attempt of alike) teach(attempt, aim)
+      doubtBias()
+      const seen = gazeOf(current, attempt)
+      const aim = nearest(aims, (each) => distance(each, seen)) ?? seen
+      settled = learn(settled, { reading: attempt, gaze: aim, spread: SPREAD.zone })
+      rework()
     },
   }
 }

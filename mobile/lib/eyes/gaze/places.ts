@@ -5,7 +5,14 @@ export type Place = number | 'screen' | 'between' | 'far'
 
 /** All in degrees. `usual` is as far as eyes turn in comfort, and about a hand past the edge. */
 const REACH = { usual: 22, pastEdge: 6 }
-const ZONE = { startsAtShare: 0.6, pastEdge: 1, endsBeyondAim: 13, widestMiss: 14, gap: 2.5 }
+const ZONE = {
+  startsAtShare: 0.6,
+  gapsStartAtShare: 0.7,
+  pastEdge: 1,
+  endsBeyondAim: 13,
+  widestMiss: 14,
+  gap: 2.5,
+}
 
 /** Where the eyes go for each direction. A screen held close pushes them further out. */
 export function aimsOf(directions: Point[], edges: Point) {
@@ -32,5 +39,6 @@ export function placeOf(gaze: Point, aims: Point[], edges: Point, doubt: number)
   if (length(gaze) < ZONE.startsAtShare * first.reach * shrunk) return 'screen'
   if (length(gaze) > first.reach + ZONE.endsBeyondAim + slack) return 'far'
   const isClear = second.miss - first.miss > ZONE.gap && first.miss < ZONE.widestMiss + slack
-  return isClear ? first.zone : 'between'
+  if (isClear) return first.zone
+  return length(gaze) < ZONE.gapsStartAtShare * (first.reach + slack / 2) ? 'screen' : 'between'
 }

@@ -55,9 +55,9 @@ export function createWatcher(learner: Learner) {
 
   function endFixation(wantedZone: number | undefined) {
     if (!placed || !visit) return
-    const { fixation, aims, edges } = placed
+    const { fixation, aims, edges, selected } = placed
     placed = null
-    if (visit.selected) return
+    if (selected) return
     if (fixation.ms < LONGEST_GLANCE_MS) learner.glance(fixation.reading, edges)
     else if (typeof visit.place !== 'number') {
       learner.stare(fixation.reading, aims, wantedZone === undefined ? undefined : aims[wantedZone])

@@ -6,7 +6,7 @@ import { deal } from './deal'
 const LETTER_GROUPS: Record<number, string[]> = {
   3: ['abcdefgh', 'ijklmnopq', 'rstuvwxyz'],
   5: ['abcde', 'fghijkl', 'mnopqrs', 'tuvwxyz'],
-  7: ['abcd', 'efgh', 'ijklmn', 'opqrs', 'tuvwxyz'],
+  7: ['abcd', 'efghi', 'jklmno', 'pqrst', 'uvwxyz'],
 }
 
 /** How many words wait behind the Words zone. */
