@@ -1,0 +1,18 @@
+import { openModel } from '@/lib/prediction/model'
+import { readModel } from '@/scripts/read-model'
+import { startSession } from '../../bench/eyes/trials'
+import { PEOPLE } from '../../face/people'
+
+export const [GOOD, TYPICAL, POOR] = PEOPLE
+
+const model = openModel(readModel('en'))
+
+/** At 30 Hz, as on a hot phone, which halves the time that these tests take. */
+export function sit(person, { settings, learned, ...sitting }: any = {}) {
+  return startSession(
+    { person, device: 'phone', seed: 1, hertz: 30, ...sitting },
+    model,
+    settings,
+    learned
+  )
+}

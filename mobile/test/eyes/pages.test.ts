@@ -1,0 +1,228 @@
+import fc from 'fast-check'
+import { expect, test } from 'vitest'
+import { buildScene, SCAN_ORDER } from '@/lib/access/scene'
+import { AT_THE_TOP, namedIn, START } from '@/lib/eyes/pages/choice'
+import { roomIn, viewOf } from '@/lib/eyes/pages/view'
+import { letterGroupsFor } from '@/lib/eyes/pages/writing'
+import { createI18n } from '@/lib/i18n'
+import { ACCENTED_LETTERS } from '@/lib/keyboard/layouts'
+import { messageOf } from '@/lib/message/message'
+import { openModel } from '@/lib/prediction/model'
+import { createPredictor } from '@/lib/prediction/predictor'
+import { searchKey } from '@/lib/prediction/text'
+import { countUsage } from '@/lib/prediction/usage-counts'
+import { DEFAULT_PROFILE, ZONE_COUNTS } from '@/lib/profile'
+import { readModel } from '@/scripts/read-model'
+
+const { t } = createI18n()
+const WORDS = [...'abcdefghijkl'].map((letter) => ({
+  label: `word${letter}`,
+  before: `word${letter} `,
+  probability: 0.1,
+  whole: true,
+}))
+const HEADER = [
+  { id: 'Rest', shortcut: 'rest' },
+  { id: 'Call', shortcut: 'call' },
+]
+
+const numbered = (name: string, count: number) =>
+  Array.from({ length: count }, (_, at) => ({ id: `${name}${at}` }))
+
+function sceneOf(groups, text?: string) {
+  const all = { actions: [{ id: 'Undo', shortcut: 'undo' }], header: HEADER, ...groups }
+  const targets = Object.entries<any[]>(all).flatMap(([id, members]) =>
+    members.map((target, at) => ({
+      label: target.id,
+      ...target,
+      group: { id, order: SCAN_ORDER[id] },
+      rect: { x: at % 5, y: Math.floor(at / 5), width: 1, height: 1 },
+    }))
+  )
+  const pad = text === undefined ? undefined : { message: messageOf(text), edit() {} }
+  return { ...buildScene({ width: 390, height: 844 }, targets), pad }
+}
+
+function pagesOf(scene, eyeZones, { language = 'en', ...world }: any = {}) {
+  const profile = { ...DEFAULT_PROFILE, eyeZones, language }
+  const context = { t, suggest: () => WORDS, decode: () => WORDS, resting: false, settled: true }
+  const views = {}
+  const view = (position) =>
+    (views[JSON.stringify(position)] ??= viewOf(
+      { ...context, ...world, scene, profile, position, room: roomIn(eyeZones) },
+      false
+    ))
+
+  /** Every page that opens from a position, with the selections that it takes to see it. */
+  function explore(from = START, limit = Infinity) {
+    const found = new Map([[JSON.stringify(from), { position: from, steps: 0, ...view(from) }]])
+    for (const { position, page, steps } of found.values()) {
+      for (const choice of steps < limit ? page : []) {
+        if (!choice || choice.effect || choice.sets?.draft) continue
+        const next = choice.opens
+          ? { ...position, path: [...position.path, choice.key] }
+          : { ...position, ...AT_THE_TOP, ...choice.sets }
+        const name = JSON.stringify(next)
+        if (!found.has(name)) found.set(name, { position: next, steps: steps + 1, ...view(next) })
+      }
+    }
+    return [...found.values()]
+  }
+  return { view, explore }
+}
+
+const stepsTo = (pages, label) =>
+  1 + (pages.find(({ page }) => page.some((choice) => choice?.label === label))?.steps ?? Infinity)
+
+const effectsIn = (pages) =>
+  pages.flatMap(({ page }) => page.flatMap((choice) => choice?.effect ?? []))
+
+const draftOf = (before: string, groups: string[]) => ({
+  ...START,
+  draft: { before, steps: groups.map((group) => ({ group, passed: [] })) },
+})
+
+test.each([
+  [4, 3],
+  [6, 2],
+  [8, 2],
+])(
+  'with %i zones Call and Undo take %i selections from anywhere, and Yes, No and Rest one more',
+  (zones, most) => {
+    const groups = { content: numbered('key', 30), tabs: numbered('tab', 5) }
+    for (const [text, from] of [
+      [undefined, START],
+      ['', START],
+      ['I ', draftOf('I ', [letterGroupsFor(roomIn(zones))[0]])],
+    ] as const) {
+      const { explore } = pagesOf(sceneOf(groups, text), zones)
+      for (const { position, page } of explore(from)) {
+        const near = explore(position, most)
+        const steps = (...labels) => Math.max(...labels.map((label) => stepsTo(near, label)))
+        expect(steps('Call', 'Undo'), JSON.stringify(position)).toBeLessThanOrEqual(most)
+        expect(steps('Yes', 'No', 'Rest'), JSON.stringify(position)).toBeLessThanOrEqual(most + 1)
+        expect(page.filter((choice) => ['Call', 'Rest'].includes(choice?.label))).not.toHaveLength(
+          2
+        )
+      }
+    }
+  }
+)
+
+test('every target of any scene is dealt somewhere, at each number of zones', () => {
+  const sizes = fc.record({
+    notice: fc.nat(2),
+    suggestions: fc.nat(6),
+    content: fc.nat(45),
+    actions: fc.nat(6),
+    switcher: fc.nat(4),
+    tabs: fc.nat(7),
+  })
+  const dealsAll = fc.property(
+    sizes,
+    fc.constantFrom(...ZONE_COUNTS),
+    fc.boolean(),
+    fc.boolean(),
+    (counts, zones, writes, resting) => {
+      const groups = Object.entries(counts).map(([name, count]) => [name, numbered(name, count)])
+      const scene = sceneOf(Object.fromEntries(groups), writes ? '' : undefined)
+      const pages = pagesOf(scene, zones, { resting }).explore()
+      const reached = effectsIn(pages).flatMap(({ target }) => target?.id ?? [])
+      expect(new Set(reached)).toEqual(new Set(scene.byId.keys()))
+    }
+  )
+  fc.assert(dealsAll, { seed: 1, numRuns: 20 })
+})
+
+test('a notice, a Stop key or other suggestions move nothing of the content', () => {
+  const routes = (groups) =>
+    pagesOf(sceneOf({ content: numbered('tile', 20), ...groups }), 4)
+      .explore()
+      .flatMap(({ page, steps }) =>
+        page.flatMap((choice, zone) =>
+          choice?.label.startsWith('tile') ? `${choice.label} ${steps} ${zone}` : []
+        )
+      )
+  const usual = routes({ suggestions: numbered('word', 6) })
+  const busy = {
+    suggestions: numbered('word', 1),
+    notice: [{ id: 'Retry' }],
+    header: [{ id: 'Stop' }, ...HEADER],
+  }
+  expect(new Set(usual).size).toBe(20)
+  expect(routes(busy)).toEqual(usual)
+})
+
+test.each(ZONE_COUNTS)('with %i zones Stop takes one selection while a bed moves', (zones) => {
+  const header = [{ id: 'Stop', emergency: true }, ...HEADER]
+  const pages = pagesOf(sceneOf({ content: numbered('key', 9), header }, ''), zones).explore()
+  const moving = pages.filter(
+    ({ position, steps }) => !position.pastEmergency && (zones > 2 || !steps)
+  )
+  for (const { page } of moving) expect(page[0].label).toBe('Stop')
+  expect(stepsTo(pages, 'Call')).toBeLessThanOrEqual(zones > 2 ? 2 : 4)
+})
+
+test('in Rest nothing is said, and Call is on the first page', () => {
+  const scene = sceneOf({ content: [{ id: 'Wake' }], actions: [], header: [HEADER[1]] })
+  const pages = pagesOf(scene, 4, { resting: true }).explore({ ...START, surface: 'yesNo' })
+  expect(pages.map(({ page }) => page.map((choice) => choice?.label))).toEqual([
+    ['Wake', 'Call', undefined, undefined],
+  ])
+})
+
+test('Yes and No lie opposite each other, and alone on two zones', () => {
+  const labels = (zones) =>
+    pagesOf(sceneOf({}), zones)
+      .view({ ...START, surface: 'yesNo' })
+      .page.map((choice) => choice?.label)
+  expect(labels(2)).toEqual(['Yes', 'No'])
+  expect(labels(8)).toEqual([undefined, 'Yes', 'No', 'Menu'])
+})
+
+test.each([
+  ['en', 'I ', "can't"],
+  ['es', 'Hasta ', 'mañana'],
+  ['fr', 'Ouvre la ', 'fenêtre'],
+  ['de', 'Meine ', 'Füße'],
+] as const)(
+  'in %s the groups after "%s" bring up %s, and any letter can be spelled',
+  (language, before, word) => {
+    const { suggest, decode } = createPredictor(openModel(readModel(language)))
+    const { view, explore } = pagesOf(sceneOf({}, before), 4, { suggest, decode, language })
+    const groups = [...searchKey(word)].map((letter) =>
+      letterGroupsFor(3).find((group) => group.includes(letter))
+    )
+    expect(view(draftOf(before, groups)).writing.words).toContain(word)
+
+    const typed = effectsIn(explore({ ...START, surface: 'spelling' })).map(
+      ({ edit }) => edit?.text
+    )
+    expect(typed).toEqual(expect.arrayContaining([...`azQ'-?07${ACCENTED_LETTERS[language]}`]))
+  }
+)
+
+test('spelling asks only which letter of each group that was already chosen', () => {
+  const draft = { ...draftOf('Hi ', ['rstuvwxyz', 'abcdefgh']), surface: 'spelling' }
+  const lettersAfter = (text) =>
+    pagesOf(sceneOf({}, text), 4)
+      .view(draft)
+      .page.slice(0, 3)
+      .flatMap(namedIn)
+      .map(({ label }) => label)
+      .join('')
+  expect(['Hi ', 'Hi z'].map(lettersAfter)).toEqual(['rstuvwxyz', 'abcdefgh'])
+  expect(lettersAfter('Hi za')).toHaveLength(26)
+})
+
+test('the groups bring up custom words, and unknown ones that have been said twice', () => {
+  const predictor = createPredictor(openModel(readModel('en')))
+  const [a, i, r] = letterGroupsFor(3)
+  const found = (...groups) => predictor.decode('Tell ', groups).map(({ label }) => label)
+  expect([...found(r, a, i, i, r), ...found(i, r, a, r, i)].join()).not.toMatch(/Zbiku|Qwexi/)
+
+  predictor.setCustomWords(['Zbiku'])
+  for (const at of [1, 2]) predictor.learn(countUsage('Tell Qwexi', at))
+  expect(found(r, a, i, i, r)).toContain('Zbiku')
+  expect(found(i, r, a, r, i)).toContain('Qwexi')
+})
