@@ -5,7 +5,8 @@ import { DEFAULT_PROFILE, POINTER_SOURCES, SELECT_GESTURES } from '@/lib/profile
 import { parseRecording } from '../face/recording'
 import { replay } from '../face/replay'
 
-const USAGE = `Usage: npm run -s replay -- [--gesture ${SELECT_GESTURES.join('|')}] [--source ${POINTER_SOURCES.join('|')}] FILE...`
+const SOURCES = POINTER_SOURCES.filter((source) => source !== 'eyes')
+const USAGE = `Usage: npm run -s replay -- [--gesture ${SELECT_GESTURES.join('|')}] [--source ${SOURCES.join('|')}] FILE...`
 
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', () => process.exit())
@@ -20,7 +21,7 @@ reporting('replay', () => {
   })
   const settings = {
     selectGesture: oneOf(SELECT_GESTURES, values.gesture),
-    pointerSource: oneOf(POINTER_SOURCES, values.source),
+    pointerSource: oneOf(SOURCES, values.source),
   }
   if (files.length === 0) throw new Error(`Name at least one recording.\n${USAGE}`)
 
