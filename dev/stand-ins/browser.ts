@@ -4,6 +4,7 @@ import { createSpeechEngine } from '@/lib/device/speech'
 import { systemServices } from '@/lib/device/system'
 import type { Services } from '@/lib/services'
 import { followMouse } from '../face/mouse'
+import { VIRTUAL_HOME_PORT } from '../matter/wire'
 import { readBrowserAsset } from './assets'
 import { createFakeBilling, FAKE_STORE_KEY } from './billing'
 import { openBrowserDatabase, wipeDatabaseAtNextLoad } from './database'
@@ -11,16 +12,20 @@ import { browserDatabaseFiles } from './database-files'
 import { createFaceStandIn } from './face'
 import { browserFiles } from './files'
 import { browserKeys } from './keys'
+import { createBrowserNetwork } from './local-network'
 import { browserPhotos } from './photos'
 import { browserSecrets } from './secrets'
 import { browserUserFiles } from './user-files'
 
 export type Browser = ReturnType<typeof createBrowser>
 
-/** A browser in the place of a phone. Tests set `face-switches` and `relay-address` before it loads. */
+/** A browser in the place of a phone. Tests set its switches and addresses before it loads. */
 export function createBrowser() {
   const face = createFaceStandIn(JSON.parse(localStorage.getItem('face-switches') ?? '{}'))
   const billing = createFakeBilling(localStorage)
+  const wifi = createBrowserNetwork(
+    localStorage.getItem('virtual-home-address') ?? `http://127.0.0.1:${VIRTUAL_HOME_PORT}`
+  )
   followMouse(face.controls)
 
   const services: Services = {
@@ -41,6 +46,7 @@ export function createBrowser() {
     readPicturePack: () => readBrowserAsset(picturePack),
     models,
     billing,
+    localNetwork: wifi.network,
     relayAddress: localStorage.getItem('relay-address') ?? 'http://127.0.0.1:8787',
   }
 
@@ -54,5 +60,5 @@ export function createBrowser() {
     location.assign('/')
   }
 
-  return { services, face: face.controls, billing, reinstall }
+  return { services, face: face.controls, billing, wifi, reinstall }
 }

@@ -1,4 +1,5 @@
 import type { Connection } from '@/db/database'
+import type { LocalNetwork } from './home/local-network'
 import type { Billing } from './plan/billing'
 import type { Language } from './profile'
 import type { DatabaseFiles } from './recovery/database-files'
@@ -50,6 +51,7 @@ export const SECRET_NAMES = [
   'linkToken',
   'retiredTokens',
   'supportToken',
+  'matterKeys',
 ] as const
 
 type SecretName = (typeof SECRET_NAMES)[number]
@@ -87,9 +89,12 @@ export type Services = {
   face: FaceCamera
   keys: HardwareKeys
   billing: Billing
+  localNetwork: LocalNetwork
   /** The build's own relay. Empty when the build names none. */
   relayAddress: string
   newId(): string
+  /** Fit for keys. */
+  randomBytes(count: number): Uint8Array
   preferredLanguages(): string[]
   watchOnline: Watch<boolean>
   watchForeground: Watch<boolean>

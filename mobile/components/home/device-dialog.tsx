@@ -88,6 +88,7 @@ function Standing({ device, status, pressesOnly }: ControlProps & { pressesOnly:
   const isBed = device.kind === 'bed'
 
   function explain() {
+    if (status.away) return t('hint.away')
     if (!status.online && pressesOnly) return t('hint.pressOffline')
     if (!status.online) return isBed ? t('hint.bedOffline') : t('hint.offline')
     if (!device.state.available) return t('hint.unavailable')

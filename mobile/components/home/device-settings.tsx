@@ -1,12 +1,17 @@
 import { type Device, needsTick } from '@glancewell/core/contract/home'
+import { router } from 'expo-router'
 import House from 'lucide-react-native/icons/house'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Plus from 'lucide-react-native/icons/plus'
 import Square from 'lucide-react-native/icons/square'
 import SquareCheck from 'lucide-react-native/icons/square-check'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { deviceRoute } from '@/components/devices/device-page'
 import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
+import { Button } from '@/components/ui/button'
 import { Card, CARD_PADDING } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
 import { FitText } from '@/components/ui/fit-text'
@@ -15,6 +20,8 @@ import { Pager } from '@/components/ui/pager'
 import { Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { Tile } from '@/components/ui/tile'
+import { useLook } from '@/components/ui/use-look'
+import { isLocal } from '@/lib/home/provider'
 import { homeChoiceStore, isAllowed } from '@/lib/stores/home-choices'
 import { homeDeviceStore } from '@/lib/stores/home-devices'
 import { linkStore } from '@/lib/stores/link'
@@ -25,19 +32,26 @@ import { FavouriteKey } from './favourite-key'
 
 const ROW = 'flex-1 flex-row items-center gap-3'
 
-/** Where a supporter allows plugs, scenes and scripts, and picks the favourites. */
+/** Where a supporter adds devices, allows plugs, scenes and scripts, and picks the favourites. */
 export function DeviceSettings() {
-  const { t } = useTranslation(['home', 'settings'])
+  const { t } = useTranslation(['home', 'settings', 'devices'])
   const all = useAppStore(homeDeviceStore, (home) => home.allDevices)
   const linked = useAppStore(linkStore, (link) => link.status === 'linked')
   const { refresh } = useActions(homeDeviceStore)
+  const { tablet } = useLook()
+  const add = { label: t('devices:add'), onSelect: () => router.navigate('/settings/add-device') }
   useEffect(() => void (linked && refresh()), [linked, refresh])
 
   return (
     <Screen title={t('settings:topics.devices.title')}>
       {all.length === 0 ? (
         <>
-          <EmptyState icon={House} title={t('empty.noDevices.title')} text={t('choices.none')} />
+          <EmptyState
+            icon={House}
+            title={t('empty.noDevices.title')}
+            text={t('choices.none')}
+            action={add}
+          />
           <Row>
             <BackButton />
           </Row>
@@ -52,7 +66,12 @@ export function DeviceSettings() {
             keyOf={({ endpointId }) => endpointId}
             cell={{ width: 310, height: 64 }}
             renderItem={(device) => <Choice device={device} />}
-            footer={<BackButton />}
+            footer={
+              <>
+                <BackButton />
+                <Button {...add} icon={Plus} iconOnly={!tablet} className="flex-1" />
+              </>
+            }
           />
         </>
       )}
@@ -61,7 +80,7 @@ export function DeviceSettings() {
 }
 
 function Choice({ device }: { device: Device }) {
-  const { t } = useTranslation('home')
+  const { t } = useTranslation(['home', 'devices'])
   const { setTicked } = useActions(homeChoiceStore)
   const allowed = useAppStore(homeChoiceStore, (choices) => isAllowed(choices, device))
   const room = device.room || t('noRoom')
@@ -92,6 +111,14 @@ function Choice({ device }: { device: Device }) {
         </Tile>
       ) : (
         <Card className={ROW}>{face}</Card>
+      )}
+      {isLocal(device) && (
+        <Button
+          label={t('devices:edit', { name: device.name })}
+          icon={Pencil}
+          iconOnly
+          onSelect={() => router.navigate(deviceRoute(device.endpointId))}
+        />
       )}
       <FavouriteKey device={device} disabled={!allowed} />
     </Row>

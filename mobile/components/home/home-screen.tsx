@@ -9,6 +9,8 @@ import { StatusStrip } from '@/components/ui/status-strip'
 import { groupByRoom, withRoomFirst } from '@/lib/home/room-pages'
 import { deviceStateStore } from '@/lib/stores/device-state'
 import { homeDeviceStore } from '@/lib/stores/home-devices'
+import { linkStore } from '@/lib/stores/link'
+import { localDeviceStore } from '@/lib/stores/local-devices'
 import { profileStore } from '@/lib/stores/profile'
 import { useActions, useAppStore, useOnline } from '@/lib/use-app'
 import { DeviceDialog } from './device-dialog'
@@ -20,10 +22,22 @@ export function HomeScreen() {
   const { t } = useTranslation()
   return (
     <Screen title={t('tabs.home')}>
-      <LinkGate>
-        <Devices />
-      </LinkGate>
+      <Gated />
     </Screen>
+  )
+}
+
+/** Devices that were added in the app need no link. */
+function Gated() {
+  const status = useAppStore(linkStore, (link) => link.status)
+  const isLoaded = useAppStore(localDeviceStore, (local) => local.isLoaded)
+  const hasLocal = useAppStore(localDeviceStore, (local) => local.devices.length > 0)
+  if (!isLoaded) return null
+  if (hasLocal || status === 'unlinked') return <Devices />
+  return (
+    <LinkGate>
+      <Devices />
+    </LinkGate>
   )
 }
 
@@ -33,6 +47,7 @@ function Devices() {
   const ownRoom = useAppStore(profileStore, ({ profile }) => profile.room)
   const devices = withRoomFirst(useFreshDevices(), ownRoom)
   const reading = useAppStore(homeDeviceStore, (home) => home.reading)
+  const isExpired = useAppStore(linkStore, (link) => link.status === 'expired' && link.hasHome)
   const [wantedRoom, setRoom] = useState<string | null>(null)
   const [openId, setOpenId] = useState<string>()
   if (devices.length === 0) return <NoDevices />
@@ -41,7 +56,9 @@ function Devices() {
   const inRoom = wantedRoom === null ? undefined : rooms.get(wantedRoom)
   const room = inRoom ? wantedRoom : null
   const opened = devices.find(({ endpointId }) => endpointId === openId)
-  const failureReason = online && reading !== 'done' && reading !== 'awaited' && reading
+  const failureReason = isExpired
+    ? 'signedOut'
+    : online && reading !== 'done' && reading !== 'awaited' && reading
 
   return (
     <>
@@ -64,18 +81,20 @@ const WHILE_MOVING_MS = 2000
 
 /** Others in the home use the same switches, so the list is read again while it is in view. */
 function useFreshDevices() {
-  const { refresh } = useActions(homeDeviceStore)
+  const { wake, refresh } = useActions(homeDeviceStore)
   const devices = useAppStore(homeDeviceStore, (home) => home.devices)
-  const reachable = useAppStore(deviceStateStore, ({ online, foreground }) => online && foreground)
-  const watched = useIsFocused() && reachable
+  const { online, foreground } = useAppStore(deviceStateStore, (device) => device)
+  const onWifi = useAppStore(localDeviceStore, (local) => Boolean(local.addresses?.length))
+  const watched = useIsFocused() && foreground && (online || onWifi)
   const everyMs = devices.some(({ state }) => state.moving) ? WHILE_MOVING_MS : AT_REST_MS
 
   useEffect(() => {
     if (!watched) return
+    wake()
     void refresh()
     const timer = setInterval(refresh, everyMs)
     return () => clearInterval(timer)
-  }, [watched, everyMs, refresh])
+  }, [watched, everyMs, wake, refresh])
 
   return devices
 }

@@ -11,31 +11,33 @@ import { linkStore } from '@/lib/stores/link'
 import { useActions, useAppStore, useOnline } from '@/lib/use-app'
 
 export function NoDevices() {
-  const { t } = useTranslation(['home', 'assistant'])
+  const { t } = useTranslation(['home', 'assistant', 'devices'])
   const online = useOnline()
   const hasHome = useAppStore(linkStore, (link) => link.hasHome)
   const reading = useAppStore(homeDeviceStore, (home) => home.reading)
   const hasUnticked = useAppStore(homeDeviceStore, (home) => home.allDevices.length > 0)
   const { refresh } = useActions(homeDeviceStore)
   const checkAgain = { label: t('assistant:checkAgain'), onSelect: () => void refresh() }
+  const add = { label: t('devices:add'), onSelect: () => router.navigate('/settings/add-device') }
   const wording = (state: 'noHome' | 'offline' | 'noDevices' | 'unticked') => ({
     title: t(`empty.${state}.title`),
     text: t(`empty.${state}.text`),
   })
 
-  if (!hasHome) {
-    const openSettings = () => router.navigate('/settings/assistant')
-    const action = { label: t('empty.noHome.action'), onSelect: openSettings }
-    return <EmptyState icon={House} {...wording('noHome')} action={action} />
-  }
   if (hasUnticked) {
     const openSettings = () => router.navigate('/settings/devices')
-    const action = { label: t('empty.noHome.action'), onSelect: openSettings }
+    const action = { label: t('empty.unticked.action'), onSelect: openSettings }
     return <EmptyState icon={House} {...wording('unticked')} action={action} />
+  }
+  if (!hasHome) {
+    const link = { label: t('empty.link'), onSelect: () => router.navigate('/settings/assistant') }
+    return <EmptyState icon={House} {...wording('noHome')} action={add} otherAction={link} />
   }
   if (!online) return <EmptyState icon={WifiOff} {...wording('offline')} />
   if (reading === 'done')
-    return <EmptyState icon={House} {...wording('noDevices')} action={checkAgain} />
+    return (
+      <EmptyState icon={House} {...wording('noDevices')} action={add} otherAction={checkAgain} />
+    )
   if (reading === 'awaited') {
     return (
       <View className="flex-1 justify-center">

@@ -6,10 +6,12 @@ import {
 } from '@glancewell/core/contract/home'
 import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
+import { isLocal } from '@/lib/home/provider'
 import { type BedCommand, bedStore } from '@/lib/stores/bed'
 import { homeCommandStore } from '@/lib/stores/home-commands'
 import { homeDeviceStore } from '@/lib/stores/home-devices'
 import { homePressStore } from '@/lib/stores/home-presses'
+import { isAway, localDeviceStore } from '@/lib/stores/local-devices'
 import { useAppStore, useOnline } from '@/lib/use-app'
 
 export type DeviceStatus = ReturnType<typeof useDeviceStatus>
@@ -17,7 +19,7 @@ export type DeviceStatus = ReturnType<typeof useDeviceStatus>
 export function useDeviceStatus(device: Device) {
   const { t } = useTranslation('home')
   const { endpointId, state } = device
-  const online = useOnline()
+  const { online, away, connecting } = useReach(device)
   const failed = useAppStore(homeDeviceStore, ({ failedIds }) => failedIds.includes(endpointId))
   const step = useAppStore(bedStore, ({ pending }) =>
     pending?.endpointId === endpointId ? pending : null
@@ -37,23 +39,39 @@ export function useDeviceStatus(device: Device) {
 
   function words() {
     if (underway) return [describeCommand(underway, t)]
-    if (!online || queued) return [!online && t('offline'), queued && t('queued')]
-    if (!state.available) return [t('unavailable')]
+    if (!online || queued) return [!online && t(away ? 'away' : 'offline'), queued && t('queued')]
+    if (connecting) return [t('connecting')]
+    if (!state.available) return [t(away ? 'away' : 'unavailable')]
     return [...describeState(device, t), failed && t('lastTryFailed')]
   }
 
   return {
     text: words().filter(Boolean).join(' · '),
     online,
+    away,
     /** Also on Wi-Fi that has no internet yet. */
     queued,
     greyed: !online || !state.available,
-    lit: online && state.available && state.power === true,
+    lit: online && !connecting && state.available && state.power === true,
     takesPresses: online && state.available && state.power !== false,
     pending: Boolean(underway),
     /** The unanswered commands for this device, oldest first. */
     open,
   }
+}
+
+/** A local device needs the home's own network, and no internet. */
+function useReach(device: Device) {
+  const connected = useOnline()
+  return useAppStore(localDeviceStore, (local) => {
+    if (!isLocal(device)) return { online: connected, away: false, connecting: false }
+    const online = local.addresses?.length !== 0
+    return {
+      online,
+      away: connected && isAway(local) && !(online && device.state.available),
+      connecting: !local.checkedIds.includes(device.endpointId),
+    }
+  })
 }
 
 export function describeCommand(command: DeviceCommand | BedCommand, t: TFunction<'home'>) {

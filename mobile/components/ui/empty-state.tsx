@@ -1,12 +1,21 @@
 import { View } from 'react-native'
+import { cn } from '@/lib/utils/cn'
 import { Button, type ButtonProps } from './button'
 import { type IconShape, IconTile } from './icon'
 import { Text } from './text'
 import { useLook } from './use-look'
 
-type EmptyStateProps = { icon: IconShape; title: string; text: string; action?: ButtonProps }
+type EmptyStateProps = {
+  icon: IconShape
+  title: string
+  text: string
+  action?: ButtonProps
+  otherAction?: ButtonProps
+}
 
-export function EmptyState({ icon, title, text, action }: EmptyStateProps) {
+const BUTTON = 'h-14 w-64 tablet:h-20 tablet:w-80'
+
+export function EmptyState({ icon, title, text, action, otherAction }: EmptyStateProps) {
   const { short } = useLook()
   return (
     <View className="w-full max-w-lg flex-1 items-center justify-center gap-3 self-center px-6">
@@ -24,7 +33,10 @@ export function EmptyState({ icon, title, text, action }: EmptyStateProps) {
         {text}
       </Text>
       {action && (
-        <Button variant="primary" className="mt-2 h-14 w-64 tablet:h-20 tablet:w-80" {...action} />
+        <View className={cn('mt-2 gap-gutter', short && 'flex-row')}>
+          <Button variant="primary" className={BUTTON} {...action} />
+          {otherAction && <Button className={BUTTON} {...otherAction} />}
+        </View>
       )}
     </View>
   )

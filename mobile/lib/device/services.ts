@@ -7,6 +7,7 @@ import { deviceDatabaseFiles } from './database-files'
 import { createFaceCamera } from './face'
 import { deviceFiles, deviceTextFile } from './files'
 import { deviceKeys } from './keys'
+import { createLocalNetwork } from './local-network'
 import { models } from './models'
 import { devicePhotos } from './photos'
 import { createSpeechEngine } from './speech'
@@ -21,6 +22,7 @@ export function createDeviceServices(): Services {
     secrets: secureSecrets,
     face: createFaceCamera(),
     keys: deviceKeys,
+    localNetwork: createLocalNetwork(),
     files: deviceFiles,
     photos: devicePhotos,
     userFiles: deviceUserFiles,

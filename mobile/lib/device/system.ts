@@ -1,5 +1,5 @@
 import Constants from 'expo-constants'
-import { randomUUID } from 'expo-crypto'
+import { getRandomValues, randomUUID } from 'expo-crypto'
 import { modelName, osName, osVersion } from 'expo-device'
 import { getLocales } from 'expo-localization'
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network'
@@ -16,6 +16,7 @@ export const systemServices = {
   },
   openDatabase: () => openDatabaseAsync(LIVE_DATABASE),
   newId: randomUUID,
+  randomBytes: (count) => getRandomValues(new Uint8Array(count)),
   playSound,
   preferredLanguages: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
   watchOnline(listener) {

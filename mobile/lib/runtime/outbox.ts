@@ -1,16 +1,8 @@
-import { REQUEST_HEADERS } from '@glancewell/core/contract/assistant'
-import {
-  type Failure,
-  failureOf,
-  RelayError,
-  type RelayReply,
-  type RelayRequest,
-} from '@/lib/relay/client'
+import type { Sending, Standing } from '@/lib/home/provider'
+import { type Failure, failureOf } from '@/lib/relay/client'
 import { type Attempt, deliver } from '@/lib/relay/deliver'
 import { type FailureReason, reasonFor } from '@/lib/relay/failure-reason'
 import { startStopwatch } from '@/lib/relay/stopwatch'
-import { deviceStateStore } from '@/lib/stores/device-state'
-import { linkStore } from '@/lib/stores/link'
 import type { App } from './app'
 
 export const QUEUE_MS = 5 * 60_000
@@ -26,11 +18,16 @@ type Request = { id: string; createdAt: number }
 
 type Rules<Item, Reply> = {
   answerWithinMs: number
-  describe(item: Item): Pick<RelayRequest<Reply>, 'path' | 'body' | 'reply'>
+  /** Names a failure in the error log. */
+  operation: string
+  /** The state of the way that `item` takes. `watch` tells of each change to any. */
+  standing(item: Item): Standing
+  watch(listener: () => void): void
+  send(item: Item, sending: Sending): Promise<Reply>
   /** Whether `item` waits until an earlier one has been answered. */
   follows(item: Item, earlier: { item: Item; waited: boolean }): boolean
   onProgress(item: Item, progress: Progress): void
-  onAnswered(item: Item, reply: RelayReply<Reply>): void
+  onAnswered(item: Item, reply: Reply): void
   onFailed(item: Item, failureReason: FailureReason, waited: boolean): void
 }
 
@@ -48,21 +45,19 @@ type Entry<Item> = {
 
 /** Sends each request under one id until it is answered. Offline, it keeps it for five minutes. */
 export function createOutbox<Item extends Request, Reply>(app: App, rules: Rules<Item, Reply>) {
-  const link = linkStore(app)
-  const device = deviceStateStore(app)
   const entries = new Map<string, Entry<Item>>()
   const ageCheck = app.createTimer()
 
   function advance() {
     ageCheck.clear()
-    const { status } = link.getState()
-    if (status === 'loading') return
     const ahead: Entry<Item>[] = []
     for (const entry of entries.values()) {
-      if (status !== 'linked') fail(entry, 'signedOut')
+      const standing = rules.standing(entry.item)
+      if (standing === 'loading') continue
+      if (standing === 'unused') fail(entry, 'signedOut')
       else if (!entry.sending && entry.age() >= QUEUE_MS) fail(entry, 'waitedTooLong')
       else {
-        if (!device.getState().online) holdBack(entry)
+        if (standing !== 'ready') holdBack(entry)
         else if (!entry.sending) sendInTurn(entry, ahead)
         ahead.push(entry)
       }
@@ -102,7 +97,7 @@ export function createOutbox<Item extends Request, Reply>(app: App, rules: Rules
       },
       (error) => {
         if (!isCurrent()) return
-        app.log.record(`send ${rules.describe(entry.item).path}`, error)
+        app.log.record(rules.operation, error)
         if (!entry.queued || !NO_LINE_YET.includes(failureOf(error)))
           return fail(entry, reasonFor(error))
         entry.sinceLastTry = startStopwatch()
@@ -112,20 +107,12 @@ export function createOutbox<Item extends Request, Reply>(app: App, rules: Rules
     advance()
   }
 
-  async function post({ item, age, waited }: Entry<Item>, { again, signal, elapsed }: Attempt) {
-    const call = await link.getState().authorise()
-    if (age() >= QUEUE_MS || elapsed() >= rules.answerWithinMs) throw new RelayError('timed_out')
-    const late = waited || again
-    return call({
-      ...rules.describe(item),
-      method: 'POST',
-      headers: {
-        [REQUEST_HEADERS.requestId]: item.id,
-        [REQUEST_HEADERS.language]: app.i18n.language,
-        [REQUEST_HEADERS.queuedAt]: late ? new Date(item.createdAt).toISOString() : undefined,
-      },
-      timeoutMs: rules.answerWithinMs,
+  function post({ item, age, waited }: Entry<Item>, { again, signal, elapsed }: Attempt) {
+    return rules.send(item, {
+      id: item.id,
       signal,
+      isTooLate: () => age() >= QUEUE_MS || elapsed() >= rules.answerWithinMs,
+      queuedAt: waited || again ? item.createdAt : undefined,
     })
   }
 
@@ -146,8 +133,7 @@ export function createOutbox<Item extends Request, Reply>(app: App, rules: Rules
     advance()
   }
 
-  link.subscribe(advance)
-  device.subscribe(advance)
+  rules.watch(advance)
   app.onStop(() => [...entries.keys()].forEach(withdraw))
 
   return {

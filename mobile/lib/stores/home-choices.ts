@@ -1,6 +1,7 @@
 import { type Device, needsTick } from '@glancewell/core/contract/home'
 import { z } from 'zod'
 import { deviceValue } from '@/db/device-values'
+import { isLocal } from '@/lib/home/provider'
 import { defineStore } from '@/lib/runtime/app'
 import { createAutosave } from '@/lib/runtime/autosave'
 import { linkStore } from './link'
@@ -36,7 +37,11 @@ export const homeChoiceStore = defineStore<HomeChoiceState>((app) => (set, get) 
 
   function adopt({ ticks, favouriteIds, ...chosenFor }: Choices) {
     const { linkedAt } = link.getState()
-    set({ favouriteIds, linkedAt, ticks: chosenFor.linkedAt === linkedAt ? ticks : [] })
+    set({
+      favouriteIds,
+      linkedAt,
+      ticks: chosenFor.linkedAt === linkedAt ? ticks : ticks.filter(isLocal),
+    })
   }
 
   link.subscribe(({ linkedAt }) => linkedAt !== get().linkedAt && adopt(get()))

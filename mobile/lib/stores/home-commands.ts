@@ -1,8 +1,8 @@
 import {
   type Action,
   type Command,
+  type Device,
   type DeviceCommand,
-  deviceSchema,
   isPress,
 } from '@glancewell/core/contract/home'
 import { shallow } from 'zustand/vanilla/shallow'
@@ -18,6 +18,7 @@ import { createOutbox, type Progress } from '@/lib/runtime/outbox'
 import { homeChoiceStore, isAllowed } from './home-choices'
 import { COMMAND_TIMEOUT_MS, homeDeviceStore, type Reporting } from './home-devices'
 import { homePressStore } from './home-presses'
+import { providerOf, providersOf } from './home-providers'
 import { noticeStore } from './notices'
 
 /** `next` waits for the device to answer the command before it. */
@@ -34,6 +35,8 @@ type HomeCommandState = {
   endingOfResumed(command: Command): Promise<Ending | undefined>
   /** Drops what has not yet been sent to this device: one action, or all. */
   withdraw(endpointId: string, action?: Action): void
+  /** Removes a device that was added in the app, with what was queued or chosen for it. */
+  removeDevice(device: Device): Promise<void>
 }
 
 export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get) => {
@@ -43,11 +46,13 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
 
   const outbox = createOutbox(app, {
     answerWithinMs: COMMAND_TIMEOUT_MS,
-    describe: ({ command }: QueuedCommand) => ({
-      path: '/home/command',
-      body: command,
-      reply: deviceSchema,
-    }),
+    operation: 'send command',
+    standing: ({ command }: QueuedCommand) => providerOf(app, command.endpointId).standing,
+    watch: (listener) =>
+      providersOf(app).forEach((provider) =>
+        provider.subscribe((now, before) => now.standing !== before.standing && listener())
+      ),
+    send: ({ command }, sending) => providerOf(app, command.endpointId).send(command, sending),
     follows: ({ command }, earlier) => earlier.item.command.endpointId === command.endpointId,
     onProgress(item, progress) {
       set({
@@ -56,8 +61,8 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
       if (progress === 'queued')
         insertQueuedCommand(app.db, item).catch(catchStorage('queue command'))
     },
-    onAnswered({ id }, { data }) {
-      devices.confirm(data)
+    onAnswered({ id, command }) {
+      devices.reportSuccess(command.endpointId)
       close(id, 'done')
     },
     onFailed({ id, command }, failureReason) {
@@ -106,6 +111,7 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
     commands: [],
     async send(command, { quiet } = {}) {
       if (isBarred(command.endpointId)) return 'withdrawn'
+      providerOf(app, command.endpointId).wake?.()
       if (isPress(command)) {
         // A move that is still waiting would start a blind again.
         if (command.action === 'key' && command.value === 'stop') get().withdraw(command.endpointId)
@@ -121,6 +127,16 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
     },
     endingOfResumed: async (sought) =>
       (await resumed)?.find(({ command }) => shallow(command, sought))?.ending,
+    async removeDevice(device) {
+      const { endpointId } = device
+      const { setTicked, setFavourite } = homeChoiceStore(app).getState()
+      for (const { id, command } of get().commands) if (command.endpointId === endpointId) close(id)
+      setTicked(device, false)
+      setFavourite(endpointId, false)
+      await providerOf(app, endpointId)
+        .remove?.(endpointId)
+        .catch(app.log.catching('remove device'))
+    },
     withdraw(endpointId, action) {
       for (const { id, command } of unsent(endpointId)) {
         if (!action || command.action === action) close(id)

@@ -1,11 +1,11 @@
-import { type Device, deviceListSchema } from '@glancewell/core/contract/home'
+import type { Device } from '@glancewell/core/contract/home'
 import { shallow } from 'zustand/vanilla/shallow'
-import { listDevices, replaceDevices, writeDeviceState } from '@/db/devices'
 import { type FailureReason, reasonFor } from '@/lib/relay/failure-reason'
 import { defineStore } from '@/lib/runtime/app'
 import { homeChoiceStore, isAllowed } from './home-choices'
-import { linkStore } from './link'
+import { providersOf } from './home-providers'
 import { noticeStore } from './notices'
+import { relayHomeStore } from './relay-home'
 
 export const COMMAND_TIMEOUT_MS = 8000
 
@@ -13,7 +13,7 @@ export const COMMAND_TIMEOUT_MS = 8000
 export type Reporting = { quiet?: boolean }
 
 type HomeDeviceState = {
-  /** As last confirmed by the home. A command that is on its way changes nothing here. */
+  /** Of every provider, as last confirmed. A command that is on its way changes nothing here. */
   allDevices: Device[]
   /** Those that the communicator may use. */
   devices: Device[]
@@ -21,8 +21,12 @@ type HomeDeviceState = {
   reading: 'awaited' | 'done' | FailureReason
   /** The devices whose last command failed, until their state next changes. */
   failedIds: string[]
+  /** Called when Home comes into view. */
+  wake(): void
   refresh(): Promise<void>
+  /** Takes the relay's answer about a bed. */
   confirm(device: Device): void
+  reportSuccess(endpointId: string): void
   /** A command that seemed to fail may still have worked, so this reads the state again. */
   reportFailure(
     endpointId: string,
@@ -33,82 +37,55 @@ type HomeDeviceState = {
 
 export const homeDeviceStore = defineStore<HomeDeviceState>((app) => (set, get) => {
   const notices = noticeStore(app).getState()
-  const link = linkStore(app)
   const choices = homeChoiceStore(app)
-  // Replies can overtake each other, so each reading and confirmation takes a turn number.
-  const confirmedAt = new Map<string, number>()
+  const relay = relayHomeStore(app)
+  const providers = providersOf(app)
+  const gather = () => providers.flatMap((provider) => provider.getState().devices)
+  const inUse = () =>
+    providers.map((provider) => provider.getState()).filter(({ standing }) => standing !== 'unused')
   let turn = 0
-  let listedAt = 0
+  let readAt = 0
 
   function lists(allDevices: Device[]) {
     return { allDevices, devices: allDevices.filter((one) => isAllowed(choices.getState(), one)) }
   }
 
-  function store(devices: Device[]) {
-    app.db
-      .transaction((tx) => replaceDevices(tx, devices, Date.now()))
-      .catch(notices.catchStorage('save devices'))
+  function takeDevices() {
+    const { allDevices: before, failedIds } = get()
+    const devices = gather()
+    if (shallow(devices, before)) return
+    const isUnchanged = (id: string) =>
+      before.some((one) => one.endpointId === id && devices.includes(one))
+    set({ ...lists(devices), failedIds: failedIds.filter(isUnchanged) })
   }
 
-  function takeList(listed: Device[], askedAt: number) {
-    const before = get()
-    const known = new Map(before.allDevices.map((device) => [device.endpointId, device]))
-    const devices = listed.map((device) => {
-      const held = known.get(device.endpointId)
-      const isNewer = (confirmedAt.get(device.endpointId) ?? 0) > askedAt
-      return held && (isNewer || JSON.stringify(held) === JSON.stringify(device)) ? held : device
-    })
-    listedAt = askedAt
-    if (shallow(devices, before.allDevices)) return set({ reading: 'done' })
-    const failedIds = before.failedIds.filter((id) => devices.some((one) => one === known.get(id)))
-    set({ ...lists(devices), failedIds, reading: 'done' })
-    store(devices)
-  }
-
-  function forgetHome() {
-    listedAt = ++turn
-    set({ ...lists([]), failedIds: [], reading: 'awaited' })
-    store([])
-  }
-
-  link.subscribe(({ status }, before) => {
-    if (before.status === 'linked' && status !== 'linked') forgetHome()
-  })
+  providers.forEach((provider) => provider.subscribe(takeDevices))
   choices.subscribe(() => set(lists(get().allDevices)))
-  listDevices(app.db).then(
-    (devices) => listedAt === 0 && set(lists(devices)),
-    notices.catchStorage('read devices')
-  )
+  relay.subscribe(({ standing }, before) => {
+    if ((standing === 'unused') === (before.standing === 'unused')) return
+    readAt = turn
+    set({ reading: 'awaited' })
+  })
 
   return {
-    ...lists([]),
+    ...lists(gather()),
     reading: 'awaited',
     failedIds: [],
+    wake: () => inUse().forEach((provider) => provider.wake?.()),
     async refresh() {
       const askedAt = ++turn
-      try {
-        const call = await link.getState().authorise()
-        const { data } = await call({
-          method: 'GET',
-          path: '/home/devices',
-          reply: deviceListSchema,
-        })
-        if (askedAt > listedAt) takeList(data, askedAt)
-      } catch (error) {
+      let reading: HomeDeviceState['reading'] = 'done'
+      await Promise.all(inUse().map((provider) => provider.refresh())).catch((error) => {
         app.log.record('list devices', error)
-        const failureReason = reasonFor(error)
-        if (askedAt > listedAt && failureReason !== 'signedOut') set({ reading: failureReason })
-      }
-    },
-    confirm(device) {
-      const { endpointId } = device
-      confirmedAt.set(endpointId, ++turn)
-      set({
-        ...lists(get().allDevices.map((held) => (held.endpointId === endpointId ? device : held))),
-        failedIds: get().failedIds.filter((id) => id !== endpointId),
+        reading = reasonFor(error) === 'signedOut' ? get().reading : reasonFor(error)
       })
-      writeDeviceState(app.db, device, Date.now()).catch(notices.catchStorage('save device state'))
+      if (askedAt <= readAt) return
+      readAt = askedAt
+      set({ reading })
     },
+    confirm: relay.getState().confirm,
+    reportSuccess: (endpointId) =>
+      set({ failedIds: get().failedIds.filter((id) => id !== endpointId) }),
     reportFailure(endpointId, failureReason, { quiet } = {}) {
       const worded = failureReason === 'noAnswer' ? 'deviceSilent' : failureReason
       if (!quiet) notices.show({ text: app.i18n.t(`assistant:failure.${worded}`), tone: 'error' })

@@ -1,16 +1,14 @@
-import { REQUEST_HEADERS } from '@glancewell/core/contract/assistant'
-import { deviceSchema, type Press } from '@glancewell/core/contract/home'
+import type { Press } from '@glancewell/core/contract/home'
+import { isLocal } from '@/lib/home/provider'
 import { RelayError } from '@/lib/relay/client'
 import { type Attempt, deliver } from '@/lib/relay/deliver'
 import { type FailureReason, reasonFor } from '@/lib/relay/failure-reason'
 import { startStopwatch } from '@/lib/relay/stopwatch'
 import { defineStore } from '@/lib/runtime/app'
-import { deviceStateStore } from './device-state'
 import { COMMAND_TIMEOUT_MS, homeDeviceStore, type Reporting } from './home-devices'
-import { linkStore } from './link'
+import { providerOf } from './home-providers'
 import { noticeStore } from './notices'
 
-const SEND_WITHIN_MS = 3000
 /** A script may toggle something, so a double press would undo itself. */
 const RUN_AGAIN_AFTER_MS = 3000
 
@@ -33,8 +31,8 @@ export const homePressStore = defineStore<HomePressState>((app) => (set, get) =>
     set({ unanswered: [...sending.set(controller, command).values()] })
     try {
       const delivery = { withinMs: COMMAND_TIMEOUT_MS, controller }
-      const { data: device } = await deliver((attempt) => post(command, attempt), delivery)
-      devices.confirm(device)
+      await deliver((attempt) => post(command, attempt), delivery)
+      devices.reportSuccess(command.endpointId)
       // A scene changes other devices.
       if (command.action === 'run') void devices.refresh()
       if (command.action === 'run' && !reporting?.quiet) {
@@ -55,17 +53,12 @@ export const homePressStore = defineStore<HomePressState>((app) => (set, get) =>
   }
 
   async function post(command: Press, { signal, elapsed }: Attempt) {
-    if (!deviceStateStore(app).getState().online) throw new RelayError('unreachable')
-    const call = await linkStore(app).getState().authorise()
-    if (elapsed() > SEND_WITHIN_MS) throw new RelayError('unreachable')
-    return call({
-      method: 'POST',
-      path: '/home/command',
-      body: command,
-      headers: { [REQUEST_HEADERS.requestId]: app.services.newId() },
-      reply: deviceSchema,
-      signal,
-    })
+    const provider = providerOf(app, command.endpointId)
+    if (provider.standing === 'offline' || provider.standing === 'away') {
+      throw new RelayError(isLocal(command) ? 'home_unreachable' : 'unreachable')
+    }
+    const isTooLate = () => elapsed() >= COMMAND_TIMEOUT_MS
+    return provider.send(command, { id: app.services.newId(), signal, isTooLate })
   }
 
   app.onStop(hangUp)

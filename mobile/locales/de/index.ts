@@ -2,6 +2,7 @@ import access from './access.json'
 import assistant from './assistant.json'
 import backup from './backup.json'
 import common from './common.json'
+import devices from './devices.json'
 import eyes from './eyes.json'
 import favourites from './favourites.json'
 import home from './home.json'
@@ -21,6 +22,7 @@ export const de = {
   assistant,
   backup,
   common,
+  devices,
   eyes,
   favourites,
   home,

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto'
+import { randomBytes, randomUUID } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { NO_ENTITLEMENT } from '@/lib/plan/entitlement'
@@ -77,7 +77,15 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
     },
     playSound() {},
     relayAddress: '',
+    localNetwork: {
+      maySendMulticast: false,
+      watchAddresses: (listener) =>
+        online.watch((isOn) => listener(isOn ? [{ address: '127.0.0.1', prefixLength: 32 }] : [])),
+      openUdp: async () => ({ port: 1, async send() {}, close() {} }),
+      browse: () => () => {},
+    },
     newId: randomUUID,
+    randomBytes: (count) => new Uint8Array(randomBytes(count)),
     preferredLanguages: () => ['en'],
     watchOnline: online.watch,
     watchForeground: foreground.watch,

@@ -15,6 +15,7 @@ import { deviceStateStore } from '@/lib/stores/device-state'
 import { linkStore } from '@/lib/stores/link'
 import type { App } from '../app'
 import { createOutbox } from '../outbox'
+import { relayLine } from '../relay-line'
 import { answerOnDevice } from './answers'
 import { carryOut, followResumed, type Result } from './carry-out'
 import { followSituation } from './situation'
@@ -34,17 +35,26 @@ type Conversation = {
 export function createResponder(app: App, { isOpen, update, offer }: Conversation) {
   const situation = followSituation(app)
   const link = linkStore(app)
+  const line = relayLine(app)
   const meaningOf = ({ requestText }: Exchange) => understand(requestText, situation.current())
   const reply = (id: string, replyText: string) => update(id, { status: 'answered', replyText })
   let stopsMade = 0
 
   const outbox = createOutbox(app, {
     answerWithinMs: ANSWER_WITHIN_MS,
-    describe: ({ text }: Exchange & { text: string; preface: string }) => ({
-      path: '/assistant/ask',
-      body: { text },
-      reply: askReplySchema,
-    }),
+    operation: 'send request',
+    standing: line.standing,
+    watch: line.watch,
+    send: ({ text }: Exchange & { text: string; preface: string }, sending) =>
+      line.post(
+        {
+          path: '/assistant/ask',
+          body: { text },
+          reply: askReplySchema,
+          timeoutMs: ANSWER_WITHIN_MS,
+        },
+        sending
+      ),
     // A backlog keeps its order, but a new question never waits behind a slow story.
     follows: (_, earlier) => earlier.waited,
     onProgress: ({ id }, status) => update(id, { status }),
@@ -69,7 +79,7 @@ export function createResponder(app: App, { isOpen, update, offer }: Conversatio
     let meaning = meaningOf(exchange)
     if (dependsOnStates(meaning)) {
       const [stopsBefore, { linkedAt }] = [stopsMade, link.getState()]
-      const areFresh = await situation.readStates()
+      const areFresh = await situation.readStates(devicesIn(meaning))
       if (!isOpen(id) || app.signal.aborted) return
       meaning = meaningOf(exchange)
       const lacksList = situation.current().devices.length === 0 && meaning.kind === 'declined'
@@ -162,6 +172,12 @@ export function createResponder(app: App, { isOpen, update, offer }: Conversatio
     },
     withdraw: outbox.withdraw,
   }
+}
+
+function devicesIn(meaning: Understanding): Pick<Command, 'endpointId'>[] {
+  if (meaning.kind === 'state') return [meaning.device]
+  if (meaning.kind === 'choose') return meaning.choices.flatMap(devicesIn)
+  return meaning.kind === 'command' ? meaning.commands : []
 }
 
 /** A stop or a plain bed step never waits. */

@@ -1,4 +1,5 @@
 import type { Command } from '@glancewell/core/contract/home'
+import { type HomeProvider, isLocal } from '@/lib/home/provider'
 import { startStopwatch } from '@/lib/relay/stopwatch'
 import { indexHome } from '@/lib/requests/devices/home'
 import type { Situation } from '@/lib/requests/understanding'
@@ -7,6 +8,7 @@ import { bedStore } from '@/lib/stores/bed'
 import { deviceStateStore } from '@/lib/stores/device-state'
 import { homeCommandStore } from '@/lib/stores/home-commands'
 import { COMMAND_TIMEOUT_MS, homeDeviceStore } from '@/lib/stores/home-devices'
+import { providerOf } from '@/lib/stores/home-providers'
 import { linkStore } from '@/lib/stores/link'
 import { profileStore } from '@/lib/stores/profile'
 import type { App } from '../app'
@@ -16,6 +18,8 @@ const REMEMBERED_MS = 10 * 60_000
 const FRESH_MS = 3000
 /** After this, a request goes by the states that were last known. */
 const STATES_WAIT_MS = 1000
+/** The first request after a start has to connect to its device. */
+const LOCAL_STATES_WAIT_MS = 4000
 const INDEX_AFTER_MS = 1000
 
 /** Keeps track of what a request is understood against. */
@@ -55,18 +59,40 @@ export function followSituation(app: App) {
     }
   }
 
-  /** Tells whether the states are fresh. With no list at all, it is worth a longer wait. */
-  async function readStates() {
+  /** Tells whether the states are fresh. What concerns only local devices never waits for the relay. */
+  async function readStates(concerned: Pick<Command, 'endpointId'>[]) {
+    const local = concerned.filter(isLocal).map(({ endpointId }) => providerOf(app, endpointId))
+    const readings = [...new Set(local)].map(readLocalStates)
+    if (local.length === 0 || local.length < concerned.length) readings.push(readLinkedStates())
+    return (await Promise.all(readings)).every(Boolean)
+  }
+
+  async function readLocalStates({ standing, wake, refresh }: HomeProvider) {
+    if (standing !== 'ready') return false
+    wake?.()
+    return answerWithin(
+      LOCAL_STATES_WAIT_MS,
+      refresh().then(() => true)
+    )
+  }
+
+  function answerWithin(ms: number, answer: Promise<boolean>) {
+    const patience = app.createTimer()
+    return new Promise<boolean>((resolve) => {
+      patience.start(() => resolve(false), ms)
+      answer.then(resolve, () => resolve(false))
+    }).finally(patience.clear)
+  }
+
+  /** With no list at all, it is worth a longer wait. */
+  async function readLinkedStates() {
     if (link.getState().status !== 'linked') return true
     if (!deviceStateStore(app).getState().online) return false
     if (reading.age() > FRESH_MS)
       reading = { done: home.getState().refresh(), age: startStopwatch() }
-    const patience = app.createTimer()
-    return new Promise<boolean>((resolve) => {
-      const hasList = home.getState().devices.length > 0
-      patience.start(() => resolve(false), hasList ? STATES_WAIT_MS : COMMAND_TIMEOUT_MS)
-      void reading.done.then(() => resolve(home.getState().reading === 'done'))
-    }).finally(patience.clear)
+    const hasList = !home.getState().devices.every(isLocal)
+    const isRead = reading.done.then(() => home.getState().reading === 'done')
+    return answerWithin(hasList ? STATES_WAIT_MS : COMMAND_TIMEOUT_MS, isRead)
   }
 
   function meetHome() {

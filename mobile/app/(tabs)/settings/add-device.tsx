@@ -1,0 +1,1 @@
+export { AddDevicePage as default } from '@/components/devices/add-device-page'

@@ -1,0 +1,1 @@
+export { DevicePage as default } from '@/components/devices/device-page'

@@ -1,0 +1,22 @@
+import { type HomeProvider, type ProviderName, providerNameOf } from '@/lib/home/provider'
+import type { App } from '@/lib/runtime/app'
+import { matterStore } from './matter'
+import { relayHomeStore } from './relay-home'
+
+type ProviderStore = {
+  getState(): HomeProvider
+  subscribe(listener: (now: HomeProvider, before: HomeProvider) => void): unknown
+}
+
+const PROVIDERS: Record<ProviderName, (app: App) => ProviderStore> = {
+  matter: matterStore,
+  relay: relayHomeStore,
+}
+
+export function providersOf(app: App) {
+  return Object.values(PROVIDERS).map((store) => store(app))
+}
+
+export function providerOf(app: App, endpointId: string) {
+  return PROVIDERS[providerNameOf(endpointId)](app).getState()
+}
