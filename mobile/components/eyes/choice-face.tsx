@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/icon'
 import { Text, type TextProps } from '@/components/ui/text'
 import { ToneContext, useLook } from '@/components/ui/use-look'
 import type { Size } from '@/lib/access/scene'
-import type { Choice } from '@/lib/eyes/pages/choice'
+import { type Choice, labelsOf } from '@/lib/eyes/pages/choice'
 import { cn } from '@/lib/utils/cn'
 import { fittingSize, linesIn, type TextBox, widthInEms } from '@/lib/utils/text-fit'
 import { SIGNS } from './signs'
@@ -27,7 +27,7 @@ export function ChoiceFace({ choice, box, large }: ChoiceFaceProps) {
   const picture = usePicture(choice)
   const icon = chosen ? CircleCheck : (choice.icon ?? (sign && SIGNS[sign]))
   const label = kind === 'letters' ? inRows([...choice.label], box) : choice.label
-  const detail = large ? (choice.detail ?? members?.map((each) => each.label).join(' · ')) : ''
+  const detail = large ? (choice.detail ?? labelsOf(members ?? []).join(' · ')) : ''
 
   const detailHeight = detail ? Math.min(box.height * 0.36, 46 * growth) : 0
   const { width } = box
@@ -88,7 +88,7 @@ export function GroupFace({ members, box }: { members: Choice[]; box: Size }) {
       {shown.slice(0, columns * rows).map((member) => (
         <View key={member.key} style={cell}>
           <ToneContext value={toneOf(member)}>
-            <ChoiceFace choice={member} box={inner} />
+            <ChoiceFace choice={{ ...member, detail: '' }} box={inner} large={shown.length < 3} />
           </ToneContext>
         </View>
       ))}
@@ -130,8 +130,6 @@ function inRows(letters: string[], { width, height }: Size) {
   const columns = Math.ceil(letters.length / rows)
   return letters.map((letter, at) => (at === 0 ? '' : at % columns ? ' ' : '\n') + letter).join('')
 }
-
-const labelsOf = (choices: Choice[]) => choices.map(({ label }) => label)
 
 function toneOf({ emphasis, chosen }: Choice) {
   return emphasis === 'alert' ? 'alert' : emphasis || chosen ? 'accent' : 'ink'

@@ -11,6 +11,7 @@ import { useAppStore, useSetting } from '@/lib/use-app'
 import { GazeOverlay } from './gaze-overlay'
 import { PlacardView } from './placard-view'
 import { placed } from './placed'
+import { StageArrows } from './stage-arrows'
 import { ZoneCard } from './zone-card'
 
 /** Never the top layer: a finger can press a card, but no card is dealt into a zone. */
@@ -51,13 +52,14 @@ function Zones({ layout }: { layout: ZoneLayout }) {
         className="pointer-events-none rounded-2xl border border-divider"
         style={placed(layout.stage)}
       />
+      {view && !view.writing && <StageArrows page={view.page} layout={layout} />}
       {view?.placard && <PlacardView {...view.placard} stage={layout.stage} />}
       <View style={placed(layout.hint)}>
         <FitText fill centred variant="caption" tone={wandering ? 'ink' : 'muted'} lines={1}>
           {t(`hints.${wandering ? 'wandering' : gesture}`)}
         </FitText>
       </View>
-      {layout.cards.map((card, zone) => (
+      {layout.cards.map((_, zone) => (
         <ZoneCard key={zone} zone={zone} layout={layout} choice={view?.page[zone]} />
       ))}
       <GazeOverlay layout={layout} />

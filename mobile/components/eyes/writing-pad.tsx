@@ -52,7 +52,7 @@ function Desk({ message, writing, layout }: DeskProps) {
   const { gutter, tablet } = useLook()
   const wordSize = useTextSize('display')
   const [box, measured] = useBox()
-  const { words, slots, firstWordZone, groups } = writing
+  const { words, slots, firstWordZone, groups, inMenu } = writing
   const places = box && writingLayout(box, slots, gutter)
 
   return (
@@ -78,7 +78,7 @@ function Desk({ message, writing, layout }: DeskProps) {
               <FitText fill centred variant="heading" size={wordSize}>
                 {words[place] ?? ''}
               </FitText>
-              {words[place] && firstWordZone ? (
+              {words[place] && firstWordZone && !inMenu ? (
                 <Arrow
                   degrees={layout.cards[firstWordZone + place]?.arrow}
                   side={tablet ? 36 : 26}
@@ -88,7 +88,7 @@ function Desk({ message, writing, layout }: DeskProps) {
           ))}
           <View style={placed(places.help)}>
             <FitText fill centred variant="body" tone="muted">
-              {t(`writing.${helpFor(writing)}`)}
+              {inMenu ? '' : t(`writing.${helpFor(writing)}`)}
             </FitText>
           </View>
         </>

@@ -7,9 +7,9 @@ export type Accuracy = { selections: number; squaredMiss: number; takenBack: num
 export const NO_ACCURACY: Accuracy = { selections: 0, squaredMiss: 0, takenBack: 0 }
 
 /** The widest scatter, in degrees on each axis, at which so many zones go wrong about 1 time in 50. */
-const WIDEST_SCATTER: Record<ZoneCount, number> = { 2: Infinity, 4: 5.6, 6: 4.3, 8: 3.5 }
+const WIDEST_SCATTER: Record<ZoneCount, number> = { 2: Infinity, 4: 5.6, 6: 4.2, 8: 3.25 }
 const SELECTIONS = { toJudge: 60, remembered: 100 }
-const TAKEN_BACK = { allowsMore: 0.03, needsFewer: 0.1 }
+const TAKEN_BACK = { allowsMore: 0.015, needsFewer: 0.1 }
 /** A layout that has been learned is kept until it is clearly too fine. */
 const KEEP_MARGIN = 1.25
 const WILD_DEGREES = 12

@@ -12,7 +12,7 @@ export type Attention = {
   /** Rises with each look that comes to nothing. */
   strays: number
   straysInARow: number
-  lastZone?: number
+  lastPlace?: Visit['place']
 }
 
 export const NO_ATTENTION: Attention = { trust: 0, strays: 0, straysInARow: 0 }
@@ -38,11 +38,17 @@ export function afterVisit(attention: Attention, { place, ms, selected }: Visit)
   return { ...moved(attention, far ? -4 : -2, far ? 2 : 1), straysInARow }
 }
 
-export function afterSelection(attention: Attention, zone: number, { from }: Visit): Attention {
+/** `byHeart`: the page is one of writing, where practised eyes go from zone to zone on purpose. */
+export function afterSelection(
+  attention: Attention,
+  { place, from }: Visit,
+  byHeart: boolean
+): Attention {
   // A face or a television beside the screen draws the eyes to one zone again and again.
-  const earned = zone === attention.lastZone ? 0 : 1
-  const next = from === 'screen' ? moved(attention, earned, -1) : moved(attention, -2, -0.25)
-  return { ...next, straysInARow: 0, lastZone: zone }
+  const earned = place === attention.lastPlace ? 0 : 1
+  const next =
+    from === 'screen' ? moved(attention, earned, -1) : moved(attention, byHeart ? 0 : -2, -0.25)
+  return { ...next, straysInARow: 0, lastPlace: place }
 }
 
 export function afterLapse(attention: Attention): Attention {

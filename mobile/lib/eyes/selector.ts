@@ -22,8 +22,8 @@ export type Aiming = {
 const NOWHERE: Aiming = { progress: 0 }
 /** A shorter stay is a stray reading, and gets no light or sound. */
 const LIGHTS_AFTER_MS = 170
-/** With Faster typing, in a run of writing, a look that is squarely in its zone needs less dwell. */
-const HURRY = { withinMs: 5000, squarelyDegrees: 9, squarely: 0.35, otherwise: 0.7 }
+/** With Faster typing, in a run of writing, a look that is well clear of the screen needs less dwell. */
+const HURRY = { withinMs: 5000, mostShortBy: 4.5, clear: 0.35, otherwise: 0.7 }
 /** Someone who has long been reading is likelier to be pausing on a word than choosing. */
 const READING = { fixations: 25, dwells: 1.75 }
 
@@ -42,7 +42,7 @@ export function createSelector() {
     if (fixationsOnScreen >= READING.fixations) return dwellMs * READING.dwells
     const inARun = visit.beganAt - selectedAt < HURRY.withinMs
     if (!fasterTyping || !inARun || choice.weight) return dwellMs
-    const share = visit.miss < HURRY.squarelyDegrees ? HURRY.squarely : HURRY.otherwise
+    const share = visit.shortBy < HURRY.mostShortBy ? HURRY.clear : HURRY.otherwise
     return Math.max(RANGES.dwellMs.min, dwellMs * share)
   }
 

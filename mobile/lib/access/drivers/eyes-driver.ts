@@ -92,7 +92,7 @@ export function createEyesDriver(learner: Learner, worldNow: () => World) {
     inMenu = menu === null ? 1 : inMenu + 1
     if (visit) {
       proven = true
-      attention = afterSelection(attention, zone, visit)
+      attention = afterSelection(attention, visit, view.writing !== undefined)
       watcher.select(at, wanted === undefined || wanted === zone)
       // The mistake was either the last thing before the menu, or the opening of the menu itself.
       if (picked.takesBack) learner.takeBack(inMenu, inMenu + 1)

@@ -11,7 +11,7 @@ const ZONE = {
   pastEdge: 1,
   endsBeyondAim: 13,
   widestMiss: 14,
-  gap: 2.5,
+  gap: 3,
 }
 
 /** Where the eyes go for each direction. A screen held close pushes them further out. */

@@ -1,6 +1,6 @@
 import type { Size } from '@/lib/access/scene'
 import type { EyeSample } from '@/lib/tracking/eye-reader'
-import { distance, type Point } from '@/lib/utils/point'
+import { distance, length, type Point } from '@/lib/utils/point'
 import { directionsOf } from '../zones'
 import { createFixationFinder, type Fixation, SETTLED_MS } from './fixations'
 import type { Learner } from './learner'
@@ -16,8 +16,9 @@ export type Visit = {
   ms: number
   /** The part of it for which the eyes have been still. */
   steadyMs: number
-  /** Degrees from the zone's aim. */
+  /** Degrees from the zone's aim, and how many of them are towards the screen. */
   miss: number
+  shortBy: number
   selected: boolean
 }
 
@@ -99,9 +100,21 @@ export function createWatcher(learner: Learner) {
             ended = visit ?? undefined
             const from = visit?.place ?? null
             const ms = SETTLED_MS - frameMs
-            visit = { place, from, beganAt: at, ms, steadyMs: 0, miss: 0, selected: false }
+            visit = {
+              place,
+              from,
+              beganAt: at,
+              ms,
+              steadyMs: 0,
+              miss: 0,
+              shortBy: 0,
+              selected: false,
+            }
           }
-          if (typeof place === 'number') visit.miss = distance(gaze, aims[place])
+          if (typeof place === 'number') {
+            visit.miss = distance(gaze, aims[place])
+            visit.shortBy = length(aims[place]) - length(gaze)
+          }
         }
       }
       if (visit) {

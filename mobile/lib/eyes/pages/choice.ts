@@ -93,6 +93,13 @@ export function namedIn(choice: Choice): Choice[] {
   return choice.label ? [choice] : (choice.members ?? []).flatMap(namedIn)
 }
 
+export const labelsOf = (choices: Choice[]) => choices.map(({ label }) => label)
+
+export function targetsIn(choice: Choice | undefined): SceneTarget[] {
+  const effect = choice?.effect
+  return effect?.type === 'select' ? [effect.target] : (choice?.members ?? []).flatMap(targetsIn)
+}
+
 /** A choice for each zone. A zone may be empty. */
 export type Page = (Choice | undefined)[]
 

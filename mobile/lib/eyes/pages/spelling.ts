@@ -18,7 +18,7 @@ export function spellingPages({ t, room, position, profile, suggest }: Context, 
     [...characters].map((character): Choice => {
       const text = shownCharacter(character, capital)
       return {
-        key: `${before} ${text}`,
+        key: `letter ${text} ${before}`,
         label: text,
         kind: 'letters',
         effect: { type: 'edit', edit: { type: 'type', text } },

@@ -14,6 +14,7 @@ export type Writing = {
   /** Where the words start, if they have zones of their own. */
   firstWordZone?: number
   spelling?: boolean
+  inMenu?: boolean
 }
 
 /** Words over the screen. `covers`: nothing else of the screen shows. */
@@ -59,7 +60,7 @@ function writingSurface(context: Context, before: string): Surface {
   const shared = {
     top,
     menuFace: { label: t('eyes:words'), sign: 'words' as const },
-    writing: context.position.menu === null ? shown : { ...shown, firstWordZone: undefined },
+    writing: shown,
   }
 
   if (withoutLastLetter) {

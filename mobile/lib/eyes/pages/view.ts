@@ -1,5 +1,5 @@
 import type { SceneTarget } from '@/lib/access/scene'
-import { type Choice, type Context, namedIn, type Page } from './choice'
+import { type Choice, type Context, labelsOf, namedIn, type Page } from './choice'
 import { deal, halve } from './deal'
 import { emergencyPages, menuPages, ownChoice } from './menu'
 import { checkQuestion, offerQuestion, practiceQuestion, unreadableQuestion } from './questions'
@@ -55,12 +55,16 @@ export function viewOf(context: Context, unreadable: boolean): EyesView {
       index === 0 && position.menu === null
         ? {
             ...surface.menuFace,
-            detail: [t('call'), t('undo'), t('eyes:yes'), t('eyes:no')].join(' · '),
+            detail: [
+              ...labelsOf(ahead.filter(({ kind }) => kind !== 'word')),
+              t('call'),
+              t('undo'),
+            ].join(' · '),
           }
         : {
             label: t('eyes:more'),
             sign: 'more' as const,
-            detail: ahead.map(({ label }) => label).join(' · '),
+            detail: labelsOf(ahead).join(' · '),
           }
     return { ...plainMenu, ...face, sets: { menu: index } }
   }
@@ -87,7 +91,8 @@ export function viewOf(context: Context, unreadable: boolean): EyesView {
     page = opened
     path.push(key)
   }
-  return { page, path, writing: surface.writing, placard: surface.placard }
+  const writing = surface.writing && { ...surface.writing, inMenu: menu !== null }
+  return { page, path, writing, placard: surface.placard }
 }
 
 /** In Rest a first step does nothing by itself, so only the second is ever checked. */

@@ -11,6 +11,8 @@ const LETTER_GROUPS: Record<number, string[]> = {
 
 /** How many words wait behind the Words zone. */
 const LISTED_WORDS = 3
+/** Beyond these, spelling a word is quicker than looking for it. */
+const MOST_UNLISTED = 12
 
 /** How a word's chance changes once it was on offer and another letter was chosen instead. */
 const PASSED_OVER = { longer: 0.03, whole: 0.3 }
@@ -35,7 +37,7 @@ export function writingPages(context: Context, before: string) {
   const listed = direct ? others.splice(0, LISTED_WORDS) : words.slice(0, slots)
 
   const letters = LETTER_GROUPS[room].map((group): Choice => ({
-    key: `${before} ${steps.length} ${group}`,
+    key: `group ${group} ${steps.length} ${before}`,
     label: group,
     kind: 'letters',
     sets: { draft: { before, steps: [...steps, { group, passed }] } },
@@ -50,7 +52,7 @@ export function writingPages(context: Context, before: string) {
     listed,
     top: [...letters, ...words.slice(0, direct)],
     /** The words that have just these letters, and found no room. */
-    unlisted: others,
+    unlisted: others.slice(0, MOST_UNLISTED),
     withoutLastLetter: steps.length > 0 ? { before, steps: steps.slice(0, -1) } : undefined,
   }
 }
@@ -66,7 +68,7 @@ export function wordPages(words: Choice[], last: Choice, more: Choice, room: num
 
 export function wordChoice({ label, before }: Suggestion): Choice {
   return {
-    key: before,
+    key: `word ${before}`,
     label,
     kind: 'word',
     effect: { type: 'edit', edit: { type: 'complete', before } },
