@@ -48,7 +48,9 @@ const FEW_PLAYERS = 3
 export function ofImplied(request: Request): Options {
   const { tokens, naming, wish, context } = request
   const kinds = kindsImplied(wish)
-  const able = naming.matches.filter(
+  const isAtHand = ({ device }: Match) => device.room === context.room || isLast(device, context)
+  const mayBeAnywhere = kinds || !context.room || naming.namesPlace || has(tokens, 'all')
+  const able = (mayBeAnywhere ? naming.matches : prefer(naming.matches, isAtHand)).filter(
     ({ device }) => (kinds?.includes(device.kind) ?? true) && commandsFor(device, wish).length > 0
   )
   if (!kinds) return ofUnspoken(able, request)
