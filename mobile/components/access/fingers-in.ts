@@ -13,14 +13,9 @@ export function isOnlyFinger({ nativeEvent }: GestureResponderEvent) {
 }
 
 /**
- * Responder handlers that report a lift at least once. Release waits for the last finger, and End
- * alone also comes when the system cancels the touches.
+ * Whether a responder's End must be taken as a lift. Release comes only for the last finger, and
+ * End also comes when the system cancels them all.
  */
-export function onEachLift(lift: (event: GestureResponderEvent) => void) {
-  return {
-    onResponderRelease: lift,
-    onResponderEnd(event: GestureResponderEvent) {
-      if (event.nativeEvent.touches.length > 0) lift(event)
-    },
-  }
+export function othersRemain({ nativeEvent }: GestureResponderEvent) {
+  return nativeEvent.touches.length > 0
 }

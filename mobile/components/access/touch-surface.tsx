@@ -3,7 +3,7 @@ import type { FingerEvent } from '@/lib/access/finger'
 import { MODES } from '@/lib/access/mode'
 import { accessStore } from '@/lib/stores/access'
 import { useActions, useAppStore } from '@/lib/use-app'
-import { fingersIn, onEachLift } from './fingers-in'
+import { fingersIn, othersRemain } from './fingers-in'
 import { HoverArea } from './hover-area'
 
 /** Takes every touch, where the screen is a switch, takes swipes, steadies a hand or follows a mouse. */
@@ -23,7 +23,8 @@ export function TouchSurface() {
       onResponderTerminationRequest={() => false}
       onResponderStart={report('down')}
       onResponderMove={report('move')}
-      {...onEachLift(report('up'))}
+      onResponderEnd={(event) => othersRemain(event) && report('up')(event)}
+      onResponderRelease={report('up')}
       onResponderTerminate={report('cancel')}
     />
   )

@@ -2,7 +2,7 @@ import { type RefObject, useEffect, useRef } from 'react'
 import type { GestureResponderEvent, View } from 'react-native'
 import type { Touch } from '@/lib/access/finger'
 import { distanceTo } from '@/lib/access/geometry'
-import { fingersIn, isOnlyFinger, onEachLift } from './fingers-in'
+import { fingersIn, isOnlyFinger, othersRemain } from './fingers-in'
 import { rectOf } from './rect-of'
 
 const LONG_PRESS_MS = 800
@@ -37,26 +37,35 @@ export function useFinger(view: RefObject<View | null>, handlers: FingerHandlers
     onLongPress?.()
   }
 
+  function land(event: GestureResponderEvent) {
+    press.current = beginPress(event, onLongPress && endAsLongPress)
+    onHold(true)
+  }
+
+  function lift(event: GestureResponderEvent) {
+    const began = press.current
+    const lifted = fingersIn(event).find(({ finger }) => finger === began?.finger)
+    if (!began || !lifted) return
+    const rect = rectOf(view.current)
+    end()
+    if (!rect || distanceTo(rect, lifted.point) > FORGIVEN_SLIP) return
+    onTap({ landedAt: began.landedAt, point: lifted.point })
+  }
+
   return {
     onStartShouldSetResponder: isOnlyFinger,
     onResponderTerminationRequest: () => false,
     onResponderTerminate: end,
-    onResponderGrant(event: GestureResponderEvent) {
-      press.current = {
-        finger: fingersIn(event)[0].finger,
-        landedAt: performance.now(),
-        longPress: onLongPress && setTimeout(endAsLongPress, LONG_PRESS_MS),
-      }
-      onHold(true)
-    },
-    ...onEachLift((event) => {
-      const began = press.current
-      const lifted = fingersIn(event).find(({ finger }) => finger === began?.finger)
-      if (!began || !lifted) return
-      const rect = rectOf(view.current)
-      end()
-      if (!rect || distanceTo(rect, lifted.point) > FORGIVEN_SLIP) return
-      onTap({ landedAt: began.landedAt, point: lifted.point })
-    }),
+    onResponderGrant: land,
+    onResponderEnd: (event: GestureResponderEvent) => othersRemain(event) && lift(event),
+    onResponderRelease: lift,
+  }
+}
+
+function beginPress(event: GestureResponderEvent, onLongPress?: () => void): Press {
+  return {
+    finger: fingersIn(event)[0].finger,
+    landedAt: performance.now(),
+    longPress: onLongPress && setTimeout(onLongPress, LONG_PRESS_MS),
   }
 }

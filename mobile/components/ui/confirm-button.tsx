@@ -17,6 +17,7 @@ export function ConfirmButton({ label, icon, disabled, ...dialog }: ConfirmButto
       <Button
         {...{ label, icon, disabled }}
         variant={dialog.destructive ? 'alert' : 'function'}
+        risky={dialog.destructive}
         onSelect={() => setAsking(true)}
         className="flex-1"
       />
