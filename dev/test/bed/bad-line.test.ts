@@ -11,7 +11,7 @@ import { startVirtualTime } from '../../../relay-server/test/support/virtual-tim
 import { layBadLine } from './bad-line'
 import { startRelayCluster } from './relay-cluster'
 
-const ROUNDS = 16
+const ROUNDS = 25
 const BEDS = ['position', 'timed', 'assumed'].flatMap((kind) =>
   [0, 2000].map((lagMs) => ({ kind, lagMs }))
 )
@@ -77,7 +77,8 @@ test.each(RUNS)(
     }
 
     for (let round = 0; round < ROUNDS; round++) {
-      line.faultRate = pick([0, 0.15, 0.3, 0.5])
+      line.faultRate = pick([0, 0, 0.2, 0.5])
+      line.stallsSteps = chance(0.35)
       selectStep(round % 2 === 0)
       await pass(pick([0, 100, 400, 1000]))
       if (chance(0.2)) await relay.killAndRestart(pick([0, 1]))

@@ -11,7 +11,7 @@ const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms))
  * learn that the app has hung up.
  */
 export function layBadLine(instances, { chance, pick }) {
-  const line = { address: instances[0].url, faultRate: 0 }
+  const line = { address: instances[0].url, faultRate: 0, stallsSteps: false }
 
   async function travel() {
     if (!chance(line.faultRate)) return
@@ -22,7 +22,8 @@ export function layBadLine(instances, { chance, pick }) {
 
   async function carry(request) {
     const signal = chance(0.3) ? request.signal : undefined
-    await travel()
+    const isStep = request.headers.has('x-permit')
+    await (isStep && line.stallsSteps ? sleep(pick(STALLS_MS)) : travel())
     const reply = await overHttp({ ...request, baseURL: pick(instances).url, signal, timeout: 0 })
     await travel()
     return reply

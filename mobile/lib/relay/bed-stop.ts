@@ -33,7 +33,11 @@ type Stop = {
 /** Sends Stop again and again, until the bed is still and no earlier step can start it. */
 export function stopUntilConfirmed({ endpointId, authorise, openPermits, createTimer }: Stop) {
   const patience = createTimer()
-  const lanes = LANES.map((lane) => ({ ...lane, timer: createTimer() }))
+  const lanes = LANES.map((lane) => ({
+    ...lane,
+    timer: createTimer(),
+    controller: new AbortController(),
+  }))
   let over = false
 
   async function sendOnce(signal: AbortSignal) {
@@ -56,8 +60,8 @@ export function stopUntilConfirmed({ endpointId, authorise, openPermits, createT
 
   return new Promise<Device>((resolve, reject) => {
     function attempt(lane: (typeof lanes)[number]) {
-      const delivery = { withinMs: lane.withinMs, controller: new AbortController() }
-      deliver(({ signal }) => sendOnce(signal), delivery).then(resolve, (error) => {
+      lane.controller = new AbortController()
+      deliver(({ signal }) => sendOnce(signal), lane).then(resolve, (error) => {
         if (LASTING.includes(failureOf(error))) reject(error)
         else if (!over) lane.timer.start(() => attempt(lane), PAUSE_MS)
       })
@@ -71,6 +75,9 @@ export function stopUntilConfirmed({ endpointId, authorise, openPermits, createT
   }).finally(() => {
     over = true
     patience.clear()
-    lanes.forEach(({ timer }) => timer.clear())
+    for (const { timer, controller } of lanes) {
+      timer.clear()
+      controller.abort()
+    }
   })
 }
