@@ -26,21 +26,21 @@ export function viewOf(context: Context, unreadable: boolean): EyesView {
   const back = ownChoice('back', context)
   const plainMenu: Choice = { key: 'menu', label: t('eyes:menu'), sign: 'menu', sets: { menu: 0 } }
 
+  function openQuestion() {
+    if (position.check) return checkQuestion(context, position.check)
+    if (resting) return null
+    if (position.practice) return practiceQuestion(context, position.practice, plainMenu)
+    if (unreadable) return unreadableQuestion(context)
+    return position.offer && offerQuestion(context, position.offer)
+  }
+
   function shownSurface(): Surface {
     const nothingElse = { lead: [], others: [] }
     if (stop) return { ...nothingElse, top: Array(profile.eyeZones - 1).fill(stop) }
     const under = resting
       ? { ...nothingElse, top: deal(all.map(restingChoice), room + 1, room) }
       : surfaceOf(context)
-    const question = position.check
-      ? checkQuestion(context, position.check)
-      : resting
-        ? undefined
-        : position.practice
-          ? practiceQuestion(context, position.practice, plainMenu)
-          : unreadable
-            ? unreadableQuestion(context)
-            : position.offer && offerQuestion(context, position.offer)
+    const question = openQuestion()
     return question ? { ...under, menuFace: undefined, zones: undefined, ...question } : under
   }
 
@@ -51,22 +51,12 @@ export function viewOf(context: Context, unreadable: boolean): EyesView {
   /** The way to a page of the menu names what is most wanted from there on. */
   function wayTo(index: number): Choice {
     const ahead = pages[index].flatMap((choice) => (choice ? namedIn(choice) : []))
-    const face =
-      index === 0 && position.menu === null
-        ? {
-            ...surface.menuFace,
-            detail: [
-              ...labelsOf(ahead.filter(({ kind }) => kind !== 'word')),
-              t('call'),
-              t('undo'),
-            ].join(' · '),
-          }
-        : {
-            label: t('eyes:more'),
-            sign: 'more' as const,
-            detail: labelsOf(ahead).join(' · '),
-          }
-    return { ...plainMenu, ...face, sets: { menu: index } }
+    const fromOutside = index === 0 && position.menu === null
+    const names = fromOutside
+      ? [...labelsOf(ahead.filter(({ kind }) => kind !== 'word')), t('call'), t('undo')]
+      : labelsOf(ahead)
+    const face = fromOutside ? surface.menuFace : { label: t('eyes:more'), sign: 'more' as const }
+    return { ...plainMenu, ...face, detail: [...new Set(names)].join(' · '), sets: { menu: index } }
   }
 
   function filled(choices: Page, last: Choice | undefined, zones?: number): Page {
