@@ -55,6 +55,8 @@ test('a pressable thing that is no Target is reported for every method', async (
   await page.clock.runFor(100)
 
   expect(await unreachableControls(app)).toEqual([
+    'eyes with 4 zones cannot reach "Bare"',
+    'eyes with 2 zones cannot reach "Bare"',
     'dwell cannot reach "Bare"',
     'oneSwitch cannot reach "Bare"',
     'twoSwitches cannot reach "Bare"',

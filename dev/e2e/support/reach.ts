@@ -1,6 +1,7 @@
 import type { CDPSession, Page } from '@playwright/test'
 import type { App } from './app'
 import { METHODS } from './methods'
+import { unreachableByEyes } from './reach-by-eyes'
 
 const INTERACTIVE_ROLES = [
   'button',
@@ -48,10 +49,10 @@ export async function unreachableControls({ page }: App) {
     await page.evaluate((next) => glancewell.profileStore.setState({ profile: next }), profile)
     await page.clock.runFor(20)
   }
-  const missed: string[] = []
+  const missed = await unreachableByEyes(page, await listControls(page))
   for (const method of ['dwell', 'oneSwitch', 'twoSwitches', 'swipe']) {
     await adopt({ ...original, accessMethod: 'touch' })
-    await adopt({ ...original, switchSource: 'keys', ...METHODS[method] })
+    await adopt({ ...original, switchSource: 'keys', pointerSource: 'head', ...METHODS[method] })
     const controls = await listControls(page)
     if (controls.length === 0) missed.push(`${method}: the screen has no controls`)
     const names = await page.evaluate(selectEach, { method, controls })
