@@ -52,6 +52,7 @@ export const SECRET_NAMES = [
   'retiredTokens',
   'supportToken',
   'matterKeys',
+  'matterPairing',
 ] as const
 
 type SecretName = (typeof SECRET_NAMES)[number]

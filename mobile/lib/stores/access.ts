@@ -43,6 +43,8 @@ type AccessState = Prompts & {
   captureKeys(listener: (key: string) => void): Unsubscribe
   /** While it lasts, the system's keyboard has the hardware keys. */
   lendKeys(): Unsubscribe
+  /** For work that stalls the thread. Nothing selects until it ends, and scan and dwell start afresh. */
+  holdSelection(): Unsubscribe
   /** Feedback bypasses the store's state, so that a moving pointer or highlight renders nothing. */
   onFeedback(listener: (feedback: Feedback) => void): Unsubscribe
   /** Each selection, just before it is carried out. */
@@ -58,6 +60,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   const selections = createEmitter<Selection>()
   const isMeant = createTapFilter()
   let size: Size = { width: 0, height: 0 }
+  let isOnHold = false
   let heldId: string | undefined
   let prompts: Prompts = {}
   let keyListener: ((key: string) => void) | undefined
@@ -103,7 +106,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   }
 
   function restart() {
-    const active = device.getState().foreground && !app.signal.aborted
+    const active = device.getState().foreground && !app.signal.aborted && !isOnHold
     const { mode } = get()
     const { createDriver } = active && mode === 'eyes' ? eyesStore(app).getState() : MODES[mode]
     loop.drive(active ? createDriver?.() : undefined)
@@ -164,6 +167,14 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
       return handKeysTo('captured')
     },
     lendKeys: () => handKeysTo('system'),
+    holdSelection() {
+      isOnHold = true
+      restart()
+      return () => {
+        isOnHold = false
+        restart()
+      }
+    },
     onFeedback: feedback.on,
     onSelected: selections.on,
   }

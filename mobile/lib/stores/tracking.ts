@@ -22,6 +22,8 @@ type TrackingState = typeof CALM & {
   requestPermission(): Promise<CameraPermission>
   openSystemSettings(): void
   recentre(): void
+  /** While it lasts, something else has the camera, and there is no pointer. */
+  lendCamera(): Unsubscribe
   /** Samples bypass the store's state, so that pointer movement renders nothing. */
   onSample(listener: (sample: PointerSample) => void): Unsubscribe
   onFace(listener: (face: Face | null) => void): Unsubscribe
@@ -36,6 +38,7 @@ export const trackingStore = defineStore<TrackingState>((app) => (set, get) => {
   const tracker = createTracker()
   const biasFor = createExposureController()
   const isSunny = createSunlightDetector()
+  let isLent = false
 
   const session = createCameraSession(app, camera, (frame) => {
     const sample = tracker.step(frame, profiles.getState().profile)
@@ -55,6 +58,7 @@ export const trackingStore = defineStore<TrackingState>((app) => (set, get) => {
   function runIfNeeded() {
     const running =
       !app.signal.aborted &&
+      !isLent &&
       needsCamera(profiles.getState().profile) &&
       device.getState().foreground &&
       get().support === 'supported' &&
@@ -104,6 +108,14 @@ export const trackingStore = defineStore<TrackingState>((app) => (set, get) => {
     },
     openSystemSettings: () => camera.openSystemSettings(),
     recentre: tracker.recentre,
+    lendCamera() {
+      isLent = true
+      runIfNeeded()
+      return () => {
+        isLent = false
+        runIfNeeded()
+      }
+    },
     onSample: samples.on,
     onFace: faces.on,
   }
