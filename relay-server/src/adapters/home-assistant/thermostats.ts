@@ -1,13 +1,7 @@
+import { SAFE_CELSIUS, SAFE_FAHRENHEIT } from '@glancewell/core/room-temperature'
 import { power, type Controls } from './control'
 import { supports, type Entity } from './entity'
 import type { HomeView } from './mirror'
-
-/**
- * For someone who cannot add or throw off a blanket. `margin` is the least distance from the middle
- * of a band to its edges, for a thermostat that both heats and cools.
- */
-const CELSIUS = { min: 16, max: 26, step: 0.5, margin: 1.5 }
-const FAHRENHEIT = { min: 61, max: 79, step: 1, margin: 3 }
 
 const CLIMATE = { off: 128, on: 256 }
 
@@ -43,7 +37,7 @@ export const THERMOSTAT_CONTROLS: Controls = {
 }
 
 function boundsIn(home: HomeView) {
-  return home.fahrenheit ? FAHRENHEIT : CELSIUS
+  return home.fahrenheit ? SAFE_FAHRENHEIT : SAFE_CELSIUS
 }
 
 function rangeOf(thermostat: Entity, home: HomeView) {
