@@ -32,6 +32,7 @@ export function appConfig(variant: string, images = './assets/images'): ExpoConf
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         ...PERMISSIONS.en,
+        NSBonjourServices: ['_matter._tcp', '_matterc._udp'],
         NSAppTransportSecurity: {
           NSAllowsLocalNetworking: true,
           NSExceptionDomains: {

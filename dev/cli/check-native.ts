@@ -7,6 +7,7 @@ const ALLOWED_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.ACCESS_WIFI_STATE',
   'android.permission.CAMERA',
+  'android.permission.CHANGE_WIFI_MULTICAST_STATE',
   'android.permission.INTERNET',
   'android.permission.MODIFY_AUDIO_SETTINGS',
   'android.permission.READ_EXTERNAL_STORAGE',
@@ -60,7 +61,13 @@ function checkIos(name: string, project: string, linked: string) {
   const plists = readFiles(project, 'Info.plist').join()
   match(plists, /NSCameraUsageDescription/, `${name}: iOS has no camera permission text.`)
   match(plists, /UIApplicationSceneManifest/, `${name}: iOS 27 needs a scene manifest to launch.`)
-  for (const module of ['ExpoDepthFaceModule', 'ExpoHardwareKeysModule']) {
+  match(plists, /NSLocalNetworkUsageDescription/, `${name}: iOS has no local network text.`)
+  match(plists, /_matter\._tcp[^]*_matterc\._udp/, `${name}: iOS may not browse for Matter.`)
+  for (const module of [
+    'ExpoDepthFaceModule',
+    'ExpoHardwareKeysModule',
+    'ExpoLocalNetworkModule',
+  ]) {
     ok(linked.includes(`"${module}"`), `${name}: iOS lacks ${module}.`)
   }
 }
@@ -68,6 +75,7 @@ function checkIos(name: string, project: string, linked: string) {
 function checkAndroid(name: string, project: string, linked: string) {
   ok(!linked.includes('expo-depth-face'), `${name}: Android links the face module.`)
   ok(linked.includes('ExpoHardwareKeysModule'), `${name}: Android lacks the key module.`)
+  ok(linked.includes('ExpoLocalNetworkModule'), `${name}: Android lacks the network module.`)
 
   const manifest = readFileSync(join(project, 'app/src/main/AndroidManifest.xml'), 'utf8')
   const handled = /android:configChanges="(.*?)"/.exec(manifest)?.[1].split('|') ?? []

@@ -2,27 +2,31 @@
 export const PERMISSIONS = {
   en: {
     NSCameraUsageDescription:
-      'Glancewell follows your head and eyes to move the pointer, and takes photos for your tiles. Face data never leaves this device.',
+      'Glancewell follows your head and eyes to move the pointer, takes photos for your tiles, and scans the codes of home devices. Face data never leaves this device.',
     NSPhotoLibraryUsageDescription: 'Glancewell puts the photos that you choose on your tiles.',
-    NSLocalNetworkUsageDescription: 'Glancewell reaches a relay that runs in your home.',
+    NSLocalNetworkUsageDescription:
+      'Glancewell finds and works the lights and other devices in your home.',
   },
   es: {
     NSCameraUsageDescription:
-      'Glancewell sigue tu cabeza y tus ojos para mover el puntero, y hace fotos para tus fichas. Los datos de tu cara nunca salen de este dispositivo.',
+      'Glancewell sigue tu cabeza y tus ojos para mover el puntero, hace fotos para tus fichas y escanea los códigos de tus dispositivos. Los datos de tu cara nunca salen de este dispositivo.',
     NSPhotoLibraryUsageDescription: 'Glancewell pone en tus fichas las fotos que eliges.',
-    NSLocalNetworkUsageDescription: 'Glancewell se conecta a un servidor que está en tu casa.',
+    NSLocalNetworkUsageDescription:
+      'Glancewell busca y controla las luces y otros dispositivos de tu casa.',
   },
   fr: {
     NSCameraUsageDescription:
-      'Glancewell suit votre tête et vos yeux pour déplacer le pointeur, et prend des photos pour vos cases. Les données de votre visage ne quittent jamais cet appareil.',
+      'Glancewell suit votre tête et vos yeux pour déplacer le pointeur, prend des photos pour vos cases et scanne les codes de vos appareils. Les données de votre visage ne quittent jamais cet appareil.',
     NSPhotoLibraryUsageDescription:
       'Glancewell place sur vos cases les photos que vous choisissez.',
-    NSLocalNetworkUsageDescription: 'Glancewell se connecte à un relais installé chez vous.',
+    NSLocalNetworkUsageDescription:
+      'Glancewell trouve et commande les lampes et autres appareils de votre domicile.',
   },
   de: {
     NSCameraUsageDescription:
-      'Glancewell folgt deinem Kopf und deinen Augen, um den Zeiger zu bewegen, und macht Fotos für deine Kacheln. Gesichtsdaten verlassen dieses Gerät nie.',
+      'Glancewell folgt deinem Kopf und deinen Augen, um den Zeiger zu bewegen, macht Fotos für deine Kacheln und scannt die Codes deiner Geräte. Gesichtsdaten verlassen dieses Gerät nie.',
     NSPhotoLibraryUsageDescription: 'Glancewell setzt die Fotos, die du wählst, auf deine Kacheln.',
-    NSLocalNetworkUsageDescription: 'Glancewell verbindet sich mit einem Relay bei dir zu Hause.',
+    NSLocalNetworkUsageDescription:
+      'Glancewell findet und steuert die Lampen und anderen Geräte bei dir zu Hause.',
   },
 }
