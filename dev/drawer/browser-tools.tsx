@@ -5,6 +5,7 @@ import type { App } from '@/lib/runtime/app'
 import { accessStore } from '@/lib/stores/access'
 import { linkStore } from '@/lib/stores/link'
 import { lockStore } from '@/lib/stores/lock'
+import { matterPairingStore } from '@/lib/stores/matter-pairing'
 import { messageStore } from '@/lib/stores/message'
 import { noticeStore } from '@/lib/stores/notices'
 import { predictionStore } from '@/lib/stores/prediction'
@@ -17,6 +18,7 @@ import { setSystemTextScale } from '../stand-ins/text-size'
 import { BillingSection } from './billing-section'
 import { Drawer, DrawerButton, DrawerSection } from './drawer'
 import { FaceSection } from './face-section'
+import { MatterSection } from './matter-section'
 import { RecorderSection } from './recorder-section'
 import { RelaySection } from './relay-section'
 
@@ -38,6 +40,7 @@ export function BrowserTools({ browser, onRestart }: { browser: Browser; onResta
     <Drawer>
       <BillingSection billing={browser.billing} />
       <RelaySection />
+      <MatterSection wifi={browser.wifi} />
       <FaceSection face={browser.face} />
       <RecorderSection />
       <DrawerSection title="Device">
@@ -68,6 +71,7 @@ function handlesOf(app: App, browser: Browser) {
     notices: () => noticeStore(app).getState(),
     speech: () => speechStore(app).getState(),
     prediction: () => predictionStore(app).getState(),
+    pairing: () => matterPairingStore(app).getState(),
     link: () => linkStore(app).getState(),
   }
 }

@@ -20,9 +20,7 @@ export type ToBrowser =
 export type VirtualDeviceCard = {
   name: string
   code: string
-  qrCode: string
   paired: boolean
-  plugged: boolean
   power?: boolean
   actions: string[]
 }

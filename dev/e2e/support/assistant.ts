@@ -11,7 +11,10 @@ const LIFETIME = { state: { entitlement: { status: 'lifetime', expiresAt: null }
 export async function launchUnlinked(app: App, launch: Launch = {}) {
   const relay = await startDevRelay({ logger: createLogger('silent'), ...launch.relay })
   app.page.on('close', () => void relay.close())
-  await app.launch({ ...launch, storage: { 'relay-address': relay.url, 'fake-store': LIFETIME } })
+  await app.launch({
+    ...launch,
+    storage: { 'relay-address': relay.url, 'fake-store': LIFETIME, ...launch.storage },
+  })
   const sentTo = (path: string) =>
     relay.received.filter((call) => call.path === path).map(({ body }) => body)
   return { ...relay, sentTo }

@@ -1,10 +1,14 @@
 import { router } from 'expo-router'
 import BedDouble from 'lucide-react-native/icons/bed-double'
+import Lightbulb from 'lucide-react-native/icons/lightbulb'
 import { useTranslation } from 'react-i18next'
 import { SettingsPage } from '@/components/settings/settings-page'
 import { LinkRow } from '@/components/ui/choice-row'
 
-const KINDS = [{ name: 'homeAssistant', icon: BedDouble, route: '/settings/assistant' }] as const
+const KINDS = [
+  { name: 'matter', icon: Lightbulb, route: '/settings/add-matter' },
+  { name: 'homeAssistant', icon: BedDouble, route: '/settings/assistant' },
+] as const
 
 export function AddDevicePage() {
   const { t } = useTranslation('devices')

@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import DoorOpen from 'lucide-react-native/icons/door-open'
 import Trash from 'lucide-react-native/icons/trash'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SettingsPage } from '@/components/settings/settings-page'
@@ -65,6 +66,9 @@ export function DevicePage() {
       />
       <RoomRow room={device.room} onChange={(room) => label(id, { room })} />
       {needsTick(device) && <TickRow device={device} />}
+      {device.kind === 'blind' && (
+        <StatusStrip icon={TriangleAlert} mood="warning" label={t('blindWarning')} />
+      )}
       {!added && (
         <Row>
           <ConfirmButton

@@ -1,10 +1,83 @@
+import { z } from 'zod'
+import { deviceValue } from '@/db/device-values'
 import type { HomeProvider } from '@/lib/home/provider'
+import type { MatterController } from '@/lib/matter/controller'
+import { nodeIdOf } from '@/lib/matter/ids'
+import type { MatterNode } from '@/lib/matter/node'
 import { RelayError } from '@/lib/relay/client'
 import { defineStore } from '@/lib/runtime/app'
-import { followLocalDevices } from './local-devices'
+import { createMatterSession, type MatterSession } from '@/lib/runtime/matter-session'
+import { followLocalDevices, localDeviceStore } from './local-devices'
 
-export const matterStore = defineStore<HomeProvider>((app) => (set) => ({
-  ...followLocalDevices(app, 'matter', set),
-  async refresh() {},
-  send: () => Promise.reject(new RelayError('device_not_found')),
-}))
+type MatterState = Required<HomeProvider> & {
+  session: MatterSession
+  /** Takes the household's keys off a node, now or when it is next in reach. */
+  release(nodeId: string): Promise<void>
+}
+
+const leavingNodes = deviceValue('matterLeaving', z.array(z.string()))
+
+/** The Matter devices that the app controls itself. */
+export const matterStore = defineStore<MatterState>((app) => (set, get) => {
+  const local = localDeviceStore(app).getState()
+  const session = createMatterSession(app, { onOpen, onChange })
+  const nodeIds = () => [...new Set(get().devices.map(({ endpointId }) => nodeIdOf(endpointId)))]
+
+  function onOpen(controller: MatterController) {
+    nodeIds().forEach(controller.follow)
+    leavingNodes
+      .read(app.db)
+      .then((ids) => ids?.forEach(get().release), app.log.catching('read removed devices'))
+  }
+
+  function onChange(node: MatterNode) {
+    if (node.status() === 'connecting') return
+    const reports = node.status() === 'live' ? node.devices().map(({ report }) => report) : []
+    for (const { endpointId } of get().devices) {
+      const report = reports.find((one) => one.endpointId === endpointId)
+      if (report) local.report(report)
+      else if (nodeIdOf(endpointId) === node.id) local.reportSilent(endpointId)
+    }
+  }
+
+  function markLeaving(nodeId: string, isLeaving: boolean) {
+    return app.db.transaction(async (tx) => {
+      const others = ((await leavingNodes.read(tx)) ?? []).filter((id) => id !== nodeId)
+      await leavingNodes.write(tx, isLeaving ? [...others, nodeId] : others)
+    })
+  }
+
+  return {
+    ...followLocalDevices(app, 'matter', set),
+    session,
+    wake() {
+      session.wake()
+      void session.controller()
+    },
+    async refresh() {
+      if (!session.isBegun()) return
+      const nodes = nodeIds().map((await session.controller()).follow)
+      nodes.forEach((node) => node.hurry())
+      await Promise.allSettled(
+        nodes.map((node) => node.until(() => node.status() !== 'connecting'))
+      )
+    },
+    async send(command, sending) {
+      await (await session.controller()).send(command, sending)
+    },
+    async remove(endpointId) {
+      await local.drop(endpointId)
+      if (!nodeIds().includes(nodeIdOf(endpointId))) void get().release(nodeIdOf(endpointId))
+    },
+    async release(nodeId) {
+      try {
+        await markLeaving(nodeId, true)
+        session.wake()
+        await (await session.controller()).release(nodeId)
+        await markLeaving(nodeId, false)
+      } catch (error) {
+        app.log.record('release device', error)
+      }
+    },
+  }
+})

@@ -32,6 +32,7 @@ const ROUTES = {
   'settings/data': 'Export a backup',
   'settings/deleted': 'Recently deleted',
   'settings/add-device': 'Bed, or any other device',
+  'settings/add-matter': 'Type the code',
   'settings/device': 'No devices yet',
   'settings/devices': 'No devices yet',
   'settings/error-log': 'Nothing has failed',

@@ -1,0 +1,1 @@
+export { AddMatterPage as default } from '@/components/devices/add-matter-page'
