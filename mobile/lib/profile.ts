@@ -82,6 +82,10 @@ export const profileSchema = z.object({
   largeKeys: z.boolean().default(false),
   symbolSize: z.enum(SYMBOL_SIZES).default('medium'),
   sayEachSymbol: z.boolean().default(false),
+  /** Tiles take the form that their sentence needs, and the grid has a Forms key. */
+  grammar: z.boolean().default(true),
+  /** Words about the communicator take the feminine, in Spanish and French. */
+  speaksAsFemale: z.boolean().default(false),
   fasterTyping: z.boolean().default(false),
   learningPaused: z.boolean().default(false),
   favouriteAction: z.enum(['speak', 'load']).default('speak'),
