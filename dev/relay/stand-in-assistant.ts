@@ -1,5 +1,6 @@
 import type { Language } from '@glancewell/core/contract/assistant'
 import { createAssistant } from '../../relay-server/src/adapters'
+import type { Forecasts } from '../../relay-server/src/adapters/open-meteo'
 import type { Hub, NextTurn } from '../../relay-server/src/adapters/types'
 import { createFurnishedHome, type FurnishedHome } from './stand-in-home'
 import { signInPage, standInSignIn } from './stand-in-sign-in'
@@ -35,10 +36,22 @@ const SAMPLES: Record<Language, Samples> = {
   },
 }
 
+const forecasts: Forecasts = async ({ unit }) => {
+  const [low, now, high] = unit === 'celsius' ? [8, 12, 16] : [46, 54, 61]
+  return {
+    now: { condition: 'partlycloudy', temperature: now },
+    today: { condition: 'showers', templow: low, temperature: high },
+    tomorrow: { condition: 'sunny', templow: low, temperature: high },
+  }
+}
+
 /** The real assistant over a stand-in hub, which gives each household its own furnished home. */
 export function createStandInAssistant(nextTurn: NextTurn) {
   const headlines = async (language: Language) => SAMPLES[language].headlines
-  return { assistant: createAssistant({ hub: createHub(), headlines, nextTurn }), signInPage }
+  return {
+    assistant: createAssistant({ hub: createHub(), headlines, forecasts, nextTurn }),
+    signInPage,
+  }
 }
 
 function createHub(): Hub {

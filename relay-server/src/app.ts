@@ -9,6 +9,7 @@ import { Refusal } from './refusal'
 import { assistantRoutes } from './routes/assistant'
 import { bedRoutes } from './routes/bed'
 import { bedScriptPageRoutes } from './routes/bed-script-page'
+import { bulletinRoutes } from './routes/bulletins'
 import { linkRoutes } from './routes/link'
 import { linkPageRoutes } from './routes/link-page'
 import { staffRoutes } from './routes/staff'
@@ -31,7 +32,7 @@ export function createApp(services: Services, pagesFolder: string): Express {
   })
 
   app.use(API_PATHS, allowAnyOrigin, readJson)
-  app.use(bedRoutes(services), assistantRoutes(services))
+  app.use(bedRoutes(services), assistantRoutes(services), bulletinRoutes(services))
   app.use(linkRoutes(services), supportRoutes(services))
 
   servePages(app, pagesFolder)

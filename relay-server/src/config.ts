@@ -32,6 +32,7 @@ const envSchema = z.object({
   NEWS_FEED_URL_ES: feedUrl,
   NEWS_FEED_URL_FR: feedUrl,
   NEWS_FEED_URL_DE: feedUrl,
+  WEATHER_URL: webUrl('the http(s) address of an Open-Meteo server').optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error'], 'debug, info, warn or error')
     .default('info'),
@@ -66,6 +67,7 @@ export function readConfig(environment: NodeJS.ProcessEnv) {
       fr: env.NEWS_FEED_URL_FR,
       de: env.NEWS_FEED_URL_DE,
     },
+    weatherUrl: env.WEATHER_URL,
     logLevel: env.LOG_LEVEL,
   }
 }

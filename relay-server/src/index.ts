@@ -3,6 +3,7 @@ import { config as loadEnvFile } from 'dotenv'
 import { createAssistant } from './adapters'
 import { createHeadlines } from './adapters/headlines'
 import { createHomeAssistant } from './adapters/home-assistant'
+import { createOpenMeteo } from './adapters/open-meteo'
 import { createGuardedAgents } from './address-guard'
 import { createApp } from './app'
 import { readConfig } from './config'
@@ -41,6 +42,7 @@ async function start() {
   const provider = createAssistant({
     hub: createHomeAssistant(agents),
     headlines: createHeadlines(config.newsFeeds, agents),
+    forecasts: config.weatherUrl ? createOpenMeteo(config.weatherUrl, agents) : undefined,
     nextTurn: storage.households.nextTurn,
   })
   const services = createServices({ storage, provider, logger, settings: config })

@@ -22,6 +22,7 @@ export function createLimits(storage: Storage) {
     newThreads: shared('new-threads', 60, HOUR),
     supportPosts: shared('support-posts', 120, 10 * MINUTE),
     supportReads: local(300, MINUTE),
+    bulletins: local(300, 10 * MINUTE),
     tokenCalls: local(3000, MINUTE),
     householdCalls: local(600, MINUTE),
   }

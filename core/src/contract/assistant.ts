@@ -11,6 +11,27 @@ export type AskRequest = z.infer<typeof askRequestSchema>
 export const askReplySchema = z.object({ id: z.string(), replyText: z.string() })
 export type AskReply = z.infer<typeof askReplySchema>
 
+export const placeSchema = z.strictObject({
+  latitude: z.number().min(-90).max(90),
+  longitude: z.number().min(-180).max(180),
+})
+
+export const temperatureUnitSchema = z.enum(['celsius', 'fahrenheit'])
+export type TemperatureUnit = z.infer<typeof temperatureUnitSchema>
+
+/** POST /assistant/weather. The place is in the body, since a proxy would log it in a query. */
+export const weatherRequestSchema = placeSchema.extend({
+  unit: temperatureUnitSchema.default('celsius'),
+})
+export type WeatherRequest = z.infer<typeof weatherRequestSchema>
+
+/**
+ * The reply to GET /assistant/news and POST /assistant/weather, which take no token. When nothing
+ * was `found`, the text says what to do.
+ */
+export const bulletinSchema = z.object({ replyText: z.string(), found: z.boolean() })
+export type Bulletin = z.infer<typeof bulletinSchema>
+
 /** Optional on POST /assistant/ask and POST /home/command. */
 export const REQUEST_HEADERS = {
   /** A UUID. The relay carries out a request with the same id only once. */

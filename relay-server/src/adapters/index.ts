@@ -1,13 +1,16 @@
+import { recite } from '@glancewell/core/collection'
 import {
+  type Bulletin,
   type Language,
   QUICK_PROMPTS,
   QUICK_TOPICS,
   type QuickTopic,
+  type WeatherRequest,
 } from '@glancewell/core/contract/assistant'
 import { type Command, isBedStep } from '@glancewell/core/contract/home'
-import { recite } from './collection'
 import type { Headlines } from './headlines'
 import { refuseLateStep } from './late-step'
+import type { Forecasts } from './open-meteo'
 import { REPLIES } from './replies'
 import {
   type Answer,
@@ -18,15 +21,23 @@ import {
   type NextTurn,
   type RequestContext,
 } from './types'
+import { describeForecast } from './weather-wording'
 
 interface AssistantParts {
   hub: Hub
   headlines: Headlines
+  /** Absent when the operator has set no weather server. */
+  forecasts?: Forecasts
   nextTurn: NextTurn
 }
 
 /** Serves every household, with a home or without one. */
-export function createAssistant({ hub, headlines, nextTurn }: AssistantParts): HomeProvider {
+export function createAssistant({
+  hub,
+  headlines,
+  forecasts,
+  nextTurn,
+}: AssistantParts): HomeProvider {
   async function ask(household: Household, text: string, context: RequestContext): Promise<Answer> {
     const replies = REPLIES[context.language]
     const topic = topicOf(text)
@@ -46,15 +57,23 @@ export function createAssistant({ hub, headlines, nextTurn }: AssistantParts): H
       ? await hub.tell(household, topic, context).catch(ignoreHomeTrouble)
       : undefined
     if (fromHome) return fromHome
-    if (topic === 'news') return readNews(context.language)
+    if (topic === 'news') return (await readNews(context.language)).replyText
     return recite(topic, context.language, await nextTurn(household.id, topic))
   }
 
-  async function readNews(language: Language) {
+  async function readNews(language: Language): Promise<Bulletin> {
     const replies = REPLIES[language]
     const titles = await headlines(language)
-    if (!titles) return replies.noNewsFeed
-    return titles.length > 0 ? [replies.headlines, ...titles].join(' ') : replies.newsUnavailable
+    if (!titles) return { found: false, replyText: replies.noNewsFeed }
+    if (titles.length === 0) return { found: false, replyText: replies.newsUnavailable }
+    return { found: true, replyText: [replies.headlines, ...titles].join(' ') }
+  }
+
+  async function readWeather(request: WeatherRequest, language: Language): Promise<Bulletin> {
+    const replies = REPLIES[language]
+    if (!forecasts) return { found: false, replyText: replies.noWeatherServer }
+    const text = describeForecast((await forecasts(request)) ?? {}, language)
+    return { found: text !== '', replyText: text || replies.weatherUnavailable }
   }
 
   async function command(household: Household, request: Command, context: RequestContext) {
@@ -65,6 +84,8 @@ export function createAssistant({ hub, headlines, nextTurn }: AssistantParts): H
 
   return {
     ask,
+    readNews,
+    readWeather,
     command,
     listDevices: async (household) => (household.credentials ? hub.listDevices(household) : []),
     revoke: async (household) => (household.credentials ? hub.revoke(household) : undefined),

@@ -1,11 +1,19 @@
 import type { Agent as HttpAgent } from 'node:http'
 import type { Agent as HttpsAgent } from 'node:https'
-import type { AssistantErrorCode, Language, QuickTopic } from '@glancewell/core/contract/assistant'
+import type {
+  AssistantErrorCode,
+  Bulletin,
+  Language,
+  QuickTopic,
+  WeatherRequest,
+} from '@glancewell/core/contract/assistant'
 import type { Command, Device } from '@glancewell/core/contract/home'
 
 /** One instance serves every household. Each call settles within its own time limit. */
 export interface AssistantProvider {
   ask(household: Household, text: string, context: RequestContext): Promise<Answer>
+  readNews(language: Language): Promise<Bulletin>
+  readWeather(request: WeatherRequest, language: Language): Promise<Bulletin>
   listDevices(household: Household): Promise<Device[]>
   command(household: Household, command: Command, context: RequestContext): Promise<Device>
   /** Gives up the household's access and connections. It rejects if the home was not told. */
@@ -22,7 +30,7 @@ export interface HomeProvider extends AssistantProvider {
 }
 
 /** What a make of home hub implements. `createAssistant` adds everything that needs no hub. */
-export interface Hub extends Omit<HomeProvider, 'ask'> {
+export interface Hub extends Omit<HomeProvider, 'ask' | 'readNews' | 'readWeather'> {
   /** Answers a question about the home, and changes nothing. Any other text gives undefined. */
   converse(household: Household, text: string, context: RequestContext): Promise<string | undefined>
   /** Gives undefined when the home has nothing to say on the topic. */

@@ -1,6 +1,6 @@
+import { COLLECTION } from '@glancewell/core/collection'
 import { QUICK_PROMPTS } from '@glancewell/core/contract/assistant'
 import { afterEach, describe, expect, test, vi } from 'vitest'
-import { COLLECTION } from '../../src/adapters/collection'
 import { REPLIES } from '../../src/adapters/replies'
 import { recorded } from './support/exchanges'
 import { DRY_RUN, linkHome } from './support/linked-home'
@@ -123,6 +123,6 @@ describe('the household’s own agent', () => {
   ])('gives way to the relay’s collection when %s', async (_when, arrange) => {
     const { home, ask } = await homeWithAgents()
     arrange(home)
-    expect(await ask('Tell me a joke')).toEqual({ replyText: COLLECTION.en.joke[0] })
+    expect(await ask('Tell me a joke')).toEqual({ replyText: COLLECTION.en.joke.everyone[0] })
   })
 })

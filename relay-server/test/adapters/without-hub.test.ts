@@ -15,7 +15,7 @@ function askerOf(options?) {
 describe.each(languageSchema.options)('in %s', (language) => {
   const prompts = QUICK_PROMPTS[language]
 
-  test.each(Object.entries({ story: 14, fact: 40, joke: 30 }))(
+  test.each(Object.entries({ story: 34, fact: 100, joke: 75 }))(
     'no %s comes twice in %i turns',
     async (topic, turns) => {
       const ask = askerOf()

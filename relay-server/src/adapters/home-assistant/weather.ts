@@ -1,7 +1,6 @@
-import type { Language } from '@glancewell/core/contract/assistant'
 import { z } from 'zod'
-import { REPLIES } from '../replies'
 import type { RequestContext } from '../types'
+import { describeForecast, type Outlook } from '../weather-wording'
 import { deadlineOf } from './deadline'
 import { serviceCall, supports, type Entity } from './entity'
 import type { Home } from './home'
@@ -9,14 +8,10 @@ import type { Home } from './home'
 /** The feature bit of each kind, the best first. */
 const FORECASTS = { daily: 1, twice_daily: 4, hourly: 2 }
 
-const outlookSchema = z.object({
+const periodSchema = z.object({
   condition: z.string().nullish(),
   temperature: z.number().nullish(),
   templow: z.number().nullish(),
-})
-type Outlook = z.infer<typeof outlookSchema>
-
-const periodSchema = outlookSchema.extend({
   datetime: z.coerce.date(),
   is_daytime: z.boolean().nullish(),
 })
@@ -40,14 +35,7 @@ export async function readWeather(home: Home, context: RequestContext) {
   const now = { condition: station.state, temperature: station.attributes.temperature }
   // The present weather is worth saying even when the forecast fails.
   const [today, tomorrow] = await readForecast(home, station, deadlineOf(context)).catch(() => [])
-  const outlooks = { now, today, tomorrow }
-  const { language } = context
-  return (['now', 'today', 'tomorrow'] as const)
-    .flatMap((when) => {
-      const outlook = outlooks[when]
-      return outlook ? `${REPLIES[language].weather[when]} ${describe(outlook, language)}.` : []
-    })
-    .join(' ')
+  return describeForecast({ now, today, tomorrow }, context.language)
 }
 
 /** Today's and tomorrow's, by the home's own clock. */
@@ -80,18 +68,4 @@ function sumUp(periods: Period[]): Outlook | undefined {
   if (readings.length === 0) return main
   const [low, high] = [Math.min(...readings), Math.max(...readings)]
   return { condition: main?.condition, temperature: high, templow: low < high ? low : undefined }
-}
-
-function describe({ condition, temperature, templow }: Outlook, language: Language) {
-  const { weather } = REPLIES[language]
-  const skies: Record<string, string> = REPLIES[language].skies
-  const degrees = new Intl.NumberFormat(language, {
-    style: 'unit',
-    unit: 'degree',
-    unitDisplay: 'long',
-    signDisplay: 'negative',
-  })
-  const from = typeof templow === 'number' ? `${Math.round(templow)} ${weather.to} ` : ''
-  const warmth = typeof temperature === 'number' && from + degrees.format(Math.round(temperature))
-  return [skies[condition ?? ''], warmth].filter(Boolean).join(', ')
 }

@@ -3,6 +3,7 @@ import { onTestFinished } from 'vitest'
 import { createAssistant } from '../../../src/adapters'
 import { createHeadlines } from '../../../src/adapters/headlines'
 import { createHomeAssistant } from '../../../src/adapters/home-assistant'
+import { createOpenMeteo } from '../../../src/adapters/open-meteo'
 import { createGuardedAgents } from '../../../src/address-guard'
 import { recorded } from './exchanges'
 import { done, startRecordedHome } from './recorded-home'
@@ -17,12 +18,13 @@ export function contextOf({ age = 0, ...rest } = {}) {
   return { language: 'en', queued: false, receivedAt, signal, permit, ...rest }
 }
 
-export function createTestAssistant({ feeds = {}, allowed = ['127.0.0.1'] } = {}) {
+export function createTestAssistant({ feeds = {}, weatherUrl = '', allowed = ['127.0.0.1'] } = {}) {
   const agents = createGuardedAgents(allowed)
   const turns = {}
   const assistant = createAssistant({
     hub: createHomeAssistant(agents),
     headlines: createHeadlines(feeds, agents),
+    forecasts: weatherUrl ? createOpenMeteo(weatherUrl, agents) : undefined,
     nextTurn: async (...key) => (turns[key] = (turns[key] ?? -1) + 1),
   })
   onTestFinished(() => assistant.close())
