@@ -10,7 +10,7 @@ import { restStore } from '@/lib/stores/rest'
 import { createEmitter } from '@/lib/utils/emitter'
 import { createTestDevice } from '@/test/support/test-app'
 import { DEVICES } from '../../bench/eyes/sitter'
-import { lookRoundTheRoom, msToReach } from '../../bench/eyes/trials'
+import { lookRoundTheRoom, msToReach, ROOMS } from '../../bench/eyes/trials'
 import { createUser, named } from '../../bench/eyes/user'
 import { selecting } from '../../bench/eyes/writer'
 import { PEOPLE } from '../../face/people'
@@ -128,7 +128,7 @@ async function sitDown(seed: number) {
 function blunder(user, ms: number, { fumbles = true } = {}) {
   const { sitter } = user
   const acts = [
-    () => lookRoundTheRoom(user, 15_000),
+    () => lookRoundTheRoom(user, ROOMS.narrow, 15_000),
     () => sitter.hold(sitter.between(3000, 20_000), { blinkLeft: 0.9, blinkRight: 0.9 }),
     () => {
       const by = { x: sitter.between(-0.4, 0.4), y: sitter.between(-0.4, 0.4) }

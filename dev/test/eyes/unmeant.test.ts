@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { lookRoundTheRoom, msToCall, readTheScreen, talk } from '../../bench/eyes/trials'
+import { lookRoundTheRoom, msToCall, readTheScreen, ROOMS, talk } from '../../bench/eyes/trials'
 import { POOR, sit, TYPICAL } from './sessions'
 
 test.each([
@@ -12,19 +12,22 @@ test.each([
 })
 
 test.each([
-  [TYPICAL, 'phone', 'assistant'],
-  [POOR, 'tablet', 'speak'],
-])('ten minutes of looking round the room send and lose nothing: %#', (person, device, tab) => {
-  const session = sit(person, { device })
-  const { app, user } = session
-  talk(session, ['what time is it'])
-  app.open(tab, user.sitter.now())
-  lookRoundTheRoom(user)
+  [TYPICAL, 'phone', 'assistant', ROOMS.narrow],
+  [POOR, 'tablet', 'speak', ROOMS.wide],
+])(
+  'ten minutes of looking round the room send and lose nothing: %#',
+  (person, device, tab, room) => {
+    const session = sit(person, { device })
+    const { app, user } = session
+    talk(session, ['what time is it'])
+    app.open(tab, user.sitter.now())
+    lookRoundTheRoom(user, room)
 
-  expect(app.sent()).toEqual([])
-  expect(app.selected).not.toContain('call')
-  expect([app.message(), ...app.message().past].map(({ text }) => text.trim())).toContain(
-    app.spoken[0].trim()
-  )
-  expect(msToCall(session)).toBeLessThan(30_000)
-})
+    expect(app.sent()).toEqual([])
+    expect(app.selected).not.toContain('call')
+    expect([app.message(), ...app.message().past].map(({ text }) => text.trim())).toContain(
+      app.spoken[0].trim()
+    )
+    expect(msToCall(session)).toBeLessThan(30_000)
+  }
+)

@@ -4,6 +4,9 @@ import { AT_THE_TOP, type Choice, type Position, START, type World } from './pag
 import { partsOf } from './pages/targets'
 import { type EyesView, roomIn, viewOf } from './pages/view'
 
+/** How many checks a new choice needs, and how much of one this selection settles as an answer. */
+type Doubt = { checks: number; worth: number }
+
 type Surroundings = { scene: Scene; profile: Profile; world: World; unreadable: boolean }
 
 /** Keeps the user's position among the pages, as they choose and as the app changes under them. */
@@ -49,12 +52,12 @@ export function createNavigator() {
       return view
     },
 
-    /** Takes the choice in a zone, asking `checks` times first. Gives it back once it is to be done. */
-    choose(zone: number, picked: Choice, checks: number, zones: number): Choice | undefined {
+    /** Takes the choice in a zone. Gives it back once it is to be done. */
+    choose(zone: number, picked: Choice, zones: number, doubt: Doubt): Choice | undefined {
       const { check } = position
       const confirms = check !== null && position.menu === null && zone === check.zone
       const choice = confirms ? check.choice : picked
-      const left = confirms ? check.left - 1 : checks
+      const left = confirms ? check.left - doubt.worth : doubt.checks
       if (left > 0) {
         // Each answer lies in another zone than the last, and never in the menu's.
         const next = (zone + 1) % Math.max(2, zones - 1)

@@ -25,7 +25,7 @@ const LIGHTS_AFTER_MS = 170
 /** With Faster typing, in a run of writing, a look that is well clear of the screen needs less dwell. */
 const HURRY = { withinMs: 5000, mostShortBy: 4.5, clear: 0.35, otherwise: 0.7 }
 /** Someone who has long been reading is likelier to be pausing on a word than choosing. */
-const READING = { fixations: 25, dwells: 1.75 }
+const READING = { fixations: 12, ms: 6000, dwells: 1.75 }
 
 /** Decides when a visit to a zone selects it: by dwell once a visit, and by every blink or smile. */
 export function createSelector() {
@@ -39,8 +39,10 @@ export function createSelector() {
     if (choice.effect?.type === 'select' && choice.effect.target.deliberate) {
       return Math.max(dwellMs, DELIBERATE_DWELL_MS)
     }
-    if (fixationsOnScreen >= READING.fixations) return dwellMs * READING.dwells
-    const inARun = visit.beganAt - selectedAt < HURRY.withinMs
+    const idleMs = visit.beganAt - selectedAt
+    if (fixationsOnScreen >= READING.fixations && idleMs > READING.ms)
+      return dwellMs * READING.dwells
+    const inARun = idleMs < HURRY.withinMs
     if (!fasterTyping || !inARun || choice.weight) return dwellMs
     const share = visit.shortBy < HURRY.mostShortBy ? HURRY.clear : HURRY.otherwise
     return Math.max(RANGES.dwellMs.min, dwellMs * share)
@@ -65,9 +67,9 @@ export function createSelector() {
       seen.spent ||= visit.ms > LIGHTS_AFTER_MS
       Object.assign(seen, { key: choice?.key, since: at })
     }
-    const isAimless = wandering && visit.from !== 'screen' && choice?.weight !== 'emergency'
+    const isStray = wandering && visit.from !== 'screen' && choice?.weight !== 'emergency'
     const byDwell = settings.selectGesture === 'dwell'
-    if (!choice || isAimless || (byDwell && seen.spent)) return NOWHERE
+    if (!choice || isStray || (byDwell && seen.spent)) return NOWHERE
 
     const progress = byDwell ? Math.min(1, visit.steadyMs / dwellFor(visit, choice, settings)) : 0
     const gestured = gesture !== null && gesture.beganAt >= seen.since - LIGHTS_AFTER_MS

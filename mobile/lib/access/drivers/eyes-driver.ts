@@ -5,8 +5,10 @@ import {
   afterVisit,
   checksFor,
   hasLeft,
+  isAimless,
   isWandering,
   NO_ATTENTION,
+  worthOfAnswer,
 } from '@/lib/eyes/attention'
 import type { Learner } from '@/lib/eyes/gaze/learner'
 import { createWatcher, type Visit } from '@/lib/eyes/gaze/watcher'
@@ -75,8 +77,9 @@ export function createEyesDriver(learner: Learner, worldNow: () => World) {
   function noteEnded(visit: Visit) {
     const before = attention
     attention = afterVisit(attention, visit)
-    if (attention === before) return
-    if (navigator.position().check && attention.strays > 1) navigator.move({ check: null })
+    if (attention.straysInARow === before.straysInARow) return
+    const isDoubted = attention.strays > 1 || isAimless(attention)
+    if (navigator.position().check && isDoubted) navigator.move({ check: null })
     if (!hasLeft(attention) || navigator.position().practice) return
     navigator.move({ ...AT_THE_TOP, draft: meantDraft })
     learner.takeBack(1, 1)
@@ -101,8 +104,10 @@ export function createEyesDriver(learner: Learner, worldNow: () => World) {
     }
     if (wanted !== undefined) scoreStar(at, wanted === zone)
 
-    const checks = visit ? checksFor(picked, attention) : 0
-    const done = navigator.choose(zone, picked, checks, profile.eyeZones)
+    const doubt = visit
+      ? { checks: checksFor(picked, attention), worth: worthOfAnswer(visit, attention) }
+      : { checks: 0, worth: Infinity }
+    const done = navigator.choose(zone, picked, profile.eyeZones, doubt)
     if (!isWandering(attention)) meantDraft = navigator.position().draft
     if (done) offerZones(done, profile)
     return done

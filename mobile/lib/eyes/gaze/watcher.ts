@@ -12,6 +12,10 @@ export type Visit = {
   place: Place
   /** Where they were before. Null if they have only just been found, and so chose nothing. */
   from: Place | null
+  /** The look before it was a short one, as in reading. */
+  afterGlance: boolean
+  /** How many of its own looks have been long ones. */
+  stares: number
   beganAt: number
   ms: number
   /** The part of it for which the eyes have been still. */
@@ -52,14 +56,17 @@ export function createWatcher(learner: Learner) {
   } | null = null
   let visit: Visit | null = null
   let point: Point | null = null
+  let afterGlance = false
   let [sampledAt, readAt, taughtAt] = [-Infinity, -Infinity, Infinity]
 
   function endFixation(wantedZone: number | undefined) {
     if (!placed || !visit) return
     const { fixation, aims, edges, selected } = placed
     placed = null
+    afterGlance = fixation.ms < LONGEST_GLANCE_MS
     if (selected) return
-    if (fixation.ms < LONGEST_GLANCE_MS) learner.glance(fixation.reading, edges)
+    visit.stares += Number(!afterGlance)
+    if (afterGlance) learner.glance(fixation.reading, edges)
     else if (typeof visit.place !== 'number') {
       learner.stare(fixation.reading, aims, wantedZone === undefined ? undefined : aims[wantedZone])
     }
@@ -103,9 +110,11 @@ export function createWatcher(learner: Learner) {
             visit = {
               place,
               from,
+              afterGlance,
               beganAt: at,
               ms,
               steadyMs: 0,
+              stares: 0,
               miss: 0,
               shortBy: 0,
               selected: false,

@@ -21,7 +21,7 @@ export function checkQuestion(
     placard: {
       sign: 'yesNo',
       title: t('eyes:check.title', { label: choice.label }),
-      lines: [t(left > 1 ? 'eyes:check.twice' : 'eyes:check.once')],
+      lines: [t(left > 1 ? 'eyes:check.again' : 'eyes:check.once')],
     },
   }
 }
