@@ -8,6 +8,13 @@ export const ZONE_COUNTS = [2, 4, 6, 8] as const
 export const SWITCH_SOURCES = ['keys', 'screen', 'blink', 'smile'] as const
 export const KEYBOARDS = ['qwerty', 'abc', 'symbols'] as const
 export const SYMBOL_SIZES = ['large', 'medium', 'small'] as const
+/** Zero is the full screen. */
+export const SIMPLE_TILES = [0, 2, 4, 6, 12] as const
+export const OPTIONAL_CONTROLS = [
+  ...(['message', 'suggestions', 'speak', 'clear', 'undo', 'save', 'send', 'keyboards'] as const),
+  ...(['start', 'topics', 'next', 'delete', 'forms', 'find', 'rest'] as const),
+  ...(['favourites', 'assistant', 'home'] as const),
+] as const
 export const THEME_CHOICES = ['automatic', 'light', 'dark', 'sunlight'] as const
 
 export type Range = { min: number; max: number; step: number }
@@ -25,6 +32,8 @@ export const RANGES = {
   scanMs: { min: 400, max: 3000, step: 100 },
   shortestPressMs: { min: 0, max: 1000, step: 50 },
   firstItemPauseMs: { min: 0, max: 3000, step: 250 },
+  cueVolume: { min: 0.1, max: 1, step: 0.1 },
+  wordStage: { min: 1, max: 5, step: 1 },
   swipeDistance: { min: 20, max: 160, step: 10 },
   touchHoldMs: { min: 0, max: 2000, step: 100 },
   touchRepeatMs: { min: 0, max: 2000, step: 100 },
@@ -35,6 +44,7 @@ export const RANGES = {
 export type RangedSetting = keyof typeof RANGES
 
 const voiceId = z.string().max(300).nullable()
+const controls = z.array(z.enum(OPTIONAL_CONTROLS)).max(OPTIONAL_CONTROLS.length)
 
 export const profileSchema = z.object({
   language: z.enum(LANGUAGES).default('en'),
@@ -65,6 +75,10 @@ export const profileSchema = z.object({
   shortestPressMs: ranged('shortestPressMs', 0),
   firstItemPauseMs: ranged('firstItemPauseMs', 0),
   spokenCues: z.boolean().default(false),
+  secondCueVoice: z.boolean().default(false),
+  cueVoiceId: voiceId.default(null),
+  cueVolume: ranged('cueVolume', 0.5),
+  scanEachTile: z.boolean().default(false),
 
   swipeDistance: ranged('swipeDistance', 40),
 
@@ -82,6 +96,11 @@ export const profileSchema = z.object({
   largeKeys: z.boolean().default(false),
   symbolSize: z.enum(SYMBOL_SIZES).default('medium'),
   sayEachSymbol: z.boolean().default(false),
+  simpleTiles: z.literal(SIMPLE_TILES).default(0),
+  /** What the simple screen shows, and what the full one hides. So a new key joins only the full one. */
+  simpleControls: controls.default(['message', 'rest']),
+  hiddenControls: controls.default([]),
+  wordStage: ranged('wordStage', RANGES.wordStage.max),
   /** Tiles take the form that their sentence needs, and the grid has a Forms key. */
   grammar: z.boolean().default(true),
   /** Words about the communicator take the feminine, in Spanish and French. */

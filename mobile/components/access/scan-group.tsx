@@ -10,17 +10,18 @@ export const LayerContext = createContext<string | null>(SCREEN_LAYER)
 /** True around controls that all send a request or a command. */
 export const SendsContext = createContext(false)
 
-type ScanGroupProps = {
+type ScanGroupProps = Omit<Group, 'id' | 'order'> & {
   order?: keyof typeof SCAN_ORDER
-  /** Scanned as one row, however its targets wrap. */
-  oneRow?: boolean
   children: ReactNode
 }
 
 /** Keeps its targets' scan rows apart from those of targets beside them. */
-export function ScanGroup({ order = 'content', oneRow, children }: ScanGroupProps) {
+export function ScanGroup({ order = 'content', oneRow, oneByOne, name, children }: ScanGroupProps) {
   const id = useId()
-  const group = useMemo(() => ({ id, order: SCAN_ORDER[order], oneRow }), [id, order, oneRow])
+  const group = useMemo(
+    () => ({ id, order: SCAN_ORDER[order], oneRow, oneByOne, name }),
+    [id, order, oneRow, oneByOne, name]
+  )
   return <ScanGroupContext value={group}>{children}</ScanGroupContext>
 }
 

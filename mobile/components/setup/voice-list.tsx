@@ -6,20 +6,21 @@ import { ChoiceRow } from '@/components/ui/choice-row'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Pager } from '@/components/ui/pager'
 import { Row } from '@/components/ui/row'
+import { profileStore } from '@/lib/stores/profile'
 import { speechStore } from '@/lib/stores/speech'
-import { voicesFor, voiceStore } from '@/lib/stores/voices'
-import { useActions, useAppStore, useSetting } from '@/lib/use-app'
+import { cueVoiceFor, voicesFor, voiceStore } from '@/lib/stores/voices'
+import { useActions, useAppStore } from '@/lib/use-app'
 
 const MOST_VOICES = 40
 
 /** Choosing a voice also plays it. */
-export function VoiceList({ footer }: { footer?: ReactNode }) {
+export function VoiceList({ footer, forCues }: { footer?: ReactNode; forCues?: boolean }) {
   const { t } = useTranslation('setup')
-  const [language] = useSetting('language')
-  const [voiceId, setVoiceId] = useSetting('voiceId')
-  const { announce } = useActions(speechStore)
+  const { profile, update } = useAppStore(profileStore, (profiles) => profiles)
+  const { announce, cue } = useActions(speechStore)
   const listed = useAppStore(voiceStore, (state) => state.voices)
-  const voices = voicesFor(listed, language).slice(0, MOST_VOICES)
+  const voices = voicesFor(listed, profile.language).slice(0, MOST_VOICES)
+  const voiceId = forCues ? cueVoiceFor(listed, profile)?.id : profile.voiceId
   const current = voices.find(({ id }) => id === voiceId) ?? voices[0]
 
   if (voices.length === 0) {
@@ -57,8 +58,9 @@ export function VoiceList({ footer }: { footer?: ReactNode }) {
           chosen={voice === current}
           className="flex-1"
           onSelect={() => {
-            setVoiceId(voice.id)
-            announce(t('voices.sample'))
+            update({ [forCues ? 'cueVoiceId' : 'voiceId']: voice.id })
+            const play = forCues ? cue : announce
+            play(t('voices.sample'))
           }}
         />
       )}

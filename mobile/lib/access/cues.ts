@@ -33,11 +33,17 @@ const MARKS = {
 
 const LONGEST_ROW_READ_WHOLE = 3
 
-/** What the highlight has reached: a target, all of a short row, or the ends of a long one. */
+/**
+ * What the highlight has reached. A long row goes by its name, or else by its ends. Pictures have no
+ * order that tells what lies between two of them, so they are all read.
+ */
 export function cueFor({ lit, look }: Feedback, words: i18n) {
   if (look === 'exit') return words.t('access:leaveRow')
   if (look !== 'scan') return ''
-  const named = lit.length > LONGEST_ROW_READ_WHOLE ? [lit[0], lit[lit.length - 1]] : lit
+  const isLong = lit.length > LONGEST_ROW_READ_WHOLE
+  if (isLong && lit[0].group.name) return lit[0].group.name
+  const arePictures = lit.every(({ picture }) => picture !== undefined)
+  const named = isLong && !arePictures ? [lit[0], lit[lit.length - 1]] : lit
   return named.map(({ label }) => spokenLabel(label, words)).join(', ')
 }
 

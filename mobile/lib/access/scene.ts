@@ -22,6 +22,10 @@ export type ScanGroup = {
   order: number
   /** Scanned as one row, however its targets wrap. */
   oneRow?: boolean
+  /** Each target is a step of its own, so that one press selects it. */
+  oneByOne?: boolean
+  /** What a spoken cue calls its row. */
+  name?: string
 }
 
 /** What is needed to draw a target again somewhere else, as the zones for the eyes do. */
@@ -130,7 +134,9 @@ function scanRows(targets: SceneTarget[]): Row[] {
   return [...groups.values()]
     .flatMap((group) => {
       const lines = linesOf(targets.filter((target) => target.group.id === group.id))
-      return (group.oneRow ? [lines.flat()] : lines).map((line, index) => ({
+      const all = lines.flat()
+      const rows = group.oneByOne ? all.map((target) => [target]) : group.oneRow ? [all] : lines
+      return rows.map((line, index) => ({
         key: `${group.id}/${index}`,
         targets: line,
       }))

@@ -44,6 +44,10 @@ export function startSpokenCues(app: App) {
     echo.start(endEcho, ECHO_MS)
     cue(spokenLabel(target.label, app.i18n))
   })
+  // Cues are dropped while a tile or the message is said, and a listener must learn where the scan is.
+  speechStore(app).subscribe(({ speaking }, before) => {
+    if (current && before.speaking && !speaking) echo.start(endEcho, 0)
+  })
   restStore(app).subscribe(({ resting }) => {
     quietFrom = resting ? performance.now() + CUES_IN_REST_MS : Infinity
   })

@@ -34,6 +34,8 @@ type AccessState = Prompts & {
   registry: Registry
   send(input: AccessInput): void
   select(id: string, via: SelectedVia, touch?: Touch): void
+  /** How the latest selection was made. */
+  lastVia(): SelectedVia | undefined
   measure(): Scene
   resize(size: Size): void
   openDialog(id: string): Unsubscribe
@@ -62,6 +64,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   let size: Size = { width: 0, height: 0 }
   let isOnHold = false
   let heldId: string | undefined
+  let lastVia: SelectedVia | undefined
   let prompts: Prompts = {}
   let keyListener: ((key: string) => void) | undefined
 
@@ -132,6 +135,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     keys: 'switches',
     registry,
     measure,
+    lastVia: () => lastVia,
     send(input) {
       if (get().keys === 'captured' && input.type === 'key' && input.down) keyListener?.(input.key)
       else loop.send(input)
@@ -143,6 +147,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
       if (tap && !isMeant(tap, scene, profiles.getState().profile)) return
       if (via === 'touch') loop.send({ type: 'touched' })
       profiles.getState().noteUse(via === 'touch' || via === 'assistive' ? 'touch' : 'method')
+      lastVia = via
       selections.emit({ via, target: scene.byId.get(id) })
       registry.get(id)?.select(via)
     },

@@ -4,7 +4,7 @@ import { createSpeaker } from '@/lib/speech/speaker'
 import { historyStore } from './history'
 import { noticeStore } from './notices'
 import { profileStore } from './profile'
-import { voicesFor, voiceStore } from './voices'
+import { cueVoiceFor, voicesFor, voiceStore } from './voices'
 import { wordStore } from './words'
 
 export type Unspoken = { text: string; reason: 'noVoice' | 'engineFailed' }
@@ -37,7 +37,8 @@ type Purpose = 'own' | 'call' | 'reply' | 'announcement'
 const CHIME_MS = 700
 /** The system unloads a voice that has not been used for a while, and takes seconds to load it. */
 const STAYS_LOADED_MS = 5 * 60_000
-const CUE_VOLUME = 0.5
+/** With only one voice to use, this is what sets cues apart. */
+const CUE_PITCH_SHIFT = 0.5
 
 export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
   const speaker = createSpeaker(app.services.speech, app.createTimer(), app.log.catching('speak'))
@@ -56,6 +57,17 @@ export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
     const saved = voiceId && (!listed || installed.includes(voiceId)) ? [voiceId] : []
     const voiceIds = [...new Set([...saved, installed[0], undefined])].slice(0, 2)
     return { language, rate, pitch, voiceIds }
+  }
+
+  function cueSettings() {
+    const { profile } = profileStore(app).getState()
+    const own = { ...voiceSettings(), volume: profile.cueVolume }
+    if (!profile.secondCueVoice) return own
+    const other = cueVoiceFor(voices.getState().voices, profile)
+    if (other && other.id !== own.voiceIds[0]) {
+      return { ...own, pitch: 1, voiceIds: [other.id, own.voiceIds[0]] }
+    }
+    return { ...own, pitch: own.pitch + (own.pitch > 1 ? -CUE_PITCH_SHIFT : CUE_PITCH_SHIFT) }
   }
 
   function reportOtherVoice(usedId: string | undefined) {
@@ -160,7 +172,7 @@ export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
     },
     cue(text) {
       if (get().speaking) return
-      speaker.speak({ ...voiceSettings(), queue: queueOf(text), volume: CUE_VOLUME })
+      speaker.speak({ ...cueSettings(), queue: queueOf(text) })
     },
     call() {
       // A frightened user presses again and again, and the words must still follow the chime.

@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest'
-import { spokenLabel } from '@/lib/access/cues'
+import { cueFor, spokenLabel } from '@/lib/access/cues'
 import { SCREEN_LAYER } from '@/lib/access/registry'
 import { createI18n } from '@/lib/i18n'
 import { openPage } from '@/lib/keyboard/keyboard'
@@ -7,6 +7,8 @@ import { LANGUAGES } from '@/lib/profile'
 import { accessStore } from '@/lib/stores/access'
 import { profileStore } from '@/lib/stores/profile'
 import { restStore } from '@/lib/stores/rest'
+import { speechStore } from '@/lib/stores/speech'
+import { voiceStore } from '@/lib/stores/voices'
 import { createTestDevice } from '../support/test-app'
 import { keysOf, SIZE } from './drive'
 
@@ -24,6 +26,7 @@ async function listening(rows: string[]) {
   profileStore(app).getState().update({ accessMethod: 'switch', spokenCues: true })
   return {
     app,
+    device,
     heard: () => device.spoken.splice(0).map(({ text }) => text),
     async press(thenMs: number) {
       for (const down of [true, false]) send({ type: 'key', key: 'Space', down })
@@ -60,4 +63,41 @@ test.each(LANGUAGES)('in %s every key of every page has a cue that a voice can s
   const cues = keys.flatMap(({ text }) => (text ? spokenLabel(text, words) : []))
   expect(cues).toContain('comma')
   expect(cues.filter((cue) => !/[\p{L}\d]/u.test(cue))).toEqual([])
+})
+
+test('a long row goes by its name, and a row of pictures is read in order', () => {
+  const cueWith = (traits) =>
+    cueFor(
+      { look: 'scan', lit: keysOf(['abcd']).map((key) => ({ ...key, ...traits })) },
+      createI18n()
+    )
+  expect(cueWith({ picture: null })).toBe('a, b, c, d')
+  expect(cueWith({ picture: null, group: { name: 'Other pages' } })).toBe('Other pages')
+})
+
+test('the cue that speech held back is given when the speech ends', async () => {
+  const { app, heard } = await listening(['a', 'b'])
+  speechStore(app).setState({ speaking: true })
+  await vi.advanceTimersByTimeAsync(1200)
+  expect(heard()).toEqual(['a'])
+  speechStore(app).getState().stop()
+  await vi.advanceTimersByTimeAsync(10)
+  expect(heard()).toEqual(['b'])
+})
+
+test.each([
+  ['another installed voice', ['own', 'other'], null, { voiceId: 'other', pitch: 1 }],
+  ['the chosen voice', ['own', 'other', 'third'], 'third', { voiceId: 'third', pitch: 1 }],
+  ['another if that is gone', ['other', 'own'], 'third', { voiceId: 'other', pitch: 1 }],
+  ['another pitch if there is one voice', ['own'], null, { voiceId: 'own', pitch: 1.5 }],
+])('quieter cues take %s', async (_, installed, cueVoiceId, expected) => {
+  const { app, device } = await listening(['a'])
+  voiceStore(app).setState({ voices: installed.map((id) => ({ id, language: 'en-GB' })) })
+  profileStore(app)
+    .getState()
+    .update({ voiceId: 'own', secondCueVoice: true, cueVoiceId, cueVolume: 0.3 })
+  speechStore(app).getState().cue('a')
+  expect(device.spoken.at(-1)).toMatchObject({ ...expected, volume: 0.3 })
+  speechStore(app).getState().say('hello')
+  expect(device.spoken.at(-1)).toMatchObject({ voiceId: 'own', pitch: 1, volume: 1 })
 })

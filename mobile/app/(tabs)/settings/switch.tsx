@@ -1,9 +1,12 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { CueVoiceDialog } from '@/components/settings/cue-voice-dialog'
 import { SettingChips, SettingStepper, SettingToggle } from '@/components/settings/profile-controls'
 import { SettingsPage } from '@/components/settings/settings-page'
 import { SwitchKeyRow } from '@/components/settings/switch-key-row'
 import { SwitchSource } from '@/components/settings/switch-source'
 import { useWording } from '@/components/settings/use-wording'
+import { LinkRow } from '@/components/ui/choice-row'
 import { useSetting } from '@/lib/use-app'
 
 export default function SwitchSettings() {
@@ -11,8 +14,13 @@ export default function SwitchSettings() {
   const wording = useWording()
   const [source] = useSetting('switchSource')
   const [count] = useSetting('switchCount')
+  const [cues] = useSetting('spokenCues')
+  const [secondVoice] = useSetting('secondCueVoice')
+  const [choosingVoice, setChoosingVoice] = useState(false)
   return (
-    <SettingsPage title={t('topics.switch.title')}>
+    <SettingsPage
+      title={t('topics.switch.title')}
+      dialogs={choosingVoice && <CueVoiceDialog onClose={() => setChoosingVoice(false)} />}>
       <SwitchSource />
       {(source === 'keys' || source === 'screen') && (
         <SettingChips
@@ -32,6 +40,11 @@ export default function SwitchSettings() {
       <SettingStepper {...wording('shortestPressMs')} unit="seconds" />
       <SettingStepper {...wording('firstItemPauseMs')} unit="seconds" />
       <SettingToggle {...wording('spokenCues')} />
+      {cues && <SettingStepper {...wording('cueVolume')} unit="percent" />}
+      {cues && <SettingToggle {...wording('secondCueVoice')} />}
+      {cues && secondVoice && (
+        <LinkRow label={t('switch.cueVoice')} onSelect={() => setChoosingVoice(true)} />
+      )}
     </SettingsPage>
   )
 }
