@@ -7,8 +7,9 @@ export type ScanSettings = Pick<Profile, 'scanMs' | 'switchCount' | 'firstItemPa
 export type SwitchRole = 'advance' | 'select'
 
 export type ScanEvent =
-  | { type: 'tick' | 'offerCall'; at: number }
-  | { type: 'press'; at: number; beganAt: number; role: SwitchRole }
+  | { type: 'tick' | 'offerCall' | 'release'; at: number }
+  /** A blink or a smile is over by the time it counts. A switch `isDown`, and its release follows. */
+  | { type: 'press'; at: number; beganAt: number; role: SwitchRole; isDown?: boolean }
   /** A slow press is still down, and the highlight waits for it. */
   | { type: 'held'; at: number }
 
@@ -21,6 +22,8 @@ export type ScanState = {
   litId?: string
   /** Where the scan goes on from if Call is offered and not taken. */
   interrupted?: Place | null
+  /** A risky target that the release will select, unless the press turns out to be a hold for Call. */
+  pressed?: Place | null
   emptyPasses: number
   /** A repeating target stays lit for one step after its selection. */
   lingering: boolean
@@ -62,10 +65,14 @@ export function stepScan(
     return { state: event.at >= state.dueAt ? advance(state, context) : state }
   }
   if (event.type === 'held') return { state: stayUntil(state, event.at + settings.scanMs) }
+  if (event.type === 'release') return choose(state, state.pressed ?? null, context)
   if (event.type !== 'press') return { state: offerCall(state, context) }
   if (event.role === 'advance') return { state: advance(state, context) }
   if (event.beganAt < state.lockedUntil) return { state }
-  return choose(state, valueAt(state.trail, event.beganAt) ?? null, context)
+  const pressed = valueAt(state.trail, event.beganAt) ?? null
+  const [first, ...others] = litTargets(pressed, scene)
+  if (event.isDown && first?.risky && others.length === 0) return { state: { ...state, pressed } }
+  return choose(state, pressed, context)
 }
 
 export function litTargets(place: Place | null, scene: Scene): SceneTarget[] {
@@ -141,7 +148,9 @@ function offerCall(state: ScanState, context: Context): ScanState {
   const row = call && context.scene.rows.find(({ targets }) => targets.includes(call))
   if (!row) return state
   const lit = begin(state, { rowKey: row.key, targetId: call.id }, context)
-  return { ...stayUntil(lit, context.at + CALL_STAY_MS), interrupted: state.place }
+  // A press that comes too late for Call must not land on the risky target.
+  const interrupted = state.pressed ? beginAtTop(state, context).place : state.place
+  return { ...stayUntil(lit, context.at + CALL_STAY_MS), interrupted }
 }
 
 function stayUntil(state: ScanState, at: number): ScanState {
@@ -168,5 +177,6 @@ function begin(state: ScanState, place: Place | null, context: Context): ScanSta
 function light(state: ScanState, place: Place | null, { at, scene, settings }: Context): ScanState {
   const dueAt = place && settings.switchCount === 1 ? at + settings.scanMs : Infinity
   const litId = litTargets(place, scene).at(0)?.id
-  return { ...state, place, litId, dueAt, trail: extendTrail(state.trail, at, place) }
+  const trail = extendTrail(state.trail, at, place)
+  return { ...state, place, litId, dueAt, trail, pressed: null }
 }

@@ -39,7 +39,7 @@ export function createSwitches() {
       held.set(contact, { role, beganAt, countsAt: Infinity })
       lastEdgeAt[role] = at
       latest = { role, contact, at, offered: false }
-      events.push({ type: 'press', at, beganAt, role })
+      events.push({ type: 'press', at, beganAt, role, isDown: true })
     }
 
     if (latest && held.has(latest.contact) && at - latest.at <= RESTING_MS) {
@@ -51,6 +51,7 @@ export function createSwitches() {
     const released = event.type === 'up' && held.get(event.contact)
     if (released) {
       if (released.countsAt === Infinity) lastEdgeAt[released.role] = at
+      if (latest?.contact === event.contact) events.push({ type: 'release', at })
       held.delete(event.contact)
     }
     return { events, dueAt: Math.min(...[...held.values()].map(({ countsAt }) => countsAt)) }

@@ -174,6 +174,21 @@ test.each([1, 2])('with %i switches, a press held for 3 s is offered Call', (swi
   expect(run.selected).toBe('C')
 })
 
+test.each([
+  [2500, 'X'],
+  [3100, 'C'],
+  [8000, ''],
+])('a press of %i ms on a risky target, and another, select "%s"', (ms, selected) => {
+  const run = scan({ scanMs: 3000 })
+  run.show(keysOf(['aXb', '!C']))
+  run.press()
+  run.wait(3100)
+  run.press('Enter', ms)
+  run.wait(600)
+  run.press()
+  expect(run.selected).toBe(selected)
+})
+
 test('someone whose every press is that slow goes on from where they were', () => {
   const run = scanWithCall()
   run.press('Enter', 3500)
