@@ -103,7 +103,7 @@ describe('edits to starter tiles', () => {
     const { app, tiles, tile } = await edited()
     const starter = starterSet('en')
     const newcomer = { ...tile('milk'), ...FREE, id: 'starter:food:new' }
-    const next = [...starter.tiles.filter(({ label }) => label !== 'Mum'), newcomer]
+    const next = [...starter.tiles.filter(({ id }) => id !== 'starter:people:Mum'), newcomer]
     const stored = { pages: await listPages(app.db), tiles: await listTiles(app.db) }
     const { vocabulary, displaced } = buildVocabulary({ ...starter, tiles: next }, stored)
     expect(displaced.map(({ id }) => id)).toEqual([newcomer.id])
@@ -114,10 +114,10 @@ describe('edits to starter tiles', () => {
 describe('pages', () => {
   test('a list becomes a page that Topics opens, however long it is', async () => {
     const { editor, tile, tiles } = await openSymbolApp()
-    const labels = ['penguin', ...Array.from({ length: 499 }, (_, index) => `word ${index}`)]
+    const labels = ['flamingo', ...Array.from({ length: 499 }, (_, index) => `word ${index}`)]
     const page = await editor.addPage('Trip', labels)
     expect(tiles().filter(({ pageId }) => pageId === page.id)).toHaveLength(500)
-    expect(tile('penguin')).toMatchObject({ position: 0, picture: 'emoji:1F427' })
+    expect(tile('flamingo')).toMatchObject({ position: 0, picture: 'emoji:1F9A9' })
     expect(tile('Trip')).toMatchObject({ pageId: 'starter:topics', opensPageId: page.id })
   })
 

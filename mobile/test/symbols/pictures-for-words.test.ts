@@ -19,7 +19,7 @@ const suggested = (texts: string[], vocabulary, pageId?: string) =>
   texts.map((text) => tileForSuggestion(text, pictureIndex(vocabulary, pageId))?.picture)
 
 test.each([
-  ['en', 'I am in pain'],
+  ['en', 'I am in trouble'],
   ['en', 'It is hard to breathe'],
   ['en', 'Ask me yes or no questions'],
   ['en', "I don't want water"],
@@ -37,7 +37,7 @@ test('each quick phrase has a picture of its own', () => {
 })
 
 test('the words of a hidden tile or page are not suggested', () => {
-  const texts = ['want', 'want music', 'water', 'music']
+  const texts = ['want', 'want music', 'juice', 'music']
   expect(suggested(texts, build())).not.toContain(undefined)
   const vocabulary = build({ tiles: hide('start:want', 'topics:Food') })
   expect(suggested(texts, vocabulary).map(Boolean)).toEqual([false, false, false, true])

@@ -2,64 +2,29 @@ import { type Language, LANGUAGES } from '@/lib/profile'
 import { emojiPicture, type Picture } from '../picture'
 import type { PictureWords } from '../picture-pack'
 import type { Page, PageSet, Tile, WordClass } from '../tile'
-import { actions, describing, little, start } from './core'
-import { body, care, feelings } from './health'
-import { clothes, food, home } from './home-life'
 import { PAGE_SHAPE, starterId } from './ids'
-import { chat, people, play, school } from './social'
-import { animals, places, time } from './world'
+import { START, TOPICS, TOPICS_HEADING } from './topics'
 
-/**
- * A line of a table is `picture | class | en | es | fr | de`, and a language's entry is its label
- * or `label = spoken text`. Lines fill the page down each column, so the first ones are on the
- * first screen at every grid size. The English label is the tile's identity: add lines at the end,
- * and neither reword nor reorder those that users have learned.
- */
-const TOPICS = {
-  chat: [chat, '💬 | social | Chat | Charla | Discuter | Plaudern'],
-  body: [body, '🤕 | urgent | Body and pain | Cuerpo y dolor | Corps et douleur | Körper, Schmerz'],
-  care: [
-    care,
-    'sit-up | urgent | Care and position | Cuidado y postura | Soins et position | Pflege, Lagerung',
-  ],
-  feelings: [feelings, '😊 | describing | Feelings | Emociones | Émotions | Gefühle'],
-  people: [people, '👨‍👩‍👧‍👦 | person | People | Personas | Personnes | Leute'],
-  food: [food, '🍎 | thing | Food | Comida | Repas | Essen'],
-  home: [home, '🏠 | thing | At home | En casa | Chez moi | Daheim'],
-  school: [school, '🎒 | thing | School | Colegio | École | Schule'],
-  play: [play, '🧸 | thing | Play | Juegos | Jeux | Spielen'],
-  places: [places, '🗺️ | thing | Places | Lugares | Lieux | Orte'],
-  clothes: [clothes, '👕 | thing | Clothes | Ropa | Vêtements | Kleidung'],
-  animals: [animals, '🐕 | thing | Animals | Animales | Animaux | Tiere'],
-  actions: [actions, '🏃 | action | Actions | Acciones | Actions | Verben'],
-  describing: [describing, '🌈 | describing | Describing | Cómo es | Décrire | Wie es ist'],
-  time: [time, '🌦️ | describing | Time, weather | Tiempo | Temps | Zeit, Wetter'],
-  little: [little, 'and | little | Little words | Palabras cortas | Petits mots | Kleine Wörter'],
-}
-
-const START = 'start | little | Core words | Palabras básicas | Mots de base | Kernwörter'
-const ALL_TOPICS = 'topics | little | Topics | Temas | Thèmes | Themen'
-
-const UNCHANGED = { followsLanguage: true, updatedAt: 0, deletedAt: null }
+const SAID_BUT_NOT_SHOWN = /^\((.+)\)( ?)(.+)/
 
 export function starterSet(language: Language): PageSet {
+  const column = LANGUAGES.indexOf(language)
   const topics = Object.entries(TOPICS)
   const links = topics.map(([key, [, heading]], index) => ({
-    ...readTile('topics', heading, index, language),
+    ...readTile(starterId('topics'), heading, index, column),
     spokenText: '',
     opensPageId: starterId(key),
   }))
   return {
     pages: [
-      readPage('start', START, language),
-      readPage('topics', ALL_TOPICS, language),
-      ...topics.map(([key, [, heading]]) => readPage(key, heading, language)),
+      readPage('start', START[1], column),
+      readPage('topics', TOPICS_HEADING, column),
+      ...topics.map(([key, [, heading]]) => readPage(key, heading, column)),
     ],
-    tiles: [
-      ...readTable('start', start, language),
-      ...links,
-      ...topics.flatMap(([key, [table]]) => readTable(key, table, language)),
-    ],
+    tiles: readTable('start', START[0], column).concat(
+      links,
+      ...topics.map(([key, [table]]) => readTable(key, table, column))
+    ),
   }
 }
 
@@ -70,43 +35,67 @@ export function starterPictureWords(language: Language): PictureWords[] {
   )
 }
 
-function readPage(key: string, heading: string, language: Language): Page {
-  const { label } = readTile(key, heading, 0, language)
+function readPage(key: string, heading: string, column: number): Page {
+  const id = starterId(key)
   return {
-    id: starterId(key),
-    name: label,
-    opensFirst: false,
-    deletedWith: null,
+    id,
+    name: readTile(id, heading, 0, column).label,
     ...PAGE_SHAPE,
-    ...UNCHANGED,
+    opensFirst: false,
+    followsLanguage: true,
+    updatedAt: 0,
+    deletedAt: null,
+    deletedWith: null,
   }
 }
 
-function readTable(pageKey: string, table: string, language: Language) {
+function readTable(key: string, table: string, column: number) {
+  const pageId = starterId(key)
   const lines = table.split('\n').filter(Boolean)
-  return lines.map((line, index) => readTile(pageKey, line, index, language))
+  return lines.map((line, index) => readTile(pageId, line, index, column))
 }
 
-function readTile(pageKey: string, line: string, index: number, language: Language): Tile {
-  const [picture, wordClass, ...entries] = line.split(' | ')
-  const wordsIn = (wanted: Language) => entries[LANGUAGES.indexOf(wanted)].split(' = ')
-  const [label, spokenText = label] = wordsIn(language)
+/**
+ * A line of a table is `picture | class | en | es | fr | de`, with `-` for no picture. Lines fill
+ * the page down each column, so the first ones are on the first screen at every grid size. The
+ * English label is the tile's identity: add lines at the end, and neither reword nor reorder those
+ * that users have learned.
+ */
+function readTile(pageId: string, line: string, index: number, column: number): Tile {
+  const fields = line.split(' | ', 3 + column)
+  const english = readEntry(fields[2])
+  const { label, spokenText } = column === 0 ? english : readEntry(fields[2 + column])
   const { rows, columns } = PAGE_SHAPE
+  const inSheet = index % (rows * columns)
   return {
-    id: starterId(`${pageKey}:${wordsIn('en')[0]}`),
-    pageId: starterId(pageKey),
-    position: (index % rows) * columns + Math.floor(index / rows),
+    id: `${pageId}:${english.label}`,
+    pageId,
+    position: index - inSheet + (inSheet % rows) * columns + Math.floor(inSheet / rows),
     label,
     spokenText,
-    picture: readPicture(picture),
-    wordClass: wordClass as WordClass,
+    picture: readPicture(fields[0]),
+    wordClass: fields[1] as WordClass,
     opensPageId: null,
     action: null,
     hidden: false,
-    ...UNCHANGED,
+    followsLanguage: true,
+    updatedAt: 0,
+    deletedAt: null,
   }
 }
 
-function readPicture(entry: string): Picture {
-  return /^[a-z-]+$/.test(entry) ? `drawing:${entry}` : emojiPicture(entry)
+/** An entry is a label, `label = spoken text`, or `(du) beurre` for `beurre = du beurre`. */
+function readEntry(entry: string) {
+  if (entry[0] === '(') {
+    const [, lead, space, label] = SAID_BUT_NOT_SHOWN.exec(entry)!
+    return { label, spokenText: lead + space + label }
+  }
+  const sign = entry.indexOf(' = ')
+  if (sign < 0) return { label: entry, spokenText: entry }
+  return { label: entry.slice(0, sign), spokenText: entry.slice(sign + 3) }
+}
+
+function readPicture(entry: string): Picture | null {
+  if (entry === '-') return null
+  return /^[a-z]/.test(entry) ? `drawing:${entry}` : emojiPicture(entry)
 }

@@ -1,67 +1,3 @@
-export const chat = `
-👋 | social | hello | hola | bonjour | hallo
-goodbye | social | goodbye | adiós | au revoir | tschüss
-thanks | social | thank you | gracias | merci | danke
-🥺 | social | sorry | perdón | pardon | tut mir leid
-
-how-are-you | question | how are you? | ¿qué tal? | ça va ? | wie geht's?
-what | question | what's that? | ¿qué es? | c'est quoi ? | was ist das?
-🤷 | social | I don't know | no lo sé | je ne sais pas | weiß nicht = ich weiß es nicht
-😕 | social | say it again | repítelo | répète | wie bitte?
-
-🙋 | social | my turn | me toca | à moi | ich bin dran
-you | social | your turn | te toca | à toi | du bist dran
-⏳ | social | one moment = wait, I am saying something | un momento = espera, estoy diciendo algo | un instant = attends, je dis quelque chose | Moment = warte, ich sage etwas
-🤦 | social | oops = that is not what I meant | uy = no quería decir eso | oups = ce n'est pas ce que je voulais dire | hoppla = das habe ich nicht gemeint
-
-❤️ | social | I love you | te quiero | je t'aime | hab dich lieb = ich hab dich lieb
-🥳 | social | great | genial | super | super
-🤮 | social | yuck | qué asco | beurk | igitt
-🙅 | urgent | leave me alone | déjame | laisse-moi | lass mich
-
-🌅 | social | good morning | buenos días | bonne journée | guten Morgen
-🌙 | social | good night | buenas noches | bonne nuit | gute Nacht
-🫂 | social | hug | abrazo | câlin | Umarmung
-😘 | social | kiss | beso | bisou | Kuss
-
-🤔 | social | maybe | quizá | peut-être | vielleicht
-👌 | social | OK | vale | d'accord | in Ordnung
-😜 | social | just joking | es broma | je rigole | nur Spaß
-🎂 | social | happy birthday | felicidades | bon anniv = joyeux anniversaire | alles Gute
-`
-
-export const people = `
-👩 | person | Mum | mamá | maman | Mama
-👨 | person | Dad | papá | papa | Papa
-sister | person | sister | hermana | sœur | Schwester
-brother | person | brother | hermano | frère | Bruder
-
-👵 | person | Grandma | abuela | mamie | Oma
-👴 | person | Grandad | abuelo | papi | Opa
-👨‍👩‍👧‍👦 | person | family | familia | famille | Familie
-👶 | person | baby | bebé | bébé | Baby
-
-🧑‍🤝‍🧑 | person | friend | amigo | ami | Freund
-🧑‍🏫 | person | teacher | profe | prof | Lehrerin
-carer | person | carer | cuidadora | aidant | Betreuerin
-🧑‍⚕️ | person | doctor | médico | docteur | Arzt
-
-\uE302 | person | nurse | enfermera | infirmière | Pflegerin
-💆 | person | therapist | terapeuta | thérapeute | Therapeutin
-👧 | person | girl | niña | fille | Mädchen
-👦 | person | boy | niño | garçon | Junge
-
-👩‍🦱 | person | aunt | tía | tata | Tante
-🧔 | person | uncle | tío | tonton | Onkel
-🧍‍♀️ | person | woman | mujer | femme | Frau
-🧍‍♂️ | person | man | hombre | homme | Mann
-
-💑 | person | partner | pareja | partenaire | Partner
-🧒 | person | child | peque | enfant | Kind
-🏘️ | person | neighbour | vecino | voisin | Nachbar
-👥 | person | everyone | todos | tout le monde | alle Leute
-`
-
 export const play = `
 play | action | play | jugar | jouer | spielen
 🙋 | social | my turn | me toca | à moi | ich bin dran
@@ -92,6 +28,63 @@ again | describing | again | otra vez | à nouveau | noch mal
 🎈 | thing | balloon | globo | baudruche | Luftballon
 🥁 | thing | drum | tambor | tambour | Trommel
 📷 | thing | photos | fotos | photos | Fotos
+
+🪀 | thing | toy | juguete | jouet | Spielzeug
+- | thing | doll | muñeca | poupée | Puppe
+- | thing | swing | columpio | balançoire | Schaukel
+- | thing | trampoline | cama elástica | trampoline | Trampolin
+
+🎶 | thing | song | canción | chanson | Lied
+🎸 | thing | guitar | guitarra | guitare | Gitarre
+🎹 | thing | piano | piano | piano | Klavier
+- | thing | cartoon | dibujos animados | dessin animé | Trickfilm
+
+🤖 | thing | robot | robot | robot | Roboter
+🪁 | thing | kite | cometa | cerf-volant | Drachen
+- | thing | sticker | pegatina | autocollant | Aufkleber
+- | thing | play dough | plastilina | pâte à modeler | Knete
+
+👹 | thing | monster | monstruo | monstre | Monster
+👸 | person | princess | princesa | princesse | Prinzessin
+🦸 | person | superhero | superhéroe | super-héros | Superheld
+🪄 | thing | magic | magia | magie | Zauberei
+
+- | thing | hide and seek | escondite | cache-cache | Versteckspiel
+- | thing | hobby | afición | passe-temps | Hobby
+- | thing | concert | concierto | concert | Konzert
+🎭 | thing | theatre | teatro | théâtre | Theater
+`
+
+export const sport = `
+⚽ | thing | football | fútbol | foot | Fußball
+🏀 | thing | basketball | baloncesto | basket | Basketball
+🎾 | thing | tennis | tenis | tennis | Tennis
+⚾ | thing | baseball | béisbol | baseball | Baseball
+
+🏉 | thing | rugby | rugby | rugby | Rugby
+⛳ | thing | golf | golf | golf | Golf
+🎳 | thing | bowling | bolos | bowling | Bowling
+♟️ | thing | chess | ajedrez | échecs | Schach
+
+- | thing | team | equipo | équipe | Mannschaft
+- | thing | match | partido | match | Wettkampf
+🥅 | thing | goal | gol | but | Tor
+🏁 | thing | race | carrera | course | Rennen
+
+- | person | player | jugador | joueur | Spieler
+🏆 | thing | prize | premio | prix | Preis
+- | thing | score | resultado | score | Spielstand
+🏋️ | thing | gym | (al) gimnasio | (au) gymnase | Turnhalle
+
+🤸 | thing | exercise | ejercicio | exercice | Übung
+🧘 | thing | yoga | yoga | yoga | Yoga
+🎣 | thing | fishing | pesca | pêche | Angeln
+🏕️ | action | camp | acampar | camper | zelten
+
+⛸️ | action | skate | patinar | patiner | skaten
+⛷️ | action | ski | esquiar | skier | Ski fahren
+🥾 | action | hike | caminar | randonner | wandern
+- | action | bet | apostar | parier | wetten
 `
 
 export const school = `
@@ -139,4 +132,19 @@ help | social | help me | ayúdame | aide-moi | hilf mir
 🔟 | describing | ten | diez | dix | zehn
 0️⃣ | describing | zero | cero | zéro | null
 💯 | describing | hundred | cien | cent | hundert
+
+- | thing | class | curso | classe | Klasse
+- | thing | classroom | aula | salle de classe | Klassenzimmer
+- | thing | test | examen | contrôle | Test
+🧑‍🎓 | person | student | alumno | élève | Schüler
+
+🖊️ | thing | pen | boli | stylo | Kuli
+- | thing | crayon | cera | crayon de couleur | Buntstift
+- | thing | rubber | goma | gomme | Radiergummi
+- | thing | tape | celo | ruban adhésif | Klebeband
+
+🖌️ | action | paint | pintar | peindre | anmalen
+🔤 | action | spell | deletrear | épeler | buchstabieren
+- | action | practise | practicar | m'entraîner | üben
+- | thing | page | página | page | Seite
 `

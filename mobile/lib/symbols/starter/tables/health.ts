@@ -38,6 +38,26 @@ hip | thing | hip | cadera = la cadera | hanche = à la hanche | Hüfte
 🤧 | describing | a cold | resfriado | rhume | Schnupfen
 ⚡ | urgent | cramp | calambre | crampe | Krampf
 ❤️‍🩹 | describing | better | mejor | ça va mieux | besser
+
+🧍 | thing | body | (el) cuerpo | (au) corps | Körper
+🙂 | thing | face | (la) cara | (au) visage | Gesicht
+- | thing | neck | (el) cuello | (au) cou | Nacken
+- | thing | hair | (el) pelo | (aux) cheveux | Haare
+
+☝️ | thing | finger | (el) dedo | (au) doigt | Finger
+- | thing | toe | (el) dedo del pie | (à l')orteil | Zeh
+- | thing | elbow | (el) codo | (au) coude | Ellbogen
+- | thing | wrist | (la) muñeca | (au) poignet | Handgelenk
+
+- | thing | ankle | (el) tobillo | (à la) cheville | Knöchel
+- | thing | skin | (la) piel | (à la) peau | Haut
+👅 | thing | tongue | (la) lengua | (à la) langue | Zunge
+- | thing | lips | (los) labios | (aux) lèvres | Lippen
+
+- | thing | penis | (el) pene | (au) pénis | Penis
+- | thing | vagina | (la) vagina | (au) vagin | Scheide
+- | thing | breasts | (los) pechos | (aux) seins | Brüste
+- | thing | stomach | (el) estómago | (à l')estomac | Magen
 `
 
 export const care = `
@@ -80,6 +100,88 @@ suction | urgent | suction = I need suction | aspirar = necesito que me aspiren 
 🔌 | action | charge = charge my device | cargar = carga mi dispositivo | recharger = recharge mon appareil | aufladen = lade mein Gerät auf
 🤝 | social | stay = stay with me | quédate = quédate conmigo | reste = reste avec moi | bleib = bleib bei mir
 🚪 | social | privacy = I want some privacy | a solas = quiero estar a solas | intimité = je veux un peu d'intimité | allein sein = ich möchte allein sein
+
+- | thing | wee | pis | pipi | Pipi
+💩 | thing | poo | caca | caca | Kacka
+- | thing | nappy | pañal | couche | frische Windel
+- | thing | catheter | catéter | cathéter | Katheter
+
+- | thing | hoist | grúa | lève-personne | Lifter
+- | thing | ramp | rampa | rampe | Rampe
+- | thing | walker | andador | déambulateur | Rollator
+- | thing | splint | férula | attelle | Schiene
+
+- | thing | strap | correa | sangle | Gurt
+- | thing | cushion | cojín | coussin | Polster
+- | thing | ventilator | respirador | respirateur | Beatmung
+😷 | thing | mask | mascarilla | masque | Maske
+
+💆 | thing | massage | masaje | massage | Massage
+- | action | adjust | ajustar | régler | einstellen
+up | action | raise | subir | lever | heben
+down | action | lower | bajar | baisser | senken
+`
+
+export const doctor = `
+hurt | thing | pain | dolor | douleur | Schmerzen
+📉 | describing | worse | peor | pire | schlimmer
+- | describing | sharp | punzante | aigu | stechend
+- | describing | dull | sordo | sourd | dumpf
+
+🔥 | describing | burning | ardiente | brûlant | brennend
+- | describing | sore | dolorido | douloureux | wund
+- | describing | numb | entumecido | engourdi | taub
+- | describing | stiff | rígido | raide | steif
+
+- | describing | swollen | hinchado | enflé | geschwollen
+- | describing | allergic | alérgico | allergique | allergisch
+- | describing | constipated | estreñido | constipé | verstopft
+🤒 | describing | sick | enfermo | malade | krank
+
+🤕 | thing | headache | dolor de cabeza | mal de tête | Kopfschmerzen
+- | thing | seizure | convulsión | crise | Anfall
+🩸 | thing | blood | sangre | (du) sang | Blut
+- | thing | accident | accidente | accident | Unfall
+
+🫁 | action | breathe | respirar | respirer | atmen
+- | action | cough | toser | tousser | husten
+throat | action | swallow | tragar | avaler | schlucken
+🤮 | action | vomit | vomitar | vomir | erbrechen
+
+- | action | bleed | sangrar | saigner | bluten
+🤧 | action | sneeze | estornudar | éternuer | niesen
+💊 | thing | pill | pastilla | comprimé | Tablette
+- | thing | painkiller | calmante | antidouleur | Schmerzmittel
+
+💉 | thing | injection | inyección | piqûre | Spritze
+🩹 | thing | plaster | tirita | pansement | Pflaster
+- | thing | bandage | venda | bandage | Verband
+- | thing | inhaler | inhalador | inhalateur | Inhalator
+
+- | thing | oxygen | oxígeno | (de l')oxygène | Sauerstoff
+🌡️ | thing | temperature | temperatura | température | Temperatur
+🩻 | thing | X-ray | radiografía | radiographie | Röntgenbild
+- | thing | operation | operación | opération | Operation
+
+📅 | thing | appointment | cita | rendez-vous | Termin
+- | thing | therapy | terapia | thérapie | Therapie
+- | thing | treatment | tratamiento | traitement | Behandlung
+- | thing | side effect | efecto secundario | effet secondaire | Nebenwirkung
+
+- | thing | rash | sarpullido | éruption | Ausschlag
+- | thing | bruise | moratón | hématome | Bluterguss
+- | thing | wound | herida | plaie | Wunde
+🦠 | thing | infection | infección | infection | Infektion
+
+🦴 | thing | bone | (el) hueso | (à l')os | Knochen
+💪 | thing | muscle | (el) músculo | (au) muscle | Muskel
+🧠 | thing | brain | cerebro | cerveau | Gehirn
+- | thing | bladder | (la) vejiga | (à la) vessie | Blase
+
+- | thing | health | salud | santé | Gesundheit
+♿ | thing | disability | discapacidad | handicap | Behinderung
+- | thing | medication | medicación | médicaments | Medikamente
+- | question | will it hurt? | ¿va a doler? | ça va faire mal ? | tut das weh?
 `
 
 export const feelings = `
@@ -112,4 +214,34 @@ drink | describing | thirsty | sed = tengo sed | j'ai soif | durstig
 🤪 | describing | silly | bromista | farceur | albern
 🥰 | describing | loved | querido | aimé | geborgen
 ⚠️ | urgent | not safe = I do not feel safe | en peligro = me siento en peligro | en danger = je me sens en danger | nicht sicher = ich fühle mich nicht sicher
+
+😱 | describing | afraid | miedo = tengo miedo | j'ai peur | Angst = ich habe Angst
+😞 | describing | upset | disgustado | contrarié | aufgewühlt
+😡 | describing | mad | furioso | furieux | sauer
+😬 | describing | nervous | nervioso | nerveux | nervös
+
+😰 | describing | anxious | angustiado | anxieux | unruhig
+😫 | describing | stressed | estresado | stressé | gestresst
+😒 | describing | annoyed | molesto | agacé | genervt
+- | describing | jealous | celoso | jaloux | eifersüchtig
+
+🫣 | describing | embarrassed | avergonzado | gêné | beschämt
+- | describing | guilty | culpable | coupable | schuldig
+🙁 | describing | disappointed | decepcionado | déçu | enttäuscht
+- | describing | depressed | deprimido | déprimé | deprimiert
+
+😴 | describing | sleepy | sueño = tengo sueño | j'ai sommeil | schläfrig
+😩 | describing | exhausted | agotado | épuisé | erschöpft
+- | describing | grumpy | gruñón | grognon | mürrisch
+🤢 | describing | disgusted | asqueado | dégoûté | angeekelt
+
+😊 | describing | glad | contento | heureux | glücklich
+thanks | describing | grateful | agradecido | reconnaissant | dankbar
+- | describing | brave | valiente | courageux | mutig
+🧐 | describing | curious | curioso | curieux | neugierig
+
+😮‍💨 | describing | relieved | aliviado | soulagé | erleichtert
+🤞 | describing | hopeful | esperanzado | optimiste | zuversichtlich
+- | describing | relaxed | relajado | détendu | entspannt
+- | thing | mood | humor | humeur | Laune
 `
