@@ -4,11 +4,15 @@ export type Respelling = { words: Word[]; sure: boolean }
 
 const MOST_TYPOS = 2
 const MOST_RESPELLINGS = 8
+/** Misspellings in their own right, and one slip from "late", "life" and "likes". */
+const NEVER_MEANT = ['lite', 'lites']
 
 /** The texts that may have been meant, if each unknown word is one slip from known ones. */
 export function respell(words: Word[], unknown: Word[], dictionaries: Set<string>[]): Respelling[] {
   if (unknown.length === 0 || unknown.length > MOST_TYPOS) return []
-  let texts: Respelling[] = [{ words, sure: true }]
+  // Two short words can be mended into almost anything.
+  const sure = unknown.length === 1 || unknown.some(({ word }) => word.length > 4)
+  let texts: Respelling[] = [{ words, sure }]
   for (const typed of unknown) {
     const guesses = guessesFor(typed.word, dictionaries)
     texts = texts.flatMap((text) =>
@@ -34,7 +38,7 @@ function guessesFor(typed: string, dictionaries: Set<string>[]): string[][] {
       if (Math.abs(word.length - typed.length) < 2 && isOneSlipFrom(typed, word)) near.add(word)
     }
   }
-  const guesses = [...near].map((word) => [word])
+  const guesses = [...near].filter((word) => !NEVER_MEANT.includes(word)).map((word) => [word])
   for (let cut = 2; cut < typed.length - 1; cut++) {
     const parts = [typed.slice(0, cut), typed.slice(cut)]
     if (parts.every(isKnown)) guesses.push(parts)

@@ -6,7 +6,7 @@ import { type Context, indexHome } from './devices/home'
 import { readOrders } from './devices/orders'
 import { readOrderWithReason } from './devices/reasons'
 import { readRoom } from './devices/room'
-import { asksBedToStop, isBedMoving, mentionsStop, stopCommands } from './devices/stop'
+import { asksBedToStop, criesOut, isBedMoving, mentionsStop, stopCommands } from './devices/stop'
 import { lexicons } from './lexicon'
 import { hasQuestionMark, isQuestion } from './mood'
 import { readClockQuestion } from './time/clock'
@@ -45,8 +45,11 @@ export function understand(text: string, situation: Situation): Understanding {
   const tokens = readTokens(words, context)
   const isShort = words.length <= MOST_WORDS
 
-  if (isBedMoving(context) && mentionsStop(tokens)) {
-    const also = isShort && namesOtherDevice(tokens) ? readOrders(tokens, text, context) : undefined
+  if (isBedMoving(context) && (mentionsStop(tokens) || criesOut(tokens))) {
+    const also =
+      isShort && (namesOtherDevice(tokens) || !mentionsStop(tokens))
+        ? readOrders(tokens, text, context)
+        : undefined
     const others = also?.kind === 'command' ? also.commands : []
     return order([...stopCommands(context), ...others.filter(({ action }) => !isBedStep(action))])
   }

@@ -69,8 +69,31 @@ test.each([
   ['en', 'heads up'],
   ['en', 'bed up and lamp off'],
   ['en', 'kitchen bed up'],
+  ['en', 'I want to get up from the bed'],
+  ['en', 'get me down from the bed'],
+  ['en', 'please make the bed up'],
+  ['en', 'the bed should be down'],
+  ['fr', 'Il y a deux lits dans ma chambre'],
+  ['fr', 'il a deux têtes'],
+  ['fr', 'au lit à 9'],
 ])('%s "%s" moves no bed', (language, text) => {
   expect(moves(text, { language, lastDeviceIds: ['bed'] })).toBe(false)
+})
+
+test.each([
+  ['en', 'ow'],
+  ['en', 'no no'],
+  ['en', 'no more'],
+  ['en', 'wait'],
+  ['en', 'that is enough'],
+  ['en', 'my arm is trapped'],
+  ['en', 'please stop talking'],
+  ['es', 'me duele'],
+  ['fr', 'j’ai mal'],
+  ['de', 'aua'],
+])('%s "%s" stops a bed only while it may be moving', (language, text) => {
+  expect(meaningOf(text, { language, movingBedId: 'bed' })).toBe('bed stop')
+  expect(meaningOf(text, { language })).not.toBe('bed stop')
 })
 
 test('an unclear end is asked about, and a goal within a step is not passed', () => {

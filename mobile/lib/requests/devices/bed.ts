@@ -91,7 +91,11 @@ export function readBedStep(tokens: Token[], context: Context): Reading | undefi
   const isMine = isSpecific || !room || !bed.room || bed.room === room
   const agrees = ways.every((up) => options[0]?.action.startsWith(up ? 'raise' : 'lower'))
   const isPlain = naming.complete && others.length === 0 && beds.length === 1 && ends.length === 1
-  const hasWay = goal ? Number(goal.value) <= 100 : ways.length === 1
+  // Without its accent, French "a deux lits" (has two beds) reads as "to two".
+  const isPosition =
+    is(goal?.after, 'percent') ||
+    ((namedEnds.length > 0 || ways.length > 0) && !is(goal?.after, ['bed', ...ENDS]))
+  const hasWay = goal ? isPosition && Number(goal.value) <= 100 : ways.length === 1
   return {
     ...reading,
     options: options.map((step) => [step]),

@@ -75,7 +75,12 @@ function asStepIfVague(change: LevelChange): LevelChange {
   return { act: 'step', direction: change.to === 'high' ? 1 : -1, size: 'usual' }
 }
 
-function pointsOf({ direction, size, by, exact }: Step, steps: typeof STEPS) {
+function pointsOf(
+  { direction, size, by, exact, halfway }: Step,
+  steps: typeof STEPS,
+  from?: number
+) {
+  if (halfway && from !== undefined) return ((direction === 1 ? 100 : 0) - from) / 2
   if (by === undefined) return direction * steps[size]
   return direction * (exact || by > MOST_COUNTED_STEPS ? by : by * steps.bit)
 }
@@ -97,7 +102,7 @@ function percentFor({ state }: Device, action: 'brightness' | 'speed', change: L
   const stepped =
     notch > 10 && change.by === undefined
       ? (stepLevel(now, change.direction, notch) ?? now)
-      : Math.round(now + pointsOf(change, STEPS))
+      : Math.round(now + pointsOf(change, STEPS, now))
   return clamp(stepped, Math.max(lowest, Math.min(5, Math.floor(now / 2))), 100)
 }
 
@@ -106,7 +111,7 @@ function volumeCommands({ state }: Device, change: LevelChange, send: Send) {
     const percent = typeof change.to === 'string' ? NAMED_LEVELS[change.to] : Math.round(change.to)
     return percent <= 100 ? send('volume', percent) : []
   }
-  const points = pointsOf(change, VOLUME_STEPS)
+  const points = pointsOf(change, VOLUME_STEPS, state.volume)
   const byLevel =
     state.volume === undefined
       ? []
@@ -126,9 +131,10 @@ function blindCommands({ state }: Device, change: LevelChange, send: Send) {
     if (typeof change.to === 'string') return allTheWay(NAMED_LEVELS[change.to] === 100)
     return isWhole(change.to, 0, 100) ? send('position', change.to) : []
   }
-  if (change.size !== 'bit' && change.by === undefined) return allTheWay(change.direction === 1)
+  if (change.size !== 'bit' && change.by === undefined && !change.halfway)
+    return allTheWay(change.direction === 1)
   if (state.position === undefined) return []
-  const points = pointsOf({ ...change, size: 'usual' }, STEPS)
+  const points = pointsOf({ ...change, size: 'usual' }, STEPS, state.position)
   return send('position', clamp(Math.round(state.position + points), 0, 100))
 }
 

@@ -24,6 +24,7 @@ const EXPECTED: Meaning[] = [
   ...COLOURS,
   'maybeOff',
   'scene',
+  'aside',
   ...(['on', 'up', 'down', 'more', 'less', 'high', 'low', 'too', 'most', 'least', 'half'] as const),
   ...(['bit', 'lot', 'number', 'percent', 'degrees', 'set', 'want', 'all', 'here', 'but'] as const),
   ...(['plural', 'press', 'ok', 'back', 'menu', 'left', 'right', 'distress', 'past'] as const),

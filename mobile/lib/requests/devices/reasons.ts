@@ -2,6 +2,7 @@ import { readMood } from '../mood'
 import { has, is, type Token } from '../tokens'
 import type { Order } from '../understanding'
 import { NOUNS } from '../words/meanings'
+import { CHANGES } from './clauses'
 import type { Context } from './home'
 import { readOrders } from './orders'
 
@@ -22,11 +23,14 @@ export function readOrderWithReason(
   const reason: Token[] = []
   let inReason = false
   for (const token of tokens) {
-    const startsSentence = !token.before || is(token.before, 'break')
-    const tellsOfSelf =
-      is(token, 'copula') || is(token.after, ['copula', 'iAm']) || token.word === 'i'
-    if (is(token, ['because', 'iAm']) || (startsSentence && tellsOfSelf)) inReason = true
-    else if (is(token, 'break')) inReason = false
+    // With nothing to end it, "I need more light" is the order itself.
+    const startsSentence = token.before
+      ? is(token.before, 'break')
+      : has(tokens.slice(0, -1), ['break', 'therefore'])
+    const tellsOfSelf = is(token, ['copula', 'subject']) || is(token.after, ['copula', 'iAm'])
+    const runsOn = is(token, 'subject') && has(kept, CHANGES)
+    if (is(token, ['because', 'iAm']) || (startsSentence && tellsOfSelf) || runsOn) inReason = true
+    else if (is(token, ['break', 'therefore'])) inReason = false
     if (inReason) reason.push(token)
     else kept.push(token)
   }

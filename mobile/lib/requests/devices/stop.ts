@@ -38,10 +38,18 @@ export function mentionsStop(tokens: Token[]) {
   return tokens.some((token, index) => {
     if (is(token, 'stop')) return true
     const typed = withoutRepeats(token.word)
+    if (typed.includes('stop')) return true
     // Symbol tiles write "stop" and "up" as "para arriba", which also means upwards.
     if (token.means.length > 0) return index === 0 && stopWords.includes(typed.split('-')[0])
-    return typed.includes('stop') || stopWords.some((word) => isOneSlipFrom(typed, word))
+    return stopWords.some((word) => isOneSlipFrom(typed, word))
   })
+}
+
+/** "Ow", "wait" or "no, my legs hurt", with nothing else asked for. */
+export function criesOut(tokens: Token[]) {
+  const asksForMore = has(tokens, [...NOT_THE_BED, 'up', 'down', 'more'])
+  const onlyRefuses = has(tokens, 'no') && besides(tokens, [...PADDING, 'no', 'more']).length === 0
+  return onlyRefuses || (has(tokens, 'distress') && !asksForMore && !isQuestion(tokens))
 }
 
 /** A stop that is meant for the bed, even one that is not known to be moving. */

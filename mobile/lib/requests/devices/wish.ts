@@ -1,5 +1,5 @@
 import { type Colour, HUES, type RemoteKey, WHITES } from '@glancewell/core/contract/home'
-import { has, is, isNumber, type Token } from '../tokens'
+import { has, is, isNumber, namesSetting, type Token } from '../tokens'
 import { type Act, ACTS, type Facet, FACETS, type Meaning } from '../words/meanings'
 
 export type Direction = 1 | -1
@@ -11,6 +11,8 @@ export type LevelChange =
       direction: Direction
       size: 'bit' | 'usual' | 'lot'
       by?: number
+      /** Half of what is left in that direction. */
+      halfway?: boolean
       exact?: boolean
     }
   | {
@@ -63,7 +65,9 @@ export function readWishes(tokens: Token[]): Wish[] {
     complaint && (acts.length > 0 || switchesOn)
       ? tokens.filter((token) => !is(token, ['high', 'low']))
       : tokens
-  const facet = FACETS.find((each) => has(words, each))
+  // "Slow down the volume" is not about a speed.
+  const facet =
+    facetIn(words.filter((word) => namesSetting(word) && !is(word, 'music'))) ?? facetIn(words)
   const colours = COLOURS.filter((colour) => has(words, colour))
   const levels = readLevels(words, isComplaint(words))
 
@@ -79,6 +83,10 @@ export function readWishes(tokens: Token[]): Wish[] {
     wishes.unshift({ act: 'start' })
   }
   return (wishes.length > 0 ? wishes : readImplied(words)).map((wish) => ({ ...wish, facet }))
+}
+
+function facetIn(tokens: Token[]) {
+  return FACETS.find((facet) => has(tokens, facet))
 }
 
 function readActs(tokens: Token[]): Act[] {
@@ -100,7 +108,9 @@ function combine(acts: Act[], specific: Wish[], tokens: Token[]): Wish[] {
     if (has(tokens, ['bit', 'more'])) return [{ act: 'step', direction, size: 'bit' }]
     return [{ act }]
   }
-  const kept = specific.length > 0 ? acts.filter((each) => each !== 'start') : acts
+  // "Play it louder" asks only for the volume.
+  const isImplied = (each: Act) => each === 'start' || (each === 'play' && level.act === 'step')
+  const kept = specific.length > 0 ? acts.filter((each) => !isImplied(each)) : acts
   return [...kept.map((each) => ({ act: each })), ...specific]
 }
 
@@ -156,7 +166,12 @@ function readLevels(tokens: Token[], complaint: boolean): Wish[] {
         : { act: 'set', to: value, exact, direction }
     })
   }
-  if (has(tokens, 'half')) return [{ act: 'set', to: 50, exact: true }]
+  const half = tokens.find((token) => is(token, 'half'))
+  // From 30, "down by half" must not go up to 50.
+  if (half && direction && !is(half.before, ['to', 'at'])) {
+    return [{ act: 'step', direction, size: 'usual', halfway: true }]
+  }
+  if (half) return [{ act: 'set', to: 50, exact: true }]
   if (has(tokens, 'least')) return [{ act: 'set', to: 'least' }]
   if (has(tokens, 'most') && !has(tokens, 'off')) {
     return [{ act: 'set', to: (direction ?? leaning) === 1 ? 'most' : 'least' }]

@@ -38,9 +38,10 @@ export const de: Vocabulary = {
     here: 'hier zimmer raum drinnen drin',
     all: 'alle alles allen überall ganzen haus wohnung sämtliche',
 
-    brightness: 'helligkeit hell heller dunkel dunkler dimme dimm dimmen abdunkeln sehe-nichts',
+    brightness: `helligkeit hell heller dunkel dunkler dimme dimm dimmen abdunkeln sehe-nichts
+      nicht-hell-genug blendet`,
     speed: 'geschwindigkeit tempo schnell schneller langsam langsamer',
-    volume: 'lautstärke ton laut lauter leise leiser sprich höre-nichts',
+    volume: 'lautstärke ton laut lauter leise leiser sprich höre-nichts nicht-laut-genug',
     temperature: 'temperatur warm wärmer heiß kalt kälter kühl kühler friere',
     channel: 'kanal sender programm sehen schauen',
     music: 'musik lied song titel stück wiedergabe sendung film video',
@@ -49,7 +50,8 @@ export const de: Vocabulary = {
     start: `einschalten anschalten anmachen anstellen aktiviere aktivieren starte start starten ausführen
       führe`,
     on: 'on an ein eingeschaltet',
-    off: 'off aus ausschalten ausmachen abschalten ausstellen abstellen ausgeschaltet deaktiviere deaktivieren fertig',
+    off: `off aus ausschalten ausmachen abschalten ausstellen abstellen ausgeschaltet deaktiviere
+      deaktivieren fertig lösch lösche löschen`,
     maybeOff: 'ab',
     open: 'auf öffne öffnen aufmachen aufziehen offen',
     close: 'zu schließe schließ schließen zumachen zuziehen geschlossen',
@@ -57,7 +59,7 @@ export const de: Vocabulary = {
     play: 'play spiel spiele spielen abspielen fortsetzen weiterspielen',
     pause: 'pause pausiere pausieren',
     stop: 'stop stopp stoppe stoppen halt halte anhalten aufhören hör-auf',
-    mute: 'stumm stummschalten lautlos ruhe mute stummschaltung',
+    mute: 'stumm stummschalten lautlos ruhe mute stummschaltung sei-still sei-ruhig',
     unmute: 'entstummen stummschaltung-aufheben',
     next: 'nächster nächste nächstes nächsten überspringen',
     previous: 'vorheriger vorherige vorheriges vorherigen letztes letzter',
@@ -69,9 +71,11 @@ export const de: Vocabulary = {
       dimmen abdunkeln leiser langsamer schwächer kälter kühler hinlegen leg-mich-hin`,
     more: 'mehr weiter',
     less: 'weniger nicht-so',
-    high: 'hell laut schnell stark warm heiß zu-hoch zu-viel',
-    low: 'dunkel leise langsam schwach niedrig tief kalt kühl friere sehe-nichts höre-nichts',
-    too: 'zu zu-hoch zu-viel friere sehe-nichts höre-nichts',
+    high: 'hell laut schnell stark warm heiß zu-hoch zu-viel blendet',
+    low: `dunkel leise langsam schwach niedrig tief kalt kühl friere sehe-nichts höre-nichts
+      nicht-hell-genug nicht-laut-genug`,
+    too: `zu zu-hoch zu-viel friere sehe-nichts höre-nichts nicht-hell-genug nicht-laut-genug
+      blendet`,
     most: 'maximum maximal maximale max voll volle ganz komplett',
     least: 'minimum minimal minimale min',
     half: 'halb halbe halben hälfte mittel',
@@ -79,8 +83,8 @@ export const de: Vocabulary = {
     lot: 'viel deutlich',
     percent: 'prozent',
     degrees: 'grad kelvin',
-    set: `mach mache machen machst schalte schalt schalten umschalten stell stelle stellen setz setze setzen
-      dreh drehe drehen fahr fahre fahren zieh ziehe leg lege ändere wechsle`,
+    set: `mach mache machen machst schalte schalt schalten umschalten stell stelle stellen setz
+      setze setzen dreh drehe drehen fahr fahre fahren zieh ziehe leg lege ändere wechsle sprich`,
     want: 'möchte will brauche hätte gib mach sehen schauen hören',
     press: 'drück drücke drücken taste pfeil',
     ok: 'ok okay bestätigen auswählen',
@@ -112,7 +116,7 @@ export const de: Vocabulary = {
     no: 'no nein',
     later:
       'später nachher gleich bald nach vor bevor wenn falls sobald bis während woche nachts immer',
-    doubt: 'vielleicht oder lass lasse lassen nicht-so zweimal gut war mag sondern',
+    doubt: 'vielleicht oder lass lasse lassen nicht-so zweimal gut war mag sondern aus-dem',
     question:
       'was wie wieviel wann wo wer warum wieso welche welcher welches welchen ob soll status gibt-es',
     opener: 'ist sind war wird hat hast haben läuft brauche-ich',
@@ -120,7 +124,7 @@ export const de: Vocabulary = {
     copula: 'ist sind war bin wird habe hab hat haben bleibt fährt geht läuft',
     iAm: 'bin',
     still: 'noch schon gerade momentan moment derzeit aktuell',
-    past: 'gemacht',
+    past: 'gemacht er',
     finite: '',
     polite: 'bitte kannst könntest würdest können könnten kann',
 
@@ -133,8 +137,11 @@ export const de: Vocabulary = {
     in: 'in im',
     for: 'für',
     and: 'und dann auch sowie',
-    because: 'weil damit denn',
+    because: 'weil damit denn zum-lesen zum-schlafen',
     but: 'aber',
+    subject: 'ich',
+    therefore: 'also deshalb',
+    aside: 'versuch versuche hilf-mir',
     filler: `ich mir mich uns wir du sie es ihn s jetzt sofort mal doch danke vielen-dank dankeschön hallo hey ok
       okay ja sehr so nur gern gerne wieder noch-mal nochmal stufe farbe große aktuelle aktuellen mit
       am ab gut guten gute-nacht guten-morgen assistent alexa`,

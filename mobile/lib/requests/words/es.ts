@@ -41,7 +41,8 @@ export const es: Vocabulary = {
     brightness: `brillo luminosidad intensidad brillante clara claro oscuro oscura oscuras tenue atenúa
       atenuar oscurece aclara ilumina no-veo no-veo-nada`,
     speed: 'velocidad rápido rápida deprisa lento lenta despacio acelera',
-    volume: 'volumen sonido audio voz ruido ruidoso bajito habla no-oigo no-se-oye no-oigo-nada',
+    volume: `volumen sonido audio voz ruido ruidoso bajito habla no-oigo no-se-oye no-oigo-nada
+      hable hablar`,
     temperature: 'temperatura calor caliente cálida cálido frío fría fresco calienta enfría',
     channel: 'canal canales cadena emisora ver',
     music: 'música canción pista tema reproductor reproducción programa película vídeo',
@@ -61,7 +62,7 @@ export const es: Vocabulary = {
     play: 'play reproduce reproducir reanuda reanudar continúa continuar sigue toca',
     pause: 'pausa pausar pause',
     stop: 'stop para parar pare parad paren párala páralo párate deten detén detener detente detenla detenlo detenga alto basta',
-    mute: 'silencia silenciar silencio mute mutea calla sin-sonido',
+    mute: 'silencia silenciar silencio mute mutea calla sin-sonido cállate',
     unmute: 'desmutea desilencia con-sonido',
     next: 'siguiente próxima próximo salta pasa',
     previous: 'anterior previa',
@@ -73,12 +74,14 @@ export const es: Vocabulary = {
       acuéstame acostarme recuéstame`,
     more: 'más más-alto más-bajo',
     less: 'menos menos-alto no-tan no-tan-alto',
-    high: `alta fuerte brillante clara claro rápido rápida deprisa calor caliente cálida cálido ruidoso
-      muy-alto demasiado-alto volumen-alto no-tan-alto demasiado demasiada`,
+    high: `alta fuerte brillante clara claro rápido rápida deprisa calor caliente cálida cálido
+      ruidoso muy-alto demasiado-alto volumen-alto no-tan-alto demasiado demasiada hay-demasiada
+      hay-demasiado hay-mucha hay-mucho`,
     low: `bajo bajito suave flojo tenue oscuro oscura oscuras lento lenta despacio frío fría fresco
-      muy-baja demasiado-baja no-veo no-veo-nada no-oigo no-se-oye no-oigo-nada`,
-    too: `demasiado demasiada muy-alto demasiado-alto muy-baja demasiado-baja ruidoso no-veo no-veo-nada
-      no-oigo no-se-oye no-oigo-nada`,
+      muy-baja demasiado-baja no-veo no-veo-nada no-oigo no-se-oye no-oigo-nada hay-poca hay-poco`,
+    too: `demasiado demasiada muy-alto demasiado-alto muy-baja demasiado-baja ruidoso no-veo
+      no-veo-nada no-oigo no-se-oye no-oigo-nada hay-demasiada hay-demasiado hay-mucha hay-mucho
+      hay-poca hay-poco`,
     most: 'máximo máxima max tope del-todo completamente',
     least: 'mínimo mínima min',
     half: 'mitad medio media',
@@ -86,7 +89,8 @@ export const es: Vocabulary = {
     lot: 'mucho mucha bastante',
     percent: 'por-ciento porciento',
     degrees: 'grado grados kelvin',
-    set: 'pon ponme ponla ponlo ponga pongas pones poner ajusta ajustar cambia cambiar mueve haz fija establece dale',
+    set: `pon ponme ponla ponlo ponga pongas pones poner ajusta ajustar cambia cambiar mueve haz
+      fija establece dale habla hable hablar`,
     want: 'pon ponme ponla ponlo ponga pongas pones poner quiero quiero-que quisiera necesito me-gustaría dame ver escuchar',
     press: 'pulsa pulsar presiona botón flecha tecla',
     ok: 'ok aceptar selecciona',
@@ -121,15 +125,16 @@ export const es: Vocabulary = {
       'luego después más-tarde antes cuando si mientras hasta-que hasta-las rato momento pronto siempre semana',
     doubt:
       'quizá quizás tal-vez o deja dejar mantén no-tan no-tan-alto veces bien estaba gusta digo',
-    question:
-      'qué cuál cuáles cuándo dónde quién cómo por-qué cuánto cuánta cuántos cuántas estado debo va-a',
+    question: `qué cuál cuáles cuándo dónde quién cómo por-qué cuánto cuánta cuántos cuántas estado
+      debo va-a necesito-paraguas`,
     opener: 'hay',
-    tell: 'dime di decir decirme cuenta cuéntame contar contarme lee léeme muestra sabes saber comprueba mira busca oír',
+    tell: `dime di decir decirme cuenta cuéntame contar contarme lee léeme muestra sabes saber
+      comprueba mira busca oír dices tienes-hora`,
     copula:
       'es son está están estoy estamos estaba tengo hace hará siento sigue-encendida se ha han he',
     iAm: 'estoy',
     still: 'todavía aún',
-    past: 'encendió subió',
+    past: 'encendió subió ella ellas ellos',
     finite: 'sube baja levanta abre cierra',
     polite: 'por-favor porfa porfavor puedes podés puede podría podrías te-importa te-importaría',
 
@@ -141,8 +146,11 @@ export const es: Vocabulary = {
     in: 'en dentro-de',
     for: 'para durante',
     and: 'y e también además y-luego',
-    because: 'porque para-que ya-que',
+    because: 'porque para-que ya-que que-me-voy que-voy para-leer para-dormir',
     but: 'pero',
+    subject: 'yo voy me-voy',
+    therefore: 'así-que',
+    aside: 'intenta ayúdame',
     filler: `yo me te le lo nos tú esto eso ya ahora ahora-mismo mismo gracias muchas-gracias hola oye
       vale ok muy tan solo otra-vez de-nuevo otro otra nivel color principal actual con sobre
       buen bueno buena buenas-noches buenos-días asistente alexa`,
@@ -150,8 +158,8 @@ export const es: Vocabulary = {
     news: 'noticias noticia titulares noticiero telediario informativo actualidad',
     newsHint: 'pasando ha-pasado novedades política elecciones mundo',
     weather: 'tiempo clima pronóstico previsión',
-    weatherHint: `llueve llover lloverá lloviendo lluvia nieva nevar nevará nieve sol soleado nublado
-      viento tormenta niebla paraguas abrigo chaqueta humedad`,
+    weatherHint: `llueve llover lloverá lloviendo lluvia nieva nevar nevará nieve sol soleado
+      nublado viento tormenta niebla paraguas abrigo chaqueta humedad necesito-paraguas`,
     outside: 'fuera de-fuera afuera calle exterior',
     story: 'historia historias cuento cuentos relato',
     fact: 'dato curiosidad curioso interesante',
@@ -159,7 +167,7 @@ export const es: Vocabulary = {
     errand:
       'correo email mensaje lista compra comprar pide pedir reserva tren autobús vuelo taxi tráfico receta precio añade juego',
 
-    clock: 'hora horas',
+    clock: 'hora horas tienes-hora',
     date: 'fecha día mes año día-de-la-semana cae a-cuántos',
     today: 'hoy',
     tomorrow: 'mañana',

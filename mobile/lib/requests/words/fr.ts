@@ -38,11 +38,11 @@ export const fr: Vocabulary = {
     here: 'ici pièce intérieur dedans',
     all: 'tout toute tous toutes partout maison',
 
-    brightness: `luminosité intensité lumineux lumineuse clair claire sombre noir tamise tamisez tamiser
-      éclaircis assombris ne-vois-rien vois-rien`,
+    brightness: `luminosité intensité lumineux lumineuse clair claire sombre noir tamise tamisez
+      tamiser éclaircis assombris ne-vois-rien vois-rien éclaire`,
     speed: 'vitesse vite rapide lent lente lentement accélère ralentis',
-    volume:
-      'volume son audio bruit bruyant parle n-entends-pas n-entends-rien entends-pas entends-rien',
+    volume: `volume son audio bruit bruyant parle n-entends-pas n-entends-rien entends-pas
+      entends-rien pas-assez-fort parlez parler`,
     temperature: 'température chaud chaude froid froide frais réchauffe chauffe refroidis',
     channel: 'chaîne chaînes canal station regarder',
     music: 'musique chanson morceau piste titre lecteur émission film vidéo',
@@ -60,7 +60,7 @@ export const fr: Vocabulary = {
     play: 'play joue jouez jouer lecture reprends reprenez reprendre continue',
     pause: 'pause',
     stop: 'stop stoppe stoppez stopper arrêt arrête arrêtes arrêtez arrêter halte',
-    mute: 'muet sourdine silence chut mute',
+    mute: 'muet sourdine silence chut mute tais-toi taisez-vous',
     unmute: 'remets-le-son rétablis-le-son',
     next: 'suivant suivante prochain prochaine saute zappe',
     previous: 'précédent précédente',
@@ -73,9 +73,11 @@ export const fr: Vocabulary = {
     more: 'plus davantage encore',
     less: 'moins pas-si pas-aussi',
     high: 'haut haute fort forte lumineux lumineuse clair claire vite rapide chaud chaude bruyant trop',
-    low: `bas basse tout-bas doux douce doucement faible sombre noir lent lente lentement froid froide frais
-      ne-vois-rien vois-rien n-entends-pas n-entends-rien entends-pas entends-rien`,
-    too: 'trop bruyant ne-vois-rien vois-rien n-entends-pas n-entends-rien entends-pas entends-rien',
+    low: `bas basse tout-bas doux douce doucement faible sombre noir lent lente lentement froid
+      froide frais ne-vois-rien vois-rien n-entends-pas n-entends-rien entends-pas entends-rien
+      pas-assez-fort pas-assez-de`,
+    too: `trop bruyant ne-vois-rien vois-rien n-entends-pas n-entends-rien entends-pas entends-rien
+      pas-assez-fort pas-assez-de`,
     most: 'maximum max fond complètement entièrement',
     least: 'minimum min',
     half: 'moitié demi demie moyen moyenne',
@@ -83,9 +85,10 @@ export const fr: Vocabulary = {
     lot: 'beaucoup',
     percent: 'pour-cent pourcent pourcents',
     degrees: 'degré degrés kelvin',
-    set: 'mets met mettez mettre remets règle réglez régler change changez changer passe fais faites bouge',
-    want: `mets met mettez mettre remets veux voudrais aimerais veux-que voudrais-que ai-besoin besoin donne
-      donnez regarder écouter voir`,
+    set: `mets met mettez mettre remets règle réglez régler change changez changer passe fais faites
+      bouge parle parlez parler`,
+    want: `mets met mettez mettre remets veux voudrais aimerais veux-que voudrais-que ai-besoin
+      besoin donne donnez regarder écouter voir faut`,
     press: 'appuie appuyez appuyer bouton flèche touche',
     ok: 'ok valide valider',
     back: 'retour arrière',
@@ -116,7 +119,8 @@ export const fr: Vocabulary = {
     no: 'no non',
     later: `tard plus-tard après avant quand lorsque si dès-que bientôt tout-à-l-heure tantôt moment
       instant semaine`,
-    doubt: 'peut-être ou laisse laissez laisser garde pas-si pas-aussi fois bien était aime plutôt',
+    doubt: `peut-être ou laisse laissez laisser garde pas-si pas-aussi fois bien était aime plutôt
+      pied-levé`,
     question: `quel quelle quels quelles quoi que qu quand où qui comment pourquoi combien est-ce est-il
       est-elle sont-ils sont-elles fait-il fera-t-il va-t-il y-a-t-il dois-je état`,
     opener: '',
@@ -124,7 +128,7 @@ export const fr: Vocabulary = {
     copula: 'est sont était suis sommes ai jai fait fera cest reste se s va',
     iAm: 'suis',
     still: 'toujours déjà encore',
-    past: '',
+    past: 'elle elles ils',
     finite: 'monte remonte baisse descend lève augmente diminue ouvre ferme marche chauffe joue',
     polite: `s-il-te-plaît s-il-vous-plaît sil-te-plaît sil-vous-plaît stp svp peux pouvez pourrais pourriez
       veuillez veux-tu est-ce-que-tu-peux est-ce-que-vous-pouvez`,
@@ -137,8 +141,11 @@ export const fr: Vocabulary = {
     in: 'dans',
     for: 'pour pendant',
     and: 'et puis aussi ensuite',
-    because: 'parce-que car pour-que',
+    because: 'parce-que car pour-que pour-lire pour-dormir',
     but: 'mais',
+    subject: 'je j',
+    therefore: 'alors donc',
+    aside: 'essaie essayez aide-moi',
     filler: `je j me m moi tu te t vous nous il elle c ça cela y maintenant tout-de-suite merci
       merci-beaucoup bonjour salut ok oui très juste à-nouveau autre niveau couleur principale grande
       actuel actuelle avec bon bonne bonne-nuit bien assistant alexa er`,
@@ -155,7 +162,7 @@ export const fr: Vocabulary = {
     errand:
       'mail courriel message liste courses achète acheter commande réserve train bus vol taxi trafic recette prix ajoute jeu',
 
-    clock: 'heure',
+    clock: 'heure as-l-heure avez-l-heure',
     date: 'date jour mois année jour-de-la-semaine tombe le-combien',
     today: 'aujourd-hui aujourdhui',
     tomorrow: 'demain',

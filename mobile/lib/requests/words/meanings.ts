@@ -122,7 +122,7 @@ type MoodMeaning =
   | 'iAm'
   /** Makes a statement of "lamp on": "still", "already". */
   | 'still'
-  /** "Turned", which asks only after "I want". */
+  /** Tells of a deed, and asks for one only after "I want": "turned", "she". */
   | 'past'
   /** An order that is a statement when it follows its noun: "monte le lit", "le lit monte". */
   | 'finite'
@@ -140,6 +140,12 @@ type GrammarMeaning =
   | 'and'
   | 'but'
   | 'because'
+  /** Begins a new sentence where no comma does: "lights off I am tired". */
+  | 'subject'
+  /** Ends a reason: "I am tired so dim the light". */
+  | 'therefore'
+  /** Adds nothing to an order, but is too much for a bed's strict rules: "try", "help me". */
+  | 'aside'
   | 'all'
   | 'here'
   | 'plural'
