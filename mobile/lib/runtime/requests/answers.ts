@@ -32,6 +32,17 @@ export function answerOnDevice(app: App, meaning: Understanding): Answer | undef
     return t('requests:reminder.cancelled', { what: listOf(some) })
   }
 
+  /** The room decides whose bed "bed up" moves, so one that is set changes only when confirmed. */
+  function changeRoom(room: string): Answer {
+    const { profile, update } = profileStore(app).getState()
+    function answer() {
+      update({ room })
+      return t('requests:room.changed', { room })
+    }
+    const replacesOne = profile.room && profile.room !== room
+    return replacesOne ? [{ label: t('requests:room.change', { room }), answer }] : answer()
+  }
+
   switch (meaning.kind) {
     case 'declined':
       return t(`requests:declined.${meaning.reason}`)
@@ -41,8 +52,7 @@ export function answerOnDevice(app: App, meaning: Understanding): Answer | undef
     case 'state':
       return wording.state(meaning.device)
     case 'room':
-      profileStore(app).getState().update({ room: meaning.room })
-      return t('requests:room.changed', { room: meaning.room })
+      return changeRoom(meaning.room)
     case 'remind':
       return remind(meaning)
     case 'listReminders':
