@@ -1,7 +1,7 @@
 import axios, { AxiosError } from 'axios'
 import { onTestFinished } from 'vitest'
 
-const STALLS_MS = [300, 900, 1900, 2900, 3100, 7000, 20_000, 60_000]
+export const STALLS_MS = [300, 900, 1900, 2900, 3100, 7000, 20_000, 60_000]
 const overHttp = axios.getAdapter('http')
 const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms))
 
@@ -11,19 +11,23 @@ const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms))
  * learn that the app has hung up.
  */
 export function layBadLine(instances, { chance, pick }) {
-  const line = { address: instances[0].url, faultRate: 0, stallsSteps: false }
+  let clear
+  const cleared = new Promise((resolve) => (clear = resolve))
+  const stall = (ms) => Promise.race([sleep(ms), cleared])
+  /** `clear` delivers all that is still stalled. */
+  const line = { address: instances[0].url, faultRate: 0, stepStallMs: 0, clear }
 
   async function travel() {
     if (!chance(line.faultRate)) return
-    if (chance(0.7)) return sleep(pick(STALLS_MS))
+    if (chance(0.7)) return stall(pick(STALLS_MS))
     if (chance(0.5)) throw new AxiosError('The line dropped.', 'ECONNRESET')
     await new Promise(() => {})
   }
 
   async function carry(request) {
-    const signal = chance(0.3) ? request.signal : undefined
+    const signal = chance(line.faultRate) ? request.signal : undefined
     const isStep = request.headers.has('x-permit')
-    await (isStep && line.stallsSteps ? sleep(pick(STALLS_MS)) : travel())
+    await (isStep && line.stepStallMs ? stall(line.stepStallMs) : travel())
     const reply = await overHttp({ ...request, baseURL: pick(instances).url, signal, timeout: 0 })
     await travel()
     return reply
