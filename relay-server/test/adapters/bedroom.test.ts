@@ -200,7 +200,7 @@ test('homes that are packed away miss no change', () => {
   }
 })
 
-describe('a twice-daily forecast', () => {
+describe('a forecast in parts of a day', () => {
   afterEach(() => vi.useRealTimers())
   const HALVES = [
     {
@@ -229,16 +229,31 @@ describe('a twice-daily forecast', () => {
     },
   ]
 
+  const HOURS = [
+    ['07T21', 'sunny', 41],
+    ['07T22', 'sunny', 39],
+    ['07T23', 'rainy', 36],
+    ['08T00', 'snowy', 28],
+    ['08T01', 'rainy', 44],
+    ['08T02', 'rainy', 30],
+  ].map(([hour, condition, temperature]) => ({
+    datetime: `2027-01-${hour}:00:00-06:00`,
+    condition,
+    temperature,
+  }))
+  const FEATURES = { twice_daily: 6, hourly: 2 }
+
   test.each([
-    ['2027-01-07T09:00:00-06:00', HALVES, 'sunny, 35 to 50 degrees'],
-    ['2027-01-07T21:00:00-06:00', HALVES.slice(1), 'rain, 35 degrees'],
-  ])('gives today and tomorrow at %s', async (now, forecast, today) => {
+    ['twice_daily', '2027-01-07T09:00:00-06:00', HALVES, 'sunny, 35 to 50 degrees'],
+    ['twice_daily', '2027-01-07T21:00:00-06:00', HALVES.slice(1), 'rain, 35 degrees'],
+    ['hourly', '2027-01-07T21:00:00-06:00', HOURS, 'sunny, 36 to 41 degrees'],
+  ])('%s gives today and tomorrow at %s', async (type, now, forecast, today) => {
     vi.setSystemTime(now)
-    const attributes = { temperature: 40, supported_features: 6 }
+    const attributes = { temperature: 40, supported_features: FEATURES[type] }
     const station = { entity_id: 'weather.nws', state: 'sunny', attributes }
     const replies = {
       get_config: { time_zone: 'America/Chicago' },
-      twice_daily: { response: { 'weather.nws': { forecast } } },
+      [type]: { response: { 'weather.nws': { forecast } } },
     }
     const home = {
       entities: new Map([[station.entity_id, station]]),
