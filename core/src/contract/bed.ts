@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-/** Reply to `POST /home/permit`, which takes no body. A permit is good for one step of a bed. */
+/** Reply to `POST /home/permit`, which takes no body. A permit is good for one step or key. */
 export const permitSchema = z.object({ permit: z.guid() })
 export type PermitReply = z.infer<typeof permitSchema>
 

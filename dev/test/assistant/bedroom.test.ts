@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { homeChoiceStore } from '@/lib/stores/home-choices'
 import { MINUTE, pass, settle, startLinkedApp, until } from './linked-app'
 
@@ -33,6 +33,17 @@ test('a key pressed offline is never sent', async () => {
   await pass(MINUTE)
   await phone.restart()
   expect(phone.sent(COMMAND)).toBe(0)
+})
+
+test('a key that stalls on its way is dropped, though the app is still waiting', async () => {
+  const phone = await startBedroom()
+  const reachesHome = vi.spyOn(phone.relay.services.provider, 'command')
+  phone.relay.setBehaviour({ mode: 'delay', delayMs: 100, path: COMMAND })
+  const ending = phone.commands().send(CHANNEL_UP)
+  await until(() => phone.sent(COMMAND) === 1)
+  vi.advanceTimersByTime(3100)
+  expect(await ending).toBe('unreachable')
+  expect(reachesHome).not.toHaveBeenCalled()
 })
 
 test('a key whose reply is lost is not sent again, on a new network or after a restart', async () => {

@@ -5,7 +5,7 @@ import { deviceStateStore } from '@/lib/stores/device-state'
 import { linkStore } from '@/lib/stores/link'
 import type { App } from './app'
 
-type Post<Reply> = Pick<RelayRequest<Reply>, 'path' | 'body' | 'reply' | 'timeoutMs'>
+type Post<Reply> = Pick<RelayRequest<Reply>, 'path' | 'body' | 'reply' | 'headers' | 'timeoutMs'>
 
 /** The way to the relay, for requests that need the link. */
 export function relayLine(app: App) {
@@ -30,6 +30,7 @@ export function relayLine(app: App) {
         ...request,
         method: 'POST',
         headers: {
+          ...request.headers,
           [REQUEST_HEADERS.requestId]: id,
           [REQUEST_HEADERS.language]: app.i18n.language,
           [REQUEST_HEADERS.queuedAt]: queuedAt ? new Date(queuedAt).toISOString() : undefined,

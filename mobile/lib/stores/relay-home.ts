@@ -7,7 +7,8 @@ import {
 import { shallow } from 'zustand/vanilla/shallow'
 import { listDevices, replaceDevices, writeDeviceState } from '@/db/devices'
 import type { HomeProvider } from '@/lib/home/provider'
-import { RelayError } from '@/lib/relay/client'
+import { failureOf, RelayError } from '@/lib/relay/client'
+import { fetchPermit } from '@/lib/relay/permit'
 import { startStopwatch } from '@/lib/relay/stopwatch'
 import { defineStore } from '@/lib/runtime/app'
 import { relayLine } from '@/lib/runtime/relay-line'
@@ -73,8 +74,17 @@ export const relayHomeStore = defineStore<RelayHomeState>((app) => (set, get) =>
           throw new RelayError('unreachable')
         return sending.isTooLate()
       }
-      const request = { path: '/home/command', body: command, reply: deviceSchema }
-      get().confirm((await line.post(request, { ...sending, isTooLate })).data)
+      try {
+        // A blind's Stop is better late than never.
+        const isDated = command.action === 'key' && command.value !== 'stop'
+        const { headers } = isDated
+          ? await fetchPermit(link.getState().authorise, elapsed, new AbortController())
+          : {}
+        const request = { path: '/home/command', body: command, reply: deviceSchema, headers }
+        get().confirm((await line.post(request, { ...sending, isTooLate })).data)
+      } catch (error) {
+        throw failureOf(error) === 'bed_request_late' ? new RelayError('unreachable') : error
+      }
     },
     confirm(device) {
       const { endpointId } = device

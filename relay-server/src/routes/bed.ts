@@ -1,18 +1,13 @@
 import { BED_HEADERS, type PermitReply } from '@glancewell/core/contract/bed'
 import { BED_STEP_ACTIONS, commandSchema } from '@glancewell/core/contract/home'
 import { Router, type RequestHandler } from 'express'
-import { z } from 'zod'
+import { readPermitHeaders } from '../http/permit-headers'
 import { parse } from '../http/request'
 import { Refusal } from '../refusal'
 import type { Services } from '../services'
 import { forHousehold, type Call } from './household-call'
 
 const NO_PERMIT = 'A step needs X-Permit, from POST /home/permit. Nothing moved.'
-
-const stepHeadersSchema = z.object({
-  [BED_HEADERS.permit]: z.guid().toLowerCase().optional(),
-  [BED_HEADERS.waitedMs]: z.coerce.number().min(0).default(0),
-})
 
 /** Takes a bed's commands, and leaves every other to the routes after it. */
 export function bedRoutes({ households, provider, permits, limits, runOnce }: Services): Router {
@@ -23,14 +18,13 @@ export function bedRoutes({ households, provider, permits, limits, runOnce }: Se
 
   async function step({ request, household, requestId, context }: Call) {
     const body = parse(commandSchema, request.body)
-    const headers = parse(stepHeadersSchema, request.headers)
-    const permitId = headers[BED_HEADERS.permit]
+    const { permitId, waitedMs } = readPermitHeaders(request)
     if (!permitId) throw new Refusal('bed_request_late', NO_PERMIT)
     await limits.householdCalls.spend(household.id)
     // A repeat must get the first outcome: its own would be "Nothing moved", which is untrue.
     const attempt = { householdId: household.id, requestId: requestId ?? permitId, body }
     return runOnce({ ...attempt, retryable: false }, async () => {
-      const permit = await permits.spend(household.id, permitId, headers[BED_HEADERS.waitedMs])
+      const permit = await permits.spend(household.id, permitId, waitedMs)
       return provider.command(household, body, { ...context, permit })
     })
   }

@@ -1,5 +1,6 @@
 import type { Press, RemoteKey } from '@glancewell/core/contract/home'
 import { z } from 'zod'
+import { refuseLateStep } from '../late-step'
 import { AssistantError, type RequestContext } from '../types'
 import { COVER } from './blinds'
 import { deadlineOf } from './deadline'
@@ -40,6 +41,7 @@ export async function press(home: Home, entity: Entity, command: Press, context:
   if (!call) throw new AssistantError('device_refused')
   // An app that has hung up has already told the user that the press failed.
   if (context.signal.aborted) throw new AssistantError('device_no_response')
+  if (context.permit) refuseLateStep(context)
   await home.socket.act(call, deadline)
 }
 
