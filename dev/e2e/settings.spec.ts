@@ -125,6 +125,8 @@ test('each setting survives a restart', async ({ app }) => {
     symbolSize: 'large',
     favouriteAction: 'load',
     replyRoute: 'silent',
+    town: { name: 'Lyon', area: 'France', latitude: 45.75, longitude: 4.85 },
+    temperatureUnit: 'fahrenheit',
     eyeZones: 6,
     room: 'Lounge',
   }

@@ -1,4 +1,5 @@
 import picturePack from '@/assets/pictures.zip'
+import townList from '@/assets/towns.zip'
 import { models } from '@/lib/device/models'
 import { createSpeechEngine } from '@/lib/device/speech'
 import { systemServices } from '@/lib/device/system'
@@ -44,6 +45,7 @@ export function createBrowser() {
     userFiles: browserUserFiles,
     databaseFiles: browserDatabaseFiles,
     readPicturePack: () => readBrowserAsset(picturePack),
+    readTownList: () => readBrowserAsset(townList),
     models,
     billing,
     localNetwork: wifi.network,

@@ -16,4 +16,5 @@ export const CREDITS = [
       'SCOWL (© Kevin Atkinson)',
     ],
   },
+  { topic: 'weather', sources: ['Open-Meteo.com, GeoNames (each CC BY 4.0)'] },
 ] as const

@@ -1,3 +1,4 @@
+import { placeSchema, temperatureUnitSchema } from '@glancewell/core/contract/assistant'
 import { z } from 'zod'
 
 export const LANGUAGES = ['en', 'es', 'fr', 'de'] as const
@@ -43,6 +44,7 @@ export const RANGES = {
 
 export type RangedSetting = keyof typeof RANGES
 
+const town = placeSchema.extend({ name: z.string().max(200), area: z.string().max(200) })
 const voiceId = z.string().max(300).nullable()
 const controls = z.array(z.enum(OPTIONAL_CONTROLS)).max(OPTIONAL_CONTROLS.length)
 
@@ -111,6 +113,12 @@ export const profileSchema = z.object({
   /** Where the communicator is, by the home's own name for the room. */
   room: z.string().max(255).default(''),
   replyRoute: z.enum(['speaker', 'silent']).default('speaker'),
+  town: town.nullable().default(null),
+  temperatureUnit: temperatureUnitSchema.default('celsius'),
+  /** Adds the stories, facts and jokes that are written for adults. */
+  adultTexts: z.boolean().default(false),
+  /** Those three are asked of Home Assistant's own conversation agent first. */
+  homeAgentTells: z.boolean().default(false),
 })
 
 export type Profile = z.infer<typeof profileSchema>

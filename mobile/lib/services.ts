@@ -84,6 +84,7 @@ export type Services = {
   userFiles: UserFiles
   photos: Photos
   readPicturePack(): Promise<Uint8Array>
+  readTownList(): Promise<Uint8Array>
   models: Models
   speech: SpeechEngine
   playSound(name: SoundName): void

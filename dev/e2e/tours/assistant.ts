@@ -19,7 +19,7 @@ export const linking: Tour = async (app, stop) => {
   await stop('unlink')
   await app.tap('Cancel')
   relay.setBehaviour({ mode: 'refuse', error: 'unauthorized' })
-  await app.tap(app.tab('Assistant'), 'Joke', 'Check again')
+  await app.tap(app.tab('Assistant'), 'News', 'Check again')
   await app.page.getByText('needs signing in again').first().waitFor({ state: 'attached' })
   await stop('expired')
 }
@@ -44,7 +44,7 @@ export const asking: Tour = async (app, stop) => {
   await app.restart('/assistant')
   await app.control('Ask again').waitFor()
   await app.page.context().setOffline(true)
-  await app.tap('Joke, Offline')
+  await app.tap('News, Offline')
   await stop('offer to queue')
   await app.tap('Queue it')
   await stop('failed and queued')

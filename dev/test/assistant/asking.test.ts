@@ -8,17 +8,17 @@ const COMMAND = '/home/command'
 
 test('the reply is spoken, and the request never is', async () => {
   const phone = await startLinkedApp()
-  phone.assistant().ask('  Tell me a joke ')
+  phone.assistant().ask('  What is the news? ')
   expect(phone.lastExchange()?.status).toBe('sent')
   await until(() => phone.lastExchange()?.status === 'answered')
-  expect(phone.calls(ASK).map(({ body }) => body)).toEqual([{ text: 'Tell me a joke' }])
+  expect(phone.calls(ASK).map(({ body }) => body)).toEqual([{ text: 'What is the news?' }])
   expect(phone.device.spoken.map(({ text }) => text)).toEqual([phone.lastExchange()?.replyText])
 })
 
 test('the silent route speaks nothing', async () => {
   const phone = await startLinkedApp()
   profileStore(phone.app).getState().update({ replyRoute: 'silent' })
-  phone.assistant().ask('Tell me a joke')
+  phone.assistant().ask('What is the news?')
   await until(() => phone.lastExchange()?.replyText)
   expect(phone.device.spoken).toEqual([])
 })
@@ -32,7 +32,7 @@ test('text over the limit is refused with the limit named', async () => {
 
 test('what was queued goes out in order after a restart inside five minutes', async () => {
   const phone = await startLinkedApp()
-  const texts = ['Tell me a joke', 'Tell me a fact', 'turn on the fan']
+  const texts = ['What is the news?', 'What is the weather?', 'turn on the fan']
   phone.device.setOnline(false)
   texts.forEach(phone.assistant().ask)
   await phone.restart({ afterMs: 5 * MINUTE - 1000 })
@@ -96,7 +96,7 @@ test.each([[[true]], [[false, true]]])(
   async (reports) => {
     const phone = await startLinkedApp()
     phone.relay.setBehaviour({ mode: 'never' })
-    phone.assistant().ask('Tell me a fact')
+    phone.assistant().ask('What is the weather?')
     await until(() => phone.calls(ASK).length === 1)
     phone.relay.setBehaviour({ mode: 'normal' })
     reports.forEach(phone.device.setOnline)
@@ -111,7 +111,7 @@ test.each([[[true]], [[false, true]]])(
 test('an unanswered request fails, and asking again replaces it', async () => {
   const phone = await startLinkedApp()
   phone.relay.setBehaviour({ mode: 'never' })
-  phone.assistant().ask('Tell me a fact')
+  phone.assistant().ask('What is the weather?')
   await until(() => phone.calls(ASK).length === 1)
   await pass(20_000)
   expect(phone.lastExchange()).toMatchObject({ status: 'failed', failureReason: 'noAnswer' })

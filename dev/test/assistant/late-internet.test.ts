@@ -4,7 +4,7 @@ import { LIGHT_ON, MINUTE, pass, settle, startLinkedApp, until } from './linked-
 async function queueUntilWifiIsBack(behaviour) {
   const phone = await startLinkedApp()
   phone.device.setOnline(false)
-  phone.assistant().ask('Tell me a joke')
+  phone.assistant().ask('What is the news?')
   phone.commands().send(LIGHT_ON)
   await settle()
   phone.relay.setBehaviour(behaviour)

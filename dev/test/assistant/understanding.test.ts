@@ -128,7 +128,7 @@ test('a question that the app cannot answer goes to the home as it was written',
 test('queued answers take turns, and turning Aloud off silences them', async () => {
   const phone = await startLinkedApp()
   phone.device.setOnline(false)
-  ;['joke', 'fact'].forEach(phone.assistant().ask)
+  ;['news', 'weather'].forEach(phone.assistant().ask)
   phone.device.setOnline(true)
   await until(() => phone.lastExchange().status === 'answered')
   expect(spoken(phone)).toHaveLength(1)

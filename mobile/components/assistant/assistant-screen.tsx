@@ -6,25 +6,33 @@ import { Column } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 import { assistantStore } from '@/lib/stores/assistant'
 import { bedStore } from '@/lib/stores/bed'
+import { linkStore } from '@/lib/stores/link'
 import { useAppStore } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 import { AskRow } from './ask-row'
 import { Choices } from './choices'
 import { Conversation } from './conversation'
-import { LinkGate } from './link-gate'
+import { LinkCode } from './link-code'
 import { QuickTiles } from './quick-tiles'
+import { SignInPrompt } from './sign-in-prompt'
 
 export function AssistantScreen() {
   const { t } = useTranslation()
   const { short } = useLook()
   const offer = useAppStore(assistantStore, (assistant) => assistant.offer)
   const stoppableId = useAppStore(bedStore, (bed) => bed.stoppableId)
+  const isLinking = useAppStore(linkStore, (link) => link.status === 'linking')
 
   return (
     <Screen title={t('tabs.assistant')}>
-      <LinkGate>
+      {isLinking ? (
+        <LinkCode />
+      ) : (
         <Column className={cn('flex-1', short && 'flex-row')}>
           <Column className="flex-1">
+            <ScanGroup order="switcher">
+              <SignInPrompt />
+            </ScanGroup>
             <ScanGroup order="actions">
               <Conversation />
             </ScanGroup>
@@ -43,7 +51,7 @@ export function AssistantScreen() {
             <AskRow className={short ? 'flex-[2]' : 'h-14 tablet:h-20'} />
           </Column>
         </Column>
-      </LinkGate>
+      )}
     </Screen>
   )
 }

@@ -1,4 +1,6 @@
+import { router } from 'expo-router'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
+import CloudSun from 'lucide-react-native/icons/cloud-sun'
 import Eraser from 'lucide-react-native/icons/eraser'
 import Link from 'lucide-react-native/icons/link'
 import Unlink from 'lucide-react-native/icons/unlink'
@@ -21,7 +23,7 @@ import { RelayAddressField } from './relay-address-field'
 import { RoomSetting } from './room-setting'
 
 export function AssistantSettings() {
-  const { t } = useTranslation('assistant')
+  const { t } = useTranslation(['assistant', 'answers'])
   const { status, hasHome, linking } = useAppStore(linkStore, (link) => link)
   const { begin, cancel, unlink } = useActions(linkStore)
   const { clear } = useActions(assistantStore)
@@ -65,6 +67,11 @@ export function AssistantSettings() {
         label={linked ? t('settings.linkAgain') : t('link.signIn')}
         description={linked ? t('settings.linkAgainWhy') : t('settings.linkHow')}
         onSelect={() => void begin()}
+      />
+      <LinkRow
+        icon={CloudSun}
+        label={t('answers:title')}
+        onSelect={() => router.navigate('/settings/answers')}
       />
       <RoomSetting />
       <SettingChips

@@ -1,3 +1,4 @@
+import { isCollectionTopic } from '@glancewell/core/collection'
 import { QUICK_PROMPTS, QUICK_TOPICS, type QuickTopic } from '@glancewell/core/contract/assistant'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import CloudSun from 'lucide-react-native/icons/cloud-sun'
@@ -30,27 +31,28 @@ export function QuickTiles({ className }: { className: string }) {
   const { ask } = useActions(assistantStore)
   const [offered, setOffered] = useState<QuickTopic>()
   const askAbout = (topic: QuickTopic) => ask(QUICK_PROMPTS[language][topic])
+  const tiles = QUICK_TOPICS.map((topic) => ({ topic, ready: online || isCollectionTopic(topic) }))
 
   return (
     <Row className={className}>
-      {QUICK_TOPICS.map((topic) => (
+      {tiles.map(({ topic, ready }) => (
         <Tile
           key={topic}
           label={t(`topic.${topic}`)}
           icon={ICONS[topic]}
           sends
-          detail={online ? undefined : t('offline')}
-          variant={online ? 'tinted' : 'function'}
-          onSelect={() => (online ? askAbout(topic) : setOffered(topic))}
+          detail={ready ? undefined : t('offline')}
+          variant={ready ? 'tinted' : 'function'}
+          onSelect={() => (ready ? askAbout(topic) : setOffered(topic))}
           className={cn(
             'flex-1 items-center justify-center gap-0.5 px-0.5',
-            !online && 'border-dashed'
+            !ready && 'border-dashed'
           )}>
-          <Icon shape={ICONS[topic]} size={26} tone={online ? 'accent' : 'muted'} />
-          <FitText centred tone={online ? 'ink' : 'muted'}>
+          <Icon shape={ICONS[topic]} size={26} tone={ready ? 'accent' : 'muted'} />
+          <FitText centred tone={ready ? 'ink' : 'muted'}>
             {t(`topic.${topic}`)}
           </FitText>
-          {!online && (
+          {!ready && (
             <FitText centred variant="caption">
               {t('offline')}
             </FitText>

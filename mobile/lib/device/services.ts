@@ -1,5 +1,6 @@
 import * as SecureStore from 'expo-secure-store'
 import picturePack from '@/assets/pictures.zip'
+import townList from '@/assets/towns.zip'
 import type { Secrets, Services } from '@/lib/services'
 import { readDeviceAsset } from './assets'
 import { createStoreBilling } from './billing'
@@ -28,6 +29,7 @@ export function createDeviceServices(): Services {
     userFiles: deviceUserFiles,
     databaseFiles: deviceDatabaseFiles,
     readPicturePack: () => readDeviceAsset(picturePack),
+    readTownList: () => readDeviceAsset(townList),
     models,
     billing: createStoreBilling(),
     relayAddress: process.env.EXPO_PUBLIC_RELAY_ADDRESS ?? '',

@@ -1,4 +1,5 @@
 import access from './access.json'
+import answers from './answers.json'
 import assistant from './assistant.json'
 import backup from './backup.json'
 import common from './common.json'
@@ -19,6 +20,7 @@ import tracking from './tracking.json'
 
 export const de = {
   access,
+  answers,
   assistant,
   backup,
   common,

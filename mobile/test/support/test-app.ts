@@ -44,6 +44,7 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
     photos,
     userFiles: photos,
     readPicturePack,
+    readTownList: () => readFile(join(__dirname, '../../assets/towns.zip')),
     models: { read: async (language) => readModel(language) },
     speech: {
       maxTextLength: 4000,

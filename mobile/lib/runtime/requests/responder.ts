@@ -1,4 +1,4 @@
-import { askReplySchema, QUICK_PROMPTS, QUICK_TOPICS } from '@glancewell/core/contract/assistant'
+import { QUICK_TOPICS } from '@glancewell/core/contract/assistant'
 import type { Command } from '@glancewell/core/contract/home'
 import type { Exchange } from '@/db/assistant-exchanges'
 import { startStopwatch } from '@/lib/relay/stopwatch'
@@ -11,16 +11,13 @@ import {
   type Understanding,
 } from '@/lib/requests/understanding'
 import { bedStore } from '@/lib/stores/bed'
-import { deviceStateStore } from '@/lib/stores/device-state'
 import { linkStore } from '@/lib/stores/link'
 import type { App } from '../app'
 import { createOutbox } from '../outbox'
-import { relayLine } from '../relay-line'
 import { answerOnDevice } from './answers'
 import { carryOut, followResumed, type Result } from './carry-out'
 import { followSituation } from './situation'
-
-const ANSWER_WITHIN_MS = 20_000
+import { ANSWER_WITHIN_MS, answerSources, type Question } from './sources'
 
 export type Choice = { label: string; room?: string; movesBed?: boolean; take(): void }
 
@@ -35,31 +32,26 @@ type Conversation = {
 export function createResponder(app: App, { isOpen, update, offer }: Conversation) {
   const situation = followSituation(app)
   const link = linkStore(app)
-  const line = relayLine(app)
+  const sources = answerSources(app)
   const meaningOf = ({ requestText }: Exchange) => understand(requestText, situation.current())
   const reply = (id: string, replyText: string) => update(id, { status: 'answered', replyText })
   let stopsMade = 0
 
-  const outbox = createOutbox(app, {
+  const outbox = createOutbox<Exchange & Question & { preface: string }, string>(app, {
     answerWithinMs: ANSWER_WITHIN_MS,
     operation: 'send request',
-    standing: line.standing,
-    watch: line.watch,
-    send: ({ text }: Exchange & { text: string; preface: string }, sending) =>
-      line.post(
-        {
-          path: '/assistant/ask',
-          body: { text },
-          reply: askReplySchema,
-          timeoutMs: ANSWER_WITHIN_MS,
-        },
-        sending
-      ),
+    standing: sources.standing,
+    watch: sources.watch,
+    send: sources.askRelay,
     // A backlog keeps its order, but a new question never waits behind a slow story.
     follows: (_, earlier) => earlier.waited,
     onProgress: ({ id }, status) => update(id, { status }),
-    onAnswered: ({ id, preface }, { data }) => reply(id, `${preface} ${data.replyText}`.trim()),
-    onFailed: ({ id }, failureReason) => update(id, { status: 'failed', failureReason }),
+    onAnswered: ({ id, preface }, text) => reply(id, `${preface} ${text}`.trim()),
+    onFailed({ id, topic }, failureReason, waited) {
+      const own = !waited && sources.fromCollection(topic)
+      if (own) reply(id, own)
+      else update(id, { status: 'failed', failureReason })
+    },
   })
 
   function forRelay(exchange: Exchange, meaning: Understanding) {
@@ -67,7 +59,7 @@ export function createResponder(app: App, { isOpen, update, offer }: Conversatio
     const degrees = 'thermostat' in meaning ? meaning.thermostat?.state.roomTemperature : undefined
     return {
       ...exchange,
-      text: topic ? QUICK_PROMPTS[situation.current().language][topic] : exchange.requestText,
+      topic,
       preface: degrees === undefined ? '' : app.i18n.t('requests:indoors', { degrees }),
     }
   }
@@ -101,17 +93,18 @@ export function createResponder(app: App, { isOpen, update, offer }: Conversatio
         id,
         meaning.choices.map((each) => choiceOf(exchange, each))
       )
-    const answer = answerOnDevice(app, meaning)
+    const { status, hasHome } = link.getState()
+    // An expired link takes its devices with it, and the user must not hear that they are gone.
+    if (status === 'expired' && hasHome && findsNoDevice(meaning))
+      return update(id, { status: 'failed', failureReason: 'signedOut' })
+    const answer = answerOnDevice(app, meaning) ?? sources.answerAtOnce(meaning)
     if (typeof answer === 'string') return reply(id, answer)
     if (answer)
       return offer(
         id,
         answer.map((each) => ({ label: each.label, take: () => reply(id, each.answer()) }))
       )
-
-    const mayAsk = link.getState().status === 'linked' && deviceStateStore(app).getState().online
-    if (meaning.kind === 'unknown' && !mayAsk) reply(id, app.i18n.t('requests:notUnderstood'))
-    else outbox.add(forRelay(exchange, meaning))
+    outbox.add(forRelay(exchange, meaning))
   }
 
   function choiceOf(exchange: Exchange, choice: Order | Remind): Choice {
@@ -178,6 +171,11 @@ function devicesIn(meaning: Understanding): Pick<Command, 'endpointId'>[] {
   if (meaning.kind === 'state') return [meaning.device]
   if (meaning.kind === 'choose') return meaning.choices.flatMap(devicesIn)
   return meaning.kind === 'command' ? meaning.commands : []
+}
+
+function findsNoDevice(meaning: Understanding) {
+  if (meaning.kind !== 'declined') return meaning.kind === 'unknown'
+  return meaning.reason === 'noDevice' || meaning.reason === 'noBed'
 }
 
 /** A stop or a plain bed step never waits. */

@@ -1,0 +1,1 @@
+export { AnswerSettings as default } from '@/components/assistant/answer-settings'
