@@ -21,6 +21,7 @@ import { FaceSection } from './face-section'
 import { MatterSection } from './matter-section'
 import { RecorderSection } from './recorder-section'
 import { RelaySection } from './relay-section'
+import { RendererSection } from './renderer-section'
 
 declare global {
   const glancewell: ReturnType<typeof handlesOf>
@@ -41,6 +42,7 @@ export function BrowserTools({ browser, onRestart }: { browser: Browser; onResta
       <BillingSection billing={browser.billing} />
       <RelaySection />
       <MatterSection wifi={browser.wifi} />
+      <RendererSection renderers={browser.renderers} />
       <FaceSection face={browser.face} />
       <RecorderSection />
       <DrawerSection title="Device">

@@ -6,6 +6,7 @@ import { systemServices } from '@/lib/device/system'
 import type { Services } from '@/lib/services'
 import { followMouse } from '../face/mouse'
 import { VIRTUAL_HOME_PORT } from '../matter/wire'
+import { createVirtualRenderers } from '../upnp/virtual-renderers'
 import { readBrowserAsset } from './assets'
 import { createFakeBilling, FAKE_STORE_KEY } from './billing'
 import { openBrowserDatabase, wipeDatabaseAtNextLoad } from './database'
@@ -27,6 +28,7 @@ export function createBrowser() {
   const wifi = createBrowserNetwork(
     localStorage.getItem('virtual-home-address') ?? `http://127.0.0.1:${VIRTUAL_HOME_PORT}`
   )
+  const renderers = createVirtualRenderers()
   followMouse(face.controls)
 
   const services: Services = {
@@ -49,6 +51,7 @@ export function createBrowser() {
     models,
     billing,
     localNetwork: wifi.network,
+    upnpNetwork: renderers.network,
     relayAddress: localStorage.getItem('relay-address') ?? 'http://127.0.0.1:8787',
   }
 
@@ -62,5 +65,5 @@ export function createBrowser() {
     location.assign('/')
   }
 
-  return { services, face: face.controls, billing, wifi, reinstall }
+  return { services, face: face.controls, billing, wifi, renderers, reinstall }
 }

@@ -6,6 +6,7 @@ import type { DatabaseFiles } from './recovery/database-files'
 import type { Photos } from './symbols/photos'
 import type { FaceCamera } from './tracking/face-camera'
 import type { Files } from './transfer/archive/files'
+import type { UpnpNetwork } from './upnp/network'
 import type { UserFiles } from './user-files'
 import type { Unsubscribe } from './utils/emitter'
 
@@ -92,6 +93,7 @@ export type Services = {
   keys: HardwareKeys
   billing: Billing
   localNetwork: LocalNetwork
+  upnpNetwork: UpnpNetwork
   /** The build's own relay. Empty when the build names none. */
   relayAddress: string
   newId(): string

@@ -2,6 +2,7 @@ import * as SecureStore from 'expo-secure-store'
 import picturePack from '@/assets/pictures.zip'
 import townList from '@/assets/towns.zip'
 import type { Secrets, Services } from '@/lib/services'
+import { createUpnpNetwork } from '@/lib/upnp/network'
 import { readDeviceAsset } from './assets'
 import { createStoreBilling } from './billing'
 import { deviceDatabaseFiles } from './database-files'
@@ -16,6 +17,7 @@ import { systemServices } from './system'
 import { deviceUserFiles } from './user-files'
 
 export function createDeviceServices(): Services {
+  const localNetwork = createLocalNetwork()
   return {
     ...systemServices,
     speech: createSpeechEngine(),
@@ -23,7 +25,8 @@ export function createDeviceServices(): Services {
     secrets: secureSecrets,
     face: createFaceCamera(),
     keys: deviceKeys,
-    localNetwork: createLocalNetwork(),
+    localNetwork,
+    upnpNetwork: createUpnpNetwork(localNetwork),
     files: deviceFiles,
     photos: devicePhotos,
     userFiles: deviceUserFiles,

@@ -30,7 +30,7 @@ export type HomeProvider = {
 }
 
 /** These reach devices with no hub. Each begins its devices' ids with its name and a colon. */
-export const LOCAL_PROVIDERS = ['matter'] as const
+export const LOCAL_PROVIDERS = ['matter', 'upnp'] as const
 
 export type LocalProviderName = (typeof LOCAL_PROVIDERS)[number]
 export type ProviderName = LocalProviderName | 'relay'

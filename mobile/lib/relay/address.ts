@@ -10,15 +10,19 @@ export function readRelayAddress(typed: string): { address: string } | { problem
   if (!url || /\s/.test(text) || !/^https?:$/.test(url.protocol) || url.username || url.password) {
     return { problem: 'invalid' }
   }
-  if (url.protocol === 'http:' && !HOME_NETWORK_HOST.test(url.hostname)) {
+  if (url.protocol === 'http:' && !isInsideHome(url.hostname)) {
     return { problem: 'insecure' }
   }
   return { address: url.origin + url.pathname.replace(/(\/link)?\/*$/, '') }
 }
 
-function parseUrl(text: string) {
+export function isInsideHome(host: string) {
+  return HOME_NETWORK_HOST.test(host)
+}
+
+export function parseUrl(text: string, base?: string) {
   try {
-    return new URL(text)
+    return new URL(text, base)
   } catch {
     return null
   }

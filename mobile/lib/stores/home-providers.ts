@@ -2,6 +2,7 @@ import { type HomeProvider, type ProviderName, providerNameOf } from '@/lib/home
 import type { App } from '@/lib/runtime/app'
 import { matterStore } from './matter'
 import { relayHomeStore } from './relay-home'
+import { upnpStore } from './upnp'
 
 type ProviderStore = {
   getState(): HomeProvider
@@ -10,6 +11,7 @@ type ProviderStore = {
 
 const PROVIDERS: Record<ProviderName, (app: App) => ProviderStore> = {
   matter: matterStore,
+  upnp: upnpStore,
   relay: relayHomeStore,
 }
 

@@ -85,6 +85,11 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
       openUdp: async () => ({ port: 1, async send() {}, close() {} }),
       browse: () => () => {},
     },
+    upnpNetwork: {
+      maySendMulticast: false,
+      openUdp: () => Promise.reject(new Error('No network')),
+      request: () => Promise.reject(new Error('No network')),
+    },
     newId: randomUUID,
     randomBytes: (count) => new Uint8Array(randomBytes(count)),
     preferredLanguages: () => ['en'],

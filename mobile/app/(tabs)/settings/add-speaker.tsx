@@ -1,0 +1,1 @@
+export { AddSpeakerPage as default } from '@/components/devices/add-speaker-page'

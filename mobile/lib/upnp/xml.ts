@@ -1,0 +1,21 @@
+import { XMLParser } from 'fast-xml-parser'
+import type { z } from 'zod'
+
+const LONGEST_DOCUMENT = 200_000
+const LISTS = ['device', 'service', 'stateVariable']
+
+/** Undefined for anything but a document of that shape. */
+export function readXml<Shape>(text: string, schema: z.ZodType<Shape>) {
+  if (text.length > LONGEST_DOCUMENT) return undefined
+  const parser = new XMLParser({
+    removeNSPrefix: true,
+    parseTagValue: false,
+    htmlEntities: true,
+    isArray: (name) => LISTS.includes(name),
+  })
+  try {
+    return schema.parse(parser.parse(text))
+  } catch {
+    return undefined
+  }
+}
