@@ -176,7 +176,8 @@ test('each suggestion has a picture, and no two the same', async ({ app }) => {
     await tapOnGrid(app, tile)
     const pictures = app.suggestions.locator('img')
     const different = () => pictures.evaluateAll((all) => new Set(all.map(({ src }) => src)).size)
-    await expect.poll(different).toBe(6)
+    await expect.poll(different).toBe(4)
+    expect((await pictures.first().boundingBox()).height).toBeGreaterThan(32)
   }
 })
 

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
+import { type Control, shows } from './controls'
 import type { Profile } from './profile'
 import type { App, StoreOf } from './runtime/app'
 import { deviceStateStore } from './stores/device-state'
@@ -34,6 +35,11 @@ export function useSetting<Name extends keyof Profile>(name: Name) {
   const { update } = useActions(profileStore)
   const value = useAppStore(profileStore, ({ profile }) => profile[name])
   return [value, (next: Profile[Name]) => update({ [name]: next })] as const
+}
+
+/** Whether the supporter has left any of these on show. */
+export function useShows(...controls: Control[]) {
+  return useAppStore(profileStore, ({ profile }) => controls.some((one) => shows(profile, one)))
 }
 
 export function useOnline() {

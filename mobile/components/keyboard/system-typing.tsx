@@ -16,9 +16,11 @@ type SystemTypingProps = {
   text: string
   onChange(text: string): void
   onEnd(): void
+  /** For a name or a label: the return key finishes it, and it gets no capital by itself. */
+  onSubmit?(): void
 }
 
-export function SystemTyping({ label, kind, text, onChange, onEnd }: SystemTypingProps) {
+export function SystemTyping({ label, kind, text, onChange, onEnd, onSubmit }: SystemTypingProps) {
   const { lendKeys } = useActions(accessStore)
   useEffect(() => lendKeys(), [lendKeys])
   const { keepOpen } = useActions(lockStore)
@@ -29,10 +31,12 @@ export function SystemTyping({ label, kind, text, onChange, onEnd }: SystemTypin
     <TextInput
       aria-label={label}
       autoFocus
-      multiline
+      multiline={!onSubmit}
+      returnKeyType="done"
+      onSubmitEditing={onSubmit}
       submitBehavior="blurAndSubmit"
       inputMode={INPUT_MODES[kind]}
-      autoCapitalize={kind === 'words' ? 'sentences' : 'none'}
+      autoCapitalize={kind === 'words' && !onSubmit ? 'sentences' : 'none'}
       autoCorrect={kind === 'words'}
       defaultValue={text}
       onChangeText={onChange}

@@ -3,7 +3,7 @@ import Eraser from 'lucide-react-native/icons/eraser'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import X from 'lucide-react-native/icons/x'
-import { useEffect, useEffectEvent, useReducer, useState } from 'react'
+import { type ReactNode, useCallback, useEffect, useEffectEvent, useReducer, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
@@ -15,9 +15,10 @@ import type { IconShape } from '@/components/ui/icon'
 import { Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 import { letterLayoutFor } from '@/lib/keyboard/layouts'
-import { editMessage, messageOf, textBeforeCaret } from '@/lib/message/message'
+import { type Edit, editMessage, messageOf, textBeforeCaret } from '@/lib/message/message'
+import { accessStore } from '@/lib/stores/access'
 import { profileStore } from '@/lib/stores/profile'
-import { useAppStore } from '@/lib/use-app'
+import { useActions, useAppStore } from '@/lib/use-app'
 import { LetterKeyboard } from './letter-keyboard'
 import { MainActionContext } from './main-action'
 import { MessageView } from './message-view'
@@ -32,22 +33,33 @@ type TextEntryProps = {
   kind?: TextKind
   /** Suggested in this field only, the likeliest first. */
   names?: string[]
+  /** Shown in place of the suggestions. */
+  renderOffers?(text: string): ReactNode
+  /** For a supporter's field: opened by a finger, it starts on the device's own keyboard. */
+  deviceKeysFirst?: boolean
   /** Hears each edit, for a draft that must outlive a restart. */
   onChange?(text: string): void
   /** Gets the text as it stands, so that nothing typed is lost. */
   onClose(text: string): void
   /** The main action, in place of Done. */
-  submit?: { label: string; icon: IconShape; onSelect(text: string): void }
+  submit?: { label: string; icon: IconShape; sends?: boolean; onSelect(text: string): void }
 }
 
 /** Our own keyboard, as a full dialog. */
 export function TextEntry(props: TextEntryProps) {
   const { title, value, kind = 'words', names, onChange, onClose, submit } = props
+  const { renderOffers, deviceKeysFirst = false } = props
   const { t } = useTranslation()
   const { short } = useLook()
   const layout = useAppStore(profileStore, ({ profile }) => letterLayoutFor(profile))
-  const [message, edit] = useReducer(editMessage, value, messageOf)
-  const [onSystemKeyboard, setOnSystemKeyboard] = useState(false)
+  const { lastVia } = useActions(accessStore)
+  const [message, dispatch] = useReducer(editMessage, value, messageOf)
+  const [onSystemKeyboard, setOnSystemKeyboard] = useState(deviceKeysFirst && lastVia() === 'touch')
+  // The device's field keeps its own text, and would not show an edit that is made here.
+  const edit = useCallback((change: Edit) => {
+    setOnSystemKeyboard(false)
+    dispatch(change)
+  }, [])
   const report = useEffectEvent((text: string) => text !== value && onChange?.(text))
   useEffect(() => void report(message.text), [message.text])
   const close = () => onClose(message.text)
@@ -60,7 +72,8 @@ export function TextEntry(props: TextEntryProps) {
       label={title}
       kind={kind}
       text={message.text}
-      onChange={(text) => edit({ type: 'replace', text })}
+      onChange={(text) => dispatch({ type: 'replace', text })}
+      onSubmit={deviceKeysFirst ? main.onSelect : undefined}
       onEnd={() => setOnSystemKeyboard(false)}
     />
   ) : (
@@ -70,7 +83,8 @@ export function TextEntry(props: TextEntryProps) {
   return (
     <Dialog full title={title} headline={short ? field : undefined} onClose={close}>
       {!short && field}
-      {kind === 'words' && !onSystemKeyboard && (
+      {renderOffers?.(message.text)}
+      {kind === 'words' && !renderOffers && (
         <SuggestionRow
           before={textBeforeCaret(message)}
           names={names}
@@ -109,7 +123,7 @@ export function TextEntry(props: TextEntryProps) {
             touchOnly
             onSelect={() => setOnSystemKeyboard(true)}
           />
-          <Button {...main} sends={submit !== undefined} variant="primary" className="flex-[1.7]" />
+          <Button sends={submit !== undefined} {...main} variant="primary" className="flex-[1.7]" />
         </Row>
       </ScanGroup>
       {kind === 'words' && !onSystemKeyboard && <WritingPad message={message} edit={edit} />}

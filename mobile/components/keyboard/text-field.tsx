@@ -16,6 +16,7 @@ type TextFieldProps = {
   placeholder?: string
   error?: string
   kind?: TextKind
+  deviceKeysFirst?: boolean
   className?: string
 }
 
@@ -27,6 +28,7 @@ export function TextField({
   placeholder,
   error,
   kind,
+  deviceKeysFirst,
   className,
 }: TextFieldProps) {
   const [editing, setEditing] = useState(false)
@@ -51,6 +53,7 @@ export function TextField({
           title={label}
           value={value}
           kind={kind}
+          deviceKeysFirst={deviceKeysFirst}
           onClose={(text) => {
             setEditing(false)
             onChange(text)

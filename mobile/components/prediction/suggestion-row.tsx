@@ -1,9 +1,8 @@
-import { useContext, useLayoutEffect, useMemo } from 'react'
+import { useContext, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import { LayerContext, ScanGroup } from '@/components/access/scan-group'
 import { Target } from '@/components/access/target'
-import { SymbolPicture } from '@/components/symbols/symbol-picture'
 import { FitText } from '@/components/ui/fit-text'
 import { Column, Row } from '@/components/ui/row'
 import { Tile } from '@/components/ui/tile'
@@ -15,20 +14,15 @@ import type { Suggestion } from '@/lib/prediction/suggestion'
 import { accessStore } from '@/lib/stores/access'
 import { predictionStore } from '@/lib/stores/prediction'
 import { profileStore } from '@/lib/stores/profile'
-import { wordsKey } from '@/lib/symbols/picture-index'
-import type { Tile as SymbolTile } from '@/lib/symbols/tile'
 import { useActions, useApp, useAppStore } from '@/lib/use-app'
-import { cn } from '@/lib/utils/cn'
 import { useSteadySuggestions } from './use-steady-suggestions'
 
-export type SuggestionRowProps = {
+type SuggestionRowProps = {
   /** The text before the caret. */
   before: string
   names?: string[]
-  /** Gets the text before the caret as it stands after the pick, and any tile that says the same. */
-  onPick(before: string, tileId?: string): void
-  /** With this, each suggestion has the picture of a tile, and words with none are not offered. */
-  tileFor?(text: string): SymbolTile | undefined
+  /** Gets the text before the caret as it stands after the pick. */
+  onPick(before: string): void
 }
 
 export function SuggestionRow(props: SuggestionRowProps) {
@@ -39,14 +33,11 @@ export function SuggestionRow(props: SuggestionRowProps) {
   )
 }
 
-function Slots({ before, onPick, names, tileFor }: SuggestionRowProps) {
+function Slots({ before, onPick, names }: SuggestionRowProps) {
   const { t } = useTranslation('prediction')
   const { tablet, wide } = useLook()
-  const uprightPhone = !tablet && !wide
-  const columns = uprightPhone && !tileFor ? SLOTS / 2 : SLOTS
-  const narrow = uprightPhone && tileFor
-  const canShow = useMemo(() => tileFor && ((text: string) => Boolean(tileFor(text))), [tileFor])
-  const { suggestions, onHold } = useSteadySuggestions(before, canShow, names)
+  const columns = tablet || wide ? SLOTS : SLOTS / 2
+  const { suggestions, onHold } = useSteadySuggestions(before, { names })
   useForecast(before, suggestions)
   const screen = useWindowDimensions()
   const height = useAppStore(profileStore, ({ profile }) =>
@@ -57,8 +48,6 @@ function Slots({ before, onPick, names, tileFor }: SuggestionRowProps) {
     const suggestion = suggestions.at(place)
     if (!suggestion) return <View key={place} className="flex-1 rounded-xl border border-divider" />
     const { label } = suggestion
-    const tile = tileFor?.(label)
-    const saysTheSame = tile && wordsKey(tile.spokenText) === wordsKey(label)
     return (
       <Tile
         key={place}
@@ -66,12 +55,10 @@ function Slots({ before, onPick, names, tileFor }: SuggestionRowProps) {
         // Heard aloud, "a" would be no different from the letter's key.
         label={label.length === 1 ? t('row.word', { word: label }) : label}
         meaning={pickingSlot(place)}
-        picture={tile?.picture}
         onHold={onHold}
-        onSelect={() => onPick(suggestion.before, saysTheSame ? tile.id : undefined)}
-        className={cn('flex-1 items-center p-0.5', tileFor && wide && 'flex-row pl-2')}>
-        {tile?.picture && <SymbolPicture picture={tile.picture} size={tablet ? 40 : 26} />}
-        <FitText fill centred variant={narrow ? 'label' : 'heading'} className="min-w-0">
+        onSelect={() => onPick(suggestion.before)}
+        className="flex-1 items-center p-0.5">
+        <FitText fill centred variant="heading" className="min-w-0">
           {label}
         </FitText>
       </Tile>
@@ -92,7 +79,7 @@ function Slots({ before, onPick, names, tileFor }: SuggestionRowProps) {
 }
 
 /** A target, so that the rows below keep their place in the scan and the user keeps their rhythm. */
-function NoSuggestions() {
+export function NoSuggestions() {
   const { t } = useTranslation('prediction')
   const status = useAppStore(predictionStore, (state) => state.status)
   const { reload } = useActions(predictionStore)
@@ -109,7 +96,7 @@ function NoSuggestions() {
 }
 
 /** Tells the pointer how likely each key and suggestion of this screen or dialog is. */
-function useForecast(before: string, suggestions: Suggestion[]) {
+export function useForecast(before: string, suggestions: Suggestion[]) {
   const app = useApp()
   const layer = useContext(LayerContext)
   useLayoutEffect(() => {

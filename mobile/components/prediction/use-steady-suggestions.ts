@@ -1,7 +1,7 @@
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { ScanGroupContext } from '@/components/access/scan-group'
 import { withNames } from '@/lib/prediction/names'
-import type { CanShow } from '@/lib/prediction/suggestion'
+import type { Appeal } from '@/lib/prediction/suggestion'
 import { accessStore } from '@/lib/stores/access'
 import { predictionStore } from '@/lib/stores/prediction'
 import { useApp } from '@/lib/use-app'
@@ -10,7 +10,10 @@ import { useApp } from '@/lib/use-app'
  * Follows the text at once. Any other change, such as a message just learned, waits until the
  * finger, the pointer or the highlight has left the group.
  */
-export function useSteadySuggestions(before: string, canShow?: CanShow, names?: string[]) {
+export function useSteadySuggestions(
+  before: string,
+  { appeal, names }: { appeal?: Appeal; names?: string[] }
+) {
   const app = useApp()
   const group = useContext(ScanGroupContext)
   const aimedAt = useRef(false)
@@ -20,14 +23,14 @@ export function useSteadySuggestions(before: string, canShow?: CanShow, names?: 
     const { suggest } = predictionStore(app).getState()
     return {
       before,
-      canShow,
+      appeal,
       suggest,
-      suggestions: withNames(suggest(before, canShow), before, names),
+      suggestions: withNames(suggest(before, appeal), before, names),
     }
   }
 
   const [shown, setShown] = useState(ask)
-  if (shown.before !== before || (shown.canShow !== canShow && !held)) setShown(ask())
+  if (shown.before !== before || (shown.appeal !== appeal && !held)) setShown(ask())
 
   const catchUp = useEffectEvent(() => {
     const frozen = (held || aimedAt.current) && shown.suggestions.length > 0

@@ -15,6 +15,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square'
 import Pointer from 'lucide-react-native/icons/pointer'
 import ScanFace from 'lucide-react-native/icons/scan-face'
 import Sparkles from 'lucide-react-native/icons/sparkles'
+import Sprout from 'lucide-react-native/icons/sprout'
 import Trash from 'lucide-react-native/icons/trash'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import { useTranslation } from 'react-i18next'
@@ -26,6 +27,9 @@ import { IconTile } from '@/components/ui/icon'
 import { Pager } from '@/components/ui/pager'
 import { Tile } from '@/components/ui/tile'
 import { useLook } from '@/components/ui/use-look'
+import { EditOpenPage } from '@/components/vocabulary/edit-open-page'
+import { usesSymbols } from '@/lib/controls'
+import { profileStore } from '@/lib/stores/profile'
 import { supportStore } from '@/lib/stores/support'
 import { useAppStore } from '@/lib/use-app'
 
@@ -38,6 +42,7 @@ const TOPICS = [
   { page: 'voice', icon: Volume2 },
   { page: 'keyboard', icon: Keyboard },
   { page: 'vocabulary', icon: BookOpen },
+  { page: 'beginner', icon: Sprout },
   { page: 'learning', icon: Brain },
   { page: 'language', icon: Languages },
   { page: 'assistant', icon: Sparkles },
@@ -53,6 +58,7 @@ const TOPICS = [
 export function SettingsMenu() {
   const { t } = useTranslation()
   const { tablet } = useLook()
+  const symbols = useAppStore(profileStore, ({ profile }) => usesSymbols(profile))
   return (
     <Screen title={t('tabs.settings')}>
       <View testID="settings-menu" className="flex-1">
@@ -61,6 +67,7 @@ export function SettingsMenu() {
           keyOf={({ page }) => page}
           cell={tablet ? { width: 220, height: 92 } : { width: 160, height: 61 }}
           renderItem={(topic) => <Topic {...topic} />}
+          footer={symbols ? <EditOpenPage /> : undefined}
         />
       </View>
     </Screen>

@@ -20,6 +20,7 @@ import { cn } from '@/lib/utils/cn'
 import { LanguageChoices } from './language-choices'
 import { METHOD_CHOICES, MethodChoice, useChosenMethod } from './method-choice'
 import { SwitchChoices } from './switch-choices'
+import { TalkChoice } from './talk-choice'
 import { VoiceList } from './voice-list'
 
 const STEPS = ['language', 'method', 'voice'] as const
@@ -66,6 +67,7 @@ export function SetupScreen() {
             </PagedStack>
           )}
           {step === 'voice' && <VoiceList />}
+          {step === 'voice' && <TalkChoice />}
           <ScanGroup order="actions">
             <Row key={step} className={short ? '' : 'h-14 tablet:h-20'}>
               {index === 0 && <RestoreBackup onRestored={finishSetup} />}

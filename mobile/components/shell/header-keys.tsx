@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button'
 import { useHeaderKeys } from '@/components/ui/page'
 import { Row } from '@/components/ui/row'
 import { restStore } from '@/lib/stores/rest'
-import { useActions, useAppStore } from '@/lib/use-app'
+import { useActions, useAppStore, useShows } from '@/lib/use-app'
 import { StopKey } from './stop-key'
 
 /** Stop, Rest and Call. They lie above every screen and dialog, and outlive a crash of either. */
@@ -14,13 +14,14 @@ export function HeaderKeys() {
   const { t } = useTranslation()
   const { width, hasStop } = useHeaderKeys()
   const resting = useAppStore(restStore, (rest) => rest.resting)
+  const hasRest = useShows('rest')
   const { rest, call } = useActions(restStore)
 
   return (
     <ScanGroup order="header">
       <Row role="banner" className="absolute right-2 top-gutter tablet:right-3">
         {hasStop && <StopKey width={width} />}
-        {!resting && (
+        {!resting && hasRest && (
           <Button label={t('rest')} icon={Moon} shortcut="rest" onSelect={rest} style={{ width }} />
         )}
         <Button

@@ -13,6 +13,8 @@ import { FitText } from '@/components/ui/fit-text'
 import { Icon, type IconShape } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { ToneContext, useLook } from '@/components/ui/use-look'
+import { shows } from '@/lib/controls'
+import { profileStore } from '@/lib/stores/profile'
 import { supportStore } from '@/lib/stores/support'
 import { supporterTurnStore } from '@/lib/stores/supporter-turn'
 import { useActions, useAppStore } from '@/lib/use-app'
@@ -27,19 +29,22 @@ const TABS = [
 ] as const
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
-  const { t } = useTranslation()
+  const { t } = useTranslation(['common', 'speak'])
   const { short } = useLook()
   const supporterTurn = useActions(supporterTurnStore)
   const unread = useAppStore(supportStore, (support) => support.unread)
+  const tabs = useAppStore(profileStore, ({ profile }) =>
+    TABS.filter(({ name }) => name === 'speak' || name === 'settings' || shows(profile, name))
+  )
   return (
-    <ScanGroup order="tabs" oneRow>
+    <ScanGroup order="tabs" oneRow name={t('speak:rows.tabs')}>
       <View
         role="tablist"
         className={cn(
           'border-divider bg-card',
           short ? 'w-[76px] border-r' : 'h-[54px] flex-row border-t tablet:h-[68px]'
         )}>
-        {TABS.map(({ route, name, icon }) => (
+        {tabs.map(({ route, name, icon }) => (
           <Tab
             key={route}
             label={t(`tabs.${name}`)}

@@ -11,19 +11,23 @@ import { MessageView } from '@/components/keyboard/message-view'
 import { SuggestionRow } from '@/components/prediction/suggestion-row'
 import { Screen } from '@/components/shell/screen'
 import { IllustratedMessage } from '@/components/symbols/illustrated-message'
+import { PageName } from '@/components/symbols/page-name'
 import { PicturedSuggestions } from '@/components/symbols/pictured-suggestions'
 import { SymbolGrid } from '@/components/symbols/symbol-grid'
+import { WarmPictures } from '@/components/symbols/warm-pictures'
 import { Chips } from '@/components/ui/chips'
 import type { IconShape } from '@/components/ui/icon'
 import { useLook } from '@/components/ui/use-look'
+import { isSimple, usesSymbols } from '@/lib/controls'
 import { letterLayoutFor, ordersByFrequency } from '@/lib/keyboard/layouts'
 import { textBeforeCaret } from '@/lib/message/message'
 import { KEYBOARDS } from '@/lib/profile'
 import { messageStore } from '@/lib/stores/message'
+import { noticeStore } from '@/lib/stores/notices'
 import { profileStore } from '@/lib/stores/profile'
-import { useActions, useAppStore, useSetting } from '@/lib/use-app'
+import { useActions, useAppStore, useSetting, useShows } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
-import { ActionRow } from './action-row'
+import { ActionRow, ACTIONS } from './action-row'
 import { HardwareTyping } from './hardware-typing'
 import { useSpeakAction } from './speak-key'
 
@@ -39,7 +43,12 @@ export function SpeakScreen() {
   const { short, wide } = useLook()
   const [keyboard, setKeyboard] = useSetting('activeKeyboard')
   const [onPhrases, setOnPhrases] = useState(false)
-  const choice = onPhrases ? 'phrases' : keyboard
+  const simple = useAppStore(profileStore, ({ profile }) => isSimple(profile))
+  const hasMessage = useShows('message')
+  const hasSuggestions = useShows('suggestions')
+  const hasKeyboards = useShows('keyboards')
+  const hasActions = useShows(...ACTIONS)
+  const choice = simple ? 'symbols' : onPhrases && hasKeyboards ? 'phrases' : keyboard
   const byFrequency = useAppStore(profileStore, ({ profile }) => ordersByFrequency(profile))
   const nameOf = (value: KeyboardChoice) =>
     t(`keyboards.${byFrequency && value === 'qwerty' ? 'frequency' : value}`)
@@ -49,42 +58,63 @@ export function SpeakScreen() {
     if (next !== 'phrases') setKeyboard(next)
   }
 
+  const headline =
+    short || choice === 'symbols' ? <Headline symbols={choice === 'symbols'} /> : undefined
+
   return (
-    <Screen title={t('title')} headline={short ? <MessageBar /> : undefined}>
-      {!short && <MessageBar />}
-      {choice !== 'phrases' && <Suggestions pictures={choice === 'symbols'} />}
+    <Screen title={t('title')} headline={headline}>
+      {!short && hasMessage && <MessageBar />}
+      {choice !== 'phrases' && hasSuggestions && <Suggestions pictures={choice === 'symbols'} />}
       <View className="flex-[4.6]">
         <Keys choice={choice} />
       </View>
-      <View className={cn('gap-gutter', wide && 'flex-row-reverse gap-4 tablet:h-20')}>
-        <ActionRow className={wide ? 'flex-[3]' : ''} />
-        <ScanGroup order="switcher">
-          <Chips
-            label={t('keyboard')}
-            options={KEYBOARD_CHOICES.map((value) => ({
-              value,
-              label: nameOf(value),
-              icon: ICONS[value],
-            }))}
-            value={choice}
-            onChange={switchTo}
-            className={wide ? 'flex-[2]' : ''}
-          />
-        </ScanGroup>
-      </View>
-      <HardwareTyping />
+      {(hasActions || hasKeyboards) && (
+        <View className={cn('gap-gutter', wide && 'flex-row-reverse gap-4 tablet:h-20')}>
+          <ActionRow className={wide ? 'flex-[3]' : ''} />
+          {hasKeyboards && (
+            <ScanGroup order="switcher" name={t('rows.keyboards')}>
+              <Chips
+                label={t('keyboard')}
+                options={KEYBOARD_CHOICES.map((value) => ({
+                  value,
+                  label: nameOf(value),
+                  icon: ICONS[value],
+                }))}
+                value={choice}
+                onChange={switchTo}
+                className={wide ? 'flex-[2]' : ''}
+              />
+            </ScanGroup>
+          )}
+        </View>
+      )}
+      {!simple && <HardwareTyping />}
       {choice !== 'phrases' && choice !== 'symbols' && <MessagePad />}
+      <WarmPictures />
     </Screen>
+  )
+}
+
+/** On a phone on its side the page's name shares the header with the message, and gives way to a notice. */
+function Headline({ symbols }: { symbols: boolean }) {
+  const { short } = useLook()
+  const shared = useShows('message') && short
+  const crowded = useAppStore(noticeStore, ({ notice }) => shared && notice !== null)
+  return (
+    <>
+      {symbols && !crowded && <PageName className={shared ? 'w-32' : 'flex-1'} />}
+      {shared && <MessageBar />}
+    </>
   )
 }
 
 function MessageBar() {
   const { t } = useTranslation()
   const message = useAppStore(messageStore, (state) => state.message)
-  const [keyboard] = useSetting('activeKeyboard')
+  const symbols = useAppStore(profileStore, ({ profile }) => usesSymbols(profile))
   return (
     <MessageView label={t('message')} message={message} className="flex-1">
-      {keyboard === 'symbols' ? <IllustratedMessage message={message} /> : undefined}
+      {symbols ? <IllustratedMessage message={message} /> : undefined}
     </MessageView>
   )
 }
@@ -97,10 +127,8 @@ function MessagePad() {
 function Suggestions({ pictures }: { pictures: boolean }) {
   const { edit } = useActions(messageStore)
   const before = useAppStore(messageStore, ({ message }) => textBeforeCaret(message))
-  const Row = pictures ? PicturedSuggestions : SuggestionRow
-  return (
-    <Row before={before} onPick={(before, tileId) => edit({ type: 'complete', before, tileId })} />
-  )
+  if (pictures) return <PicturedSuggestions before={before} />
+  return <SuggestionRow before={before} onPick={(before) => edit({ type: 'complete', before })} />
 }
 
 function Keys({ choice }: { choice: KeyboardChoice }) {

@@ -2,14 +2,19 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { type Area, TILE_GAP } from '@/lib/symbols/screens'
 
-type CellsProps<Item> = { rows: (Item | null)[][]; cell: Area; children(item: Item): ReactNode }
+type CellsProps<Item> = {
+  rows: (Item | null)[][]
+  cell: Area
+  gap?: number
+  children(item: Item): ReactNode
+}
 
 /** An empty cell keeps its room, so no tile ever moves up to fill it. */
-export function Cells<Item>({ rows, cell, children }: CellsProps<Item>) {
+export function Cells<Item>({ rows, cell, gap = TILE_GAP, children }: CellsProps<Item>) {
   return (
     <View style={{ gap: TILE_GAP }}>
       {rows.map((items, row) => (
-        <View key={row} className="flex-row" style={{ gap: TILE_GAP }}>
+        <View key={row} className="flex-row" style={{ gap }}>
           {items.map((item, column) => (
             <View key={column} style={cell}>
               {item !== null && children(item)}
@@ -18,5 +23,11 @@ export function Cells<Item>({ rows, cell, children }: CellsProps<Item>) {
         </View>
       ))}
     </View>
+  )
+}
+
+export function inRows<Item>(items: Item[], columns: number) {
+  return Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
+    items.slice(row * columns, (row + 1) * columns)
   )
 }

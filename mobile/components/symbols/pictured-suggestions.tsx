@@ -1,25 +1,71 @@
-import { useCallback } from 'react'
-import { SuggestionRow, type SuggestionRowProps } from '@/components/prediction/suggestion-row'
-import { useLook } from '@/components/ui/use-look'
-import { openPageStore } from '@/lib/stores/open-page'
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScanGroup } from '@/components/access/scan-group'
+import { NoSuggestions, useForecast } from '@/components/prediction/suggestion-row'
+import { useSteadySuggestions } from '@/components/prediction/use-steady-suggestions'
+import { pickingSlot } from '@/lib/prediction/forecast'
+import { messageStore } from '@/lib/stores/message'
+import { symbolKeyboardStore } from '@/lib/stores/symbol-keyboard'
 import { symbolStore } from '@/lib/stores/symbols'
-import { tileForSuggestion } from '@/lib/symbols/illustrate'
+import { appealAsPictures, withPictures } from '@/lib/symbols/picture-suggestions'
 import { pictureIndex } from '@/lib/symbols/picture-index'
-import { useAppStore } from '@/lib/use-app'
+import { atStage } from '@/lib/symbols/stages'
+import { useActions, useAppStore, useSetting } from '@/lib/use-app'
+import { PictureRow } from './picture-row'
+import { PictureKey } from './symbol-tile'
 
-/** What can be read in a sixth of an upright phone. */
-const LONGEST_NARROW_TEXT = 9
-
-export function PicturedSuggestions(props: SuggestionRowProps) {
-  const longest = useLook().wide ? Infinity : LONGEST_NARROW_TEXT
-  const pageId = useAppStore(openPageStore, (open) => open.pageId)
-  const index = useAppStore(symbolStore, ({ vocabulary }) => pictureIndex(vocabulary, pageId))
-  // Until the user's edits are read, a tile that they hid would be suggested.
-  const loading = useAppStore(symbolStore, ({ status }) => status === 'loading')
-  const tileFor = useCallback(
-    (text: string) =>
-      loading || text.length > longest ? undefined : tileForSuggestion(text, index),
-    [loading, longest, index]
+export function PicturedSuggestions({ before }: { before: string }) {
+  return (
+    <ScanGroup order="suggestions" oneRow>
+      <Offers before={before} />
+    </ScanGroup>
   )
-  return <SuggestionRow {...props} tileFor={tileFor} />
+}
+
+function Offers({ before }: { before: string }) {
+  const { t } = useTranslation('prediction')
+  const { edit } = useActions(messageStore)
+  const { echo } = useActions(symbolKeyboardStore)
+  const { index, appeal } = usePictures()
+  const { suggestions, onHold } = useSteadySuggestions(before, { appeal })
+  const offers = useMemo(() => withPictures(suggestions, index), [suggestions, index])
+  useForecast(before, offers)
+
+  function pick({ label, before, tile, isTile }: (typeof offers)[number]) {
+    edit({ type: 'complete', before, tileId: isTile ? tile.id : undefined })
+    echo(label, isTile ? tile : undefined)
+  }
+
+  return (
+    <PictureRow label={t('row.name')} items={offers} empty={<NoSuggestions />}>
+      {(offer, cell) => (
+        <PictureKey
+          variant="tinted"
+          cell={cell}
+          label={offer.label}
+          // Heard aloud, "a" would be no different from the letter's key.
+          name={offer.label.length === 1 ? t('row.word', { word: offer.label }) : undefined}
+          picture={offer.tile.picture}
+          meaning={pickingSlot(offers.indexOf(offer))}
+          onHold={onHold}
+          onSelect={() => pick(offer)}
+        />
+      )}
+    </PictureRow>
+  )
+}
+
+function usePictures() {
+  const [stage] = useSetting('wordStage')
+  const { vocabulary, status } = useAppStore(symbolStore, ({ vocabulary, status }) => ({
+    vocabulary,
+    status,
+  }))
+  const index = useAppStore(symbolKeyboardStore, ({ view }) =>
+    pictureIndex(atStage(vocabulary, stage), view?.page.id)
+  )
+  // Until the user's edits are read, a tile that they hid would be suggested.
+  const loading = status === 'loading'
+  const appeal = useMemo(() => (loading ? () => 0 : appealAsPictures(index)), [loading, index])
+  return { index, appeal }
 }

@@ -1,84 +1,82 @@
-import { useLayoutEffect } from 'react'
+import { memo, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
 import { useBox } from '@/components/ui/use-box'
-import { openPageStore } from '@/lib/stores/open-page'
-import { symbolStore } from '@/lib/stores/symbols'
-import { divideGrid, openScreen } from '@/lib/symbols/grid'
+import { symbolKeyboardStore } from '@/lib/stores/symbol-keyboard'
+import type { KeyboardView } from '@/lib/symbols/keyboard'
 import { type Area, TILE_GAP } from '@/lib/symbols/screens'
+import type { Tile } from '@/lib/symbols/tile'
 import { useActions, useAppStore, useSetting } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
-import { Cells } from './cells'
-import { PictureKey, SymbolTile } from './symbol-tile'
-import { useSymbolGrid } from './use-symbol-grid'
+import { Cells, inRows } from './cells'
+import { GridKeys } from './grid-keys'
+import { SymbolTile } from './symbol-tile'
 
-export function SymbolGrid() {
+/** With more, the wait for the last tile is longer than anyone can attend to. */
+const MOST_SCANNED_SINGLY = 12
+const SPACED = { gap: TILE_GAP }
+
+export const SymbolGrid = memo(function SymbolGrid() {
   const [box, measured] = useBox()
-  // Until the user's edits are read, a tile that they hid or moved would show in its old place.
-  const loading = useAppStore(symbolStore, ({ status }) => status === 'loading')
+  const { resize } = useActions(symbolKeyboardStore)
+  const view = useAppStore(symbolKeyboardStore, (keyboard) => keyboard.view)
+  useLayoutEffect(() => void (box && resize(box)), [box, resize])
+
   return (
     <View {...measured} className="flex-1">
-      {box && !loading && <SizedGrid area={box} />}
+      {view && (
+        <View
+          testID="symbol-grid"
+          role="group"
+          aria-label={view.page.name}
+          className="absolute inset-0"
+          style={SPACED}>
+          {view.shortcuts && (
+            <Shortcuts
+              {...view.shortcuts.cell}
+              tiles={view.shortcuts.tiles}
+              columns={view.shortcuts.columns}
+            />
+          )}
+          <View className={cn(view.frame.keysBeside && 'flex-row')} style={SPACED}>
+            <Tiles {...view} />
+            <GridKeys {...view} />
+          </View>
+        </View>
+      )}
     </View>
+  )
+})
+
+function Tiles({ rows, cell }: KeyboardView) {
+  const [scanEachTile] = useSetting('scanEachTile')
+  const oneByOne = scanEachTile && rows.flat().filter(Boolean).length <= MOST_SCANNED_SINGLY
+  return (
+    <ScanGroup key={String(oneByOne)} oneByOne={oneByOne}>
+      <Cells rows={rows} cell={cell}>
+        {(tile) => <GridTile tile={tile} cell={cell} />}
+      </Cells>
+    </ScanGroup>
   )
 }
 
-function SizedGrid({ area }: { area: Area }) {
-  const { t } = useTranslation(['symbols', 'common'])
-  const [size] = useSetting('symbolSize')
-  const keyboard = useSymbolGrid()
-  const { setPageId } = useActions(openPageStore)
-  const pageId = keyboard.grid.page.id
-  useLayoutEffect(() => setPageId(pageId), [setPageId, pageId])
-  const { keysBeside, key, tiles } = divideGrid(area, size)
-  const { rows, cell, index, count } = openScreen(keyboard.grid, tiles, size, keyboard.turns)
-  const gridKey = { variant: 'function', cell: key } as const
+type ShortcutsProps = Area & { tiles: (Tile | null)[]; columns: number }
 
+/** Scanned after Speak, so that they cost a switch user nothing on the way to a word. */
+const Shortcuts = memo(function Shortcuts({ tiles, columns, ...cell }: ShortcutsProps) {
+  const { t } = useTranslation('symbols')
   return (
-    <View
-      testID="symbol-grid"
-      role="group"
-      aria-label={keyboard.grid.page.name}
-      className={cn('absolute inset-0', keysBeside && 'flex-row')}
-      style={{ gap: TILE_GAP }}>
-      <Cells rows={rows} cell={cell}>
-        {(tile) => (
-          <SymbolTile isKey tile={tile} cell={cell} onSelect={() => keyboard.select(tile)} />
-        )}
+    <ScanGroup order="switcher" oneRow name={t('grid.topics')}>
+      <Cells rows={inRows(tiles, columns)} cell={cell}>
+        {(tile) => <GridTile tile={tile} cell={cell} />}
       </Cells>
-      <ScanGroup order="actions" oneRow>
-        <View className={cn(!keysBeside && 'flex-row')} style={{ gap: TILE_GAP }}>
-          <PictureKey
-            {...gridKey}
-            label={t('grid.start')}
-            picture="drawing:start"
-            onSelect={keyboard.toStart}
-          />
-          <PictureKey
-            {...gridKey}
-            label={t(keyboard.isDeep ? 'common:back' : 'grid.topics')}
-            picture={keyboard.isDeep ? 'drawing:go-back' : 'drawing:topics'}
-            onSelect={keyboard.isDeep ? keyboard.back : keyboard.toTopics}
-          />
-          <PictureKey
-            {...gridKey}
-            label={t('common:next')}
-            detail={t('common:pageOf', { page: index + 1, pages: count })}
-            picture="drawing:next-screen"
-            repeats
-            disabled={count === 1}
-            onSelect={keyboard.turn}
-          />
-          <PictureKey
-            {...gridKey}
-            label={t('grid.delete')}
-            picture="drawing:rub-out"
-            repeats
-            onSelect={keyboard.deleteLast}
-          />
-        </View>
-      </ScanGroup>
-    </View>
+    </ScanGroup>
   )
+})
+
+function GridTile({ tile, cell }: { tile: Tile; cell: Area }) {
+  const { select } = useActions(symbolKeyboardStore)
+  const pointedAt = useAppStore(symbolKeyboardStore, ({ route }) => route.at(0) === tile)
+  return <SymbolTile {...{ tile, cell, pointedAt }} isKey onSelect={() => select(tile)} />
 }

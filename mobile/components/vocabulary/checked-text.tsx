@@ -30,7 +30,7 @@ export function SavedField({ value, limit, onSave, ...field }: SavedFieldProps) 
     setRefused(error ? { value: text, error } : null)
   }
 
-  return <TextField {...field} value={value} {...refused} onChange={change} />
+  return <TextField {...field} value={value} {...refused} deviceKeysFirst onChange={change} />
 }
 
 type NameEntryProps = { title: string; limit: number; onSave: Save; onClose(): void }
@@ -50,7 +50,7 @@ export function NameEntry({ title, limit, onSave, onClose }: NameEntryProps) {
     else onClose()
   }
 
-  return <TextEntry title={title} value="" onClose={finish} />
+  return <TextEntry title={title} value="" deviceKeysFirst onClose={finish} />
 }
 
 function useChecked(limit: number, save: Save) {

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/row'
 import { symbolStore } from '@/lib/stores/symbols'
 import { tileEditorStore } from '@/lib/stores/tile-editor'
 import { isShown } from '@/lib/symbols/edits'
+import { isBeginnerPage } from '@/lib/symbols/first-words'
 import { START_PAGE_ID, TOPICS_PAGE_ID } from '@/lib/symbols/starter/ids'
 import { type Page, SYMBOL_LIMITS } from '@/lib/symbols/tile'
 import { isPermanent, pagesBehind } from '@/lib/symbols/vocabulary'
@@ -56,7 +57,7 @@ export function PageOptions({ page, onClose }: { page: Page; onClose(): void }) 
           disabled={opensFirst && page.id === START_PAGE_ID}
           onChange={(first) => openFirst(page, first)}
         />
-        {!opensFirst && page.id !== TOPICS_PAGE_ID && (
+        {!opensFirst && page.id !== TOPICS_PAGE_ID && !isBeginnerPage(page.id) && (
           <ToggleRow
             label={t('pages.hide')}
             description={t('pages.hideHelp')}

@@ -5,22 +5,23 @@ import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
-import { Text } from '@/components/ui/text'
-import { useLook } from '@/components/ui/use-look'
 import { tileEditorStore } from '@/lib/stores/tile-editor'
+import { tileVisibilityStore } from '@/lib/stores/tile-visibility'
 import type { Place } from '@/lib/symbols/edits'
-import { SYMBOL_LIMITS } from '@/lib/symbols/tile'
+import { SYMBOL_LIMITS, type Tile } from '@/lib/symbols/tile'
 import type { PageGrid } from '@/lib/symbols/vocabulary'
 import { useActions } from '@/lib/use-app'
 import { NameEntry } from './checked-text'
 import { PageOptions } from './page-options'
 import { PlaceGrid } from './place-grid'
 import { openInEditor } from './routes'
+import { VisibilityRow } from './visibility-row'
 
-export function PageScreen({ grid }: { grid: PageGrid }) {
+export function PageScreen({ grid, position }: { grid: PageGrid; position: number }) {
   const { t } = useTranslation('symbols')
-  const { short } = useLook()
   const { addTile } = useActions(tileEditorStore)
+  const { toggle } = useActions(tileVisibilityStore)
+  const [hiding, setHiding] = useState(false)
   const [newPlace, setNewPlace] = useState<Place | null>(null)
   const [onOptions, setOnOptions] = useState(false)
 
@@ -30,17 +31,20 @@ export function PageScreen({ grid }: { grid: PageGrid }) {
     return tile !== null
   }
 
+  function select(place: Place, tile?: Tile) {
+    if (!tile) setNewPlace(place)
+    else if (hiding) void toggle(tile)
+    else openInEditor('tile', tile)
+  }
+
   return (
     <Screen title={grid.page.name}>
-      {!short && (
-        <Text variant="caption" className="px-1">
-          {t('pages.hint')}
-        </Text>
-      )}
+      <VisibilityRow page={grid.page} on={hiding} onChange={setHiding} />
       <PlaceGrid
         grid={grid}
-        emptyIcon={Plus}
-        onSelect={(place, tile) => (tile ? openInEditor('tile', tile) : setNewPlace(place))}
+        firstPosition={position}
+        emptyIcon={hiding ? undefined : Plus}
+        onSelect={select}
         footer={
           <>
             <BackButton />

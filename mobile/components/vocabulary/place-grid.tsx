@@ -15,15 +15,19 @@ import { useSetting } from '@/lib/use-app'
 
 type PlaceGridProps = {
   grid: PageGrid
-  emptyIcon: IconShape
+  /** Without one, an empty cell cannot be selected. */
+  emptyIcon?: IconShape
   /** It is outlined, and its screen shows first. */
   marked?: Tile
+  /** Otherwise the screen that holds this one shows first. */
+  firstPosition?: number
   footer: ReactNode
   onSelect(place: Place, tile?: Tile): void
 }
 
 /** Every cell of a page, the empty and hidden ones too. There is always an empty one. */
-export function PlaceGrid({ grid, emptyIcon, marked, footer, onSelect }: PlaceGridProps) {
+export function PlaceGrid(props: PlaceGridProps) {
+  const { grid, emptyIcon, marked, firstPosition = 0, footer, onSelect } = props
   const { t } = useTranslation('symbols')
   const [size] = useSetting('symbolSize')
   const [box, measured] = useBox()
@@ -35,7 +39,7 @@ export function PlaceGrid({ grid, emptyIcon, marked, footer, onSelect }: PlaceGr
   const cell = cellSize(area, shape)
   const firstFree = freePositions(grid).next().value
   const screens = screensUpTo(page, shape, [...cells.keys(), firstFree])
-  const first = marked?.pageId === page.id ? screenOf(page, shape, marked.position) : 0
+  const first = screenOf(page, shape, marked?.pageId === page.id ? marked.position : firstPosition)
   const screen = Math.min(wanted ?? first, screens - 1)
 
   function renderCell(position: number) {
@@ -46,6 +50,7 @@ export function PlaceGrid({ grid, emptyIcon, marked, footer, onSelect }: PlaceGr
         <SymbolTile tile={tile} cell={cell} chosen={tile.id === marked?.id} onSelect={select} />
       )
     }
+    if (!emptyIcon) return null
     const [row, column] = [Math.floor(position / page.columns) + 1, (position % page.columns) + 1]
     return (
       <Button

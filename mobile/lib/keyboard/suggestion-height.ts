@@ -1,9 +1,12 @@
+import { SLOTS } from '@/lib/prediction/slots'
 import type { Profile } from '@/lib/profile'
 import { screenShape } from '@/lib/theme'
+import { clamp } from '@/lib/utils/numbers'
 
 const TABLET_HEIGHT = 80
 /** A head's scatter is a share of the screen, and a short dwell needs a target well beyond it. */
 const SHARE_FOR_A_POINTER = 0.1
+const SHARE_FOR_PICTURES = 0.088
 
 export function suggestionHeight(profile: Profile, width: number, height: number) {
   const { tablet, target } = screenShape(width, height)
@@ -14,4 +17,14 @@ export function suggestionHeight(profile: Profile, width: number, height: number
     profile.activeKeyboard === 'qwerty'
   const least = tablet ? TABLET_HEIGHT : target
   return roomy ? Math.max(least, Math.round(height * SHARE_FOR_A_POINTER)) : least
+}
+
+/** A row of pictures. An upright phone has four places, and is given the height for a word under each. */
+export function pictureRowShape(width: number, height: number) {
+  const { tablet, wide, target } = screenShape(width, height)
+  if (wide) return { columns: SLOTS, height: tablet ? TABLET_HEIGHT : target }
+  return {
+    columns: 4,
+    height: clamp(Math.round(height * SHARE_FOR_PICTURES), target, TABLET_HEIGHT),
+  }
 }

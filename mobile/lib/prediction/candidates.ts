@@ -31,6 +31,8 @@ export type Typing = {
   /** Below 1 for what the user has been offered already and has typed past. */
   interestIn(identity: string): number
   canShow: CanShow
+  /** How many of the likeliest words to look at. */
+  breadth?: number
 }
 
 type Run = Candidate & { words: Word[] }
@@ -38,7 +40,7 @@ type Run = Candidate & { words: Word[] }
 /** The words that the letters may begin. `total` also counts those too unlikely to be listed. */
 export function completions(typing: Typing, neighbours: Neighbours) {
   const { typed, ranking, interestIn } = typing
-  const found = ranking.best(typed.key, FIRST_WORDS, 0, typing.canShow)
+  const found = ranking.best(typed.key, typing.breadth ?? FIRST_WORDS, 0, typing.canShow)
   const weigh = ({ word, score }: Scored, likelihood: number) =>
     // A word that only lacks its accent is wanted now, even if it was typed past before.
     runOf([word], score * likelihood * (word.key === typed.key ? 1 : interestIn(word.identity)))

@@ -79,8 +79,9 @@ export function openModel(buffer: ArrayBuffer) {
     const long = entries.to - entries.from > LONG_SPAN
     const name = entries.from * allIds.to + (entries.to - entries.from)
     let found = long ? longSpans.get(name) : undefined
-    if (!found) {
-      found = { places: placesOfLargest(entryLevels, entries, long ? MOST_ASKED : count), sum: 0 }
+    if (!found || found.places.length < Math.min(count, entries.to - entries.from)) {
+      const wanted = long ? Math.max(MOST_ASKED, count) : count
+      found = { places: placesOfLargest(entryLevels, entries, wanted), sum: 0 }
       for (let at = entries.from; at < entries.to; at++) {
         found.sum += PROBABILITY_AT_LEVEL[entryLevels[at]]
       }

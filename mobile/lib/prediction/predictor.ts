@@ -18,7 +18,7 @@ import { rankAfter } from './ranking'
 import { createRecall } from './recall'
 import { neighboursOn } from './slips'
 import { fillSlots, SLOTS } from './slots'
-import { type CanShow, present, type Suggestion } from './suggestion'
+import { type Appeal, present, type Suggestion } from './suggestion'
 import { BOUNDARY, splitAtCaret, type Word, wordOf } from './text'
 import { type UsageCounts, LONGEST_RECALLED_MESSAGE } from './usage-counts'
 
@@ -28,6 +28,8 @@ const LONGEST_HISTORY = 4
 /** Once this many words match an old message, more would not make it any surer. */
 const WORDS_THAT_TELL = 6
 const LONGEST_ENDING_TYPED = 2
+/** The names of things come far down among the likeliest words. */
+const BREADTH_FOR_PICTURES = 80
 const EVERYDAY_CHANCE = 1e-5
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz']
 
@@ -64,12 +66,13 @@ export function createPredictor(model: Model) {
 
   return {
     /** Up to six, best first. It remembers them, and plays down those that are then typed past. */
-    suggest(before: string, rowCanShow: CanShow = () => true): Suggestion[] {
+    suggest(before: string, appeal?: Appeal): Suggestion[] {
       const { sentence, typed } = read(before)
-      const canShow = keepingHyphens(typed, rowCanShow)
+      const canShow = keepingHyphens(typed, (text) => !appeal || appeal(text) > 0)
       const { interestIn, show } = passedOver(before, typed.text !== '')
       const rankingAfter = (words: Word[]) => rank([...sentence, ...words])
-      const typing = { typed, ranking: rank(sentence), rankingAfter, interestIn, canShow }
+      const breadth = appeal && BREADTH_FOR_PICTURES
+      const typing = { typed, ranking: rank(sentence), rankingAfter, interestIn, canShow, breadth }
 
       const { runs, total } = completions(typing, neighbours)
       const whole = own.offered(typed)
@@ -89,12 +92,15 @@ export function createPredictor(model: Model) {
       ].filter(({ text }) => text !== typed.text)
 
       const candidates = [...others, ...runs, ...longerRuns([...runs, ...following], typing)]
-      const chosen = fillSlots(candidates.filter(({ text }) => canShow(text)))
+      const showable = candidates.filter(({ text }) => canShow(text))
+      const chosen = fillSlots(
+        appeal ? showable.map((one) => ({ ...one, score: one.score * appeal(one.text) })) : showable
+      )
       const everything = total + sumOfScores(others)
       const offers = chosen.map((candidate) => ({
         ...present(candidate, before, typed, recalled),
         identity: candidate.identity,
-        probability: candidate.score / everything,
+        probability: candidate.score / (appeal?.(candidate.text) ?? 1) / everything,
       }))
       show(offers)
       return offers

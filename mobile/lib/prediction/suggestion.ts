@@ -14,6 +14,9 @@ export type Suggestion = {
 /** Whether the row can show these words so that its user understands them. */
 export type CanShow = (text: string) => boolean
 
+/** What a row of pictures multiplies these words' score by. Zero for those that it cannot show. */
+export type Appeal = (text: string) => number
+
 const MARKS_AT_START = /^[^\p{L}\p{N}]+/u
 
 /**

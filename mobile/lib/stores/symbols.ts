@@ -4,6 +4,7 @@ import { listDeletedTiles, listTiles, writeTiles } from '@/db/symbol-tiles'
 import { defineStore } from '@/lib/runtime/app'
 import { addPages, restorePage, restoreTile } from '@/lib/symbols/deletion'
 import { standAlone } from '@/lib/symbols/edits'
+import { withFirstWords } from '@/lib/symbols/first-words'
 import { type Change, createLibrary, type Library } from '@/lib/symbols/library'
 import type { Picture } from '@/lib/symbols/picture'
 import { starterSet } from '@/lib/symbols/starter'
@@ -45,7 +46,8 @@ type SymbolState = {
 
 export const symbolStore = defineStore<SymbolState>((app) => (set, get) => {
   const { show, catchStorage } = noticeStore(app).getState()
-  const starter = () => starterSet(profileStore(app).getState().profile.language)
+  const language = () => profileStore(app).getState().profile.language
+  const starter = () => withFirstWords(starterSet(language()), language())
   const inTurn = pLimit(1)
   let library = createLibrary(starter(), { pages: [], tiles: [] })
   let inStep = false

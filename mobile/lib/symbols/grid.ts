@@ -2,6 +2,8 @@ import { clamp } from '@/lib/utils/numbers'
 import {
   type Area,
   cellSize,
+  LEAST_SIDE,
+  mostThatFit,
   positionsOn,
   screenShape,
   screensHolding,
@@ -11,25 +13,41 @@ import {
 import { PAGE_SHAPE } from './starter/ids'
 import type { PageGrid } from './vocabulary'
 
-const GRID_KEYS = 4
-const KEY_SIDE = { least: 48, most: 112 }
+const LARGEST_KEY_SIDE = 112
+/** Only a tablet's keyboard is this large. */
+const ROOM_FOR_SHORTCUTS = { width: 570, height: 290 }
+const SHORTCUT = { narrowest: 80, tallest: 68 }
+
+export type GridFrame = {
+  tiles: Area
+  key: Area
+  keysBeside: boolean
+  keyColumns: number
+  keyGap: number
+}
 
 /** The grid's own keys go below the tiles or beside them, whichever shows more or larger tiles. */
-export function divideGrid({ width, height }: Area, size: SymbolSize) {
-  const keyHeight = keySide(height / 6)
-  const keyWidth = keySide(width / 7)
-  const below = {
-    keysBeside: false,
-    key: cellSize({ width, height: keyHeight }, { rows: 1, columns: GRID_KEYS }),
-    tiles: { width, height: height - keyHeight - TILE_GAP },
+export function divideGrid(area: Area, size: SymbolSize, keys: number): GridFrame {
+  const below = keysBelow(area, Math.max(1, keys))
+  if (keys === 0) return { ...below, tiles: area }
+  const beside = keysBeside(area, keys)
+  const isBetter = merit(beside.tiles, size) > merit(below.tiles, size)
+  return beside.keyColumns <= 2 && isBetter ? beside : below
+}
+
+/** Takes a strip for so many shortcuts off the top, if there is the room. */
+export function setAsideShortcuts({ width, height }: Area, count: number) {
+  const { narrowest, tallest } = SHORTCUT
+  if (count === 0 || width < ROOM_FOR_SHORTCUTS.width || height < ROOM_FOR_SHORTCUTS.height)
+    return null
+  const rows = width / count < narrowest ? 2 : 1
+  const columns = Math.ceil(count / rows)
+  const taken = rows * (clamp(height / 6.5 / rows, LEAST_SIDE, tallest) + TILE_GAP)
+  return {
+    columns,
+    cell: cellSize({ width, height: taken - TILE_GAP }, { rows, columns }),
+    rest: { width, height: height - taken },
   }
-  const beside = {
-    keysBeside: true,
-    key: cellSize({ width: keyWidth, height }, { rows: GRID_KEYS, columns: 1 }),
-    tiles: { width: width - keyWidth - TILE_GAP, height },
-  }
-  const fitsBeside = beside.key.height >= KEY_SIDE.least
-  return fitsBeside && merit(beside.tiles, size) > merit(below.tiles, size) ? beside : below
 }
 
 /** What shows after `turns` selections of Next. It skips empty screens and wraps to the first. */
@@ -47,8 +65,37 @@ export function openScreen({ page, cells }: PageGrid, area: Area, size: SymbolSi
   return { rows, cell: cellSize(area, shape), index, count: screens.length }
 }
 
-function keySide(share: number) {
-  return clamp(share, KEY_SIDE.least, KEY_SIDE.most)
+/** On a narrow phone the keys close up rather than take a second line from the tiles. */
+function keysBelow({ width, height }: Area, keys: number): GridFrame {
+  const rows = Math.ceil(keys / Math.max(1, Math.floor(width / LEAST_SIDE)))
+  const columns = Math.ceil(keys / rows)
+  const strip = { width, height: stripSide(height / 6, rows) }
+  const key = cellSize(strip, { rows, columns })
+  const cramped = key.width < LEAST_SIDE && columns > 1
+  return {
+    tiles: { width, height: height - strip.height - TILE_GAP },
+    key: cramped ? { ...key, width: LEAST_SIDE } : key,
+    keysBeside: false,
+    keyColumns: columns,
+    keyGap: cramped ? (width - columns * LEAST_SIDE) / (columns - 1) : TILE_GAP,
+  }
+}
+
+function keysBeside({ width, height }: Area, keys: number): GridFrame {
+  const columns = Math.ceil(keys / mostThatFit(height))
+  const strip = { width: stripSide(width / 7, columns), height }
+  return {
+    tiles: { width: width - strip.width - TILE_GAP, height },
+    key: cellSize(strip, { rows: Math.ceil(keys / columns), columns }),
+    keysBeside: true,
+    keyColumns: columns,
+    keyGap: TILE_GAP,
+  }
+}
+
+function stripSide(share: number, lines: number) {
+  const least = lines * (LEAST_SIDE + TILE_GAP) - TILE_GAP
+  return clamp(share, least, Math.max(least, LARGEST_KEY_SIDE))
 }
 
 function merit(area: Area, size: SymbolSize) {

@@ -1,3 +1,4 @@
+import { isBeginnerPage } from './first-words'
 import { rootOfImport } from './imported-ids'
 import type { Picture } from './picture'
 import { isStarter, TOPICS_PAGE_ID } from './starter/ids'
@@ -35,7 +36,9 @@ export function wordsKey(text: string) {
 function buildIndex(vocabulary: Vocabulary, set: string | null): PictureIndex {
   const speaking = allTiles(vocabulary).filter((tile) => tile.spokenText !== '' && !tile.action)
   const setOf = new Map([...vocabulary.grids.keys()].map((id) => [id, rootOfImport(id)]))
-  const madeHere = speaking.filter((tile) => setOf.get(tile.pageId) === null)
+  const madeHere = speaking.filter(
+    (tile) => setOf.get(tile.pageId) === null && !isBeginnerPage(tile.pageId)
+  )
   const groups = [
     set ? speaking.filter((tile) => setOf.get(tile.pageId) === set) : [],
     madeHere.filter((tile) => !isStarter(tile.id) || tile.picture?.startsWith('photo:')),

@@ -3,14 +3,24 @@ import type { Page } from './tile'
 
 export type Area = { width: number; height: number }
 export type Shape = Pick<Page, 'rows' | 'columns'>
-export type SymbolSize = Profile['symbolSize']
+/** A size of tile, or the simple screen's number of them. */
+export type SymbolSize = Profile['symbolSize'] | keyof typeof SIMPLE_SHAPES
 
 export const TILE_GAP = 4
+export const LEAST_SIDE = 48
 
-const SIZES: Record<SymbolSize, { narrowest: number; shortest: number; mostTiles: number }> = {
+/** Each holds the one before at its top left, however the device is turned. */
+const SIMPLE_SHAPES = {
+  2: { rows: 1, columns: 2 },
+  4: { rows: 2, columns: 2 },
+  6: { rows: 3, columns: 2 },
+  12: { rows: 4, columns: 3 },
+}
+
+const SIZES = {
   large: { narrowest: 96, shortest: 72, mostTiles: 9 },
-  medium: { narrowest: 68, shortest: 48, mostTiles: 32 },
-  small: { narrowest: 48, shortest: 48, mostTiles: 144 },
+  medium: { narrowest: 68, shortest: LEAST_SIDE, mostTiles: 32 },
+  small: { narrowest: LEAST_SIDE, shortest: LEAST_SIDE, mostTiles: 144 },
 }
 
 /**
@@ -18,6 +28,13 @@ const SIZES: Record<SymbolSize, { narrowest: number; shortest: number; mostTiles
  * neighbours, and the cut never depends on which cells are filled.
  */
 export function screenShape(page: Shape, area: Area, size: SymbolSize): Shape {
+  if (typeof size === 'number') {
+    const { rows, columns } = SIMPLE_SHAPES[size]
+    return {
+      rows: Math.min(rows, page.rows, mostThatFit(area.height)),
+      columns: Math.min(columns, page.columns, mostThatFit(area.width)),
+    }
+  }
   const { narrowest, shortest, mostTiles } = SIZES[size]
   let best = { shape: { rows: 1, columns: 1 }, screens: Infinity, side: 0 }
   for (let rows = 1; rows <= page.rows; rows++) {
@@ -33,6 +50,10 @@ export function screenShape(page: Shape, area: Area, size: SymbolSize): Shape {
     }
   }
   return best.shape
+}
+
+export function mostThatFit(length: number) {
+  return Math.max(1, Math.floor((length + TILE_GAP) / (LEAST_SIDE + TILE_GAP)))
 }
 
 export function cellSize({ width, height }: Area, { rows, columns }: Shape): Area {

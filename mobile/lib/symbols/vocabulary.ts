@@ -1,3 +1,4 @@
+import { FIRST_WORDS_PAGE_ID } from './first-words'
 import { START_PAGE_ID, TOPICS_PAGE_ID } from './starter/ids'
 import type { Page, PageSet, Tile } from './tile'
 
@@ -37,7 +38,7 @@ export function buildVocabulary(starter: PageSet, stored: PageSet) {
 
 /** The grid's own keys lead to these, so they cannot be deleted. */
 export function isPermanent(pageId: string) {
-  return pageId === START_PAGE_ID || pageId === TOPICS_PAGE_ID
+  return [START_PAGE_ID, TOPICS_PAGE_ID, FIRST_WORDS_PAGE_ID].includes(pageId)
 }
 
 /** Down each column in turn, which fills the first screen first. */

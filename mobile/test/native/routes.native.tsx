@@ -29,6 +29,8 @@ const ROUTES = {
   'settings/access': 'Eyes',
   'settings/eyes': 'One-minute practice',
   'settings/assistant': 'Relay address',
+  'settings/beginner': 'Words by stage',
+  'settings/controls': 'Undo key',
   'settings/data': 'Export a backup',
   'settings/deleted': 'Recently deleted',
   'settings/add-device': 'Bed, or any other device',

@@ -1,6 +1,7 @@
 import { noticeStore } from '@/lib/stores/notices'
 import { symbolStore } from '@/lib/stores/symbols'
 import { tileEditorStore } from '@/lib/stores/tile-editor'
+import { isBeginnerPage } from '@/lib/symbols/first-words'
 import { allTiles } from '@/lib/symbols/vocabulary'
 import { createTestDevice } from '../support/test-app'
 
@@ -11,7 +12,8 @@ export async function openSymbolApp() {
     const app = await device.launch()
     const symbols = symbolStore(app).getState
     await symbols().reload()
-    const tiles = () => allTiles(symbols().vocabulary)
+    const tiles = () =>
+      allTiles(symbols().vocabulary).filter(({ pageId }) => !isBeginnerPage(pageId))
     return {
       app,
       device,

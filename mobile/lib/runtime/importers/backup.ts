@@ -11,6 +11,7 @@ import { snapshotStore } from '@/lib/stores/snapshots'
 import { symbolStore } from '@/lib/stores/symbols'
 import { userFileStore } from '@/lib/stores/user-files'
 import { wordStore } from '@/lib/stores/words'
+import { withFirstWords } from '@/lib/symbols/first-words'
 import { starterSet } from '@/lib/symbols/starter'
 import { type Job, stepOf } from '@/lib/transfer/archive/job'
 import { Refusal } from '@/lib/transfer/archive/refusal'
@@ -100,5 +101,9 @@ function settingsThatDiffer(one: Profile, other: Profile) {
 
 function contextOf(app: App) {
   const { language } = profileStore(app).getState().profile
-  return { starter: starterSet(language), now: Date.now(), newId: app.services.newId }
+  return {
+    starter: withFirstWords(starterSet(language), language),
+    now: Date.now(),
+    newId: app.services.newId,
+  }
 }

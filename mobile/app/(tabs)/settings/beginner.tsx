@@ -1,0 +1,1 @@
+export { BeginnerScreen as default } from '@/components/vocabulary/beginner-screen'

@@ -1,0 +1,85 @@
+import { memo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScanGroup } from '@/components/access/scan-group'
+import { symbolKeyboardStore } from '@/lib/stores/symbol-keyboard'
+import type { GridKey, KeyboardView } from '@/lib/symbols/keyboard'
+import type { Area } from '@/lib/symbols/screens'
+import { useActions, useAppStore } from '@/lib/use-app'
+import { Cells, inRows } from './cells'
+import { FindWordDialog } from './find-word-dialog'
+import { PictureKey } from './symbol-tile'
+
+const FACES = {
+  start: { label: 'grid.start', picture: 'drawing:start' },
+  topics: { label: 'grid.topics', picture: 'drawing:topics' },
+  back: { label: 'common:back', picture: 'drawing:go-back' },
+  next: { label: 'common:next', picture: 'drawing:next-screen' },
+  delete: { label: 'grid.delete', picture: 'drawing:rub-out' },
+  find: { label: 'find.key', picture: 'emoji:1F50D' },
+} as const
+
+export const KEY_PICTURES = Object.values(FACES).map(({ picture }) => picture)
+
+export function GridKeys({ keys, frame, idle, index, count }: KeyboardView) {
+  const { t } = useTranslation(['symbols', 'common'])
+  if (keys.length === 0) return null
+  const { key, keyColumns, keyGap } = frame
+  const position = t('common:pageOf', { page: index + 1, pages: count })
+
+  return (
+    <ScanGroup order="actions" oneRow name={t('grid.keys')}>
+      <Cells rows={inRows(keys, keyColumns)} cell={key} gap={keyGap}>
+        {(name) => (
+          <Key
+            {...key}
+            name={name}
+            disabled={idle[name]}
+            detail={name === 'next' ? position : undefined}
+          />
+        )}
+      </Cells>
+    </ScanGroup>
+  )
+}
+
+type KeyProps = Area & { name: GridKey; disabled?: boolean; detail?: string }
+
+/** Memoised, so that a new page draws only its tiles. */
+const Key = memo(function Key({ name, width, height, ...state }: KeyProps) {
+  const { t } = useTranslation(['symbols', 'common'])
+  const { move, deleteLast } = useActions(symbolKeyboardStore)
+  const pointedAt = useAppStore(symbolKeyboardStore, ({ route }) => route.at(0) === name)
+  const cell = { width, height }
+  if (name === 'find') return <FindKey cell={cell} />
+  return (
+    <PictureKey
+      {...state}
+      variant="function"
+      cell={cell}
+      label={t(FACES[name].label)}
+      picture={FACES[name].picture}
+      pointedAt={pointedAt}
+      repeats={name === 'next' || name === 'delete'}
+      onSelect={name === 'delete' ? deleteLast : () => move(name)}
+    />
+  )
+})
+
+function FindKey({ cell }: { cell: Area }) {
+  const { t } = useTranslation(['symbols', 'common'])
+  const { showWayTo } = useActions(symbolKeyboardStore)
+  const guiding = useAppStore(symbolKeyboardStore, ({ route }) => route.length > 0)
+  const [asking, setAsking] = useState(false)
+  return (
+    <>
+      <PictureKey
+        variant="function"
+        cell={cell}
+        label={t(guiding ? 'find.stop' : FACES.find.label)}
+        picture={guiding ? 'emoji:274C' : FACES.find.picture}
+        onSelect={() => (guiding ? showWayTo(null) : setAsking(true))}
+      />
+      {asking && <FindWordDialog onClose={() => setAsking(false)} />}
+    </>
+  )
+}

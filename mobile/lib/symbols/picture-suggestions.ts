@@ -1,0 +1,40 @@
+import type { Appeal, Suggestion } from '@/lib/prediction/suggestion'
+import { tileForSuggestion } from './illustrate'
+import { type PictureIndex, wordsKey } from './picture-index'
+import type { WordClass } from './tile'
+
+/** The likeliest next word is often "to" or "the", whose picture tells someone who cannot read little. */
+const LEAN: Record<WordClass, number> = {
+  thing: 12,
+  action: 4,
+  describing: 1.5,
+  urgent: 1,
+  person: 0.7,
+  social: 0.7,
+  question: 0.5,
+  little: 0.03,
+}
+
+/** More would be too small to read in a quarter of an upright phone. */
+const LONGEST_TEXT = 16
+
+export function appealAsPictures(index: PictureIndex): Appeal {
+  return (text) => {
+    const isOneWord = !text.includes(' ')
+    if (text.length > LONGEST_TEXT || (isOneWord && !index.tiles.has(wordsKey(text)))) return 0
+    const tile = tileForSuggestion(text, index)
+    return tile ? LEAN[tile.wordClass] : 0
+  }
+}
+
+/** Each with its tile, and no two with the same picture. `isTile`: the tile says just these words. */
+export function withPictures(suggestions: Suggestion[], index: PictureIndex) {
+  const offers = suggestions.flatMap((suggestion) => {
+    const tile = tileForSuggestion(suggestion.label, index)
+    if (!tile) return []
+    return { ...suggestion, tile, isTile: wordsKey(tile.spokenText) === wordsKey(suggestion.label) }
+  })
+  return offers.filter(
+    (offer) => offer === offers.find(({ tile }) => tile.picture === offer.tile.picture)
+  )
+}
