@@ -15,6 +15,8 @@ const ALONE = { useNewConnection: true }
  * bytes, and opened in memory.
  */
 export const browserDatabaseFiles: DatabaseFiles = {
+  // As on Android, a reinstall leaves no secret to forget.
+  isNewInstall: () => false,
   list: async () => (await storage.list(FOLDER)).map(([path]) => path.split('/')[1]),
   async open(name) {
     const db = await openInMemory(await read(name))

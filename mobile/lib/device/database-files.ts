@@ -6,6 +6,8 @@ const COPIES = 'snapshots'
 const JOURNAL = '-journal'
 
 export const deviceDatabaseFiles: DatabaseFiles = {
+  // Only an uninstall removes the folder.
+  isNewInstall: () => !databases().exists,
   async list() {
     const names = copies().exists ? copies().list() : []
     return names.map(({ name }) => name).filter((name) => !name.endsWith(JOURNAL))

@@ -5,6 +5,8 @@ export const LIVE_DATABASE = 'glancewell.db'
 
 /** Whole database files, by name. Only `copy` and `remove` take the live one. */
 export type DatabaseFiles = {
+  /** True until the database is first opened. One that is damaged, emptied or erased leaves it false. */
+  isNewInstall(): boolean
   list(): Promise<string[]>
   /** A name that has no file gets an empty one. */
   open(name: string): Promise<Connection>

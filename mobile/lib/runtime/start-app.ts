@@ -1,4 +1,5 @@
 import pTimeout from 'p-timeout'
+import { forgetSecrets } from '@/lib/recovery/erase-device'
 import { accessStore } from '@/lib/stores/access'
 import { accessTrialStore } from '@/lib/stores/access-trial'
 import { assistantStore } from '@/lib/stores/assistant'
@@ -24,13 +25,12 @@ const SETTLED_MS = 1000
 /** The order in which the app starts. It resolves once the first screen can be drawn. */
 export async function startApp(app: App) {
   // 1. What the first screen shows.
-  const profile = profileStore(app).getState()
-  await pTimeout(Promise.all([messageStore(app).getState().load(), profile.load()]), {
+  await pTimeout(loadFirstScreen(app), {
     milliseconds: LONGEST_STORAGE_WAIT_MS,
     signal: app.signal,
   }).catch((cause) => {
     app.log.record('start', cause)
-    return profile.loadSpare()
+    return profileStore(app).getState().loadSpare()
   })
 
   // 2. Selecting and speaking.
@@ -50,6 +50,14 @@ export async function startApp(app: App) {
   // 4. Years of tiles take several frames to read, which nobody then has to wait for.
   app.createTimer().start(() => symbolStore(app), SETTLED_MS)
   app.createTimer().start(() => startUpkeep(app), SETTLED_MS)
+}
+
+async function loadFirstScreen(app: App) {
+  const { databaseFiles, secrets } = app.services
+  // iOS keeps the keychain through an uninstall, and the device may since have changed hands.
+  if (databaseFiles.isNewInstall())
+    await forgetSecrets(secrets).catch(app.log.catching('forget secrets'))
+  await Promise.all([messageStore(app).getState().load(), profileStore(app).getState().load()])
 }
 
 async function sendQueuedRequests(app: App) {

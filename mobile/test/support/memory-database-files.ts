@@ -8,6 +8,7 @@ export function createMemoryDatabaseFiles(
   const images = new Map<string, Uint8Array>()
   return {
     images,
+    isNewInstall: () => false,
     list: async () => [...images.keys()],
     async open(name) {
       const db = await openMemoryDb(images.get(name))
