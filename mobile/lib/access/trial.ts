@@ -1,14 +1,27 @@
 import { type Profile, usesEyes } from '@/lib/profile'
 import { gestureOf } from '@/lib/tracking/tracker'
+import { switchesInUse } from './drivers/switch-driver'
 
 type InUse = (profile: Profile) => boolean
 
 const byFace: InUse = ({ accessMethod }) => accessMethod === 'headGaze'
 const byKeys: InUse = (profile) => byContact(profile) && profile.switchSource === 'keys'
 const byContact: InUse = (profile) => profile.accessMethod === 'switch' && !gestureOf(profile)
+const byPointer: InUse = (profile) => byFace(profile) && !usesEyes(profile)
+const byDwell: InUse = (profile) =>
+  profile.accessMethod === 'hover' || (byFace(profile) && !gestureOf(profile))
+const byTimedScan: InUse = (profile) =>
+  profile.accessMethod === 'switch' && switchesInUse(profile) === 1
 
-/** What an act must pass to count. They are set a step at a time. */
-const THRESHOLDS = {
+/** Thresholds and speeds, which are set a step at a time. */
+const STEPPED = {
+  dwellMs: byDwell,
+  pointerGain: byPointer,
+  horizontalGain: byPointer,
+  verticalGain: byPointer,
+  smoothing: byPointer,
+  scanMs: byTimedScan,
+  firstItemPauseMs: byTimedScan,
   blinkThreshold: (profile) => gestureOf(profile) === 'blink',
   shortestBlinkMs: (profile) => gestureOf(profile) === 'blink',
   smileThreshold: (profile) => gestureOf(profile) === 'smile',
@@ -27,7 +40,7 @@ const STRANDING_SETTINGS = {
   switchCount: byContact,
   advanceKey: byKeys,
   selectKey: byKeys,
-  ...THRESHOLDS,
+  ...STEPPED,
 } satisfies Partial<Record<keyof Profile, InUse>>
 
 export type AccessChoice = Pick<Profile, keyof typeof STRANDING_SETTINGS>
@@ -37,6 +50,9 @@ export type ReliedOn = 'nothing' | 'touch' | 'method'
 
 const NAMES = Object.keys(STRANDING_SETTINGS) as (keyof AccessChoice)[]
 
+/** More time takes nothing away. */
+const SAFE_TO_RAISE: typeof NAMES = ['scanMs', 'firstItemPauseMs']
+
 export function accessChoice(profile: Profile) {
   return Object.fromEntries(NAMES.map((name) => [name, profile[name]])) as AccessChoice
 }
@@ -44,11 +60,29 @@ export function accessChoice(profile: Profile) {
 export function needsTrial(profile: Profile, proven: AccessChoice, reliedOn: ReliedOn) {
   const endsTouch = profile.accessMethod === 'swipe' || (byContact(profile) && !byKeys(profile))
   if (reliedOn === 'nothing' || (reliedOn === 'touch' && !endsTouch)) return false
-  return NAMES.some((name) => profile[name] !== proven[name] && STRANDING_SETTINGS[name](profile))
+  const mayStrand = (name: keyof AccessChoice) =>
+    SAFE_TO_RAISE.includes(name) ? profile[name] < proven[name] : profile[name] !== proven[name]
+  return NAMES.some((name) => mayStrand(name) && STRANDING_SETTINGS[name](profile))
 }
 
-export function onlyThresholdsDiffer(a: AccessChoice, b: AccessChoice) {
-  return NAMES.every((name) => name in THRESHOLDS || a[name] === b[name])
+/** What a failed trial goes back to. A speed or threshold that the old way does not use stays new. */
+export function wayBack(profile: Profile, proven: AccessChoice): AccessChoice {
+  const old = { ...profile, ...proven }
+  const unused = NAMES.filter((name) => name in STEPPED && !STRANDING_SETTINGS[name](old))
+  return { ...proven, ...Object.fromEntries(unused.map((name) => [name, profile[name]])) }
+}
+
+export function onlyStepsDiffer(a: AccessChoice, b: AccessChoice) {
+  return NAMES.every((name) => name in STEPPED || a[name] === b[name])
+}
+
+const STEPPING_MS = 2500
+
+/** A stepper is pressed several times, as slowly as the method needs, and only its last value is tried. */
+export function steppingMs(profile: Profile) {
+  if (byDwell(profile)) return STEPPING_MS + profile.dwellMs
+  if (byTimedScan(profile)) return STEPPING_MS + profile.scanMs
+  return STEPPING_MS + (profile.accessMethod === 'touch' ? profile.touchHoldMs : 0)
 }
 
 /**

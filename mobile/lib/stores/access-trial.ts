@@ -1,5 +1,12 @@
 import { shallow } from 'zustand/vanilla/shallow'
-import { accessChoice, onlyThresholdsDiffer, PROOF, proofRoute, trialMs } from '@/lib/access/trial'
+import {
+  accessChoice,
+  onlyStepsDiffer,
+  PROOF,
+  proofRoute,
+  steppingMs,
+  trialMs,
+} from '@/lib/access/trial'
 import { defineStore } from '@/lib/runtime/app'
 import { noticeStore } from './notices'
 import { profileStore } from './profile'
@@ -12,9 +19,6 @@ type TrialState = {
   mistakes: number
   choose(place: number): void
 }
-
-/** A stepper is pressed several times, and only its last value needs a trial. */
-const STEPPING_MS = 2500
 
 /** Takes back a new way of selecting unless someone proves that they can aim with it. */
 export const accessTrialStore = defineStore<TrialState>((app) => (set, get) => {
@@ -42,7 +46,8 @@ export const accessTrialStore = defineStore<TrialState>((app) => (set, get) => {
     set({ endsAt: null, route: proofRoute(Math.random), mistakes: 0 })
     if (!provenAccess) return
     const endsAt = performance.now() + trialMs(profile)
-    if (onlyThresholdsDiffer(profile, provenAccess)) stepping.start(() => ask(endsAt), STEPPING_MS)
+    if (onlyStepsDiffer(profile, provenAccess))
+      stepping.start(() => ask(endsAt), steppingMs(profile))
     else ask(endsAt)
   })
 

@@ -1,5 +1,11 @@
 import { readProfile, writeProfile } from '@/db/profile'
-import { accessChoice, type AccessChoice, needsTrial, type ReliedOn } from '@/lib/access/trial'
+import {
+  accessChoice,
+  type AccessChoice,
+  needsTrial,
+  type ReliedOn,
+  wayBack,
+} from '@/lib/access/trial'
 import { parseProfile } from '@/lib/mend-profile'
 import { DEFAULT_PROFILE, inLanguage, LANGUAGES, type Profile, profileSchema } from '@/lib/profile'
 import { defineStore } from '@/lib/runtime/app'
@@ -94,7 +100,7 @@ export const profileStore = defineStore<ProfileState>((app) => (set, get) => {
       })
       const proven = before.provenAccess ?? accessChoice(before.profile)
       const onTrial = needsTrial(profile, proven, before.setupDone ? 'method' : reliedOn)
-      commit({ profile, provenAccess: onTrial ? proven : null })
+      commit({ profile, provenAccess: onTrial ? wayBack(profile, proven) : null })
     },
     noteUse(way) {
       if (reliedOn !== 'method') reliedOn = way

@@ -29,6 +29,13 @@ test.each([
   [{ ...HEAD, selectGesture: 'blink' }, { shortestBlinkMs: 450 }, 30_000],
   [{ ...HEAD, selectGesture: 'smile' }, { smileThreshold: 0.95 }, 30_000],
   [{ ...SWITCH, switchSource: 'blink' }, { blinkThreshold: 0.95 }, 30_000],
+  [HEAD, { dwellMs: 300 }, 30_000],
+  [HEAD, { pointerGain: 0.5 }, 30_000],
+  [HEAD, { verticalGain: 3 }, 30_000],
+  [HEAD, { smoothing: 0.95 }, 30_000],
+  [{ accessMethod: 'hover' }, { dwellMs: 3000 }, 30_000],
+  [SWITCH, { scanMs: 400 }, 30_000],
+  [{ ...SWITCH, firstItemPauseMs: 2000 }, { firstItemPauseMs: 0 }, 30_000],
   [SWITCH, { switchCount: 2 }, 30_000],
   [SWITCH, { selectKey: 'KeyJ' }, 30_000],
   [SWITCH, { shortestPressMs: 1000 }, 42_000],
@@ -47,6 +54,19 @@ test('a setting of another method needs no trial', async () => {
   const { settings } = await using({})
   settings().update({ switchCount: 2, shortestBlinkMs: 450, selectGesture: 'blink' })
   expect(settings().provenAccess).toBeNull()
+})
+
+test('a slower scan needs no trial', async () => {
+  const { settings } = await using(SWITCH)
+  settings().update({ scanMs: 3000, firstItemPauseMs: 1000 })
+  expect(settings().provenAccess).toBeNull()
+})
+
+test('the trial does not cut in between two long dwells on a stepper', async () => {
+  const { settings, trial } = await using({ ...HEAD, dwellMs: 3000 })
+  settings().update({ dwellMs: 2900 })
+  vi.advanceTimersByTime(3500)
+  expect(trial().endsAt).toBeNull()
 })
 
 test('a stepper can be pressed several times before its one trial', async () => {
