@@ -8,8 +8,11 @@ import type { Scene, SceneTarget } from './scene'
 export const DOUBLE_TAP = { ms: 400, pixels: 48 }
 /** A tremor's taps come faster than this, and the whole run of them is one. */
 const TREMOR_GAP_MS = 200
+/** A helper's tap is over sooner than this. */
+const SLOW_TAP_MS = 700
 
-type Tap = Touch & { id: string; at: number }
+/** `byHelper`: the communicator selects in some other way, so a touch of theirs is an accident. */
+type Tap = Touch & { id: string; at: number; byHelper?: boolean }
 
 /** Tells a meant tap from the second half of a double one, and from a resting finger as it lifts. */
 export function createTapFilter() {
@@ -17,7 +20,8 @@ export function createTapFilter() {
 
   return function isMeant(tap: Tap, scene: Scene, settings: Pick<Profile, 'touchRepeatMs'>) {
     const target = scene.byId.get(tap.id)
-    if (tap.at - tap.landedAt > RESTING_MS) return false
+    const longestMs = tap.byHelper && target?.risky ? SLOW_TAP_MS : RESTING_MS
+    if (tap.at - tap.landedAt > longestMs) return false
     if (last && target) {
       // Another finger has come and gone while this one lay there.
       if (tap.landedAt < last.landedAt) return false

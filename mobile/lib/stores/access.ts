@@ -143,8 +143,10 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     select(id, via, touch) {
       const scene = measure()
       const at = performance.now()
-      const tap = via === 'touch' || via === 'swipe' ? { id, at, landedAt: at, ...touch } : null
-      if (tap && !isMeant(tap, scene, profiles.getState().profile)) return
+      const byHelper = via === 'touch' && !['tap', 'steadyTouch'].includes(currentMode(false))
+      const tap = { id, at, landedAt: at, byHelper, ...touch }
+      const isTap = via === 'touch' || via === 'swipe'
+      if (isTap && !isMeant(tap, scene, profiles.getState().profile)) return
       if (via === 'touch') loop.send({ type: 'touched' })
       profiles.getState().noteUse(via === 'touch' || via === 'assistive' ? 'touch' : 'method')
       lastVia = via

@@ -1,7 +1,11 @@
 import { expect, test } from 'vitest'
 import { centreOf } from '@/lib/access/geometry'
+import { SCREEN_LAYER } from '@/lib/access/registry'
 import { buildScene } from '@/lib/access/scene'
 import { createTapFilter } from '@/lib/access/tap-filter'
+import { accessStore } from '@/lib/stores/access'
+import { profileStore } from '@/lib/stores/profile'
+import { createTestDevice } from '../support/test-app'
 import { keysOf, SIZE } from './drive'
 
 function tapping() {
@@ -52,4 +56,20 @@ test.each([
     return isMeant({ id: 'a', landedAt: at, at }, scene, { touchRepeatMs: 0 })
   }
   expect([tap(first, 0), tap(second, 150)]).toEqual([true, meant])
+})
+
+test.each([
+  ['switch', 1100, false],
+  ['switch', 200, true],
+  ['touch', 1100, true],
+])('for a user of %s, a %i ms touch fires a risky target: %s', async (accessMethod, ms, fires) => {
+  const app = await (await createTestDevice()).launch()
+  profileStore(app).getState().update({ accessMethod })
+  const { registry, select } = accessStore(app).getState()
+  const [{ rect, group, ...traits }] = keysOf(['X'])
+  let fired = false
+  const registration = { traits, group, layer: SCREEN_LAYER, measure: () => rect }
+  registry.register('X', { ...registration, select: () => (fired = true) })
+  select('X', 'touch', { landedAt: performance.now() - ms })
+  expect(fired).toBe(fires)
 })
