@@ -13,6 +13,13 @@ export type Erasure =
 /** The device values that hold unsent text. */
 export const DRAFT_NAMES = { message: 'draft', fields: 'fieldDrafts' }
 
+/** The words of a row, in each table that holds past messages. */
+const PAST_TEXTS = {
+  utterances: 'text',
+  learned_messages: 'text',
+  assistant_exchanges: "request_text || ' ' || ifnull(reply_text, '')",
+}
+
 /** A draft goes whole. Its store then writes back whatever may stay. */
 export async function eraseWords(db: Db, erasure: Erasure) {
   await db.runAsync('DELETE FROM device_values WHERE name IN (?, ?) AND value LIKE ?', [
@@ -32,9 +39,9 @@ async function forgetWord(db: Db, language: Language, sought: string) {
     await deleteLearnedWord(db, language, word)
     await deleteNGramsWith(db, language, word)
   }
-  for (const table of ['utterances', 'learned_messages']) {
+  for (const [table, text] of Object.entries(PAST_TEXTS)) {
     const rows = await db.getAllAsync<{ place: number; text: string }>(
-      `SELECT rowid AS place, text FROM ${table} WHERE text LIKE ?`,
+      `SELECT rowid AS place, ${text} AS text FROM ${table} WHERE ${text} LIKE ?`,
       [loosePattern(sought)]
     )
     await writeRows(

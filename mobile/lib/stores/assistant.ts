@@ -7,14 +7,17 @@ import {
   listExchanges,
   writeExchange,
 } from '@/db/assistant-exchanges'
+import { mentions } from '@/lib/prediction/text'
 import { defineStore } from '@/lib/runtime/app'
 import { type Choice, createResponder } from '@/lib/runtime/requests/responder'
 import { sayReply } from '@/lib/runtime/requests/say-reply'
 import { followDraft } from './drafts'
+import { erasureStore } from './erasure'
 import { homeCommandStore } from './home-commands'
 import { linkStore } from './link'
 import { noticeStore } from './notices'
 import { profileStore } from './profile'
+import { snapshotStore } from './snapshots'
 import { speechStore } from './speech'
 
 /** Choices rest on the states of their moment, and cost a scanning user time while they stand. */
@@ -142,6 +145,13 @@ export const assistantStore = defineStore<AssistantState>((app) => (set, get) =>
     const wasSilenced = profile.replyRoute === 'silent' && before.profile.replyRoute !== 'silent'
     if (wasSilenced) speechStore(app).getState().silenceReplies()
   })
+  erasureStore(app)
+    .getState()
+    .onErased(({ word }) => {
+      for (const { id, requestText, replyText } of get().exchanges) {
+        if (word && mentions(`${requestText} ${replyText ?? ''}`, word)) get().withdraw(id)
+      }
+    })
   void read(0)
 
   return {
@@ -182,7 +192,10 @@ export const assistantStore = defineStore<AssistantState>((app) => (set, get) =>
     async clear() {
       get().exchanges.forEach(callOff)
       set({ exchanges: [], hasEarlier: false, offer: null })
-      await deleteExchanges(app.db).catch(notices.catchStorage('clear requests'))
+      const { eraseEverywhere } = snapshotStore(app).getState()
+      await eraseEverywhere(deleteExchanges).catch(notices.catchStorage('clear requests'))
+      // These were asked while the snapshots were being cleaned.
+      get().exchanges.forEach(store)
     },
   }
 })

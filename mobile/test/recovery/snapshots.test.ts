@@ -1,7 +1,9 @@
 import { afterEach, expect, test, vi } from 'vitest'
+import { writeExchange } from '@/db/assistant-exchanges'
 import { draftOf } from '@/lib/favourites/phrase'
 import { listSnapshots } from '@/lib/recovery/snapshots'
 import { IDLE_MS } from '@/lib/runtime/upkeep'
+import { assistantStore } from '@/lib/stores/assistant'
 import { erasureStore } from '@/lib/stores/erasure'
 import { lockStore } from '@/lib/stores/lock'
 import { recentlyDeletedStore } from '@/lib/stores/recently-deleted'
@@ -84,6 +86,34 @@ test('what is cleared leaves no trace in a snapshot, a damaged one or a file set
 
   for (const of of ['history', 'learning']) await erasureStore(app).getState().erase({ of })
   expect([filesHolding(device, 'rooibos'), filesHolding(device, 'I need water')]).toEqual([0, 2])
+})
+
+test.each([
+  ['clearing the conversation', (app) => assistantStore(app).getState().clear(), []],
+  [
+    'forgetting the word',
+    (app) => erasureStore(app).getState().erase({ of: 'word', word: 'zorblin', language: 'en' }),
+    ['What day is it?'],
+  ],
+])('%s takes what the assistant heard or said from every file', async (_, erase, left) => {
+  const first = await freshInstall()
+  const texts = [
+    ['Who is Zorblin?', null],
+    ['Who rang?', 'Zorblin did.'],
+    ['What day is it?', 'Friday.'],
+  ]
+  for (const [requestText, replyText] of texts) {
+    const rest = { status: 'answered', failureReason: null, createdAt: 1 }
+    await writeExchange(first.app.db, { id: requestText, requestText, replyText, ...rest })
+  }
+  await takeDaily(first)
+  const { app, device } = await relaunch(first.device)
+  const assistant = assistantStore(app).getState
+  await vi.waitUntil(() => assistant().ready)
+  expect(filesHolding(device, 'Zorblin')).toBe(2)
+  await erase(app)
+  expect(filesHolding(device, 'Zorblin')).toBe(0)
+  expect(assistant().exchanges.map(({ requestText }) => requestText)).toEqual(left)
 })
 
 async function withDeletions() {
