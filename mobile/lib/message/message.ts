@@ -1,7 +1,14 @@
 import { z } from 'zod'
 import { lowerCase, mentions, withoutMentions } from '@/lib/prediction/text'
 import { caretAfter, type CaretMove, wordAround, wordStart } from './caret'
-import { closes, endsInAWord, extendsWord, leansBack, readyForAWord } from './spacing'
+import {
+  closes,
+  endsInAWord,
+  extendsWord,
+  leansBack,
+  makesANegative,
+  readyForAWord,
+} from './spacing'
 import { addSpan, keepSpans, sharedStart } from './spans'
 
 export const MAX_MESSAGE_LENGTH = 10_000
@@ -60,6 +67,16 @@ export function editMessage(message: Message, edit: Edit): Message {
   const { past, ...now } = message
   if (edit.type === 'undo') return { ...(past.at(-1) ?? now), past: past.slice(0, -1) }
   if (edit.type === 'finish') return { ...message, finished: true }
+
+  // A hyphen went against the last word, and the digit now shows that it was a minus sign.
+  const last = past.at(-1)
+  if (last && edit.type === 'type' && makesANegative(textBeforeCaret(now), edit.text)) {
+    const retype = (text: string) => editMessage({ ...last, past: [] }, { type: 'type', text })
+    const hyphenated = retype('-')
+    if (hyphenated.text === now.text && hyphenated.caret === now.caret) {
+      return { ...retype(`-${edit.text}`), past: [...past.slice(1 - UNDO_STEPS), now] }
+    }
+  }
 
   const afresh = now.finished && startsAMessage(now, edit)
   const next = apply(afresh ? messageOf('') : { ...now, finished: false }, edit)

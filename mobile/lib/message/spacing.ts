@@ -12,6 +12,7 @@ const BROKEN_OFF_NUMBER = /\d[.,:]$/
 /** Whether `next` starts with a mark that ends what went before. A straight quote may do either. */
 export function closes(before: string, next: string) {
   if (next.startsWith('"')) return before.split('"').length % 2 === 0
+  if (next.startsWith('“')) return before.lastIndexOf('„') > before.lastIndexOf('“')
   return CLOSING_MARK.test(next)
 }
 
@@ -24,6 +25,11 @@ export function extendsWord(before: string, next: string) {
 export function leansBack(before: string, next: string) {
   const endsANumber = /^\d/.test(next) && BROKEN_OFF_NUMBER.test(before.slice(-2))
   return endsANumber || closes(before, next) || extendsWord(before, next)
+}
+
+/** As with "is-" and "5". After a capital or a digit the hyphen joins: "COVID-19", "2-3". */
+export function makesANegative(before: string, next: string) {
+  return /^\d/.test(next) && /\p{Ll}-$/u.test(before.slice(-2))
 }
 
 export function endsInAWord(text: string) {
