@@ -18,6 +18,8 @@ test.each([
   ['en', 'WATER\nLONDON', ['London', 'water']],
   ['en', 'Water\nBread\nWindow\nNiamh', ['bread', 'Niamh', 'water', 'window']],
   ['en', 'Rose\nNiamh\nOisín', ['Niamh', 'Oisín', 'Rose']],
+  ['en', 'WATER\nBREAD\nNIAMH', ['bread', 'Niamh', 'water']],
+  ['en', 'BEBER\nDORMIR\nJUGAR', ['beber', 'dormir', 'jugar']],
   ['de', 'HAUS\nTRINKEN', ['Haus', 'trinken']],
 ])('in %s, %j takes the capitals of the language', async (language, text, expected) => {
   expect((await wordsAfterAdding(text, {}, language)).map(({ word }) => word)).toEqual(expected)

@@ -102,6 +102,14 @@ test('no kind of bullet, box or numbering changes a list, with or without a titl
     '[ ] ',
     '☐ ',
     '✔️ ',
+    '\u2010 ',
+    '▶ ',
+    '★ ',
+    '» ',
+    '-> ',
+    '🔹 ',
+    '➡️ ',
+    '- [-] ',
   ]
   const marks = [
     ...bullets.map((bullet) => () => bullet),
@@ -109,6 +117,7 @@ test('no kind of bullet, box or numbering changes a list, with or without a titl
       (form) => (index) => form.replace('#', index + 1)
     ),
     (index) => `${index + 11}. `,
+    (index) => `#${index + 1} `,
     (index) => `${'abcd'[index]}) `,
     (index) => `${['i', 'ii', 'iii', 'iv'][index]}. `,
   ]
@@ -148,6 +157,9 @@ test.each([
   ['Food\n====\npasta\n---\ntea', '[Food]/pasta/tea'],
   ['“pasta”\n**tea**\n<b>rice</b>&nbsp;', 'pasta/tea/rice'],
   ['Word\tSay it as (optional)\nNiamh\tneev\ntea\t', 'Niamh=neev/tea'],
+  ['apple,noun\nrun,verb\npear,noun\neat,verb', 'apple/run/pear/eat'],
+  ['Food;apple\nFood;pear\nDrink;tea\nDrink;milk', 'apple/pear/tea/milk'],
+  ['tea\nAnna (sister: older)', 'tea/"Anna (sister: older)"'],
   ['Name\nAnna\nBen', '[Name]/Anna/Ben'],
   ['name\nage\nschool', 'name/age/school'],
   ['Remember: no nuts\nWake me at 7:30\n-ing', '"Remember: no nuts"/"Wake me at 7:30"/-ing'],

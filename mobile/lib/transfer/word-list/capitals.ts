@@ -1,5 +1,5 @@
 import { capitalise } from '@/lib/prediction/text'
-import { type Line, startsWithCapital } from './lines'
+import { holdsForMost, type Line, startsWithCapital } from './lines'
 
 /** How the language writes a word, as with "Haus" or "London". Undefined for one that it lacks. */
 export type Speller = (word: string) => string | undefined
@@ -8,6 +8,7 @@ const WORD = /\p{L}[\p{L}\p{M}'’]*/gu
 /** "I", and abbreviations such as "TV". */
 const ALWAYS_CAPITALS = /^(i(?=$|['’])|[b-df-hj-np-tv-xz]{2,}$)/
 const NEARLY_ALL = 0.75
+const LINES_SAMPLED = 200
 
 /**
  * A word is suggested as it was added, so capitals that are only the list's style would show in every
@@ -20,6 +21,14 @@ export function hasNeedlessCapitals(lines: Line[], spell?: Speller) {
   if (nearlyAll(isInCapitals)) return true
   if (!spell || texts.length < 3 || !nearlyAll(startsWithCapital)) return undefined
   return nearlyAll((text) => !startsWithCapital(spell(text.split(' ')[0]) ?? text))
+}
+
+/** In a list that is mostly in the language, a word that the language lacks is likely a name. */
+export function guessingNames(lines: Line[], spell: Speller): Speller {
+  const isKnown = ({ text }: Line) => spell(text.split(' ')[0]) !== undefined
+  return holdsForMost(lines.slice(0, LINES_SAMPLED), isKnown)
+    ? (word) => spell(word) ?? capitalise(word)
+    : spell
 }
 
 export function withUsualCase({ text, sayAs }: Line, isName: boolean, spell?: Speller) {

@@ -2,7 +2,7 @@ import { decodeText, readBytes } from '@/lib/transfer/archive/contents'
 import type { PickedFile } from '@/lib/transfer/archive/files'
 import { FILE_LIMITS, MEGABYTE } from '@/lib/transfer/archive/limits'
 import { Refusal } from '@/lib/transfer/archive/refusal'
-import { hasNeedlessCapitals, type Speller, withUsualCase } from './capitals'
+import { guessingNames, hasNeedlessCapitals, type Speller, withUsualCase } from './capitals'
 import { checkLengths, likelyUse, type ListEntry, withoutRepeats } from './entries'
 import { markHeadings, namesColumn } from './headings'
 import { splitInlineLists } from './inline-lists'
@@ -88,7 +88,8 @@ function entryOf(line: Line): ListEntry {
   return { text: line.text, sayAs: line.sayAs, use: likelyUse(line) }
 }
 
-function inSmallLetters(lines: Line[], title: string, spell?: Speller) {
+function inSmallLetters(lines: Line[], title: string, dictionary?: Speller) {
+  const spell = dictionary && guessingNames(lines, dictionary)
   let listsPeople = namesColumn(title, 'people')
   return lines.map((line) => {
     if (line.heading) listsPeople = namesColumn(line.text, 'people')

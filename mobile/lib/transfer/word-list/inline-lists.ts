@@ -8,6 +8,7 @@ const ONLY_NUMBERS = /^\d+(,\d{1,2}){2,}$/
 /** It ends in a colon, or else in a dash or a tab with a list after it. */
 const LEADING_HEADING =
   /^\s*([*_]*\p{L}[^:：,;.!?\t]{0,40}(?:[:：][*_]*(?!\/\/|\d)|(?: [-–] |\t)(?=[^,\t]{1,25}, )))(.*\S)/u
+const OPEN_BRACKET = /\([^)]*$/
 const AND = 'and|&|y|et|und'
 const LAST_AFTER_AND = new RegExp(`^(?:${AND}) (?=\\S+$)`)
 const LAST_TWO = new RegExp(`^(\\S+) (?:${AND}) (\\S+)$`)
@@ -59,7 +60,7 @@ export function hasLeadingHeading(text: string) {
 function examine(line: Line, isOnlyLine: boolean): Row {
   if (line.sayAs) return { line, heading: '', rest: line.text, parts: [line.text], verdict: null }
   const [, lead = '', afterLead] = LEADING_HEADING.exec(line.text) ?? []
-  const heading = isTalk(lead) ? '' : tidy(lead)
+  const heading = isTalk(lead) || OPEN_BRACKET.test(lead) ? '' : tidy(lead)
   const rest = heading ? afterLead : line.text
   const parts = partsOf(rest)
   const verdict = parts.length > 1 ? judge(rest, parts, isOnlyLine) : null

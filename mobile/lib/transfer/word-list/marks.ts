@@ -2,7 +2,7 @@ import { holdsForMost, type Line } from './lines'
 
 /** Word's own bullets arrive as private-use characters, or as the letter that its font draws so. */
 const BULLETS =
-  /^(?:\s*(?:[•◦▪▫‣⁃∙●○■□◆◇❖·▸►➢➤➔✓✔☐☑☒\uf020-\uf0ff]\ufe0f?|\[[ xX✓✔]?\]|\([ xX]?\)|[-*+–—−>→⬜✅](?=\s|$)|[o§Øü]\t(?=\s*\p{L})))+\s*/u
+  /^(?:\s*(?:[•‣⁃∙❖·★☆✦✧✓✔✗✘☐☑☒🔸🔹\u25a0-\u25ff\u2794\u2798-\u27af\uf020-\uf0ff]\ufe0f?|\[[ xX✓✔-]?\]|\([ xX]?\)|(?:[-=]>|[-\u2010-\u2015*+−>»›→⇒⬜✅])(?=\s|$)|[o§Øü]\t(?=\s*\p{L})))+\s*/u
 /** "-apple" has a bullet only among its like. Elsewhere it is an ending, such as "-ing". */
 const TIGHT_BULLET = /^\s*[-*–](?=\p{L}[^*]*$)/u
 
@@ -11,10 +11,15 @@ const ROMAN = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii 
 type Numbering = { mark: RegExp; valueOf(written: string): number; least: number }
 
 const NUMBERINGS: Numbering[] = [
-  { mark: /^\s*\(?(\d{1,5})(?:\.?[)-]|[.:]| [-–])(?:\s+|(?=\p{L})|$)/u, valueOf: Number, least: 1 },
+  {
+    mark: /^\s*\(?(\d{1,5})(?:\.?[)-]|[.:、]| [-–])(?:\s+|(?=\p{L})|$)/u,
+    valueOf: Number,
+    least: 1,
+  },
   { mark: /^\s*(?:\d{1,3}\.)+(\d{1,3})(?:\.\s|\t)\s*/, valueOf: Number, least: 2 },
   { mark: /^\s*\(?([ivx]+)[.)]\s+/i, valueOf: (n) => ROMAN.indexOf(n.toLowerCase()) + 1, least: 2 },
   { mark: /^\s*\(?([a-z])[.)]\s+/i, valueOf: (letter) => parseInt(letter, 36) - 9, least: 2 },
+  { mark: /^\s*#(\d{1,5})[.:]?\s+/, valueOf: Number, least: 2 },
   { mark: /^\s*(\d{1,5}) +(?=\p{L})/u, valueOf: Number, least: 3 },
 ]
 

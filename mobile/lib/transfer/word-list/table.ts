@@ -60,7 +60,7 @@ export function findBareTable(lines: Line[]) {
     const allNames =
       columns.length > 2 && columns.length > rows.length && words.flat().every(startsWithCapital)
     const runsOn = allNames || (widths.size > 1 && columns.length >= rows.length)
-    return { rows, columns, likely: runsOn ? 'all' : null }
+    return { rows, columns, likely: runsOn ? 'all' : columnAmongTopics(rows, columns) }
   })
 }
 
@@ -107,6 +107,18 @@ function findWordColumn(row: string[], isTyped: boolean) {
     row.findIndex((cell) => hasSayAs && /\p{L}{3}/u.test(cell) && !namesColumn(cell, 'sayAs')),
   ]
   return candidates.find((index) => index >= 0) ?? -1
+}
+
+/** Topics recur and words do not. A first row whose topic never recurs may be a header. */
+function columnAmongTopics(rows: string[][], columns: Table['columns']) {
+  const cellsOf = (index: number) => rows.map((row) => row[index] ?? '')
+  const [only, ...others] = columns.filter(({ index }) => {
+    const cells = cellsOf(index)
+    return !cells[0] || !cells.includes(cells[0], 1) || new Set(cells).size * 2 > cells.length
+  })
+  const holdsWords =
+    only && others.length === 0 && new Set(cellsOf(only.index)).size === rows.length
+  return holdsWords ? only.index : null
 }
 
 /** People put a space after punctuation. Spreadsheets put none after a separator. */
