@@ -10,3 +10,7 @@ export function withoutEmoji(text: string) {
     .filter(Boolean)
     .reduce((words, piece) => words + (/^[.,!?;:…]/.test(piece) ? '' : ' ') + piece)
 }
+
+export function isOnlyEmoji(text: string) {
+  return text.trim() !== '' && text.replace(EMOJI, '').trim() === ''
+}

@@ -31,6 +31,7 @@ test.each([
   [{ label: '1️⃣' }, '1'],
   [{ label: '20 °C #1' }, '20 °C #1'],
   [{ label: '👍' }, '👍'],
+  [{ label: 'good 👍', vocalization: '👍' }, 'good'],
 ])('the button %j says %j', async (button, says) => {
   expect((await tilesOf([button])).map(wordsOf)).toEqual([says])
 })

@@ -1,4 +1,4 @@
-import { withoutEmoji } from '@/lib/speech/emoji'
+import { isOnlyEmoji, withoutEmoji } from '@/lib/speech/emoji'
 import { shorten, SYMBOL_LIMITS, type TileAction } from '@/lib/symbols/tile'
 import { Refusal } from '@/lib/transfer/archive/refusal'
 import { isFirstPerson } from '@/lib/utils/first-person'
@@ -61,7 +61,7 @@ function describe(button: BoardButton, translate: Translate) {
   return {
     label,
     vocalization,
-    words: withoutEmoji(vocalization || label),
+    words: withoutEmoji(isOnlyEmoji(vocalization) ? label || vocalization : vocalization || label),
     command: commands.find(({ action }) => action) ?? commands.at(0) ?? null,
     isLink: Object.values(button.load_board ?? {}).some(Boolean),
     linkAddsWords: button.ext_coughdrop_add_vocalization,
