@@ -1,6 +1,7 @@
 import axios from 'axios'
 import type { LocalNetwork } from '@/lib/home/local-network'
 import { RelayError } from '@/lib/relay/client'
+import { startStopwatch } from '@/lib/relay/stopwatch'
 
 /** With a body it is a POST. */
 export type HttpRequest = {
@@ -18,24 +19,33 @@ export type UpnpNetwork = Pick<LocalNetwork, 'maySendMulticast' | 'openUdp'> & {
 }
 
 export const REPLY_WITHIN_MS = 3000
+const DROPPED_WITHIN_MS = 1000
 
 export function createUpnpNetwork(udp: Omit<UpnpNetwork, 'request'>): UpnpNetwork {
   return {
     ...udp,
-    request: ({ body, ...request }) =>
-      axios
-        .request<string>({
-          ...request,
-          method: body ? 'POST' : 'GET',
-          data: body,
-          responseType: 'text',
-          timeout: REPLY_WITHIN_MS,
-          proxy: false,
-          validateStatus: null,
-        })
-        .then(
-          ({ status, data }) => ({ status, body: data }),
-          () => Promise.reject(new RelayError('unreachable'))
-        ),
+    async request(request) {
+      const elapsed = startStopwatch()
+      let reply = await send(request)
+      // libupnp hangs up after a reply without saying so, and the next request may take that dead
+      // connection. Each command names the state to reach, so a repeat does no harm.
+      if (!reply && elapsed() < DROPPED_WITHIN_MS) reply = await send(request)
+      if (!reply) throw new RelayError('unreachable')
+      return { status: reply.status, body: reply.data }
+    },
   }
+}
+
+function send({ body, ...request }: HttpRequest) {
+  return axios
+    .request<string>({
+      ...request,
+      method: body ? 'POST' : 'GET',
+      data: body,
+      responseType: 'text',
+      timeout: REPLY_WITHIN_MS,
+      proxy: false,
+      validateStatus: null,
+    })
+    .catch(() => undefined)
 }
