@@ -15,6 +15,7 @@ export const linking: Tour = async (app, stop) => {
   await stop('no home')
   await app.openSettings('/settings/assistant')
   await stop('settings')
+  if (await app.control('Unlink').isHidden()) await app.tap('Next')
   await app.tap('Unlink')
   await stop('unlink')
   await app.tap('Cancel')

@@ -1,7 +1,7 @@
 import { COLLECTION } from '@glancewell/core/collection'
 import { expect, test, vi } from 'vitest'
 import { profileStore } from '@/lib/stores/profile'
-import { settle, startApp, startLinkedApp, until } from './linked-app'
+import { startApp, startLinkedApp, until } from './linked-app'
 
 const LEEDS = { name: 'Leeds', area: 'United Kingdom', latitude: 53.8, longitude: -1.55 }
 const JOKES = COLLECTION.en.joke
