@@ -4,6 +4,7 @@ import { type DatabaseFiles, LIVE_DATABASE } from '@/lib/recovery/database-files
 
 const COPIES = 'snapshots'
 const JOURNAL = '-journal'
+const UNFINISHED = 'unfinished.db'
 
 export const deviceDatabaseFiles: DatabaseFiles = {
   // Only an uninstall removes the folder.
@@ -15,10 +16,15 @@ export const deviceDatabaseFiles: DatabaseFiles = {
   open: (name) => openDatabaseAsync(name, {}, `${defaultDatabaseDirectory}/${COPIES}`),
   async copy(from, to) {
     copies().create({ idempotent: true, intermediates: true })
-    const unfinished = fileNamed('unfinished.db')
-    await fileNamed(from).copy(unfinished, { overwrite: true })
-    remove(to)
-    await unfinished.move(fileNamed(to))
+    try {
+      await fileNamed(from).copy(fileNamed(UNFINISHED), { overwrite: true })
+      // Expo cannot replace a file in one step, so nothing is awaited between these two.
+      remove(to)
+      fileNamed(UNFINISHED).moveSync(fileNamed(to))
+    } finally {
+      // A copy that ran out of room has taken all that was left, and no save would work.
+      remove(UNFINISHED)
+    }
   },
   remove: async (name) => remove(name),
 }

@@ -10,7 +10,7 @@ export type DatabaseFiles = {
   list(): Promise<string[]>
   /** A name that has no file gets an empty one. */
   open(name: string): Promise<Connection>
-  /** Byte for byte, so a damaged file too. `to` is replaced whole or not at all. */
+  /** Byte for byte, so a damaged file too. A kill may leave `to` missing, but never half written. */
   copy(from: string, to: string): Promise<void>
   remove(name: string): Promise<void>
 }

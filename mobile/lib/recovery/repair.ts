@@ -37,6 +37,11 @@ export async function repairDatabase({ databaseFiles: files, secrets }: Services
     const incomplete = await withDatabase(files, setAside, (damaged) =>
       salvageAtItsVersion(damaged, repaired)
     )
+    // A kill during an earlier repair's last step leaves no database, and its rows set aside.
+    const [, earlier] = await listSnapshots(files)
+    if (!incomplete && earlier && isSetAside(earlier)) {
+      await withDatabase(files, earlier.name, (damaged) => salvageAtItsVersion(damaged, repaired))
+    }
     await migrate(repaired)
     // The snapshot may hold a way of selecting that the user has since lost. The spare is current.
     const settingsLost = incomplete?.includes('profile') ?? true

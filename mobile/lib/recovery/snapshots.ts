@@ -2,7 +2,7 @@ import { DAY_MS } from '@/lib/utils/time'
 import { type DatabaseFiles, LIVE_DATABASE } from './database-files'
 
 /** How many are kept for each reason, so that a run of imports cannot push out the others. */
-const KEPT = { daily: 3, update: 1, restore: 1, import: 2, damaged: 1 }
+const KEPT = { daily: 3, update: 1, restore: 1, import: 2, damaged: 2 }
 const KEPT_MS = 30 * DAY_MS
 
 export type SnapshotReason = keyof typeof KEPT

@@ -58,6 +58,14 @@ test.each([
   })
 })
 
+test('a repair that is killed as it swaps the files loses no work since the snapshot', async () => {
+  const { device, latest } = await withWorkSinceSnapshot()
+  await damageTable(device.connection, 'ngrams')
+  await relaunch(device)
+  device.connection.load()
+  expect(await (await relaunch(device)).snapshot()).toEqual(latest)
+})
+
 test('a file that is cut short keeps what lies before the cut', async () => {
   const { device, latest } = await withWorkSinceSnapshot()
   device.connection.load(device.connection.image().subarray(0, -3 * 4096))
