@@ -1,3 +1,4 @@
+import { withHyphens } from './compounds'
 import type { Model } from './model'
 import type { OwnWords } from './own-words'
 import { byScore } from './slots'
@@ -28,7 +29,9 @@ export type Ranking = ReturnType<typeof rankAfter>
 
 /** Scores the next word by 0.6 n-gram probability + 0.3 personal frequency + 0.1 recency. */
 export function rankAfter(history: Word[], model: Model, own: OwnWords) {
-  const terms: Term[] = [{ amounts: model.after(history), weight: FORMULA.ngram }]
+  const terms: Term[] = [
+    { amounts: model.after(withHyphens(history, model)), weight: FORMULA.ngram },
+  ]
 
   function mixIn(counts: Tally | undefined, order: number) {
     if (!counts?.total) return
