@@ -1,4 +1,4 @@
-import { DEFAULT_PROFILE, RANGES } from '@/lib/profile'
+import { DEFAULT_PROFILE, RANGES, SIMPLE_TILES } from '@/lib/profile'
 import { centre, choose, lookAt, METHODS } from './support/methods'
 import { expect, test } from './support/test'
 
@@ -120,6 +120,7 @@ test('each setting survives a restart', async ({ app }) => {
     advanceKey: 'KeyA',
     selectKey: 'KeyB',
     voiceId: 'rivière',
+    cueVoiceId: 'ruisseau',
     voicesByLanguage: { en: 'brook' },
     activeKeyboard: 'abc',
     symbolSize: 'large',
@@ -129,6 +130,9 @@ test('each setting survives a restart', async ({ app }) => {
     temperatureUnit: 'fahrenheit',
     eyeZones: 6,
     room: 'Lounge',
+    simpleTiles: SIMPLE_TILES.at(-1),
+    simpleControls: ['message'],
+    hiddenControls: ['save'],
   }
   const changed = Object.fromEntries(
     Object.entries(DEFAULT_PROFILE).map(([name, value]) => [
