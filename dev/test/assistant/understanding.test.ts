@@ -32,7 +32,7 @@ test('an unclear request is offered as choices, and a double press takes one onc
   expect([phone.sent(COMMAND), phone.sent(ASK)]).toEqual([2, 0])
 })
 
-test('the user can say which room they are in', async () => {
+test('the user can say which room they are in, and confirms a change of it', async () => {
   const phone = await startLinkedApp()
   profileStore(phone.app).getState().finishSetup()
   expect((await ask(phone, 'I am in the kitchen')).replyText).toBe('Your room is now: Kitchen.')
@@ -42,6 +42,12 @@ test('the user can say which room they are in', async () => {
     failureReason: null,
     replyText: 'Done. Kitchen light off.',
   })
+
+  const room = () => profileStore(phone.app).getState().profile.room
+  await ask(phone, 'I am in the bedroom')
+  expect([room(), labels(phone)]).toEqual(['Kitchen', ['Change my room to: Bedroom']])
+  phone.assistant().pick(phone.assistant().offer.choices[0])
+  expect(room()).toBe('Bedroom')
 })
 
 test('two quick steps add up', async () => {

@@ -42,7 +42,7 @@ export const es: Vocabulary = {
       atenuar oscurece aclara ilumina no-veo no-veo-nada`,
     speed: 'velocidad rápido rápida deprisa lento lenta despacio acelera',
     volume: `volumen sonido audio voz ruido ruidoso bajito habla no-oigo no-se-oye no-oigo-nada
-      hable hablar`,
+      hable`,
     temperature: 'temperatura calor caliente cálida cálido frío fría fresco calienta enfría',
     channel: 'canal canales cadena emisora ver',
     music: 'música canción pista tema reproductor reproducción programa película vídeo',

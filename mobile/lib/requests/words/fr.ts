@@ -42,7 +42,7 @@ export const fr: Vocabulary = {
       tamiser éclaircis assombris ne-vois-rien vois-rien éclaire`,
     speed: 'vitesse vite rapide lent lente lentement accélère ralentis',
     volume: `volume son audio bruit bruyant parle n-entends-pas n-entends-rien entends-pas
-      entends-rien pas-assez-fort parlez parler`,
+      entends-rien pas-assez-fort parlez`,
     temperature: 'température chaud chaude froid froide frais réchauffe chauffe refroidis',
     channel: 'chaîne chaînes canal station regarder',
     music: 'musique chanson morceau piste titre lecteur émission film vidéo',
