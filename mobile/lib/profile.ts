@@ -112,6 +112,7 @@ export const profileSchema = z.object({
   favouriteAction: z.enum(['speak', 'load']).default('speak'),
   /** Where the communicator is, by the home's own name for the room. */
   room: z.string().max(255).default(''),
+  starredDevices: z.array(z.string()).default([]),
   replyRoute: z.enum(['speaker', 'silent']).default('speaker'),
   town: town.nullable().default(null),
   temperatureUnit: temperatureUnitSchema.default('celsius'),

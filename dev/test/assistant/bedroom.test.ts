@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest'
 import { homeChoiceStore } from '@/lib/stores/home-choices'
+import { profileStore } from '@/lib/stores/profile'
 import { MINUTE, pass, settle, startLinkedApp, until } from './linked-app'
 
 const COMMAND = '/home/command'
@@ -73,10 +74,11 @@ test('a plug, a scene and a script are out of reach until they are ticked', asyn
   expect(phone.sent(COMMAND)).toBe(0)
 
   phone.tick('socket')
+  profileStore(phone.app).getState().finishSetup()
   phone.choices().setFavourite('socket', true)
   await phone.restart()
   expect(barred()).toEqual(['Good night', 'Call carer'])
-  expect(phone.choices().favouriteIds).toEqual(['socket'])
+  expect(profileStore(phone.app).getState().profile.starredDevices).toEqual(['socket'])
   expect(await phone.commands().send(SOCKET_ON)).toBe('done')
 })
 

@@ -9,8 +9,7 @@ import { useBox } from '@/components/ui/use-box'
 import { useLook } from '@/components/ui/use-look'
 import { layOut, sectionsOf } from '@/lib/home/room-pages'
 import { bedStore } from '@/lib/stores/bed'
-import { homeChoiceStore } from '@/lib/stores/home-choices'
-import { useAppStore } from '@/lib/use-app'
+import { useAppStore, useSetting } from '@/lib/use-app'
 import { BedStop } from './bed-stop'
 import { DeviceTile } from './device-tile'
 
@@ -25,7 +24,7 @@ export function DeviceGrid({ devices, onOpen }: DeviceGridProps) {
   const [box, measured] = useBox()
   const [wanted, setPage] = useState(0)
   const stoppableId = useAppStore(bedStore, (bed) => bed.stoppableId)
-  const favouriteIds = useAppStore(homeChoiceStore, (choices) => choices.favouriteIds)
+  const [favouriteIds] = useSetting('starredDevices')
 
   const least = tablet ? TABLET : PHONE
   const across = (box?.width ?? 0) + gutter

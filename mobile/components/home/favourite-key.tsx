@@ -5,15 +5,14 @@ import { View } from 'react-native'
 import { Tile } from '@/components/ui/tile'
 import { useLook } from '@/components/ui/use-look'
 import { homeChoiceStore } from '@/lib/stores/home-choices'
-import { useActions, useAppStore } from '@/lib/use-app'
+import { useActions, useSetting } from '@/lib/use-app'
 
 export function FavouriteKey({ device, disabled }: { device: Device; disabled?: boolean }) {
   const { t } = useTranslation('home')
   const { colours, tablet } = useLook()
   const { setFavourite } = useActions(homeChoiceStore)
-  const chosen = useAppStore(homeChoiceStore, ({ favouriteIds }) =>
-    favouriteIds.includes(device.endpointId)
-  )
+  const [starred] = useSetting('starredDevices')
+  const chosen = starred.includes(device.endpointId)
   return (
     <Tile
       role="switch"

@@ -6,13 +6,13 @@ import { defineStore } from '@/lib/runtime/app'
 import { createAutosave } from '@/lib/runtime/autosave'
 import { linkStore } from './link'
 import { noticeStore } from './notices'
+import { profileStore } from './profile'
 
 const choicesSchema = z.object({
   /** A tick is for the name too, so it lapses when "Spare plug" becomes "Oxygen". */
   ticks: z.array(z.object({ endpointId: z.string(), name: z.string() })),
   /** When the home that the ticks are for was linked. Another may have a plug of the same name. */
   linkedAt: z.number().nullable(),
-  favouriteIds: z.array(z.string()),
 })
 type Choices = z.infer<typeof choicesSchema>
 
@@ -35,10 +35,9 @@ export const homeChoiceStore = defineStore<HomeChoiceState>((app) => (set, get) 
     loaded.then(() => stored.write(app.db, choicesSchema.parse(get())))
   )
 
-  function adopt({ ticks, favouriteIds, ...chosenFor }: Choices) {
+  function adopt({ ticks, ...chosenFor }: Choices) {
     const { linkedAt } = link.getState()
     set({
-      favouriteIds,
       linkedAt,
       ticks: chosenFor.linkedAt === linkedAt ? ticks : ticks.filter(isLocal),
     })
@@ -49,16 +48,15 @@ export const homeChoiceStore = defineStore<HomeChoiceState>((app) => (set, get) 
   return {
     linkedAt: null,
     ticks: [],
-    favouriteIds: [],
     setTicked({ endpointId, name }, ticked) {
       const others = get().ticks.filter((tick) => tick.endpointId !== endpointId)
       set({ ticks: ticked ? [...others, { endpointId, name }] : others })
       void save()
     },
     setFavourite(endpointId, favourite) {
-      const others = get().favouriteIds.filter((id) => id !== endpointId)
-      set({ favouriteIds: favourite ? [...others, endpointId] : others })
-      void save()
+      const { profile, update } = profileStore(app).getState()
+      const others = profile.starredDevices.filter((id) => id !== endpointId)
+      update({ starredDevices: favourite ? [...others, endpointId] : others })
     },
   }
 })
