@@ -10,6 +10,7 @@ import { defineStore } from '@/lib/runtime/app'
 import { predictionStore } from './prediction'
 import { profileStore } from './profile'
 import { restStore } from './rest'
+import { snapshotStore } from './snapshots'
 import { speechStore } from './speech'
 
 type EyesState = {
@@ -63,7 +64,10 @@ export const eyesStore = defineStore<EyesState>((app) => (set, get) => {
     },
     forget() {
       learner.startAfresh()
-      void save()
+      const { eraseEverywhere } = snapshotStore(app).getState()
+      eraseEverywhere((tx) => learned.write(tx, learner.learned())).catch(
+        app.log.catching('save eyes')
+      )
     },
   }
 })

@@ -5,6 +5,7 @@ import { listSnapshots } from '@/lib/recovery/snapshots'
 import { IDLE_MS } from '@/lib/runtime/upkeep'
 import { assistantStore } from '@/lib/stores/assistant'
 import { erasureStore } from '@/lib/stores/erasure'
+import { eyesStore } from '@/lib/stores/eyes'
 import { lockStore } from '@/lib/stores/lock'
 import { recentlyDeletedStore } from '@/lib/stores/recently-deleted'
 import { recoveryStore } from '@/lib/stores/recovery'
@@ -114,6 +115,18 @@ test.each([
   await erase(app)
   expect(filesHolding(device, 'Zorblin')).toBe(0)
   expect(assistant().exchanges.map(({ requestText }) => requestText)).toEqual(left)
+})
+
+test('what is forgotten of the eyes leaves the snapshots too', async () => {
+  const install = await freshInstall()
+  const { app, device } = install
+  const { forget } = eyesStore(app).getState()
+  await app.db.runAsync("INSERT INTO device_values VALUES ('eyes', '[0.123456]')", [])
+  await takeDaily(install)
+  expect(filesHolding(device, '0.123456')).toBe(2)
+  forget()
+  await snapshotStore(app).getState().reload()
+  expect(filesHolding(device, '0.123456')).toBe(0)
 })
 
 async function withDeletions() {
