@@ -49,10 +49,17 @@ export function tellingPlaces(text: string, others: readonly string[]) {
   for (const other of others) {
     if (other === text) continue
     const theirs = wordsOf(other)
-    const differing = words.findIndex((word, at) => word !== theirs[at])
-    places.add(differing < 0 ? words.length - 1 : differing)
+    const differing = words.flatMap((word, at) => (word === theirs[at] ? [] : at))
+    // A capital or a comma early on must not stand in for a word that differs later.
+    const inWording = differing.find((at) => bare(words[at]) !== bare(theirs[at] ?? ''))
+    places.add(inWording ?? differing[0] ?? words.length - 1)
   }
   return [...places]
+}
+
+/** Without capitals, marks or spaces. */
+export function bare(text: string) {
+  return text.toLowerCase().replace(/[\p{P}\s]/gu, '')
 }
 
 function wordsOf(text: string) {

@@ -31,6 +31,14 @@ test.each([
   }
 })
 
+test('a capital or a comma does not hide a later difference', () => {
+  const phrases = [WANT, WANT.replace('If my', 'if, my').replace('hospital', 'hospice')]
+  expect(tilesFor(phrases.map(draftOf))).toEqual([
+    expect.stringContaining('hospital'),
+    expect.stringContaining('hospice'),
+  ])
+})
+
 test('phrases that differ in any words never share a tile', () => {
   const words = WANT.split(' ')
   const variant = fc
