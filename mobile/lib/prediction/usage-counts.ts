@@ -2,6 +2,8 @@ import { BOUNDARY, lowerCase, splitSentences } from './text'
 
 export const LONGEST_LEARNED_WORD = 60
 export const LONGEST_RECALLED_MESSAGE = 500
+/** A word has no mark in front, so "-5" and ".5" would both be offered again as "5". */
+const MARKED_NUMBER = /(?<![^\s(])[-−.,]{1,2}\d\S*/g
 
 export type LearnedWord = { word: string; frequency: number; lastUsedAt: number }
 export type NGram = { context: string; next: string; count: number }
@@ -13,7 +15,7 @@ export type UsageCounts = { words: LearnedWord[]; ngrams: NGram[]; messages: Lea
 export function countUsage(text: string, spokenAt: number): UsageCounts {
   const usage: UsageCounts = { words: [], ngrams: [], messages: [] }
   const shouted = text === text.toUpperCase()
-  for (const sentence of splitSentences(text)) {
+  for (const sentence of splitSentences(text.replace(MARKED_NUMBER, '\n'))) {
     let history = [BOUNDARY]
     for (const written of sentence.filter((word) => word.length <= LONGEST_LEARNED_WORD)) {
       const next = lowerCase(written)
