@@ -1,7 +1,7 @@
+import { randomBytes } from 'node:crypto'
 import { onTestFinished, vi } from 'vitest'
 import type { LocalNetwork } from '@/lib/home/local-network'
-// Reading its files takes real time, which the moved clock would outrun.
-import '@/lib/matter/controller'
+import { loadMatter } from '@/lib/matter/load'
 import { assistantStore } from '@/lib/stores/assistant'
 import { homeCommandStore } from '@/lib/stores/home-commands'
 import { homeDeviceStore } from '@/lib/stores/home-devices'
@@ -11,6 +11,9 @@ import { createEmitter } from '@/lib/utils/emitter'
 import { createTestDevice } from '@/test/support/test-app'
 import type { DeviceName } from '../../matter/device-types'
 import { startVirtualHome } from '../../matter/virtual-home'
+
+// Reading its files takes real time, which the moved clock would outrun.
+await loadMatter(randomBytes, async () => {})
 
 const STEP_MS = 25
 export const HOME_WIFI = [{ address: '127.0.0.1', prefixLength: 32 }]

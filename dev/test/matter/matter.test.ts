@@ -1,11 +1,15 @@
 import './phone-engine'
 import { ManualPairingCodeCodec } from '@matter/types'
 import { describe, expect, test, vi } from 'vitest'
+import { SCREEN_LAYER } from '@/lib/access/registry'
 import { eraseDevice } from '@/lib/recovery/erase-device'
+import { accessStore } from '@/lib/stores/access'
 import { homeChoiceStore } from '@/lib/stores/home-choices'
 import { linkStore } from '@/lib/stores/link'
 import { isAway } from '@/lib/stores/local-devices'
 import { messageStore } from '@/lib/stores/message'
+import { profileStore } from '@/lib/stores/profile'
+import { keysOf, SIZE } from '@/test/access/drive'
 import { finish, HOME_WIFI, pass, startHousehold, until } from './household'
 
 vi.setConfig({ testTimeout: 120_000 })
@@ -279,4 +283,32 @@ test('Matter starts only for a household that has it, and never under a writer',
   expect(house.socketsOpened).toBe(0)
 
   await until(house.lamp.power, 60_000)
+})
+
+test('a switch pressed while Matter loads selects nothing, and works again after', async () => {
+  const house = await startHousehold('plug')
+  await house.add('plug')
+  await house.restart()
+  const { registry, resize, send } = accessStore(house.app).getState()
+  const select = vi.fn()
+  const [{ id, rect, group, ...traits }] = keysOf(['a'])
+  resize(SIZE)
+  registry.register(id, { traits, group, layer: SCREEN_LAYER, measure: () => rect, select })
+  profileStore(house.app).getState().update({ accessMethod: 'switch' })
+  async function press() {
+    for (const down of [true, false]) {
+      send({ type: 'key', key: 'Space', down })
+      await pass(50)
+    }
+  }
+
+  await pass(1000)
+  house.home().wake()
+  await pass(50)
+  await press()
+  await house.openHome()
+  await pass(1000)
+  expect(select).not.toHaveBeenCalled()
+  await press()
+  expect(select).toHaveBeenCalledOnce()
 })

@@ -10,7 +10,7 @@ import { createEmitter, type Unsubscribe } from '@/lib/utils/emitter'
 import type { App } from './app'
 
 /** Long enough for what was pressed during a pause to arrive, and be dropped. */
-const SETTLE_MS = 40
+const SETTLE_MS = 150
 /** Selection comes back after this, whatever has become of the loading. */
 const LONGEST_HOLD_MS = 3000
 /** Longer than a slow scan takes to reach a key. */
@@ -65,7 +65,7 @@ export function createMatterSession(app: App, { onOpen, onChange }: Listeners) {
   }
 
   async function whenFree() {
-    await new Promise<void>((resolve) => breath.start(resolve, SETTLE_MS))
+    await new Promise<void>((resolve) => breath.start(resolve, 1))
     if (!isWanted) {
       release()
       await untilWoken()
@@ -98,11 +98,7 @@ export function createMatterSession(app: App, { onOpen, onChange }: Listeners) {
     opening = undefined
   }
 
-  device.subscribe(({ foreground }, before) => {
-    if (foreground === before.foreground) return
-    if (!foreground) close()
-    else if (library) void controller()
-  })
+  device.subscribe(({ foreground }, before) => foreground !== before.foreground && close())
   localDeviceStore(app).subscribe((now, before) => {
     const [here, there] = [now, before].map(({ addresses }) => subnetsOf(addresses ?? []).join())
     if (here === there || !opening) return

@@ -24,6 +24,8 @@ type MatterPairingState = {
 
 /** Stored while a pairing lasts. With `nodeId`, the device may already hold the household's keys. */
 const begunSchema = z.object({ code: z.string(), nodeId: z.string().optional() })
+type Begun = z.infer<typeof begunSchema>
+
 const READ_WITHIN_MS = 30_000
 
 export const matterPairingStore = defineStore<MatterPairingState>((app) => (set, get) => {
@@ -32,12 +34,10 @@ export const matterPairingStore = defineStore<MatterPairingState>((app) => (set,
   const local = localDeviceStore(app)
   const patience = app.createTimer()
   let pairing: AbortController | undefined
-  let uncertainNodeId: string | undefined
+  let uncertain: Required<Begun> | undefined
 
-  function noteBegun(nodeId?: string) {
-    uncertainNodeId = nodeId
-    const begun = JSON.stringify({ code: get().code, nodeId })
-    return secrets.write('matterPairing', begun).catch((cause) => {
+  function store(begun: Begun) {
+    return secrets.write('matterPairing', JSON.stringify(begun)).catch((cause) => {
       throw new PairingError('storage', cause)
     })
   }
@@ -46,7 +46,7 @@ export const matterPairingStore = defineStore<MatterPairingState>((app) => (set,
     const begun = await secrets.read('matterPairing')
     if (!begun) return
     const { code, nodeId } = begunSchema.parse(JSON.parse(begun))
-    uncertainNodeId = nodeId
+    if (nodeId) uncertain = { code, nodeId }
     if (!get().code) set({ code, failure: 'interrupted' })
   }
 
@@ -64,8 +64,8 @@ export const matterPairingStore = defineStore<MatterPairingState>((app) => (set,
   async function adopt(controller: MatterController, nodeId: string, signal: AbortSignal) {
     const node = controller.follow(nodeId)
     await node.until(() => node.status() !== 'connecting', signal)
-    if (node.status() !== 'live') return []
-    if (nodeId === uncertainNodeId) await controller.finishPairing(node)
+    if (node.status() !== 'live') return controller.forget(nodeId).then(() => [])
+    if (nodeId === uncertain?.nodeId) await controller.finishPairing(node)
     return addDevicesOf(node)
   }
 
@@ -74,27 +74,28 @@ export const matterPairingStore = defineStore<MatterPairingState>((app) => (set,
     const advance = (step: MatterPairingState['step']) => void (signal.aborted || set({ step }))
     if (local.getState().addresses?.length === 0) throw new PairingError('noWifi')
     await get().loaded
-    await noteBegun(uncertainNodeId)
+    await store(uncertain ?? { code: get().code })
     session.wake()
     const controller = await session.controller()
 
-    if (uncertainNodeId) {
-      const recovered = await adopt(controller, uncertainNodeId, signal)
-      if (recovered.length > 0) return recovered
-      await controller.forget(uncertainNodeId)
-    }
+    const recovered: string[] = uncertain ? await adopt(controller, uncertain.nodeId, signal) : []
+    if (recovered.length > 0 && uncertain?.code === get().code) return recovered
 
     let nodeId: string
     try {
       nodeId = await controller.pair(get().code, {
         signal,
         onFound: () => advance('checking'),
-        onJoining: (id) => noteBegun(id).then(() => advance('joining')),
+        async onJoining(id) {
+uncertain = { code: get().code, nodeId: id }
+await store(uncertain)
+advance('joining')
+},
       })
     } catch (error) {
       if (failureOf(error) !== 'alreadyAdded') throw error
       const strays = controller.pairedNodeIds().map((id) => adopt(controller, id, signal))
-      const adopted = (await Promise.all(strays)).flat()
+      const adopted = recovered.concat(...(await Promise.all(strays)))
       if (adopted.length === 0) throw error
       return adopted
     }
@@ -104,7 +105,7 @@ export const matterPairingStore = defineStore<MatterPairingState>((app) => (set,
     patience.start(() => attempt.abort(), READ_WITHIN_MS)
     await node.until(node.line, signal).finally(patience.clear)
     if (node.devices().length > 0) return addDevicesOf(node)
-    uncertainNodeId = undefined
+    uncertain = undefined
     void release(nodeId)
     throw new PairingError('unsupported')
   }
@@ -124,7 +125,7 @@ export const matterPairingStore = defineStore<MatterPairingState>((app) => (set,
       set({ step: 'searching', failure: null })
       const ending = await run(attempt).then(
         (addedIds) => {
-          uncertainNodeId = undefined
+          uncertain = undefined
           return { addedIds, code: '' }
         },
         (error) => {
@@ -133,7 +134,7 @@ export const matterPairingStore = defineStore<MatterPairingState>((app) => (set,
         }
       )
       if (app.signal.aborted || (pairing && pairing !== attempt)) return
-      if (!uncertainNodeId) {
+      if (!uncertain) {
         await secrets.remove('matterPairing').catch(app.log.catching('end pairing'))
       }
       if (pairing !== attempt) return

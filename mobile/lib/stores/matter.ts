@@ -56,7 +56,11 @@ export const matterStore = defineStore<MatterState>((app) => (set, get) => {
     },
     async refresh() {
       if (!session.isBegun()) return
-      const nodes = nodeIds().map((await session.controller()).follow)
+      const controller = await session.controller().catch((error) => {
+        get().devices.forEach(({ endpointId }) => local.reportSilent(endpointId))
+        throw error
+      })
+      const nodes = nodeIds().map(controller.follow)
       nodes.forEach((node) => node.hurry())
       await Promise.allSettled(
         nodes.map((node) => node.until(() => node.status() !== 'connecting'))
