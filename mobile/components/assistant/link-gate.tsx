@@ -1,5 +1,4 @@
 import KeyRound from 'lucide-react-native/icons/key-round'
-import Link from 'lucide-react-native/icons/link'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
@@ -11,27 +10,25 @@ import { linkStore } from '@/lib/stores/link'
 import { useActions, useAppStore, useOnline } from '@/lib/use-app'
 import { LinkCode } from './link-code'
 
-/** Shows its children once the assistant is linked, and the way to link it until then. */
+/** Shows its children unless the link has expired, and then the way to sign in again. */
 export function LinkGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation('assistant')
   const status = useAppStore(linkStore, (link) => link.status)
   const { begin, recheck } = useActions(linkStore)
 
   if (status === 'loading') return null
-  if (status === 'linked') return children
+  if (status === 'linked' || status === 'unlinked') return children
   if (status === 'linking') return <LinkCode />
   return (
     <>
       <EmptyState
-        icon={status === 'expired' ? KeyRound : Link}
-        title={t(`link.${status}.title`)}
-        text={t(`link.${status}.text`)}
+        icon={KeyRound}
+        title={t('link.expired.title')}
+        text={t('link.expired.text')}
         action={{ label: t('link.signIn'), onSelect: () => void begin() }}
       />
       <LinkFailure />
-      {status === 'expired' && (
-        <Button label={t('checkAgain')} icon={RotateCw} onSelect={() => void recheck()} />
-      )}
+      <Button label={t('checkAgain')} icon={RotateCw} onSelect={() => void recheck()} />
     </>
   )
 }

@@ -29,11 +29,10 @@ export function HomeScreen() {
 
 /** Devices that were added in the app need no link. */
 function Gated() {
-  const status = useAppStore(linkStore, (link) => link.status)
   const isLoaded = useAppStore(localDeviceStore, (local) => local.isLoaded)
   const hasLocal = useAppStore(localDeviceStore, (local) => local.devices.length > 0)
   if (!isLoaded) return null
-  if (hasLocal || status === 'unlinked') return <Devices />
+  if (hasLocal) return <Devices />
   return (
     <LinkGate>
       <Devices />

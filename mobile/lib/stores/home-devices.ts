@@ -17,13 +17,15 @@ type HomeDeviceState = {
   allDevices: Device[]
   /** Those that the communicator may use. */
   devices: Device[]
-  /** How the last reading of the list went. */
+  /** How the last reading of the linked home went. */
   reading: 'awaited' | 'done' | FailureReason
   /** The devices whose last command failed, until their state next changes. */
   failedIds: string[]
   /** Called when Home comes into view. */
   wake(): void
   refresh(): Promise<void>
+  /** Waits for no device on the local network. */
+  refreshLinked(): Promise<void>
   /** Takes the relay's answer about a bed. */
   confirm(device: Device): void
   reportSuccess(endpointId: string): void
@@ -73,13 +75,23 @@ export const homeDeviceStore = defineStore<HomeDeviceState>((app) => (set, get) 
     failedIds: [],
     wake: () => inUse().forEach((provider) => provider.wake?.()),
     async refresh() {
+      const local = inUse().filter((provider) => provider !== relay.getState())
+      await Promise.all([
+        get().refreshLinked(),
+        ...local.map((provider) => provider.refresh().catch(app.log.catching('read devices'))),
+      ])
+    },
+    async refreshLinked() {
+      if (relay.getState().standing === 'unused') return
       const askedAt = ++turn
       let reading: HomeDeviceState['reading'] = 'done'
-      await Promise.all(inUse().map((provider) => provider.refresh())).catch((error) => {
+      try {
+        await relay.getState().refresh()
+      } catch (error) {
         app.log.record('list devices', error)
-        reading = reasonFor(error) === 'signedOut' ? get().reading : reasonFor(error)
-      })
-      if (askedAt <= readAt) return
+        reading = reasonFor(error)
+      }
+      if (askedAt <= readAt || reading === 'signedOut') return
       readAt = askedAt
       set({ reading })
     },

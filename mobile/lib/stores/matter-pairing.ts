@@ -87,10 +87,10 @@ export const matterPairingStore = defineStore<MatterPairingState>((app) => (set,
         signal,
         onFound: () => advance('checking'),
         async onJoining(id) {
-uncertain = { code: get().code, nodeId: id }
-await store(uncertain)
-advance('joining')
-},
+          uncertain = { code: get().code, nodeId: id }
+          await store(uncertain)
+          advance('joining')
+        },
       })
     } catch (error) {
       if (failureOf(error) !== 'alreadyAdded') throw error

@@ -89,7 +89,7 @@ export function followSituation(app: App) {
     if (link.getState().status !== 'linked') return true
     if (!deviceStateStore(app).getState().online) return false
     if (reading.age() > FRESH_MS)
-      reading = { done: home.getState().refresh(), age: startStopwatch() }
+      reading = { done: home.getState().refreshLinked(), age: startStopwatch() }
     const hasList = !home.getState().devices.every(isLocal)
     const isRead = reading.done.then(() => home.getState().reading === 'done')
     return answerWithin(hasList ? STATES_WAIT_MS : COMMAND_TIMEOUT_MS, isRead)
@@ -99,7 +99,7 @@ export function followSituation(app: App) {
     noteUsed([])
     reading = { ...reading, age: () => Infinity }
     const { status, hasHome } = link.getState()
-    if (status === 'linked' && hasHome) void home.getState().refresh()
+    if (status === 'linked' && hasHome) void home.getState().refreshLinked()
   }
 
   // A typed "stop" must find the bed although the Home tab has never been opened.
