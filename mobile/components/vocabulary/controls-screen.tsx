@@ -48,6 +48,7 @@ export function ControlsScreen() {
         label={NO_KEYS.includes(control) ? name : t(`controls.${kind}`, { name })}
         icon={shown ? Eye : EyeOff}
         chosen={shown}
+        disabled={control === 'send' && !shows(profile, 'assistant')}
         onSelect={() => update(withControl(profile, control, !shown))}
         className={shown ? 'flex-1' : 'flex-1 border-dashed bg-page'}
       />

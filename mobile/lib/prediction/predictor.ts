@@ -66,8 +66,9 @@ export function createPredictor(model: Model) {
 
   return {
     /** Up to six, best first. It remembers them, and plays down those that are then typed past. */
-    suggest(before: string, appeal?: Appeal): Suggestion[] {
+    suggest(before: string, rowAppeal?: Appeal): Suggestion[] {
       const { sentence, typed } = read(before)
+      const appeal = rowAppeal && ((text: string) => rowAppeal(text, sentence.length === 0))
       const canShow = keepingHyphens(typed, (text) => !appeal || appeal(text) > 0)
       const { interestIn, show } = passedOver(before, typed.text !== '')
       const rankingAfter = (words: Word[]) => rank([...sentence, ...words])

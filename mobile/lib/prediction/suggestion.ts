@@ -15,7 +15,7 @@ export type Suggestion = {
 export type CanShow = (text: string) => boolean
 
 /** What a row of pictures multiplies these words' score by. Zero for those that it cannot show. */
-export type Appeal = (text: string) => number
+export type Appeal = (text: string, opensSentence: boolean) => number
 
 const MARKS_AT_START = /^[^\p{L}\p{N}]+/u
 

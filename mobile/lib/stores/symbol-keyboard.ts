@@ -54,6 +54,8 @@ export const symbolKeyboardStore = defineStore<SymbolKeyboardState>((app) => (se
   let keyboard: Keyboard = keyboardFor(symbols.getState().vocabulary, profile(), area)
   let trail = mendTrail(keyboard, [])
   let soughtId: string | undefined
+  /** Where a tile was that turned the page and is still being said. A press there is a slow second one. */
+  let stillSaidAt: number | undefined
 
   function goTo(next: Trail) {
     trail = mendTrail(keyboard, next)
@@ -94,6 +96,9 @@ export const symbolKeyboardStore = defineStore<SymbolKeyboardState>((app) => (se
     home() {},
   }
 
+  speechStore(app).subscribe(({ speaking }) => {
+    if (!speaking) stillSaidAt = undefined
+  })
   symbols.subscribe(layOut)
   profileStore(app).subscribe(layOut)
 
@@ -111,10 +116,13 @@ export const symbolKeyboardStore = defineStore<SymbolKeyboardState>((app) => (se
       goTo(next)
     },
     select(tile, saying = tile.spokenText) {
+      if (tile.position === stillSaidAt) return
       const from = trail
       if (tile.action) actions[tile.action](tile)
       else if (tile.spokenText) addWords(tile, saying)
       const next = follow(keyboard, trail, tile)
+      const isSaidAtOnce = !shows(profile(), 'speak') && speechStore(app).getState().speaking
+      if (next !== from && tile.spokenText && isSaidAtOnce) stillSaidAt = tile.position
       const isFound = tile.id === soughtId
       if (isFound) soughtId = undefined
       if (isFound || next !== from) goTo(next)

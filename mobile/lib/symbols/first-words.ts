@@ -1,92 +1,69 @@
 import { type Language, LANGUAGES } from '@/lib/profile'
-import { emojiPicture, type Picture } from './picture'
+import { readPage, readTile } from './starter'
 import { starterId } from './starter/ids'
-import { pageSchema, type PageSet, tileSchema, type WordClass } from './tile'
+import type { PageSet } from './tile'
 
 export const FIRST_WORDS_PAGE_ID = starterId('first-words')
 const WANTS_PAGE_ID = starterId('first-wants')
+const WANTING_TILE_ID = `${FIRST_WORDS_PAGE_ID}:I want`
+const SHAPE = { rows: 4, columns: 3 }
 
-/** `en | es | fr | de`, each a label or `label = spoken text`. */
-type Entry = [picture: Picture, wordClass: WordClass, words: string, opensPageId?: string]
+/** A page's name, and then its tiles row by row. With fewer than twelve, the top left shows. */
+const TABLES = {
+  'first-words': `
+- | little | First words | Primeras palabras | Premiers mots | Erste Wörter
 
-const thing = (emoji: string, words: string): Entry => [emojiPicture(emoji), 'thing', words]
+yes | social | yes | sí | oui | ja
+no | urgent | no | no | non | nein
+finished | describing | finished | ya está | fini | fertig
 
-/** Row by row, three to a row. A simple screen of fewer than twelve tiles shows the top left. */
-const PAGES: { id: string; name: string; entries: Entry[] }[] = [
-  {
-    id: FIRST_WORDS_PAGE_ID,
-    name: 'First words | Primeras palabras | Premiers mots | Erste Wörter',
-    entries: [
-      ['drawing:yes', 'social', 'yes | sí | oui | ja'],
-      ['drawing:no', 'urgent', 'no | no | non | nein'],
-      ['drawing:finished', 'describing', 'finished | ya está | fini | fertig'],
+more | describing | more | más | encore | mehr
+stop | urgent | stop | para | stop | stopp
+hurt | urgent | (it) hurts | me duele | j'ai mal | (es) tut weh
 
-      ['drawing:more', 'describing', 'more | más | encore | mehr'],
-      ['drawing:stop', 'urgent', 'stop | para | stop | stopp'],
-      ['drawing:hurt', 'urgent', "hurts = it hurts | me duele | j'ai mal | tut weh = es tut weh"],
+want | action | I want | quiero | je veux | ich möchte
+help | action | help | ayuda | (de l')aide | Hilfe
+🚽 | thing | toilet | baño | toilettes | Toilette
 
-      ['drawing:want', 'action', 'I want | quiero | je veux | ich möchte', WANTS_PAGE_ID],
-      ['drawing:help', 'action', "help | ayuda | aide = de l'aide | Hilfe"],
-      thing('🚽', 'toilet | baño | toilettes | Toilette'),
+like | action | like = I like it | me gusta | j'aime = j'aime ça | (das) mag ich
+go | action | (let's) go | vamos | on y va | los = los geht's
+look | action | look | mira | regarde | schau = schau mal
+`,
+  'first-wants': `
+- | little | Things I want | Lo que quiero | Ce que je veux | Was ich möchte
 
-      [
-        'drawing:like',
-        'action',
-        "like = I like it | me gusta | j'aime = j'aime ça | mag ich = das mag ich",
-      ],
-      ['drawing:go', 'action', "go = let's go | vamos | on y va | los = los geht's"],
-      ['drawing:look', 'action', 'look | mira | regarde | schau = schau mal'],
-    ],
-  },
-  {
-    id: WANTS_PAGE_ID,
-    name: 'Things I want | Lo que quiero | Ce que je veux | Was ich möchte',
-    entries: [
-      thing('💧', "water | agua | eau = de l'eau | Wasser"),
-      thing('🧃', 'juice | zumo | jus = du jus | Saft'),
-      thing('🥛', 'milk | leche | lait = du lait | Milch'),
+💧 | thing | water | agua | (de l')eau | Wasser
+🧃 | thing | juice | zumo | (du) jus | Saft
+🥛 | thing | milk | leche | (du) lait | Milch
 
-      thing('🍽️', 'food | comida | à manger | Essen = etwas zu essen'),
-      thing('🧸', 'toy = a toy | juguete = un juguete | jouet = un jouet | Spielzeug'),
-      thing(
-        '🍪',
-        'biscuit = a biscuit | galleta = una galleta | biscuit = un biscuit | Keks = einen Keks'
-      ),
+🍽️ | thing | food | comida | (à) manger | (etwas) essen
+🧸 | thing | (a) toy | (un) juguete | (un) jouet | (ein) Spielzeug
+🍪 | thing | (a) biscuit | (una) galleta | (un) biscuit | (einen) Keks
 
-      thing('🎵', 'music | música | musique = de la musique | Musik'),
-      [
-        'drawing:different',
-        'describing',
-        'something else | otra cosa | autre chose | etwas anderes',
-      ],
-      thing('📖', 'book = a book | libro = un libro | livre = un livre | Buch = ein Buch'),
+🎵 | thing | music | música | (de la) musique | Musik
+different | describing | something else | otra cosa | autre chose | etwas anderes
+📖 | thing | (a) book | (un) libro | (un) livre | (ein) Buch
 
-      thing('📺', 'TV = the TV | tele = la tele | télé = la télé | fernsehen'),
-      thing('🤗', 'hug = a hug | abrazo = un abrazo | câlin = un câlin | kuscheln'),
-      thing(
-        '😴',
-        'rest = a rest | descanso = un descanso | pause = une pause | Pause = eine Pause'
-      ),
-    ],
-  },
-]
+📺 | thing | (the) TV | (la) tele | (la) télé | fernsehen
+🤗 | thing | (a) hug | (un) abrazo | (un) câlin | kuscheln
+😴 | thing | (a) rest | (un) descanso | (une) pause | (eine) Pause
+`,
+}
 
 /** Adds the simple screen's two pages. Each of their tiles says a whole thought, or ends "I want". */
-export function withFirstWords({ pages, tiles }: PageSet, language: Language): PageSet {
-  const wordsIn = (words: string, wanted = language) =>
-    words.split(' | ')[LANGUAGES.indexOf(wanted)].split(' = ')
-  const ownPages = PAGES.map(({ id, name }) =>
-    pageSchema.parse({ id, name: wordsIn(name)[0], rows: 4, columns: 3, followsLanguage: true })
-  )
-  const ownTiles = PAGES.flatMap(({ id: pageId, entries }) =>
-    entries.map(([picture, wordClass, words, opensPageId], position) => {
-      const [label, spokenText = label] = wordsIn(words)
-      const id = `${pageId}:${wordsIn(words, 'en')[0]}`
-      const look = { label, picture, wordClass, followsLanguage: true }
-      return tileSchema.parse({ ...look, id, pageId, position, spokenText, opensPageId })
-    })
-  )
-  return { pages: [...pages, ...ownPages], tiles: [...tiles, ...ownTiles] }
+export function withFirstWords(starter: PageSet, language: Language): PageSet {
+  const column = LANGUAGES.indexOf(language)
+  const [pages, tiles] = [[...starter.pages], [...starter.tiles]]
+  for (const [key, table] of Object.entries(TABLES)) {
+    const [heading, ...lines] = table.split('\n').filter(Boolean)
+    pages.push({ ...readPage(key, heading, column), ...SHAPE })
+    for (const [position, line] of lines.entries()) {
+      const tile = readTile(starterId(key), line, position, column)
+      const opensPageId = tile.id === WANTING_TILE_ID ? WANTS_PAGE_ID : null
+      tiles.push({ ...tile, position, opensPageId })
+    }
+  }
+  return { pages, tiles }
 }
 
 export function isBeginnerPage(pageId: string) {

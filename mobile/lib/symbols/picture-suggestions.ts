@@ -9,7 +9,7 @@ const LEAN: Record<WordClass, number> = {
   action: 4,
   describing: 1.5,
   urgent: 1,
-  person: 0.7,
+  person: 0.1,
   social: 0.7,
   question: 0.5,
   little: 0.03,
@@ -19,11 +19,13 @@ const LEAN: Record<WordClass, number> = {
 const LONGEST_TEXT = 16
 
 export function appealAsPictures(index: PictureIndex): Appeal {
-  return (text) => {
+  return (text, opensSentence) => {
     const isOneWord = !text.includes(' ')
     if (text.length > LONGEST_TEXT || (isOneWord && !index.tiles.has(wordsKey(text)))) return 0
     const tile = tileForSuggestion(text, index)
-    return tile ? LEAN[tile.wordClass] : 0
+    if (!tile) return 0
+    // Sentences begin with "I" or "what" all the same.
+    return opensSentence && tile.wordClass !== 'little' ? 1 : LEAN[tile.wordClass]
   }
 }
 

@@ -60,6 +60,15 @@ test('an unfinished "I want" is never said in front of the next word', async () 
   expect(heard()).toEqual(['I want', 'no', 'stop'])
 })
 
+test('a slow second press does not say what has taken the tile’s place', async () => {
+  const { choose, device, inView, keyboard, written } = await openKeyboard({ simpleTiles: 6 })
+  for (const label of ['I want', 'music', 'juice', 'no']) keyboard().select(inView(label))
+  expect(written()).toBe('I want juice')
+  device.spoken.at(-1).onDone()
+  choose('no')
+  expect(written()).toBe('no')
+})
+
 test('with a Speak key, the simple screen builds a message', async () => {
   const { choose, written } = await openKeyboard({ simpleTiles: 6, simpleControls: ['speak'] })
   choose('yes', 'more')

@@ -24,14 +24,16 @@ export async function openKeyboard(settings: Partial<Profile> = {}, area = PHONE
     update,
     keyboard,
     view,
+    inView,
     labels: () => view().rows.map((row) => row.map((tile) => tile?.label ?? '')),
     written: () => messageStore(phone.app).getState().message.text.trim(),
     heard: () => phone.device.spoken.splice(0).map(({ text }) => text),
-    /** Each is a move, or the label of a tile in view. */
+    /** Each is a move, or the label of a tile in view. It is heard to its end. */
     choose(...steps: string[]) {
       for (const step of steps) {
         if (MOVES.includes(step as Move)) keyboard().move(step as Move)
         else keyboard().select(inView(step))
+        phone.device.spoken.at(-1)?.onDone()
       }
     },
   }

@@ -35,7 +35,7 @@ export function starterPictureWords(language: Language): PictureWords[] {
   )
 }
 
-function readPage(key: string, heading: string, column: number): Page {
+export function readPage(key: string, heading: string, column: number): Page {
   const id = starterId(key)
   return {
     id,
@@ -61,7 +61,7 @@ function readTable(key: string, table: string, column: number) {
  * English label is the tile's identity: add lines at the end, and neither reword nor reorder those
  * that users have learned.
  */
-function readTile(pageId: string, line: string, index: number, column: number): Tile {
+export function readTile(pageId: string, line: string, index: number, column: number): Tile {
   const fields = line.split(' | ', 3 + column)
   const english = readEntry(fields[2])
   const { label, spokenText } = column === 0 ? english : readEntry(fields[2 + column])
