@@ -39,7 +39,7 @@ how-many | question | how many | cuántos | combien | wie viele
 - | describing | few | pocos | quelques | wenige
 - | describing | half | la mitad | la moitié | halb
 
-- | urgent | none | ninguno | aucun | keins
+- | little | none | ninguno | aucun | keins
 empty | describing | all gone | se acabó | il n'y en a plus | alle alle
 - | question | how much | cuánto | combien de | wie viel
 - | question | how long | cuánto tiempo | combien de temps | wie lange

@@ -59,7 +59,7 @@ you | social | your turn | te toca | à toi | du bist dran
 - | social | guess what | ¿sabes qué? | devine quoi | rate mal
 - | social | ouch | ay | aïe | aua
 
-👌 | social | okay | okey | OK | okay
+- | social | okay | okey | OK | okay
 🤩 | social | awesome | estupendo | génial | klasse
 - | social | lovely | qué bonito | adorable | herrlich
 🥂 | social | cheers | salud | santé | prost
