@@ -67,7 +67,7 @@ const NOT_IN_HERMES = [
   'MemberExpression[object.name="Array"][property.name="fromAsync"]',
   'MemberExpression[object.name="Intl"][property.name=/^(Segmenter|RelativeTimeFormat)$/]',
   'MemberExpression[object.name="Iterator"]',
-  'MemberExpression[property.name="toArray"]',
+  'MemberExpression[object.name!="Children"][property.name="toArray"]',
   // An iterator's helper, as in `map.values().map()`. `Object.values()` gives an array.
   'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
     '[object.callee.object.name!="Object"][property.name!="next"]',

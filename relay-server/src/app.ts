@@ -1,5 +1,4 @@
-import express, { type Express } from 'express'
-import type { RequestHandler } from 'express'
+import express, { type Express, type RequestHandler } from 'express'
 import type { Logger } from 'pino'
 import { answerErrors, sendErrorJson } from './http/errors'
 import { allowAnyOrigin, securityHeaders } from './http/headers'

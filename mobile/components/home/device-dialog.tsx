@@ -29,7 +29,12 @@ export function DeviceDialog({ device, onClose }: { device: Device; onClose(): v
   const { withdraw } = useActions(homeCommandStore)
   const [wantsRemote, setWantsRemote] = useState(true)
   const showsRemote = wantsRemote && hasRemote(device)
-  const Unpaged = device.kind === 'bed' ? BedControls : showsRemote && TvRemote
+  const unpaged =
+    device.kind === 'bed' ? (
+      <BedControls device={device} status={status} />
+    ) : (
+      showsRemote && <TvRemote device={device} status={status} />
+    )
   const footer = (
     <>
       <BackButton onSelect={onClose} />
@@ -54,9 +59,9 @@ export function DeviceDialog({ device, onClose }: { device: Device; onClose(): v
           status={status}
           pressesOnly={showsRemote || device.capabilities.includes('run')}
         />
-        {Unpaged ? (
+        {unpaged ? (
           <>
-            <Unpaged device={device} status={status} />
+            {unpaged}
             <Row>
               {footer}
               {showsRemote && (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router'
 import Move from 'lucide-react-native/icons/move'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
