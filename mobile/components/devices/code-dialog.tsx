@@ -26,7 +26,7 @@ export function CodeDialog({ digits, onChange, onEnter, onClose }: CodeDialogPro
       actions={<BackButton onSelect={onClose} />}>
       <Column className="w-full max-w-xl flex-1 justify-center self-center">
         <Card role="status" className="h-14 justify-center tablet:h-20">
-          <FitText variant="title" tone={digits ? 'ink' : 'muted'} className="text-center">
+          <FitText variant="title" tone={digits ? 'ink' : 'muted'}>
             {inGroups(digits) || t('matter.type.description')}
           </FitText>
         </Card>

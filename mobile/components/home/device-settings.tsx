@@ -69,7 +69,12 @@ export function DeviceSettings() {
             footer={
               <>
                 <BackButton />
-                <Button {...add} icon={Plus} iconOnly={!tablet} className="flex-1" />
+                <Button
+                  {...add}
+                  icon={Plus}
+                  label={t(tablet ? 'devices:add' : 'devices:addShort')}
+                  className="flex-1"
+                />
               </>
             }
           />
