@@ -63,3 +63,27 @@ test('the touch filters leave the PIN pad alone', async ({ app, page }) => {
   }
   await expect(page.getByTestId('settings-menu')).toBeVisible()
 })
+
+test("scattered presses end a supporter's turn, and aimed ones do not", async ({ app, page }) => {
+  await app.launch({ profile: SCREEN_SWITCH, pausedClock: true })
+  await holdAndSlide(app, app.tab('Settings'))
+  await app.hold('Hold for 3 seconds', 3100)
+  await app.tap('Learning', 'Back', 'Learning', 'Back', 'Learning')
+  expect(await modeOf(app)).toBe('tap')
+  for (const x of [20, 150, 30, 160]) {
+    await app.wait(1000)
+    await page.mouse.click(x, 30)
+  }
+  expect(await modeOf(app)).toBe('screenSwitch')
+})
+
+test('with a PIN set, a purchase starts only behind it', async ({ app, page }) => {
+  await app.launch()
+  await page.evaluate(() => glancewell.lock().setPin('2580'))
+  await app.tap(app.tab('Settings'), app.tab('Home'), 'Lifetime', ...'2580', 'Enter')
+  await expect(page.getByText('No plan yet').filter({ visible: true }).last()).toBeVisible()
+  await app.tap('Lifetime')
+  await expect(page.getByText('Lifetime plan')).toBeVisible()
+  await app.tap('Back')
+  await expect(page.getByTestId('settings-menu')).toBeVisible()
+})

@@ -7,6 +7,7 @@ import { PLAIN_TAP } from '@/lib/access/steady-touch'
 import type { App } from '@/lib/runtime/app'
 import { accessStore } from '@/lib/stores/access'
 import { profileStore } from '@/lib/stores/profile'
+import { supporterTurnStore } from '@/lib/stores/supporter-turn'
 import { useApp } from '@/lib/use-app'
 import { fingersIn, isOnlyFinger } from './fingers-in'
 
@@ -39,6 +40,10 @@ function followFurtherFingers(app: App) {
   }
 
   return {
+    onStartShouldSetResponderCapture(event: GestureResponderEvent) {
+      supporterTurnStore(app).getState().noteLanding(fingersIn(event)[0].point)
+      return false
+    },
     onTouchStart: report('down'),
     onTouchMove: report('move'),
     onTouchEnd: report('up'),

@@ -18,6 +18,7 @@ import type { Entitlement } from '@/lib/plan/entitlement'
 import { purchaseStore } from '@/lib/stores/purchases'
 import { useAppStore } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
+import { useBehindPin } from './use-behind-pin'
 
 const ICONS = { monthly: Calendar, yearly: CalendarRange, lifetime: Endless }
 
@@ -58,6 +59,7 @@ function PlanCard({ id, price, current }: Product & { current: boolean }) {
   const { t } = useTranslation('plan')
   const { tablet, wide, short } = useLook()
   const { busyWith, purchase, manage } = useAppStore(purchaseStore, (purchases) => purchases)
+  const behindPin = useBehindPin()
   const name = t(`product.${id}.name`)
   const terms = t(current ? 'current' : `product.${id}.terms`)
   return (
@@ -66,9 +68,10 @@ function PlanCard({ id, price, current }: Product & { current: boolean }) {
       detail={`${price}, ${terms}`}
       chosen={current}
       touchOnly
+      risky={!current}
       busy={busyWith === id}
       disabled={busyWith !== null}
-      onSelect={current ? manage : () => purchase(id)}
+      onSelect={behindPin(current ? manage : () => purchase(id))}
       className={cn(
         'gap-3',
         wide && 'flex-1',

@@ -17,6 +17,7 @@ import { purchaseStore } from '@/lib/stores/purchases'
 import { useAppStore } from '@/lib/use-app'
 import { PlanOptions } from './plan-options'
 import { PlanStatus } from './plan-status'
+import { useBehindPin } from './use-behind-pin'
 
 export function PlanScreen({ footer }: { footer?: ReactNode }) {
   const { t } = useTranslation('plan')
@@ -25,6 +26,7 @@ export function PlanScreen({ footer }: { footer?: ReactNode }) {
     purchaseStore,
     (purchases) => purchases
   )
+  const behindPin = useBehindPin()
   useFocusEffect(
     useCallback(() => void Promise.all([loadPrices(), refresh()]), [loadPrices, refresh])
   )
@@ -42,7 +44,12 @@ export function PlanScreen({ footer }: { footer?: ReactNode }) {
           <Row>
             <Button {...storeSheet} label={t('restore')} icon={RotateCcw} onSelect={restore} />
             {subscribed && (
-              <Button {...storeSheet} label={t('manage')} icon={ExternalLink} onSelect={manage} />
+              <Button
+                {...storeSheet}
+                label={t('manage')}
+                icon={ExternalLink}
+                onSelect={behindPin(manage)}
+              />
             )}
           </Row>
           <Note icon={HeartHandshake} title={t('free.title')} text={t('free.text')} />

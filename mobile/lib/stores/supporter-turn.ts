@@ -10,6 +10,8 @@ type SupporterTurnState = {
   begin(): void
   /** Makes the turn outlast a wait that the app itself imposes. */
   keepFor(ms: number): void
+  /** Each finger that lands, whether or not it goes on to select. */
+  noteLanding(place: Point): void
   end(): void
 }
 
@@ -17,6 +19,8 @@ const IDLE_MS = 30_000
 const LONGEST_TURN_MS = 10 * 60_000
 /** Someone who takes the screen for their switch presses it in much the same place each time. */
 const ELSEWHERE = 80
+/** A supporter seldom misses. Someone whose presses scatter, or who swipes, often does. */
+const AIMLESS = { misses: 3, touches: 8 }
 
 /**
  * The time for which a supporter has a screen that is otherwise a switch or takes swipes. The
@@ -28,6 +32,10 @@ export const supporterTurnStore = defineStore<SupporterTurnState>((app) => (_, g
   let endsAt = 0
   let latestEndAt = 0
   let lastPlace: Point | undefined
+  /** Where the latest fingers landed. Null for one that selected something. */
+  let landings: (Point | null)[] = []
+
+  const isWorking = () => access.getState().supporterTouching && lockStore(app).getState().open
 
   function lastFor(ms: number) {
     const now = performance.now()
@@ -45,7 +53,8 @@ export const supporterTurnStore = defineStore<SupporterTurnState>((app) => (_, g
   }
 
   access.getState().onSelected(({ target }) => {
-    if (!target || !access.getState().supporterTouching || !lockStore(app).getState().open) return
+    if (!target || !isWorking()) return
+    landings.fill(null, -1)
     const place = centreOf(target.rect)
     if (lastPlace && distance(place, lastPlace) < ELSEWHERE) return
     lastPlace = place
@@ -64,8 +73,17 @@ export const supporterTurnStore = defineStore<SupporterTurnState>((app) => (_, g
     keepFor(ms) {
       if (access.getState().supporterTouching) lastFor(ms + IDLE_MS)
     },
+    noteLanding(place) {
+      if (!isWorking()) return
+      const scattered = landings
+        .filter((landing) => landing !== null)
+        .filter((miss, index, all) => index === 0 || distance(miss, all[index - 1]) >= ELSEWHERE)
+      if (scattered.length >= AIMLESS.misses) timeOut()
+      else landings = [...landings, place].slice(-AIMLESS.touches)
+    },
     end() {
       lapse.clear()
+      landings = []
       endsAt = 0
       access.getState().setSupporterTouching(false)
     },
