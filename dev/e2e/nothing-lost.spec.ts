@@ -102,3 +102,25 @@ test('a Hebrew message runs from the right on Symbols', async ({ app }) => {
   const leftOf = async (word: string) => (await app.message.getByText(word).boundingBox()).x
   expect(await leftOf('אני')).toBeGreaterThan(await leftOf('מים'))
 })
+
+test('Stop, Undo, the text of its notice and "Face not found" all show at once', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize(UPRIGHT)
+  await app.launch({
+    profile: { accessMethod: 'headGaze', selectGesture: 'blink' },
+    pausedClock: true,
+  })
+  await page.evaluate(() => glancewell.face.set({ faceAway: true }))
+  await page.evaluate(() => (speech.behaviour = 'neverEnds'))
+  await app.wait(3000)
+  await app.tap('h', 'i', 'Speak')
+  await page.evaluate(() => glancewell.notices().show({ text: 'Favourite deleted', undo() {} }))
+  await app.wait(50)
+  await expect(app.control('Stop')).toBeVisible()
+  const text = await page.getByText('Favourite deleted').last().boundingBox()
+  const strip = await page.getByText('Face not found').boundingBox()
+  expect(text.width).toBeGreaterThan(100)
+  expect(strip.y).toBeGreaterThan(text.y + text.height)
+})

@@ -10,7 +10,7 @@ import { ScanGroup } from '@/components/access/scan-group'
 import { Button } from '@/components/ui/button'
 import { FitText } from '@/components/ui/fit-text'
 import { Icon } from '@/components/ui/icon'
-import { useHeaderKeySpace, useNoticeSpan } from '@/components/ui/page'
+import { useHeaderKeys, useHeaderKeySpace, useNoticeSpan } from '@/components/ui/page'
 import { Text } from '@/components/ui/text'
 import { useBox } from '@/components/ui/use-box'
 import { useLook } from '@/components/ui/use-look'
@@ -61,11 +61,17 @@ function NoticeCard(notice: Notice) {
   const keys = useHeaderKeySpace() + gutter
   const span = useNoticeSpan()
   const margin = tablet ? 12 : 8
+  // Four keys fill the header of an upright phone, so the text hangs under them.
+  const crowded = useHeaderKeys().hasStop && undo && !tablet && !span
   return (
     <Cover
       role="alert"
       testID="notice"
-      className={cn('h-target flex-row rounded-xl bg-ink', span ? 'self-end' : 'self-stretch')}
+      className={cn(
+        'h-target flex-row rounded-xl',
+        !crowded && 'bg-ink',
+        span ? 'self-end' : 'self-stretch'
+      )}
       style={{ marginLeft: margin, marginRight: margin + keys, width: span && span - keys }}>
       {undo && (
         <ScanGroup order="notice" key={text}>
@@ -85,7 +91,13 @@ function NoticeCard(notice: Notice) {
           />
         </ScanGroup>
       )}
-      <View className="flex-1 flex-row items-center gap-2 px-1.5 tablet:px-3 tablet:py-1">
+      <View
+        testID={crowded ? 'floating' : undefined}
+        className={cn(
+          'flex-row items-center gap-2 px-1.5 tablet:px-3 tablet:py-1',
+          crowded ? 'pointer-events-none absolute left-0 top-full h-7 rounded-lg bg-ink' : 'flex-1'
+        )}
+        style={crowded ? { right: -keys, marginTop: gutter } : undefined}>
         {wide && !undo && <Icon shape={tone === 'error' ? TriangleAlert : Info} tone="page" />}
         <NoticeText key={text} {...notice} />
       </View>

@@ -10,6 +10,7 @@ import { HeaderKeySpace } from '@/components/ui/page'
 import { Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 import { accessStore } from '@/lib/stores/access'
+import { noticeStore } from '@/lib/stores/notices'
 import { trackingStore } from '@/lib/stores/tracking'
 import { useAppStore } from '@/lib/use-app'
 
@@ -28,12 +29,13 @@ export function FaceStrip() {
   return centring && pointing && <CentringMark />
 }
 
-/** It lies over the title. On a phone on its side the message is there, and must stay readable. */
+/** It lies over the title, unless a notice is there or, on a phone on its side, the message. */
 function Strip({ icon, title, text }: { icon: IconShape; title: string; text: string }) {
-  const { short } = useLook()
+  const noticeShows = useAppStore(noticeStore, ({ notice }) => notice !== null)
+  const atFoot = useLook().short || noticeShows
   return (
     <Row
-      className={`pointer-events-none absolute inset-x-0 px-2 py-gutter tablet:px-3 ${short ? 'bottom-0 justify-center' : 'top-0'}`}>
+      className={`pointer-events-none absolute inset-x-0 px-2 py-gutter tablet:px-3 ${atFoot ? 'bottom-0 justify-center' : 'top-0'}`}>
       <View
         role="alert"
         testID="floating"
@@ -48,7 +50,7 @@ function Strip({ icon, title, text }: { icon: IconShape; title: string; text: st
           </FitText>
         </View>
       </View>
-      <HeaderKeySpace />
+      {!atFoot && <HeaderKeySpace />}
     </Row>
   )
 }
