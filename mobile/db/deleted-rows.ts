@@ -1,11 +1,12 @@
 import type { Db } from './database'
 
-export type DeletedRow = { id: string; label: string; deletedAt: number }
+/** `text` is all that a row says, where the label may be only its opening or a name for it. */
+export type DeletedRow = { id: string; label: string; text?: string; deletedAt: number }
 
 export type DeletedRows = ReturnType<typeof deletedRows>
 
-/** Recently deleted for a table with `id` and `deleted_at` columns. Both names come from code. */
-export function deletedRows(table: string, labelColumn: string) {
+/** Recently deleted for a table with `id` and `deleted_at` columns. The names come from code. */
+export function deletedRows(table: string, labelColumn: string, textColumn = labelColumn) {
   return {
     async markDeleted(db: Db, id: string, at: number) {
       await db.runAsync(`UPDATE ${table} SET deleted_at = ? WHERE id = ?`, [at, id])
@@ -15,8 +16,8 @@ export function deletedRows(table: string, labelColumn: string) {
     },
     listDeleted: (db: Db) =>
       db.getAllAsync<DeletedRow>(
-        `SELECT id, ${labelColumn} AS label, deleted_at AS deletedAt FROM ${table}
-         WHERE deleted_at IS NOT NULL`,
+        `SELECT id, ${labelColumn} AS label, ${textColumn} AS text, deleted_at AS deletedAt
+         FROM ${table} WHERE deleted_at IS NOT NULL`,
         []
       ),
   }

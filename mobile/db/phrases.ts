@@ -79,7 +79,7 @@ export async function erasePhrase(db: Db, id: string) {
   await db.runAsync('DELETE FROM phrases WHERE id = ?', [id])
 }
 
-export const deletedPhrases = deletedRows('phrases', 'label')
+export const deletedPhrases = deletedRows('phrases', 'label', 'text')
 
 /** Recently deleted stays, but for those that are about to be written again in their own order. */
 export async function makeWayForPhrases(db: Db, incoming: Phrase[]) {

@@ -12,7 +12,7 @@ import { EmptyState } from '@/components/ui/empty-state'
 import { FitText } from '@/components/ui/fit-text'
 import { Pager } from '@/components/ui/pager'
 import { Row } from '@/components/ui/row'
-import { suggestLabel } from '@/lib/favourites/phrase'
+import { shortCaptionOf } from '@/lib/favourites/caption'
 import { noticeStore } from '@/lib/stores/notices'
 import { phraseStore } from '@/lib/stores/phrases'
 import { type DeletedItem, KEPT_DAYS, recentlyDeletedStore } from '@/lib/stores/recently-deleted'
@@ -23,6 +23,7 @@ import { useActions, useApp, useAppStore } from '@/lib/use-app'
 export function DeletedScreen() {
   const { t } = useTranslation('favourites')
   const items = useDeletedItems()
+  const wordings = items?.map(wordingOf) ?? []
   return (
     <Screen title={t('deleted.title')}>
       {items?.length === 0 ? (
@@ -41,7 +42,9 @@ export function DeletedScreen() {
           items={items ?? []}
           keyOf={({ deletable, id }) => `${deletable.kind}:${id}`}
           cell={{ width: 300, height: 62 }}
-          renderItem={(item) => <DeletedCard {...item} />}
+          renderItem={(item) => (
+            <DeletedCard {...item} label={shortCaptionOf(wordingOf(item), wordings)} />
+          )}
           footer={
             <>
               <BackButton />
@@ -52,6 +55,10 @@ export function DeletedScreen() {
       )}
     </Screen>
   )
+}
+
+function wordingOf({ label, text = label }: DeletedItem) {
+  return { label, text }
 }
 
 function EmptyButton() {
@@ -74,8 +81,10 @@ function DeletedCard({ deletable, id, label, daysLeft }: DeletedItem) {
   const { restore } = useActions(recentlyDeletedStore)
   return (
     <Card className="flex-1 flex-row items-center gap-2 py-0 pr-1.5 tablet:py-0 tablet:pr-2">
-      <View className="flex-1">
-        <FitText variant="heading">{suggestLabel(label)}</FitText>
+      <View className="flex-1 self-stretch py-1">
+        <FitText variant="heading" fill>
+          {label}
+        </FitText>
         <FitText variant="caption">
           {`${t(`deleted.kinds.${deletable.kind}`)} · ${t('deleted.daysLeft', { count: daysLeft })}`}
         </FitText>
