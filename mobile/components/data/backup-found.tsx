@@ -3,16 +3,20 @@ import { useTranslation } from 'react-i18next'
 import { Chips } from '@/components/ui/chips'
 import { ToggleRow } from '@/components/ui/choice-row'
 import { Text } from '@/components/ui/text'
+import { useLook } from '@/components/ui/use-look'
 import { EFFECTS } from '@/lib/transfer/backup/changes'
 import { RESTORE_MODES } from '@/lib/transfer/backup/restore'
 import { ChangeCard, type ChangeLine } from './change-card'
 import { FoundDialog, type FoundProps } from './found-dialog'
+
+const KINDS_A_ROW = 3
 
 export function BackupFound({ found, onAccept, onClose }: FoundProps<'backup'>) {
   const { t } = useTranslation('backup')
   const [mode, setMode] = useState(found.mode)
   const [withSettings, setWithSettings] = useState(found.withSettings)
   const { differentSettings } = found
+  const { short } = useLook()
 
   const lines: ChangeLine[] = found.changes[mode].map((change) => ({
     ...change,
@@ -48,13 +52,14 @@ export function BackupFound({ found, onAccept, onClose }: FoundProps<'backup'>) 
           {t('effects.none')}
         </Text>
       )}
-      {EFFECTS.map((effect) => (
-        <ChangeCard
-          key={effect}
-          label={t(`effects.${effect}`)}
-          lines={lines.filter((line) => line.effect === effect)}
-        />
-      ))}
+      {EFFECTS.flatMap((effect) => {
+        const own = lines.filter((line) => line.effect === effect)
+        // A card cannot be cut across pages, and a sideways phone has room for one row of it.
+        const cards = short ? [own.slice(0, KINDS_A_ROW), own.slice(KINDS_A_ROW)] : [own]
+        return cards.map((card, index) => (
+          <ChangeCard key={effect + index} label={t(`effects.${effect}`)} lines={card} />
+        ))
+      })}
     </FoundDialog>
   )
 }
