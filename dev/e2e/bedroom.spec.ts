@@ -56,3 +56,14 @@ test('a blind, a thermostat and a colour are set from their tiles', async ({ app
   await app.tap('Bedside light', 'Blue')
   await expect(app.control('Blue')).toBeChecked()
 })
+
+test('a home with only unticked plugs says who can allow them', async ({ app, page }) => {
+  const { provider } = (await launchLinked(app)).services
+  const { listDevices } = provider
+  provider.listDevices = async (household) =>
+    (await listDevices(household)).filter(({ endpointId }) => endpointId === 'socket')
+  await app.tap(app.tab('Home'))
+  await expect(page.getByText('No devices are allowed yet')).toBeVisible()
+  await app.tap('Open Settings')
+  await expect(app.tab('Settings')).toHaveAttribute('aria-selected', 'true')
+})
