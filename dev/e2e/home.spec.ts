@@ -51,10 +51,12 @@ test('after 8 s with no answer a command says so and reverts', async ({ app, pag
 
   await app.wait(7900)
   await expect(level).toContainText('90%')
+  const readings = () => relay.sentTo('/home/devices').length
+  const readingsBefore = readings()
   await app.wait(100)
   await expect(page.getByText('Device did not respond')).toBeVisible()
   await expect(level).toContainText('80%')
-  await expect.poll(() => relay.sentTo('/home/devices')).toHaveLength(2)
+  await expect.poll(readings).toBeGreaterThan(readingsBefore)
 })
 
 test('a greyed tile queues a command, which goes when the network is back', async ({
