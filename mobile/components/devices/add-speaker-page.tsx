@@ -63,6 +63,14 @@ export function AddSpeakerPage() {
           {t('upnp.where')}
         </Text>
       </>
+      {failure && (
+        <StatusStrip
+          icon={TriangleAlert}
+          mood="warning"
+          label={t(`upnp.failure.${failure}.label`)}
+          description={t(`upnp.failure.${failure}.description`)}
+        />
+      )}
       {found.map((renderer) => (
         <LinkRow
           key={renderer.endpointId}
@@ -76,14 +84,6 @@ export function AddSpeakerPage() {
         <StatusStrip icon={Search} mood="plain" label={t(`upnp.step.${step}`)}>
           <Spinner />
         </StatusStrip>
-      )}
-      {failure && (
-        <StatusStrip
-          icon={TriangleAlert}
-          mood="warning"
-          label={t(`upnp.failure.${failure}.label`)}
-          description={t(`upnp.failure.${failure}.description`)}
-        />
       )}
     </SettingsPage>
   )
