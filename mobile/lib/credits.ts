@@ -17,4 +17,15 @@ export const CREDITS = [
     ],
   },
   { topic: 'weather', sources: ['Open-Meteo.com, GeoNames (each CC BY 4.0)'] },
+  {
+    topic: 'forms',
+    sources: [
+      'RosaeNLG (Apache-2.0, MIT)',
+      'Lefff (LGPL-LR)',
+      'german-pos-dict (CC BY-SA 4.0)',
+      'WordNet (© Princeton University)',
+      'Wikipedia (CC BY-SA 3.0)',
+      'conjugate-esp, pluralize (each MIT)',
+    ],
+  },
 ] as const

@@ -7,6 +7,7 @@ import type { Area } from '@/lib/symbols/screens'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { Cells, inRows } from './cells'
 import { FindWordDialog } from './find-word-dialog'
+import { FORMS_PICTURE, FormsKey } from './forms-key'
 import { PictureKey } from './symbol-tile'
 
 const FACES = {
@@ -18,7 +19,7 @@ const FACES = {
   find: { label: 'find.key', picture: 'emoji:1F50D' },
 } as const
 
-export const KEY_PICTURES = Object.values(FACES).map(({ picture }) => picture)
+export const KEY_PICTURES = [...Object.values(FACES).map(({ picture }) => picture), FORMS_PICTURE]
 
 export function GridKeys({ keys, frame, idle, index, count }: KeyboardView) {
   const { t } = useTranslation(['symbols', 'common'])
@@ -50,6 +51,7 @@ const Key = memo(function Key({ name, width, height, ...state }: KeyProps) {
   const { move, deleteLast } = useActions(symbolKeyboardStore)
   const pointedAt = useAppStore(symbolKeyboardStore, ({ route }) => route.at(0) === name)
   const cell = { width, height }
+  if (name === 'forms') return <FormsKey cell={cell} />
   if (name === 'find') return <FindKey cell={cell} />
   return (
     <PictureKey

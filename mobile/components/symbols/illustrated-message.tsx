@@ -37,11 +37,12 @@ export function IllustratedMessage({ message }: { message: Message }) {
 
 type PicturedWordsProps = Segment & { pictureSize: number; textSize: number }
 
-function PicturedWords({ text, picture, pictureSize, textSize }: PicturedWordsProps) {
+function PicturedWords({ text, picture, joined, pictureSize, textSize }: PicturedWordsProps) {
   return (
     <View className="shrink items-center">
-      <View style={{ height: pictureSize }}>
+      <View className="flex-row" style={{ height: pictureSize }}>
         {picture && <SymbolPicture picture={picture} size={pictureSize} />}
+        {joined && <SymbolPicture picture={joined} size={pictureSize} />}
       </View>
       <Text variant="label" size={textSize} numberOfLines={1}>
         {`${text} `}

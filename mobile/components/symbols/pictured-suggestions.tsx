@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { ScanGroup } from '@/components/access/scan-group'
 import { NoSuggestions, useForecast } from '@/components/prediction/suggestion-row'
 import { useSteadySuggestions } from '@/components/prediction/use-steady-suggestions'
+import { endsInAWord } from '@/lib/message/spacing'
 import { pickingSlot } from '@/lib/prediction/forecast'
+import { composerStore } from '@/lib/stores/composer'
 import { messageStore } from '@/lib/stores/message'
 import { symbolKeyboardStore } from '@/lib/stores/symbol-keyboard'
 import { symbolStore } from '@/lib/stores/symbols'
@@ -29,11 +31,21 @@ function Offers({ before }: { before: string }) {
   const { index, appeal } = usePictures()
   const { suggestions, onHold } = useSteadySuggestions(before, { appeal })
   const offers = useMemo(() => withPictures(suggestions, index), [suggestions, index])
+  const composer = useAppStore(composerStore, (state) => state.composer)
+  const [grammar] = useSetting('grammar')
   useForecast(before, offers)
 
-  function pick({ label, before, tile, isTile }: (typeof offers)[number]) {
-    edit({ type: 'complete', before, tileId: isTile ? tile.id : undefined })
-    echo(label, isTile ? tile : undefined)
+  type Offer = (typeof offers)[number]
+
+  /** A next word that is a tile's takes its form as the tile would. */
+  const isFormed = (offer: Offer) => grammar && offer.isTile && !endsInAWord(before)
+  const labelOf = (offer: Offer) => (isFormed(offer) ? composer.add(offer.tile).says : offer.label)
+
+  function pick(offer: Offer) {
+    const { before, tile, isTile } = offer
+    const tileId = isTile ? tile.id : undefined
+    edit(isFormed(offer) ? composer.add(tile).edit : { type: 'complete', before, tileId })
+    echo(labelOf(offer), isTile ? tile : undefined)
   }
 
   return (
@@ -42,7 +54,7 @@ function Offers({ before }: { before: string }) {
         <PictureKey
           variant="tinted"
           cell={cell}
-          label={offer.label}
+          label={labelOf(offer)}
           // Heard aloud, "a" would be no different from the letter's key.
           name={offer.label.length === 1 ? t('row.word', { word: offer.label }) : undefined}
           picture={offer.tile.picture}

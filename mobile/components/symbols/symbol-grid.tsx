@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
 import { useBox } from '@/components/ui/use-box'
+import { composerStore } from '@/lib/stores/composer'
 import { symbolKeyboardStore } from '@/lib/stores/symbol-keyboard'
 import type { KeyboardView } from '@/lib/symbols/keyboard'
 import { type Area, TILE_GAP } from '@/lib/symbols/screens'
@@ -78,5 +79,13 @@ const Shortcuts = memo(function Shortcuts({ tiles, columns, ...cell }: Shortcuts
 function GridTile({ tile, cell }: { tile: Tile; cell: Area }) {
   const { select } = useActions(symbolKeyboardStore)
   const pointedAt = useAppStore(symbolKeyboardStore, ({ route }) => route.at(0) === tile)
-  return <SymbolTile {...{ tile, cell, pointedAt }} isKey onSelect={() => select(tile)} />
+  const label = useAppStore(composerStore, ({ composer }) => composer.labelOf(tile))
+  return (
+    <SymbolTile
+      {...{ cell, pointedAt }}
+      tile={{ ...tile, label }}
+      isKey
+      onSelect={() => select(tile)}
+    />
+  )
 }

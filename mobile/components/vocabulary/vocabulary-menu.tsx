@@ -11,11 +11,15 @@ import { SettingsPage } from '@/components/settings/settings-page'
 import { LinkRow } from '@/components/ui/choice-row'
 import { Text } from '@/components/ui/text'
 import { SYMBOL_SIZES } from '@/lib/profile'
+import { useSetting } from '@/lib/use-app'
 
 export function VocabularyMenu() {
   const { t } = useTranslation('symbols')
   const [addingList, setAddingList] = useState(false)
-  const wording = (name: 'pages' | 'words' | 'list' | 'deleted' | 'sayEach') => ({
+  const [language] = useSetting('language')
+  const wording = (
+    name: 'pages' | 'words' | 'list' | 'deleted' | 'sayEach' | 'grammar' | 'female'
+  ) => ({
     label: t(`menu.${name}.label`),
     description: t(`menu.${name}.description`),
   })
@@ -46,6 +50,10 @@ export function VocabularyMenu() {
         options={SYMBOL_SIZES.map((value) => ({ value, label: t(`size.${value}`) }))}
       />
       <SettingToggle {...wording('sayEach')} setting="sayEachSymbol" />
+      <SettingToggle {...wording('grammar')} setting="grammar" />
+      {(language === 'es' || language === 'fr') && (
+        <SettingToggle {...wording('female')} setting="speaksAsFemale" />
+      )}
       <Text variant="caption" className="px-1 pt-1.5">
         {t('credit')}
       </Text>

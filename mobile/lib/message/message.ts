@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { wordSchema } from '@/lib/grammar/word'
 import { lowerCase, mentions, withoutMentions } from '@/lib/prediction/text'
 import { caretAfter, type CaretMove, wordAround, wordStart } from './caret'
 import {
@@ -9,12 +10,15 @@ import {
   makesANegative,
   readyForAWord,
 } from './spacing'
-import { addSpan, keepSpans, sharedStart } from './spans'
+import { addSpan, keepSpans, sharedStart, shiftSpan, type Span, spanSchema } from './spans'
 
 export const MAX_MESSAGE_LENGTH = 10_000
 const UNDO_STEPS = 200
 
-/** A message without its Undo steps. A draft that an earlier version stored lacks the last three. */
+/** The tiles that wrote the text from `start` to the caret, after the words in `lead`. */
+const sentenceSchema = z.object({ start: z.int(), lead: z.string(), words: z.array(wordSchema) })
+
+/** A message without its Undo steps. A draft that an earlier version stored lacks the last four. */
 export const snapshotSchema = z.object({
   text: z.string(),
   caret: z.number(),
@@ -27,17 +31,27 @@ export const snapshotSchema = z.object({
   softSpace: z.boolean().default(false),
   /** The caret was moved into a word. Letters typed in front of a word are not part of it. */
   inWord: z.boolean().default(false),
-  spans: z
-    .array(z.object({ start: z.int(), end: z.int(), tileId: z.string().optional() }))
-    .readonly()
-    .default([]),
+  spans: z.array(spanSchema).readonly().default([]),
+  /** It lasts only until another kind of edit. A draft keeps its text if this cannot be read. */
+  sentence: sentenceSchema.optional().catch(undefined),
 })
 
 type Snapshot = z.infer<typeof snapshotSchema>
 
 export type Message = Snapshot & { past: readonly Snapshot[] }
 
+/** A sentence of tiles, written anew. Its spans count from its own start. */
+type Composed = {
+  type: 'compose'
+  sentence: z.infer<typeof sentenceSchema>
+  text: string
+  spans: Span[]
+  /** It takes the place of a message that has been said. */
+  afresh: boolean
+}
+
 export type Edit =
+  | Composed
   | { type: 'type'; text: string }
   /** A symbol or a phrase, set off by spaces. */
   | { type: 'words'; text: string; tileId?: string }
@@ -101,6 +115,8 @@ function apply(now: Snapshot, edit: Exclude<Edit, { type: 'undo' | 'finish' }>):
       return type(now, edit.text)
     case 'words':
       return addWords(now, edit.text.trim(), edit.tileId)
+    case 'compose':
+      return compose(now, edit)
     case 'complete':
       return complete(now, edit.before, edit.tileId)
     case 'replace':
@@ -156,6 +172,16 @@ function addWords(now: Snapshot, words: string, tileId?: string) {
   return writeChosen(now, lead + words, after.slice(rest.length), lead.length, tileId)
 }
 
+function compose(now: Snapshot, { sentence, text, spans }: Composed): Snapshot {
+  const lead = readyForAWord(textBeforeCaret(now).slice(0, sentence.start))
+  const written = writeSpaced(now, lead + text, now.text.slice(now.caret))
+  return {
+    ...written,
+    spans: spans.map((span) => shiftSpan(span, lead.length)).reduce(addSpan, written.spans),
+    sentence: { ...sentence, start: lead.length },
+  }
+}
+
 /** A suggestion takes the place of the whole word that the caret is in. */
 function complete(now: Snapshot, completed: string, tileId?: string) {
   const before = textBeforeCaret(now)
@@ -186,6 +212,7 @@ function move(now: Snapshot, to: CaretMove): Snapshot {
 
 /** Only a space, a closing mark or a word's ending goes on with a message that has been said. */
 function startsAMessage({ text, caret }: Snapshot, edit: Edit) {
+  if (edit.type === 'compose') return edit.afresh
   if (edit.type !== 'type' && edit.type !== 'words') return edit.type === 'complete'
   const [said, next] = [text.slice(0, caret).trimEnd(), edit.text.trim()]
   return next !== '' && !closes(said, next) && !extendsWord(said, next)

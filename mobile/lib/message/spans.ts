@@ -1,5 +1,15 @@
+import { z } from 'zod'
+
 /** A stretch of a message that one selection wrote: a tile, a phrase or a suggestion. */
-export type Span = { start: number; end: number; tileId?: string }
+export const spanSchema = z.object({
+  start: z.int(),
+  end: z.int(),
+  tileId: z.string().optional(),
+  /** A second tile that shares its words, as "je" and "aime" share "j'aime". */
+  joinedTileId: z.string().optional(),
+})
+
+export type Span = z.infer<typeof spanSchema>
 
 // An apostrophe or a hyphen joins as well: "can't" is not the tile "can".
 const JOINS_FROM_LEFT = /[\p{L}\p{N}]['’-]?$/u
@@ -44,6 +54,6 @@ export function sharedStart(a: string, b: string) {
   return length
 }
 
-function shiftSpan(span: Span, by: number): Span {
+export function shiftSpan(span: Span, by: number): Span {
   return { ...span, start: span.start + by, end: span.end + by }
 }

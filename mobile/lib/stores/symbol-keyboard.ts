@@ -18,8 +18,10 @@ import {
 import { type Route, routeTo, tilesInReach } from '@/lib/symbols/route'
 import type { Area } from '@/lib/symbols/screens'
 import type { Tile, TileAction } from '@/lib/symbols/tile'
+import { verbFormsOf } from '@/lib/symbols/tile-words'
 import { isUrgent } from '@/lib/symbols/urgent'
 import { allTiles } from '@/lib/symbols/vocabulary'
+import { composerStore } from './composer'
 import { messageStore } from './message'
 import { profileStore } from './profile'
 import { speechStore } from './speech'
@@ -35,8 +37,7 @@ type SymbolKeyboardState = {
   route: Route
   resize(area: Area): void
   move(move: Move): void
-  /** `saying` is the tile's words in the form that it shows. */
-  select(tile: Tile, saying?: string): void
+  select(tile: Tile): void
   /** Says a word that has just been added, if it is urgent or the user hears each one. */
   echo(words: string, tile?: Tile): void
   deleteLast(): void
@@ -48,6 +49,7 @@ export const symbolKeyboardStore = defineStore<SymbolKeyboardState>((app) => (se
   const symbols = symbolStore(app)
   const profile = () => profileStore(app).getState().profile
   const message = () => messageStore(app).getState().message
+  const composer = () => composerStore(app).getState().composer
   const { edit, speak } = messageStore(app).getState()
   const { announce, say } = speechStore(app).getState()
   let area: Area = { width: 0, height: 0 }
@@ -75,13 +77,14 @@ export const symbolKeyboardStore = defineStore<SymbolKeyboardState>((app) => (se
     goTo(trail)
   }
 
-  function addWords(tile: Tile, saying: string) {
+  function addWords(tile: Tile) {
     const hasSpeakKey = shows(profile(), 'speak')
     // Otherwise "I want", left by Back or a restart, would be said in front of the next "no".
     if (!hasSpeakKey && trail.length === 1) edit({ type: 'finish' })
-    edit({ type: 'words', text: tile.spokenText, tileId: tile.id })
-    if (hasSpeakKey) return get().echo(saying, tile)
-    if (pageOpenedBy(keyboard, tile)) return announce(saying)
+    const { edit: addition, says } = composer().add(tile)
+    edit(addition)
+    if (hasSpeakKey) return get().echo(says, tile)
+    if (pageOpenedBy(keyboard, tile)) return announce(says)
     speak()
     trail = follow(keyboard, trail, 'start')
   }
@@ -115,11 +118,11 @@ export const symbolKeyboardStore = defineStore<SymbolKeyboardState>((app) => (se
       if (leavesSentence && !shows(profile(), 'speak')) edit({ type: 'finish' })
       goTo(next)
     },
-    select(tile, saying = tile.spokenText) {
+    select(tile) {
       if (tile.position === stillSaidAt) return
       const from = trail
       if (tile.action) actions[tile.action](tile)
-      else if (tile.spokenText) addWords(tile, saying)
+      else if (tile.spokenText) addWords(tile)
       const next = follow(keyboard, trail, tile)
       const isSaidAtOnce = !shows(profile(), 'speak') && speechStore(app).getState().speaking
       if (next !== from && tile.spokenText && isSaidAtOnce) stillSaidAt = tile.position
@@ -131,13 +134,16 @@ export const symbolKeyboardStore = defineStore<SymbolKeyboardState>((app) => (se
       if (profile().sayEachSymbol || (tile && isUrgent(tile))) announce(words)
     },
     deleteLast() {
+      const removal = composer().removeLast()
+      if (removal) return edit(removal)
       const last = illustrate(message(), symbols.getState().vocabulary).at(-1)
       edit({ type: 'deleteFrom', index: last?.start ?? 0 })
     },
     openSearch() {
       const inReach = new Set(tilesInReach(keyboard, trail))
       const others = allTiles(keyboard.vocabulary).filter((tile) => !inReach.has(tile))
-      const [find, findOther] = [createWordFinder([...inReach]), createWordFinder(others)]
+      const find = createWordFinder([...inReach], (tile) => verbFormsOf(tile, profile()))
+      const findOther = createWordFinder(others)
       return (query) => {
         const found = find(query)
         const hidden = !found.at(0)?.exact && findOther(query).at(0)?.exact === true

@@ -17,8 +17,9 @@ import { photoPath } from '@/lib/symbols/picture'
 import { PICTURE_LIMITS } from '@/lib/symbols/picture-size'
 import { resetPage, resetTile } from '@/lib/symbols/reset'
 import { START_PAGE_ID } from '@/lib/symbols/starter/ids'
-import { type Page, shorten, type Tile } from '@/lib/symbols/tile'
-import { allTiles, freePositions, leadsNowhere } from '@/lib/symbols/vocabulary'
+import type { Page, Tile } from '@/lib/symbols/tile'
+import { createTileStyles } from '@/lib/symbols/tile-style'
+import { freePositions, leadsNowhere } from '@/lib/symbols/vocabulary'
 import { Refusal } from '@/lib/transfer/archive/refusal'
 import { batchOf } from '@/lib/user-files'
 import { editHistoryStore, type EditKind } from './edit-history'
@@ -51,22 +52,11 @@ export const tileEditorStore = defineStore<TileEditorState>((app) => () => {
   const { show } = noticeStore(app).getState()
   const { perform } = editHistoryStore(app).getState()
 
-  /** A new tile takes the picture of its word, and the colour that this picture has elsewhere. */
   async function openStyles() {
     const { language } = profileStore(app).getState().profile
     const { openSearch } = pictureStore(app).getState()
     const search = await openSearch(language).catch(app.log.catching('open pictures'))
-    const classes = new Map(
-      allTiles(symbols().vocabulary)
-        .filter((tile) => tile.spokenText !== '')
-        .map(({ picture, wordClass }) => [picture, wordClass] as const)
-        .reverse()
-    )
-    return (label: string) => {
-      const picture = search?.named(label) ?? null
-      const wordClass = (picture && classes.get(picture)) ?? 'thing'
-      return { label: shorten(label), spokenText: label, picture, wordClass }
-    }
+    return createTileStyles(language, (label) => search?.named(label) ?? null)
   }
 
   /** `plan` gets the tile as it is by then, since the caller's may be an edit behind. */

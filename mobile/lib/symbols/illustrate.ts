@@ -5,7 +5,13 @@ import { pictureIndex, type PictureIndex, wordsKey } from './picture-index'
 import type { Vocabulary } from './vocabulary'
 
 /** A run of a message's words that one picture stands for. `start` is an index into the message. */
-export type Segment = { text: string; start: number; picture: Picture | null }
+export type Segment = {
+  text: string
+  start: number
+  picture: Picture | null
+  /** That of a second tile in the same words. */
+  joined?: Picture
+}
 
 /** French sets a space before these. Unless chosen alone, they belong to the word all the same. */
 const SPACED_MARKS = /^[?!:;»]+$/
@@ -13,9 +19,10 @@ const SPACED_MARKS = /^[?!:;»]+$/
 /** Names of things that mean something else in many a sentence: "come back", "j'ai été". */
 const OTHER_MEANINGS = new Set(
   `back bear bottom dress hand head lift light park present slide train work
-   calle cocina regalo sonda trabajo vestido
-   été ferme glace lit livre montre porte souris
-   arm blasen decke laden spiel`.split(/\s+/)
+   bill bug day end face group letter match night place power race rock second space time
+   calle cocina cara cuenta este estado lista regalo sonda trabajo vestido
+   été est ferme glace lit livre montre porte souris
+   arm essen blasen decke laden spiel`.split(/\s+/)
 )
 
 /**
@@ -31,7 +38,9 @@ export function illustrate(
   return runsOf(text, spans, from).flatMap(({ span, words }) => {
     const picture = index.tilePictures.get(span?.tileId)
     if (picture === undefined) return matchWords(text, words, index)
-    return segmentOf(text, words[0], words[words.length - 1], picture)
+    const second = index.tilePictures.get(span?.joinedTileId) ?? null
+    const segment = segmentOf(text, words[0], words[words.length - 1], picture ?? second)
+    return picture && second ? { ...segment, joined: second } : segment
   })
 }
 

@@ -11,7 +11,7 @@ import type { Tile } from './tile'
 import type { Vocabulary } from './vocabulary'
 
 export const MOVES = ['start', 'topics', 'back', 'next'] as const
-const GRID_KEYS = [...MOVES, 'delete', 'find'] as const
+const GRID_KEYS = [...MOVES, 'delete', 'forms', 'find'] as const
 
 export type Move = (typeof MOVES)[number]
 export type GridKey = (typeof GRID_KEYS)[number]
@@ -42,7 +42,9 @@ export function keyboardFor(vocabulary: Vocabulary, profile: Profile, area: Area
     homeId: homePageId(vocabulary, profile),
     area,
     size: profile.simpleTiles || profile.symbolSize,
-    keys: GRID_KEYS.filter((key) => key === 'back' || shows(profile, key)),
+    keys: GRID_KEYS.filter(
+      (key) => key === 'back' || (shows(profile, key) && (key !== 'forms' || profile.grammar))
+    ),
     shortcuts: shortcuts.map((tile) => tile && { ...tile, id: `shortcut:${tile.id}` }),
   }
 }

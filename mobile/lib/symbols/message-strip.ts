@@ -16,8 +16,9 @@ export function fitSegments(segments: Segment[], area: Area) {
 function fitAt(lineHeight: number, segments: Segment[], { width, height }: Area) {
   const textSize = Math.max(12, Math.round(lineHeight / 4.6))
   const pictureSize = Math.floor(lineHeight - textSize * LINE_HEIGHT)
-  const widthOf = ({ text, picture }: Segment) =>
-    Math.max(widthInEms(text) * textSize, picture ? pictureSize : 0) + SEGMENT_GAP
+  const widthOf = ({ text, picture, joined }: Segment) =>
+    Math.max(widthInEms(text) * textSize, picture ? pictureSize * (joined ? 2 : 1) : 0) +
+    SEGMENT_GAP
 
   function wrap(inOrder: Segment[]) {
     const lines: Segment[][] = []

@@ -26,7 +26,7 @@ export function tilesInReach(keyboard: Keyboard, from: Trail) {
   return [...screensFrom(keyboard, from, false)].flatMap(({ tiles }) => tiles)
 }
 
-function* screensFrom(keyboard: Keyboard, from: Trail, silently: boolean) {
+export function* screensFrom(keyboard: Keyboard, from: Trail, silently: boolean) {
   const moves = MOVES.filter((move) => keyboard.keys.includes(move))
   const queue = [{ trail: from, route: [] as Route }]
   const seen = new Set([placeOf(from)])

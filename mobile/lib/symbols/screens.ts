@@ -1,4 +1,5 @@
 import type { Profile } from '@/lib/profile'
+import { PAGE_SHAPE } from './starter/ids'
 import type { Page } from './tile'
 
 export type Area = { width: number; height: number }
@@ -43,7 +44,9 @@ export function screenShape(page: Shape, area: Area, size: SymbolSize): Shape {
       const { width, height } = cellSize(area, shape)
       if ((columns > 1 && width < narrowest) || (rows > 1 && height < shortest)) continue
       const screens = screensInSheet(page, shape)
-      const side = Math.min(width, height)
+      // Half of the rows, at full width, would put half of a topic's first words on its second screen.
+      const isStrip = size === 'medium' && columns >= PAGE_SHAPE.columns && rows < page.rows
+      const side = isStrip ? 0 : Math.min(width, height)
       if (screens < best.screens || (screens === best.screens && side > best.side)) {
         best = { shape, screens, side }
       }

@@ -88,7 +88,7 @@ small | describing | little | pequeño | petit | klein
 
 😎 | describing | cool | guay | cool | cool
 - | describing | kind | amable | gentil | lieb
-- | describing | easy | fácil | facile | einfach
+🥳 | describing | fun | divertido | amusant | spaßig
 - | describing | hard | difícil | difficile | schwer
 
 - | describing | true | cierto | vrai | wahr
@@ -101,7 +101,7 @@ small | describing | little | pequeño | petit | klein
 - | describing | free | libre | libre | frei
 - | describing | able | capaz | capable | fähig
 
-🥳 | describing | fun | divertido | amusant | spaßig
+- | describing | easy | fácil | facile | einfach
 🥱 | describing | boring | pesado | ennuyeux | langweilig
 🧐 | describing | interesting | interesante | intéressant | interessant
 🤩 | describing | amazing | increíble | incroyable | toll

@@ -108,8 +108,8 @@ export const ideas = `
 
 - | thing | part | parte | partie | Teil
 - | thing | bit | poco | peu | bisschen
-- | thing | stuff | trastos | affaires | Sachen
-- | thing | word | palabra | mot | Wort
+2️⃣ | describing | two | dos | deux | zwei
+- | thing | things | cosas | choses | Dinge
 
 - | thing | piece | trozo | morceau | Stück
 - | thing | side | lado | côté | Seite
@@ -165,4 +165,7 @@ different | thing | difference | diferencia | différence | Unterschied
 - | thing | Spanish | español | espagnol | Spanisch
 - | thing | French | francés | français | Französisch
 - | thing | German | alemán | allemand | Deutsch
+
+- | thing | word | palabra | mot | Wort
+- | thing | stuff | trastos | affaires | Sachen
 `
