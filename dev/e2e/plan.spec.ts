@@ -25,7 +25,7 @@ test('check 12: a lifetime plan comes back with Restore purchases after a reinst
 }) => {
   await app.launch()
   await app.tap(app.tab('Home'), 'Lifetime')
-  await expect(app.control('Sign in')).toBeVisible()
+  await expect(app.control('Add a device')).toBeVisible()
 
   await app.tap(page.getByTestId('dev-drawer'), 'Reinstall the app')
   await app.tap('Continue', 'Continue', 'Start talking')
@@ -64,12 +64,12 @@ test('an unreachable store keeps the plan until its end, which is warned of', as
     3 * DAY
   )
   await app.tap(app.tab('Home'))
-  await app.control('Sign in').waitFor()
+  await app.control('Add a device').waitFor()
   await setStore(app, 'unreachable')
   await app.restart('/home')
   await expect(page.getByText('Your plan ends on')).toBeVisible()
   await page.clock.fastForward(2 * DAY)
-  await expect(app.control('Sign in')).toBeVisible()
+  await expect(app.control('Add a device')).toBeVisible()
   await page.clock.fastForward(DAY)
   await expect(page.getByText('Your plan has expired')).toBeVisible()
 })
