@@ -23,6 +23,7 @@ export function SwitchSource() {
             variant="plain"
             label={t(`switch.sources.${source}.label`)}
             chosen={source === current}
+            risky
             onSelect={() => choose(source)}
             className="flex-1"
             {...{ blink, smile, keys: {}, screen: {} }[source]}

@@ -45,6 +45,7 @@ export function MethodChoice({ method }: { method: Method }) {
       label={t(`methods.${method}.label`)}
       description={t(`methods.${method}.description`)}
       chosen={method === useChosenMethod()}
+      risky
       onSelect={choose}
       className={useLook().short ? '' : 'min-h-16 tablet:min-h-20'}
       {...((method === 'headGaze' || method === 'eyes') && camera)}

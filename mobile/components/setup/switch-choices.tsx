@@ -15,13 +15,18 @@ export function SwitchChoices() {
         options={(['keys', 'screen'] as const).map((value) => ({
           value,
           label: t(`switches.${value}`),
+          risky: true,
         }))}
         value={source}
         onChange={setSource}
       />
       <Chips
         label={t('switches.count')}
-        options={([1, 2] as const).map((value) => ({ value, label: t(`switches.${value}`) }))}
+        options={([1, 2] as const).map((value) => ({
+          value,
+          label: t(`switches.${value}`),
+          risky: true,
+        }))}
         value={count}
         onChange={setCount}
       />

@@ -2,7 +2,13 @@ import { Button } from './button'
 import type { IconShape } from './icon'
 import { Row } from './row'
 
-export type Chip<Value> = { value: Value; label: string; icon?: IconShape; disabled?: boolean }
+export type Chip<Value> = {
+  value: Value
+  label: string
+  icon?: IconShape
+  disabled?: boolean
+  risky?: boolean
+}
 
 type ChipsProps<Value> = {
   /** The name of the group, for screen readers. */

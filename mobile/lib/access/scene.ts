@@ -61,7 +61,7 @@ export type TargetTraits = TargetFace & {
   catchesStrayPointer?: boolean
   /** A supporter's hold and slide reaches it even while the screen is a switch or takes swipes. */
   supporterHold?: boolean
-  /** It deletes, or moves something in the room. No highlight starts on it. */
+  /** It deletes, changes the access method, or moves something in the room. No highlight starts on it. */
   risky?: boolean
   /** A pointer must rest on it for longer than an aimless look lasts. */
   deliberate?: boolean

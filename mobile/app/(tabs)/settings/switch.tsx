@@ -29,6 +29,7 @@ export default function SwitchSettings() {
           options={([1, 2] as const).map((value) => ({
             value,
             label: t(`switch.counts.${value}`),
+            risky: true,
           }))}
         />
       )}
