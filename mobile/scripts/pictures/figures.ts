@@ -100,3 +100,38 @@ export function trunk() {
 export function bedFrame() {
   return line('M9 58V66M63 58V66') + box(5, 52, 62, 7, BROWN)
 }
+
+type Stance = { face: [x: number, y: number]; spine: string; arms: string; legs: string }
+
+/** A whole body in any stance, each part a path. */
+export function figure({ face, spine, arms, legs }: Stance, shirt = SKY) {
+  return (
+    band(legs, BLUE, 4) +
+    band(arms, YELLOW, 3) +
+    band(spine, shirt, 9) +
+    circle(...face, 6.5, YELLOW)
+  )
+}
+
+/** Upright on the ground at x. The arms are drawn as if x were 0, from shoulders at a height of 26. */
+export function standing(x: number, arms = 'M-3 26L-11 42M3 26L11 42', shirt = SKY) {
+  return place(
+    x,
+    0,
+    {},
+    figure({ face: [0, 12], spine: 'M0 26V41', arms, legs: 'M-2 44L-5 64M2 44L5 64' }, shirt)
+  )
+}
+
+/** Likewise, heading right. */
+export function walking(x: number, arms = 'M0 26L-11 39M2 26L12 38', shirt = SKY) {
+  return place(
+    x,
+    0,
+    {},
+    figure(
+      { face: [2, 12], spine: 'M1 26L0 41', arms, legs: 'M-1 44L-4 55L-11 63M1 44L7 53L9 64' },
+      shirt
+    )
+  )
+}

@@ -22,9 +22,8 @@ import {
   WHITE,
   YELLOW,
 } from './pen'
+import { ball, block } from './props'
 
-const ball = (x: number, y: number, radius = 10) => circle(x, y, radius, RED)
-const block = (x: number, y: number, fill = BLUE) => box(x - 9, y - 9, 18, 18, fill)
 const tub = (x: number) => band(`M${x - 17} 38V64H${x + 17}V38`, BROWN, 3)
 const table = (y: number) => band(`M14 ${y}V66M58 ${y}V66`, BROWN, 3) + box(6, y - 4, 60, 7, BROWN)
 const glass = shape('M18 10H54L49 64H23Z', WHITE)

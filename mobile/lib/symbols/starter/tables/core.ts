@@ -61,7 +61,7 @@ why | question | why | por qué | pourquoi | warum
 `
 
 export const pronouns = `
-- | little | this | este | ceci | dies
+this | little | this | este | ceci | dies
 he | person | him | a él | lui | ihn
 she | person | her | a ella | à elle | ihr
 they | person | them | a ellos | eux | ihnen
@@ -69,12 +69,12 @@ they | person | them | a ellos | eux | ihnen
 we | person | us | a nosotros | nous | uns
 my | person | mine | mío | à moi | meins
 your | person | yours | tuyo | à toi | deins
-- | person | his | su | son | sein
+his | person | his | su | son | sein
 
-- | person | our | nuestro | notre | unser
-- | person | their | de ellos | leur | ihre
-- | little | these | estos | ces | diese
-- | little | those | esos | ceux-là | jene
+our | person | our | nuestro | notre | unser
+their | person | their | de ellos | leur | ihre
+these | little | these | estos | ces | diese
+those | little | those | esos | ceux-là | jene
 
 - | little | something | algo | quelque chose | etwas
 - | little | anything | cualquier cosa | n'importe quoi | irgendwas
@@ -82,7 +82,7 @@ all | little | everything | todo | tout | alles
 - | question | which | cuál | quel | welcher
 
 👤 | person | someone | alguien | quelqu'un | jemand
-- | person | nobody | nadie | personne | niemand
+nobody | person | nobody | nadie | personne | niemand
 i | person | myself | me | me | mich
 - | person | yourself | te | te | dich
 
@@ -92,19 +92,19 @@ i | person | myself | me | me | mich
 you | person | you (polite) = you | usted | vous | Sie
 
 - | person | you all | vosotros | vous tous | ihr alle
-- | person | hers | suyo | le sien | ihres
+hers | person | hers | suyo | le sien | ihres
 - | person | ours | el nuestro | à nous | unseres
 - | person | theirs | el suyo | à eux | deren
 
 - | person | herself | ella misma | elle-même | sie selbst
 - | person | ourselves | nosotros mismos | nous-mêmes | uns selbst
 - | person | themselves | ellos mismos | eux-mêmes | sich selbst
-- | person | each other | el uno al otro | l'un l'autre | einander
+each-other | person | each other | el uno al otro | l'un l'autre | einander
 
-- | person | anyone | cualquiera | n'importe qui | irgendwer
+anyone | person | anyone | cualquiera | n'importe qui | irgendwer
 - | person | somebody | alguna persona | une personne | man
 👥 | person | everybody | todo el mundo | tout le monde | alle
-- | question | whose | de quién | à qui | wessen
+whose | question | whose | de quién | à qui | wessen
 `
 
 export const openers = `
@@ -156,22 +156,22 @@ who | question | who's | quién es | qui est | wer ist
 
 export const helpers = `
 - | action | be | ser | être | sein
-- | action | was | era | était | war
+past | action | was | era | était | war
 - | action | were | estaba | étaient | waren
 - | action | been | sido | été | gewesen
 
-- | action | will | voy a | vais | werde
+future | action | will | voy a | vais | werde
 - | action | would | sería | serait | würde
 - | action | could | podría | pourrais | könnte
 - | action | should | debería | devrais | sollte
 
 - | action | did | hice | j'ai fait | habe gemacht
 - | action | didn't | no hice | n'ai pas fait | habe nicht
-- | action | can't | no puedo | ne peux pas | kann nicht
+cannot | action | can't | no puedo | ne peux pas | kann nicht
 - | action | had | tenía | avais | hatte
 
 - | action | must | debo | dois | muss
-- | action | let | dejar | laisser | lassen
+allow | action | let | dejar | laisser | lassen
 go | action | going | voy | va | geht
 - | action | went | fui | suis allé | ging
 
@@ -202,38 +202,38 @@ have | action | has | ha | a | hat
 
 - | action | wouldn't | no sería | ne serait pas | würde nicht
 - | action | have to | tengo que | il faut | soll
-- | action | become | volverme | devenir | werden
+change | action | become | volverme | devenir | werden
 - | action | seem | parecer | sembler | scheinen
 
-- | action | begin | comenzar | débuter | beginnen
+begin | action | begin | comenzar | débuter | beginnen
 - | action | continue | continuar | continuer | weitermachen
 - | action | manage | lograr | réussir | schaffen
 - | action | expect | contar con | prévoir | erwarten
 
 - | action | suppose | suponer | supposer | vermuten
-- | action | realise | darme cuenta | me rendre compte | merken
-- | action | notice | notar | remarquer | bemerken
-- | action | remind | avisar | rappeler | erinnern
+understand | action | realise | darme cuenta | me rendre compte | merken
+notice | action | notice | notar | remarquer | bemerken
+remember | action | remind | avisar | rappeler | erinnern
 
-- | action | suggest | sugerir | proposer | vorschlagen
+suggest | action | suggest | sugerir | proposer | vorschlagen
 - | action | recommend | recomendar | conseiller | empfehlen
 - | action | accept | aceptar | accepter | annehmen
-- | action | offer | ofrecer | offrir | anbieten
+offer | action | offer | ofrecer | offrir | anbieten
 
 - | action | receive | recibir | recevoir | bekommen
-- | action | return | devolver | rendre | zurückgeben
+back | action | return | devolver | rendre | zurückgeben
 - | action | lend | prestar | prêter | leihen
 - | action | appreciate | apreciar | estimer | schätzen
 
 - | action | support | apoyar | soutenir | unterstützen
-- | action | protect | proteger | protéger | schützen
+safe | action | protect | proteger | protéger | schützen
 - | action | prepare | preparar | préparer | vorbereiten
 - | action | arrange | organizar | organiser | organisieren
 
 - | action | create | crear | créer | gestalten
-- | action | copy | copiar | copier | kopieren
-- | action | communicate | comunicar | communiquer | kommunizieren
-- | action | complain | quejarme | me plaindre | mich beschweren
+copy | action | copy | copiar | copier | kopieren
+communicate | action | communicate | comunicar | communiquer | kommunizieren
+complain | action | complain | quejarme | me plaindre | mich beschweren
 
 - | action | disturb | molestar | déranger | stören
 - | action | avoid | evitar | éviter | vermeiden

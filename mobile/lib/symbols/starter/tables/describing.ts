@@ -40,11 +40,11 @@ pink | describing | pink | rosa | rose | rosa
 ⭐ | describing | best | favorito | préféré | am besten
 
 - | describing | small | chico | menu | gering
-- | describing | tall | alto | haut | hoch
-- | describing | short | corto | court | kurz
+tall | describing | tall | alto | haut | hoch
+short | describing | short | corto | court | kurz
 - | describing | low | bajo | bas | niedrig
 
-- | describing | heavy | pesado | lourd | schwer
+heavy | describing | heavy | pesado | lourd | schwer
 - | describing | warm | templado | tiède | warm
 🌑 | describing | dark | oscuro | sombre | dunkel
 🔆 | describing | bright | claro | clair | hell
@@ -55,18 +55,18 @@ pink | describing | pink | rosa | rose | rosa
 - | describing | messy | desordenado | en désordre | unordentlich
 
 close | describing | shut | cerrado | fermé | geschlossen
-- | describing | far | lejos | loin | weit
+far | describing | far | lejos | loin | weit
 - | describing | lost | perdido | perdu | verloren
 - | describing | gone | desaparecido | parti | fort
 `
 
 export const opinions = `
-- | describing | much | mucho | beaucoup | viel
-- | describing | many | muchos | plein de | viele
+much | describing | much | mucho | beaucoup | viel
+many | describing | many | muchos | plein de | viele
 - | describing | a lot | un montón | énormément | eine Menge
 - | describing | any | algún | du | irgendein
 
-- | describing | other | otro | autre | andere
+other | describing | other | otro | autre | andere
 - | describing | every | cada | chaque | jeder
 big | describing | big | grande | grand | groß
 small | describing | little | pequeño | petit | klein
@@ -74,9 +74,9 @@ small | describing | little | pequeño | petit | klein
 🆕 | describing | new | nuevo | nouveau | neu
 - | describing | nice | agradable | sympa | nett
 ✅ | describing | right | correcto | correct | richtig
-- | describing | long | largo | long | lang
+long | describing | long | largo | long | lang
 
-- | describing | better | mejor | mieux | besser
+better | describing | better | mejor | mieux | besser
 🥇 | describing | best | el mejor | le meilleur | am besten
 ⭐ | describing | favourite | favorito | préféré | liebste
 🌸 | describing | pretty | bonito | joli | schön
@@ -87,7 +87,7 @@ small | describing | little | pequeño | petit | klein
 🧊 | describing | cold | frío | froid | kalt
 
 😎 | describing | cool | guay | cool | cool
-- | describing | kind | amable | gentil | lieb
+kind | describing | kind | amable | gentil | lieb
 🥳 | describing | fun | divertido | amusant | spaßig
 - | describing | hard | difícil | difficile | schwer
 
@@ -129,7 +129,7 @@ small | describing | little | pequeño | petit | klein
 💪 | describing | strong | fuerte | fort | stark
 - | describing | weak | débil | faible | schwach
 - | describing | young | joven | jeune | jung
-- | describing | difficult | complicado | compliqué | schwierig
+difficult | describing | difficult | complicado | compliqué | schwierig
 
 - | describing | careful | cuidadoso | prudent | vorsichtig
 - | describing | lazy | perezoso | paresseux | faul

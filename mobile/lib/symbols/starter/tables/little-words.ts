@@ -29,15 +29,15 @@ but | little | but | pero | mais | aber
 or | little | or | o | ou | oder
 how-many | question | how many | cuántos | combien | wie viele
 
-- | little | another | otro | un autre | noch ein
+another | little | another | otro | un autre | noch ein
 - | little | each | cada | chaque | jeder
-- | little | both | ambos | les deux | beide
+both | little | both | ambos | les deux | beide
 - | little | else | otra cosa | d'autre | sonst
 
-- | describing | less | menos | moins | weniger
+less | describing | less | menos | moins | weniger
 - | describing | most | la mayoría | la plupart | am meisten
-- | describing | few | pocos | quelques | wenige
-- | describing | half | la mitad | la moitié | halb
+few | describing | few | pocos | quelques | wenige
+half | describing | half | la mitad | la moitié | halb
 
 - | little | none | ninguno | aucun | keins
 empty | describing | all gone | se acabó | il n'y en a plus | alle alle
@@ -75,9 +75,9 @@ empty | describing | all gone | se acabó | il n'y en a plus | alle alle
 
 export const linking = `
 - | little | of | de | de | von
-- | little | at | en | chez | an
+at | little | at | en | chez | an
 - | little | about | sobre | à propos de | über
-- | little | from | desde | depuis | aus
+from | little | from | desde | depuis | aus
 
 - | little | if | si | si | wenn
 - | little | so | tan | tellement | so
@@ -87,32 +87,32 @@ export const linking = `
 - | little | as | como | comme | wie
 - | little | by | por | par | bei
 in | little | into | hacia | en | ins
-- | little | over | por encima | au-dessus | drüber
+over | little | over | por encima | au-dessus | drüber
 
 switch-off | little | off | apagado | éteint | ab
-- | little | back | de vuelta | en arrière | zurück
-- | little | away | lejos | loin | weg
-- | little | around | alrededor | autour | um
+back | little | back | de vuelta | en arrière | zurück
+away | little | away | lejos | loin | weg
+around | little | around | alrededor | autour | um
 
 before | little | before | antes | avant | vor
-- | little | after | después | après | nach
-- | little | without | sin | sans | ohne
+later | little | after | después | après | nach
+without | little | without | sin | sans | ohne
 - | little | until | hasta | jusqu'à | bis
 
-- | little | through | a través | à travers | durch
+through | little | through | a través | à travers | durch
 - | little | during | durante | pendant | während
-- | little | between | entre | entre | zwischen
+between | little | between | entre | entre | zwischen
 - | little | so that | para que | pour que | dass
 
-- | little | behind | detrás | derrière | hinter
-- | little | in front | delante | devant | vorne
-- | little | inside | adentro | dedans | drinnen
-- | little | near | cerca | près | nah
+behind | little | behind | detrás | derrière | hinter
+in-front | little | in front | delante | devant | vorne
+inside | little | inside | adentro | dedans | drinnen
+near | little | near | cerca | près | nah
 
-- | little | above | más arriba | plus haut | oben
-- | little | below | más abajo | plus bas | unten
-- | little | across | al otro lado | en face | gegenüber
-- | little | against | contra | contre | gegen
+above | little | above | más arriba | plus haut | oben
+below | little | below | más abajo | plus bas | unten
+across | little | across | al otro lado | en face | gegenüber
+against | little | against | contra | contre | gegen
 
 ⬅️ | little | left | a la izquierda | à gauche | links
 ➡️ | little | to the right | a la derecha | à droite | rechts
@@ -126,16 +126,16 @@ before | little | before | antes | avant | vor
 
 - | little | except | excepto | sauf | außer
 - | little | instead | en su lugar | à la place | stattdessen
-- | little | upstairs | en el piso de arriba | à l'étage | nach oben
-- | little | downstairs | en el piso de abajo | en dessous | nach unten
+upstairs | little | upstairs | en el piso de arriba | à l'étage | nach oben
+downstairs | little | downstairs | en el piso de abajo | en dessous | nach unten
 
-- | describing | high | alto | haut | hoch
-- | describing | large | amplio | gros | geräumig
-- | thing | north | norte | nord | Norden
-- | thing | south | sur | sud | Süden
+tall | describing | high | alto | haut | hoch
+big | describing | large | amplio | gros | geräumig
+north | thing | north | norte | nord | Norden
+south | thing | south | sur | sud | Süden
 
-- | thing | east | este | est | Osten
-- | thing | west | oeste | ouest | Westen
+east | thing | east | este | est | Osten
+west | thing | west | oeste | ouest | Westen
 `
 
 export const when = `
@@ -145,9 +145,9 @@ today | describing | today | hoy | aujourd'hui | heute
 tomorrow | describing | tomorrow | mañana | demain | morgen
 
 yesterday | describing | yesterday | ayer | hier | gestern
-- | little | soon | pronto | bientôt | bald
-- | little | always | siempre | toujours | immer
-- | little | never | nunca | jamais | nie
+soon | little | soon | pronto | bientôt | bald
+always | little | always | siempre | toujours | immer
+never | little | never | nunca | jamais | nie
 
 - | little | very | muy | très | sehr
 - | little | too | demasiado | trop | zu
@@ -165,28 +165,28 @@ yesterday | describing | yesterday | ayer | hier | gestern
 - | little | almost | casi | presque | fast
 
 🥇 | describing | first | primero | premier | erste
-- | describing | next | próximo | prochain | nächste
-- | describing | last | último | dernier | letzte
-- | little | sometimes | a veces | parfois | manchmal
+next | describing | next | próximo | prochain | nächste
+last | describing | last | último | dernier | letzte
+sometimes | little | sometimes | a veces | parfois | manchmal
 
 🌙 | little | tonight | esta noche | ce soir | heute Abend
 - | little | early | temprano | tôt | früh
-- | little | late | tarde | tard | spät
-- | little | often | a menudo | souvent | oft
+late | little | late | tarde | tard | spät
+often | little | often | a menudo | souvent | oft
 
 - | little | usually | normalmente | d'habitude | meistens
 - | little | every day | todos los días | tous les jours | jeden Tag
-- | little | once | una vez | une seule fois | ein Mal
+once | little | once | una vez | une seule fois | ein Mal
 - | little | twice | dos veces | deux fois | zweimal
 
 - | little | anymore | nunca más | désormais | mehr
 ♾️ | little | forever | para siempre | pour toujours | für immer
-- | little | ago | atrás | plus tôt | her
+past | little | ago | atrás | plus tôt | her
 - | little | suddenly | de repente | soudain | plötzlich
 
 we | little | together | juntos | ensemble | zusammen
-- | little | alone | a solas | tout seul | allein
-- | little | quickly | deprisa | rapidement | rasch
+alone | little | alone | a solas | tout seul | allein
+hurry | little | quickly | deprisa | rapidement | rasch
 - | little | slowly | lentamente | lentement | langsam
 
 - | little | probably | probablemente | sans doute | wahrscheinlich

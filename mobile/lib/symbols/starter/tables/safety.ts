@@ -2,31 +2,31 @@ export const safety = `
 stop | urgent | stop it | para ya | arrête | hör auf
 🙅 | urgent | don't touch me | no me toques | ne me touche pas | fass mich nicht an
 🆘 | urgent | get help = please get help | pide ayuda | au secours | hol Hilfe
-- | urgent | must tell you = I need to tell you something serious | algo grave = tengo que contarte algo grave | c'est grave = je dois te dire quelque chose de grave | etwas Ernstes = ich muss dir etwas Ernstes sagen
+tell-serious | urgent | must tell you = I need to tell you something serious | algo grave = tengo que contarte algo grave | c'est grave = je dois te dire quelque chose de grave | etwas Ernstes = ich muss dir etwas Ernstes sagen
 
 hurt | urgent | hurt me | me hizo daño | m'a fait mal | hat mir wehgetan
-- | urgent | hit me | me pegó | m'a frappé | hat mich geschlagen
-- | urgent | touched me | me tocó | m'a touché | hat mich angefasst
-- | urgent | threatened me | me amenazó | m'a menacé | hat mich bedroht
+hit | urgent | hit me | me pegó | m'a frappé | hat mich geschlagen
+touch | urgent | touched me | me tocó | m'a touché | hat mich angefasst
+threaten | urgent | threatened me | me amenazó | m'a menacé | hat mich bedroht
 
 yes | social | I consent | consiento = doy mi consentimiento | je consens | ich willige ein
 no | urgent | I do not consent | no consiento | je ne consens pas | ich willige nicht ein
-- | urgent | ask me first | pregúntame antes | demande-moi d'abord | frag mich zuerst
-- | urgent | changed my mind = I have changed my mind | cambié de idea | j'ai changé d'avis | doch nicht = ich habe es mir anders überlegt
+ask-first | urgent | ask me first | pregúntame antes | demande-moi d'abord | frag mich zuerst
+change-mind | urgent | changed my mind = I have changed my mind | cambié de idea | j'ai changé d'avis | doch nicht = ich habe es mir anders überlegt
 
 👮 | person | police | policía | (la) police | Polizei
 🚑 | thing | ambulance | ambulancia | (une) ambulance | Krankenwagen
 🚨 | urgent | emergency | emergencia | urgence | Notfall
 🔥 | thing | fire | fuego | feu | Feuer
 
-- | urgent | I fell | me he caído | j'ai fait une chute | ich bin gestürzt
-- | urgent | choking = I am choking | me atraganto | fausse route = j'ai avalé de travers | verschluckt = ich habe mich verschluckt
+fall | urgent | I fell | me he caído | j'ai fait une chute | ich bin gestürzt
+choking | urgent | choking = I am choking | me atraganto | fausse route = j'ai avalé de travers | verschluckt = ich habe mich verschluckt
 - | urgent | believe me | créeme | crois-moi | glaub mir
-- | urgent | in private = I want to talk in private | en privado = quiero hablar en privado | en privé = je veux parler en privé | vertraulich = ich möchte vertraulich reden
+in-private | urgent | in private = I want to talk in private | en privado = quiero hablar en privado | en privé = je veux parler en privé | vertraulich = ich möchte vertraulich reden
 
-- | urgent | I said no | dije que no | j'ai dit non | ich habe Nein gesagt
-- | urgent | someone else = I want someone else to help me | otra persona = quiero que me ayude otra persona | quelqu'un d'autre = je veux que quelqu'un d'autre m'aide | jemand anderes = ich möchte Hilfe von jemand anderem
-- | urgent | go away | vete | va-t'en | geh weg
+say-no | urgent | I said no | dije que no | j'ai dit non | ich habe Nein gesagt
+someone-else | urgent | someone else = I want someone else to help me | otra persona = quiero que me ayude otra persona | quelqu'un d'autre = je veux que quelqu'un d'autre m'aide | jemand anderes = ich möchte Hilfe von jemand anderem
+go-away | urgent | go away | vete | va-t'en | geh weg
 - | urgent | not true = that is not true | no es verdad | ce n'est pas vrai | stimmt nicht = das stimmt nicht
 
 - | thing | abuse | maltrato | maltraitance | Misshandlung
@@ -36,28 +36,28 @@ no | urgent | I do not consent | no consiento | je ne consens pas | ich willige 
 
 - | action | rape | violar | violer | vergewaltigen
 - | action | force | obligar | forcer | zwingen
-- | action | bully | acosar | harceler | mobben
+bully | action | bully | acosar | harceler | mobben
 - | action | threaten | amenazar | menacer | bedrohen
 
-- | action | grab | agarrar | agripper | packen
-- | action | slap | abofetear | gifler | ohrfeigen
+grab | action | grab | agarrar | agripper | packen
+slap | action | slap | abofetear | gifler | ohrfeigen
 - | action | pinch | pellizcar | pincer | kneifen
-- | action | fight | pelear | me battre | streiten
+fight | action | fight | pelear | me battre | streiten
 
-- | action | steal | robar | voler | stehlen
-- | action | lie | mentir | mentir | lügen
-- | action | ignore | ignorar | ignorer | ignorieren
-- | action | lock in | encerrar | enfermer | einsperren
+steal | action | steal | robar | voler | stehlen
+lie | action | lie | mentir | mentir | lügen
+ignore | action | ignore | ignorar | ignorer | ignorieren
+lock-in | action | lock in | encerrar | enfermer | einsperren
 
 🤫 | thing | secret | secreto | secret | Geheimnis
 👤 | person | stranger | desconocido | inconnu | fremde Person
 - | describing | naked | desnudo | nu | nackt
-- | describing | private | privado | privé | privat
+private | describing | private | privado | privé | privat
 
-- | describing | safe | a salvo | en sécurité | sicher
+safe | describing | safe | a salvo | en sécurité | sicher
 ⚠️ | describing | dangerous | peligroso | dangereux | gefährlich
-- | action | report | denunciar | signaler | melden
-- | thing | permission | permiso | permission | Erlaubnis
+tell | action | report | denunciar | signaler | melden
+allow | thing | permission | permiso | permission | Erlaubnis
 `
 
 export const adults = `
@@ -76,15 +76,15 @@ export const adults = `
 🤰 | describing | pregnant | embarazada | enceinte | schwanger
 🏳️‍🌈 | describing | gay | gay | gay | homosexuell
 
-- | thing | consent | consentimiento | consentement | Einwilligung
+agree | thing | consent | consentimiento | consentement | Einwilligung
 ⚖️ | thing | rights | derechos | droits | Rechte
-- | thing | decision | decisión | décision | Entscheidung
-- | thing | complaint | queja | plainte | Beschwerde
+decide | thing | decision | decisión | décision | Entscheidung
+complain | thing | complaint | queja | plainte | Beschwerde
 
-- | action | refuse | rechazar | refuser | ablehnen
+say-no | action | refuse | rechazar | refuser | ablehnen
 - | action | respect | respetar | respecter | respektieren
 - | action | forgive | perdonar | pardonner | verzeihen
-- | action | argue | discutir | me disputer | diskutieren
+argue | action | argue | discutir | me disputer | diskutieren
 
 🗳️ | action | vote | votar | voter | abstimmen
 ✍️ | action | sign | firmar | signer | unterschreiben
