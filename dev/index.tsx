@@ -25,10 +25,3 @@ registerRootComponent(() => (
     )}
   </Root>
 ))
-
-/**
- * Never called. It puts Matter in the one bundle without running it, as on a phone. The dev server
- * would otherwise build a bundle for each piece that the app imports.
- */
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would run it
-export const bundleMatter = () => require('@/lib/matter/controller')

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react'
 import { Text } from 'react-native'
+import { prefetchMatter } from '../matter/prefetch'
 import type { VirtualDeviceCard } from '../matter/wire'
 import type { Browser } from '../stand-ins/browser'
 import { DrawerButton, DrawerSection } from './drawer'
@@ -13,6 +14,7 @@ export function MatterSection({ wifi }: Pick<Browser, 'wifi'>) {
   const devices = `${wifi.homeAddress}/devices`
   const card = cards?.find(({ name }) => name === chosen)
 
+  useEffect(prefetchMatter, [])
   useEffect(() => wifi.setAway(away), [wifi, away])
   useEffect(() => {
     const refresh = () => ask(devices, 'GET').then(setCards)

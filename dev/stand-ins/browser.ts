@@ -5,6 +5,7 @@ import { createSpeechEngine } from '@/lib/device/speech'
 import { systemServices } from '@/lib/device/system'
 import type { Services } from '@/lib/services'
 import { followMouse } from '../face/mouse'
+import { prefetchMatter } from '../matter/prefetch'
 import { VIRTUAL_HOME_PORT } from '../matter/wire'
 import { createVirtualRenderers } from '../upnp/virtual-renderers'
 import { readBrowserAsset } from './assets'
@@ -29,6 +30,7 @@ export function createBrowser() {
     localStorage.getItem('virtual-home-address') ?? `http://127.0.0.1:${VIRTUAL_HOME_PORT}`
   )
   const renderers = createVirtualRenderers()
+  void browserSecrets.read('matterKeys').then((keys) => keys && prefetchMatter())
   followMouse(face.controls)
 
   const services: Services = {
