@@ -32,6 +32,7 @@ export function CodeDialog({ digits, onChange, onEnter, onClose }: CodeDialogPro
         </Card>
         <DigitPad
           digits={digits}
+          plainTap
           maxLength={MOST_DIGITS}
           onChange={onChange}
           enter={{
