@@ -1,6 +1,6 @@
 import { Abort, ClosedError, Instant, Seconds } from '@matter/general'
 import { ClientInteraction, Read, Subscribe } from '@matter/protocol'
-import { NodeId } from '@matter/types'
+import { type ClusterId, type EndpointNumber, NodeId } from '@matter/types'
 import { createEmitter } from '@/lib/utils/emitter'
 import { describe } from './controls'
 import { type Endpoint, statePathsOf, STRUCTURE_PATHS, takeReports } from './endpoint'
@@ -112,6 +112,18 @@ export function followNode({ environment, fabric, peers, directory }: Stack, id:
         return { endpoint, report: { endpointId: deviceIdOf(id, endpoint.number), ...described } }
       }),
     onChange: changes.on,
+    /** A node gathers changes for a while before it reports them, but answers a read at once. */
+    async readNow(endpointId: EndpointNumber, clusterIds: ClusterId[]) {
+      const before = endpoints.get(endpointId)
+      if (!line || !before) return
+      const read = new Map([[endpointId, before]])
+      const attributes = [...new Set(clusterIds)].map((clusterId) => ({ endpointId, clusterId }))
+      await takeReports(read, line.read(Read({ attributes })))
+      // A report that has come meanwhile may be the newer.
+      if (endpoints.get(endpointId) !== before) return
+      read.forEach((endpoint) => endpoints.set(endpointId, endpoint))
+      become(status)
+    },
     /** Cuts short the wait before the next try. */
     hurry,
     /** Gives up the session, which a node forgets when it loses power. */

@@ -34,15 +34,19 @@ export async function sendCommand(node: MatterNode, command: DeviceCommand, send
     if (!takes({ ...device.report, name: '', room: '' }, command)) {
       throw new RelayError('unsupported_command')
     }
+    const requests = requestsFor(command, device.endpoint)
     const patience = new Abort({ abort: signal, timeout })
     try {
-      for (const request of requestsFor(command, device.endpoint)) {
+      for (const request of requests) {
         if (isTooLate()) throw new RelayError('timed_out')
         // Players refuse with a status inside an answer.
         if ((await exchange(line, request, patience.signal))?.status) {
           throw new RelayError('device_refused')
         }
       }
+      // If this fails, the node's own report still comes.
+      if (!isPress(command))
+        node.readNow(device.endpoint.number, clustersOf(requests)).catch(() => {})
       return true
     } catch (error) {
       if (error instanceof RelayError) throw error
@@ -76,6 +80,14 @@ export async function exchange(line: ClientInteraction, request: Request, abort:
   }
   const response = await InvokeResult.responseOfSingleCommand(line.invoke(request, { abort }))
   return response as { status?: number } | undefined
+}
+
+function clustersOf(requests: Request[]) {
+  return requests.flatMap((request) =>
+    'writeRequests' in request
+      ? request.writeRequests.flatMap(({ path }) => path.clusterId ?? [])
+      : request.invokeRequests.map(({ commandPath }) => commandPath.clusterId)
+  )
 }
 
 function shows({ action, value }: Setting, state?: DeviceState) {

@@ -3,6 +3,7 @@ import {
   Entropy,
   Environment,
   fromJson,
+  Instant,
   Logger,
   LogLevel,
   MemoryStorageDriver,
@@ -67,7 +68,9 @@ export async function openStack({ localNetwork, randomBytes, secrets }: Platform
   exchanges.addProtocolHandler(new ClientSubscriptionHandler(subscriptions))
   environment.get(SecureChannelProtocol)
   // The default leaves 100 ms between any two exchanges, to spare a Thread mesh of hundreds.
-  environment.get(NetworkProfiles).defaults = { unknown: NetworkProfiles.defaults.wifi }
+  environment.get(NetworkProfiles).defaults = {
+    unknown: { ...NetworkProfiles.defaults.wifi, delay: Instant },
+  }
   peers.exchanges = exchanges
   peers.timing = { delayBeforeNextAddress: Seconds(1), delayAfterNetworkError: Seconds(2) }
 
