@@ -6,6 +6,7 @@ import { hasTile, starterSpeech } from '../bench/vocabulary/starter-speech'
 const USAGE = `Usage: npm run -s symbols -- [--language ${LANGUAGES.join('|')}] --words
        npm run -s symbols -- [--language ${LANGUAGES.join('|')}] [--female] [--no-grammar] LABEL[:FORM]...
 Forms: ${FORMS.join(', ')}`
+const SET_PHRASE = /^(?:thank you|ice cream|next to|a bit|how .+|.+ (?:on|off))$/
 const FLAG = { type: 'boolean', default: false } as const
 
 try {
@@ -36,10 +37,11 @@ function answer() {
   return JSON.stringify([...new Set(tiles.flatMap((tile) => sayingsOf(tile)))].sort())
 }
 
-/** A label of two words needs no quotes when one of them is no label alone: "hearing aid". */
+/** A label of two words needs no quotes where the two would make no sense apart: "ice cream". */
 function joinLabels([first, second, ...rest]: string[]): string[] {
   if (second === undefined) return first === undefined ? [] : [first]
   const both = `${first} ${second}`
-  const isOne = !(hasTile(first) && hasTile(second)) && hasTile(both)
+  const isSet = SET_PHRASE.test(both) || (both === 'a cold' && rest.length === 0)
+  const isOne = hasTile(both) && (isSet || !hasTile(first) || !hasTile(second))
   return isOne ? [both, ...joinLabels(rest)] : [first, ...joinLabels([second, ...rest])]
 }

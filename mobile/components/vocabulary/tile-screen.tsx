@@ -17,6 +17,7 @@ import { MoveDialog } from './move-dialog'
 import { PageChooser } from './page-list'
 import { PictureChoices } from './picture-choices'
 import { ResetButton } from './reset-button'
+import { TileForms } from './tile-forms'
 import { UndoButton } from './undo-button'
 import { WordClassChoices } from './word-class-choices'
 
@@ -93,7 +94,9 @@ export function TileScreen({ tile }: { tile: Tile }) {
         description={opens?.name ?? t('tile.noPage')}
         onSelect={() => setDialog('opens')}
       />
-      <WordClassChoices value={tile.wordClass} onChange={(wordClass) => change({ wordClass })} />
+      <WordClassChoices value={tile.wordClass} onChange={(wordClass) => change({ wordClass })}>
+        <TileForms tile={tile} />
+      </WordClassChoices>
     </SettingsPage>
   )
 }

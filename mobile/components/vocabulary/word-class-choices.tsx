@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { Section } from '@/components/ui/card'
@@ -7,9 +8,13 @@ import { useLook } from '@/components/ui/use-look'
 import { WORD_CLASS_COLOURS } from '@/lib/symbols/colours'
 import { WORD_CLASSES, type WordClass } from '@/lib/symbols/tile'
 
-type WordClassChoicesProps = { value: WordClass; onChange(value: WordClass): void }
+type WordClassChoicesProps = {
+  value: WordClass
+  onChange(value: WordClass): void
+  children: ReactNode
+}
 
-export function WordClassChoices({ value, onChange }: WordClassChoicesProps) {
+export function WordClassChoices({ value, onChange, children }: WordClassChoicesProps) {
   const { t } = useTranslation('symbols')
   const colours = WORD_CLASS_COLOURS[useLook().theme]
   return (
@@ -28,6 +33,7 @@ export function WordClassChoices({ value, onChange }: WordClassChoicesProps) {
           />
         ))}
       </Row>
+      {children}
     </Section>
   )
 }

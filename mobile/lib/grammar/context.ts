@@ -10,6 +10,7 @@ const ROLES: Record<string, (context: Context) => boolean> = {
   // "I need help", "a drink"
   noun: ({ behind, ahead, usual }) =>
     followsArticle(behind) ||
+    (is(usual, 'aches') && is(behind[0], 'have', 'que')) ||
     (is(usual, 'cry') && is(behind[0], 'wants', 'amount') && !isNominal(ahead[0])),
   // "he works", "it is raining"
   verb: ({ behind, usual, other }) =>

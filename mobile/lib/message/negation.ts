@@ -6,9 +6,8 @@ const NEGATIONS = new Set(
    dont doesnt didnt cant wont isnt arent wasnt shouldnt couldnt wouldnt havent
    nunca jamás nada nadie ni ningún ninguno ninguna tampoco sin
    ne pas non jamais rien aucun aucune sans sauf
-   nein nicht nichts nie niemals niemand kein keine keinen keinem keiner keines ohne weder außer`.split(
-    /\s+/
-  )
+   nein nicht nichts nie niemals niemand niemanden niemandem
+   kein keine keinen keinem keiner keines ohne weder außer`.split(/\s+/)
 )
 
 /** Whether the text holds a word that turns its meaning round. */

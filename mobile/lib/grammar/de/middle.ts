@@ -10,7 +10,8 @@ const PLACES = ['pronoun', 'dativePronoun', 'adverb', 'gladly', 'noun', 'last'] 
 type Place = (typeof PLACES)[number]
 
 const REFLEXIVE = ['mich', 'dich', 'sich', 'uns', 'euch', 'sich']
-const HOME = {
+const FUSIONS = {
+  'der gleich': 'das Gleiche',
   'zu nach Hause': 'nach Hause',
   'an nach Hause': 'zu Hause',
   'an zu Hause': 'zu Hause',
@@ -64,7 +65,7 @@ export function writeMiddle(cluster: Predicate[], person: number, negation?: Tok
     placed[isGlad ? 'gladly' : 'last'].unshift(...say(negation, awaitsNoun ? 'kein' : 'nicht'))
   }
   const leads = cluster.flatMap(({ verb }) => say(verb, verb.lead ?? ''))
-  return fuse([...PLACES.flatMap((name) => placed[name]), ...leads], HOME)
+  return fuse([...PLACES.flatMap((name) => placed[name]), ...leads], FUSIONS)
 }
 
 function placeOf(phrase: Phrase, inCase: number): Place {
@@ -114,6 +115,11 @@ function asPlace(phrase: Phrase, verb: Token): Phrase {
       ...phrase,
       preposition: { ...head, kind: 'preposition', lemma: 'mit', marks: ['dative'] },
     }
+  if (head.text === 'draußen' && is(verb, 'motion'))
+    return phraseOf({ ...head, text: 'nach draußen' })
+  if (head.text === 'hier' && is(verb, 'motion')) return phraseOf({ ...head, text: 'hierher' })
+  if (/^(?:reden|sprechen)$/.test(verb.lemma) && is(preposition, 'to'))
+    return { ...phrase, preposition: { ...preposition!, lemma: 'mit' } }
   if (verb.lemma === 'warten' && preposition?.lemma === 'für')
     return { ...phrase, preposition: { ...preposition, lemma: 'auf' } }
   if (

@@ -131,6 +131,9 @@ verb>Schnee | verb impersonal | schneien
 noun>Hilfe / social:Umarmung / social:Kuss / Fieber / Schnupfen / Krampf / Angst / Zimmer | noun
 Hose / Windel | noun
 Leute / Person / Freund | noun person
+determiner>anders | adjective | andere
+noun>drehen | noun | Zug
+noun>tut weh | noun | Schmerzen
 noun>trinken | noun | Getränk
 noun>essen | noun | Essen
 noun>laufen | noun | Spaziergang

@@ -67,7 +67,7 @@ export function turnRound(clause: Clause) {
 
   const objects = [
     ...(part ? [part, ...subject.slice(1)] : []),
-    ...felt.objects.filter((one) => one !== named),
+    ...felt.objects.filter((one) => one !== named).map(asSubject),
   ]
   const causes = feels || part || !first ? objects.filter(canBeSubject) : subject
   const isSaid = feels && (person % 3 === 2 || subject.length > 1)
@@ -87,6 +87,10 @@ export function turnRound(clause: Clause) {
         : one
     ),
   }
+}
+
+function asSubject(phrase: Phrase): Phrase {
+  return isPersonal(phrase.head) ? { ...phrase, head: { ...phrase.head, marks: [] } } : phrase
 }
 
 function personOf(phrases: Phrase[]) {

@@ -32,6 +32,7 @@ const ENDINGS = {
 }
 const REFLEXIVE = ['me', 'te', 'se', 'nos', 'os', 'se']
 const FUSIONS = {
+  'el igual': 'lo mismo',
   'muy mucho': 'mucho',
   'demasiado mucho': 'demasiado',
   'muy hambre': 'mucha hambre',
@@ -55,14 +56,11 @@ function write(given: Clause): Piece[] {
   const { opener, completes, front, middle, negation } = clause
   const actor = actorOf(clause)
   const stand = (phrases: Phrase[]) =>
-    phrases.flatMap((one) => writePhrase(one, standing(one, actor)))
-  const lead = [...(opener ? say(opener, opener.lemma) : say(completes, 'que')), ...stand(front)]
-  if (clause.predicates.length === 0) {
-    const rest = middle.flatMap((one) =>
-      one.head.kind === 'negation' ? say(one.head, 'no') : stand([one])
+    phrases.flatMap((one) =>
+      one.head.kind === 'negation' ? say(one.head, 'no') : writePhrase(one, standing(one, actor))
     )
-    return [...lead, ...stand(clause.subject), ...rest]
-  }
+  const lead = [...(opener ? say(opener, opener.lemma) : say(completes, 'que')), ...stand(front)]
+  if (clause.predicates.length === 0) return [...lead, ...stand([...clause.subject, ...middle])]
 
   const turned = turnRound(clause)
   const { predicates } = turned ?? clause

@@ -162,6 +162,8 @@ verb>lluvia | verb impersonal | llover
 verb>nieve | verb impersonal | nevar
 
 noun>ayuda / social:abrazo / social:beso / fiebre / resfriado / urgent:calambre | noun
+determiner>igual | adjective before | mismo
+noun>me duele | noun | dolor
 noun>beber | noun | bebida
 noun>andar | noun | paseo
 noun>girar | noun | turno

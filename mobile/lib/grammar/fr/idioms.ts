@@ -1,11 +1,11 @@
 import { type Clause, leadsStraightTo, mergeVerbs, onlyHelps, type Predicate } from '../clause'
-import { isAdverb, isPerson, type Phrase, phraseOf } from '../phrases'
+import { isAdverb, isDirect, isPerson, type Phrase, phraseOf } from '../phrases'
 import { causesPain, isFelt, withoutOwner } from '../romance'
 import { is, isPersonal, type Token } from '../token'
 
 /** Puts in the verbs that French uses where a tile's own would be wrong. */
 export function withIdioms(given: Clause): Clause {
-  const clause = withAchingPart(mergeVerbs(given, merge))
+  const clause = withMissed(withAchingPart(mergeVerbs(given, merge)))
   const predicates = clause.predicates.map((predicate, index): Predicate => {
     const { verb, objects } = predicate
     const as = (change: Partial<Token>) => ({ ...predicate, verb: { ...verb, ...change } })
@@ -27,6 +27,25 @@ function merge(helper: Predicate, main: Predicate, clause: Clause): Partial<Toke
   if (is(helper.verb, 'have') && !is(helper.verb, 'exists'))
     return main.verb.lemma === 'avoir' && main.verb.rest ? {} : { form: 'perfect', marks }
   return (is(helper.verb, 'copula') || onlyHelps(helper, main, clause)) && { marks }
+}
+
+/** "I miss you" is "tu me manques". */
+function withMissed(clause: Clause): Clause {
+  const missing = clause.predicates.find(({ verb }) => verb.lemma === 'manquer')
+  const [missed, ...others] = missing?.objects ?? []
+  if (!missed || !isDirect(missed) || !clause.subject.some(isPerson)) return clause
+  // "Tu me manques", chosen in that order, is the right way round already.
+  if (missed.head.at < missing!.verb.at) return clause
+  const turned: Predicate = {
+    ...missing!,
+    verb: { ...missing!.verb, marks: ['gives'] },
+    objects: [...clause.subject, ...others],
+  }
+  return {
+    ...clause,
+    subject: [missed],
+    predicates: clause.predicates.map((one) => (one === missing ? turned : one)),
+  }
 }
 
 /** "My head hurts" is "j'ai mal à la tête". */

@@ -9,7 +9,12 @@ import { elide, type FrenchRole, FUSIONS, writeAdjective, writePhrase } from './
 import { isInfinitive, writeFirstVerb, writeLaterVerb } from './verb'
 import { adjectives, commonVerbs, lexicon, nouns, verbs } from './words'
 
-const SHORTENINGS = { 'de que': 'que', 'très beaucoup': 'beaucoup', 'trop beaucoup': 'trop' }
+const SHORTENINGS = {
+  'de que': 'que',
+  'le pareil': 'le même',
+  'très beaucoup': 'beaucoup',
+  'trop beaucoup': 'trop',
+}
 
 export const french: Grammar = {
   lexicon,

@@ -157,6 +157,9 @@ social:câlin | noun | un câlin
 social:bisou | noun | un bisou
 fièvre | noun | de la fièvre
 rhume | noun | un rhume
+determiner>pareil | adjective before | même
+musique | noun | de la musique
+télé | noun | la télé
 noun>boire | noun | boisson
 noun>marcher | noun | promenade
 noun>tourner | noun m | tour
