@@ -20,6 +20,14 @@ export const browserFiles: Files = {
     lastDownload = URL.createObjectURL(new Blob(chunks as BlobPart[], { type: mimeType }))
     Object.assign(document.createElement('a'), { href: lastDownload, download: name }).click()
   },
+  /** A browser makes a PDF only through its print dialog. */
+  async sharePdf({ html }) {
+    document.getElementById('printed')?.remove()
+    const frame = Object.assign(document.createElement('iframe'), { id: 'printed', srcdoc: html })
+    frame.style.cssText = 'position: fixed; visibility: hidden'
+    frame.onload = () => frame.contentWindow?.print()
+    document.body.append(frame)
+  },
   removeCopies: async () => URL.revokeObjectURL(lastDownload),
   digest: deviceDigest,
 }

@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate'
 import type { App } from './app'
 
 export async function pickFile(
@@ -24,4 +25,9 @@ export const BOARD = JSON.stringify({
   buttons: [{ id: '1', label: 'rake', vocalization: 'Pass me the rake', image_id: 'a' }],
   images: [{ id: 'a', url: 'https://pictures.example/rake.png' }],
   grid: { rows: 1, columns: 1, order: [['1']] },
+})
+
+export const PICTURE_SET = zipSync({
+  'apple_crumble.svg': Buffer.from('<svg width="77" height="77"><circle r="40"/></svg>'),
+  'holiday.jpg': Buffer.from('a photo'),
 })

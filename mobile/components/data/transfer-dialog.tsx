@@ -10,6 +10,7 @@ import { useActions, useAppStore } from '@/lib/use-app'
 import { BackupFound } from './backup-found'
 import { BoardsFound } from './boards-found'
 import { ListFound } from './list-found'
+import { PictureSetFound } from './picture-set-found'
 
 /** Shows whichever step an export, an import or a restore is at. */
 export function TransferDialog({ onStored }: { onStored?(): void }) {
@@ -27,6 +28,7 @@ export function TransferDialog({ onStored }: { onStored?(): void }) {
     }
     if (found.kind === 'backup') return <BackupFound found={found} {...answers} />
     if (found.kind === 'boards') return <BoardsFound found={found} {...answers} />
+    if (found.kind === 'pictureSet') return <PictureSetFound found={found} {...answers} />
     return <ListFound found={found} {...answers} />
   }
   const title = t(`stages.${step.stage}`)

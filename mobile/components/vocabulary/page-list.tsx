@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -5,6 +6,7 @@ import { SymbolPicture } from '@/components/symbols/symbol-picture'
 import { BackButton } from '@/components/ui/back-button'
 import { Dialog } from '@/components/ui/dialog'
 import { FitText } from '@/components/ui/fit-text'
+import { Icon } from '@/components/ui/icon'
 import { Pager } from '@/components/ui/pager'
 import { Tile } from '@/components/ui/tile'
 import { useLook } from '@/components/ui/use-look'
@@ -13,9 +15,14 @@ import type { Page } from '@/lib/symbols/tile'
 import { allTiles, type PageGrid } from '@/lib/symbols/vocabulary'
 import { useAppStore } from '@/lib/use-app'
 
-type PageListProps = { footer?: ReactNode; onSelect(page: Page): void }
+type PageListProps = {
+  footer?: ReactNode
+  /** The ids of the pages that are ticked, where several may be. */
+  chosen?: string[]
+  onSelect(page: Page): void
+}
 
-export function PageList({ footer, onSelect }: PageListProps) {
+export function PageList({ footer, chosen, onSelect }: PageListProps) {
   const { t } = useTranslation('symbols')
   const { tablet } = useLook()
   const vocabulary = useAppStore(symbolStore, (symbols) => symbols.vocabulary)
@@ -30,6 +37,8 @@ export function PageList({ footer, onSelect }: PageListProps) {
       <Tile
         label={page.name}
         detail={detail}
+        role={chosen && 'switch'}
+        chosen={chosen?.includes(page.id)}
         onSelect={() => onSelect(page)}
         className="flex-1 flex-row items-center gap-2 px-2 tablet:gap-3">
         <SymbolPicture
@@ -42,6 +51,7 @@ export function PageList({ footer, onSelect }: PageListProps) {
           </FitText>
           <FitText variant="caption">{detail}</FitText>
         </View>
+        {chosen?.includes(page.id) && <Icon shape={CircleCheck} />}
       </Tile>
     )
   }

@@ -20,7 +20,7 @@ const CHOICE = { stacked: true, className: 'flex-1' }
 export function PictureChoices({ tile }: { tile: Tile }) {
   const { t } = useTranslation('symbols')
   const { tablet, theme } = useLook()
-  const { revise, setPhoto } = useActions(tileEditorStore)
+  const { setPicture, setPhoto } = useActions(tileEditorStore)
   const [searching, setSearching] = useState(false)
   const side = tablet ? 150 : 100
   const cell = { width: side, height: side }
@@ -57,7 +57,7 @@ export function PictureChoices({ tile }: { tile: Tile }) {
       {searching && (
         <SymbolSearchDialog
           firstQuery={tile.label}
-          onSelect={(picture) => revise(tile, { picture }).then(() => setSearching(false))}
+          onSelect={(picture) => setPicture(tile, picture).then(() => setSearching(false))}
           onClose={() => setSearching(false)}
         />
       )}

@@ -73,11 +73,11 @@ function Result({ name, picture, onSelect }: Found & { onSelect(): void }) {
 
 function useSearch() {
   const [language] = useSetting('language')
-  const { openSearch } = useActions(pictureStore)
+  const { openSearchWithSets } = useActions(pictureStore)
   const { catchStorage } = useActions(noticeStore)
   const [search, setSearch] = useState<SymbolSearch>()
   useEffect(() => {
-    openSearch(language).then(setSearch, catchStorage('open pictures'))
-  }, [openSearch, language, catchStorage])
+    openSearchWithSets(language).then(setSearch, catchStorage('open pictures'))
+  }, [openSearchWithSets, language, catchStorage])
   return search
 }

@@ -1,7 +1,9 @@
 import { router } from 'expo-router'
 import BookA from 'lucide-react-native/icons/book-a'
+import Images from 'lucide-react-native/icons/images'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import ListPlus from 'lucide-react-native/icons/list-plus'
+import Printer from 'lucide-react-native/icons/printer'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -18,7 +20,8 @@ export function VocabularyMenu() {
   const [addingList, setAddingList] = useState(false)
   const [language] = useSetting('language')
   const wording = (
-    name: 'pages' | 'words' | 'list' | 'deleted' | 'sayEach' | 'grammar' | 'female'
+    name:
+      'pages' | 'words' | 'list' | 'sets' | 'print' | 'deleted' | 'sayEach' | 'grammar' | 'female'
   ) => ({
     label: t(`menu.${name}.label`),
     description: t(`menu.${name}.description`),
@@ -54,6 +57,16 @@ export function VocabularyMenu() {
       {(language === 'es' || language === 'fr') && (
         <SettingToggle {...wording('female')} setting="speaksAsFemale" />
       )}
+      <LinkRow
+        {...wording('sets')}
+        icon={Images}
+        onSelect={() => router.push('/settings/vocabulary/picture-sets')}
+      />
+      <LinkRow
+        {...wording('print')}
+        icon={Printer}
+        onSelect={() => router.push('/settings/vocabulary/print')}
+      />
       <Text variant="caption" className="px-1 pt-1.5">
         {t('credit')}
       </Text>

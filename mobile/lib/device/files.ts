@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system'
+import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
 import type { TextFile } from '@/lib/services'
 import type { Files } from '@/lib/transfer/archive/files'
@@ -27,6 +28,11 @@ export const deviceFiles: Files = {
     file.create({ intermediates: true })
     await withHandle(file, FileMode.WriteOnly, chunks, (handle, chunk) => handle.writeBytes(chunk))
     await shareAsync(file.uri, { mimeType, dialogTitle: name })
+  },
+  async sharePdf({ name, ...document }) {
+    const { uri } = await printToFileAsync(document)
+    const chunks = [await readAndRemove(new File(uri))]
+    await deviceFiles.share({ name, mimeType: 'application/pdf', chunks })
   },
   removeCopies: async () => [EXPORTS, PICKED].forEach(removeCached),
   digest: deviceDigest,

@@ -1,3 +1,4 @@
+import { SET_FOLDER } from '@/lib/picture-sets/picture-set'
 import { TOKEN_NAMES } from '@/lib/relay/client'
 import { retireTokens } from '@/lib/relay/retired-tokens'
 import { SECRET_NAMES, type Secrets, type Services } from '@/lib/services'
@@ -9,6 +10,7 @@ export async function eraseDevice(services: Services) {
   const { databaseFiles, userFiles, secrets, files, errorLogFile } = services
   for (const name of await databaseFiles.list()) await databaseFiles.remove(name)
   for (const path of (await listUserFiles(userFiles)).keys()) await userFiles.remove(path)
+  for (const [path] of await userFiles.list(SET_FOLDER)) await userFiles.remove(path)
   await forgetSecrets(secrets)
   await files.removeCopies()
   await errorLogFile.write('[]')

@@ -1,3 +1,4 @@
+import { placeInSet } from '@/lib/picture-sets/picture-set'
 import { defineStore } from '@/lib/runtime/app'
 import { deletePage } from '@/lib/symbols/deletion'
 import {
@@ -12,8 +13,8 @@ import {
   type TileChange,
 } from '@/lib/symbols/edits'
 import type { Library } from '@/lib/symbols/library'
-import type { PhotoSource } from '@/lib/symbols/photos'
-import { photoPath } from '@/lib/symbols/picture'
+import type { PhotoSource, PictureFile } from '@/lib/symbols/photos'
+import { photoPath, type Picture } from '@/lib/symbols/picture'
 import { PICTURE_LIMITS } from '@/lib/symbols/picture-size'
 import { resetPage, resetTile } from '@/lib/symbols/reset'
 import { START_PAGE_ID } from '@/lib/symbols/starter/ids'
@@ -29,12 +30,16 @@ import { profileStore } from './profile'
 import { symbolStore } from './symbols'
 import { userFileStore } from './user-files'
 
+type PhotoFailure = 'denied' | 'tooLarge' | 'noRoom' | 'failed'
+
 /** Each gives null or false when nothing was stored, and the user has then been told why. */
 type TileEditorState = {
   addTile(place: Place, label: string): Promise<Tile | null>
   /** The page gets a tile for each label, and a tile on the Topics page. */
   addPage(name: string, labels?: string[]): Promise<Page | null>
   revise(tile: Tile, change: TileChange): Promise<boolean>
+  /** A picture from a set is copied, and is from then on kept as a photo is. */
+  setPicture(tile: Tile, picture: Picture | null): Promise<boolean>
   setPhoto(tile: Tile, source: PhotoSource): Promise<boolean>
   move(tile: Tile, to: Place): Promise<boolean>
   resetTile(tile: Tile): Promise<boolean>
@@ -81,9 +86,29 @@ export const tileEditorStore = defineStore<TileEditorState>((app) => () => {
     })
   }
 
-  function refusePhoto(reason: 'denied' | 'tooLarge' | 'noRoom' | 'failed') {
+  function refusePhoto(reason: PhotoFailure) {
     show({ text: app.i18n.t(`symbols:picture.${reason}`, PICTURE_LIMITS), tone: 'error' })
     return false
+  }
+
+  async function attachFile(
+    tile: Tile,
+    obtain: () => Promise<PictureFile | PhotoFailure | 'cancelled'>
+  ) {
+    try {
+      const picked = await obtain()
+      if (picked === 'cancelled') return false
+      if (typeof picked === 'string') return refusePhoto(picked)
+      const path = photoPath(newId(), picked.extension)
+      const { add } = userFileStore(app).getState()
+      await add(batchOf(new Map([[path, picked.bytes]])), async () => {
+        if (!(await revise(tile, { picture: `photo:${path}` }))) throw new Error('Not stored.')
+      })
+      return true
+    } catch (cause) {
+      app.log.record('add photo', cause)
+      return refusePhoto(cause instanceof Refusal ? 'noRoom' : 'failed')
+    }
   }
 
   return {
@@ -104,21 +129,11 @@ export const tileEditorStore = defineStore<TileEditorState>((app) => () => {
       return (await symbols().addPages({ pages: [page], tiles }, style(name).picture)) ? page : null
     },
     revise,
-    async setPhoto(tile, source) {
-      try {
-        const picked = await photos.pick(source)
-        if (picked === 'cancelled') return false
-        if (typeof picked === 'string') return refusePhoto(picked)
-        const path = photoPath(newId(), picked.extension)
-        const { add } = userFileStore(app).getState()
-        await add(batchOf(new Map([[path, picked.bytes]])), async () => {
-          if (!(await revise(tile, { picture: `photo:${path}` }))) throw new Error('Not stored.')
-        })
-        return true
-      } catch (cause) {
-        app.log.record('add photo', cause)
-        return refusePhoto(cause instanceof Refusal ? 'noRoom' : 'failed')
-      }
+    setPhoto: (tile, source) => attachFile(tile, () => photos.pick(source)),
+    setPicture(tile, picture) {
+      if (!picture || !placeInSet(picture)) return revise(tile, { picture })
+      const { read } = pictureStore(app).getState()
+      return attachFile(tile, async () => (await read(picture)) ?? 'failed')
     },
     move: (tile, to) =>
       editTile('moved', tile, (current, { vocabulary }) =>

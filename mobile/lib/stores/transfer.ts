@@ -1,15 +1,18 @@
+import { type Paper, PAPERS, type Sheet } from '@/lib/print/sheet'
+import { writeHtml } from '@/lib/print/write-html'
 import type { Snapshot } from '@/lib/recovery/snapshots'
 import { defineStore } from '@/lib/runtime/app'
 import { backupImporter, readSnapshot } from '@/lib/runtime/importers/backup'
 import { boardsImporter } from '@/lib/runtime/importers/boards'
 import type { Importer } from '@/lib/runtime/importers/importer'
 import { listImporter, readListText } from '@/lib/runtime/importers/list'
+import { pictureSetImporter } from '@/lib/runtime/importers/picture-set'
 import { createJob, type Job } from '@/lib/transfer/archive/job'
 import { describeRefusal, Refusal } from '@/lib/transfer/archive/refusal'
 import { gatherFiles, gatherSections } from '@/lib/transfer/backup/gather'
 import { SECTION_NAMES, SECTIONS } from '@/lib/transfer/backup/sections'
 import { writeBackup } from '@/lib/transfer/backup/write-backup'
-import { backupFile, boardsFile } from '@/lib/transfer/exports'
+import { backupFile, boardsFile, datedName } from '@/lib/transfer/exports'
 import type { Found } from '@/lib/transfer/found'
 import { writeBoards } from '@/lib/transfer/open-board/write-boards'
 import { noticeStore } from './notices'
@@ -24,6 +27,7 @@ const IMPORTERS: Record<Found['kind'], Importer<Found>> = {
   backup: backupImporter,
   boards: boardsImporter,
   list: listImporter,
+  pictureSet: pictureSetImporter,
 }
 
 type Work = 'reading' | 'storing' | 'packing'
@@ -37,6 +41,7 @@ type TransferState = {
   step: TransferStep | null
   exportBackup(withHistory: boolean): Promise<boolean>
   exportBoards(): Promise<boolean>
+  exportPdf(sheets: Sheet[], paper: Paper): Promise<boolean>
   /** These three only read. Nothing is stored until `accept`. */
   pick(kind: Found['kind']): Promise<void>
   pasteList(text: string): Promise<boolean>
@@ -95,7 +100,8 @@ export const transferStore = defineStore<TransferState>((app) => (set, get) => {
 
   async function store(found: Found, job: Job) {
     const { take } = snapshotStore(app).getState()
-    await take(found.kind === 'backup' ? 'restore' : 'import')
+    // A picture set changes no row, and its snapshot would push out one that matters.
+    if (found.kind !== 'pictureSet') await take(found.kind === 'backup' ? 'restore' : 'import')
     checkRunning(job)
     await IMPORTERS[found.kind].store(app, found, job)
     offeredFiles = []
@@ -132,6 +138,18 @@ export const transferStore = defineStore<TransferState>((app) => (set, get) => {
         const pages = await symbols().whole()
         const chunks = await writeBoards(pages, settings().profile.language, readPicture, job)
         await files.share(boardsFile(chunks, new Date()))
+      }),
+    exportPdf: (sheets, paper) =>
+      run('packing', async (job) => {
+        const { language } = settings().profile
+        const readPicture = pictureStore(app).getState().read
+        const html = await writeHtml(sheets, { paper, language, readPicture }, job)
+        checkRunning(job)
+        await files.sharePdf({
+          name: datedName('boards', new Date(), 'pdf'),
+          html,
+          ...PAPERS[paper],
+        })
       }),
     async pick(kind) {
       const file = await files.pick().catch(refuse)

@@ -1,7 +1,10 @@
 import { z } from 'zod'
 
-/** An OpenMoji code, one of our own drawings, or a file in the app's storage by relative path. */
-export type Picture = `emoji:${string}` | `drawing:${string}` | `photo:${string}`
+/**
+ * An OpenMoji code, one of our own drawings, a file in the app's storage by relative path, or a
+ * place in a picture set. The last is never stored: a tile gets a copy, which outlives the set.
+ */
+export type Picture = `emoji:${string}` | `drawing:${string}` | `photo:${string}` | `set:${string}`
 
 export const PHOTO_FOLDER = 'photos'
 

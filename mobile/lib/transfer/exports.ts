@@ -9,7 +9,7 @@ export function boardsFile(chunks: Uint8Array[], now: Date): OutgoingFile {
   return { name: datedName('boards', now, 'obz'), mimeType: 'application/octet-stream', chunks }
 }
 
-function datedName(kind: string, now: Date, extension: string) {
+export function datedName(kind: string, now: Date, extension: string) {
   const localDay = new Date(Date.UTC(now.getFullYear(), now.getMonth(), now.getDate()))
   return `glancewell-${kind}-${localDay.toISOString().slice(0, 10)}.${extension}`
 }

@@ -1,3 +1,4 @@
+import type { PackedSet } from '@/lib/picture-sets/read-picture-set'
 import type { Change } from './backup/changes'
 import type { Backup } from './backup/format'
 import type { RestoreMode } from './backup/restore'
@@ -17,6 +18,7 @@ export type Found =
       withSettings: boolean
     }
   | { kind: 'boards'; boards: BoardSet }
+  | (PackedSet & { kind: 'pictureSet' })
   | (WordList & {
       kind: 'list'
       name?: string

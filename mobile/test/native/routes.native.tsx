@@ -58,6 +58,8 @@ const ROUTES = {
   'settings/vocabulary/index': 'Add a list',
   'settings/vocabulary/page': 'Options',
   'settings/vocabulary/pages': 'New page',
+  'settings/vocabulary/picture-sets': 'Add a set',
+  'settings/vocabulary/print': 'Make PDF',
   'settings/vocabulary/tile': 'Edit tile',
   'settings/vocabulary/words': 'Add a word',
 }

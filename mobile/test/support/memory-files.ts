@@ -16,6 +16,7 @@ export function createMemoryFiles(): Files & { toPick: PickedFile[]; shared: Pic
     shared,
     pick: async () => toPick.shift() ?? null,
     share: async ({ name, chunks }) => void shared.push(fileOf(name, Buffer.concat(chunks))),
+    sharePdf: async ({ name, html }) => void shared.push(fileOf(name, html)),
     async removeCopies() {},
     digest,
   }

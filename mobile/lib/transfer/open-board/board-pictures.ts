@@ -1,20 +1,9 @@
-import { strFromU8, strToU8 } from 'fflate'
-import { type PhotoExtension, photoPath, type Picture } from '@/lib/symbols/picture'
-import { isTooLargeToShow } from '@/lib/symbols/picture-size'
+import { photoPath, type Picture } from '@/lib/symbols/picture'
+import { decodeDataUri, hasTooManyPixels, kindOfPicture } from '@/lib/symbols/picture-file'
 import { forEachPaced, type Job, stepOf } from '@/lib/transfer/archive/job'
 import { tidyPath } from '@/lib/transfer/archive/read-archive'
 import type { BoardPackage } from './board-package'
 import { type BoardImage, lookUp } from './format'
-
-/** Boards often state a wrong type, or none, so the bytes decide. */
-const SIGNATURES: [PhotoExtension, RegExp][] = [
-  ['png', /^\x89PNG/],
-  ['jpg', /^\xff\xd8\xff/],
-  ['gif', /^GIF8/],
-  ['webp', /^RIFF[^]{4}WEBP/],
-  ['svg', /^(\xef\xbb\xbf)?\s*(<[?!][^]*)?<(svg:)?svg[\s>]/],
-]
-const SIGNATURE_BYTES = 4096
 
 /** Loads what the file itself holds. Pictures are named by content, so equal ones are kept once. */
 export async function loadPictures(images: BoardImage[], source: BoardPackage, job: Job) {
@@ -24,10 +13,9 @@ export async function loadPictures(images: BoardImage[], source: BoardPackage, j
   const packed = new Map<string, BoardImage[]>()
 
   async function keep(bytes: Uint8Array, users: BoardImage[]) {
-    const head = strFromU8(bytes.subarray(0, SIGNATURE_BYTES), true)
-    const extension = SIGNATURES.find(([, signature]) => signature.test(head))?.[0]
+    const extension = kindOfPicture(bytes)
     if (!extension) return
-    if ((extension === 'svg' ? embeddedIn(bytes) : [bytes]).some(isTooLargeToShow)) {
+    if (hasTooManyPixels({ bytes, extension })) {
       return users.forEach((image) => huge.add(image))
     }
     const path = photoPath((await job.digest(bytes)).slice(0, 32), extension)
@@ -58,21 +46,4 @@ function findEntry({ id, path }: BoardImage, { archive, manifest }: BoardPackage
   return [path, lookUp(manifest.paths.images, id ?? '')]
     .map((candidate) => tidyPath(candidate ?? ''))
     .find((candidate) => archive?.paths.has(candidate))
-}
-
-/** A drawing is made at the size of its tile, but a photo inside it is decoded whole. */
-function embeddedIn(drawing: Uint8Array) {
-  const addresses = strFromU8(drawing).match(/data:[^"')]+/g) ?? []
-  return addresses.map(decodeDataUri).filter((bytes) => bytes !== null)
-}
-
-function decodeDataUri(uri: string | null | undefined) {
-  if (!uri?.startsWith('data:')) return null
-  const comma = uri.indexOf(',')
-  try {
-    const payload = uri.slice(comma + 1).replace(/(%[0-9a-f]{2})+/gi, decodeURIComponent)
-    return uri.slice(0, comma).endsWith('base64') ? strToU8(atob(payload), true) : strToU8(payload)
-  } catch {
-    return null
-  }
 }

@@ -1,0 +1,1 @@
+export { PictureSetsScreen as default } from '@/components/vocabulary/picture-sets-screen'
