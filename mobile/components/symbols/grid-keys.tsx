@@ -1,11 +1,11 @@
 import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
 import { symbolKeyboardStore } from '@/lib/stores/symbol-keyboard'
 import type { GridKey, KeyboardView } from '@/lib/symbols/keyboard'
-import type { Area } from '@/lib/symbols/screens'
+import { type Area, TILE_GAP } from '@/lib/symbols/screens'
 import { useActions, useAppStore } from '@/lib/use-app'
-import { Cells, inRows } from './cells'
 import { FindWordDialog } from './find-word-dialog'
 import { FORMS_PICTURE, FormsKey } from './forms-key'
 import { PictureKey } from './symbol-tile'
@@ -29,16 +29,25 @@ export function GridKeys({ keys, frame, idle, index, count }: KeyboardView) {
 
   return (
     <ScanGroup order="actions" oneRow name={t('grid.keys')}>
-      <Cells rows={inRows(keys, keyColumns)} cell={key} gap={keyGap}>
-        {(name) => (
-          <Key
-            {...key}
-            name={name}
-            disabled={idle[name]}
-            detail={name === 'next' ? position : undefined}
-          />
-        )}
-      </Cells>
+      {/* One flat list, so that a turn of the phone closes no key's dialog. */}
+      <View className="flex-1">
+        {keys.map((name, at) => (
+          <View
+            key={name}
+            className="absolute"
+            style={{
+              left: (at % keyColumns) * (key.width + keyGap),
+              top: Math.floor(at / keyColumns) * (key.height + TILE_GAP),
+            }}>
+            <Key
+              {...key}
+              name={name}
+              disabled={idle[name]}
+              detail={name === 'next' ? position : undefined}
+            />
+          </View>
+        ))}
+      </View>
     </ScanGroup>
   )
 }

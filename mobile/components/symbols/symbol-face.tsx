@@ -21,7 +21,7 @@ const INSET = 6
 
 /** It is told its size, so a page of them draws in one pass with nothing to measure. */
 export function SymbolFace({ label, picture, cell, badge }: SymbolFaceProps) {
-  const { textScale } = useLook()
+  const { tablet, textScale } = useLook()
   const [width, height] = [cell.width - INSET, cell.height - INSET]
   const beside = width > 2.4 * height
   const room = !picture
@@ -29,7 +29,8 @@ export function SymbolFace({ label, picture, cell, badge }: SymbolFaceProps) {
     : beside
       ? { width: width - height - INSET, height }
       : { width, height: Math.max(2 * LEAST_TEXT_SIZE * LINE_HEIGHT, height * 0.42) }
-  const largest = Math.max(picture ? 13 : 17, Math.min(width, height) / 6) * textScale
+  const usual = (picture ? 13 : 17) + (tablet ? 3 : 0)
+  const largest = Math.max(usual, Math.min(width, height) / 6) * textScale
   const size = fittingSize(label, room, largest, LEAST_TEXT_SIZE - 1)
   const lines = label
     ? Math.min(wrapLines(label, room.width / size).length, linesIn(room, size))

@@ -1,10 +1,12 @@
 import { Image } from 'expo-image'
 import { useState } from 'react'
 import { useTimeout } from '@/components/ui/use-timeout'
+import { messageOf } from '@/lib/message/message'
 import type { App } from '@/lib/runtime/app'
 import { pictureStore } from '@/lib/stores/pictures'
 import { profileStore } from '@/lib/stores/profile'
 import { symbolStore } from '@/lib/stores/symbols'
+import { createComposer } from '@/lib/symbols/composer'
 import { homePageId } from '@/lib/symbols/keyboard'
 import type { Picture } from '@/lib/symbols/picture'
 import { pictureIndex } from '@/lib/symbols/picture-index'
@@ -45,5 +47,8 @@ function firstPictures(app: App) {
   const tiles = [homePageId(vocabulary, profile), TOPICS_PAGE_ID].flatMap((id) =>
     [...vocabulary.grids.get(id)!.cells.values()].slice(0, TILES_A_PAGE)
   )
+  // So are the word forms that the first labels need.
+  const composer = createComposer(messageOf(''), vocabulary, profile)
+  for (const tile of tiles) composer.labelOf(tile)
   return [...KEY_PICTURES, ...tiles.flatMap(({ picture }) => picture ?? [])]
 }

@@ -26,13 +26,18 @@ export type GridFrame = {
   keyGap: number
 }
 
-/** The grid's own keys go below the tiles or beside them, whichever shows more or larger tiles. */
-export function divideGrid(area: Area, size: SymbolSize, keys: number): GridFrame {
-  const below = keysBelow(area, Math.max(1, keys))
-  if (keys === 0) return { ...below, tiles: area }
+/**
+ * The grid's own keys go below the tiles or beside them, whichever shows more or larger tiles in the
+ * `whole` area, of which shortcuts may have taken some.
+ */
+export function divideGrid(area: Area, size: SymbolSize, keys: number, whole = area): GridFrame {
+  if (keys === 0) return { ...keysBelow(area, 1), tiles: area }
   const beside = keysBeside(area, keys)
-  const isBetter = merit(beside.tiles, size) > merit(below.tiles, size)
-  return beside.keyColumns <= 2 && isBetter ? beside : below
+  const isBetter =
+    typeof size === 'number'
+      ? whole.width > whole.height
+      : merit(keysBeside(whole, keys).tiles, size) > merit(keysBelow(whole, keys).tiles, size)
+  return beside.keyColumns <= 2 && isBetter ? beside : keysBelow(area, keys)
 }
 
 /** Takes a strip for so many shortcuts off the top, if there is the room. */
@@ -50,9 +55,20 @@ export function setAsideShortcuts({ width, height }: Area, count: number) {
   }
 }
 
-/** What shows after `turns` selections of Next. It skips empty screens and wraps to the first. */
-export function openScreen({ page, cells }: PageGrid, area: Area, size: SymbolSize, turns: number) {
-  const shape = screenShape(page, area, size)
+/**
+ * What shows after `turns` selections of Next. It skips empty screens and wraps to the first. The page
+ * is cut as it would be for the `whole` area, so that shortcuts shrink its tiles and move none.
+ */
+export function openScreen(
+  { page, cells }: PageGrid,
+  area: Area,
+  size: SymbolSize,
+  turns: number,
+  whole = area
+) {
+  const usual = screenShape(page, whole, size)
+  const fits = usual.rows <= mostThatFit(area.height) && usual.columns <= mostThatFit(area.width)
+  const shape = fits ? usual : screenShape(page, area, size)
   const shown = [...cells.values()].flatMap((tile) => (tile.hidden ? [] : tile.position))
   const screens = screensHolding(page, shape, shown)
   const index = turns % screens.length

@@ -74,8 +74,9 @@ export function viewAt(keyboard: Keyboard, trail: Trail) {
   const keys = allKeys.length === 1 && trail.length === 1 ? [] : allKeys
   const strip = setAsideShortcuts(area, keyboard.shortcuts.length)
   const shortcuts = strip && { ...strip, tiles: keyboard.shortcuts }
-  const frame = divideGrid(strip?.rest ?? area, size, keys.length)
-  const open = openScreen(grid, frame.tiles, size, turns ? screen : 0)
+  const frame = divideGrid(strip?.rest ?? area, size, keys.length, area)
+  const whole = strip ? divideGrid(area, size, keys.length).tiles : frame.tiles
+  const open = openScreen(grid, frame.tiles, size, turns ? screen : 0, whole)
   const idle: Partial<Record<GridKey, boolean>> = {
     back: trail.length === 1 && open.index === 0,
     next: open.count === 1,

@@ -14,6 +14,18 @@ test('Back returns to the screen before, and then to the screen that a page was 
   expect(view().idle.back).toBe(true)
 })
 
+test.each([
+  [796, 690],
+  [1156, 397],
+  [1109, 335],
+])('at %i by %i, the shortcuts move no tile to another screen', async (width, height) => {
+  const { labels, update, view } = await openKeyboard({}, { width, height })
+  const withShortcuts = labels()
+  expect(view().shortcuts).not.toBeNull()
+  update({ hiddenControls: ['topics', 'forms', 'find'] })
+  expect([view().shortcuts, labels()]).toEqual([null, withShortcuts])
+})
+
 test('an urgent tile always speaks, and the others when the user has chosen that', async () => {
   const { choose, heard, keyboard, tile, update } = await openKeyboard()
   choose('more', 'not')
