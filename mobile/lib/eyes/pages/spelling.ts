@@ -1,5 +1,6 @@
 import { shownCharacter } from '@/lib/keyboard/keyboard'
 import { ACCENTED_LETTERS } from '@/lib/keyboard/layouts'
+import { searchKey } from '@/lib/prediction/text'
 import type { Choice, Context } from './choice'
 import { deal, groupOf } from './deal'
 import { letterGroupsFor, wordChoice } from './writing'
@@ -11,8 +12,13 @@ const DIGITS = '1234567890'
 export function spellingPages({ t, room, position, profile, suggest }: Context, before: string) {
   const { draft, capital } = position
   const spelled =
-    draft && before.startsWith(draft.before) ? before.length - draft.before.length : -1
-  const groups = spelled < 0 ? [] : (draft?.steps ?? []).slice(spelled).map(({ group }) => group)
+    draft && before.startsWith(draft.before) ? before.slice(draft.before.length) : null
+  // An apostrophe or a hyphen had no group, and ß had two.
+  const steps =
+    spelled === null
+      ? []
+      : (draft?.steps ?? []).slice(searchKey(spelled).replace(/[^a-z]/g, '').length)
+  const groups = steps.map(({ group }) => group)
 
   const charactersOf = (characters: string) =>
     [...characters].map((character): Choice => {
@@ -56,6 +62,6 @@ export function spellingPages({ t, room, position, profile, suggest }: Context, 
       // A name wants its capital first, and a long word is worth completing only later.
       completion ? wordChoice(completion) : shift,
     ],
-    hasBegun: spelled !== 0,
+    hasBegun: spelled !== '',
   }
 }
