@@ -38,6 +38,15 @@ test('eyes alone finish Setup, and write and speak a new sentence with a name in
   expect(await app.spoken()).toEqual(['tell Zu'])
 })
 
+test('a restart in the middle of Setup keeps the eyes', async ({ app, page }) => {
+  await app.launch({ profile: null })
+  await app.tap('Continue', 'Eyes')
+  await expect(page.getByTestId('zone-0')).toBeVisible()
+  await app.restart()
+  await expect(page.getByText('Step 1 of')).toBeVisible()
+  await expect(page.getByTestId('zone-0')).toBeVisible()
+})
+
 for (const person of PEOPLE) {
   test(`the ${person.name} person calls for help from a fresh profile`, async ({ app }) => {
     await app.launch({ profile: EYES, pausedClock: true })

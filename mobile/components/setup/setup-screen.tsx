@@ -21,6 +21,7 @@ import { LanguageChoices } from './language-choices'
 import { METHOD_CHOICES, MethodChoice, useChosenMethod } from './method-choice'
 import { SwitchChoices } from './switch-choices'
 import { TalkChoice } from './talk-choice'
+import { useEyesAfterRestart } from './use-eyes-after-restart'
 import { VoiceList } from './voice-list'
 
 const STEPS = ['language', 'method', 'voice'] as const
@@ -34,6 +35,7 @@ export function SetupScreen() {
   const [index, setIndex] = useState(0)
   const step = STEPS[index]
   const last = index === STEPS.length - 1
+  useEyesAfterRestart()
 
   function finish() {
     keepDefault()
