@@ -35,7 +35,12 @@ export function ChannelDialog({ onEnter, onClose }: ChannelDialogProps) {
           digits={digits}
           maxLength={MOST_DIGITS}
           onChange={setDigits}
-          enter={{ label: t('watch'), disabled: Number(digits) === 0, onSelect: enter }}
+          enter={{
+            label: t('watch'),
+            sends: true,
+            disabled: Number(digits) === 0,
+            onSelect: enter,
+          }}
         />
       </Column>
     </Dialog>

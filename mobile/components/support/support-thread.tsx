@@ -16,7 +16,7 @@ export function SupportThread() {
       (messages ?? []).map(({ id, body, fromUser, status, createdAt }): ChatMessage => {
         const bubble = { id, text: body, mine: fromUser }
         if (status === 'failed') {
-          const action = { label: t('retry'), icon: RotateCw, onSelect: retry }
+          const action = { label: t('retry'), icon: RotateCw, sends: true, onSelect: retry }
           return { ...bubble, tone: 'failed', note: t('note.failed'), action }
         }
         if (status === 'queued') {
