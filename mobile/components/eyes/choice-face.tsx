@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check'
+import Dot from 'lucide-react-native/icons/dot'
 import { View } from 'react-native'
 import { SymbolPicture } from '@/components/symbols/symbol-picture'
 import { LEAST_TEXT_SIZE } from '@/components/ui/fit-text'
@@ -15,6 +16,7 @@ import { usePicture } from './use-picture'
 const LARGEST = { letters: 40, word: 32, label: 22, member: 17, detail: 12, icon: 30 }
 const TABLET_GROWTH = 1.6
 const GAP = 4
+const BESIDE_ART = 7
 const LEAST_CELL = { text: { width: 76, height: 21 }, picture: { width: 40, height: 44 } }
 
 type ChoiceFaceProps = { choice: Choice; box: Size; large?: boolean }
@@ -36,14 +38,23 @@ export function ChoiceFace({ choice, box, large }: ChoiceFaceProps) {
   const artRoom = beside ? height : Math.min(width, height * (picture ? 0.68 : 0.42))
   const iconSize = Math.min(artRoom, LARGEST.icon * growth * (large ? 1 : 0.6))
   const art = picture ? artRoom : icon ? iconSize : 0
-  const taken = art && art + GAP
+  const taken = art && art + BESIDE_ART * growth
   const room = beside ? { width: width - taken, height } : { width, height: height - art }
+
+  // The trial's empty keys have names for screen readers, and nothing for the eyes to read.
+  if (icon === Dot) {
+    return (
+      <View className="flex-1 items-center justify-center">
+        <Icon shape={Dot} size={LARGEST.icon} tone="muted" />
+      </View>
+    )
+  }
 
   return (
     <View className="flex-1 items-center justify-center">
       <View
         className={cn('max-w-full items-center', beside && 'flex-row')}
-        style={{ columnGap: GAP }}>
+        style={{ columnGap: BESIDE_ART * growth }}>
         {picture ? (
           <SymbolPicture picture={picture} size={Math.floor(art)} />
         ) : (

@@ -49,10 +49,10 @@ type DeskProps = Pick<Pad, 'message'> & { writing: Writing; layout: ZoneLayout }
 
 function Desk({ message, writing, layout }: DeskProps) {
   const { t } = useTranslation(['eyes', 'common'])
-  const { gutter, tablet } = useLook()
+  const { gutter } = useLook()
   const wordSize = useTextSize('display')
   const [box, measured] = useBox()
-  const { words, slots, firstWordZone, groups, inMenu } = writing
+  const { words, slots, groups, inMenu } = writing
   const places = box && writingLayout(box, slots, gutter)
 
   return (
@@ -72,27 +72,43 @@ function Desk({ message, writing, layout }: DeskProps) {
               testID="offered-word"
               style={placed(rect)}
               className={cn(
-                'flex-row items-center gap-2 rounded-xl border px-2',
+                'flex-row items-center rounded-xl border px-2',
                 words[place] ? 'border-accent bg-accent-tint' : 'border-dashed border-divider'
               )}>
               <FitText fill centred variant="heading" size={wordSize}>
                 {words[place] ?? ''}
               </FitText>
-              {words[place] && firstWordZone && !inMenu ? (
-                <Arrow
-                  degrees={layout.cards[firstWordZone + place]?.arrow}
-                  side={tablet ? 36 : 26}
-                />
-              ) : null}
+              <WordArrow word={words[place]} layout={layout} />
             </View>
           ))}
           <View style={placed(places.help)}>
             <FitText fill centred variant="body" tone="muted">
-              {inMenu ? '' : t(`writing.${helpFor(writing)}`)}
+              {inMenu
+                ? ''
+                : helpFor(writing)
+                    .map((line) => t(`writing.${line}`))
+                    .join('\n')}
             </FitText>
           </View>
         </>
       )}
+    </View>
+  )
+}
+
+/** The way to a word that has a zone, so that it need not be found again among the cards. */
+function WordArrow({ word, layout }: { word: string | undefined; layout: ZoneLayout }) {
+  const { tablet } = useLook()
+  const zone = useAppStore(eyesStore, ({ view }) =>
+    view?.page.findIndex(
+      (choice) => choice?.effect?.type === 'edit' && choice.kind === 'word' && choice.label === word
+    )
+  )
+  const card = layout.cards[zone ?? -1]
+  if (!card) return null
+  return (
+    <View className="absolute right-1 top-1 tablet:right-2 tablet:top-2">
+      <Arrow degrees={card.arrow} side={tablet ? 36 : 22} />
     </View>
   )
 }
@@ -119,9 +135,9 @@ function LetterTrail({ groups, box }: { groups: string[]; box: Size }) {
   )
 }
 
-function helpFor({ spelling, groups, words, firstWordZone }: Writing) {
-  if (spelling) return 'spelling'
-  if (groups.length === 0) return 'start'
-  if (words.length === 0) return 'none'
-  return firstWordZone ? 'pickAtOnce' : 'pick'
+function helpFor({ spelling, groups, words, haveZones }: Writing) {
+  const pick = haveZones ? 'pickAtOnce' : 'pick'
+  if (spelling) return ['spelling'] as const
+  if (groups.length === 0) return ['start', pick] as const
+  return [words.length === 0 ? 'none' : pick] as const
 }

@@ -9,6 +9,8 @@ type NoticeState = {
   notice: Notice | null
   show(notice: Notice): void
   dismiss(): void
+  /** Starts an Undo's time again, for someone who needs several selections to reach it. */
+  keepUndo(): void
   /** Tells the user of a failed read or write, and records it in the error log. */
   storageFailed(operation: string, cause: unknown): void
   /** The same, for `.catch()`. */
@@ -24,6 +26,9 @@ export const noticeStore = defineStore<NoticeState>((app) => (set, get) => {
       set({ notice })
     },
     dismiss: () => set({ notice: null }),
+    keepUndo() {
+      if (get().notice?.undo) expiry.start(get().dismiss, NOTICE_MS)
+    },
     storageFailed(operation, cause) {
       app.log.record(operation, cause)
       get().show({ text: app.i18n.t('storageFailed'), tone: 'error' })

@@ -167,7 +167,7 @@ test('in Rest nothing is said, and Call is on the first page', () => {
   const scene = sceneOf({ content: [{ id: 'Wake' }], actions: [], header: [HEADER[1]] })
   const pages = pagesOf(scene, 4, { resting: true }).explore({ ...START, surface: 'yesNo' })
   expect(pages.map(({ page }) => page.map((choice) => choice?.label))).toEqual([
-    ['Wake', 'Call', undefined, undefined],
+    ['Wake', undefined, undefined, 'Call'],
   ])
 })
 
@@ -212,6 +212,7 @@ test('spelling asks only which letter of each group that was already chosen', ()
       .map(({ label }) => label)
       .join('')
   expect(['Hi ', 'Hi z'].map(lettersAfter)).toEqual(['rstuvwxyz', 'abcdefgh'])
+  expect(["Hi z'", 'Hi Z-'].map(lettersAfter)).toEqual(['abcdefgh', 'abcdefgh'])
   expect(lettersAfter('Hi za')).toHaveLength(26)
 })
 

@@ -11,8 +11,8 @@ export type Writing = {
   groups: string[]
   words: string[]
   slots: number
-  /** Where the words start, if they have zones of their own. */
-  firstWordZone?: number
+  /** The words have zones of their own, beside the letters. */
+  haveZones?: boolean
   spelling?: boolean
   inMenu?: boolean
 }

@@ -12,6 +12,8 @@ export type EyesView = {
   page: Page
   /** As much of the position's path as still leads anywhere. */
   path: string[]
+  /** A group, the menu or a check is open, so the user is on the way to something. */
+  underWay?: boolean
   writing?: Writing
   placard?: Placard
 }
@@ -21,7 +23,7 @@ export const roomIn = (zones: number) => Math.max(4, zones) - 1
 
 export function viewOf(context: Context, unreadable: boolean): EyesView {
   const { t, scene, position, profile, room, resting } = context
-  const { emergency, all } = partsOf(scene)
+  const { emergency } = partsOf(scene)
   const stop = emergency && !position.pastEmergency ? choiceOf(emergency) : undefined
   const back = ownChoice('back', context)
   const plainMenu: Choice = { key: 'menu', label: t('eyes:menu'), sign: 'menu', sets: { menu: 0 } }
@@ -37,9 +39,7 @@ export function viewOf(context: Context, unreadable: boolean): EyesView {
   function shownSurface(): Surface {
     const nothingElse = { lead: [], others: [] }
     if (stop) return { ...nothingElse, top: Array(profile.eyeZones - 1).fill(stop) }
-    const under = resting
-      ? { ...nothingElse, top: deal(all.map(restingChoice), room + 1, room) }
-      : surfaceOf(context)
+    const under = resting ? { ...nothingElse, top: restingPage(context) } : surfaceOf(context)
     const question = openQuestion()
     return question ? { ...under, menuFace: undefined, zones: undefined, ...question } : under
   }
@@ -82,7 +82,16 @@ export function viewOf(context: Context, unreadable: boolean): EyesView {
     path.push(key)
   }
   const writing = surface.writing && { ...surface.writing, inMenu: menu !== null }
-  return { page, path, writing, placard: surface.placard }
+  const underWay = menu !== null || path.length > 0 || position.check !== null
+  return { page, path, underWay, writing, placard: surface.placard }
+}
+
+/** Call keeps the last zone through both steps, so one long stare is never both. */
+function restingPage({ scene, room }: Context): Page {
+  const { all, call } = partsOf(scene)
+  const page = deal(all.filter((target) => target !== call).map(restingChoice), room)
+  page[room] = call && restingChoice(call)
+  return page
 }
 
 /** In Rest a first step does nothing by itself, so only the second is ever checked. */

@@ -47,7 +47,7 @@ export function writingPages(context: Context, before: string) {
       groups,
       words: passed,
       slots,
-      firstWordZone: direct ? letters.length : undefined,
+      haveZones: direct > 0,
     },
     listed,
     top: [...letters, ...words.slice(0, direct)],
