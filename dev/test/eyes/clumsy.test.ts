@@ -5,6 +5,7 @@ import { usesEyes } from '@/lib/profile'
 import { accessStore } from '@/lib/stores/access'
 import { accessTrialStore } from '@/lib/stores/access-trial'
 import { eyesStore } from '@/lib/stores/eyes'
+import { noticeStore } from '@/lib/stores/notices'
 import { profileStore } from '@/lib/stores/profile'
 import { restStore } from '@/lib/stores/rest'
 import { createEmitter } from '@/lib/utils/emitter'
@@ -193,6 +194,20 @@ test.each(SEEDS)(
     expect(reach(selecting('wake', 'confirm'), () => !rest().resting)).toBeLessThan(45_000)
   }
 )
+
+test('a notice’s Undo waits while the eyes are in the menu', async () => {
+  const { app, user, profiles } = await sitDown(1)
+  const notices = noticeStore(app).getState
+  profiles().update(EYES)
+  profiles().finishSetup()
+  user.attempt(0)
+  notices().show({ text: 'Deleted', undo() {} })
+  expect(user.attempt(3).choice.label).toBe('Menu')
+  user.sitter.lookAt({ x: 195, y: 420 }, 15_000)
+  expect(notices().notice).not.toBeNull()
+  user.sitter.hold(25_000)
+  expect(notices().notice).toBeNull()
+})
 
 test('Yes is spoken, and six numbers are all that is kept of the eyes', async () => {
   const { app, test, profiles, reach } = await sitDown(1)

@@ -7,12 +7,6 @@ export const [GOOD, TYPICAL, POOR] = PEOPLE
 
 const model = openModel(readModel('en'))
 
-/** At 30 Hz, as on a hot phone, which halves the time that these tests take. */
 export function sit(person, { settings, learned, ...sitting }: any = {}) {
-  return startSession(
-    { person, device: 'phone', seed: 1, hertz: 30, ...sitting },
-    model,
-    settings,
-    learned
-  )
+  return startSession({ person, device: 'phone', seed: 1, ...sitting }, model, settings, learned)
 }

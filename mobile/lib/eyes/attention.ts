@@ -21,7 +21,7 @@ export const NO_ATTENTION: Attention = { trust: 0, strays: 0, straysInARow: 0, s
 
 const TRUST = { most: 5, toAct: 3, toSend: 5, afterLapse: 1 }
 const STRAYS = { most: 5, wandering: 3 }
-const STRAY_SHARE = { overLooks: 12, mostAVisit: 3, aimless: 0.25 }
+const STRAY_SHARE = { overLooks: 12, mostAVisit: 3, unsettled: 0.05, aimless: 0.25 }
 const CHECKS = { most: 2, whenAimless: { near: 1, acts: 2, sends: 3, emergency: 0 } }
 /** The reading of a short glance at the screen is sometimes wild, and is no stray. */
 const SHORTEST_STRAY_MS = { near: 500, far: 250 }
@@ -72,7 +72,8 @@ export function checksFor({ weight }: Choice, attention: Attention) {
   const lacking = (needed: number) => Math.min(CHECKS.most, needed - attention.trust)
   if (weight === 'sends') return Math.max(1, lacking(TRUST.toSend))
   if (weight === 'acts') return Math.max(0, lacking(TRUST.toAct))
-  return Number(weight === 'near' && isWandering(attention))
+  const isUnsettled = attention.trust < TRUST.toAct && attention.strayShare > STRAY_SHARE.unsettled
+  return Number(weight === 'near' && (isUnsettled || isWandering(attention)))
 }
 
 /** How much of a check one answer settles. Aimless eyes stare, where eyes that mean it read. */

@@ -7,12 +7,14 @@ import { type EyesView, roomIn, viewOf } from './pages/view'
 /** How many checks a new choice needs, and how much of one this selection settles as an answer. */
 type Doubt = { checks: number; worth: number }
 
+type Words = Pick<World, 'suggest' | 'decode'>
+
 type Surroundings = { scene: Scene; profile: Profile; world: World; unreadable: boolean }
 
 /** Keeps the user's position among the pages, as they choose and as the app changes under them. */
 export function createNavigator() {
   let position = START
-  let shown: (Surroundings & { position: Position; view: EyesView }) | undefined
+  let shown: (Surroundings & { position: Position; view: EyesView; words: Words }) | undefined
 
   const move = (change: Partial<Position>) => void (position = { ...position, ...change })
 
@@ -46,9 +48,13 @@ export function createNavigator() {
         return shown.view
       }
       const room = roomIn(profile.eyeZones)
-      const view = viewOf({ ...world, scene, profile, position, room }, unreadable)
+      const words =
+        shown && same
+          ? shown.words
+          : { suggest: keepingLast(world.suggest), decode: keepingLast(world.decode) }
+      const view = viewOf({ ...world, ...words, scene, profile, position, room }, unreadable)
       if (view.path.length < position.path.length) move({ path: view.path })
-      shown = { ...now, position, view }
+      shown = { ...now, position, view, words }
       return view
     },
 
@@ -68,5 +74,15 @@ export function createNavigator() {
       )
       return choice
     },
+  }
+}
+
+/** Turning through a menu asks for the same words each time. */
+function keepingLast<Args extends unknown[], Result>(work: (...args: Args) => Result) {
+  let last: { key: string; result: Result } | undefined
+  return (...args: Args) => {
+    const key = JSON.stringify(args)
+    if (last?.key !== key) last = { key, result: work(...args) }
+    return last.result
   }
 }

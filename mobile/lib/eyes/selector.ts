@@ -22,15 +22,19 @@ export type Aiming = {
 const NOWHERE: Aiming = { progress: 0 }
 /** A shorter stay is a stray reading, and gets no light or sound. */
 const LIGHTS_AFTER_MS = 170
+/** In degrees. A look that falls further short of its zone may be a misread look at the screen. */
+const MOST_SHORT_BY = 4.5
 /** With Faster typing, in a run of writing, a look that is well clear of the screen needs less dwell. */
-const HURRY = { withinMs: 5000, mostShortBy: 4.5, clear: 0.35, otherwise: 0.7 }
+const HURRY = { withinMs: 5000, clear: 0.3, otherwise: 0.6 }
 /** Someone who has long been reading is likelier to be pausing on a word than choosing. */
 const READING = { fixations: 12, ms: 6000, dwells: 1.75 }
+/** So is someone who has lately paused on the screen, if the look is not well clear of it. */
+const PAUSING = { leastMs: 750, withinMs: 10_000, dwells: 2 }
 
 /** Decides when a visit to a zone selects it: by dwell once a visit, and by every blink or smile. */
 export function createSelector() {
   let seen: { visit: Visit; key?: string; lit: boolean; spent: boolean; since: number } | undefined
-  let selectedAt = -Infinity
+  let [selectedAt, pausedAt] = [-Infinity, -Infinity]
   let fixationsOnScreen = 0
   let steadyMs = 0
 
@@ -39,12 +43,14 @@ export function createSelector() {
     if (choice.effect?.type === 'select' && choice.effect.target.deliberate) {
       return Math.max(dwellMs, DELIBERATE_DWELL_MS)
     }
+    const isClear = visit.shortBy < MOST_SHORT_BY
+    if (!isClear && visit.beganAt - pausedAt < PAUSING.withinMs) return dwellMs * PAUSING.dwells
     const idleMs = visit.beganAt - selectedAt
     if (fixationsOnScreen >= READING.fixations && idleMs > READING.ms)
       return dwellMs * READING.dwells
     const inARun = idleMs < HURRY.withinMs
     if (!fasterTyping || !inARun || choice.weight) return dwellMs
-    const share = visit.shortBy < HURRY.mostShortBy ? HURRY.clear : HURRY.otherwise
+    const share = isClear ? HURRY.clear : HURRY.otherwise
     return Math.max(RANGES.dwellMs.min, dwellMs * share)
   }
 
@@ -55,6 +61,7 @@ export function createSelector() {
       fixationsOnScreen++
     }
     steadyMs = visit.steadyMs
+    if (visit.place === 'screen' && steadyMs > PAUSING.leastMs) pausedAt = at
     const zone = visit.place
     if (typeof zone !== 'number') return NOWHERE
 

@@ -7,6 +7,8 @@ import { createLearner } from '@/lib/eyes/gaze/learner'
 import type { World } from '@/lib/eyes/pages/choice'
 import type { EyesView } from '@/lib/eyes/pages/view'
 import { defineStore } from '@/lib/runtime/app'
+import { accessTrialStore } from './access-trial'
+import { noticeStore } from './notices'
 import { predictionStore } from './prediction'
 import { profileStore } from './profile'
 import { restStore } from './rest'
@@ -41,7 +43,15 @@ export const eyesStore = defineStore<EyesState>((app) => (set, get) => {
     const { suggest, decode } = predictionStore(app).getState()
     const { setupDone, provenAccess } = profiles.getState()
     const { resting } = restStore(app).getState()
-    const now = { t: app.i18n.t, suggest, decode, resting, settled: setupDone && !provenAccess }
+    const onTrial = accessTrialStore(app).getState().endsAt !== null
+    const now = {
+      t: app.i18n.t,
+      suggest,
+      decode,
+      resting,
+      onTrial,
+      settled: setupDone && !provenAccess,
+    }
     if (!world || !shallow(world, now)) world = now
     return world
   }
@@ -54,6 +64,7 @@ export const eyesStore = defineStore<EyesState>((app) => (set, get) => {
       return (event, scene, profile) => {
         const { view, wandering, effect, sound, ...outcome } = drive(event, scene, profile)
         if (view !== get().view || wandering !== get().wandering) set({ view, wandering })
+        if (view.underWay || sound) noticeStore(app).getState().keepUndo()
         if (sound && profile.eyeSounds) app.services.playSound(sound)
         if (sound === 'select') pause.start(save, SAVE_AFTER_MS)
         if (effect?.type === 'edit') scene.pad?.edit(effect.edit)

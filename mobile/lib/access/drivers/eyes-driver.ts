@@ -39,7 +39,7 @@ export type EyesOutcome = Outcome & {
 const LAPSE_MS = 30_000
 /** On a page with no zone for the menu, a look held this much longer opens it. */
 const HELD_FOR_MENU_MS = 3000
-const SELECTIONS_BETWEEN_OFFERS = 1000
+const SELECTIONS_BETWEEN_OFFERS = { more: 1000, fewer: 100 }
 
 /** Eyes alone: the scene is dealt into a few zones that lie past the screen's edges. */
 export function createEyesDriver(learner: Learner, worldNow: () => World) {
@@ -95,18 +95,25 @@ export function createEyesDriver(learner: Learner, worldNow: () => World) {
     inMenu = menu === null ? 1 : inMenu + 1
     if (visit) {
       proven = true
+      judged.accuracy = noteSelection(judged.accuracy, {
+        miss: visit.miss,
+        takesBack: picked.takesBack ?? false,
+        retried: attention.straysInARow > 0,
+      })
       attention = afterSelection(attention, visit, view.writing !== undefined)
       watcher.select(at, wanted === undefined || wanted === zone)
       // The mistake was either the last thing before the menu, or the opening of the menu itself.
       if (picked.takesBack) learner.takeBack(inMenu, inMenu + 1)
-      judged.accuracy = noteSelection(judged.accuracy, visit.miss, picked.takesBack ?? false)
       if (check?.zone === zone && visit.from !== 'screen') return navigator.move(AT_THE_TOP)
     }
     if (wanted !== undefined) scoreStar(at, wanted === zone)
 
-    const doubt = visit
-      ? { checks: checksFor(picked, attention), worth: worthOfAnswer(visit, attention) }
-      : { checks: 0, worth: Infinity }
+    // A trial is a check itself, and has no time for more.
+    const isProof = worldNow().onTrial && picked.weight === 'acts'
+    const doubt =
+      visit && !isProof
+        ? { checks: checksFor(picked, attention), worth: worthOfAnswer(visit, attention) }
+        : { checks: 0, worth: Infinity }
     const done = navigator.choose(zone, picked, profile.eyeZones, doubt)
     if (!isWandering(attention)) meantDraft = navigator.position().draft
     if (done) offerZones(done, profile)
@@ -122,7 +129,8 @@ export function createEyesDriver(learner: Learner, worldNow: () => World) {
     const spoke = effect.type === 'select' && effect.target.meaning === FINISHING
     const isAGoodMoment = spoke || (effect.type === 'edit' && offer && offer < eyeZones)
     if (!offer || !isAGoodMoment) return
-    judged.offerAt = accuracy.selections + SELECTIONS_BETWEEN_OFFERS
+    judged.offerAt =
+      accuracy.selections + SELECTIONS_BETWEEN_OFFERS[offer > eyeZones ? 'more' : 'fewer']
     navigator.move({ offer })
   }
 
@@ -141,8 +149,9 @@ export function createEyesDriver(learner: Learner, worldNow: () => World) {
       profile
     )
     const { gaze } = feedback
-    if (gaze?.point !== point || gaze.zone !== zone || gaze.progress !== progress) {
-      feedback = { ...NO_FEEDBACK, gaze: { point, zone, progress } }
+    const drawn = worldNow().resting ? null : point
+    if (gaze?.point !== drawn || gaze.zone !== zone || gaze.progress !== progress) {
+      feedback = { ...NO_FEEDBACK, gaze: { point: drawn, zone, progress } }
     }
     if (event === 'select' && zone !== undefined && visit) {
       return { sound: event, done: choose(at, zone, view, profile, visit) }

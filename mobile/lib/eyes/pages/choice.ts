@@ -109,6 +109,8 @@ export type World = Pick<Predictor, 'suggest' | 'decode'> & {
   resting: boolean
   /** Setup is done, and no change of method is on trial. */
   settled: boolean
+  /** The keys that prove a change of method are on show. */
+  onTrial: boolean
 }
 
 /** `room` is how many choices a page holds beside the way to the menu. */

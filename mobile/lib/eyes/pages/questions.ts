@@ -113,7 +113,7 @@ export function blinkSwitchChoice({ t }: Pick<Context, 't'>): Choice {
   }
 }
 
-function zonesChoice({ t }: Context, zones: ZoneCount): Choice {
+function zonesChoice({ t, profile }: Context, zones: ZoneCount): Choice {
   return {
     key: 'zones',
     label: t('eyes:offer.accept', { zones }),
@@ -121,6 +121,7 @@ function zonesChoice({ t }: Context, zones: ZoneCount): Choice {
     emphasis: 'primary',
     effect: { type: 'settings', change: { eyeZones: zones } },
     sets: { offer: null, practice: null, draft: null },
-    weight: 'sends',
+    // Someone who needs fewer zones could not pass several checks, and a trial follows anyway.
+    weight: zones < profile.eyeZones ? 'near' : 'sends',
   }
 }
