@@ -15,7 +15,7 @@ export const NO_ACCURACY: Accuracy = { selections: 0, squaredMiss: 0, takenBack:
 const WIDEST_SCATTER: Record<ZoneCount, number> = { 2: Infinity, 4: 5.6, 6: 4.2, 8: 3.25 }
 const SELECTIONS = { toJudge: 60, remembered: 100 }
 const TAKEN_BACK = { allowsMore: 0.015, needsFewer: 0.1 }
-const MOST_RETRIED = 0.18
+const MOST_WASTED = 0.18
 /** A layout that has been learned is kept until it is clearly too fine. */
 const KEEP_MARGIN = 1.25
 const WILD_DEGREES = 12
@@ -44,7 +44,7 @@ export function betterCount(accuracy: Accuracy, count: ZoneCount) {
     return fewerThan(count)
   }
   // Two zones double every selection, which costs more than the retries.
-  if (retried > MOST_RETRIED) return count > 4 ? fewerThan(count) : undefined
+  if (retried + takenBack > MOST_WASTED) return count > 4 ? fewerThan(count) : undefined
   if (takenBack > TAKEN_BACK.allowsMore) return undefined
   return ZONE_COUNTS.find((more) => more > count && scatter <= WIDEST_SCATTER[more])
 }

@@ -44,7 +44,9 @@ export function createSelector() {
       return Math.max(dwellMs, DELIBERATE_DWELL_MS)
     }
     const isClear = visit.shortBy < MOST_SHORT_BY
-    if (!isClear && visit.beganAt - pausedAt < PAUSING.withinMs) return dwellMs * PAUSING.dwells
+    const leadsToCall = choice.sign === 'more' || choice.weight === 'near'
+    const hasPaused = visit.beganAt - pausedAt < PAUSING.withinMs
+    if (hasPaused && !isClear && !leadsToCall) return dwellMs * PAUSING.dwells
     const idleMs = visit.beganAt - selectedAt
     if (fixationsOnScreen >= READING.fixations && idleMs > READING.ms)
       return dwellMs * READING.dwells

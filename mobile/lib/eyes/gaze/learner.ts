@@ -83,6 +83,14 @@ export function createLearner(remembered?: Learned | null) {
     rework()
   }
 
+  /** After an attempt the eyes come back. After a pause on a word they go on from there. */
+  function readsOnFromFailure(reading: Reading) {
+    const failure = failures.at(-1)
+    if (!failure || looksSinceFailure > 0) return false
+    const gaze = gazeOf(current, reading)
+    return distance(gaze, gazeOf(current, failure)) < distance(gaze, cloudOf(glances).centre)
+  }
+
   function startAfresh(from?: Learned | null) {
     settled = startCalibration(from)
     open = []
@@ -108,6 +116,7 @@ export function createLearner(remembered?: Learned | null) {
 
     /** A short look that selected nothing. */
     glance(reading: Reading, edges: Point) {
+      if (readsOnFromFailure(reading)) [failures, looksSinceFailure] = [[], Infinity]
       looksSinceFailure++
       glances = [...glances.filter((old) => inOnePose(old, reading)), reading].slice(-GLANCES.kept)
       rework()

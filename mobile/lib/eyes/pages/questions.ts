@@ -35,6 +35,8 @@ export function offerQuestion(context: Context, count: ZoneCount): Question {
       zonesChoice(context, count),
       { key: 'leave', label: t('eyes:offer.decline'), sign: 'no', sets: { offer: null } },
     ],
+    // The answers get opposite corners, since eyes that need fewer zones would hit the next one.
+    zones: profile.eyeZones > 4 ? 4 : undefined,
     placard: {
       sign: 'zones',
       title: t(`eyes:offer.${way}.title`),
