@@ -54,7 +54,7 @@ async function sitDown(seed: number) {
       const confirm = {
         id: 'confirm',
         deliberate: true,
-        emphasis: 'primary',
+        emphasis: rest().asked === 'call' ? 'alert' : 'primary',
         select: rest().confirm,
       }
       return [{ id: 'stay', select: () => rest().ask(null) }, confirm]

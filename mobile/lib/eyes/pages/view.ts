@@ -94,7 +94,11 @@ function restingPage({ scene, room }: Context): Page {
   return page
 }
 
-/** In Rest a first step does nothing by itself, so only the second is ever checked. */
+/** In Rest a first step does nothing by itself, so only the second is ever checked, and Call's least. */
 function restingChoice(target: SceneTarget): Choice {
-  return { ...choiceOf(target), weight: target.emphasis && !target.shortcut ? 'acts' : undefined }
+  const secondStep = target.emphasis === 'alert' ? 'near' : 'acts'
+  return {
+    ...choiceOf(target),
+    weight: target.emphasis && !target.shortcut ? secondStep : undefined,
+  }
 }
