@@ -56,15 +56,16 @@ export async function startHousehold(...names: DeviceName[]) {
     },
     async openUdp(family, onDatagram) {
       const born = life
+      const isAlive = () => born === life && !household.isKilled()
       const socket = await virtual.network.openUdp(family, (datagram) => {
-        if (born === life) onDatagram(datagram)
+        if (isAlive()) onDatagram(datagram)
       })
       household.socketsOpened++
       return {
         ...socket,
         async send(datagram) {
           household.sentTo.add(`${datagram.address} ${datagram.port}`)
-          if (born === life && addresses === HOME_WIFI) await socket.send(datagram)
+          if (isAlive() && addresses === HOME_WIFI) await socket.send(datagram)
         },
       }
     },
@@ -108,11 +109,12 @@ export async function startHousehold(...names: DeviceName[]) {
       household.home().wake()
       return finish(household.home().refresh())
     },
-    /** From this instant the running app is neither heard nor hears. */
-    cutOff: () => void life++,
+    /** Asked at every packet, so that a test can cut the app off at an exact point. */
+    isKilled: () => false,
     /** As when the system kills the app: it takes leave of no device. */
     async restart(meanwhile?: () => Promise<void>) {
-      household.cutOff()
+      life++
+      household.isKilled = () => false
       household.app = await finish(phone.launch(meanwhile))
       await finish(household.local().loaded)
     },

@@ -189,10 +189,9 @@ describe('adding', () => {
     const house = await startHousehold('lamp')
     const code = house.lamp.codes.manualPairingCode
     house.pairing().setCode(code)
-    house.lamp.node.lifecycle.commissioned.once(house.cutOff)
+    house.isKilled = () => isTime(house)
     void house.pairing().pair()
     await until(() => isTime(house))
-    house.lamp.node.lifecycle.commissioned.off(house.cutOff)
     await house.restart()
 
     await house.pairing().loaded
