@@ -43,7 +43,7 @@ test('an imported board is spoken from by switch, and its web picture is not fet
   await pickFile(app, 'Import boards', 'garden.obf', BOARD)
   await expect(page.getByRole('dialog')).toContainText('1Pictures only on the web')
   await app.tap('Import', app.tab('Speak'))
-  await choose(app, 'twoSwitches', 'Topics', 'Next', 'Garden', 'rake', 'Speak')
+  await choose(app, 'twoSwitches', 'Topics', 'Next', 'Next', 'Garden', 'rake', 'Speak')
   expect(await app.spoken()).toEqual(['Pass me the rake'])
   expect(outside).toEqual([])
 })

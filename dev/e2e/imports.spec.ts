@@ -38,7 +38,9 @@ test('imported keys say only what they mean, and Home stays in their set', async
   await app.openSettings('/settings/data')
   await pickFile(app, 'Import boards', 'garden.obz', set)
   await app.tap('Import', app.tab('Speak'))
-  await app.tap(...['Topics', 'Next', 'Garden', 'Talk', 'Hot'].map((label) => onGrid(app, label)))
+  await app.tap(
+    ...['Topics', 'Next', 'Next', 'Garden', 'Talk', 'Hot'].map((label) => onGrid(app, label))
+  )
   await expect.poll(app.spoken).toEqual(['It is too hot'])
   await app.tap(onGrid(app, 'Top'), onGrid(app, '🌱 seeds'))
   await expect(app.message).toHaveText('seeds')

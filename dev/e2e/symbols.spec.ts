@@ -144,7 +144,7 @@ test('a new page takes a tile with a searched symbol and a spoken text', async (
   await enter(app, 'pengu')
   await app.tap('penguin')
   await app.restart()
-  await tapOnGrid(app, 'Topics', 'Next', 'zoo', 'pip')
+  await tapOnGrid(app, 'Topics', 'Next', 'Next', 'zoo', 'pip')
   await expect(app.message).toHaveText('see pip')
   expect(await app.query("SELECT picture FROM symbol_tiles WHERE label = 'pip'")).toEqual([
     { picture: 'emoji:1F427' },

@@ -84,7 +84,7 @@ function FormsDialog({ onClose }: { onClose(): void }) {
       <Pager
         items={choices}
         keyOf={({ form, text }) => `${form} ${text}`}
-        cell={{ width: 150, height: 112 }}
+        cell={{ width: 150, height: 128 }}
         renderItem={(choice) => <Choice {...choice} onSelect={() => choose(choice)} />}
         footer={<Button label={t('common:back')} onSelect={onClose} className="flex-1" />}
       />
@@ -94,7 +94,7 @@ function FormsDialog({ onClose }: { onClose(): void }) {
 
 function Choice({ form, text, tileId, onSelect }: FormChoice & { onSelect(): void }) {
   const { t } = useTranslation('symbols')
-  const size = useLook().tablet ? 64 : 44
+  const size = (useLook().tablet ? 84 : 60) * (form === 'plural' ? 0.7 : 1)
   const own = useAppStore(symbolStore, ({ library }) => library.tile(tileId ?? '')?.picture)
   const pictures = form === 'plural' ? [own, own, own] : [own, form && SIGNS[form]]
   const name = t(`forms.names.${form ?? 'usual'}`)

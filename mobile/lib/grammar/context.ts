@@ -90,7 +90,7 @@ function reread(
   if (form === 'plain') return [{ kind: 'adverb', text, lemma: text, forms: [], marks: ['fixed'] }]
   const chosen = form && lexicon.readAs(form, word)
   if (chosen) return chosen
-  for (const role in ROLES) {
+  for (const role in lexicon.hasOtherReading(word) ? ROLES : {}) {
     const entries = lexicon.readAs(role, word)
     if (entries && ROLES[role]({ ...context, other: entries[0] })) return entries
   }

@@ -30,17 +30,23 @@ const KINDS: Partial<Record<WordClass, Kind>> = {
   little: 'adverb',
 }
 
+const PREFIX = /.*[:>]/
+
 /** Punctuation, or more words than any name of a thing has. */
 const SENTENCE = /[.,;:!?¿¡]|(?: \S+){5}/
 
 export function createLexicon({ table, marks, readers }: LexiconSource) {
   const lines = new Map<string, string>()
   const marked = new Map<string, Mark[]>()
+  const ambiguous = new Set<string>()
   const read = new Map<string, Entry[]>()
 
   function load() {
     for (const [, texts, definition] of table.matchAll(/^(.+?) ([|=] .+)$/gm)) {
-      for (const text of texts.split(' / ')) lines.set(text, definition)
+      for (const text of texts.split(' / ')) {
+        lines.set(text, definition)
+        if (text.includes('>')) ambiguous.add(text.replace(PREFIX, ''))
+      }
     }
     for (const [kind, lists] of Object.entries(marks)) {
       for (const [mark, lemmas] of Object.entries(lists)) {
@@ -70,7 +76,7 @@ export function createLexicon({ table, marks, readers }: LexiconSource) {
         .flatMap((part) => listed(part)!)
     const [flags, forms] = line.slice(2).split(' | ')
     const [kind, ...others] = flags.split(' ')
-    const entry = entryOf(kind as Kind, key.replace(/.*[:>]/, ''), forms?.split(', '))!
+    const entry = entryOf(kind as Kind, key.replace(PREFIX, ''), forms?.split(', '))!
     return [others.reduce(withFlag, entry)]
   }
 
@@ -114,6 +120,7 @@ export function createLexicon({ table, marks, readers }: LexiconSource) {
       }
       return read.get(key)!
     },
+    hasOtherReading: ({ text }: Word) => ambiguous.has(text),
     readAs: (role: string, { text, wordClass }: Word) =>
       listed(`${role}>${wordClass}:${text}`) ?? listed(`${role}>${text}`),
     asNoun: (text: string) => entryOf('noun', text),

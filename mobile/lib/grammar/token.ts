@@ -113,8 +113,9 @@ export type Entry = Partial<Features> & {
 export type Token = Entry & { at: number }
 
 /** Whether it has any of the marks. */
-export function is(entry: Entry | undefined, ...marks: Mark[]) {
-  return entry !== undefined && marks.some((mark) => entry.marks.includes(mark))
+export function is(entry: Entry | undefined, one: Mark, other = one, third = one) {
+  const marks = entry?.marks
+  return !!marks?.length && (marks.includes(one) || marks.includes(other) || marks.includes(third))
 }
 
 /** "I", "you" or "him", but not "it" or "someone". */

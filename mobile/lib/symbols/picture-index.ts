@@ -17,6 +17,9 @@ export type PictureIndex = {
 
 const PUNCTUATION = /[.,;:!?¿¡…"“”„«»()]/g
 
+/** These show "a bit" and "a lot" of pain, and of nothing else. */
+const PAIN_SCALE = /^drawing:pain-(?:little|lot)$/
+
 const indexes = new WeakMap<Vocabulary, Map<string | null, PictureIndex>>()
 
 /** An imported set lends its pictures only while one of its pages is open, or if it opens first. */
@@ -60,7 +63,8 @@ function buildIndex(vocabulary: Vocabulary, set: string | null): PictureIndex {
   for (const group of groups) {
     for (const field of ['spokenText', 'label'] as const) {
       for (const tile of group) {
-        if (!tile.picture || isHidden(tile)) continue
+        if (!tile.picture || isHidden(tile) || PAIN_SCALE.test(tile.picture)) continue
+        if (field === 'label' && tile.label === tile.spokenText) continue
         const key = wordsKey(tile[field])
         if (field === 'spokenText') index.hidden.delete(key)
         if (key === '' || index.tiles.has(key)) continue

@@ -33,7 +33,9 @@ export function french(common: CommonWords) {
     return [[verb, { tag: '', forms: [...persons, F[2].slice(0, -1), Y?.[1] ?? persons[1], K[0]] }]]
   }
 
-  const verbs = words.flatMap(conjugate)
+  const verbs = [...conjugations.keys()]
+    .filter((verb) => /^\p{Ll}+$/u.test(verb))
+    .flatMap(conjugate)
   const nouns = words
     .filter((word) => genders.has(word))
     .flatMap((word) =>
@@ -55,7 +57,9 @@ export function french(common: CommonWords) {
     verbs: packEndings(verbs),
     nouns: packEndings([...singularsLast(nouns), ...corrected(NOUNS, pluralOf)]),
     adjectives: packEndings(adjectives.map((forms) => [forms[0], { tag: '', forms }])),
-    commonVerbs: toList(verbs.map(([verb]) => verb)),
+    commonVerbs: toList(
+      verbs.map(([verb]) => verb).filter((verb) => common.has(verb) || verb.endsWith('re'))
+    ),
     aspirated: toList(aspirated.flatMap((word) => [word.split('-')[0], pluralOf(word)])),
   }
 }

@@ -26,11 +26,12 @@ const ADJECTIVES = wordsIn(`
 const CLEAR_MAJORITY = 20
 
 export function spanish(common: CommonWords) {
+  const model = openModel(readModel('es'))
   const conjugator = new Conjugator()
   const words = lowerCaseWords(common)
   const infinitives = conjugator
     .getVerbListSync()
-    .filter((verb) => verb.endsWith('r') && common.has(verb))
+    .filter((verb) => verb.endsWith('r') && (common.has(verb) || model.find(wordOf(verb))))
 
   function conjugate(verb: string): Inflected {
     const results = conjugator.conjugateSync(verb, 'castellano')
@@ -53,7 +54,6 @@ export function spanish(common: CommonWords) {
   }
 
   // The library goes by a word's ending, and so takes "leche" for masculine. Its articles know better.
-  const model = openModel(readModel('es'))
   const [feminine, masculine] = [
     ['la', 'una'],
     ['el', 'un'],
@@ -81,6 +81,6 @@ export function spanish(common: CommonWords) {
     verbs: packEndings(infinitives.map(conjugate)),
     nouns: packEndings([...singularsLast(nouns), ...corrected(NOUNS, pluralOf)]),
     adjectives: packEndings(adjectives.map((forms) => [forms[0], { tag: '', forms }])),
-    commonVerbs: toList(infinitives),
+    commonVerbs: toList(infinitives.filter((verb) => common.has(verb))),
   }
 }

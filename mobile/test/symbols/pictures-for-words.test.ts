@@ -32,6 +32,10 @@ test.each([
   expect(pictureForText(text, build({}, starterSet(language)))).toBeNull()
 })
 
+test('"a lot" is not shown by a face in pain', () => {
+  expect(pictureForText('a lot', build())).not.toBe('drawing:pain-lot')
+})
+
 test('each quick phrase has a picture of its own', () => {
   expect(Object.keys(QUICK_PICTURES)).toEqual(Object.keys(quick))
 })

@@ -167,7 +167,7 @@ function roleOf(phrase: Phrase, verb: Token, doer: Features | undefined): Role {
     return { preposition: head.preposition === 'a' ? 'en' : head.preposition }
   if (is(verb, 'plays') && head.kind === 'noun') return { preposition: 'a', definite: true }
   const isKnown = isPerson(phrase) && !isBare(phrase) && !is(determiners[0], 'indefinite', 'counts')
-  const takesA = isKnown && !is(verb, 'copula', 'bound', 'exists', 'que')
+  const takesA = isKnown && !is(verb, 'copula', 'bound', 'exists') && verb.lemma !== 'tener'
   return { preposition: takesA ? 'a' : undefined, definite: is(verb, 'likes') }
 }
 
