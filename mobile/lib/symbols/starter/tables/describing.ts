@@ -121,7 +121,7 @@ kind | describing | kind | amable | gentil | lieb
 💯 | describing | perfect | perfecto | parfait | perfekt
 - | describing | possible | posible | possible | möglich
 
-⚖️ | describing | fair | justo | juste | fair
+- | describing | fair | justo | juste | fair
 - | describing | unfair | injusto | injuste | unfair
 - | describing | rude | grosero | impoli | unhöflich
 - | describing | friendly | simpático | aimable | freundlich

@@ -124,7 +124,7 @@ down | action | lower | bajar | baisser | senken
 
 export const doctor = `
 hurt | thing | pain | dolor | douleur | Schmerzen
-📉 | describing | worse | peor | pire | schlimmer
+- | describing | worse | peor | pire | schlimmer
 - | describing | sharp | punzante | aigu | stechend
 - | describing | dull | sordo | sourd | dumpf
 

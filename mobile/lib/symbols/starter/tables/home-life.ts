@@ -125,7 +125,7 @@ export const washing = `
 
 🧻 | thing | toilet paper | papel higiénico | (du) papier toilette | Klopapier
 - | thing | tissue | pañuelo | mouchoir | Taschentuch
-🪮 | thing | comb | peine | peigne | Kamm
+- | thing | comb | peine | peigne | Kamm
 🪞 | thing | mirror | espejo | miroir | Spiegel
 
 🧴 | thing | lotion | crema | (de la) crème | Creme

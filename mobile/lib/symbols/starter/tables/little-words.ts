@@ -116,7 +116,7 @@ against | little | against | contra | contre | gegen
 
 ⬅️ | little | left | a la izquierda | à gauche | links
 ➡️ | little | to the right | a la derecha | à droite | rechts
-⬆️ | little | forward | adelante | en avant | vorwärts
+- | little | forward | adelante | en avant | vorwärts
 - | little | along | a lo largo | le long | entlang
 
 - | little | while | mientras | pendant que | solange

@@ -98,7 +98,7 @@ export const ideas = `
 
 - | thing | problem | problema | problème | Problem
 💡 | thing | idea | idea | idée | Idee
-📍 | thing | place | lugar | endroit | Ort
+- | thing | place | lugar | endroit | Ort
 - | thing | room | habitación | pièce | Zimmer
 
 🏙️ | thing | city | ciudad | ville | Stadt

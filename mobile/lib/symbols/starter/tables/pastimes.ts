@@ -83,7 +83,7 @@ export const sport = `
 
 ⛸️ | action | skate | patinar | patiner | skaten
 ⛷️ | action | ski | esquiar | skier | Ski fahren
-🥾 | action | hike | caminar | randonner | wandern
+- | action | hike | caminar | randonner | wandern
 - | action | bet | apostar | parier | wetten
 `
 

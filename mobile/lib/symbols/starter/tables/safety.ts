@@ -66,7 +66,7 @@ export const adults = `
 💑 | thing | relationship | relación | relation | Beziehung
 - | thing | date | cita | rendez-vous | Verabredung
 
-💍 | action | marry | casarme | me marier | heiraten
+- | action | marry | casarme | me marier | heiraten
 💒 | thing | wedding | boda | mariage | Hochzeit
 💔 | action | break up | separarme | me séparer | mich trennen
 🫂 | action | cuddle | abrazar | câliner | kuscheln
@@ -77,7 +77,7 @@ export const adults = `
 🏳️‍🌈 | describing | gay | gay | gay | homosexuell
 
 agree | thing | consent | consentimiento | consentement | Einwilligung
-⚖️ | thing | rights | derechos | droits | Rechte
+- | thing | rights | derechos | droits | Rechte
 decide | thing | decision | decisión | décision | Entscheidung
 complain | thing | complaint | queja | plainte | Beschwerde
 

@@ -71,7 +71,7 @@ you | social | your turn | te toca | à toi | du bist dran
 
 ⚠️ | urgent | watch out | cuidado | attention | Vorsicht
 - | social | oh no | oh, no | oh non | oh nein
-🙌 | social | hooray | hurra | youpi | hurra
+- | social | hooray | hurra | youpi | hurra
 🤬 | social | damn | jolín | zut | Mist
 
 - | social | shut up | cállate | tais-toi | sei still
@@ -133,7 +133,7 @@ carer | person | carer | cuidadora | aidant | Betreuerin
 `
 
 export const jobs = `
-🦷 | person | dentist | dentista | dentiste | Zahnarzt
+- | person | dentist | dentista | dentiste | Zahnarzt
 - | person | speech therapist | logopeda | orthophoniste | Logopädin
 - | person | physio | fisio | kiné | Physiotherapeut
 - | person | OT | terapeuta ocupacional | ergothérapeute | Ergotherapeut

@@ -49,14 +49,14 @@ jump | action | jump | saltar | sauter | springen
 fall | action | fall | caerme | tomber | fallen
 🏇 | action | ride | montar | monter | reiten
 
-🚗 | action | drive | conducir | conduire | fahren
-✈️ | action | fly | volar | voler | fliegen
+- | action | drive | conducir | conduire | fahren
+- | action | fly | volar | voler | fliegen
 follow | action | follow | seguir | suivre | folgen
 - | action | chase | perseguir | poursuivre | jagen
 
 ✂️ | action | cut | cortar | couper | schneiden
 ⛓️‍💥 | action | break | romper | casser | zerbrechen
-🧱 | action | build | armar | construire | aufbauen
+- | action | build | armar | construire | aufbauen
 choose | action | pick | escoger | cueillir | aussuchen
 
 pick-up | action | pick up | recoger | ramasser | aufheben

@@ -52,7 +52,7 @@ go | action | go | ir | aller | gehen
 - | thing | village | (a la) aldea | (au) village | Dorf
 - | thing | forest | (a la) selva | (au) bois | Forst
 🌊 | thing | ocean | océano | océan | Ozean
-🥖 | thing | bakery | (a la) panadería | (à la) boulangerie | Bäckerei
+- | thing | bakery | (a la) panadería | (à la) boulangerie | Bäckerei
 `
 
 export const travel = `
