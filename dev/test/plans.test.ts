@@ -10,6 +10,12 @@ const NOW = Date.UTC(2027, 0, 15, 12)
 const DAY = 86_400_000
 const pass = (ms = 0) => vi.advanceTimersByTimeAsync(ms)
 
+/** Only the last day is lived through, since weeks of the app's other timers take seconds. */
+function skipTo(time: number) {
+  vi.setSystemTime(time - DAY)
+  return pass(DAY)
+}
+
 beforeEach(() => void vi.useFakeTimers({ now: NOW }))
 afterEach(() => void vi.useRealTimers())
 
@@ -129,11 +135,11 @@ describe('lapsing', () => {
   test('a plan that will not renew warns for a week, then ends to the millisecond', async () => {
     const { state, status, subscribe } = await install()
     await subscribe(40.01, false)
-    await pass(33.01 * DAY - 1)
+    await skipTo(NOW + 33.01 * DAY - 1)
     expect(state().endingSoon).toBe(false)
     await pass(1)
     expect(state().endingSoon).toBe(true)
-    await pass(7 * DAY - 1)
+    await skipTo(NOW + 40.01 * DAY - 1)
     expect(status()).toBe('monthly')
     await pass(1)
     expect(state()).toMatchObject({ entitlement: { status: 'expired' }, endingSoon: false })

@@ -108,12 +108,14 @@ test("after a reinstall, the token left in the keychain opens nobody's old chat"
 test('the thread stays when the relay changes, and the old token is not sent on', async () => {
   const { app, relay, thread, write } = await openChat()
   await write('one')
+  const oldToken = relay.received.at(-1)?.headers.authorization
+  expect(oldToken).toMatch(/^Bearer /)
   const next = await startRelay()
   await relayStore(app).getState().changeAddress(next.url)
   await write('two')
   expect(thread()).toHaveLength(4)
   const tokens = next.received.map(({ headers }) => headers.authorization)
-  expect(tokens).not.toContain(relay.received.at(-1)?.headers.authorization)
+  expect(tokens).not.toContain(oldToken)
 })
 
 test('a reply to a closed chat stays unread, over a restart, until it is opened', async () => {

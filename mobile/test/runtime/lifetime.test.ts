@@ -7,9 +7,9 @@ import { restStore } from '@/lib/stores/rest'
 import { openMemoryDb } from '../support/memory-db'
 import { createTestDevice } from '../support/test-app'
 
-const EVERY_STORE = Object.values(import.meta.glob('../../lib/stores/*.ts', { eager: true })).map(
-  (exported) => Object.entries(exported).find(([name]) => name.endsWith('Store'))![1]
-)
+const EVERY_STORE = Object.values(import.meta.glob('../../lib/stores/*.ts', { eager: true }))
+  .flatMap(Object.entries)
+  .flatMap(([name, store]) => (name.endsWith('Store') ? store : []))
 
 beforeEach(() => void vi.useFakeTimers())
 afterEach(() => vi.useRealTimers())
