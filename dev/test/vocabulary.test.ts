@@ -35,6 +35,17 @@ describe.each(LANGUAGES)('in %s', (language) => {
     expect(changed.map(({ id }) => id)).toEqual([])
   })
 
+  test('no tile says a part of itself twice', () => {
+    const [dog, today] = ['dog', 'today'].map((label) => wordOfTile(tileFor(label)))
+    const long = tiles.filter(
+      ({ wordClass, spokenText }) => wordClass === 'action' && spokenText.includes(' ')
+    )
+    const said = long.flatMap((tile) =>
+      [dog, today].map((first) => textOf(realise([first, wordOfTile(tile)], speaker)))
+    )
+    expect(said.filter((text) => /( .+)\1(?: |$)/.test(text))).toEqual([])
+  })
+
   test('no tiles around them lose a "not", a thing or an urgent phrase', () => {
     const holds = fc.property(anyWords, anyWords, (before, after) => {
       const around = (label: string) =>

@@ -103,7 +103,7 @@ function writeFirstVerb(clause: Clause, person: number | undefined) {
     return [...cliticsOf(first, 1), ...say(verb, forms[VERB_FORMS.subjunctive + 1])]
   }
   if (person === undefined && tense === 'present' && verb.form !== 'present') {
-    const isAsChosen = !verb.form && splitClitics(first).clitics.length === 0
+    const isAsChosen = !verb.form && !verb.rest && splitClitics(first).clitics.length === 0
     return [
       ...say(link, link?.lemma),
       ...(isAsChosen ? say(verb) : attach(verb, nonFinite(verb), cliticsOf(first, 0))),

@@ -112,8 +112,7 @@ n'est pas = est + pas
 n'était pas = était + pas
 n'ai pas = j'ai + pas
 n'ai pas fait = j'ai fait + pas
-ça, | adverb
-ça, c'est = ça, + ce + est
+ça, c'est = ce + est
 urgent:stop | verb | arrêter
 action:de l'aide | verb | aider
 a frappé | verb 2 past | frapper
