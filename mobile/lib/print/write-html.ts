@@ -24,7 +24,7 @@ export const PRINT_LIMITS = { sheets: 400, megabytes: 60 }
 const PADDING = 3
 const LEAST_TEXT = 5
 /** Bold type runs wider than `fittingSize` reckons. */
-const BOLD_ROOM = 0.86
+const BOLD_ROOM = 0.85
 
 type Printing = {
   paper: Paper
@@ -122,7 +122,7 @@ function styles(paper: Paper) {
   return `
     @page { size: ${width}pt ${height}pt; margin: 0 }
     * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-    body { --point: ${100 / width}cqw; font-family: system-ui, sans-serif; line-height: ${LINE_HEIGHT} }
+    body { --point: ${100 / width}cqw; font-family: Roboto, Helvetica, Arial, sans-serif; line-height: ${LINE_HEIGHT} }
     section { position: relative; container-type: inline-size; aspect-ratio: ${width} / ${height - 4}; overflow: hidden; break-inside: avoid }
     section + section { break-before: page }
     section > * { position: absolute; display: flex; align-items: center; justify-content: space-between }
