@@ -1,5 +1,8 @@
-import { afterEach } from 'vitest'
+import { afterEach, vi } from 'vitest'
 import { runningApps } from './running-apps'
 
-// It does not wait, since a test may have left the database hanging on purpose.
-afterEach(() => runningApps.forEach((app) => void app.stop()))
+afterEach(() => {
+  // It does not wait, since a test may have left the database hanging on purpose.
+  runningApps.forEach((app) => void app.stop())
+  vi.useRealTimers()
+})

@@ -90,7 +90,8 @@ describe('a TV’s remote', () => {
     const { home, command, list } = await homeWithTv()
     await list()
     home.answers.call_service = () => undefined
-    await expect(command(TV, 'key', 'ok', { age: 6500 })).rejects.toThrow('device_no_response')
+    const nearlyOutOfTime = { age: 6500, permit: { startBy: Infinity, stands: async () => true } }
+    await expect(command(TV, 'key', 'ok', nearlyOutOfTime)).rejects.toThrow('device_no_response')
     expect(home.calls()).toHaveLength(1)
   })
 })
