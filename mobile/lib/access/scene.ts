@@ -108,6 +108,10 @@ export function buildScene(size: Size, targets: SceneTarget[], covers: Rect[] = 
 
 export const EMPTY_SCENE = buildScene({ width: 0, height: 0 }, [])
 
+export function cannotWait(target: TargetTraits | undefined) {
+  return target?.shortcut === 'call' || Boolean(target?.emergency)
+}
+
 /** Whether the scene holds this target, in the same place and with the same meaning. */
 export function holdsUnchanged(scene: Scene, target: SceneTarget) {
   const twin = scene.byId.get(target.id)

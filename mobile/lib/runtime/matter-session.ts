@@ -1,3 +1,4 @@
+import { cannotWait } from '@/lib/access/scene'
 import { subnetsOf } from '@/lib/home/local-network'
 import type { MatterController } from '@/lib/matter/controller'
 import { loadMatter } from '@/lib/matter/load'
@@ -21,9 +22,9 @@ export type MatterSession = ReturnType<typeof createMatterSession>
 type Listeners = { onOpen(controller: MatterController): void; onChange(node: MatterNode): void }
 
 /**
- * Loading Matter holds the thread, so it waits for `wake`, halts if the user turns to writing, and
- * holds selection meanwhile. Sockets do not outlive the background or a change of network, so
- * neither does a controller.
+ * Loading Matter holds the thread, so it waits for `wake`, halts if the user writes or calls for
+ * help, and holds selection meanwhile. Sockets do not outlive the background or a change of network,
+ * so neither does a controller.
  */
 export function createMatterSession(app: App, { onOpen, onChange }: Listeners) {
   const access = accessStore(app).getState()
@@ -75,9 +76,13 @@ export function createMatterSession(app: App, { onOpen, onChange }: Listeners) {
   }
 
   function load() {
-    const stopWatching = watchWriting(() => (isWanted = false))
+    const halt = () => (isWanted = false)
+    const stops = [
+      watchWriting(halt),
+      access.onSelected(({ target }) => cannotWait(target) && halt()),
+    ]
     return loadMatter(app.services.randomBytes, whenFree).finally(() => {
-      stopWatching()
+      stops.forEach((stop) => stop())
       holdEnd.start(release, SETTLE_MS)
     })
   }

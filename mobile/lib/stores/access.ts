@@ -8,7 +8,7 @@ import {
   SCREEN_LAYER,
   type SelectedVia,
 } from '@/lib/access/registry'
-import type { Scene, SceneTarget, Size } from '@/lib/access/scene'
+import { cannotWait, type Scene, type SceneTarget, type Size } from '@/lib/access/scene'
 import { createTapFilter } from '@/lib/access/tap-filter'
 import { type AccessInput, createAccessLoop } from '@/lib/runtime/access-loop'
 import { defineStore } from '@/lib/runtime/app'
@@ -45,7 +45,7 @@ type AccessState = Prompts & {
   captureKeys(listener: (key: string) => void): Unsubscribe
   /** While it lasts, the system's keyboard has the hardware keys. */
   lendKeys(): Unsubscribe
-  /** For work that stalls the thread. Nothing selects until it ends, and scan and dwell start afresh. */
+  /** For work that stalls the thread. Until it ends, a method selects only Call and a bed's Stop. */
   holdSelection(): Unsubscribe
   /** Feedback bypasses the store's state, so that a moving pointer or highlight renders nothing. */
   onFeedback(listener: (feedback: Feedback) => void): Unsubscribe
@@ -82,7 +82,8 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     const asked = { rescueAt, hint, slideTo }
     if (!shallow(asked, prompts)) set((prompts = asked))
     if (outcome.heldId !== heldId) registry.hold((heldId = outcome.heldId))
-    if (selection) get().select(selection.id, selection.via, selection.touch)
+    if (!selection || (isOnHold && !cannotWait(measure().byId.get(selection.id)))) return
+    get().select(selection.id, selection.via, selection.touch)
   }
 
   function currentMode(supporterTouching: boolean) {
@@ -109,7 +110,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   }
 
   function restart() {
-    const active = device.getState().foreground && !app.signal.aborted && !isOnHold
+    const active = device.getState().foreground && !app.signal.aborted
     const { mode } = get()
     const { createDriver } = active && mode === 'eyes' ? eyesStore(app).getState() : MODES[mode]
     loop.drive(active ? createDriver?.() : undefined)
@@ -176,11 +177,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     lendKeys: () => handKeysTo('system'),
     holdSelection() {
       isOnHold = true
-      restart()
-      return () => {
-        isOnHold = false
-        restart()
-      }
+      return () => void (isOnHold = false)
     },
     onFeedback: feedback.on,
     onSelected: selections.on,
