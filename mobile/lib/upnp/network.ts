@@ -1,4 +1,3 @@
-import axios from 'axios'
 import type { LocalNetwork } from '@/lib/home/local-network'
 import { RelayError } from '@/lib/relay/client'
 import { startStopwatch } from '@/lib/relay/stopwatch'
@@ -31,21 +30,21 @@ export function createUpnpNetwork(udp: Omit<UpnpNetwork, 'request'>): UpnpNetwor
       // connection. Each command names the state to reach, so a repeat does no harm.
       if (!reply && elapsed() < DROPPED_WITHIN_MS) reply = await send(request)
       if (!reply) throw new RelayError('unreachable')
-      return { status: reply.status, body: reply.data }
+      return reply
     },
   }
 }
 
-function send({ body, ...request }: HttpRequest) {
-  return axios
-    .request<string>({
-      ...request,
-      method: body ? 'POST' : 'GET',
-      data: body,
-      responseType: 'text',
-      timeout: REPLY_WITHIN_MS,
-      proxy: false,
-      validateStatus: null,
-    })
+/** A redirect could lead out of the home, and only `fetch` can refuse one on a phone. */
+function send({ url, headers, body, signal }: HttpRequest) {
+  const timeout = AbortSignal.timeout(REPLY_WITHIN_MS)
+  return fetch(url, {
+    method: body ? 'POST' : 'GET',
+    headers,
+    body,
+    redirect: 'manual',
+    signal: signal ? AbortSignal.any([signal, timeout]) : timeout,
+  })
+    .then(async (reply): Promise<HttpReply> => ({ status: reply.status, body: await reply.text() }))
     .catch(() => undefined)
 }

@@ -1,6 +1,9 @@
-import { expect, test } from 'vitest'
+import { once } from 'node:events'
+import { createServer } from 'node:http'
+import { expect, onTestFinished, test } from 'vitest'
 import { describeRenderer } from '@/lib/upnp/description'
 import { locationIn, readRendererAddress } from '@/lib/upnp/discovery'
+import { createUpnpNetwork } from '@/lib/upnp/network'
 
 const LOCATION = 'http://192.168.1.20:1400/xml/about.xml'
 
@@ -63,4 +66,17 @@ test.each([
   ],
 ])('a description with %s is no renderer', async (_what, body) => {
   expect(await read(body)).toBeUndefined()
+})
+
+test('a device cannot redirect the app', async () => {
+  const asked = []
+  const server = createServer((request, response) => {
+    asked.push(request.url)
+    response.writeHead(request.url === '/' ? 307 : 200, { location: '/elsewhere' }).end()
+  })
+  await once(server.listen(0, '127.0.0.1'), 'listening')
+  onTestFinished(() => server.close().closeAllConnections())
+  const url = `http://127.0.0.1:${server.address().port}/`
+  expect(await createUpnpNetwork({}).request({ url, body: 'x' })).toEqual({ status: 307, body: '' })
+  expect(asked).toEqual(['/'])
 })
