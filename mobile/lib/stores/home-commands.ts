@@ -43,6 +43,7 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
   const { catchStorage } = noticeStore(app).getState()
   const devices = homeDeviceStore(app).getState()
   const callers = new Map<string, Reporting & { tell(ending: Ending): void }>()
+  const storedIds = new Set<string>()
 
   const outbox = createOutbox(app, {
     answerWithinMs: COMMAND_TIMEOUT_MS,
@@ -58,8 +59,9 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
       set({
         commands: get().commands.map((one) => (one.id === item.id ? { ...item, progress } : one)),
       })
-      if (progress === 'queued')
-        insertQueuedCommand(app.db, item).catch(catchStorage('queue command'))
+      if (progress !== 'queued') return
+      storedIds.add(item.id)
+      insertQueuedCommand(app.db, item).catch(catchStorage('queue command'))
     },
     onAnswered({ id, command }) {
       devices.reportSuccess(command.endpointId)
@@ -76,7 +78,7 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
     callers.delete(id)
     outbox.withdraw(id)
     set({ commands: get().commands.filter((open) => open.id !== id) })
-    deleteQueuedCommand(app.db, id).catch(catchStorage('dequeue command'))
+    if (storedIds.delete(id)) deleteQueuedCommand(app.db, id).catch(catchStorage('dequeue command'))
   }
 
   function unsent(endpointId: string) {
@@ -103,6 +105,7 @@ export const homeCommandStore = defineStore<HomeCommandState>((app) => (set, get
     }))
     const queued = stored.map((item): OpenCommand => ({ ...item, progress: 'queued' }))
     set({ commands: [...queued, ...get().commands] })
+    stored.forEach(({ id }) => storedIds.add(id))
     outbox.resume(stored)
     return endings
   }, catchStorage('read queued commands'))

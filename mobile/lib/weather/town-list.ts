@@ -34,13 +34,19 @@ export function findTowns(list: Uint8Array, typed: string, language: Language): 
   const files = unzipSync(list, { filter: ({ name }) => name === part || name === 'countries' })
   const rows: TownRow[] = files[part] ? JSON.parse(strFromU8(files[part])) : []
   const countries: CountryNames = JSON.parse(strFromU8(files.countries))
+  const countryWords: Record<string, string[]> = {}
+  const wordsOf = (country: string) =>
+    (countryWords[country] ??= searchWords(
+      [country, ...Object.values(countries[country])].join(' ')
+    ))
 
   const matches = rows.flatMap((row) => {
     const [name, country, , , hint = ''] = row
     const own = searchWords(name)
     if (!begins(own, sought[0])) return []
-    const around = searchWords([hint, country, ...Object.values(countries[country])].join(' '))
-    if (!sought.every((word) => begins(own, word) || begins(around, word))) return []
+    const isAround = (word: string) =>
+      begins(wordsOf(country), word) || begins(searchWords(hint), word)
+    if (!sought.every((word) => begins(own, word) || isAround(word))) return []
     return { row, isWhole: own.every((word, place) => short(word) === short(sought[place])) }
   })
 
