@@ -20,7 +20,7 @@ export function RelaySection() {
   const [behaviour, setBehaviour] = useState<string | null>()
 
   useEffect(() => void control(address, 'GET', 'behaviour').then(setBehaviour), [address])
-  const confirm = (home: boolean) => control(address, 'POST', 'confirm-link', { code, home })
+  const confirm = () => control(address, 'POST', 'confirm-link', { code })
 
   return (
     <DrawerSection title={behaviour === null ? 'Relay (not running)' : 'Relay'}>
@@ -32,8 +32,7 @@ export function RelaySection() {
           onPress={() => control(address, 'PUT', 'behaviour', value).then(setBehaviour)}
         />
       ))}
-      {code && <DrawerButton label="Confirm the code" onPress={() => confirm(true)} />}
-      {code && <DrawerButton label="Confirm it without a home" onPress={() => confirm(false)} />}
+      {code && <DrawerButton label="Confirm the code" onPress={confirm} />}
     </DrawerSection>
   )
 }

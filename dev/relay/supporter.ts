@@ -2,7 +2,7 @@ import { Refusal } from '../../relay-server/src/refusal'
 import type { Services } from '../../relay-server/src/services'
 
 export interface LinkChoice {
-  /** False continues without a home. */
+  /** False makes a link without a home, as version 1 could. */
   home?: boolean
 }
 

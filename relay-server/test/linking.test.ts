@@ -39,8 +39,8 @@ describe('linking', () => {
   })
 
   test('a link without a home tells jokes, and a lost reply can be collected again', async () => {
-    const { relay, code, visit, status } = await begin()
-    await visit('/link/no-home', { code })
+    const { relay, code, status } = await begin()
+    await relay.services.linking.complete(code, '')
     const { refreshToken, accessToken } = await status()
     const joke = await relay.as(accessToken).post('/assistant/ask', { text: 'Tell me a joke' })
     expect(joke.body).toEqual({ id: expect.any(String), replyText: expect.any(String) })
@@ -52,13 +52,14 @@ describe('linking', () => {
   })
 
   test('a code is taken however it is typed, but only once', async () => {
-    const { code, visit } = await begin()
+    const { relay, code, visit } = await begin()
     for (const dash of ['-', '', ' ', ' – ']) {
       const typed = ` ${code.toLowerCase().replace('-', dash)} `
       expect((await visit('/link', { code: typed })).status).toBe(200)
     }
-    const uses = await times(3, () => visit('/link/no-home', { code }))
-    expect(uses.map(({ status }) => status).sort()).toEqual([303, 400, 400])
+    const uses = await times(3, () => relay.services.linking.complete(code, 'a home'))
+    expect(uses.filter(Boolean)).toHaveLength(1)
+    expect((await visit('/link', { code })).status).toBe(400)
   })
 
   test('a sign-in that outlasts the code links nothing and gives its access back', async () => {
@@ -98,7 +99,7 @@ describe('linking', () => {
     expect((await relay.browser()(callback)).html).toContain('another browser')
     expect((await visit(`${callback}x`)).status).toBe(400)
     expect((await relay.browser()('/link/callback')).status).toBe(400)
-    expect((await visit('/link/no-home', { code }, { origin: 'null' })).status).toBe(403)
+    expect((await visit('/link/home', { code }, { origin: 'null' })).status).toBe(403)
     expect(await status()).toEqual({ status: 'pending' })
   })
 
@@ -131,7 +132,7 @@ describe('linking', () => {
       visit('/link', { code: 'BBBB-BBBB' }, { 'x-forwarded-for': `203.0.113.${index}` })
     )
     expect(guesses.filter(({ status }) => status === 429)).toHaveLength(5)
-    expect((await visit('/link/no-home', { code })).html).toContain('try again in 10 minutes')
+    expect((await visit('/link/home', { code })).html).toContain('try again in 10 minutes')
 
     const starts = await times(30, () => relay.post('/assistant/link'))
     expect(starts.filter(({ status }) => status === 429)).toHaveLength(1)

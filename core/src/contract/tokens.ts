@@ -10,7 +10,7 @@ export const accessGrantSchema = z.object({
   accessToken: tokenSchema,
   /** Seconds from now. */
   expiresIn: z.number(),
-  /** False when the supporter continued without a home. */
+  /** False only for a link that version 1 made without a home. */
   hasHome: z.boolean(),
   /** Stops the home's beds and opens nothing else. It needs no refresh and no database. */
   stopToken: z.string().optional(),

@@ -4,18 +4,15 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { LinkRow } from '@/components/ui/choice-row'
 import { Row } from '@/components/ui/row'
-import { assistantStore } from '@/lib/stores/assistant'
 import { linkStore } from '@/lib/stores/link'
 import { noticeStore } from '@/lib/stores/notices'
 import { useActions, useApp, useAppStore, useOnline } from '@/lib/use-app'
 
-/** Most households never link, so the offer leaves the screen once the conversation has begun. */
 export function SignInPrompt() {
   const { t } = useTranslation(['assistant', 'answers'])
   const app = useApp()
   const online = useOnline()
   const status = useAppStore(linkStore, (link) => link.status)
-  const isUnused = useAppStore(assistantStore, ({ ready, exchanges }) => ready && !exchanges.length)
   const { begin, recheck } = useActions(linkStore)
   const { show } = useActions(noticeStore)
 
@@ -26,7 +23,7 @@ export function SignInPrompt() {
   }
   const signIn = () => void begin().then(tellFailure)
 
-  if (status === 'unlinked' && isUnused) {
+  if (status === 'unlinked') {
     return (
       <LinkRow label={t('link.signIn')} description={t('answers:signInWhy')} onSelect={signIn} />
     )

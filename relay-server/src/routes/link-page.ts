@@ -68,7 +68,7 @@ export function linkPageRoutes(services: Services): Router {
     const householdId = await linking.complete(code, credentials)
     if (!householdId) return askForCode(response.status(400), '', 'code_unknown')
     response.cookie('completed', await completed.seal(householdId), cookie)
-    response.redirect(303, credentials ? '/link/done' : '/link/done?home=none')
+    response.redirect(303, '/link/done')
   }
 
   /** Nothing is linked until the app has collected its tokens, and it may have been closed. */
@@ -77,7 +77,7 @@ export function linkPageRoutes(services: Services): Router {
     if (!householdId) return response.redirect('/link')
     const collected = await storage.households.isCollected(householdId)
     const stage = collected === undefined ? 'ended' : collected ? 'linked' : 'waiting'
-    response.render('link-done', { stage, hasHome: request.query.home !== 'none' })
+    response.render('link-done', { stage })
   }
 
   router.get('/', (_request, response) => response.redirect('/link'))
@@ -87,9 +87,6 @@ export function linkPageRoutes(services: Services): Router {
     response.render('link-home', { code: field(request.body, 'code'), address: '' })
   )
   router.post('/link/home', requireCode, beginSignIn)
-  router.post('/link/no-home', requireCode, (request, response) =>
-    complete(response, field(request.body, 'code'), '')
-  )
   router.get('/link/callback', finishSignIn)
   router.get('/link/done', showOutcome)
   router.use(showProblems(logger, '/link'))
