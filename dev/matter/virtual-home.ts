@@ -27,6 +27,25 @@ export const DEVICE_NAMES = Object.keys(DEVICE_TYPES) as DeviceName[]
 
 Logger.level = LogLevel.FATAL
 
+/** The library derives keys on another thread, and a test's clock would run on meanwhile. */
+class UnthreadedCrypto extends NodeJsStyleCrypto {
+  override async createHkdfKey(secret: Bytes, salt: Bytes, info: Bytes, length = 16) {
+    const key = nodeCrypto.hkdfSync(
+      'sha256',
+      Bytes.of(secret),
+      Bytes.of(salt),
+      Bytes.of(info),
+      length
+    )
+    return new Uint8Array(key)
+  }
+
+  override async createPbkdf2Key(secret: Bytes, salt: Bytes, rounds: number, length: number) {
+    const key = nodeCrypto.pbkdf2Sync(Bytes.of(secret), Bytes.of(salt), rounds, length, 'sha256')
+    return new Uint8Array(key)
+  }
+}
+
 /** Matter devices and a phone's place among them, on a network that exists only in memory. */
 export async function startVirtualHome(names = DEVICE_NAMES) {
   const simulator = new NetworkSimulator()
@@ -65,7 +84,7 @@ export async function startVirtualHome(names = DEVICE_NAMES) {
 async function startDevice(name: DeviceName, host: MockNetwork) {
   // With no parent, it can inherit no real network.
   const environment = new Environment(name)
-  const crypto = new NodeJsStyleCrypto(nodeCrypto as NodeJsCryptoApiLike)
+  const crypto = new UnthreadedCrypto(nodeCrypto as NodeJsCryptoApiLike)
   environment.set(Crypto, crypto)
   environment.set(Entropy, crypto)
   environment.set(Network, host)
