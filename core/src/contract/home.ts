@@ -179,8 +179,3 @@ export function takes({ capabilities, state }: Device, { action, value }: Comman
   if (action === 'key') return keys.includes(value)
   return action !== 'temperature' || Boolean(range && value >= range.min && value <= range.max)
 }
-
-/** Only the household knows what a plug powers or a script does, so a supporter must allow each. */
-export function needsTick({ kind }: Pick<Device, 'kind'>) {
-  return kind === 'other' || kind === 'scene' || kind === 'script'
-}

@@ -2,17 +2,22 @@ import './phone-engine'
 import { ManualPairingCodeCodec } from '@matter/types'
 import { describe, expect, test, vi } from 'vitest'
 import { SCREEN_LAYER } from '@/lib/access/registry'
-import { eraseDevice } from '@/lib/recovery/erase-device'
 import { accessStore } from '@/lib/stores/access'
 import { homeChoiceStore } from '@/lib/stores/home-choices'
 import { linkStore } from '@/lib/stores/link'
 import { isAway } from '@/lib/stores/local-devices'
 import { messageStore } from '@/lib/stores/message'
 import { profileStore } from '@/lib/stores/profile'
+import { recoveryStore } from '@/lib/stores/recovery'
 import { keysOf, SIZE } from '@/test/access/drive'
 import { finish, HOME_WIFI, pass, startHousehold, until } from './household'
 
 vi.setConfig({ testTimeout: 120_000 })
+
+function tick(house, id) {
+  const device = house.home().allDevices.find(({ endpointId }) => endpointId === id)
+  homeChoiceStore(house.app).getState().setTicked(device, true)
+}
 
 describe('a lamp, with no link and no internet', () => {
   test('is added by its code, and works from Home, by text and by hand', async () => {
@@ -133,6 +138,7 @@ test('every kind does what its controls say', async () => {
   // Backwards, so that a typed code first meets the wrong one of two devices that it fits.
   for (const [name, commands] of Object.entries(COMMANDS).reverse()) {
     const id = (ids[name] = await house.add(name))
+    if (name === 'blind') tick(house, id)
     for (const [action, value, onDevice] of commands) {
       expect(await house.send(id, action, value), `${name} ${action}`).toBe('done')
       await until(() => !house.stateOf(id).moving)
@@ -216,14 +222,17 @@ describe('adding', () => {
   })
 })
 
-test('a plug needs its tick, which outlives the link to Home Assistant', async () => {
-  const house = await startHousehold('plug')
-  const id = await house.add('plug')
-  expect(await house.send(id, 'power', true)).toBe('withdrawn')
+test.each([
+  ['plug', 'power'],
+  ['blind', 'open'],
+])('a %s needs its tick, which outlives the link to Home Assistant', async (name, action) => {
+  const house = await startHousehold(name)
+  const id = await house.add(name)
+  expect(await house.send(id, action, true)).toBe('withdrawn')
   linkStore(house.app).setState({ status: 'linked', linkedAt: 1 })
-  homeChoiceStore(house.app).getState().setTicked(house.home().allDevices[0], true)
+  tick(house, id)
   await finish(linkStore(house.app).getState().unlink())
-  expect(await house.send(id, 'power', true)).toBe('done')
+  expect(await house.send(id, action, true)).toBe('done')
 })
 
 test('a bridge keeps the keys until its last lamp is removed, even while it is unplugged', async () => {
@@ -242,8 +251,9 @@ test('a bridge keeps the keys until its last lamp is removed, even while it is u
   await until(() => !house.bridge.isPaired())
 })
 
-test('the keys are in the secure store alone, until the device is erased', async () => {
-  const house = await startHousehold('plug')
+test('the keys are in the secure store alone, and erasing frees each device in reach', async () => {
+  const house = await startHousehold('plug', 'lamp')
+  await house.add('lamp')
   await house.add('plug')
   const keys = house.phone.secrets.get('matterKeys').match(/[0-9a-f]{64,}/g)
   const tables = await house.app.db.getAllAsync(
@@ -255,7 +265,9 @@ test('the keys are in the secure store alone, until the device is erased', async
   expect(database).toContain('matter:')
   expect(keys.filter((key) => database.includes(key))).toEqual([])
 
-  await house.restart(() => eraseDevice(house.phone.services))
+  await house.restart(house.lamp.unplug)
+  await finish(recoveryStore(house.app).getState().eraseEverything())
+  expect(house.plug.isPaired()).toBe(false)
   expect([...house.phone.secrets.keys()].filter((name) => name.startsWith('matter'))).toEqual([])
 })
 
@@ -284,7 +296,11 @@ test('Matter starts only for a household that has it, and never under a writer',
   await until(house.lamp.power, 60_000)
 })
 
-test('a switch pressed while Matter loads selects nothing, and works again after', async () => {
+test.each([
+  ['no tile', {}, 0],
+  ['Call', { shortcut: 'call' }, 1],
+  ['a bed’s Stop', { emergency: true }, 1],
+])('a switch selects %s while Matter loads, and anything after', async (_, marks, times) => {
   const house = await startHousehold('plug')
   await house.add('plug')
   await house.restart()
@@ -292,7 +308,13 @@ test('a switch pressed while Matter loads selects nothing, and works again after
   const select = vi.fn()
   const [{ id, rect, group, ...traits }] = keysOf(['a'])
   resize(SIZE)
-  registry.register(id, { traits, group, layer: SCREEN_LAYER, measure: () => rect, select })
+  registry.register(id, {
+    traits: { ...traits, ...marks },
+    group,
+    layer: SCREEN_LAYER,
+    measure: () => rect,
+    select,
+  })
   profileStore(house.app).getState().update({ accessMethod: 'switch' })
   async function press() {
     for (const down of [true, false]) {
@@ -305,9 +327,10 @@ test('a switch pressed while Matter loads selects nothing, and works again after
   house.home().wake()
   await pass(50)
   await press()
+  expect(select).toHaveBeenCalledTimes(times)
   await house.openHome()
   await pass(1000)
-  expect(select).not.toHaveBeenCalled()
+  expect(select).toHaveBeenCalledTimes(times)
   await press()
-  expect(select).toHaveBeenCalledOnce()
+  expect(select).toHaveBeenCalledTimes(times + 1)
 })

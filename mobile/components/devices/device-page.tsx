@@ -1,10 +1,9 @@
-import { type Device, needsTick } from '@glancewell/core/contract/home'
+import type { Device } from '@glancewell/core/contract/home'
 import { Redirect, router, useLocalSearchParams } from 'expo-router'
 import Check from 'lucide-react-native/icons/check'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import DoorOpen from 'lucide-react-native/icons/door-open'
 import Trash from 'lucide-react-native/icons/trash'
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SettingsPage } from '@/components/settings/settings-page'
@@ -15,7 +14,7 @@ import { PickDialog } from '@/components/ui/pick-dialog'
 import { Row } from '@/components/ui/row'
 import { StatusStrip } from '@/components/ui/status-strip'
 import { NameEntry, SavedField } from '@/components/vocabulary/checked-text'
-import { homeChoiceStore, isAllowed } from '@/lib/stores/home-choices'
+import { homeChoiceStore, isAllowed, needsTick } from '@/lib/stores/home-choices'
 import { homeCommandStore } from '@/lib/stores/home-commands'
 import { homeDeviceStore } from '@/lib/stores/home-devices'
 import { localDeviceStore } from '@/lib/stores/local-devices'
@@ -66,9 +65,6 @@ export function DevicePage() {
       />
       <RoomRow room={device.room} onChange={(room) => label(id, { room })} />
       {needsTick(device) && <TickRow device={device} />}
-      {device.kind === 'blind' && (
-        <StatusStrip icon={TriangleAlert} mood="warning" label={t('blindWarning')} />
-      )}
       {!added && (
         <Row>
           <ConfirmButton
@@ -126,12 +122,13 @@ function RoomRow({ room, onChange }: { room: string; onChange(room: string): voi
 
 function TickRow({ device }: { device: Device }) {
   const { t } = useTranslation('devices')
+  const wording = device.kind === 'blind' ? 'allowBlind' : 'allow'
   const allowed = useAppStore(homeChoiceStore, (choices) => isAllowed(choices, device))
   const { setTicked } = useActions(homeChoiceStore)
   return (
     <ToggleRow
-      label={t('allow.label')}
-      description={t('allow.description')}
+      label={t(`${wording}.label`)}
+      description={t(`${wording}.description`)}
       value={allowed}
       onChange={(ticked) => setTicked(device, ticked)}
     />

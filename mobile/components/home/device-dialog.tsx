@@ -13,6 +13,7 @@ import { Dialog } from '@/components/ui/dialog'
 import { FitText } from '@/components/ui/fit-text'
 import { PagedStack } from '@/components/ui/paged-stack'
 import { Column, Row } from '@/components/ui/row'
+import { isLocal } from '@/lib/home/provider'
 import { homeCommandStore } from '@/lib/stores/home-commands'
 import { useActions } from '@/lib/use-app'
 import { BedControls } from './bed-controls'
@@ -96,7 +97,8 @@ function Standing({ device, status, pressesOnly }: ControlProps & { pressesOnly:
     if (status.away) return t('hint.away')
     if (!status.online && pressesOnly) return t('hint.pressOffline')
     if (!status.online) return isBed ? t('hint.bedOffline') : t('hint.offline')
-    if (!device.state.available) return t('hint.unavailable')
+    if (!device.state.available)
+      return t(isLocal(device) ? 'hint.unavailableOrAway' : 'hint.unavailable')
     return isBed ? t('hint.bed') : device.room || t('noRoom')
   }
 

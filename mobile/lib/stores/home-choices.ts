@@ -1,4 +1,4 @@
-import { type Device, needsTick } from '@glancewell/core/contract/home'
+import type { Device } from '@glancewell/core/contract/home'
 import { z } from 'zod'
 import { deviceValue } from '@/db/device-values'
 import { isLocal } from '@/lib/home/provider'
@@ -60,6 +60,16 @@ export const homeChoiceStore = defineStore<HomeChoiceState>((app) => (set, get) 
     },
   }
 })
+
+/**
+ * Only the household knows what a plug powers or a script does, so a supporter must allow each. In
+ * Matter, a motor calls itself a blind whatever it moves.
+ */
+export function needsTick(device: Device) {
+  return device.kind === 'blind'
+    ? isLocal(device)
+    : ['other', 'scene', 'script'].includes(device.kind)
+}
 
 export function isAllowed({ ticks }: Choices, device: Device) {
   const { endpointId, name } = device

@@ -6,13 +6,18 @@ import { nodeIdOf } from '@/lib/matter/ids'
 import type { MatterNode } from '@/lib/matter/node'
 import { defineStore } from '@/lib/runtime/app'
 import { createMatterSession, type MatterSession } from '@/lib/runtime/matter-session'
+import { pause } from '@/lib/runtime/pause'
 import { followLocalDevices, localDeviceStore } from './local-devices'
 
 type MatterState = Required<HomeProvider> & {
   session: MatterSession
   /** Takes the household's keys off a node, now or when it is next in reach. */
   release(nodeId: string): Promise<void>
+  /** Before the keys are erased, since a node that keeps them may need its factory reset. */
+  releaseAll(): Promise<void>
 }
+
+const RELEASE_ALL_WITHIN_MS = 10_000
 
 const leavingNodes = deviceValue('matterLeaving', z.array(z.string()))
 
@@ -44,6 +49,13 @@ export const matterStore = defineStore<MatterState>((app) => (set, get) => {
       const others = ((await leavingNodes.read(tx)) ?? []).filter((id) => id !== nodeId)
       await leavingNodes.write(tx, isLeaving ? [...others, nodeId] : others)
     })
+  }
+
+  async function removeAll() {
+    await local.loaded
+    const ids = new Set([...nodeIds(), ...((await leavingNodes.read(app.db)) ?? [])])
+    await Promise.all(get().devices.map(({ endpointId }) => local.drop(endpointId)))
+    await Promise.all([...ids].map(get().release))
   }
 
   return {
@@ -81,6 +93,10 @@ export const matterStore = defineStore<MatterState>((app) => (set, get) => {
       } catch (error) {
         app.log.record('release device', error)
       }
+    },
+    async releaseAll() {
+      const removal = removeAll().catch(app.log.catching('release devices'))
+      await Promise.race([removal, pause(app, RELEASE_ALL_WITHIN_MS)])
     },
   }
 })

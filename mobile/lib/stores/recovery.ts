@@ -2,10 +2,12 @@ import { isDamaged } from '@/db/integrity'
 import { eraseDevice } from '@/lib/recovery/erase-device'
 import { type Repair, repairDatabase, untoldRepair } from '@/lib/recovery/repair'
 import { defineStore } from '@/lib/runtime/app'
+import { matterStore } from './matter'
 
 type RecoveryState = {
   /** The last repair, until the user has read of it. */
   untold: Repair | null
+  isErasing: boolean
   acknowledge(): void
   findDamage(): Promise<boolean>
   /** Both start the app afresh. */
@@ -26,6 +28,7 @@ export const recoveryStore = defineStore<RecoveryState>((app) => (set) => {
 
   return {
     untold: null,
+    isErasing: false,
     acknowledge() {
       set({ untold: null })
       untoldRepair.write(db, null).catch(log.catching('save repair'))
@@ -33,6 +36,10 @@ export const recoveryStore = defineStore<RecoveryState>((app) => (set) => {
     findDamage: async () =>
       (await isDamaged(db, 'integrity_check').catch(log.catching('check database'))) ?? false,
     repair: () => restart(() => repairDatabase(services, Date.now())),
-    eraseEverything: () => restart(() => eraseDevice(services)),
+    async eraseEverything() {
+      set({ isErasing: true })
+      await matterStore(app).getState().releaseAll()
+      await restart(() => eraseDevice(services))
+    },
   }
 })
