@@ -44,12 +44,12 @@ async function inspect(picked: PickedFile) {
   if (isArchive(bytes) || opensAsJson || /\.(ob[fz]|json|zip)$/i.test(file.name)) {
     return { ...summarise(await readBoards(file, 'en', job)), words: [] }
   }
-  return { pages: 0, tiles: [], says: [], words: listWords(await readListFile(file)) }
+  return { pages: 0, tiles: [], says: [], words: await listWords(await readListFile(file)) }
 }
 
 /** The app would ask which column is meant. Here nobody can answer. */
-function listWords(list: string) {
-  const { entries, columns } = readWordList(list)
+async function listWords(list: string) {
+  const { entries, columns } = await readWordList(list, job)
   if (entries.length > 0) return keptEntries(entries).map(({ text }) => text)
   const text = columns.slice(0, 3).map(({ sample }) => sample[0])
   throw new Refusal('whichColumn', { text: text.join(', ') })

@@ -11,10 +11,10 @@ import { useListReview } from './use-list-review'
 
 export function ListFound({ found, onAccept, onClose }: FoundProps<'list'>) {
   const { t } = useTranslation(['backup', 'common'])
-  const { list, entries, refusal, choose, changeUse } = useListReview(found)
+  const { list, entries, refusal, busy, choose, changeUse } = useListReview(found)
   const count = (wanted: EntryUse) => entries.filter(({ use }) => use === wanted).length
   const counts = { words: count('word'), phrases: count('phrase'), leftOut: count('leftOut') }
-  const adding = { disabled: counts.leftOut === entries.length, className: 'flex-1' }
+  const adding = { disabled: busy || counts.leftOut === entries.length, className: 'flex-1' }
 
   if (entries.length === 0) {
     return <ColumnDialog list={list} text={refusal} onChoose={choose} onClose={onClose} />

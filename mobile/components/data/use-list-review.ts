@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { describeRefusal } from '@/lib/transfer/archive/refusal'
 import type { FoundOf } from '@/lib/transfer/found'
@@ -13,6 +13,8 @@ export function useListReview(found: FoundOf<'list'>) {
   const [reading, setReading] = useState<Reading>({ list: found, wanted: {} })
   // By lower case, so that a correction outlasts the choice of capitals.
   const [uses, setUses] = useState(new Map<string, EntryUse>())
+  const [busy, setBusy] = useState(false)
+  const beingRead = useRef<ListChoices | null>(null)
   const { list, refusal } = reading
   const entries = useMemo(
     () =>
@@ -25,13 +27,20 @@ export function useListReview(found: FoundOf<'list'>) {
     entries,
     /** Why the last choice could not be taken. */
     refusal,
-    choose(choice: ListChoices) {
-      const wanted = { ...reading.wanted, ...choice }
-      try {
-        setReading({ list: found.reread(wanted), wanted })
-      } catch (cause) {
-        setReading({ ...reading, refusal: describeRefusal(cause, i18n) })
-      }
+    /** A long list is being read again, so the entries do not yet show the last choice. */
+    busy,
+    async choose(choice: ListChoices) {
+      const wanted = { ...(beingRead.current ?? reading.wanted), ...choice }
+      beingRead.current = wanted
+      const isLatest = () => beingRead.current === wanted
+      const next = await found
+        .reread(wanted, () => isLatest() && setBusy(true))
+        .then((reread) => ({ list: reread, wanted }))
+        .catch((cause) => ({ ...reading, refusal: describeRefusal(cause, i18n) }))
+      if (!isLatest()) return
+      beingRead.current = null
+      setReading(next)
+      setBusy(false)
     },
     changeUse: (entry: ListEntry) =>
       setUses(new Map(uses).set(entry.text.toLowerCase(), nextUse(entry))),

@@ -155,7 +155,7 @@ export const transferStore = defineStore<TransferState>((app) => (set, get) => {
       const file = await files.pick().catch(refuse)
       if (file) await read((job) => IMPORTERS[kind].read(app, file, job))
     },
-    pasteList: (text) => read(() => readListText(app, text)),
+    pasteList: (text) => read((job) => readListText(app, text, job)),
     openSnapshot: (snapshot) => read((job) => readSnapshot(app, snapshot, job)),
     async accept(choices) {
       const { step } = get()

@@ -23,7 +23,8 @@ export type Found =
       kind: 'list'
       name?: string
       listAsTiles?: boolean
-      reread(wanted: ListChoices): WordList
+      /** `onSlow` is called only for a list too long to read at once. */
+      reread(wanted: ListChoices, onSlow: () => void): Promise<WordList>
     })
 
 export type FoundOf<Kind extends Found['kind']> = Extract<Found, { kind: Kind }>

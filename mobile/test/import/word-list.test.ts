@@ -2,19 +2,20 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { readListFile, readWordList } from '@/lib/transfer/word-list'
 import { keptEntries } from '@/lib/transfer/word-list/entries'
-import { fileOf, refusalOf } from '../support/memory-files'
+import { createTestJob, fileOf, refusalOf } from '../support/memory-files'
 
 const WORDS = ['apple', 'Zoë', 'Yes, please', 'ice cream']
 
-const kept = (text, wanted?) =>
-  keptEntries(readWordList(text, wanted).entries).map((entry) => entry.text)
+const read = (text, wanted?) => readWordList(text, createTestJob(), wanted)
+const kept = async (text, wanted?) =>
+  keptEntries((await read(text, wanted)).entries).map((entry) => entry.text)
 const keptInFile = async (file) => kept(await readListFile(file))
 
 /** A word as it is, a favourite in quotes, and what is left out in brackets. */
-function outline(text, wanted?) {
+async function outline(text, wanted?) {
   const forms = { word: '$&', phrase: '"$&"', leftOut: '[$&]' }
-  return readWordList(text, wanted)
-    .entries.map(
+  return (await read(text, wanted)).entries
+    .map(
       (entry) => entry.text.replace(/.+/, forms[entry.use]) + (entry.sayAs ? `=${entry.sayAs}` : '')
     )
     .join('/')
@@ -44,13 +45,13 @@ test.each([
   expect(await keptInFile(fileOf('words.txt', text))).toEqual(WORDS)
 })
 
-test('no mix of line ends, empty rows and stray spaces changes a list', () => {
+test('no mix of line ends, empty rows and stray spaces changes a list', async () => {
   const blank = fc.string({ unit: fc.constantFrom(' ', '\t', '\u00a0'), maxLength: 3 })
   const gap = fc.tuple(blank, fc.constantFrom('\n', '\r\n', '\r', '\n \n', '\r\n\r\n'), blank)
-  fc.assert(
-    fc.property(fc.array(gap, { minLength: 5, maxLength: 5 }), (gaps) => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(gap, { minLength: 5, maxLength: 5 }), async (gaps) => {
       const text = gaps.map((parts, index) => parts.join('') + (WORDS[index] ?? '')).join('')
-      expect(kept(text)).toEqual(WORDS)
+      expect(await kept(text)).toEqual(WORDS)
     }),
     { seed: 6, numRuns: 500 }
   )
@@ -68,8 +69,8 @@ test.each([
   ['book\nword\nzoo\n112', ['book', 'word', 'zoo', '112']],
   ['add;7\ncount;4\ntotal;3', ['add', 'count', 'total']],
   ['tea\nWords, words, words\ncake', ['tea', 'Words, words, words', 'cake']],
-])('punctuation is told from layout in %j', (text, entries) => {
-  expect(kept(text)).toEqual(entries)
+])('punctuation is told from layout in %j', async (text, entries) => {
+  expect(await kept(text)).toEqual(entries)
 })
 
 test.each([
@@ -86,7 +87,7 @@ test.each([
   expect(await refusalOf(keptInFile(fileOf('words.txt', contents)))).toContain(cause)
 })
 
-test('no kind of bullet, box or numbering changes a list, with or without a title', () => {
+test('no kind of bullet, box or numbering changes a list, with or without a title', async () => {
   const bullets = [
     '•\t',
     '•',
@@ -124,7 +125,7 @@ test('no kind of bullet, box or numbering changes a list, with or without a titl
   for (const title of ['', 'Spelling words\n', 'Week 3 list\n\n', '**Class 2**\n']) {
     for (const mark of marks) {
       const text = title + WORDS.map((word, index) => mark(index) + word).join('\n')
-      expect(kept(text), text).toEqual(WORDS)
+      expect(await kept(text), text).toEqual(WORDS)
     }
   }
 })
@@ -172,8 +173,8 @@ test.each([
   ["NAMES:\nANNE-MARIE\nCHAT:\nYES, I'M COLD", `[NAMES:]/Anne-Marie/[CHAT:]/"Yes, I'm cold"`],
   ['WORD;SAY IT AS\nUS;YOU ESS\nQUINOA;KEEN WAH', 'US=you ess/quinoa=keen wah'],
   ['NASA\nrocket\nmoon', 'NASA/rocket/moon'],
-])('%j is read as %s', (text, expected) => {
-  expect(outline(text)).toBe(expected)
+])('%j is read as %s', async (text, expected) => {
+  expect(await outline(text)).toBe(expected)
 })
 
 test.each([
@@ -182,15 +183,36 @@ test.each([
   ['NASA\nUNICEF', { smallLetters: false }, 'NASA/UNICEF'],
   ['apple,fruit\ndog,animal', { column: 1 }, 'fruit/animal'],
   ['apple,fruit\ndog,animal', { column: 'all' }, 'apple/fruit/dog/animal'],
-])('the supporter can have %j read with %j', (text, wanted, expected) => {
-  expect(outline(text, wanted)).toBe(expected)
-  expect(readWordList(text, wanted).choices).toEqual(wanted)
+])('the supporter can have %j read with %j', async (text, wanted, expected) => {
+  expect(await outline(text, wanted)).toBe(expected)
+  expect((await read(text, wanted)).choices).toEqual(wanted)
 })
 
-test('columns of words with no heading wait for a choice, and a plain list raises none', () => {
-  expect(readWordList('apple,fruit\ndog,animal')).toMatchObject({
+test('columns of words with no heading wait for a choice, and a plain list raises none', async () => {
+  expect(await read('apple,fruit\ndog,animal')).toMatchObject({
     entries: [],
     columns: [{ sample: ['apple', 'dog'] }, { sample: ['fruit', 'animal'] }],
   })
-  expect(readWordList('apple\ndog').choices).toEqual({})
+  expect((await read('apple\ndog')).choices).toEqual({})
+})
+
+test('a long list is read a little at a time, and its progress never goes back', async () => {
+  const text = Array.from({ length: 2000 }, (_, index) => `${index + 1}. Tea${index}`).join('\n')
+  const shares = []
+  const lookUps = [0]
+  const job = {
+    ...createTestJob(),
+    async advance(done) {
+      shares.push(done)
+      lookUps.push(0)
+    },
+  }
+  const { entries } = await readWordList(text, job, {}, (word) => {
+    lookUps[shares.length]++
+    return word.toLowerCase()
+  })
+  expect(entries).toHaveLength(2000)
+  expect(entries.at(-1).text).toBe('tea1999')
+  expect(Math.max(...lookUps)).toBeLessThanOrEqual(300)
+  expect(shares).toEqual([...shares].sort((a, b) => a - b))
 })

@@ -6,16 +6,17 @@ import { profileStore } from '@/lib/stores/profile'
 import { tileEditorStore } from '@/lib/stores/tile-editor'
 import { wordStore } from '@/lib/stores/words'
 import { shorten } from '@/lib/symbols/tile'
+import { createJob, type Job } from '@/lib/transfer/archive/job'
 import { Refusal } from '@/lib/transfer/archive/refusal'
 import type { FoundOf } from '@/lib/transfer/found'
 import { storeWordList } from '@/lib/transfer/store-word-list'
-import { type ListChoices, readListFile, readWordList } from '@/lib/transfer/word-list'
+import { readListFile, readWordList } from '@/lib/transfer/word-list'
 import { keptEntries, likelyUse, type ListEntry } from '@/lib/transfer/word-list/entries'
 import type { Importer } from './importer'
 
 export const listImporter: Importer<FoundOf<'list'>> = {
-  read: async (app, file) => ({
-    ...(await readListText(app, await readListFile(file))),
+  read: async (app, file, job) => ({
+    ...(await readListText(app, await readListFile(file), job)),
     name: file.name.replace(/\.\w+$/, ''),
   }),
   async store(app, { entries, name, listAsTiles }) {
@@ -34,14 +35,18 @@ export const listImporter: Importer<FoundOf<'list'>> = {
   },
 }
 
-export async function readListText(app: App, text: string): Promise<FoundOf<'list'>> {
+export async function readListText(app: App, text: string, job: Job): Promise<FoundOf<'list'>> {
   const model = await app.services.models
     .read(profileStore(app).getState().profile.language)
     .then(openModel)
     .catch(app.log.catching('load language model'))
-  const reread = (wanted: ListChoices) =>
-    readWordList(text, wanted, (word) => model?.find(wordOf(word))?.text)
-  return { kind: 'list', ...reread({}), reread }
+  const spell = (word: string) => model?.find(wordOf(word))?.text
+  return {
+    kind: 'list',
+    ...(await readWordList(text, job, {}, spell)),
+    // The first job's progress dialog would replace the summary, and lose its corrections.
+    reread: (wanted, onSlow) => readWordList(text, createJob(job.digest, onSlow), wanted, spell),
+  }
 }
 
 async function addEntries(app: App, entries: ListEntry[]) {

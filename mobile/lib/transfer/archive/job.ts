@@ -1,6 +1,7 @@
 import type { Files } from './files'
 
 const SLICE_MS = 12
+const ITEMS_A_BATCH = 100
 
 /** One piece of long work, such as reading or writing an archive. */
 export type Job = Pick<Files, 'digest'> & {
@@ -35,4 +36,18 @@ export async function forEachPaced<Item>(
     await visit(item, index)
     await job.advance((index + 1) / items.length)
   }
+}
+
+/** For items so small that waiting after each would cost more than the work itself. */
+export async function mapPaced<Item, Result>(
+  items: readonly Item[],
+  job: Job,
+  convert: (item: Item, index: number) => Result
+) {
+  const results: Result[] = []
+  for (const item of items) {
+    results.push(convert(item, results.length))
+    if (results.length % ITEMS_A_BATCH === 0) await job.advance(results.length / items.length)
+  }
+  return results
 }

@@ -1,4 +1,5 @@
 import { capitalise } from '@/lib/prediction/text'
+import { type Job, mapPaced } from '@/lib/transfer/archive/job'
 import { holdsForMost, type Line, startsWithCapital } from './lines'
 
 /** How the language writes a word, as with "Haus" or "London". Undefined for one that it lacks. */
@@ -14,12 +15,13 @@ const LINES_SAMPLED = 200
  * A word is suggested as it was added, so capitals that are only the list's style would show in every
  * sentence. Undefined when the list has no such style, and false when its capitals look meant.
  */
-export function hasNeedlessCapitals(lines: Line[], spell?: Speller) {
+export async function hasNeedlessCapitals(lines: Line[], job: Job, spell?: Speller) {
   const texts = lines.map(({ text }) => text).filter((text) => /[\p{Lu}\p{Ll}]/u.test(text))
-  const nearlyAll = (holds: (text: string) => boolean) =>
-    texts.length > 0 && texts.filter(holds).length >= texts.length * NEARLY_ALL
-  if (nearlyAll(isInCapitals)) return true
-  if (!spell || texts.length < 3 || !nearlyAll(startsWithCapital)) return undefined
+  const nearlyAll = async (holds: (text: string) => boolean) =>
+    texts.length > 0 &&
+    (await mapPaced(texts, job, holds)).filter(Boolean).length >= texts.length * NEARLY_ALL
+  if (await nearlyAll(isInCapitals)) return true
+  if (!spell || texts.length < 3 || !(await nearlyAll(startsWithCapital))) return undefined
   return nearlyAll((text) => !startsWithCapital(spell(text.split(' ')[0]) ?? text))
 }
 

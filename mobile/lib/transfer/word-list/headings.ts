@@ -1,4 +1,5 @@
 import { foldText } from '@glancewell/core/text'
+import { type Job, mapPaced } from '@/lib/transfer/archive/job'
 import { countWords, holdsForMost, type Line, startsWithCapital } from './lines'
 import { isTalk } from './talk'
 
@@ -31,11 +32,11 @@ export function namesColumn(text: string, kind: keyof typeof COLUMN_NAMES) {
 }
 
 /** Flags the titles and the headings of sections. */
-export function markHeadings(lines: Line[]): Line[] {
+export function markHeadings(lines: Line[], job: Job): Promise<Line[]> {
   const headings = new Set([...findTitle(lines), ...overMarks(lines), ...overBlocks(lines)])
   const allEmphasised = holdsForMost(lines, ({ text }) => EMPHASIS.test(text))
   const startsEmphasised = EMPHASIS.test(lines[0]?.text ?? '')
-  return lines.map((line) => {
+  return mapPaced(lines, job, (line) => {
     const text = line.text.replace(EMPHASIS, '$2')
     const emphasised =
       text !== line.text && !allEmphasised && !line.marked && (startsEmphasised || line.afterGap)

@@ -1,5 +1,6 @@
 import { decodeText, readBytes } from '@/lib/transfer/archive/contents'
 import type { PickedFile } from '@/lib/transfer/archive/files'
+import { type Job, mapPaced, stepOf } from '@/lib/transfer/archive/job'
 import { FILE_LIMITS, MEGABYTE } from '@/lib/transfer/archive/limits'
 import { Refusal } from '@/lib/transfer/archive/refusal'
 import { guessingNames, hasNeedlessCapitals, type Speller, withUsualCase } from './capitals'
@@ -27,7 +28,12 @@ export type WordList = {
 }
 
 /** Reads a pasted list or a spreadsheet's text. What `wanted` leaves open goes the likelier way. */
-export function readWordList(text: string, wanted: ListChoices = {}, spell?: Speller): WordList {
+export async function readWordList(
+  text: string,
+  job: Job,
+  wanted: ListChoices = {},
+  spell?: Speller
+): Promise<WordList> {
   const { wordListEntries, wordListMegabytes } = FILE_LIMITS
   if (text.length > wordListMegabytes * MEGABYTE) {
     throw new Refusal('tooLarge', { limit: wordListMegabytes })
@@ -35,21 +41,26 @@ export function readWordList(text: string, wanted: ListChoices = {}, spell?: Spe
   if (NOT_PLAIN_TEXT.test(text)) throw new Refusal('notText')
   atMost(MOST_CELLS, text.split(/[,;|\t\r\n]+/, MOST_CELLS + 1))
 
+  // How often a step goes through the lines depends on the list, so progress stands still in it.
+  const heldAt = (done: number) => stepOf(job, done, done)
+  const written = atMost(MOST_LINES, await splitLines(text, stepOf(job, 0, 0.2)))
   const {
     lines,
     columns = [],
     title = '',
     ...layout
-  } = readLayout(atMost(MOST_LINES, splitLines(text)), wanted)
+  } = await readLayout(written, heldAt(0.3), wanted)
   if (lines.length === 0 && columns.length < 2) throw new Refusal('noWords')
   lines.forEach(checkLengths)
 
-  const needless = hasNeedlessCapitals(
+  const needless = await hasNeedlessCapitals(
     lines.filter(({ heading }) => !heading),
+    heldAt(0.5),
     spell
   )
   const smallLetters = needless === undefined ? undefined : (wanted.smallLetters ?? needless)
-  const entries = smallLetters ? inSmallLetters(lines, title, spell) : lines.map(entryOf)
+  const toEntry = smallLetters ? inSmallLetters(lines, title, spell) : entryOf
+  const entries = await mapPaced(lines, stepOf(job, 0.6, 1), toEntry)
   return {
     entries: atMost(wordListEntries, withoutRepeats(entries)),
     choices: { ...layout, smallLetters },
@@ -63,20 +74,25 @@ export async function readListFile(file: PickedFile) {
 
 type Layout = ListChoices & { lines: Line[]; columns?: Table['columns']; title?: string }
 
-function readLayout(written: Line[], wanted: ListChoices): Layout {
+async function readLayout(written: Line[], job: Job, wanted: ListChoices): Promise<Layout> {
   // Under a header, a bullet or a number fills a column, and taking it off would shift the others.
-  const headed = findHeadedTable(written)
-  const plain = headed ? written : withoutMarks(written)
-  const table = headed ?? findBareTable(plain)
+  const headed = await findHeadedTable(written, job)
+  const plain = headed ? written : await withoutMarks(written, job)
+  const table = headed ?? (await findBareTable(plain, job))
   const { columns, header } = table ?? {}
   const column = wanted.column ?? table?.likely
   if (column === null) return { lines: [], columns }
 
-  const cells = table && column !== undefined ? withoutMarks(readColumn(table, column)) : plain
-  const { lines: pieces, isSplit } = splitInlineLists(atMost(MOST_LINES, cells), wanted.splitLines)
-  const lines = withoutMarks(atMost(MOST_LINES, pieces))
+  const cells =
+    table && column !== undefined ? await withoutMarks(readColumn(table, column), job) : plain
+  const { lines: pieces, isSplit } = await splitInlineLists(
+    atMost(MOST_LINES, cells),
+    job,
+    wanted.splitLines
+  )
+  const lines = await withoutMarks(atMost(MOST_LINES, pieces), job)
   return {
-    lines: header ? lines : markHeadings(lines),
+    lines: header ? lines : await markHeadings(lines, job),
     title: typeof column === 'number' ? header?.[column] : undefined,
     splitLines: isSplit,
     column,
@@ -88,15 +104,16 @@ function entryOf(line: Line): ListEntry {
   return { text: line.text, sayAs: line.sayAs, use: likelyUse(line) }
 }
 
+/** The function that this returns must be given the lines in order, since it follows the headings. */
 function inSmallLetters(lines: Line[], title: string, dictionary?: Speller) {
   const spell = dictionary && guessingNames(lines, dictionary)
   let listsPeople = namesColumn(title, 'people')
-  return lines.map((line) => {
+  return (line: Line) => {
     if (line.heading) listsPeople = namesColumn(line.text, 'people')
     const entry = entryOf(line.heading ? line : withUsualCase(line, listsPeople, spell))
     if (entry.use !== 'phrase') return entry
     return { ...entry, text: entry.text.replace(/\p{L}/u, (first) => first.toUpperCase()) }
-  })
+  }
 }
 
 function atMost<Item>(most: number, items: Item[]) {

@@ -1,4 +1,5 @@
 import Papa from 'papaparse'
+import { type Job, mapPaced } from '@/lib/transfer/archive/job'
 import { countWords, type Line, startsWithCapital, tidy } from './lines'
 import { endsPolitely, isTalk } from './talk'
 
@@ -20,8 +21,8 @@ type Row = { line: Line; heading: string; rest: string; parts: string[]; verdict
  * Splits the lines that hold several entries, such as "Food: pasta, hummus". With `wanted` false it
  * splits none, and with true it splits them all if none looks like a list.
  */
-export function splitInlineLists(lines: Line[], wanted?: boolean) {
-  const rows = lines.map((line) => examine(line, lines.length === 1))
+export async function splitInlineLists(lines: Line[], job: Job, wanted?: boolean) {
+  const rows = await mapPaced(lines, job, (line) => examine(line, lines.length === 1))
   const hasLists = rows.some(({ verdict }) => verdict === 'list')
   const hasSections = rows.filter(({ heading }) => heading).length > 1
   const isList = ({ verdict, heading }: Row) =>
@@ -41,14 +42,15 @@ export function splitInlineLists(lines: Line[], wanted?: boolean) {
     return headsSection ? [...above, { text: rest }] : [{ text: tidy(line.text) }]
   }
 
+  const pieces = await mapPaced(rows, job, (row) =>
+    piecesOf(row).map((piece, index) => ({
+      ...row.line,
+      ...piece,
+      afterGap: row.line.afterGap && index === 0,
+    }))
+  )
   return {
-    lines: rows.flatMap((row) =>
-      piecesOf(row).map((piece, index) => ({
-        ...row.line,
-        ...piece,
-        afterGap: row.line.afterGap && index === 0,
-      }))
-    ),
+    lines: pieces.flat(),
     isSplit: rows.some(({ verdict }) => verdict) ? (wanted ?? looksSplit) : undefined,
   }
 }

@@ -1,3 +1,5 @@
+import { type Job, mapPaced } from '@/lib/transfer/archive/job'
+
 /** A line of a list, a cell of a table, or one of the entries that a line was split into. */
 export type Line = {
   text: string
@@ -23,14 +25,14 @@ const RUNS = [
   { start: /^[\p{L} ]{1,30}: [^.;]+, /u, cut: /[.;] (?=[\p{L} ]{1,30}: )/u },
 ]
 
-export function splitLines(text: string): Line[] {
+export async function splitLines(text: string, job: Job): Promise<Line[]> {
   const rows = text
     .normalize('NFC')
     .replace(/[\ufeff\u200b\u00ad\u2060\x1a]/g, '')
     .replace(WEB_MARKUP, (markup) => (markup.startsWith('&') ? ' ' : ''))
     .replace(QUOTED_ROW, (cell) => cell.replace(/[\r\n]+/g, ' '))
     .split(/\r\r?\n|[\r\n\v\f\u0085\u2028\u2029]/)
-  return rows.flatMap((row, index) => {
+  const lines = await mapPaced(rows, job, (row, index) => {
     if (NO_ENTRY.test(row)) return []
     const [above, below = ''] = [rows[index - 1], rows[index + 1]]
     const afterGap = index > 0 && NO_ENTRY.test(above) && !UNDERLINE.test(above)
@@ -40,6 +42,7 @@ export function splitLines(text: string): Line[] {
     const run = RUNS.find(({ start }) => start.test(row))
     return (run ? row.split(run.cut) : [row]).map((piece) => ({ text: piece, afterGap, heading }))
   })
+  return lines.flat()
 }
 
 export function tidy(cell: string) {

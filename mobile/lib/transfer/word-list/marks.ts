@@ -1,3 +1,4 @@
+import { type Job, mapPaced } from '@/lib/transfer/archive/job'
 import { holdsForMost, type Line } from './lines'
 
 /** Word's own bullets arrive as private-use characters, or as the letter that its font draws so. */
@@ -24,19 +25,22 @@ const NUMBERINGS: Numbering[] = [
 ]
 
 /** Takes off bullets, tick boxes and numbering, and notes which lines had any. */
-export function withoutMarks(lines: Line[]) {
+export async function withoutMarks(lines: Line[], job: Job) {
   const tight = lines.length > 1 && holdsForMost(lines, ({ text }) => TIGHT_BULLET.test(text))
-  let plain = strip(tight ? strip(lines, TIGHT_BULLET) : lines, BULLETS)
+  let plain = await mapPaced(lines, job, (line) =>
+    strip(tight ? strip(line, TIGHT_BULLET) : line, BULLETS)
+  )
   for (const numbering of NUMBERINGS) {
-    if (countsUp(plain, numbering)) plain = strip(strip(plain, numbering.mark), BULLETS)
+    if (countsUp(plain, numbering)) {
+      plain = await mapPaced(plain, job, (line) => strip(strip(line, numbering.mark), BULLETS))
+    }
+    await job.advance(1)
   }
   return plain.filter(({ text }) => text.trim() !== '')
 }
 
-function strip(lines: Line[], mark: RegExp) {
-  return lines.map((line) =>
-    mark.test(line.text) ? { ...line, text: line.text.replace(mark, ''), marked: true } : line
-  )
+function strip(line: Line, mark: RegExp): Line {
+  return mark.test(line.text) ? { ...line, text: line.text.replace(mark, ''), marked: true } : line
 }
 
 /** Dates and amounts, such as "3. Oktober" or "2 sugars", look the same but do not count the lines. */

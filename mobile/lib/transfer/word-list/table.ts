@@ -1,4 +1,5 @@
 import Papa from 'papaparse'
+import { type Job, mapPaced } from '@/lib/transfer/archive/job'
 import { Refusal } from '@/lib/transfer/archive/refusal'
 import { namesColumn } from './headings'
 import { hasLeadingHeading } from './inline-lists'
@@ -22,8 +23,8 @@ export type Table = {
 }
 
 /** A table whose header names the column of words. */
-export function findHeadedTable(lines: Line[]) {
-  return findTable(lines, (rows, isTyped) => {
+export function findHeadedTable(lines: Line[], job: Job) {
+  return findTable(lines, job, (rows, isTyped) => {
     const top = rows.slice(0, TITLE_ROWS + 1).map((row) => row.slice(0, MOST_COLUMNS))
     const start = top.findIndex(
       (row) => row.filter(isWords).length > 1 && findWordColumn(row, isTyped) >= 0
@@ -42,13 +43,13 @@ export function findHeadedTable(lines: Line[]) {
 }
 
 /** Rows and columns as a spreadsheet writes them, with no header that we know. */
-export function findBareTable(lines: Line[]) {
+export async function findBareTable(lines: Line[], job: Job) {
   if (
     lines.length === 1 ||
     holdsForMost(lines, ({ text, marked }) => marked || hasLeadingHeading(text))
   )
     return null
-  return findTable(lines, (rows, isTyped) => {
+  return findTable(lines, job, (rows, isTyped) => {
     if (isTyped || !holdsForMost(rows, (row) => row.length > 1)) return null
     const words = rows.map((row) => row.filter(isWords))
     if (words.every((row) => row.length <= 1)) {
@@ -78,7 +79,11 @@ export function readColumn({ rows, header = [], columns }: Table, column: Column
 }
 
 /** `isTyped` says that the separator looks like punctuation, as in "Yes, please". */
-function findTable(lines: Line[], read: (rows: string[][], isTyped: boolean) => Table | null) {
+async function findTable(
+  lines: Line[],
+  job: Job,
+  read: (rows: string[][], isTyped: boolean) => Table | null
+) {
   const texts = lines.map(({ text }) => text)
   const withoutNumbers = texts
     .map((text) => text.trim())
@@ -92,7 +97,8 @@ function findTable(lines: Line[], read: (rows: string[][], isTyped: boolean) => 
     const cells = errors.length === 0 ? data : texts.map((text) => text.split(delimiter))
     const separated = cells.filter((row) => row.length > 1)
     const isTyped = /[,;]/.test(delimiter) && holdsForMost(separated, hasSpacedWords)
-    const table = read(withoutTotal(cells.map((row) => row.map(tidy))), isTyped)
+    const rows = await mapPaced(cells, job, (row) => row.map(tidy))
+    const table = read(withoutTotal(rows), isTyped)
     if (table && errors.length > 0) throw new Refusal('openQuote')
     if (table) return table
   }
