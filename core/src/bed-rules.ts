@@ -2,6 +2,8 @@ import type { BedStepAction } from './contract/home'
 
 export type BedEnd = 'head' | 'feet'
 
+export const BED_ENDS: BedEnd[] = ['head', 'feet']
+
 export const BED_STEPS: Record<BedStepAction, { end: BedEnd; up: boolean }> = {
   raise_head: { end: 'head', up: true },
   lower_head: { end: 'head', up: false },

@@ -1,6 +1,7 @@
 import { z } from 'zod'
+import { DAY_MS } from '@/lib/utils/time'
 
-export const WARNING_MS = 7 * 24 * 60 * 60 * 1000
+const WARNING_MS = 7 * DAY_MS
 
 export const entitlementSchema = z.object({
   status: z.enum(['none', 'trial', 'monthly', 'yearly', 'lifetime', 'expired']),

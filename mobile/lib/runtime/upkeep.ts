@@ -7,11 +7,10 @@ import { recoveryStore } from '@/lib/stores/recovery'
 import { snapshotStore } from '@/lib/stores/snapshots'
 import { speechStore } from '@/lib/stores/speech'
 import { userFileStore } from '@/lib/stores/user-files'
-import { DAY_MS } from '@/lib/utils/time'
+import { DAY_MS, HOUR_MS } from '@/lib/utils/time'
 import type { App } from './app'
 
 export const IDLE_MS = 60_000
-const HOUR_MS = DAY_MS / 24
 
 /** Looks after storage while nothing is being selected, and as the app leaves the screen. */
 export function startUpkeep(app: App) {

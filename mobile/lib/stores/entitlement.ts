@@ -12,11 +12,12 @@ import {
   timeToNextChange,
 } from '@/lib/plan/entitlement'
 import { defineStore } from '@/lib/runtime/app'
+import { HOUR_MS } from '@/lib/utils/time'
 import { deviceStateStore } from './device-state'
 import { noticeStore } from './notices'
 
 /** A device on a stand never leaves the foreground, and no store announces a cancellation. */
-const RECHECK_MS = 60 * 60 * 1000
+const RECHECK_MS = HOUR_MS
 
 type EntitlementState = {
   /** Null until the last known one has been read. */

@@ -1,6 +1,7 @@
+import { DAY_MS } from '@/lib/utils/time'
 import { type FaceFrame, FRAME_MS } from './face-frame'
 
-const LONGEST_GAP_MS = 7 * 24 * 3600_000
+const LONGEST_GAP_MS = 7 * DAY_MS
 
 /** One NaN would stay in every filter for good, so a face or light with one counts as not seen. */
 export function withoutBadNumbers(frame: FaceFrame): FaceFrame {

@@ -1,6 +1,7 @@
 import type { TemperatureUnit, WeatherRequest } from '@glancewell/core/contract/assistant'
 import { LRUCache } from 'lru-cache'
 import { z } from 'zod'
+import { DAY_MS } from '../time'
 import { request } from './http'
 import type { REPLIES } from './replies'
 import type { OutboundAgents } from './types'
@@ -10,7 +11,6 @@ import type { Forecast } from './weather-wording'
 export type Forecasts = (request: WeatherRequest) => Promise<Forecast | undefined>
 
 const FRESH_MS = 15 * 60_000
-const DAY_MS = 24 * 3_600_000
 
 // Open-Meteo's first names for these, which old servers and new ones all take.
 const QUERY = {

@@ -1,4 +1,4 @@
-import { BED_STEP_PERCENT, type BedEnd } from '@glancewell/core/bed-rules'
+import { BED_ENDS, BED_STEP_PERCENT, type BedEnd } from '@glancewell/core/bed-rules'
 import type { Command, Device } from '@glancewell/core/contract/home'
 import { besides, has, is, isNumber, PADDING, type Token } from '../tokens'
 import { FACETS, type Meaning, THINGS } from '../words/meanings'
@@ -7,7 +7,6 @@ import { CLOSENESS, readNaming } from './naming'
 import type { Reading } from './reading'
 import { best, prefer } from './targets'
 
-const ENDS: BedEnd[] = ['head', 'feet']
 const OTHER_DEVICES = [...THINGS.filter((thing) => thing !== 'bed'), ...FACETS]
 /** One word outside these, and the step is only offered. */
 const PLAIN_WORDS: Meaning[] = [
@@ -53,7 +52,7 @@ export function readBedStep(tokens: Token[], context: Context): Reading | undefi
       (is(token.before, 'to') || (is(token.after, 'percent') && !has(rest, ['up', 'down'])))
   )
   // Assist calls the ends of a bed covers, so "open the bed head" has always raised it.
-  const asCover = has(tokens, 'bed') && has(rest, ENDS) && !goal && !has(rest, ['up', 'down'])
+  const asCover = has(tokens, 'bed') && has(rest, BED_ENDS) && !goal && !has(rest, ['up', 'down'])
   const ways = [true, false].filter(
     (up) => has(rest, up ? 'up' : 'down') || (asCover && has(rest, up ? 'open' : 'close'))
   )
@@ -71,11 +70,11 @@ export function readBedStep(tokens: Token[], context: Context): Reading | undefi
   const reading = { rest, devices: beds, fromState: Boolean(goal) }
   if (beds.length === 0) return { ...reading, options: [], sure: false, reason: 'noBed' }
 
-  const namedEnds = ENDS.filter((end) => has(rest, end))
+  const namedEnds = BED_ENDS.filter((end) => has(rest, end))
   const ends =
     namedEnds.length > 0
       ? namedEnds
-      : ENDS.slice(0, has(rest, ['end', 'flat']) || (ways.length === 0 && !goal) ? 2 : 1)
+      : BED_ENDS.slice(0, has(rest, ['end', 'flat']) || (ways.length === 0 && !goal) ? 2 : 1)
   const options = beds.flatMap((bed) =>
     ends.flatMap((end) => waysFor(bed, end).flatMap((up) => stepOf(bed, end, up)))
   )
@@ -94,7 +93,7 @@ export function readBedStep(tokens: Token[], context: Context): Reading | undefi
   // Without its accent, French "a deux lits" (has two beds) reads as "to two".
   const isPosition =
     is(goal?.after, 'percent') ||
-    ((namedEnds.length > 0 || ways.length > 0) && !is(goal?.after, ['bed', ...ENDS]))
+    ((namedEnds.length > 0 || ways.length > 0) && !is(goal?.after, ['bed', ...BED_ENDS]))
   const hasWay = goal ? isPosition && Number(goal.value) <= 100 : ways.length === 1
   return {
     ...reading,

@@ -1,11 +1,12 @@
+import { DAY_MS, MINUTE_MS } from '@/lib/utils/time'
 import { hasQuestionMark, isQuestion } from '../mood'
 import { besides, has, is, isNumber, PADDING, type Token, without } from '../tokens'
 import { choose, decline, type Remind, type Understanding, type When } from '../understanding'
 import type { Meaning } from '../words/meanings'
-import { MINUTE_MS, readClock, readDay, readDuration } from './when'
+import { readClock, readDay, readDuration } from './when'
 
 const OFFERED_MINUTES = [5, 15, 30, 60]
-const FURTHEST_MS = 366 * 1440 * MINUTE_MS
+const FURTHEST_MS = 366 * DAY_MS
 const BEFORE_A_NOTE: Meaning[] = [
   'filler',
   'polite',

@@ -1,9 +1,9 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/utils/time'
 import { TIME_UNITS } from '../mood'
 import { has, is, isNumber, type Token } from '../tokens'
 import { FEASTS } from '../words/meanings'
 
-export const MINUTE_MS = 60_000
-const UNIT_MS = { seconds: 1000, minutes: MINUTE_MS, hours: 60 * MINUTE_MS, days: 1440 * MINUTE_MS }
+const UNIT_MS = { seconds: 1000, minutes: MINUTE_MS, hours: HOUR_MS, days: DAY_MS }
 
 /** "10 minutes", "half an hour", "1 h 30", "hora y media". */
 export function readDuration(tokens: Token[]) {

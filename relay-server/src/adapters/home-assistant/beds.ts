@@ -1,4 +1,4 @@
-import { BED_STEPS, type BedEnd } from '@glancewell/core/bed-rules'
+import { BED_ENDS, BED_STEPS, type BedEnd } from '@glancewell/core/bed-rules'
 import { BED_STEP_ACTIONS, type Device } from '@glancewell/core/contract/home'
 import { wordsOf } from '../words'
 import { domainOf, isAvailable, nameOf, type Entity } from './entity'
@@ -12,7 +12,6 @@ import { hasStepScript, isStepScriptRunning } from './step-script'
 const SECTIONS = { head: ['back', 'head'], feet: ['legs', 'feet'] } as const
 const ROLES = [...SECTIONS.head, ...SECTIONS.feet, 'stop'] as const
 type Role = (typeof ROLES)[number]
-const ENDS: BedEnd[] = ['head', 'feet']
 const NO_ROLE = ['bed', 'position', 'side', 'filler']
 
 export interface Bed {
@@ -68,7 +67,7 @@ export function mayBeScripted(home: HomeView, bed: Bed) {
 }
 
 function timedEnds(home: HomeView, bed: Bed) {
-  return ENDS.filter((end) => {
+  return BED_ENDS.filter((end) => {
     const motor = motorOf(home, bed, end)
     return motor && isTimed(motor)
   })
@@ -84,10 +83,10 @@ export function motorOf(home: HomeView, bed: Bed, end: BedEnd): Entity | undefin
   return motors.find(canSeek) ?? motors.find(canStop) ?? motors[0]
 }
 
-export function endMovedBy(bed: Bed, entityId: string): BedEnd | undefined {
+function endMovedBy(bed: Bed, entityId: string): BedEnd | undefined {
   const roles = [...bed.parts.values()]
   const role = bed.parts.get(entityId)
-  return ENDS.find(
+  return BED_ENDS.find(
     (end) => role && role === SECTIONS[end].find((section) => roles.includes(section))
   )
 }

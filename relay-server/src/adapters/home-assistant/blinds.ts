@@ -1,7 +1,5 @@
 import type { Controls } from './control'
-import { supports, toPercent, type Entity } from './entity'
-
-export const COVER = { open: 1, close: 2, position: 4, stop: 8, openTilt: 16, closeTilt: 32 }
+import { COVER, type Entity, supports, toPercent } from './entity'
 
 export const BLIND_CONTROLS: Controls = {
   open: {

@@ -83,6 +83,9 @@ export function isAvailable(entity: Entity) {
   return entity.state !== 'unavailable'
 }
 
+/** The feature bits of a cover, which may be a blind or a bed's motor. */
+export const COVER = { open: 1, close: 2, position: 4, stop: 8, openTilt: 16, closeTilt: 32 }
+
 /** True when the entity has any of the feature bits. */
 export function supports(entity: Entity, features: number) {
   return ((entity.attributes.supported_features ?? 0) & features) !== 0

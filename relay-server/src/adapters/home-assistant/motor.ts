@@ -1,12 +1,10 @@
 import { BED_STEP_PERCENT } from '@glancewell/core/bed-rules'
-import { domainOf, serviceCall, supports, toPercent, type Entity } from './entity'
-
-// A bed's motor is a cover, or a number in its own unit, such as degrees.
-const COVER = { position: 4, stop: 8 }
+import { COVER, domainOf, type Entity, serviceCall, supports, toPercent } from './entity'
 
 /** With fewer, a single notch is too far to count as a step. */
 const MIN_NOTCHES = 5
 
+/** A bed's motor is a cover, or a number in its own unit, such as degrees. */
 export function readingOf(motor: Entity) {
   return isCover(motor) ? (motor.attributes.current_position ?? NaN) : parseFloat(motor.state)
 }

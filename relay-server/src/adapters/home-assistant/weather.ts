@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { DAY_MS } from '../../time'
 import type { RequestContext } from '../types'
 import { describeForecast, type Outlook } from '../weather-wording'
 import { deadlineOf } from './deadline'
@@ -52,7 +53,7 @@ async function readForecast({ socket }: Home, station: Entity, deadline: number)
   ])
   const { format: dayOf } = new Intl.DateTimeFormat('en', { timeZone: config.time_zone })
   const periods = response[station.entity_id]?.forecast ?? []
-  return [Date.now(), Date.now() + 24 * 3_600_000].map((time) =>
+  return [Date.now(), Date.now() + DAY_MS].map((time) =>
     sumUp(periods.filter(({ datetime }) => dayOf(datetime) === dayOf(time)))
   )
 }
