@@ -16,13 +16,11 @@ import { boundsOf, type Rect, sameRect } from '@/lib/access/geometry'
 import { accessStore } from '@/lib/stores/access'
 import { useActions, useSetting } from '@/lib/use-app'
 import type { Point } from '@/lib/utils/point'
-
-const AnimatedCircle = Animated.createAnimatedComponent(Circle)
+import { AnimatedCircle, CORNER, shownAt } from './overlay-parts'
 
 const RING_SIDE = 52
 const RING_RADIUS = 21
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS
-const CORNER = { position: 'absolute', left: 0, top: 0 } as const
 const UNLIT = { x: 0, y: 0, width: 0, height: 0, look: null }
 
 /** The cursor, the dwell ring and the highlight. They move on shared values, with no render. */
@@ -54,10 +52,7 @@ export function Overlay() {
   const ringStyle = useAnimatedStyle(() => placeAt(lit.get(), progress.get() > 0))
   const cursorStyle = useAnimatedStyle(() => {
     const { x, y } = cursor.get() ?? UNLIT
-    return {
-      opacity: Number(cursor.get() !== null),
-      transform: [{ translateX: x - cursorSize / 2 }, { translateY: y - cursorSize / 2 }],
-    }
+    return shownAt(x - cursorSize / 2, y - cursorSize / 2, cursor.get() !== null)
   })
   const ringFill = useAnimatedProps(() => ({
     strokeDashoffset: RING_LENGTH * (1 - progress.get()),
@@ -110,10 +105,5 @@ export function Overlay() {
 
 function placeAt({ x, y, width, height }: Rect, shown: boolean) {
   'worklet'
-  return {
-    width,
-    height,
-    opacity: Number(shown),
-    transform: [{ translateX: x }, { translateY: y }],
-  }
+  return { width, height, ...shownAt(x, y, shown) }
 }

@@ -7,15 +7,13 @@ import Animated, {
 } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Svg, { Circle } from 'react-native-svg'
+import { AnimatedCircle, CORNER, shownAt } from '@/components/access/overlay-parts'
 import { useLook } from '@/components/ui/use-look'
 import type { ZoneLayout } from '@/lib/eyes/zones'
 import { accessStore } from '@/lib/stores/access'
 import { useActions } from '@/lib/use-app'
 import type { Point } from '@/lib/utils/point'
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle)
-
-const CORNER = { position: 'absolute', left: 0, top: 0 } as const
 const RING_WIDTH = 5
 /** Faint and hollow, since eyes chase a sharp cursor and it must not hide what they read. */
 const HALO_SIDE = 56
@@ -88,9 +86,4 @@ export function GazeOverlay({ layout: { cards } }: { layout: ZoneLayout }) {
       </Animated.View>
     </View>
   )
-}
-
-function shownAt(x: number, y: number, shown: boolean) {
-  'worklet'
-  return { opacity: Number(shown), transform: [{ translateX: x }, { translateY: y }] }
 }

@@ -6,10 +6,9 @@ import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { EmptyState } from '@/components/ui/empty-state'
-import { FitText } from '@/components/ui/fit-text'
 import { Pager } from '@/components/ui/pager'
 import { Row } from '@/components/ui/row'
-import { Tile } from '@/components/ui/tile'
+import { WordCard } from '@/components/ui/word-card'
 import type { LearnedWord } from '@/lib/prediction/usage-counts'
 import { noticeStore } from '@/lib/stores/notices'
 import { predictionStore } from '@/lib/stores/prediction'
@@ -56,7 +55,13 @@ export function LearnedWordsScreen() {
         items={found ?? []}
         keyOf={({ word }) => word}
         cell={{ width: 165, height: 56 }}
-        renderItem={(learned) => <WordCard {...learned} onSelect={() => setAsked(learned.word)} />}
+        renderItem={({ word, frequency }) => (
+          <WordCard
+            word={word}
+            detail={t('words.times', { times: frequency })}
+            onSelect={() => setAsked(word)}
+          />
+        )}
         footer={<BackButton />}
       />
       {asked && (
@@ -70,20 +75,5 @@ export function LearnedWordsScreen() {
         />
       )}
     </Screen>
-  )
-}
-
-function WordCard({ word, frequency, onSelect }: LearnedWord & { onSelect(): void }) {
-  const { t } = useTranslation('prediction')
-  const detail = t('words.times', { times: frequency })
-  return (
-    <Tile label={word} detail={detail} onSelect={onSelect} className="flex-1 px-3 py-1.5">
-      <FitText variant="heading" fill>
-        {word}
-      </FitText>
-      <FitText variant="caption" fill>
-        {detail}
-      </FitText>
-    </Tile>
   )
 }

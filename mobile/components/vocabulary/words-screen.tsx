@@ -7,10 +7,9 @@ import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
-import { FitText } from '@/components/ui/fit-text'
 import { Pager } from '@/components/ui/pager'
 import { Row } from '@/components/ui/row'
-import { Tile } from '@/components/ui/tile'
+import { WordCard } from '@/components/ui/word-card'
 import { type CustomWord, WORD_LIMITS } from '@/lib/prediction/custom-word'
 import { lowerCase } from '@/lib/prediction/text'
 import { wordStore } from '@/lib/stores/words'
@@ -73,7 +72,13 @@ export function WordsScreen() {
           items={found}
           keyOf={({ id }) => id}
           cell={{ width: 165, height: 56 }}
-          renderItem={(word) => <WordCard {...word} onSelect={() => setOpenId(word.id)} />}
+          renderItem={({ id, word, sayAs }) => (
+            <WordCard
+              word={word}
+              detail={sayAs ? t('words.saidAs', { sayAs }) : undefined}
+              onSelect={() => setOpenId(id)}
+            />
+          )}
           footer={
             <>
               <BackButton />
@@ -92,22 +97,5 @@ export function WordsScreen() {
       )}
       {open && <WordDialog word={open} onClose={() => setOpenId(undefined)} />}
     </Screen>
-  )
-}
-
-function WordCard({ word, sayAs, onSelect }: CustomWord & { onSelect(): void }) {
-  const { t } = useTranslation('symbols')
-  const detail = sayAs ? t('words.saidAs', { sayAs }) : undefined
-  return (
-    <Tile label={word} detail={detail} onSelect={onSelect} className="flex-1 px-3 py-1.5">
-      <FitText variant="heading" fill>
-        {word}
-      </FitText>
-      {detail && (
-        <FitText variant="caption" fill>
-          {detail}
-        </FitText>
-      )}
-    </Tile>
   )
 }

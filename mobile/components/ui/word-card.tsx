@@ -1,0 +1,19 @@
+import { FitText } from './fit-text'
+import { Tile } from './tile'
+
+type WordCardProps = { word: string; detail?: string; onSelect(): void }
+
+export function WordCard({ word, detail, onSelect }: WordCardProps) {
+  return (
+    <Tile label={word} detail={detail} onSelect={onSelect} className="flex-1 px-3 py-1.5">
+      <FitText variant="heading" fill>
+        {word}
+      </FitText>
+      {detail && (
+        <FitText variant="caption" fill>
+          {detail}
+        </FitText>
+      )}
+    </Tile>
+  )
+}
