@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
@@ -13,15 +13,15 @@ import { PagedStack } from '@/components/ui/paged-stack'
 import { Column, Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { useLook } from '@/components/ui/use-look'
+import { keepSetupByEye } from '@/lib/runtime/setup-by-eye'
 import { profileStore } from '@/lib/stores/profile'
 import { voiceStore } from '@/lib/stores/voices'
-import { useActions } from '@/lib/use-app'
+import { useActions, useApp } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 import { LanguageChoices } from './language-choices'
 import { METHOD_CHOICES, MethodChoice, useChosenMethod } from './method-choice'
 import { SwitchChoices } from './switch-choices'
 import { TalkChoice } from './talk-choice'
-import { useEyesAfterRestart } from './use-eyes-after-restart'
 import { VoiceList } from './voice-list'
 
 const STEPS = ['language', 'method', 'voice'] as const
@@ -35,7 +35,8 @@ export function SetupScreen() {
   const [index, setIndex] = useState(0)
   const step = STEPS[index]
   const last = index === STEPS.length - 1
-  useEyesAfterRestart()
+  const app = useApp()
+  useEffect(() => keepSetupByEye(app), [app])
 
   function finish() {
     keepDefault()

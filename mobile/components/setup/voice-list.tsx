@@ -6,9 +6,10 @@ import { ChoiceRow } from '@/components/ui/choice-row'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Pager } from '@/components/ui/pager'
 import { Row } from '@/components/ui/row'
+import { cueVoiceFor, voicesFor } from '@/lib/speech/voices'
 import { profileStore } from '@/lib/stores/profile'
 import { speechStore } from '@/lib/stores/speech'
-import { cueVoiceFor, voicesFor, voiceStore } from '@/lib/stores/voices'
+import { voiceStore } from '@/lib/stores/voices'
 import { useActions, useAppStore } from '@/lib/use-app'
 
 const MOST_VOICES = 40

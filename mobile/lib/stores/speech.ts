@@ -1,10 +1,11 @@
 import { defineStore } from '@/lib/runtime/app'
 import { queueOf, type SpeechQueue, textLeftIn } from '@/lib/speech/segments'
 import { createSpeaker } from '@/lib/speech/speaker'
+import { cueVoiceFor, voicesFor } from '@/lib/speech/voices'
 import { historyStore } from './history'
 import { noticeStore } from './notices'
 import { profileStore } from './profile'
-import { cueVoiceFor, voicesFor, voiceStore } from './voices'
+import { voiceStore } from './voices'
 import { wordStore } from './words'
 
 export type Unspoken = { text: string; reason: 'noVoice' | 'engineFailed' }

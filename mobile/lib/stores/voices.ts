@@ -1,6 +1,6 @@
-import type { Language, Profile } from '@/lib/profile'
 import { defineStore } from '@/lib/runtime/app'
 import type { Voice } from '@/lib/services'
+import { voicesFor } from '@/lib/speech/voices'
 import { deviceStateStore } from './device-state'
 import { profileStore } from './profile'
 
@@ -42,15 +42,3 @@ export const voiceStore = defineStore<VoiceState>((app) => (set, get) => {
   refresh()
   return { voices: null, refresh, keepDefault }
 })
-
-/** The language's default voice comes first. */
-export function voicesFor(voices: Voice[] | null, language: Language) {
-  return (voices ?? []).filter((voice) => voice.language.split(/[-_]/)[0] === language)
-}
-
-/** The one that was chosen for cues, or else the first that is not the user's own. */
-export function cueVoiceFor(voices: Voice[] | null, { language, voiceId, cueVoiceId }: Profile) {
-  const installed = voicesFor(voices, language)
-  const own = installed.find(({ id }) => id === voiceId) ?? installed.at(0)
-  return installed.find(({ id }) => id === cueVoiceId) ?? installed.find((voice) => voice !== own)
-}
