@@ -1,4 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow'
 import { defineStore } from '@/lib/runtime/app'
 import { createCameraSession } from '@/lib/runtime/camera-session'
 import { createExposureController } from '@/lib/tracking/exposure'
@@ -13,6 +12,7 @@ import { deviceStateStore } from './device-state'
 import { profileStore } from './profile'
 
 const CALM = { faceLost: false, centring: false, sunny: false, shaky: false }
+const CONDITIONS = Object.keys(CALM) as (keyof typeof CALM)[]
 
 type TrackingState = typeof CALM & {
   support: 'checking' | FaceSupport
@@ -48,7 +48,7 @@ export const trackingStore = defineStore<TrackingState>((app) => (set, get) => {
       sunny: isSunny(frame.at, frame.light),
       shaky: isShaky(tracker.noise(), get().shaky),
     }
-    if (!shallow(get(), { ...get(), ...status })) set(status)
+    if (CONDITIONS.some((name) => status[name] !== get()[name])) set(status)
     samples.emit(sample)
     faces.emit(frame.face)
     const bias = biasFor(frame)
