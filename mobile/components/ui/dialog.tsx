@@ -97,7 +97,7 @@ export function DialogInPlace({
 
 /** Hides what lies under a dialog from screen readers, and from the Tab key of a browser. */
 export function outOfReach(hidden: boolean) {
-  // A phone leaves out a view that has no such marks, and moves all its children when one is added.
+  // React Native flattens a view without such props, and moves all its children when it gains one.
   return { 'aria-hidden': hidden, inert: hidden, collapsable: false }
 }
 

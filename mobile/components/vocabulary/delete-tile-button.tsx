@@ -8,7 +8,7 @@ import { pagesBehind } from '@/lib/symbols/vocabulary'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { DeleteButton } from './delete-button'
 
-/** A tile that is no more than the one way into some pages takes them along, unless told not to. */
+/** Deleting the only link to some pages deletes them too, unless the supporter keeps them. */
 export function DeleteTileButton({ tile }: { tile: Tile }) {
   const { t } = useTranslation('symbols')
   const { removeTile, removePage } = useActions(tileEditorStore)

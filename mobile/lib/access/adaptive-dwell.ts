@@ -16,7 +16,7 @@ const CHANCE = { least: 0.0006, unforecast: 0.01 }
 /** A border moves by no more than this share of the smaller target. */
 const FURTHEST_LEAN = 1 / 6
 
-/** Shares of the set dwell. A chance of 10% gets about a third, 1% a half, and the least 1.5. */
+/** Shares of the set dwell. A target that is 10% likely takes about a third, and 1% about a half. */
 const SHARE = { least: 0.25, perSurprise: 0.03, inDoubt: 1.5 }
 /** How likely a neighbour must be, against the target, to start lengthening the dwell, and to max it out. */
 const DOUBT = { from: 0.0003, full: 0.3 }

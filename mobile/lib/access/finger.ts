@@ -12,7 +12,7 @@ export type FingerEvent = {
 /** The touch that made a selection. It has no point where a tap anywhere selects. */
 export type Touch = { landedAt: number; point?: Point }
 
-/** Nobody presses this slowly. A finger or a switch that stays down for longer is rested on. */
+/** Nobody presses this slowly. Anything longer is a hand resting on the glass or the switch. */
 export const RESTING_MS = 5000
 
 /** How far a finger that means to keep still may move. */

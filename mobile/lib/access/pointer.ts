@@ -105,7 +105,7 @@ export function toPixels({ x, y }: Point, { width, height }: Size): Point {
 }
 
 /** How far outside the screen a point lies, in screen fractions. */
-export function overshootOf({ x, y }: Point) {
+function overshootOf({ x, y }: Point) {
   return Math.max(0, -x, x - 1, -y, y - 1)
 }
 
@@ -136,7 +136,7 @@ function follow(state: PointerState, at: number, point: Point): PointerState {
   const { scene } = state
   const hit = targetAt(
     scene,
-    // By the forecast as it was at the last move, so that no border passes under a resting pointer.
+    // The forecast of the last move is used, so that a resting pointer never changes target.
     leanToLikely(state.visited, toPixels(point, scene)),
     state.current && scene.byId.get(state.current.id)
   )

@@ -69,7 +69,7 @@ export function createRegistry() {
       heldId = id
       if (heldId) registered.get(heldId)?.hold(true)
     },
-    /** It goes past React, so that keys need not render when their chances change. */
+    /** The forecast is kept outside React, so that keys need not render when it changes. */
     setForecast: (forecast: Forecast, layer: string) =>
       whileMounted(
         () => forecasts.set(forecast, layer),

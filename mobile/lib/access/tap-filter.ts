@@ -8,10 +8,10 @@ import type { Scene, SceneTarget } from './scene'
 export const DOUBLE_TAP = { ms: 400, pixels: 48 }
 /** A tremor's taps come faster than this, and the whole run of them is one. */
 const TREMOR_GAP_MS = 200
-/** A helper's tap is over sooner than this. */
+/** A supporter's tap is over sooner than this. */
 const SLOW_TAP_MS = 700
 
-/** `byHelper`: the communicator selects in some other way, so a touch of theirs is an accident. */
+/** `byHelper`: the communicator does not select by touch, so only a supporter can mean this tap. */
 type Tap = Touch & { id: string; at: number; byHelper?: boolean }
 
 /** Tells a meant tap from the second half of a double one, and from a resting finger as it lifts. */
@@ -41,7 +41,7 @@ export function createTapFilter() {
   }
 }
 
-/** It must have been in view at the first tap. Few things are tapped twice on purpose. */
+/** A quick second tap counts only on what was in view: a neighbour, or a key that may be doubled. */
 function mayFollowAtOnce(target: SceneTarget, firstId: string, sceneThen: Scene) {
   const then = sceneThen.byId.get(target.id)
   if (!then || !sameRect(then.rect, target.rect) || target.risky) return false

@@ -76,7 +76,7 @@ export function checksFor({ weight }: Choice, attention: Attention) {
   return Number(weight === 'near' && (isUnsettled || isWandering(attention)))
 }
 
-/** How much of a check one answer settles. Aimless eyes stare, where eyes that mean it read. */
+/** How much of a check one answer settles. Aimless eyes that did not read the question count for less. */
 export function worthOfAnswer({ afterGlance }: Visit, attention: Attention) {
   return isAimless(attention) && !afterGlance ? 0.4 : 1
 }

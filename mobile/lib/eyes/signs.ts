@@ -2,7 +2,7 @@ import type { EyeSample } from '@/lib/tracking/eye-reader'
 import { LONGEST_FRAME_MS } from '@/lib/tracking/face-frame'
 import { distance, type Point } from '@/lib/utils/point'
 
-/** Real eyes never keep this still. They get longer once they have selected something. */
+/** A gaze that is still for this long is not being read. After a first selection the wait is longer. */
 const UNREAD_MS = { atFirst: 45_000, later: 300_000 }
 /** About 3° on a phone, which any reading of the screen exceeds. */
 const MOVE_POINTS = 110

@@ -3,7 +3,7 @@ import { hasAutomaticLabel, suggestLabel } from './phrase'
 
 export type Captioned = { label: string; text: string }
 
-/** Texts that part sooner than this do so in plain sight. */
+/** Texts that differ within this many characters are told apart by their openings alone. */
 const ALIKE_FOR = 10
 /** Each tile is compared with every phrase, and there may be tens of thousands. */
 const starts = new WeakMap<Captioned, string>()

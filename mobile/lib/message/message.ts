@@ -103,7 +103,7 @@ export function withoutWord(message: Message, word: string): Message {
   const holdsIt = ({ text }: Snapshot) => mentions(text, word)
   if (holdsIt(message))
     return messageOf(message.finished ? '' : withoutMentions(message.text, word))
-  // Every step goes, since the others may show the word half typed.
+  // All Undo steps are dropped, since some may hold the word half typed.
   return message.past.some(holdsIt) ? { ...message, past: [] } : message
 }
 

@@ -8,7 +8,7 @@ import {
 } from './model-file'
 import { placesOfLargest, type Span } from './sorted'
 
-/** Of a longer span only about this many words, the commonest, can reach the row. */
+/** In a long run of word ids, only about this many of the commonest can become suggestions. */
 const CONTENDERS = 60
 const NO_LIFTS = new Float64Array(CLASSES).fill(1)
 

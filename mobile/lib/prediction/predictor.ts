@@ -28,7 +28,7 @@ const LONGEST_HISTORY = 4
 /** Once this many words match an old message, more would not make it any surer. */
 const WORDS_THAT_TELL = 6
 const LONGEST_ENDING_TYPED = 2
-/** The names of things come far down among the likeliest words. */
+/** Words that have pictures rank low, so more words are looked at to find them. */
 const BREADTH_FOR_PICTURES = 80
 const EVERYDAY_CHANCE = 1e-5
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz']

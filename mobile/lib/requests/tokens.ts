@@ -83,7 +83,7 @@ function senseOfSign(word: string): Sense {
   return { means: ['number'], value: Number(word.replace(',', '.')) }
 }
 
-export function stemOf(word: string) {
+function stemOf(word: string) {
   return word.length > 3 && word.endsWith('s') ? word.slice(0, -1) : word
 }
 

@@ -20,7 +20,7 @@ import { profileStore } from './profile'
 import { snapshotStore } from './snapshots'
 import { speechStore } from './speech'
 
-/** Choices rest on the states of their moment, and cost a scanning user time while they stand. */
+/** Offered choices lapse, since devices change and each choice on show lengthens the scan. */
 const OFFERED_MS = 5 * 60_000
 const EXCHANGES_A_READ = 50
 
@@ -194,7 +194,7 @@ export const assistantStore = defineStore<AssistantState>((app) => (set, get) =>
       set({ exchanges: [], hasEarlier: false, offer: null })
       const { eraseEverywhere } = snapshotStore(app).getState()
       await eraseEverywhere(deleteExchanges).catch(notices.catchStorage('clear requests'))
-      // These were asked while the snapshots were being cleaned.
+      // Requests made during the erasing may have been erased too, so they are stored again.
       get().exchanges.forEach(store)
     },
   }

@@ -27,7 +27,7 @@ export const erasureStore = defineStore<ErasureState>((app) => () => {
         return false
       }
       erased.emit(erasure)
-      // Prediction is now reading again what is left.
+      // Waits for prediction, which the event has set reading what is left.
       return inTurn(() => true)
     },
     onErased: erased.on,

@@ -26,7 +26,7 @@ type PredictionState = Pick<Predictor, 'suggest' | 'nextCharacters' | 'decode'> 
 }
 
 const USAGE_WAIT_MS = 50
-/** Key presses are served between two lots. */
+/** Favourites are taken in batches, so that key presses are served in between. */
 const FAVOURITES_AT_A_TIME = 250
 const NO_PREDICTIONS = { suggest: () => [], nextCharacters: () => new Map(), decode: () => [] }
 

@@ -17,8 +17,8 @@ import { followDraft } from './drafts'
 import { noticeStore } from './notices'
 import { relayStore } from './relay'
 
-export const OPEN_POLL_MS = 3000
-export const CLOSED_POLL_MS = 60_000
+const OPEN_POLL_MS = 3000
+const CLOSED_POLL_MS = 60_000
 export const MESSAGES_AT_A_TIME = 100
 
 type SupportState = {

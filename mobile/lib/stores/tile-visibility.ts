@@ -8,7 +8,7 @@ import { symbolStore } from './symbols'
 
 /** Each gives false when nothing was stored, and the user has then been told why. */
 type TileVisibilityState = {
-  /** It offers no Undo, which would take a scan away after each of many tiles. It is its own. */
+  /** Toggling again undoes it. An Undo notice would pull the scan away after every tile. */
   toggle(tile: Tile): Promise<boolean>
   showAll(page: Page): Promise<boolean>
   hideAll(page: Page): Promise<boolean>

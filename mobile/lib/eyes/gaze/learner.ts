@@ -16,9 +16,9 @@ import type { Reading } from './reading'
 
 /** A lesson can be taken back for this many selections, which is enough to reach Undo. */
 const OPEN_LESSONS = 8
-/** By the time that a knock is noticed, this many may have come after it. */
+/** A knock to the mount is noticed late, so this many of the latest lessons may be wrong. */
 const SUSPECT_LESSONS = 2
-/** In degrees: of a look about its zone, of a glance about the others, and of text about the middle. */
+/** Degrees of scatter: of looks around a zone, among glances, and of text around the screen's middle. */
 const SPREAD = { zone: 4.5, glance: 5, text: 3 }
 const SAME_POSE_DEGREES = 6
 const GLANCES = { kept: 9, enough: 4, latest: 3 }
@@ -60,7 +60,7 @@ export function createLearner(remembered?: Learned | null) {
     return lessons.reduce((sofar, lesson) => (lesson ? learn(sofar, lesson) : sofar), settled)
   }
 
-  /** The glances count once, afresh each time, or long reading at one edge would move the middle. */
+  /** All glances together count as one lesson, or long reading at one edge would move the middle. */
   function rework() {
     const taught = taughtBy(open)
     if (glances.length === 0) return void (current = taught)

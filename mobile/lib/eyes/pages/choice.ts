@@ -82,7 +82,7 @@ export type Choice = TargetFace & {
   opens?(): Page
   sets?: Partial<Position>
   effect?: Effect
-  /** What a mistake would cost. With none, it costs an Undo or less. `near` is always near. */
+  /** What a mistake would cost. With none, it costs an Undo or less. `near` is seldom confirmed. */
   weight?: 'near' | 'acts' | 'sends' | 'emergency'
   /** It says that the selection before it was a mistake. */
   takesBack?: boolean

@@ -85,7 +85,7 @@ function nearChoices({ t, scene }: Context, ownUndo?: MenuParts['undo']) {
     ? { effect: choiceOf(undo).effect }
     : scene.pad && ({ effect: { type: 'edit', edit: { type: 'undo' } } } as const)
   const undoing: MenuParts['undo'] = ownUndo ?? byScene
-  // Neither takes the user away from what they were doing.
+  // Call and Rest leave the user on the page that they were using.
   const inPlace = (target: typeof call) => target && { ...choiceOf(target), sets: {} }
   return {
     call: inPlace(call),

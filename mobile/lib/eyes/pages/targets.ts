@@ -16,7 +16,7 @@ export function choiceOf(target: SceneTarget): Choice {
     kind: [...label].length === 1 && !picture && !icon ? 'letters' : undefined,
     effect: { type: 'select', target },
     weight: weightOf(target),
-    // Keys come in runs. After anything else, someone who was writing wants to write again.
+    // A screen's own keys are often chosen in a row. Any other target leads back to writing.
     sets: { pastEmergency: false, ...(target.group.order !== content && { surface: 'writing' }) },
   }
 }

@@ -86,7 +86,7 @@ export function viewOf(context: Context, unreadable: boolean): EyesView {
   return { page, path, underWay, writing, placard: surface.placard }
 }
 
-/** Call keeps the last zone through both steps, so one long stare is never both. */
+/** Both steps of Call use the last zone. A zone selects once a visit, so one stare cannot do both. */
 function restingPage({ scene, room }: Context): Page {
   const { all, call } = partsOf(scene)
   const page = deal(all.filter((target) => target !== call).map(restingChoice), room)
@@ -94,7 +94,7 @@ function restingPage({ scene, room }: Context): Page {
   return page
 }
 
-/** In Rest a first step does nothing by itself, so only the second is ever checked, and Call's least. */
+/** In Rest a first step does nothing, so only the second may need confirming, and Call's seldom does. */
 function restingChoice(target: SceneTarget): Choice {
   const secondStep = target.emphasis === 'alert' ? 'near' : 'acts'
   return {

@@ -2,7 +2,7 @@ import type { Suggestion } from '@/lib/prediction/suggestion'
 import type { Choice, Context, Draft, Page } from './choice'
 import { deal } from './deal'
 
-/** By the room on a page. What the letters leave is for the likeliest words. */
+/** By the number of zones beside the menu's. Zones with no letters hold the likeliest words. */
 const LETTER_GROUPS: Record<number, string[]> = {
   3: ['abcdefgh', 'ijklmnopq', 'rstuvwxyz'],
   5: ['abcde', 'fghijkl', 'mnopqrs', 'tuvwxyz'],
@@ -32,7 +32,7 @@ export function writingPages(context: Context, before: string) {
   // Between words, the last place behind the Words zone is kept for Speak.
   const slots = direct || LISTED_WORDS - Number(steps.length === 0)
   const passed = words.slice(0, slots).map(({ label }) => label)
-  // Another letter brings a longer word to its own zone as soon as the Words zone would.
+  // Longer words are not listed, since choosing their next letter reaches them just as soon.
   const others = words.filter((_, at) => at >= slots && (decoded[at]?.whole ?? true))
   const listed = direct ? others.splice(0, LISTED_WORDS) : words.slice(0, slots)
 

@@ -32,7 +32,7 @@ const EXPECTED: Meaning[] = [
 ]
 const MOST_CLAUSES = 5
 const MOST_STRAYS = { ignored: 2, withName: 4, withoutName: 1 }
-/** More than a household's worth may be a whole care home's. */
+/** More commands than this may reach a whole care home, so the user is asked first. */
 const MOST_COMMANDS_UNASKED = 30
 
 /** Undefined when the text is not about a device. */

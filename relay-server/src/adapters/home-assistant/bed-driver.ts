@@ -14,7 +14,7 @@ import { hasStepScript, onHomeClock } from './step-script'
 const RECEIPT_LIMIT_MS = 1500
 const STOP_REPEAT_MS = 500
 const SHUTDOWN_LIMIT_MS = 3000
-/** By then a motor has reached its end. */
+/** A stop is repeated for this long, by when a motor has reached the end of its travel. */
 const STOP_PATIENCE_MS = 30_000
 
 /** A bed in one household's home. */

@@ -16,7 +16,7 @@ export const BLIND_CONTROLS: Controls = {
   },
 }
 
-/** The others can only turn their slats. */
+/** A blind that does not travel can only turn its slats. */
 function travels(blind: Entity) {
   return supports(blind, COVER.open | COVER.close)
 }

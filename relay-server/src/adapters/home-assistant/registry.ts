@@ -17,7 +17,7 @@ export interface Entry {
   integration: string
   /** Hidden, disabled, or only there to configure or diagnose its device. */
   hidden: boolean
-  /** The last of those. No household can change that, so its state is not kept. */
+  /** It only configures or diagnoses its device. That never changes, so its state is not kept. */
   auxiliary?: boolean
   /** Whether Assist may use it, once Home Assistant has decided. */
   exposed?: boolean
@@ -157,7 +157,7 @@ function appliancesOf(devices: z.infer<typeof devicesSchema>, entries: Listed[])
   return appliances
 }
 
-/** The registry's list leaves them out. */
+/** The registry's list has no aliases, so they are asked for apart. */
 function loadAliases(socket: Socket, entries: Listed[]) {
   const entity_ids = entries
     .filter((entry) => DEVICE_KINDS.has(domainOf(entry.entity_id)) && !isHidden(entry))
