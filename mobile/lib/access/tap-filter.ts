@@ -11,8 +11,8 @@ const TREMOR_GAP_MS = 200
 /** A supporter's tap is over sooner than this. */
 const SLOW_TAP_MS = 700
 
-/** `byHelper`: the communicator does not select by touch, so only a supporter can mean this tap. */
-type Tap = Touch & { id: string; at: number; byHelper?: boolean }
+/** `bySupporter`: the communicator does not select by touch, so only a supporter can mean this tap. */
+type Tap = Touch & { id: string; at: number; bySupporter?: boolean }
 
 /** Tells a meant tap from the second half of a double one, and from a resting finger as it lifts. */
 export function createTapFilter() {
@@ -20,7 +20,7 @@ export function createTapFilter() {
 
   return function isMeant(tap: Tap, scene: Scene, settings: Pick<Profile, 'touchRepeatMs'>) {
     const target = scene.byId.get(tap.id)
-    const longestMs = tap.byHelper && target?.risky ? SLOW_TAP_MS : RESTING_MS
+    const longestMs = tap.bySupporter && target?.risky ? SLOW_TAP_MS : RESTING_MS
     if (tap.at - tap.landedAt > longestMs) return false
     if (last && target) {
       // Another finger has come and gone while this one lay there.

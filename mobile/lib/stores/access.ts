@@ -144,8 +144,8 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     select(id, via, touch) {
       const scene = measure()
       const at = performance.now()
-      const byHelper = via === 'touch' && !['tap', 'steadyTouch'].includes(currentMode(false))
-      const tap = { id, at, landedAt: at, byHelper, ...touch }
+      const bySupporter = via === 'touch' && !['tap', 'steadyTouch'].includes(currentMode(false))
+      const tap = { id, at, landedAt: at, bySupporter, ...touch }
       const isTap = via === 'touch' || via === 'swipe'
       if (isTap && !isMeant(tap, scene, profiles.getState().profile)) return
       if (via === 'touch') loop.send({ type: 'touched' })
