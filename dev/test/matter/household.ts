@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto'
-import { onTestFinished, vi } from 'vitest'
+import { afterEach, vi } from 'vitest'
 import type { LocalNetwork } from '@/lib/home/local-network'
 import { loadMatter } from '@/lib/matter/load'
 import { assistantStore } from '@/lib/stores/assistant'
@@ -17,6 +17,12 @@ await loadMatter(randomBytes, async () => {})
 
 const STEP_MS = 25
 export const HOME_WIFI = [{ address: '127.0.0.1', prefixLength: 32 }]
+
+// Closing needs the moved clock, and this hook runs before the shared one puts the real clock back.
+const closings: (() => Promise<void>)[] = []
+afterEach(async () => {
+  for (const close of closings.splice(0)) await close()
+})
 
 /** Moves the clock in small steps, with every packet delivered between them. */
 export async function pass(ms: number, isDone: () => unknown = () => false) {
@@ -120,11 +126,10 @@ export async function startHousehold(...names: DeviceName[]) {
     },
   }
 
-  onTestFinished(async () => {
+  closings.push(async () => {
     await finish(household.app.stop())
     await finish(virtual.close())
     await pass(1000)
-    vi.useRealTimers()
   })
   return household
 }
