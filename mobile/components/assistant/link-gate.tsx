@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
@@ -15,10 +16,11 @@ export function LinkGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation('assistant')
   const status = useAppStore(linkStore, (link) => link.status)
   const { begin, recheck } = useActions(linkStore)
+  const isFocused = useIsFocused()
 
   if (status === 'loading') return null
   if (status === 'linked' || status === 'unlinked') return children
-  if (status === 'linking') return <LinkCode />
+  if (status === 'linking') return isFocused && <LinkCode />
   return (
     <>
       <EmptyState
