@@ -1,5 +1,5 @@
 import { defineStore } from '@/lib/runtime/app'
-import { speechStore } from './speech'
+import { callStore } from './call'
 import { trackingStore } from './tracking'
 
 export type RestRequest = 'wake' | 'call'
@@ -32,12 +32,12 @@ export const restStore = defineStore<RestState>((app) => (set, get) => {
       set({ asked })
     },
     confirm() {
-      if (get().asked === 'call') speechStore(app).getState().call()
+      if (get().asked === 'call') callStore(app).getState().start()
       set({ resting: get().asked !== 'wake', asked: null })
     },
     call() {
       if (get().resting) get().ask('call')
-      else speechStore(app).getState().call()
+      else callStore(app).getState().start()
     },
   }
 })
