@@ -22,3 +22,13 @@ export function deletedRows(table: string, labelColumn: string, textColumn = lab
       ),
   }
 }
+
+/** Recently deleted stays, but for the rows that are about to be written again in their own order. */
+export function makeWayIn(table: string) {
+  return async (db: Db, incoming: { id: string }[]) => {
+    await db.runAsync(
+      `DELETE FROM ${table} WHERE deleted_at IS NULL OR id IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(incoming.map(({ id }) => id))]
+    )
+  }
+}

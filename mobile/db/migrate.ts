@@ -3,9 +3,16 @@ import { initial } from './migrations/001-initial'
 import { editTimes } from './migrations/002-edit-times'
 import { exchangeOrders } from './migrations/003-exchange-orders'
 import { deviceAliases } from './migrations/004-device-aliases'
+import { notesAndQuickPhrases } from './migrations/005-notes-and-quick-phrases'
 
 /** A migration's number is its place in this list. A released one is never edited. */
-export const MIGRATIONS: readonly string[] = [initial, editTimes, exchangeOrders, deviceAliases]
+export const MIGRATIONS: readonly string[] = [
+  initial,
+  editTimes,
+  exchangeOrders,
+  deviceAliases,
+  notesAndQuickPhrases,
+]
 
 export async function migrate(db: Db, migrations = MIGRATIONS) {
   const applied = await versionOf(db)

@@ -13,7 +13,7 @@ export const SYMBOL_SIZES = ['large', 'medium', 'small'] as const
 export const SIMPLE_TILES = [0, 2, 4, 6, 12] as const
 export const OPTIONAL_CONTROLS = [
   ...(['message', 'suggestions', 'speak', 'clear', 'undo', 'save', 'send', 'keyboards'] as const),
-  ...(['start', 'topics', 'next', 'delete', 'forms', 'find', 'rest'] as const),
+  ...(['start', 'topics', 'next', 'delete', 'forms', 'find', 'more', 'rest'] as const),
   ...(['favourites', 'assistant', 'home'] as const),
 ] as const
 export const THEME_CHOICES = ['automatic', 'light', 'dark', 'sunlight'] as const
@@ -109,6 +109,8 @@ export const profileSchema = z.object({
   speaksAsFemale: z.boolean().default(false),
   fasterTyping: z.boolean().default(false),
   learningPaused: z.boolean().default(false),
+  /** Show draws the message upside down, for someone who sits opposite. */
+  showFacesAway: z.boolean().default(false),
   favouriteAction: z.enum(['speak', 'load']).default('speak'),
   /** Where the communicator is, by the home's own name for the room. */
   room: z.string().max(255).default(''),

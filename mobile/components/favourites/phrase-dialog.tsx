@@ -2,10 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { TextField } from '@/components/keyboard/text-field'
-import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
-import { Dialog } from '@/components/ui/dialog'
-import { Column } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 import {
   countCharacters,
@@ -20,6 +17,7 @@ import { phraseStore } from '@/lib/stores/phrases'
 import { useActions } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 import { CategoryField } from './category-field'
+import { FormDialog } from './form-dialog'
 
 type PhraseDialogProps = {
   initial: PhraseDraft
@@ -29,16 +27,14 @@ type PhraseDialogProps = {
 }
 
 export function PhraseDialog({ initial, id, onClose }: PhraseDialogProps) {
-  const { t } = useTranslation(['favourites', 'common'])
+  const { t } = useTranslation('favourites')
   const { short } = useLook()
   const { save } = useActions(phraseStore)
   const { show } = useActions(noticeStore)
   const [draft, setDraft] = useState(initial)
   const [duplicate, setDuplicate] = useState<{ label: string; kept: string } | null>(null)
-  const [leaving, setLeaving] = useState(false)
   const problems = findProblems(draft)
   const typedIn = draft.label !== initial.label || draft.text !== initial.text
-  const cancel = typedIn ? () => setLeaving(true) : onClose
 
   function field(name: PhraseField) {
     const problem = problems?.[name]
@@ -62,29 +58,17 @@ export function PhraseDialog({ initial, id, onClose }: PhraseDialogProps) {
 
   return (
     <>
-      <Dialog
+      <FormDialog
         title={t(id ? 'form.editTitle' : 'form.saveTitle')}
-        full={short}
-        onClose={cancel}
-        actions={
-          <>
-            <Button label={t('common:cancel')} onSelect={cancel} className="flex-1" />
-            <Button
-              label={t('common:save')}
-              variant="primary"
-              onSelect={() => submit(false)}
-              className="flex-1"
-            />
-          </>
-        }>
-        <Column className={cn(short && 'flex-1')}>
-          <View className={cn('gap-gutter', short && 'flex-row')}>
-            <TextField {...field('label')} className={cn(short && 'flex-1')} />
-            <TextField {...field('text')} className={cn(short && 'flex-1')} />
-          </View>
-          <CategoryField {...field('category')} />
-        </Column>
-      </Dialog>
+        typedIn={typedIn}
+        onSave={() => submit(false)}
+        onClose={onClose}>
+        <View className={cn('gap-gutter', short && 'flex-row')}>
+          <TextField {...field('label')} className={cn(short && 'flex-1')} />
+          <TextField {...field('text')} className={cn(short && 'flex-1')} />
+        </View>
+        <CategoryField {...field('category')} />
+      </FormDialog>
       {duplicate && (
         <ConfirmDialog
           title={t('merge.title')}
@@ -92,15 +76,6 @@ export function PhraseDialog({ initial, id, onClose }: PhraseDialogProps) {
           confirmLabel={t('merge.confirm')}
           onConfirm={() => submit(true)}
           onClose={() => setDuplicate(null)}
-        />
-      )}
-      {leaving && (
-        <ConfirmDialog
-          title={t('discard.title')}
-          confirmLabel={t('discard.confirm')}
-          destructive
-          onConfirm={onClose}
-          onClose={() => setLeaving(false)}
         />
       )}
     </>

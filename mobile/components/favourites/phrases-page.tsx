@@ -5,18 +5,19 @@ import { Pager } from '@/components/ui/pager'
 import { Column } from '@/components/ui/row'
 import { shortCaptionOf } from '@/lib/favourites/caption'
 import { listCategories, suggestLabel } from '@/lib/favourites/phrase'
-import { QUICK_PICTURES } from '@/lib/favourites/quick-pictures'
+import { pictureOfQuick } from '@/lib/favourites/quick-pictures'
 import { erasureStore } from '@/lib/stores/erasure'
 import { historyStore } from '@/lib/stores/history'
 import { messageStore } from '@/lib/stores/message'
 import { phraseStore } from '@/lib/stores/phrases'
+import { quickPhraseStore } from '@/lib/stores/quick-phrases'
 import { speechStore } from '@/lib/stores/speech'
 import type { Picture } from '@/lib/symbols/picture'
 import { useActions, useApp, useAppStore } from '@/lib/use-app'
 import { CategoryChips } from './category-chips'
 import { PhraseTile } from './phrase-tile'
 
-/** Only a favourite has an `id`. */
+/** A recent message has no `id`. */
 type Entry = { id?: string; label: string; text: string; picture?: Picture }
 type Shelf = { value: string; label: string; list(): Entry[] }
 
@@ -73,7 +74,9 @@ function useShelves(): Shelf[] {
   const phrases = useAppStore(phraseStore, (state) => state.phrases)
   const categories = useMemo(() => listCategories(phrases).filter(Boolean), [phrases])
   const recent = useRecentMessages()
-  const quick = Object.entries(t('quick', { returnObjects: true }))
+  const quick = useAppStore(quickPhraseStore, (state) =>
+    state.phrases.filter(({ shownAs }) => shownAs !== 'hidden')
+  )
   return [
     { value: 'favourites', label: t('shelves.favourites'), list: () => phrases },
     {
@@ -85,7 +88,11 @@ function useShelves(): Shelf[] {
       value: 'quick',
       label: t('shelves.quick'),
       list: () =>
-        quick.map(([name, text]) => ({ text, label: text, picture: QUICK_PICTURES[name] })),
+        quick.map((each) => ({
+          ...each,
+          label: suggestLabel(each.text),
+          picture: pictureOfQuick(each),
+        })),
     },
     ...categories.map((category) => ({
       value: `category:${category}`,

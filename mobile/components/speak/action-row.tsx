@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { ScanGroup } from '@/components/access/scan-group'
 import { useSendToAssistant } from '@/components/assistant/use-send-to-assistant'
 import { SaveKey } from '@/components/favourites/save-key'
+import { MoreKey } from '@/components/more/more-key'
 import { Optional } from '@/components/shell/optional'
 import { Button } from '@/components/ui/button'
 import { Row } from '@/components/ui/row'
@@ -17,7 +18,10 @@ export const ACTIONS = ['clear', 'undo', 'save', 'send', 'speak'] as const
 
 const MINOR = { stacked: true, className: 'flex-1' }
 
-export const ActionRow = memo(function ActionRow({ className }: { className: string }) {
+/** `withMore`: the keyboards' row, where More belongs on a phone, is hidden. */
+type ActionRowProps = { withMore: boolean; className: string }
+
+export const ActionRow = memo(function ActionRow({ withMore, className }: ActionRowProps) {
   const { t } = useTranslation(['common', 'speak'])
   const { edit } = useActions(messageStore)
   return (
@@ -46,6 +50,7 @@ export const ActionRow = memo(function ActionRow({ className }: { className: str
         <Optional control="send">
           <SendKey className="flex-1" />
         </Optional>
+        {withMore && <MoreKey className="flex-1" />}
         <Optional control="speak">
           <SpeakKey className="flex-[2]" />
         </Optional>

@@ -8,6 +8,7 @@ import { PhrasesPage } from '@/components/favourites/phrases-page'
 import { LetterKeyboard } from '@/components/keyboard/letter-keyboard'
 import { MainActionContext } from '@/components/keyboard/main-action'
 import { MessageView } from '@/components/keyboard/message-view'
+import { MoreKey } from '@/components/more/more-key'
 import { SuggestionRow } from '@/components/prediction/suggestion-row'
 import { Screen } from '@/components/shell/screen'
 import { IllustratedMessage } from '@/components/symbols/illustrated-message'
@@ -17,6 +18,7 @@ import { SymbolGrid } from '@/components/symbols/symbol-grid'
 import { WarmPictures } from '@/components/symbols/warm-pictures'
 import { Chips } from '@/components/ui/chips'
 import type { IconShape } from '@/components/ui/icon'
+import { Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 import { isSimple, usesSymbols } from '@/lib/controls'
 import { letterLayoutFor, ordersByFrequency } from '@/lib/keyboard/layouts'
@@ -29,6 +31,7 @@ import { useActions, useAppStore, useSetting, useShows } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 import { ActionRow, ACTIONS } from './action-row'
 import { HardwareTyping } from './hardware-typing'
+import { ReplyStrip } from './reply-strip'
 import { useSpeakAction } from './speak-key'
 
 const KEYBOARD_CHOICES = [...KEYBOARDS, 'phrases'] as const
@@ -40,7 +43,7 @@ const ICONS: Partial<Record<KeyboardChoice, IconShape>> = { symbols: Shapes }
 
 export function SpeakScreen() {
   const { t } = useTranslation('speak')
-  const { short, wide } = useLook()
+  const { short, wide, tablet } = useLook()
   const [keyboard, setKeyboard] = useSetting('activeKeyboard')
   const [onPhrases, setOnPhrases] = useState(false)
   const simple = useAppStore(profileStore, ({ profile }) => isSimple(profile))
@@ -48,6 +51,8 @@ export function SpeakScreen() {
   const hasSuggestions = useShows('suggestions')
   const hasKeyboards = useShows('keyboards')
   const hasActions = useShows(...ACTIONS)
+  const hasMore = useShows('more')
+  const moreAtFoot = hasMore && !tablet
   const choice = simple ? 'symbols' : onPhrases && hasKeyboards ? 'phrases' : keyboard
   const byFrequency = useAppStore(profileStore, ({ profile }) => ordersByFrequency(profile))
   const nameOf = (value: KeyboardChoice) =>
@@ -60,30 +65,34 @@ export function SpeakScreen() {
 
   const headline =
     short || choice === 'symbols' ? <Headline symbols={choice === 'symbols'} /> : undefined
+  const message = !short && hasMessage && <MessageBar />
 
   return (
     <Screen title={t('title')} headline={headline}>
-      {!short && hasMessage && <MessageBar />}
+      {tablet && hasMore ? <ReplyStrip>{message}</ReplyStrip> : message}
       {choice !== 'phrases' && hasSuggestions && <Suggestions pictures={choice === 'symbols'} />}
       <View className="flex-[4.6]">
         <Keys choice={choice} />
       </View>
-      {(hasActions || hasKeyboards) && (
+      {(hasActions || hasKeyboards || moreAtFoot) && (
         <View className={cn('gap-gutter', wide && 'flex-row-reverse gap-4 tablet:h-20')}>
-          <ActionRow className={wide ? 'flex-[3]' : ''} />
+          <ActionRow withMore={moreAtFoot && !hasKeyboards} className={wide ? 'flex-[3]' : ''} />
           {hasKeyboards && (
             <ScanGroup order="switcher" name={t('rows.keyboards')}>
-              <Chips
-                label={t('keyboard')}
-                options={KEYBOARD_CHOICES.map((value) => ({
-                  value,
-                  label: nameOf(value),
-                  icon: ICONS[value],
-                }))}
-                value={choice}
-                onChange={switchTo}
-                className={wide ? 'flex-[2]' : ''}
-              />
+              <Row className={cn(wide && 'min-w-[264px] flex-[2]')}>
+                <Chips
+                  label={t('keyboard')}
+                  options={KEYBOARD_CHOICES.map((value) => ({
+                    value,
+                    label: nameOf(value),
+                    icon: ICONS[value],
+                  }))}
+                  value={choice}
+                  onChange={switchTo}
+                  className="flex-[4.4]"
+                />
+                {moreAtFoot && <MoreKey className="flex-1" />}
+              </Row>
             </ScanGroup>
           )}
         </View>

@@ -25,6 +25,7 @@ const NAMES = {
   save: 'common:save',
   send: 'common:send',
   keyboards: 'speak:rows.keyboards',
+  more: 'speak:more',
   rest: 'common:rest',
   favourites: 'common:tabs.favourites',
   assistant: 'common:tabs.assistant',

@@ -12,9 +12,10 @@ export const SCAN_ORDER = {
   suggestions: 1,
   content: 2,
   actions: 3,
-  switcher: 4,
-  tabs: 5,
-  header: 6,
+  replies: 4,
+  switcher: 5,
+  tabs: 6,
+  header: 7,
 } as const
 
 export type ScanGroup = {

@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/button'
+import { ConfirmDialog } from '@/components/ui/confirm-dialog'
+import { Dialog } from '@/components/ui/dialog'
+import { Column } from '@/components/ui/row'
+import { useLook } from '@/components/ui/use-look'
+import { cn } from '@/lib/utils/cn'
+
+type FormDialogProps = {
+  title: string
+  /** Cancel then asks first. */
+  typedIn: boolean
+  /** A button between Cancel and Save. */
+  otherAction?: ReactNode
+  onSave(): void
+  onClose(): void
+  children: ReactNode
+}
+
+export function FormDialog({
+  title,
+  typedIn,
+  otherAction,
+  onSave,
+  onClose,
+  children,
+}: FormDialogProps) {
+  const { t } = useTranslation(['favourites', 'common'])
+  const { short } = useLook()
+  const [leaving, setLeaving] = useState(false)
+  const cancel = typedIn ? () => setLeaving(true) : onClose
+
+  return (
+    <>
+      <Dialog
+        title={title}
+        full={short}
+        onClose={cancel}
+        actions={
+          <>
+            <Button label={t('common:cancel')} onSelect={cancel} className="flex-1" />
+            {otherAction}
+            <Button
+              label={t('common:save')}
+              variant="primary"
+              onSelect={onSave}
+              className="flex-1"
+            />
+          </>
+        }>
+        <Column className={cn(short && 'flex-1')}>{children}</Column>
+      </Dialog>
+      {leaving && (
+        <ConfirmDialog
+          title={t('discard.title')}
+          confirmLabel={t('discard.confirm')}
+          destructive
+          onConfirm={onClose}
+          onClose={() => setLeaving(false)}
+        />
+      )}
+    </>
+  )
+}
