@@ -9,13 +9,15 @@ import { assistantRoutes } from './routes/assistant'
 import { bedRoutes } from './routes/bed'
 import { bedScriptPageRoutes } from './routes/bed-script-page'
 import { bulletinRoutes } from './routes/bulletins'
+import { intercomRoutes } from './routes/intercom'
 import { linkRoutes } from './routes/link'
 import { linkPageRoutes } from './routes/link-page'
+import { listenPageRoutes } from './routes/listen-page'
 import { staffRoutes } from './routes/staff'
 import { supportRoutes } from './routes/support'
 import type { Services } from './services'
 
-export const API_PATHS = ['/assistant', '/home', '/support']
+export const API_PATHS = ['/assistant', '/home', '/intercom', '/support']
 
 /** `pagesFolder` is src/pages. Callers find it, since a CommonJS one has no `import.meta`. */
 export function createApp(services: Services, pagesFolder: string): Express {
@@ -32,10 +34,11 @@ export function createApp(services: Services, pagesFolder: string): Express {
 
   app.use(API_PATHS, allowAnyOrigin, readJson)
   app.use(bedRoutes(services), assistantRoutes(services), bulletinRoutes(services))
-  app.use(linkRoutes(services), supportRoutes(services))
+  app.use(linkRoutes(services), intercomRoutes(services), supportRoutes(services))
 
   servePages(app, pagesFolder)
-  app.use(linkPageRoutes(services), bedScriptPageRoutes(pagesFolder), staffRoutes(services))
+  app.use(linkPageRoutes(services), listenPageRoutes(services))
+  app.use(bedScriptPageRoutes(pagesFolder), staffRoutes(services))
 
   app.use((_request, _response, next) => next(new Refusal('not_found')))
   app.use(answerErrors(logger, sendErrorJson))
@@ -54,7 +57,8 @@ function logRequests(logger: Logger): RequestHandler {
         refusal: response.locals.errorCode,
         ms: Math.round(performance.now() - startedAt),
       }
-      logger.info(entry, 'request')
+      // Each open page syncs every few seconds, which would drown the rest.
+      logger[response.locals.isRoutine && !entry.refusal ? 'debug' : 'info'](entry, 'request')
     })
     next()
   }

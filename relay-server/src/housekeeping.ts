@@ -12,6 +12,7 @@ export async function tidy({ storage, households }: Pick<Services, 'storage' | '
   const uncollectedSince = secondsFromNow(-COLLECTION_TIME)
   await storage.deleteExpired()
   await storage.support.removeUnused(unusedSince)
+  await storage.intercoms.tidy({ unusedSince, calledBefore: secondsFromNow(-DAY) })
   await households.retryRevocations(AT_A_TIME)
   const abandoned = await storage.households.listAbandoned(
     { uncollectedSince, unusedSince },

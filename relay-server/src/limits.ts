@@ -21,12 +21,18 @@ export function createLimits(storage: Storage) {
     wrongPasswords: shared('wrong-passwords', 5, 15 * MINUTE),
     newThreads: shared('new-threads', 60, HOUR),
     supportPosts: shared('support-posts', 120, 10 * MINUTE),
+    newIntercoms: shared('new-intercoms', 60, HOUR),
+    invites: shared('invites', 30, 10 * MINUTE),
+    intercomPosts: shared('intercom-posts', 120, 10 * MINUTE),
+    syncs: local(600, MINUTE),
     supportReads: local(300, MINUTE),
     bulletins: local(300, 10 * MINUTE),
     tokenCalls: local(3000, MINUTE),
     householdCalls: local(600, MINUTE),
   }
 }
+
+export type Limits = ReturnType<typeof createLimits>
 
 function toLimit(limiter: RateLimiterAbstract) {
   async function spend(key: string) {
@@ -41,11 +47,11 @@ function toLimit(limiter: RateLimiterAbstract) {
   return {
     spend,
     /** Counts only wrong guesses. It pays first, so guesses sent together cannot slip past. */
-    async guess(key: string, isRight: () => boolean | Promise<boolean>): Promise<boolean> {
+    async guess<Found>(key: string, find: () => Found | Promise<Found>): Promise<Found> {
       await spend(key)
-      const right = await isRight()
-      if (right) await limiter.reward(key)
-      return right
+      const found = await find()
+      if (found) await limiter.reward(key)
+      return found
     },
   }
 }

@@ -1,5 +1,6 @@
-import { randomInt, randomUUID } from 'node:crypto'
+import { randomUUID } from 'node:crypto'
 import type { LinkStatus } from '@glancewell/core/contract/link'
+import { codeHasher, randomCode } from './codes'
 import type { Storage } from './db/types'
 import type { Households } from './households'
 import { hashToken, randomToken, type Keyring } from './keyring'
@@ -8,18 +9,15 @@ import { HOUR, MINUTE, secondsFromNow } from './time'
 export const CODE_LIFETIME = 10 * MINUTE
 /** The app may be in the background while the supporter signs in on the same device. */
 export const COLLECTION_TIME = HOUR
-/** With no vowels a code spells no word, and with no digits no two characters look alike. */
-const CODE_LETTERS = 'BCDFGHJKLMNPQRSTVWXZ'
 
 /** The app begins a link, a supporter completes it with the code, and the app collects it. */
 export function createLinking(storage: Storage, keyring: Keyring, households: Households) {
   // Derived, so that an app whose reply was lost is given the same token though none is stored.
   const refreshTokenFor = keyring.digest('refresh token')
-  const digestCode = keyring.digest('link code')
-  const hashCode = (typed: string) => digestCode(typed.toUpperCase().replace(/[^A-Z\d]/g, ''))
+  const hashCode = codeHasher(keyring, 'link code')
 
   async function begin(): Promise<{ code: string; linkToken: string }> {
-    const code = `${randomLetters(4)}-${randomLetters(4)}`
+    const code = randomCode()
     const linkToken = randomToken()
     const added = await storage.links.add({
       codeHash: hashCode(code),
@@ -62,8 +60,4 @@ export function createLinking(storage: Storage, keyring: Keyring, households: Ho
       await households.unlink(refreshToken)
     },
   }
-}
-
-function randomLetters(length: number): string {
-  return Array.from({ length }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join('')
 }

@@ -16,6 +16,12 @@ export class RateRefusal extends Refusal {
   }
 }
 
+/** For what a token should have found. */
+export function orUnauthorized<Found>(found: Found | undefined): Found {
+  if (!found) throw new Refusal('unauthorized')
+  return found
+}
+
 const MESSAGES: Record<ErrorCode, string> = {
   invalid_request: 'The request could not be read.',
   unauthorized: 'The token is missing, wrong or past its time.',

@@ -6,6 +6,8 @@ import type {
   StoredHousehold,
   StoredRequest,
 } from '../../../relay-server/src/db/types'
+import { type Expiring, isLive } from './expiring'
+import { createMemoryIntercoms } from './intercoms'
 import { createMemoryPermits } from './permits'
 import { createMemorySupport } from './support'
 
@@ -18,10 +20,6 @@ interface HouseholdRow {
   turns: Map<string, number>
 }
 
-interface Expiring {
-  expiresAt: Date
-}
-
 /** Stands in for PostgreSQL, and passes the same tests. */
 export function createMemoryStorage(): Storage {
   const links = new Map<string, PendingLink>()
@@ -29,6 +27,7 @@ export function createMemoryStorage(): Storage {
   const revocations = new Map<string, { household: StoredHousehold; nextTryAt: Date } & Expiring>()
   const requests = new Map<string, StoredRequest & Expiring>()
   const staffSessions = new Map<string, Expiring>()
+  const intercoms = createMemoryIntercoms()
 
   const byRefresh = (refreshHash: string) =>
     [...households.values()].find((row) => row.refreshHash === refreshHash)
@@ -118,6 +117,7 @@ export function createMemoryStorage(): Storage {
 
     permits: createMemoryPermits(),
     support: createMemorySupport(),
+    ...intercoms.stores,
 
     staffSessions: {
       add: async (tokenHash, expiresAt) => void staffSessions.set(tokenHash, { expiresAt }),
@@ -127,6 +127,7 @@ export function createMemoryStorage(): Storage {
 
     createLimiter: (options) => new RateLimiterMemory(options),
     async deleteExpired() {
+      intercoms.deleteExpired()
       for (const table of [links, requests, revocations, staffSessions]) {
         for (const [key, row] of table) if (!isLive(row)) table.delete(key)
       }
@@ -139,10 +140,6 @@ function addIfAbsent<Row>(table: Map<string, Row>, key: string, row: Row): boole
   if (table.has(key)) return false
   table.set(key, row)
   return true
-}
-
-function isLive(row: Expiring | undefined): boolean {
-  return row !== undefined && row.expiresAt > new Date()
 }
 
 function joinKey({ householdId, requestId }: RequestKey): string {

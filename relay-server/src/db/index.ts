@@ -4,10 +4,12 @@ import { Pool } from 'pg'
 import type { Logger } from 'pino'
 import { RateLimiterPostgres } from 'rate-limiter-flexible'
 import { householdStore } from './households'
+import { intercomMessageStore, intercomStore, listenerStore } from './intercoms'
 import { linkStore } from './links'
 import { permitStore } from './permits'
 import { requestStore } from './requests'
 import { revocationStore } from './revocations'
+import { openSignals } from './signals'
 import { createSql } from './sql'
 import { staffSessionStore } from './staff-sessions'
 import { supportStore } from './support'
@@ -15,6 +17,14 @@ import type { Storage } from './types'
 
 /** Short enough that the app hears of a lost database within its own 8 s. */
 const TIMEOUT_MS = 3000
+const EXPIRING_TABLES = [
+  'intercom_messages',
+  'intercom_invites',
+  'pending_links',
+  'requests',
+  'revocations',
+  'staff_sessions',
+]
 
 export interface PostgresStorage extends Storage {
   /** Keeps the first fingerprint that it is given, and is false for any other. */
@@ -35,10 +45,12 @@ export async function openPostgres(url: string, logger: Logger): Promise<Postgre
   })
   for (const { name } of applied) logger.info({ migration: name }, 'migrated')
 
-  const pool = new Pool({ ...connection, query_timeout: TIMEOUT_MS, keepAlive: true })
+  const config = { ...connection, query_timeout: TIMEOUT_MS, keepAlive: true }
+  const pool = new Pool(config)
   // The pool replaces a connection that breaks while idle, but crashes if nobody listens.
   pool.on('error', (error) => logger.warn({ error }, 'a database connection broke'))
   const sql = createSql(pool)
+  const signals = openSignals(sql, config, logger)
 
   return {
     links: linkStore(sql),
@@ -48,6 +60,10 @@ export async function openPostgres(url: string, logger: Logger): Promise<Postgre
     permits: permitStore(sql),
     support: supportStore(sql),
     staffSessions: staffSessionStore(sql),
+    intercoms: intercomStore(sql),
+    listeners: listenerStore(sql),
+    intercomMessages: intercomMessageStore(sql),
+    signals,
 
     createLimiter: (options) =>
       new RateLimiterPostgres({
@@ -60,7 +76,7 @@ export async function openPostgres(url: string, logger: Logger): Promise<Postgre
       }),
 
     async deleteExpired() {
-      for (const table of ['pending_links', 'requests', 'revocations', 'staff_sessions']) {
+      for (const table of EXPIRING_TABLES) {
         await sql.run(`DELETE FROM ${table} WHERE expires_at <= $1`, new Date())
       }
       await sql.run("DELETE FROM bed_permits WHERE issued_at < now() - interval '1 minute'")
@@ -75,6 +91,6 @@ export async function openPostgres(url: string, logger: Logger): Promise<Postgre
       ),
 
     ping: () => sql.run('SELECT'),
-    close: () => pool.end(),
+    close: () => signals.close().then(() => pool.end()),
   }
 }

@@ -1,6 +1,7 @@
 import type { SupportMessage } from '@glancewell/core/contract/support'
 import type { RateLimiterAbstract } from 'rate-limiter-flexible'
 import type { NextTurn } from '../adapters/types'
+import type { IntercomMessageStore, IntercomStore, ListenerStore, Signals } from './intercom-types'
 
 /** All that the relay remembers. Each call is atomic, however many instances share the storage. */
 export interface Storage {
@@ -11,6 +12,10 @@ export interface Storage {
   permits: PermitStore
   support: SupportStore
   staffSessions: StaffSessionStore
+  intercoms: IntercomStore
+  listeners: ListenerStore
+  intercomMessages: IntercomMessageStore
+  signals: Signals
   /** A counter that every instance shares. */
   createLimiter(options: LimiterOptions): RateLimiterAbstract
   deleteExpired(): Promise<void>

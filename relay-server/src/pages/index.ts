@@ -1,10 +1,13 @@
 import { basename, join } from 'node:path'
+import { languageSchema } from '@glancewell/core/contract/assistant'
 import { THEMES } from '@glancewell/core/palette'
 import cookieParser from 'cookie-parser'
 import { Eta } from 'eta'
 import express, { type CookieOptions, type Express, type RequestHandler } from 'express'
+import { preferredLanguage } from '../http/request'
 import { MAX_BODY_KB } from '../limits'
 import { Refusal } from '../refusal'
+import { TEXT } from './text'
 
 const variables = (theme: object) =>
   `:root { ${Object.entries(theme)
@@ -34,6 +37,17 @@ export function readOwnForms(publicUrl: string): RequestHandler[] {
     cookieParser(),
     express.urlencoded({ limit: `${MAX_BODY_KB}kb` }),
   ]
+}
+
+/** Gives the views their words, in the language last chosen or else the browser's. */
+export function chooseLanguage(cookie: CookieOptions): RequestHandler {
+  return (request, response, next) => {
+    const chosen = languageSchema.safeParse(request.query.lang ?? request.cookies.lang).data
+    if (chosen && request.query.lang) response.cookie('lang', chosen, cookie)
+    response.locals.text = TEXT[chosen ?? preferredLanguage(request)]
+    response.locals.languages = Object.values(TEXT)
+    next()
+  }
 }
 
 /** A form, query or cookie value as text. One that is absent or repeated reads as empty. */

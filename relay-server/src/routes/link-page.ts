@@ -1,12 +1,11 @@
-import { languageSchema } from '@glancewell/core/contract/assistant'
 import { Router, type Request, type RequestHandler, type Response } from 'express'
 import { SignInError } from '../adapters/types'
-import { clientNetwork, preferredLanguage } from '../http/request'
+import { clientNetwork } from '../http/request'
 import { randomToken } from '../keyring'
 import { CODE_LIFETIME } from '../linking'
-import { field, privateCookie, readOwnForms } from '../pages'
+import { chooseLanguage, field, privateCookie, readOwnForms } from '../pages'
 import { showProblems } from '../pages/problems'
-import { TEXT, type Text } from '../pages/text'
+import type { Text } from '../pages/text'
 import type { Services } from '../services'
 
 /** Held in a cookie, so that only the browser which began a sign-in can finish it. */
@@ -23,13 +22,6 @@ export function linkPageRoutes(services: Services): Router {
   const completed = keyring.box<string>('completed link')
   const cookie = privateCookie(settings.publicUrl, '/link')
   const router = Router()
-
-  const chooseLanguage: RequestHandler = (request, response, next) => {
-    const chosen = languageSchema.safeParse(request.query.lang ?? request.cookies.lang).data
-    if (chosen) response.cookie('lang', chosen, cookie)
-    response.locals.text = TEXT[chosen ?? preferredLanguage(request)]
-    next()
-  }
 
   const requireCode: RequestHandler = async (request, response, next) => {
     const code = field(request.body, 'code')
@@ -81,7 +73,7 @@ export function linkPageRoutes(services: Services): Router {
   }
 
   router.get('/', (_request, response) => response.redirect('/link'))
-  router.use('/link', readOwnForms(settings.publicUrl), chooseLanguage)
+  router.use('/link', readOwnForms(settings.publicUrl), chooseLanguage(cookie))
   router.get('/link', (request, response) => askForCode(response, field(request.query, 'code')))
   router.post('/link', requireCode, (request, response) =>
     response.render('link-home', { code: field(request.body, 'code'), address: '' })
@@ -94,7 +86,7 @@ export function linkPageRoutes(services: Services): Router {
 }
 
 function askForCode(response: Response, code: string, error?: keyof Text['errors']) {
-  response.render('link-code', { code, error, languages: Object.values(TEXT) })
+  response.render('link-code', { code, error })
 }
 
 async function explainingRefusals(

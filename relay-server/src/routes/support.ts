@@ -9,7 +9,7 @@ import { Router, type Request } from 'express'
 import { z } from 'zod'
 import { bearerToken, clientNetwork, parse } from '../http/request'
 import { hashToken, randomToken } from '../keyring'
-import { Refusal } from '../refusal'
+import { orUnauthorized, Refusal } from '../refusal'
 import type { Services } from '../services'
 
 const PAGE_SIZE = 200
@@ -22,9 +22,7 @@ export function supportRoutes({ storage: { support }, limits }: Services): Route
   const router = Router()
 
   async function authenticate(request: Request): Promise<string> {
-    const threadId = await support.findThreadId(hashToken(bearerToken(request)))
-    if (!threadId) throw new Refusal('unauthorized')
-    return threadId
+    return orUnauthorized(await support.findThreadId(hashToken(bearerToken(request))))
   }
 
   router.post('/support/token', async (request, response) => {

@@ -46,32 +46,6 @@ body {
   white-space: nowrap;
 }
 
-.message {
-  display: grid;
-  justify-items: start;
-  gap: 0.2rem;
-}
-
-.message p {
-  max-width: 85%;
-  padding: 0.6rem 0.9rem;
-  border: 1px solid var(--divider);
-  border-radius: 1rem 1rem 1rem 0.25rem;
-  background: var(--card);
-  white-space: pre-wrap;
-}
-
-.mine {
-  justify-items: end;
-}
-
-.mine p {
-  border-color: var(--accent);
-  border-radius: 1rem 1rem 0.25rem;
-  background: var(--accent);
-  color: var(--on-accent);
-}
-
 textarea {
   resize: vertical;
 }
