@@ -50,9 +50,13 @@ export function createDelivery(
     await limits.syncs.spend(party.listenerId ?? topic)
     if (received.length > 0) await intercomMessages.acknowledge(party, received)
     if (received.length > 0 || party.changed) await signals.send(topic)
-    return holdUntilChanged(signals, { topic, known, response }, async () =>
-      show(orUnauthorized(await intercoms.read(party, awaiting, MESSAGES_AT_A_TIME)))
-    )
+    return holdUntilChanged(signals, { topic, known, response }, async () => {
+      const state = orUnauthorized(await intercoms.read(party, awaiting, MESSAGES_AT_A_TIME))
+      // A listener may have been revoked while its sync was held.
+      if (party.listenerId)
+        orUnauthorized(state.listeners.find(({ id }) => id === party.listenerId))
+      return show(state)
+    })
   }
 
   const showApp = async (state: IntercomState) => ({
