@@ -13,6 +13,9 @@ export type Erasure =
 /** The device values that hold unsent text. */
 export const DRAFT_NAMES = { message: 'draft', fields: 'fieldDrafts' }
 
+/** The start of a long text narrows a search enough. */
+const LONGEST_PATTERN = 100
+
 /** The words of a row, in each table that holds past messages. */
 const PAST_TEXTS = {
   utterances: 'text',
@@ -40,16 +43,25 @@ async function forgetWord(db: Db, language: Language, sought: string) {
     await deleteNGramsWith(db, language, word)
   }
   for (const [table, text] of Object.entries(PAST_TEXTS)) {
-    const rows = await db.getAllAsync<{ place: number; text: string }>(
-      `SELECT rowid AS place, ${text} AS text FROM ${table} WHERE ${text} LIKE ?`,
-      [loosePattern(sought)]
-    )
-    await writeRows(
-      db,
-      (values) => `DELETE FROM ${table} WHERE rowid IN (VALUES ${values})`,
-      rows.filter(({ text }) => mentions(text, sought)).map(({ place }) => [place])
-    )
+    await deleteRowsWith(db, table, text, sought, (found) => mentions(found, sought))
   }
+}
+
+/** Of the rows whose `text` may hold `sought`, deletes those that match, and gives their number. */
+export async function deleteRowsWith(
+  db: Db,
+  table: string,
+  text: string,
+  sought: string,
+  matches: (found: string) => boolean
+) {
+  const rows = await db.getAllAsync<{ place: number; found: string }>(
+    `SELECT rowid AS place, ${text} AS found FROM ${table} WHERE ${text} LIKE ?`,
+    [loosePattern(sought.slice(0, LONGEST_PATTERN))]
+  )
+  const places = rows.filter(({ found }) => matches(found)).map(({ place }) => [place])
+  await writeRows(db, (values) => `DELETE FROM ${table} WHERE rowid IN (VALUES ${values})`, places)
+  return places.length
 }
 
 /** LIKE ignores the case of plain letters only, so any other character may be anything. */

@@ -40,6 +40,8 @@ export const RANGES = {
   touchRepeatMs: { min: 0, max: 2000, step: 100 },
   rate: { min: 0.5, max: 2, step: 0.1 },
   pitch: { min: 0.5, max: 2, step: 0.1 },
+  volume: { min: 0.2, max: 1, step: 0.2 },
+  brightness: { min: 0.2, max: 1, step: 0.2 },
 } satisfies Record<string, Range>
 
 export type RangedSetting = keyof typeof RANGES
@@ -93,6 +95,18 @@ export const profileSchema = z.object({
   voicesByLanguage: z.partialRecord(z.enum(LANGUAGES), voiceId).default({}),
   rate: ranged('rate', 1),
   pitch: ranged('pitch', 1),
+
+  /** Each is a share of the device's own level. */
+  volume: ranged('volume', 1),
+  brightness: ranged('brightness', 1),
+  /** The speeds at which a supporter let the communicator change them. Null if that is not allowed. */
+  ownSpeed: z
+    .object({ dwellMs: ranged('dwellMs', 1000), scanMs: ranged('scanMs', 1000) })
+    .nullable()
+    .default(null),
+  batteryAloud: z.boolean().default(true),
+  /** The light that flashes during a Call. */
+  callLamp: z.string().min(1).max(255).nullable().default(null),
 
   activeKeyboard: z.enum(KEYBOARDS).default('qwerty'),
   largeKeys: z.boolean().default(false),

@@ -1,14 +1,18 @@
+import EyeOff from 'lucide-react-native/icons/eye-off'
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { useBox } from '@/components/ui/use-box'
 import { useLook } from '@/components/ui/use-look'
+import type { Message } from '@/lib/message/message'
 import { visiblePart } from '@/lib/message/visible-part'
 import { cn } from '@/lib/utils/cn'
 
 type MessageViewProps = {
   label: string
-  message: { text: string; caret: number }
+  message: Pick<Message, 'text' | 'caret' | 'privacy'>
   className?: string
   /** Another way of showing the message, in place of its text. */
   children?: ReactNode
@@ -24,10 +28,17 @@ export function MessageView({ label, message, className, children }: MessageView
     <View
       role="status"
       aria-label={label}
-      className={cn('min-h-target rounded-xl border border-divider bg-card', className)}>
+      className={cn(
+        'min-h-target rounded-xl border border-divider bg-card',
+        message.privacy && 'border-dashed border-accent bg-accent-tint',
+        className
+      )}>
       <View
         {...measured}
-        className="absolute inset-x-3 inset-y-0.5 justify-center overflow-hidden tablet:inset-x-5">
+        className={cn(
+          'absolute inset-x-3 inset-y-0.5 justify-center overflow-hidden tablet:inset-x-5',
+          message.privacy && 'mr-6'
+        )}>
         {children ??
           (part && (
             <Text variant="label" size={part.size}>
@@ -40,6 +51,20 @@ export function MessageView({ label, message, className, children }: MessageView
             </Text>
           ))}
       </View>
+      {message.privacy && <PrivateMark />}
+    </View>
+  )
+}
+
+function PrivateMark() {
+  const { t } = useTranslation('comfort')
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('private.badge')}
+      className="absolute inset-y-0 right-2 justify-center tablet:right-3">
+      <Icon shape={EyeOff} tone="accent" />
     </View>
   )
 }

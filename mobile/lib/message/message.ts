@@ -18,7 +18,7 @@ const UNDO_STEPS = 200
 /** The tiles that wrote the text from `start` to the caret, after the words in `lead`. */
 const sentenceSchema = z.object({ start: z.int(), lead: z.string(), words: z.array(wordSchema) })
 
-/** A message without its Undo steps. A draft that an earlier version stored lacks the last four. */
+/** A message without its Undo steps. A draft that an earlier version stored has only the first three. */
 export const snapshotSchema = z.object({
   text: z.string(),
   caret: z.number(),
@@ -34,6 +34,8 @@ export const snapshotSchema = z.object({
   spans: z.array(spanSchema).readonly().default([]),
   /** It lasts only until another kind of edit. A draft keeps its text if this cannot be read. */
   sentence: sentenceSchema.optional().catch(undefined),
+  /** It is never stored or learned from. With `andNext`, nor is the message that follows it. */
+  privacy: z.enum(['this', 'andNext']).optional(),
 })
 
 type Snapshot = z.infer<typeof snapshotSchema>
@@ -78,6 +80,41 @@ export function textBeforeCaret({ text, caret, finished, softSpace }: Snapshot) 
 }
 
 export function editMessage(message: Message, edit: Edit): Message {
+  const next = editWords(message, edit)
+  if (edit.type === 'undo') return next
+  if (edit.type === 'finish') return next.privacy ? next : withoutPrivateSteps(next)
+  if (!message.privacy) return next
+  const isOver =
+    message.finished &&
+    (edit.type === 'clear' || edit.type === 'replace' || startsAMessage(message, edit))
+  if (!isOver) return { ...next, privacy: message.privacy }
+  return message.privacy === 'andNext' ? { ...next, privacy: 'this' } : next
+}
+
+/**
+ * A spoken message stays on show, so the user may mean that one or the one to come, and gets both.
+ * The Undo steps are marked too, since they hold the same words half typed.
+ */
+export function markedPrivate(message: Message): Message {
+  const past = message.past.map((step): Snapshot => ({ ...step, privacy: 'this' }))
+  return { ...message, privacy: message.finished ? 'andNext' : 'this', past }
+}
+
+/** The message as it was each time that it has been said, while it grew. */
+export function spokenFormsOf(message: Message) {
+  const said = [...message.past, message]
+    .filter(({ finished }) => finished)
+    .map(({ text }) => text.trim())
+  return [...new Set(said)].filter((text) => text && message.text.trim().startsWith(text))
+}
+
+/** Once something else has been said, Undo must not show a private message to whoever presses it. */
+function withoutPrivateSteps(message: Message): Message {
+  const last = message.past.findLastIndex(({ privacy }) => privacy)
+  return { ...message, past: message.past.slice(last + 1) }
+}
+
+function editWords(message: Message, edit: Edit): Message {
   const { past, ...now } = message
   if (edit.type === 'undo') return { ...(past.at(-1) ?? now), past: past.slice(0, -1) }
   if (edit.type === 'finish') return { ...message, finished: true }
@@ -85,7 +122,7 @@ export function editMessage(message: Message, edit: Edit): Message {
   // A hyphen went against the last word, and the digit now shows that it was a minus sign.
   const last = past.at(-1)
   if (last && edit.type === 'type' && makesANegative(textBeforeCaret(now), edit.text)) {
-    const retype = (text: string) => editMessage({ ...last, past: [] }, { type: 'type', text })
+    const retype = (text: string) => editWords({ ...last, past: [] }, { type: 'type', text })
     const hyphenated = retype('-')
     if (hyphenated.text === now.text && hyphenated.caret === now.caret) {
       return { ...retype(`-${edit.text}`), past: [...past.slice(1 - UNDO_STEPS), now] }

@@ -1,5 +1,9 @@
 /** One part of what is said, such as a sentence. Speech can stop and go on between two. */
-export type SpeechSegment = { text: string }
+export type SpeechSegment = {
+  /** It goes into no history, and nothing is learned from it. */
+  private?: boolean
+  text: string
+}
 
 /** `position` is the segment that is being said, or is next. Past the last, all has been said. */
 export type SpeechQueue = { segments: readonly SpeechSegment[]; position: number }

@@ -152,6 +152,12 @@ export const assistantStore = defineStore<AssistantState>((app) => (set, get) =>
         if (word && mentions(`${requestText} ${replyText ?? ''}`, word)) get().withdraw(id)
       }
     })
+  erasureStore(app)
+    .getState()
+    .onForgotten((isForgotten) => {
+      for (const { id, requestText } of get().exchanges)
+        if (isForgotten(requestText)) get().withdraw(id)
+    })
   void read(0)
 
   return {

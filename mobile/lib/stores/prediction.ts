@@ -37,7 +37,7 @@ export const predictionStore = defineStore<PredictionState>((app) => (set, get) 
   const history = historyStore(app).getState()
   const { catchStorage } = noticeStore(app).getState()
   // Reading takes many queries, and a message stored among them would be counted twice or not at all.
-  const { inTurn, erase, onErased } = erasureStore(app).getState()
+  const { inTurn, erase, onErased, onForgotten } = erasureStore(app).getState()
   const nextFavourites = app.createTimer()
   let loaded: { language: Language; predictor: Predictor } | undefined
 
@@ -103,6 +103,7 @@ export const predictionStore = defineStore<PredictionState>((app) => (set, get) 
     }).catch(catchStorage('save learning'))
   })
   onErased(() => void reload())
+  onForgotten(() => void reload())
   words.subscribe((now, before) => now.words !== before.words && change(followWords))
   phrases.subscribe((now, before) => now.phrases !== before.phrases && change(followPhrases))
   profiles.subscribe(({ profile }, before) => {

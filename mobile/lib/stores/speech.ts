@@ -28,14 +28,21 @@ type SpeechState = {
   silenceReplies(): void
   /** A quiet scan cue. It is dropped while anything else is being said. */
   cue(text: string): void
+  /** The first round of a Call. It interrupts anything. */
   call(): void
+  /** Words for whoever is out of the room, at full volume. They wait their turn, and change nothing on screen. */
+  alert(text: string): void
+  /** Ends or drops a Call or an alert with these words. */
+  withdraw(text: string): void
   stop(): void
   dismissUnspoken(): void
 }
 
-type Purpose = 'own' | 'call' | 'reply' | 'announcement'
+type Purpose = 'own' | 'call' | 'alert' | 'reply' | 'announcement'
 
-const CHIME_MS = 700
+const isUrgent = (purpose?: Purpose) => purpose === 'call' || purpose === 'alert'
+
+export const CHIME_MS = 700
 /** The system unloads a voice that has not been used for a while, and takes seconds to load it. */
 const STAYS_LOADED_MS = 5 * 60_000
 /** With only one voice to use, this is what sets cues apart. */
@@ -62,7 +69,7 @@ export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
 
   function cueSettings() {
     const { profile } = profileStore(app).getState()
-    const own = { ...voiceSettings(), volume: profile.cueVolume }
+    const own = { ...voiceSettings(), volume: Math.min(profile.cueVolume, profile.volume) }
     if (!profile.secondCueVoice) return own
     const other = cueVoiceFor(voices.getState().voices, profile)
     if (other && other.id !== own.voiceIds[0]) {
@@ -96,18 +103,21 @@ export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
 
     /** Once a segment, when its speech starts or is known never to. */
     function record() {
-      const segment = purpose === 'own' && queue.segments.at(queue.position)
-      if (segment && recorded < queue.position) historyStore(app).getState().record(segment.text)
+      // The store's queue is emptied when its words are erased, which may be before the voice starts.
+      const segment = purpose === 'own' && get().queue && queue.segments.at(queue.position)
+      if (segment && !segment.private && recorded < queue.position)
+        historyStore(app).getState().record(segment.text)
       recorded = queue.position
     }
 
-    set({ speaking: true, unspoken: null, ...(purpose === 'own' && { queue }) })
+    if (purpose !== 'alert')
+      set({ speaking: true, unspoken: null, ...(purpose === 'own' && { queue }) })
     speaker.speak({
       ...settings,
       queue,
       cold: isCold(settings.voiceIds[0]),
       pronounce: words.getState().pronounce,
-      volume: 1,
+      volume: isUrgent(purpose) ? 1 : profileStore(app).getState().profile.volume,
       onStart(voiceId) {
         mine.started = true
         reportOtherVoice(voiceId)
@@ -122,8 +132,8 @@ export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
         record()
         current = undefined
         set({ speaking: false })
-        if (how === 'done') soundNext()
-        if (how !== 'failed') return
+        if (how === 'stopped') return
+        if (how === 'done' || purpose === 'alert') return soundNext()
         waiting = []
         const reason = settings.voiceIds[0] ? 'engineFailed' : 'noVoice'
         set({ unspoken: { text: textLeftIn(queue), reason } })
@@ -154,13 +164,15 @@ export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
       // Someone who hears nothing presses again, which must not restart the wait for the voice.
       if (current?.purpose === 'own' && !current.started && current.text === textLeftIn(queue))
         return
-      waiting = []
+      waiting = [...(current ? [current] : []), ...waiting].filter(
+        ({ purpose }) => purpose === 'alert'
+      )
       sound(queue, 'own')
     },
     announce(text) {
       const others = waiting.filter(({ purpose }) => purpose !== 'announcement')
       waiting = [{ purpose: 'announcement', text }, ...others]
-      if (current?.purpose !== 'own' && current?.purpose !== 'call') interrupt()
+      if (current?.purpose !== 'own' && !isUrgent(current?.purpose)) interrupt()
       soundNext()
     },
     reply(text) {
@@ -172,7 +184,7 @@ export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
       if (current?.purpose === 'reply') interrupt()
     },
     cue(text) {
-      if (get().speaking) return
+      if (current) return
       speaker.speak({ ...cueSettings(), queue: queueOf(text) })
     },
     call() {
@@ -184,6 +196,18 @@ export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
       set({ speaking: true })
       chiming.start(() => sound(queueOf(text), 'call'), CHIME_MS)
       app.services.speech.playChime()
+    },
+    alert(text) {
+      if ([current, ...waiting].some((one) => isUrgent(one?.purpose) && one?.text === text)) return
+      waiting.push({ purpose: 'alert', text })
+      soundNext()
+    },
+    withdraw(text) {
+      waiting = waiting.filter((one) => !isUrgent(one.purpose) || one.text !== text)
+      if (!isUrgent(current?.purpose) || current?.text !== text) return
+      interrupt()
+      set({ speaking: false })
+      soundNext()
     },
     stop() {
       waiting = []

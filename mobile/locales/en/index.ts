@@ -2,6 +2,7 @@ import access from './access.json'
 import answers from './answers.json'
 import assistant from './assistant.json'
 import backup from './backup.json'
+import comfort from './comfort.json'
 import common from './common.json'
 import devices from './devices.json'
 import eyes from './eyes.json'
@@ -23,6 +24,7 @@ export const en = {
   answers,
   assistant,
   backup,
+  comfort,
   common,
   devices,
   eyes,
