@@ -45,7 +45,11 @@ export function appConfig(variant: string, images = './assets/images'): ExpoConf
       package: id,
       // The system's backup would copy the user's words to a cloud account.
       allowBackup: false,
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.VIBRATE',
+        'android.permission.WRITE_SETTINGS',
+      ],
       adaptiveIcon: {
         foregroundImage: `${images}/adaptive-icon.png`,
         backgroundColor: THEMES.light.accent,

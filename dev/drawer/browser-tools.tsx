@@ -3,6 +3,7 @@ import { useEffect } from 'react'
 import { useLook } from '@/components/ui/use-look'
 import type { App } from '@/lib/runtime/app'
 import { accessStore } from '@/lib/stores/access'
+import { callStore } from '@/lib/stores/call'
 import { linkStore } from '@/lib/stores/link'
 import { lockStore } from '@/lib/stores/lock'
 import { matterPairingStore } from '@/lib/stores/matter-pairing'
@@ -19,6 +20,7 @@ import { BillingSection } from './billing-section'
 import { Drawer, DrawerButton, DrawerSection } from './drawer'
 import { FaceSection } from './face-section'
 import { MatterSection } from './matter-section'
+import { PowerSection } from './power-section'
 import { RecorderSection } from './recorder-section'
 import { RelaySection } from './relay-section'
 import { RendererSection } from './renderer-section'
@@ -45,6 +47,7 @@ export function BrowserTools({ browser, onRestart }: { browser: Browser; onResta
       <RendererSection renderers={browser.renderers} />
       <FaceSection face={browser.face} />
       <RecorderSection />
+      <PowerSection power={browser.power} brightness={browser.brightness} />
       <DrawerSection title="Device">
         <DrawerButton
           label="Large system text"
@@ -66,6 +69,7 @@ function handlesOf(app: App, browser: Browser) {
     setSystemTextScale,
     accessStore: accessStore(app),
     profileStore: profileStore(app),
+    calls: () => callStore(app).getState(),
     rest: () => restStore(app).getState(),
     lock: () => lockStore(app).getState(),
     profile: () => profileStore(app).getState(),

@@ -12,6 +12,7 @@ const LABELS: Record<keyof FaceSwitches, string> = {
   smiling: 'Smiling (hold S)',
   faceAway: 'Face away',
   glare: 'Glare',
+  darkRoom: 'Dark room',
   dropouts: 'Dropouts',
   squint: 'Squint',
   noDepthCamera: 'No depth camera',

@@ -9,7 +9,9 @@ import { prefetchMatter } from '../matter/prefetch'
 import { VIRTUAL_HOME_PORT } from '../matter/wire'
 import { createVirtualRenderers } from '../upnp/virtual-renderers'
 import { readBrowserAsset } from './assets'
+import { createBatteryStandIn } from './battery'
 import { createFakeBilling, FAKE_STORE_KEY } from './billing'
+import { createBrightnessStandIn } from './brightness'
 import { openBrowserDatabase, wipeDatabaseAtNextLoad } from './database'
 import { browserDatabaseFiles } from './database-files'
 import { createFaceStandIn } from './face'
@@ -29,6 +31,8 @@ export function createBrowser() {
   const wifi = createBrowserNetwork(
     localStorage.getItem('virtual-home-address') ?? `http://127.0.0.1:${VIRTUAL_HOME_PORT}`
   )
+  const battery = createBatteryStandIn()
+  const brightness = createBrightnessStandIn()
   const renderers = createVirtualRenderers()
   void browserSecrets.read('matterKeys').then((keys) => keys && prefetchMatter())
   followMouse(face.controls)
@@ -42,6 +46,8 @@ export function createBrowser() {
       write: async (text) => localStorage.setItem('error-log', text),
     },
     secrets: browserSecrets,
+    battery: battery.service,
+    brightness: brightness.service,
     face: face.camera,
     keys: browserKeys,
     files: browserFiles,
@@ -67,5 +73,14 @@ export function createBrowser() {
     location.assign('/')
   }
 
-  return { services, face: face.controls, billing, wifi, renderers, reinstall }
+  return {
+    services,
+    face: face.controls,
+    power: battery.power,
+    brightness: brightness.levels,
+    billing,
+    wifi,
+    renderers,
+    reinstall,
+  }
 }

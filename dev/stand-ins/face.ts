@@ -20,6 +20,7 @@ const SWITCHES_OFF = {
   smiling: false,
   faceAway: false,
   glare: false,
+  darkRoom: false,
   dropouts: false,
   squint: false,
   noDepthCamera: false,
@@ -27,6 +28,7 @@ const SWITCHES_OFF = {
 }
 
 const ROOM = { luma: 0.45, brightness: 2 }
+const NIGHT = { luma: 0.01, brightness: -5 }
 const SUN = { luma: 0.9, brightness: 10 }
 
 export type FaceSwitches = typeof SWITCHES_OFF
@@ -54,8 +56,8 @@ export function createFaceStandIn(initial: Partial<FaceSwitches> = {}) {
     const played = framesDue?.(at)
     if (framesDue && !played) controls.play(null)
     for (const frame of played ?? [{ at, face: steered(at), light: lightOf(ROOM) }]) {
-      const { glare } = switches.getState()
-      const light = glare ? lightOf(SUN) : frame.light
+      const { glare, darkRoom } = switches.getState()
+      const light = glare ? lightOf(SUN) : darkRoom ? lightOf(NIGHT) : frame.light
       frames.emit({ at: frame.at, face: frame.face && switched(frame.face), light })
     }
   }

@@ -1,4 +1,6 @@
 import type { Connection } from '@/db/database'
+import type { Battery } from './comfort/battery'
+import type { Brightness } from './comfort/screen-light'
 import type { LocalNetwork } from './home/local-network'
 import type { Billing } from './plan/billing'
 import type { Language } from './profile'
@@ -89,6 +91,8 @@ export type Services = {
   models: Models
   speech: SpeechEngine
   playSound(name: SoundName): void
+  battery: Battery
+  brightness: Brightness
   face: FaceCamera
   keys: HardwareKeys
   billing: Billing

@@ -3,7 +3,7 @@ import { Section, type Wording } from '@/components/ui/card'
 import { type Chip, Chips } from '@/components/ui/chips'
 import { ToggleRow } from '@/components/ui/choice-row'
 import { Stepper } from '@/components/ui/stepper'
-import { type Profile, type RangedSetting, RANGES } from '@/lib/profile'
+import { type Profile, type Range, type RangedSetting, RANGES } from '@/lib/profile'
 import { useSetting } from '@/lib/use-app'
 
 type Unit = 'seconds' | 'percent' | 'times' | 'points'
@@ -12,21 +12,35 @@ type OnOffSetting = {
   [Name in keyof Profile]: Profile[Name] extends boolean ? Name : never
 }[keyof Profile]
 
-export function SettingStepper({
-  setting,
-  unit,
-  ...wording
-}: Wording & { setting: RangedSetting; unit: Unit }) {
+type SettingStepperProps = Wording & {
+  setting: RangedSetting
+  unit: Unit
+  range?: Range
+  /** Gets the new value as it is shown. */
+  onChanged?(shown: string): void
+}
+
+export function SettingStepper(props: SettingStepperProps) {
+  const { setting, unit, range = RANGES[setting], onChanged, ...wording } = props
   const { t } = useTranslation()
-  const [value, onChange] = useSetting(setting)
-  const amount = {
-    seconds: value / 1000,
-    percent: Math.round(value * 100),
-    times: value,
-    points: value,
-  }[unit]
-  const shown = unit === 'seconds' && value === 0 ? t('off') : t(`units.${unit}`, { amount })
-  return <Stepper {...wording} {...{ value, shown, onChange }} range={RANGES[setting]} />
+  const [current, set] = useSetting(setting)
+
+  function inWords(value: number) {
+    const amount = {
+      seconds: value / 1000,
+      percent: Math.round(value * 100),
+      times: value,
+      points: value,
+    }[unit]
+    return unit === 'seconds' && value === 0 ? t('off') : t(`units.${unit}`, { amount })
+  }
+
+  function onChange(value: number) {
+    set(value)
+    onChanged?.(inWords(value))
+  }
+
+  return <Stepper {...wording} {...{ range, onChange }} value={current} shown={inWords(current)} />
 }
 
 export function SettingToggle({ setting, ...wording }: Wording & { setting: OnOffSetting }) {

@@ -12,6 +12,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard'
 import Languages from 'lucide-react-native/icons/languages'
 import Lock from 'lucide-react-native/icons/lock'
 import MessagesSquare from 'lucide-react-native/icons/messages-square'
+import MoonStar from 'lucide-react-native/icons/moon-star'
 import Pointer from 'lucide-react-native/icons/pointer'
 import ScanFace from 'lucide-react-native/icons/scan-face'
 import Sparkles from 'lucide-react-native/icons/sparkles'
@@ -45,6 +46,7 @@ const TOPICS = [
   { page: 'beginner', icon: Sprout },
   { page: 'learning', icon: Brain },
   { page: 'language', icon: Languages },
+  { page: 'night', icon: MoonStar },
   { page: 'assistant', icon: Sparkles },
   { page: 'devices', icon: House },
   { page: 'plan', icon: BadgeCheck },
@@ -65,7 +67,7 @@ export function SettingsMenu() {
         <Pager
           items={TOPICS}
           keyOf={({ page }) => page}
-          cell={tablet ? { width: 220, height: 92 } : { width: 160, height: 61 }}
+          cell={tablet ? { width: 220, height: 92 } : { width: 160, height: 60 }}
           renderItem={(topic) => <Topic {...topic} />}
           footer={symbols ? <EditOpenPage /> : undefined}
         />

@@ -11,6 +11,8 @@ import { SupporterSlide } from '@/components/access/supporter-slide'
 import { TouchSurface } from '@/components/access/touch-surface'
 import { useFurtherFingers } from '@/components/access/use-further-fingers'
 import { ReminderDialog } from '@/components/assistant/reminder-dialog'
+import { CallStatus } from '@/components/call/call-status'
+import { EndCallDialog } from '@/components/call/end-call-dialog'
 import { RepairDialog } from '@/components/data/repair-dialog'
 import { EyesFrame } from '@/components/eyes/eyes-frame'
 import { CameraBanner } from '@/components/tracking/camera-banner'
@@ -50,10 +52,12 @@ export function AppFrame({ children }: { children: ReactNode }) {
             <RepairDialog />
             <TrialDialog />
             <RestDialog />
+            <EndCallDialog />
             <UnspokenDialog />
           </View>
           <FaceStrip />
           <LayerContext value={ALWAYS_LAYER}>
+            <CallStatus />
             <HeaderKeys />
             <NoticeToast />
           </LayerContext>

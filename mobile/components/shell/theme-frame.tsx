@@ -4,6 +4,7 @@ import { vars } from 'nativewind'
 import { type ReactNode, useMemo } from 'react'
 import { useColorScheme, useWindowDimensions, View } from 'react-native'
 import { type Look, LookContext } from '@/components/ui/use-look'
+import { screenLightStore } from '@/lib/stores/screen-light'
 import { trackingStore } from '@/lib/stores/tracking'
 import { OUTLINE_WIDTH, screenShape } from '@/lib/theme'
 import { useAppStore, useSetting } from '@/lib/use-app'
@@ -16,7 +17,8 @@ export function ThemeFrame({ children }: { children: ReactNode }) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light'
   const sunny = useAppStore(trackingStore, (tracking) => tracking.sunny)
   const [choice] = useSetting('theme')
-  const theme = choice !== 'automatic' ? choice : sunny ? 'sunlight' : system
+  const shade = useAppStore(screenLightStore, (light) => light.shade)
+  const theme = shade ?? (choice !== 'automatic' ? choice : sunny ? 'sunlight' : system)
 
   const look = useMemo(
     (): Look => ({

@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { FitText } from '@/components/ui/fit-text'
 import { Icon, type IconShape } from '@/components/ui/icon'
-import { HeaderKeySpace } from '@/components/ui/page'
+import { HeaderKeySpace, useHeaderGuest } from '@/components/ui/page'
 import { Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 import { accessStore } from '@/lib/stores/access'
-import { noticeStore } from '@/lib/stores/notices'
 import { trackingStore } from '@/lib/stores/tracking'
 import { useAppStore } from '@/lib/use-app'
 
@@ -29,10 +28,10 @@ export function FaceStrip() {
   return centring && pointing && <CentringMark />
 }
 
-/** It lies over the title, unless a notice is there or, on a phone on its side, the message. */
+/** It lies over the title, unless a notice or a Call is there or, on a phone on its side, the message. */
 function Strip({ icon, title, text }: { icon: IconShape; title: string; text: string }) {
-  const noticeShows = useAppStore(noticeStore, ({ notice }) => notice !== null)
-  const atFoot = useLook().short || noticeShows
+  const hasGuest = useHeaderGuest() !== null
+  const atFoot = useLook().short || hasGuest
   return (
     <Row
       className={`pointer-events-none absolute inset-x-0 px-2 py-gutter tablet:px-3 ${atFoot ? 'bottom-0 justify-center' : 'top-0'}`}>

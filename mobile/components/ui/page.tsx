@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { bedStore } from '@/lib/stores/bed'
+import { callStore } from '@/lib/stores/call'
 import { noticeStore } from '@/lib/stores/notices'
 import { speechStore } from '@/lib/stores/speech'
 import { useAppStore } from '@/lib/use-app'
@@ -26,24 +27,33 @@ export function Page({ children, ...header }: PageProps) {
   )
 }
 
-/** It makes room for a notice, so that one covers nothing and moves no key. */
+/** It makes room for a notice or a Call, so that either covers nothing and moves no key. */
 export function PageHeader({ title, headline }: Omit<PageProps, 'children'>) {
-  const noticeShows = useAppStore(noticeStore, ({ notice }) => notice !== null)
+  const hasGuest = useHeaderGuest() !== null
   const noticeSpan = useNoticeSpan()
   return (
     <View className="h-target flex-row gap-gutter">
       <View
         className="flex-1 flex-row gap-gutter"
-        style={{ opacity: noticeShows && !noticeSpan ? 0 : 1 }}>
+        style={{ opacity: hasGuest && !noticeSpan ? 0 : 1 }}>
         {headline ?? (
           <FitText role="heading" variant="title" fill lines={2} className="ml-1">
             {title}
           </FitText>
         )}
       </View>
-      {noticeShows && noticeSpan ? <View style={{ width: noticeSpan }} /> : <HeaderKeySpace />}
+      {hasGuest && noticeSpan ? <View style={{ width: noticeSpan }} /> : <HeaderKeySpace />}
     </View>
   )
+}
+
+/** What stands in the header beside its keys. A notice comes first, since it soon goes. */
+export function useHeaderGuest() {
+  const notice = useAppStore(noticeStore, (notices) => notices.notice !== null)
+  const call = useAppStore(callStore, (calls) =>
+    calls.call ? !calls.askedToEnd : calls.answeredBy !== null
+  )
+  return notice ? 'notice' : call ? 'call' : null
 }
 
 /**

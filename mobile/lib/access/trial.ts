@@ -8,9 +8,9 @@ const byFace: InUse = ({ accessMethod }) => accessMethod === 'headGaze'
 const byKeys: InUse = (profile) => byContact(profile) && profile.switchSource === 'keys'
 const byContact: InUse = (profile) => profile.accessMethod === 'switch' && !gestureOf(profile)
 const byPointer: InUse = (profile) => byFace(profile) && !usesEyes(profile)
-const byDwell: InUse = (profile) =>
+export const byDwell: InUse = (profile) =>
   profile.accessMethod === 'hover' || (byFace(profile) && !gestureOf(profile))
-const byTimedScan: InUse = (profile) =>
+export const byTimedScan: InUse = (profile) =>
   profile.accessMethod === 'switch' && switchesInUse(profile) === 1
 
 /** Thresholds and speeds, which are set a step at a time. */

@@ -4,7 +4,9 @@ import townList from '@/assets/towns.zip'
 import type { Secrets, Services } from '@/lib/services'
 import { createUpnpNetwork } from '@/lib/upnp/network'
 import { readDeviceAsset } from './assets'
+import { deviceBattery } from './battery'
 import { createStoreBilling } from './billing'
+import { deviceBrightness } from './brightness'
 import { deviceDatabaseFiles } from './database-files'
 import { createFaceCamera } from './face'
 import { deviceFiles, deviceTextFile } from './files'
@@ -23,6 +25,8 @@ export function createDeviceServices(): Services {
     speech: createSpeechEngine(),
     errorLogFile: deviceTextFile('error-log.json'),
     secrets: secureSecrets,
+    battery: deviceBattery,
+    brightness: deviceBrightness,
     face: createFaceCamera(),
     keys: deviceKeys,
     localNetwork,

@@ -3,6 +3,7 @@ import { forgetSecrets } from '@/lib/recovery/erase-device'
 import { accessStore } from '@/lib/stores/access'
 import { accessTrialStore } from '@/lib/stores/access-trial'
 import { assistantStore } from '@/lib/stores/assistant'
+import { callStore } from '@/lib/stores/call'
 import { entitlementStore } from '@/lib/stores/entitlement'
 import { homeCommandStore } from '@/lib/stores/home-commands'
 import { linkStore } from '@/lib/stores/link'
@@ -11,10 +12,13 @@ import { messageStore } from '@/lib/stores/message'
 import { predictionStore } from '@/lib/stores/prediction'
 import { profileStore } from '@/lib/stores/profile'
 import { reminderStore } from '@/lib/stores/reminders'
+import { screenLightStore } from '@/lib/stores/screen-light'
 import { speechStore } from '@/lib/stores/speech'
 import { supportStore } from '@/lib/stores/support'
 import { symbolStore } from '@/lib/stores/symbols'
 import type { App } from './app'
+import { startBatteryWarnings } from './battery-warnings'
+import { startCallLamp } from './call-lamp'
 import { startSpokenCues } from './spoken-cues'
 import { startUpkeep } from './upkeep'
 
@@ -37,6 +41,8 @@ export async function startApp(app: App) {
   accessStore(app)
   accessTrialStore(app)
   speechStore(app)
+  callStore(app)
+  screenLightStore(app)
   startSpokenCues(app)
   predictionStore(app)
   lockStore(app)
@@ -45,6 +51,8 @@ export async function startApp(app: App) {
   entitlementStore(app)
   supportStore(app)
   reminderStore(app)
+  startBatteryWarnings(app)
+  startCallLamp(app)
   void sendQueuedRequests(app)
 
   // 4. Years of tiles take several frames to read, which nobody then has to wait for.

@@ -19,6 +19,7 @@ const ANSWER_WITHIN_MS = 30_000
 
 export const restStore = defineStore<RestState>((app) => (set, get) => {
   const lapse = app.createTimer()
+  const calls = callStore(app).getState()
   // It may be a visitor's face, which must not select by looking about.
   trackingStore(app)
     .getState()
@@ -26,18 +27,22 @@ export const restStore = defineStore<RestState>((app) => (set, get) => {
   return {
     resting: false,
     asked: null,
-    rest: () => set({ resting: true }),
+    rest() {
+      calls.askToEnd(false)
+      set({ resting: true })
+    },
     ask(asked) {
+      calls.askToEnd(false)
       lapse.start(() => set({ asked: null }), ANSWER_WITHIN_MS)
       set({ asked })
     },
     confirm() {
-      if (get().asked === 'call') callStore(app).getState().start()
+      if (get().asked === 'call') calls.start()
       set({ resting: get().asked !== 'wake', asked: null })
     },
     call() {
       if (get().resting) get().ask('call')
-      else callStore(app).getState().start()
+      else calls.start()
     },
   }
 })

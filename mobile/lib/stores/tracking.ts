@@ -2,7 +2,7 @@ import { defineStore } from '@/lib/runtime/app'
 import { createCameraSession } from '@/lib/runtime/camera-session'
 import { createExposureController } from '@/lib/tracking/exposure'
 import type { CameraPermission, FaceSupport } from '@/lib/tracking/face-camera'
-import type { Face } from '@/lib/tracking/face-frame'
+import type { Face, FaceFrame } from '@/lib/tracking/face-frame'
 import { isShaky } from '@/lib/tracking/frame-quality'
 import type { PointerSample } from '@/lib/tracking/pointer-sample'
 import { createSunlightDetector } from '@/lib/tracking/sunlight'
@@ -26,6 +26,7 @@ type TrackingState = typeof CALM & {
   lendCamera(): Unsubscribe
   /** Samples bypass the store's state, so that pointer movement renders nothing. */
   onSample(listener: (sample: PointerSample) => void): Unsubscribe
+  onFrame(listener: (frame: FaceFrame) => void): Unsubscribe
   onFace(listener: (face: Face | null) => void): Unsubscribe
 }
 
@@ -34,7 +35,7 @@ export const trackingStore = defineStore<TrackingState>((app) => (set, get) => {
   const profiles = profileStore(app)
   const device = deviceStateStore(app)
   const samples = createEmitter<PointerSample>()
-  const faces = createEmitter<Face | null>()
+  const frames = createEmitter<FaceFrame>()
   const tracker = createTracker()
   const biasFor = createExposureController()
   const isSunny = createSunlightDetector()
@@ -50,7 +51,7 @@ export const trackingStore = defineStore<TrackingState>((app) => (set, get) => {
     }
     if (CONDITIONS.some((name) => status[name] !== get()[name])) set(status)
     samples.emit(sample)
-    faces.emit(frame.face)
+    frames.emit(frame)
     const bias = biasFor(frame)
     if (bias !== null) camera.setExposureBias(bias)
   })
@@ -117,6 +118,7 @@ export const trackingStore = defineStore<TrackingState>((app) => (set, get) => {
       }
     },
     onSample: samples.on,
-    onFace: faces.on,
+    onFrame: frames.on,
+    onFace: (listener) => frames.on(({ face }) => listener(face)),
   }
 })

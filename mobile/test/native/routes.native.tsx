@@ -47,6 +47,7 @@ const ROUTES = {
   'settings/learned-words': 'Nothing learned yet',
   'settings/learning': 'Pause learning',
   'settings/lock': 'Set a PIN',
+  'settings/night': 'Flash a lamp on Call',
   'settings/plan': 'Lifetime plan',
   'settings/snapshots': 'No snapshots yet',
   'settings/support': 'Not for emergencies',

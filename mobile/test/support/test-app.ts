@@ -27,6 +27,9 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
   const spoken: ({ text: string } & SpeechRequest)[] = []
   const online = watchable(true)
   const foreground = watchable(true)
+  const powerChanges = createEmitter()
+  const screen = { level: 0.8 }
+  let power = { percent: 80, plugged: true }
   let errorLog: string | null = null
   let app: App | undefined
 
@@ -55,6 +58,12 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
       },
       stop() {},
       playChime() {},
+    },
+    battery: { read: async () => power, onChange: powerChanges.on },
+    brightness: {
+      read: async () => screen.level,
+      set: async (level) => void (screen.level = level),
+      release: async (level) => void (screen.level = level),
     },
     face: {
       checkSupport: async () => 'noDepthCamera',
@@ -120,6 +129,11 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
     files,
     photos,
     spoken,
+    screen,
+    setPower(change: Partial<typeof power>) {
+      power = { ...power, ...change }
+      if ('plugged' in change) powerChanges.emit()
+    },
     setOnline: online.set,
     setForeground: foreground.set,
   }

@@ -96,6 +96,7 @@ function restingPage({ scene, room }: Context): Page {
 
 /** In Rest a first step does nothing, so only the second may need confirming, and Call's seldom does. */
 function restingChoice(target: SceneTarget): Choice {
+  if (target.risky) return choiceOf(target)
   const secondStep = target.emphasis === 'alert' ? 'near' : 'acts'
   return {
     ...choiceOf(target),

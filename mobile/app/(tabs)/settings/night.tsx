@@ -1,0 +1,1 @@
+export { NightPage as default } from '@/components/comfort/night-page'
