@@ -1,12 +1,12 @@
 import type { Phrase } from '@/lib/favourites/phrase'
 import { type Db, writeRows } from './database'
-import { deletedRows } from './deleted-rows'
+import { deletedRows, makeWayIn } from './deleted-rows'
 
 const COLUMNS = `id, label, text, category, use_count AS useCount, last_used_at AS lastUsedAt,
   created_at AS createdAt, updated_at AS updatedAt`
 const ROWS_A_PAGE = 500
 
-/** In the order of saving, so that a phrase keeps its place however often it is used. */
+/** In the order of saving or moving, so that a phrase keeps its place however often it is used. */
 export function listPhrases(db: Db) {
   return db.getAllAsync<Phrase>(
     `SELECT ${COLUMNS} FROM phrases WHERE deleted_at IS NULL ORDER BY rowid`,
@@ -68,6 +68,21 @@ export function writePhrases(db: Db, phrases: Phrase[]) {
   )
 }
 
+/** The order is that of the rows, which backups and repair keep. Those between shift by one. */
+export async function movePhrase(tx: Db, id: string, toPlaceOfId: string) {
+  const placeOf = (sought: string) =>
+    tx.getFirstAsync<{ place: number }>('SELECT rowid AS place FROM phrases WHERE id = ?', [sought])
+  const [from, to] = [await placeOf(id), await placeOf(toPlaceOfId)]
+  if (!from || !to) return
+  // By way of negative numbers, since no two rows may share a place even for a moment.
+  await tx.runAsync(
+    `UPDATE phrases SET rowid = -iif(rowid = ?1, ?2, rowid + iif(?1 > ?2, 1, -1))
+     WHERE rowid BETWEEN min(?1, ?2) AND max(?1, ?2)`,
+    [from.place, to.place]
+  )
+  await tx.runAsync('UPDATE phrases SET rowid = -rowid WHERE rowid < 0', [])
+}
+
 export async function countPhraseUse(db: Db, id: string, at: number) {
   await db.runAsync('UPDATE phrases SET use_count = use_count + 1, last_used_at = ? WHERE id = ?', [
     at,
@@ -81,10 +96,4 @@ export async function erasePhrase(db: Db, id: string) {
 
 export const deletedPhrases = deletedRows('phrases', 'label', 'text')
 
-/** Recently deleted stays, but for those that are about to be written again in their own order. */
-export async function makeWayForPhrases(db: Db, incoming: Phrase[]) {
-  await db.runAsync(
-    'DELETE FROM phrases WHERE deleted_at IS NULL OR id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(incoming.map(({ id }) => id))]
-  )
-}
+export const makeWayForPhrases = makeWayIn('phrases')

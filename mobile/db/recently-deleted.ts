@@ -19,6 +19,8 @@ type Table = {
 /** Every table that Recently deleted draws on. */
 const TABLES: Table[] = [
   { name: 'phrases', due: DUE },
+  { name: 'quick_phrases', due: DUE },
+  { name: 'notes', due: DUE },
   { name: 'vocab_words', due: DUE },
   {
     name: 'symbol_tiles',

@@ -84,6 +84,9 @@ export type Services = {
   errorLogFile: TextFile
   secrets: Secrets
   files: Files
+  clipboard: { read(): Promise<string>; write(text: string): Promise<void> }
+  /** Opens the system's share sheet. It resolves if the user cancels too. */
+  shareText(text: string): Promise<void>
   userFiles: UserFiles
   photos: Photos
   readPicturePack(): Promise<Uint8Array>

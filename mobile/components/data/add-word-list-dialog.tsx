@@ -1,4 +1,3 @@
-import { getStringAsync } from 'expo-clipboard'
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste'
 import FileText from 'lucide-react-native/icons/file-text'
 import Keyboard from 'lucide-react-native/icons/keyboard'
@@ -9,7 +8,7 @@ import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
 import { Row } from '@/components/ui/row'
 import { transferStore } from '@/lib/stores/transfer'
-import { useActions } from '@/lib/use-app'
+import { useActions, useApp } from '@/lib/use-app'
 import { TransferDialog } from './transfer-dialog'
 
 const SOURCE = { variant: 'plain', stacked: true, className: 'flex-1' } as const
@@ -17,6 +16,7 @@ const SOURCE = { variant: 'plain', stacked: true, className: 'flex-1' } as const
 export function AddWordListDialog({ onClose }: { onClose(): void }) {
   const { t } = useTranslation(['backup', 'common'])
   const { pick, pasteList } = useActions(transferStore)
+  const { clipboard } = useApp().services
   const [typing, setTyping] = useState(false)
   const [typed, setTyped] = useState('')
 
@@ -34,7 +34,7 @@ export function AddWordListDialog({ onClose }: { onClose(): void }) {
             icon={ClipboardPaste}
             // iOS asks in a sheet of its own before an app may paste.
             touchOnly
-            onSelect={async () => pasteList(await getStringAsync().catch(() => ''))}
+            onSelect={async () => pasteList(await clipboard.read().catch(() => ''))}
           />
           <Button
             {...SOURCE}

@@ -4,6 +4,7 @@ import { Chips } from '@/components/ui/chips'
 import { ToggleRow } from '@/components/ui/choice-row'
 import { Text } from '@/components/ui/text'
 import { useLook } from '@/components/ui/use-look'
+import { splitEvenly } from '@/lib/eyes/pages/deal'
 import { EFFECTS } from '@/lib/transfer/backup/changes'
 import { RESTORE_MODES } from '@/lib/transfer/backup/restore'
 import { ChangeCard, type ChangeLine } from './change-card'
@@ -55,7 +56,7 @@ export function BackupFound({ found, onAccept, onClose }: FoundProps<'backup'>) 
       {EFFECTS.flatMap((effect) => {
         const own = lines.filter((line) => line.effect === effect)
         // A card cannot be cut across pages, and a sideways phone has room for one row of it.
-        const cards = short ? [own.slice(0, KINDS_A_ROW), own.slice(KINDS_A_ROW)] : [own]
+        const cards = short ? splitEvenly(own, Math.ceil(own.length / KINDS_A_ROW)) : [own]
         return cards.map((card, index) => (
           <ChangeCard key={effect + index} label={t(`effects.${effect}`)} lines={card} />
         ))

@@ -13,8 +13,10 @@ import { FitText } from '@/components/ui/fit-text'
 import { Pager } from '@/components/ui/pager'
 import { Row } from '@/components/ui/row'
 import { shortCaptionOf } from '@/lib/favourites/caption'
+import { noteStore } from '@/lib/stores/notes'
 import { noticeStore } from '@/lib/stores/notices'
 import { phraseStore } from '@/lib/stores/phrases'
+import { quickPhraseStore } from '@/lib/stores/quick-phrases'
 import { type DeletedItem, KEPT_DAYS, recentlyDeletedStore } from '@/lib/stores/recently-deleted'
 import { symbolStore } from '@/lib/stores/symbols'
 import { wordStore } from '@/lib/stores/words'
@@ -111,6 +113,8 @@ function useDeletedItems() {
     const { deletedTiles, deletedPages } = symbolStore(app).getState()
     const deletables = [
       phraseStore(app).getState().deletable,
+      quickPhraseStore(app).getState().deletable,
+      noteStore(app).getState().deletable,
       wordStore(app).getState().deletable,
       deletedTiles,
       deletedPages,

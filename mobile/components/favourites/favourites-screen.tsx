@@ -23,7 +23,7 @@ export function FavouritesScreen() {
   const { edit } = useActions(messageStore)
   const send = useSendToAssistant()
   const [usualAction, setUsualAction] = useSetting('favouriteAction')
-  const [inMenu, setInMenu] = useState<Phrase | null>(null)
+  const [inMenu, setInMenu] = useState<{ phrase: Phrase; among: Phrase[] } | null>(null)
 
   function apply({ id, text }: Phrase, action: PhraseAction) {
     if (action === 'speak') say(text)
@@ -38,20 +38,20 @@ export function FavouritesScreen() {
   return (
     <Screen title={t('common:tabs.favourites')}>
       <PhraseList
-        renderPhrase={(phrase, caption) => (
+        renderPhrase={(phrase, caption, among) => (
           <Row className="flex-1">
             <PhraseTile
               {...caption}
               text={phrase.text}
               onSelect={() => apply(phrase, usualAction)}
-              onLongSelect={() => setInMenu(phrase)}
+              onLongSelect={() => setInMenu({ phrase, among })}
             />
             <Button
               label={t('more')}
               detail={caption.label}
               icon={Ellipsis}
               stacked
-              onSelect={() => setInMenu(phrase)}
+              onSelect={() => setInMenu({ phrase, among })}
               className="w-14 tablet:w-20"
             />
           </Row>
@@ -68,8 +68,8 @@ export function FavouritesScreen() {
       />
       {inMenu && (
         <PhraseMenu
-          phrase={inMenu}
-          onAction={(action) => apply(inMenu, action)}
+          {...inMenu}
+          onAction={(action) => apply(inMenu.phrase, action)}
           onClose={() => setInMenu(null)}
         />
       )}

@@ -12,7 +12,7 @@ import { useActions, useAppStore } from '@/lib/use-app'
 import { CategoryChips } from './category-chips'
 
 type PhraseListProps = {
-  renderPhrase(phrase: Phrase, caption: ReturnType<typeof captionOf>): ReactNode
+  renderPhrase(phrase: Phrase, caption: ReturnType<typeof captionOf>, listed: Phrase[]): ReactNode
   footer: ReactNode
 }
 
@@ -47,6 +47,7 @@ export function PhraseList({ renderPhrase, footer }: PhraseListProps) {
       />
     )
   }
+  const listed = category === null ? phrases : phrases.filter((each) => each.category === category)
   return (
     <>
       <CategoryChips
@@ -59,9 +60,9 @@ export function PhraseList({ renderPhrase, footer }: PhraseListProps) {
       />
       <Pager
         key={category}
-        items={category === null ? phrases : phrases.filter((each) => each.category === category)}
+        items={listed}
         keyOf={(phrase) => phrase.id}
-        renderItem={(phrase) => renderPhrase(phrase, captionOf(phrase, phrases))}
+        renderItem={(phrase) => renderPhrase(phrase, captionOf(phrase, phrases), listed)}
         cell={{ width: 300, height: 56 }}
         footer={footer}
       />

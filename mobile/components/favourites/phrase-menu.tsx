@@ -1,3 +1,4 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import MessageSquareText from 'lucide-react-native/icons/message-square-text'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Send from 'lucide-react-native/icons/send'
@@ -14,6 +15,7 @@ import type { Phrase } from '@/lib/favourites/phrase'
 import { phraseStore } from '@/lib/stores/phrases'
 import { KEPT_DAYS } from '@/lib/stores/recently-deleted'
 import { useActions, useAppStore } from '@/lib/use-app'
+import { MoveDialog } from './move-dialog'
 import { PhraseDialog } from './phrase-dialog'
 
 /** Selecting a phrase can be set to do either. */
@@ -28,17 +30,20 @@ export type PhraseAction = (typeof ACTIONS)[number]['value']
 
 type PhraseMenuProps = {
   phrase: Phrase
+  /** The list that it was chosen from. */
+  among: Phrase[]
   onAction(action: PhraseAction): void
   onClose(): void
 }
 
-export function PhraseMenu({ phrase, onAction, onClose }: PhraseMenuProps) {
+export function PhraseMenu({ phrase, among, onAction, onClose }: PhraseMenuProps) {
   const { t } = useTranslation(['favourites', 'common'])
   const { remove } = useActions(phraseStore)
   const label = useAppStore(phraseStore, ({ phrases }) => shortCaptionOf(phrase, phrases))
-  const [step, setStep] = useState<'menu' | 'edit' | 'delete'>('menu')
+  const [step, setStep] = useState<'menu' | 'edit' | 'move' | 'delete'>('menu')
 
   if (step === 'edit') return <PhraseDialog initial={phrase} id={phrase.id} onClose={onClose} />
+  if (step === 'move') return <MoveDialog phrase={phrase} among={among} onClose={onClose} />
   if (step === 'delete') {
     return (
       <ConfirmDialog
@@ -62,6 +67,13 @@ export function PhraseMenu({ phrase, onAction, onClose }: PhraseMenuProps) {
             label={t('common:edit')}
             icon={Pencil}
             onSelect={() => setStep('edit')}
+            className="flex-1"
+          />
+          <Button
+            label={t('move.key')}
+            icon={ArrowUpDown}
+            disabled={among.length < 2}
+            onSelect={() => setStep('move')}
             className="flex-1"
           />
           <Button

@@ -7,11 +7,20 @@ import { Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 import { quickPhraseStore } from '@/lib/stores/quick-phrases'
 import { useAppStore } from '@/lib/use-app'
+import { CopyEntry, ShareEntry, ShowEntry } from './message-entries'
+import { NotesEntry, ParkEntry } from './note-entries'
 import type { PanelEntryProps } from './panel-key'
 import { QuickPhrasesEntry } from './quick-phrases-entry'
 
 /** Each draws a `PanelKey`, and any dialog that it opens. One that may draw nothing goes last. */
-const ENTRIES: ComponentType<PanelEntryProps>[] = [QuickPhrasesEntry]
+const ENTRIES: ComponentType<PanelEntryProps>[] = [
+  ShowEntry,
+  CopyEntry,
+  ShareEntry,
+  NotesEntry,
+  ParkEntry,
+  QuickPhrasesEntry,
+]
 
 /** The quick replies, and then whatever else has no room on Speak. */
 export function MorePanel({ onDone }: PanelEntryProps) {

@@ -13,15 +13,24 @@ type PagerProps<Item> = {
   cell: { width: number; height: number }
   /** Other buttons for the row of page controls, each with `flex-1`. */
   footer?: ReactNode
+  /** The index of an item whose page is shown first. */
+  startAt?: number
 }
 
 const MOST_GROWTH = 1.5
 
 /** A grid of equal cells in pages. Only the open page is rendered. A new `key` returns to page 1. */
-export function Pager<Item>({ items, keyOf, renderItem, cell, footer }: PagerProps<Item>) {
+export function Pager<Item>({
+  items,
+  keyOf,
+  renderItem,
+  cell,
+  footer,
+  startAt = 0,
+}: PagerProps<Item>) {
   const { gutter, target, tablet, textScale } = useLook()
   const [box, measured] = useBox()
-  const [wanted, setPage] = useState(0)
+  const [wanted, setPage] = useState<number>()
   const { width, height } = box ?? { width: 0, height: 0 }
   const scale = tablet ? 1.25 : 1
   const leastHeight = cell.height * scale * textScale
@@ -34,7 +43,7 @@ export function Pager<Item>({ items, keyOf, renderItem, cell, footer }: PagerPro
   const room = hasControls ? height - target - gutter : height
   const rows = fit(room, leastHeight)
   const pages = Math.max(1, Math.ceil(items.length / (rows * columns)))
-  const page = Math.min(wanted, pages - 1)
+  const page = Math.min(wanted ?? Math.floor(startAt / (rows * columns)), pages - 1)
   const rowsInUse = Math.min(rows, Math.ceil(items.length / columns))
   const size = {
     width: Math.floor(share(width, columns) * 4 - 1) / 4,

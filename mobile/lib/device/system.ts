@@ -1,10 +1,11 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard'
 import Constants from 'expo-constants'
 import { getRandomValues, randomUUID } from 'expo-crypto'
 import { modelName, osName, osVersion } from 'expo-device'
 import { getLocales } from 'expo-localization'
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network'
 import { openDatabaseAsync } from 'expo-sqlite'
-import { AppState } from 'react-native'
+import { AppState, Share } from 'react-native'
 import { LIVE_DATABASE } from '@/lib/recovery/database-files'
 import type { Services } from '@/lib/services'
 import { playSound } from './sounds'
@@ -18,6 +19,13 @@ export const systemServices = {
   newId: randomUUID,
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
   playSound,
+  clipboard: {
+    read: () => getStringAsync(),
+    async write(text) {
+      if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text.')
+    },
+  },
+  shareText: async (message) => void (await Share.share({ message })),
   preferredLanguages: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
   watchOnline(listener) {
     // Wi-Fi with no internet still reaches a relay in the home, so any connection counts.

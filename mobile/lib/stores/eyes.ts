@@ -11,6 +11,7 @@ import { accessTrialStore } from './access-trial'
 import { noticeStore } from './notices'
 import { predictionStore } from './prediction'
 import { profileStore } from './profile'
+import { quickPhraseStore } from './quick-phrases'
 import { restStore } from './rest'
 import { snapshotStore } from './snapshots'
 import { speechStore } from './speech'
@@ -48,6 +49,7 @@ export const eyesStore = defineStore<EyesState>((app) => (set, get) => {
       t: app.i18n.t,
       suggest,
       decode,
+      replies: quickPhraseStore(app).getState().replies,
       resting,
       onTrial,
       settled: setupDone && !provenAccess,

@@ -5,6 +5,7 @@ import {
   deletedPhrases,
   erasePhrase,
   findPhrase,
+  movePhrase,
   readPhrases,
   writePhrases,
 } from '@/db/phrases'
@@ -44,11 +45,12 @@ type PhraseState = {
   reload(): Promise<void>
   save(draft: PhraseDraft, options?: SaveOptions): Promise<SaveResult>
   markUsed(id: string): void
+  move(phrase: Phrase, toPlaceOf: Phrase): Promise<void>
   remove(phrase: Phrase): Promise<boolean>
 }
 
 export const phraseStore = defineStore<PhraseState>((app) => (set, get) => {
-  const { storageFailed, catchStorage } = noticeStore(app).getState()
+  const { show, storageFailed, catchStorage } = noticeStore(app).getState()
 
   // Reading takes many queries, and a change that was shown among them would be overwritten.
   const inTurn = pLimit(1)
@@ -105,6 +107,17 @@ export const phraseStore = defineStore<PhraseState>((app) => (set, get) => {
     return listCategories(stored).find((known) => fold(known) === fold(category)) ?? category
   }
 
+  async function reorder(id: string, toPlaceOfId: string) {
+    try {
+      await app.db.transaction((tx) => movePhrase(tx, id, toPlaceOfId))
+    } catch (cause) {
+      storageFailed('move favourite', cause)
+      return false
+    }
+    await refresh(id)
+    return true
+  }
+
   /** One that is not in the list has been restored, and may have been merged with another. */
   const changed = (id: string) =>
     get().phrases.some((phrase) => phrase.id === id) ? refresh(id) : reload()
@@ -140,6 +153,16 @@ export const phraseStore = defineStore<PhraseState>((app) => (set, get) => {
         ),
       })
       countPhraseUse(app.db, id, now).catch(catchStorage('count favourite'))
+    },
+    async move({ id, label }, other) {
+      const ids = get().phrases.map((phrase) => phrase.id)
+      const [from, to] = [ids.indexOf(id), ids.indexOf(other.id)]
+      if (from === to || !(await reorder(id, other.id))) return
+      const nowInItsPlace = ids[from + Math.sign(to - from)]
+      show({
+        text: app.i18n.t('favourites:move.done', { label }),
+        undo: () => void reorder(id, nowInItsPlace),
+      })
     },
     remove: (phrase) => recentlyDeletedStore(app).getState().discard(deletable, phrase),
   }

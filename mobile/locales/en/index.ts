@@ -9,6 +9,7 @@ import eyes from './eyes.json'
 import favourites from './favourites.json'
 import home from './home.json'
 import lock from './lock.json'
+import notes from './notes.json'
 import plan from './plan.json'
 import prediction from './prediction.json'
 import requests from './requests.json'
@@ -31,6 +32,7 @@ export const en = {
   favourites,
   home,
   lock,
+  notes,
   plan,
   prediction,
   requests,

@@ -21,6 +21,7 @@ const WORDS = [...'abcdefghijkl'].map((letter) => ({
   probability: 0.1,
   whole: true,
 }))
+const REPLIES = ['Yes', 'No', 'Wait', 'Thanks', 'Sorry'].map((text) => ({ id: text, text }))
 const HEADER = [
   { id: 'Rest', shortcut: 'rest' },
   { id: 'Call', shortcut: 'call' },
@@ -43,13 +44,13 @@ function sceneOf(groups, text?: string) {
   return { ...buildScene({ width: 390, height: 844 }, targets), pad }
 }
 
-function pagesOf(scene, eyeZones, { language = 'en', ...world }: any = {}) {
+function pagesOf(scene, eyeZones, { language = 'en', replies = REPLIES, ...world }: any = {}) {
   const profile = { ...DEFAULT_PROFILE, eyeZones, language }
   const context = { t, suggest: () => WORDS, decode: () => WORDS, resting: false, settled: true }
   const views = {}
   const view = (position) =>
     (views[JSON.stringify(position)] ??= viewOf(
-      { ...context, ...world, scene, profile, position, room: roomIn(eyeZones) },
+      { ...context, ...world, replies, scene, profile, position, room: roomIn(eyeZones) },
       false
     ))
 
@@ -108,6 +109,28 @@ test.each([
     }
   }
 )
+
+test.each([
+  [4, [4, 4, 5, 5, 5]],
+  [6, [3, 3, 4, 4, 4]],
+  [8, [2, 2, 3, 4, 4]],
+])(
+  'with %i zones the quick replies take %j selections, and leave the word in hand',
+  (zones, steps) => {
+    const pages = pagesOf(sceneOf({}, 'I '), zones).explore()
+    expect(REPLIES.map(({ text }) => stepsTo(pages, text))).toEqual(steps)
+    const said = pages.flatMap(({ page }) =>
+      page.filter((choice) => choice?.effect?.type === 'say')
+    )
+    expect(said.filter(({ sets }) => sets && 'draft' in sets)).toEqual([])
+  }
+)
+
+test.each(ZONE_COUNTS)('with %i zones six replies of the user’s own can each be said', (zones) => {
+  const replies = numbered('reply', 6).map(({ id }) => ({ id, text: id }))
+  const said = effectsIn(pagesOf(sceneOf({}), zones, { replies }).explore()).map(({ text }) => text)
+  expect(said).toEqual(expect.arrayContaining(['Yes', 'No', ...replies.map(({ text }) => text)]))
+})
 
 test('every target of any scene is dealt somewhere, at each number of zones', () => {
   const sizes = fc.record({

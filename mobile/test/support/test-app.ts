@@ -30,6 +30,7 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
   const powerChanges = createEmitter()
   const screen = { level: 0.8 }
   let power = { percent: 80, plugged: true }
+  let copied = ''
   let errorLog: string | null = null
   let app: App | undefined
 
@@ -86,6 +87,8 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
       onChange: createEmitter().on,
     },
     playSound() {},
+    clipboard: { read: async () => copied, write: async (text) => void (copied = text) },
+    async shareText() {},
     relayAddress: '',
     localNetwork: {
       maySendMulticast: false,

@@ -106,6 +106,7 @@ export type Page = (Choice | undefined)[]
 /** What the pages need of the rest of the app. */
 export type World = Pick<Predictor, 'suggest' | 'decode'> & {
   t: i18n['t']
+  replies: readonly { id: string; text: string }[]
   resting: boolean
   /** Setup is done, and no change of method is on trial. */
   settled: boolean

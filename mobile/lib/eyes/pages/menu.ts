@@ -1,4 +1,4 @@
-import type { Choice, Context, Page, Position, Sign } from './choice'
+import { type Choice, type Context, labelsOf, type Page, type Position, type Sign } from './choice'
 import { deal, groupOf } from './deal'
 import { choiceOf, partsOf } from './targets'
 
@@ -41,6 +41,40 @@ export function answers({ t }: Context): Choice[] {
   })
 }
 
+/** The user's quick replies, but for Yes and No, which have places of their own. */
+function otherReplies(context: Context): Choice[] {
+  const placed = labelsOf(answers(context))
+  return context.replies
+    .filter(({ text }) => !placed.includes(text))
+    .map(({ id, text }) => ({
+      key: `reply ${id}`,
+      label: text,
+      effect: { type: 'say', text },
+      weight: 'acts',
+    }))
+}
+
+/** It stands for the menu's first page in the last zone, so that Call is no further away. */
+function wayToReplies({ t, room }: Context, replies: Choice[]): Choice | undefined {
+  if (replies.length === 0) return undefined
+  const onward = [t('call'), t('undo')].join(' · ')
+  const page = deal(replies, room)
+  page[room] = {
+    key: 'menu',
+    label: t('eyes:more'),
+    sign: 'more',
+    detail: onward,
+    sets: { menu: 1 },
+  }
+  return {
+    key: 'replies',
+    label: t('eyes:replies'),
+    sign: 'more',
+    detail: onward,
+    opens: () => page,
+  }
+}
+
 /** With four zones Call is the same three looks on every screen. It never shares a page with Rest. */
 export function menuPages(context: Context, { lead, others, undo }: MenuParts): Menu {
   const { room } = context
@@ -48,6 +82,7 @@ export function menuPages(context: Context, { lead, others, undo }: MenuParts): 
   const [yes, no] = answers(context)
   const back = ownChoice('back', context)
   const first = [lead[0], lead[1], lead[2]]
+  const further = otherReplies(context)
 
   if (room === 3) {
     // Yes and No get opposite corners.
@@ -55,16 +90,19 @@ export function menuPages(context: Context, { lead, others, undo }: MenuParts): 
       near.rest,
       yes,
       no,
+      wayToReplies(context, further),
     ])
     const pages = [first, [near.undo, near.call, replies], [back, ...others.slice(0, 2)]]
     return { pages: others.length > 2 ? [...pages, deal(others.slice(2), room)] : pages, again: 1 }
   }
   const fixed = [...first, near.undo, near.call, yes, no, back, near.rest]
   const left = fixed.slice(room)
-  return {
-    pages: [fixed.slice(0, room), [...left, ...deal(others, room - left.length, room)]],
-    again: 0,
-  }
+  const second = [...left, ...deal(others, room - left.length, room)]
+  // Replies that find no free zone there get the first page again, in the place of its lead.
+  const overflow = deal(further.slice(room - second.length), first.length, room)
+  const third = fixed.map((choice, zone) => (zone < first.length ? overflow[zone] : choice))
+  const pages = [fixed, [...second, ...further], ...(overflow.length > 0 ? [third] : [])]
+  return { pages: pages.map((page) => page.slice(0, room)), again: 0 }
 }
 
 /** While something moves, Stop is on every page. */

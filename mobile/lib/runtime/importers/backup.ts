@@ -4,9 +4,11 @@ import { DEFAULT_PROFILE, type Profile, RANGES } from '@/lib/profile'
 import type { Snapshot } from '@/lib/recovery/snapshots'
 import type { App } from '@/lib/runtime/app'
 import { editHistoryStore } from '@/lib/stores/edit-history'
+import { noteStore } from '@/lib/stores/notes'
 import { phraseStore } from '@/lib/stores/phrases'
 import { predictionStore } from '@/lib/stores/prediction'
 import { profileStore } from '@/lib/stores/profile'
+import { quickPhraseStore } from '@/lib/stores/quick-phrases'
 import { snapshotStore } from '@/lib/stores/snapshots'
 import { symbolStore } from '@/lib/stores/symbols'
 import { userFileStore } from '@/lib/stores/user-files'
@@ -47,8 +49,8 @@ export const backupImporter: Importer<FoundOf<'backup'>> = {
     editHistoryStore(app).getState().forget()
     if (takesSettings) settings().update(backup.profile)
     await Promise.all(
-      [phraseStore, wordStore, symbolStore, predictionStore].map((store) =>
-        store(app).getState().reload()
+      [phraseStore, quickPhraseStore, noteStore, wordStore, symbolStore, predictionStore].map(
+        (store) => store(app).getState().reload()
       )
     )
   },

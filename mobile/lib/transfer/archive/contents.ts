@@ -17,6 +17,12 @@ export function decodeText(bytes: Uint8Array) {
   }
 }
 
+const NOT_PLAIN_TEXT = /[\0-\x08\x0e-\x19]|^(\{\\rtf|%PDF|<(\?xml|!doctype|html))/i
+
+export function isPlainText(text: string) {
+  return !NOT_PLAIN_TEXT.test(text)
+}
+
 export function decodeJson(bytes: Uint8Array, name: string): unknown {
   const limit = FILE_LIMITS.values
   if (countJsonValues(bytes) > limit) throw new Refusal('tooManyValues', { name, limit })

@@ -1,4 +1,5 @@
 import { duplicateKey, type Phrase, phrasesToAdd } from '@/lib/favourites/phrase'
+import { notesToAdd } from '@/lib/notes/note'
 import { lowerCase } from '@/lib/prediction/text'
 import { pagesNeededBy, revivePages } from '@/lib/symbols/deletion'
 import { createLibrary } from '@/lib/symbols/library'
@@ -17,6 +18,8 @@ export function rowsToAdd(held: Sections, backup: Sections, context: Context): S
   return {
     ...backup,
     phrases: newerPhrases(held.phrases, backup.phrases, context),
+    quickPhrases: newerQuickPhrases(held.quickPhrases, backup.quickPhrases),
+    notes: notesToAdd(held.notes, backup.notes, context.newId),
     words: newWords(held.words, backup.words),
     ...newerSymbols(held, backup, context),
   }
@@ -37,6 +40,11 @@ function newerPhrases(held: Phrase[], incoming: Phrase[], { newId }: Context) {
     } else others.push(phrase)
   }
   return [...revised, ...phrasesToAdd([...byId([...held, ...revised]).values()], others, newId)]
+}
+
+function newerQuickPhrases(held: Sections['quickPhrases'], incoming: Sections['quickPhrases']) {
+  const own = byId(held)
+  return incoming.filter(({ id, updatedAt }) => updatedAt > (own.get(id)?.updatedAt ?? -1))
 }
 
 function newWords(held: Sections['words'], incoming: Sections['words']) {

@@ -43,6 +43,8 @@ function listThings(sections: Sections, starter: PageSet) {
   const withPhotos = tiles.filter((tile) => photoPathOf(tile.picture))
   return {
     phrases: things(sections.phrases, (each) => [each.id, each.label, each.text, each.category]),
+    quickPhrases: things(sections.quickPhrases, ({ id, text, shownAs }) => [id, text, shownAs]),
+    notes: things(sections.notes, ({ id, label, text }) => [id, label, text]),
     pages: things(pages, ({ id, name }) => [id, name, id === vocabulary.startId]),
     tiles: things(tiles, (tile) => [
       tile.id,

@@ -13,11 +13,15 @@ import {
   mergeLearnedWords,
 } from '@/db/learned-words'
 import { deleteAllNGrams, listNGrams, mergeNGrams, ngramRowSchema } from '@/db/ngrams'
+import { listNotes, makeWayForNotes, writeNotes } from '@/db/notes'
 import { makeWayForPhrases, listPhrases, writePhrases } from '@/db/phrases'
+import { listQuickPhrases, makeWayForQuickPhrases, writeQuickPhrases } from '@/db/quick-phrases'
 import { deleteAllPages, listPages, writePages } from '@/db/symbol-pages'
 import { deleteAllTiles, listTiles, writeTiles } from '@/db/symbol-tiles'
 import { insertUtterances, listUtterances } from '@/db/utterances'
 import { phraseSchema } from '@/lib/favourites/phrase'
+import { quickPhraseRowSchema } from '@/lib/favourites/quick-phrase'
+import { noteSchema } from '@/lib/notes/note'
 import { wordDraftSchema } from '@/lib/prediction/custom-word'
 import { type Language, LANGUAGES } from '@/lib/profile'
 import { pageSchema, tileSchema } from '@/lib/symbols/tile'
@@ -31,7 +35,7 @@ export type Section<Row> = {
   /** Adds to what is there. Writing the same rows again changes nothing. */
   write(tx: Db, rows: Row[]): Promise<void>
   /** Makes way for these rows on Replace. A section without it is only ever added to. */
-  clear?(tx: Db, rows: Row[]): Promise<void>
+  clear?(tx: Db, rows: NoInfer<Row>[]): Promise<void>
   /** It tells what was said, so it leaves the device only on request. */
   isHistory?: true
 }
@@ -43,6 +47,18 @@ export const SECTIONS = {
     read: atOnce(listPhrases),
     write: writePhrases,
     clear: makeWayForPhrases,
+  }),
+  quickPhrases: section({
+    row: quickPhraseRowSchema,
+    read: atOnce(listQuickPhrases),
+    write: writeQuickPhrases,
+    clear: makeWayForQuickPhrases,
+  }),
+  notes: section({
+    row: noteSchema,
+    read: atOnce(listNotes),
+    write: writeNotes,
+    clear: makeWayForNotes,
   }),
   words: section({
     row: wordDraftSchema,

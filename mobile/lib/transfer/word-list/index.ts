@@ -1,4 +1,4 @@
-import { decodeText, readBytes } from '@/lib/transfer/archive/contents'
+import { decodeText, isPlainText, readBytes } from '@/lib/transfer/archive/contents'
 import type { PickedFile } from '@/lib/transfer/archive/files'
 import { type Job, mapPaced, stepOf } from '@/lib/transfer/archive/job'
 import { FILE_LIMITS, MEGABYTE } from '@/lib/transfer/archive/limits'
@@ -11,7 +11,6 @@ import { type Line, splitLines } from './lines'
 import { withoutMarks } from './marks'
 import { type Column, findBareTable, findHeadedTable, readColumn, type Table } from './table'
 
-const NOT_PLAIN_TEXT = /[\0-\x08\x0e-\x19]|^(\{\\rtf|%PDF|<(\?xml|!doctype|html))/i
 /** Room for headings and repeats, which the limit on entries does not count. */
 const MOST_LINES = 3 * FILE_LIMITS.wordListEntries
 const MOST_CELLS = 15 * FILE_LIMITS.wordListEntries
@@ -38,7 +37,7 @@ export async function readWordList(
   if (text.length > wordListMegabytes * MEGABYTE) {
     throw new Refusal('tooLarge', { limit: wordListMegabytes })
   }
-  if (NOT_PLAIN_TEXT.test(text)) throw new Refusal('notText')
+  if (!isPlainText(text)) throw new Refusal('notText')
   atMost(MOST_CELLS, text.split(/[,;|\t\r\n]+/, MOST_CELLS + 1))
 
   // How often a step goes through the lines depends on the list, so progress stands still in it.
