@@ -50,13 +50,13 @@ for (const method of Object.keys(METHODS) as Method[]) {
 
     await choose(app, method, 'Favourites', 'Call')
     await app.wait(1000)
-    await choose(app, method, 'Rest', 'Call')
+    await choose(app, method, 'Calling…', 'Stop calling', 'Rest', 'Call')
     expect(await app.spoken()).toEqual(['i am ok', CALL])
     await choose(app, method, 'Yes, call')
     await app.wait(1000)
+    expect(await app.spoken()).toEqual(['i am ok', CALL, CALL])
     await choose(app, method, 'Wake', 'Yes, wake')
     await expect(page.getByRole('button', { name: 'Go to Speak' })).toBeVisible()
-    expect(await app.spoken()).toEqual(['i am ok', CALL, CALL])
   })
 }
 

@@ -16,7 +16,7 @@ import { expect, test } from './support/test'
 const SEED = Number(process.env.SEED ?? 1)
 const STEPS = 150
 /** The first of these that is in reach leads a step nearer to the Speak tab. */
-const WAYS_OUT = ['Yes, wake', 'Wake', 'Discard', 'Close', 'Done', 'Cancel', 'Back']
+const WAYS_OUT = ['Keep calling', 'Yes, wake', 'Wake', 'Discard', 'Close', 'Done', 'Cancel', 'Back']
 const FACE_AT_EASE = { faceAway: false, glare: false, dropouts: false, squint: false }
 
 for (const [index, method] of (Object.keys(METHODS) as Method[]).entries()) {
@@ -113,6 +113,8 @@ for (const [index, method] of (Object.keys(METHODS) as Method[]).entries()) {
       const offered = await Promise.all(WAYS_OUT.map((label) => app.control(label).isVisible()))
       await choose(app, method, WAYS_OUT[offered.indexOf(true)])
     }
+    if (await app.control('Calling…').isVisible())
+      await choose(app, method, 'Calling…', 'Stop calling')
     await choose(app, method, app.tab('Speak'), 'Symbols', 'QWERTY', 'Clear', 'e', 'Speak', 'Call')
     await app.wait(1000)
     expect((await app.spoken()).slice(-2)).toEqual(['e', 'I need help, please come.'])

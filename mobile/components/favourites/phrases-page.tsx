@@ -114,6 +114,7 @@ function useRecentMessages() {
     const subscriptions = [
       onSpoken(({ text }) => setTexts((old) => (old.includes(text) ? old : [text, ...old]))),
       erasureStore(app).getState().onErased(read),
+      erasureStore(app).getState().onForgotten(read),
     ]
     return () => subscriptions.forEach((unsubscribe) => unsubscribe())
   }, [app])

@@ -15,6 +15,7 @@ export function SaveKey(look: Pick<ButtonProps, 'stacked' | 'className'>) {
   const [saving, setSaving] = useState('')
 
   function open() {
+    if (!messages.getState().mayStore()) return
     const text = messages.getState().message.text.trim()
     if (text) setSaving(text)
     else show({ text: t('speak:writeFirst') })

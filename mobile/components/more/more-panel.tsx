@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 import { quickPhraseStore } from '@/lib/stores/quick-phrases'
 import { useAppStore } from '@/lib/use-app'
+import { ComfortEntry, ForgetEntry, PrivateEntry } from './comfort-entries'
 import { CopyEntry, ShareEntry, ShowEntry } from './message-entries'
 import { NotesEntry, ParkEntry } from './note-entries'
 import type { PanelEntryProps } from './panel-key'
@@ -20,6 +21,9 @@ const ENTRIES: ComponentType<PanelEntryProps>[] = [
   NotesEntry,
   ParkEntry,
   QuickPhrasesEntry,
+  PrivateEntry,
+  ForgetEntry,
+  ComfortEntry,
 ]
 
 /** The quick replies, and then whatever else has no room on Speak. */

@@ -65,8 +65,8 @@ function SendKey({ className }: { className: string }) {
   const sendToAssistant = useSendToAssistant()
 
   function send() {
-    const { message, edit } = messageStore(app).getState()
-    if (sendToAssistant(message.text)) edit({ type: 'finish' })
+    const { message, edit, mayStore } = messageStore(app).getState()
+    if (mayStore() && sendToAssistant(message.text)) edit({ type: 'finish' })
   }
 
   return (

@@ -18,6 +18,7 @@ import { SymbolGrid } from '@/components/symbols/symbol-grid'
 import { WarmPictures } from '@/components/symbols/warm-pictures'
 import { Chips } from '@/components/ui/chips'
 import type { IconShape } from '@/components/ui/icon'
+import { useHeaderGuest } from '@/components/ui/page'
 import { Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 import { isSimple, usesSymbols } from '@/lib/controls'
@@ -25,7 +26,6 @@ import { letterLayoutFor, ordersByFrequency } from '@/lib/keyboard/layouts'
 import { textBeforeCaret } from '@/lib/message/message'
 import { KEYBOARDS } from '@/lib/profile'
 import { messageStore } from '@/lib/stores/message'
-import { noticeStore } from '@/lib/stores/notices'
 import { profileStore } from '@/lib/stores/profile'
 import { useActions, useAppStore, useSetting, useShows } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
@@ -108,7 +108,7 @@ export function SpeakScreen() {
 function Headline({ symbols }: { symbols: boolean }) {
   const { short } = useLook()
   const shared = useShows('message') && short
-  const crowded = useAppStore(noticeStore, ({ notice }) => shared && notice !== null)
+  const crowded = useHeaderGuest() !== null && shared
   return (
     <>
       {symbols && !crowded && <PageName className={shared ? 'w-32' : 'flex-1'} />}

@@ -1,0 +1,69 @@
+import { chooseByEye, EYES } from './support/eyes'
+import { METHODS } from './support/methods'
+import { expect, test } from './support/test'
+
+const CALL = 'I need help, please come.'
+
+const held = (app) => app.page.evaluate(() => glancewell.brightness.getState().held)
+
+test('a Call moves no key, repeats through a restart, and ends when someone comes', async ({
+  app,
+}) => {
+  await app.launch({ pausedClock: true })
+  const key = await app.control('h').boundingBox()
+  await app.tap('Call')
+  await app.wait(1000)
+  expect(await app.control('h').boundingBox()).toEqual(key)
+  await app.tap('h', 'i', 'Speak')
+  await app.wait(21_000)
+  expect(await app.spoken()).toEqual([CALL, 'hi', CALL])
+
+  await app.restart()
+  await expect(app.control('Calling…')).toBeVisible()
+  await app.wait(1000)
+  await app.tap('Calling…', 'I’m here')
+  await app.wait(45_000)
+  expect(await app.spoken()).toEqual([CALL])
+})
+
+test('the eyes call from Rest, and stop calling', async ({ app }) => {
+  await app.launch({ profile: EYES, pausedClock: true })
+  await app.wait(1500)
+  await chooseByEye(app, 'Rest', 'Call', 'Yes, call', 'Calling…', 'Stop calling')
+  expect(await app.page.evaluate(() => glancewell.calls().ended?.how)).toBe('cancelled')
+})
+
+test('Rest dims the screen, lights a face that the dark hides, and tells of a pulled charger', async ({
+  app,
+  page,
+}) => {
+  await app.launch({ profile: METHODS.dwell, pausedClock: true })
+  await app.tap('Rest')
+  await expect.poll(() => held(app)).toBe(0.15)
+  await page.evaluate(() => {
+    glancewell.face.set({ darkRoom: true, faceAway: true })
+    glancewell.power.setState({ plugged: false })
+  })
+  await app.wait(7000)
+  expect(await held(app)).toBe(0.4)
+  expect(await app.spoken()).toEqual(['The charger is unplugged. The battery is at 80%.'])
+})
+
+test('a private message is said and never stored, and another is forgotten', async ({
+  app,
+  page,
+}) => {
+  const stored = () => app.query('SELECT text FROM utterances UNION ALL SELECT next FROM ngrams')
+  await app.launch()
+  await app.type('no more')
+  await app.tap('More', 'Don’t remember this', 'Speak', 'Save')
+  await expect(page.getByTestId('notice')).toContainText('would store a private message')
+  expect([await app.spoken(), await stored()]).toEqual([['no more'], []])
+
+  await app.type('go away')
+  await app.tap('Speak')
+  await expect.poll(stored).toContainEqual({ text: 'away' })
+  await app.tap('More', 'Forget that', 'Forget')
+  await expect(page.getByTestId('notice')).toContainText('Forgotten')
+  expect([await app.written(), await stored()]).toEqual(['', []])
+})
