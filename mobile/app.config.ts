@@ -73,12 +73,9 @@ export function appConfig(variant: string, images = './assets/images'): ExpoConf
       'expo-iap',
       ['expo-localization', { supportedLocales: Object.keys(PERMISSIONS) }],
       ['expo-secure-store', { faceIDPermission: false }],
-      [
-        'expo-audio',
-        { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
-      ],
-      ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
-      ['expo-image-picker', { microphonePermission: false }],
+      ['expo-audio', { enableBackgroundPlayback: false }],
+      'expo-camera',
+      'expo-image-picker',
       [
         'expo-splash-screen',
         {

@@ -11,6 +11,7 @@ const ALLOWED_PERMISSIONS = [
   'android.permission.INTERNET',
   'android.permission.MODIFY_AUDIO_SETTINGS',
   'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECORD_AUDIO',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'com.android.vending.BILLING',
 ]
@@ -60,6 +61,8 @@ function checkLinking(name: string) {
 function checkIos(name: string, project: string, linked: string) {
   const plists = readFiles(project, 'Info.plist').join()
   match(plists, /NSCameraUsageDescription/, `${name}: iOS has no camera permission text.`)
+  match(plists, /NSMicrophoneUsageDescription/, `${name}: iOS has no microphone text.`)
+  match(plists, /NSMicrophoneInjectionUsageDescription/, `${name}: iOS has no text for calls.`)
   match(plists, /UIApplicationSceneManifest/, `${name}: iOS 27 needs a scene manifest to launch.`)
   match(plists, /NSLocalNetworkUsageDescription/, `${name}: iOS has no local network text.`)
   match(plists, /_matter\._tcp[^]*_matterc\._udp/, `${name}: iOS may not browse for Matter.`)
@@ -67,6 +70,7 @@ function checkIos(name: string, project: string, linked: string) {
     'ExpoDepthFaceModule',
     'ExpoHardwareKeysModule',
     'ExpoLocalNetworkModule',
+    'ExpoSpeechAccessModule',
   ]) {
     ok(linked.includes(`"${module}"`), `${name}: iOS lacks ${module}.`)
   }

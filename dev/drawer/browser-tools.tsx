@@ -24,6 +24,7 @@ import { PowerSection } from './power-section'
 import { RecorderSection } from './recorder-section'
 import { RelaySection } from './relay-section'
 import { RendererSection } from './renderer-section'
+import { VoiceSection } from './voice-section'
 
 declare global {
   const glancewell: ReturnType<typeof handlesOf>
@@ -47,6 +48,7 @@ export function BrowserTools({ browser, onRestart }: { browser: Browser; onResta
       <RendererSection renderers={browser.renderers} />
       <FaceSection face={browser.face} />
       <RecorderSection />
+      <VoiceSection voice={browser.voice} onRestart={onRestart} />
       <PowerSection power={browser.power} brightness={browser.brightness} />
       <DrawerSection title="Device">
         <DrawerButton

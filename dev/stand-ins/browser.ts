@@ -1,6 +1,7 @@
 import picturePack from '@/assets/pictures.zip'
 import townList from '@/assets/towns.zip'
 import { models } from '@/lib/device/models'
+import { createRecordingPlayer } from '@/lib/device/recording-player'
 import { createSpeechEngine } from '@/lib/device/speech'
 import { systemServices } from '@/lib/device/system'
 import type { Services } from '@/lib/services'
@@ -21,12 +22,17 @@ import { createBrowserNetwork } from './local-network'
 import { browserPhotos } from './photos'
 import { browserSecrets } from './secrets'
 import { browserUserFiles } from './user-files'
+import { createVoiceStandIn } from './voice'
 
 export type Browser = ReturnType<typeof createBrowser>
 
 /** A browser in the place of a phone. Tests set its switches and addresses before it loads. */
 export function createBrowser() {
   const face = createFaceStandIn(JSON.parse(localStorage.getItem('face-switches') ?? '{}'))
+  const voice = createVoiceStandIn(
+    createSpeechEngine(),
+    JSON.parse(localStorage.getItem('voice-switches') ?? '{}')
+  )
   const billing = createFakeBilling(localStorage)
   const wifi = createBrowserNetwork(
     localStorage.getItem('virtual-home-address') ?? `http://127.0.0.1:${VIRTUAL_HOME_PORT}`
@@ -40,7 +46,8 @@ export function createBrowser() {
   const services: Services = {
     ...systemServices,
     openDatabase: openBrowserDatabase,
-    speech: createSpeechEngine(),
+    ...voice.services,
+    recordingPlayer: createRecordingPlayer(browserUserFiles),
     errorLogFile: {
       read: async () => localStorage.getItem('error-log'),
       write: async (text) => localStorage.setItem('error-log', text),
@@ -76,6 +83,7 @@ export function createBrowser() {
   return {
     services,
     face: face.controls,
+    voice: voice.controls,
     power: battery.power,
     brightness: brightness.levels,
     billing,

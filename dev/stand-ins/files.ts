@@ -6,15 +6,8 @@ let lastDownload = ''
 
 /** The browser's file chooser, and a download in place of the share sheet. */
 export const browserFiles: Files = {
-  async pick() {
-    const file = (await getDocumentAsync({ base64: false })).assets?.[0].file
-    if (!file) return null
-    return {
-      name: file.name,
-      size: file.size,
-      read: async () => new Uint8Array(await file.arrayBuffer()),
-    }
-  },
+  pick: async () => (await pickFiles(false)).at(0) ?? null,
+  pickMany: () => pickFiles(true),
   async share({ name, mimeType, chunks }) {
     URL.revokeObjectURL(lastDownload)
     lastDownload = URL.createObjectURL(new Blob(chunks as BlobPart[], { type: mimeType }))
@@ -30,4 +23,15 @@ export const browserFiles: Files = {
   },
   removeCopies: async () => URL.revokeObjectURL(lastDownload),
   digest: deviceDigest,
+}
+
+async function pickFiles(multiple: boolean) {
+  const { assets } = await getDocumentAsync({ base64: false, multiple })
+  return (assets ?? [])
+    .flatMap(({ file }) => file ?? [])
+    .map((file) => ({
+      name: file.name,
+      size: file.size,
+      read: async () => new Uint8Array(await file.arrayBuffer()),
+    }))
 }

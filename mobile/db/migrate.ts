@@ -4,6 +4,7 @@ import { editTimes } from './migrations/002-edit-times'
 import { exchangeOrders } from './migrations/003-exchange-orders'
 import { deviceAliases } from './migrations/004-device-aliases'
 import { notesAndQuickPhrases } from './migrations/005-notes-and-quick-phrases'
+import { recordings } from './migrations/006-recordings'
 
 /** A migration's number is its place in this list. A released one is never edited. */
 export const MIGRATIONS: readonly string[] = [
@@ -12,6 +13,7 @@ export const MIGRATIONS: readonly string[] = [
   exchangeOrders,
   deviceAliases,
   notesAndQuickPhrases,
+  recordings,
 ]
 
 export async function migrate(db: Db, migrations = MIGRATIONS) {

@@ -22,6 +22,7 @@ const TABLES: Table[] = [
   { name: 'quick_phrases', due: DUE },
   { name: 'notes', due: DUE },
   { name: 'vocab_words', due: DUE },
+  { name: 'recordings', due: DUE },
   {
     name: 'symbol_tiles',
     due: `${DUE} OR page_id IN ${DUE_PAGES} OR spoken_text = '' AND opens_page_id IN ${DUE_PAGES}`,

@@ -95,6 +95,7 @@ export const profileSchema = z.object({
   voicesByLanguage: z.partialRecord(z.enum(LANGUAGES), voiceId).default({}),
   rate: ranged('rate', 1),
   pitch: ranged('pitch', 1),
+  speakInCalls: z.boolean().default(false),
 
   /** Each is a share of the device's own level. */
   volume: ranged('volume', 1),

@@ -5,6 +5,7 @@ import type { LocalNetwork } from './home/local-network'
 import type { Billing } from './plan/billing'
 import type { Language } from './profile'
 import type { DatabaseFiles } from './recovery/database-files'
+import type { Microphone, Permission, PhoneCalls, RecordingPlayer } from './speech/audio'
 import type { Photos } from './symbols/photos'
 import type { FaceCamera } from './tracking/face-camera'
 import type { Files } from './transfer/archive/files'
@@ -12,7 +13,14 @@ import type { UpnpNetwork } from './upnp/network'
 import type { UserFiles } from './user-files'
 import type { Unsubscribe } from './utils/emitter'
 
-export type Voice = { id: string; name: string; language: string; enhanced: boolean }
+export type Voice = {
+  id: string
+  name: string
+  language: string
+  enhanced: boolean
+  /** Made from the user's own speech. */
+  personal?: boolean
+}
 
 export type SpeechRequest = {
   language: string
@@ -93,6 +101,11 @@ export type Services = {
   readTownList(): Promise<Uint8Array>
   models: Models
   speech: SpeechEngine
+  /** iOS lists a Personal Voice only once this is granted. */
+  personalVoice: Permission
+  phoneCalls: PhoneCalls
+  microphone: Microphone
+  recordingPlayer: RecordingPlayer
   playSound(name: SoundName): void
   battery: Battery
   brightness: Brightness

@@ -1,3 +1,4 @@
+import { AUDIO_TYPES, RECORDING_FOLDER } from './recordings/audio-file'
 import { PHOTO_FOLDER, PHOTO_TYPES } from './symbols/picture'
 import { forEachPaced, type Job } from './transfer/archive/job'
 
@@ -12,6 +13,13 @@ export const FILE_KINDS = [
     table: 'symbol_tiles',
     column: 'picture',
     prefix: 'photo:',
+  },
+  {
+    folder: RECORDING_FOLDER,
+    extensions: Object.keys(AUDIO_TYPES),
+    table: 'recordings',
+    column: 'file',
+    prefix: '',
   },
 ]
 

@@ -18,6 +18,7 @@ import { noticeStore } from '@/lib/stores/notices'
 import { phraseStore } from '@/lib/stores/phrases'
 import { quickPhraseStore } from '@/lib/stores/quick-phrases'
 import { type DeletedItem, KEPT_DAYS, recentlyDeletedStore } from '@/lib/stores/recently-deleted'
+import { recordingStore } from '@/lib/stores/recordings'
 import { symbolStore } from '@/lib/stores/symbols'
 import { wordStore } from '@/lib/stores/words'
 import { useActions, useApp, useAppStore } from '@/lib/use-app'
@@ -116,6 +117,7 @@ function useDeletedItems() {
       quickPhraseStore(app).getState().deletable,
       noteStore(app).getState().deletable,
       wordStore(app).getState().deletable,
+      recordingStore(app).getState().deletable,
       deletedTiles,
       deletedPages,
     ]

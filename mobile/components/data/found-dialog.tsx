@@ -14,7 +14,7 @@ export type FoundProps<Kind extends Found['kind']> = {
 }
 
 type FoundDialogProps = {
-  wording: 'backup' | 'snapshot' | 'boards' | 'pictureSet'
+  wording: 'backup' | 'snapshot' | 'boards' | 'pictureSet' | 'recordings'
   subject: Date | string
   effect: string
   /** Accepting takes something away. */

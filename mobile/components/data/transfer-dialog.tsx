@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
+import { ProgressBar } from '@/components/ui/progress-bar'
 import { Text } from '@/components/ui/text'
 import { recoveryStore } from '@/lib/stores/recovery'
 import { transferStore } from '@/lib/stores/transfer'
@@ -11,6 +11,7 @@ import { BackupFound } from './backup-found'
 import { BoardsFound } from './boards-found'
 import { ListFound } from './list-found'
 import { PictureSetFound } from './picture-set-found'
+import { RecordingsFound } from './recordings-found'
 
 /** Shows whichever step an export, an import or a restore is at. */
 export function TransferDialog({ onStored }: { onStored?(): void }) {
@@ -29,6 +30,7 @@ export function TransferDialog({ onStored }: { onStored?(): void }) {
     if (found.kind === 'backup') return <BackupFound found={found} {...answers} />
     if (found.kind === 'boards') return <BoardsFound found={found} {...answers} />
     if (found.kind === 'pictureSet') return <PictureSetFound found={found} {...answers} />
+    if (found.kind === 'recordings') return <RecordingsFound found={found} {...answers} />
     return <ListFound found={found} {...answers} />
   }
   const title = t(`stages.${step.stage}`)
@@ -56,19 +58,5 @@ export function TransferDialog({ onStored }: { onStored?(): void }) {
         <ProgressBar label={title} percent={step.percent} />
       )}
     </Dialog>
-  )
-}
-
-function ProgressBar({ label, percent }: { label: string; percent: number }) {
-  return (
-    <View
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      className="h-4 overflow-hidden rounded-full border border-edge bg-card">
-      <View className="h-full bg-accent" style={{ width: `${percent}%` }} />
-    </View>
   )
 }

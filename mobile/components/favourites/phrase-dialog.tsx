@@ -2,7 +2,9 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { TextField } from '@/components/keyboard/text-field'
+import { RecordingButton } from '@/components/recordings/recording-button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
+import { Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 import {
   countCharacters,
@@ -65,7 +67,10 @@ export function PhraseDialog({ initial, id, onClose }: PhraseDialogProps) {
         onClose={onClose}>
         <View className={cn('gap-gutter', short && 'flex-row')}>
           <TextField {...field('label')} className={cn(short && 'flex-1')} />
-          <TextField {...field('text')} className={cn(short && 'flex-1')} />
+          <Row className={cn(short && 'flex-1')}>
+            <TextField {...field('text')} className="flex-1" />
+            <RecordingButton text={draft.text} />
+          </Row>
         </View>
         <CategoryField {...field('category')} />
       </FormDialog>

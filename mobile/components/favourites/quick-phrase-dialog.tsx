@@ -3,10 +3,12 @@ import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FieldError, TextField } from '@/components/keyboard/text-field'
+import { RecordingButton } from '@/components/recordings/recording-button'
 import { Button } from '@/components/ui/button'
 import { Section } from '@/components/ui/card'
 import { Chips } from '@/components/ui/chips'
 import { ConfirmButton } from '@/components/ui/confirm-button'
+import { Row } from '@/components/ui/row'
 import { countCharacters, suggestLabel } from '@/lib/favourites/phrase'
 import { QUICK_LIMITS, type QuickPhrase, SHOWN_AS } from '@/lib/favourites/quick-phrase'
 import { noticeStore } from '@/lib/stores/notices'
@@ -71,12 +73,16 @@ export function QuickPhraseDialog({ initial, onClose }: QuickPhraseDialogProps) 
       otherAction={otherAction}
       onSave={submit}
       onClose={onClose}>
-      <TextField
-        label={t('fields.text')}
-        value={draft.text}
-        error={textProblem && t(`problems.${textProblem}`, { field: t('fields.text'), ...sizes })}
-        onChange={(text) => setDraft({ ...draft, text })}
-      />
+      <Row>
+        <TextField
+          label={t('fields.text')}
+          value={draft.text}
+          error={textProblem && t(`problems.${textProblem}`, { field: t('fields.text'), ...sizes })}
+          onChange={(text) => setDraft({ ...draft, text })}
+          className="flex-1"
+        />
+        <RecordingButton text={draft.text} />
+      </Row>
       <Section label={t('quickForm.shownAs.label')}>
         <Chips
           label={t('quickForm.shownAs.label')}

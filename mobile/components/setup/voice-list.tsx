@@ -6,13 +6,16 @@ import { ChoiceRow } from '@/components/ui/choice-row'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Pager } from '@/components/ui/pager'
 import { Row } from '@/components/ui/row'
+import type { Voice } from '@/lib/services'
 import { cueVoiceFor, voicesFor } from '@/lib/speech/voices'
 import { profileStore } from '@/lib/stores/profile'
 import { speechStore } from '@/lib/stores/speech'
 import { voiceStore } from '@/lib/stores/voices'
 import { useActions, useAppStore } from '@/lib/use-app'
+import { PersonalVoiceRow } from './personal-voice-row'
 
 const MOST_VOICES = 40
+const PERSONAL_OFFER = { id: 'offer' }
 
 /** Choosing a voice also plays it. */
 export function VoiceList({ footer, forCues }: { footer?: ReactNode; forCues?: boolean }) {
@@ -20,7 +23,11 @@ export function VoiceList({ footer, forCues }: { footer?: ReactNode; forCues?: b
   const { profile, update } = useAppStore(profileStore, (profiles) => profiles)
   const { announce, cue } = useActions(speechStore)
   const listed = useAppStore(voiceStore, (state) => state.voices)
-  const voices = voicesFor(listed, profile.language).slice(0, MOST_VOICES)
+  const canAsk = useAppStore(voiceStore, (state) => state.personalVoice !== 'unsupported')
+  const voices = voicesFor(listed, profile.language)
+  const personal = voices.filter((voice) => voice.personal)
+  const others = voices.filter((voice) => !voice.personal).slice(0, MOST_VOICES)
+  const offer = canAsk && !forCues && personal.length === 0 ? [PERSONAL_OFFER] : []
   const voiceId = forCues ? cueVoiceFor(listed, profile)?.id : profile.voiceId
   const current = voices.find(({ id }) => id === voiceId) ?? voices[0]
 
@@ -39,32 +46,40 @@ export function VoiceList({ footer, forCues }: { footer?: ReactNode; forCues?: b
   }
 
   return (
-    <Pager
-      items={voices}
+    <Pager<Voice | typeof PERSONAL_OFFER>
+      items={[...offer, ...personal, ...others]}
       keyOf={({ id }) => id}
       cell={{ width: 300, height: 60 }}
       footer={footer}
-      renderItem={(voice) => (
-        <ChoiceRow
-          icon={Volume2}
-          // Android names a voice by its id, which tells a person nothing.
-          label={
-            voice.name.includes('-x-')
-              ? t('voices.numbered', { number: voices.indexOf(voice) + 1 })
-              : voice.name
-          }
-          description={t(voice.enhanced ? 'voices.natural' : 'voices.standard', {
-            region: voice.language,
-          })}
-          chosen={voice === current}
-          className="flex-1"
-          onSelect={() => {
-            update({ [forCues ? 'cueVoiceId' : 'voiceId']: voice.id })
-            const play = forCues ? cue : announce
-            play(t('voices.sample'))
-          }}
-        />
-      )}
+      renderItem={(voice) =>
+        !('name' in voice) ? (
+          <PersonalVoiceRow />
+        ) : (
+          <ChoiceRow
+            icon={Volume2}
+            // Android names a voice by its id, which tells a person nothing.
+            label={
+              voice.name.includes('-x-')
+                ? t('voices.numbered', { number: voices.indexOf(voice) + 1 })
+                : voice.name
+            }
+            description={t(`voices.${kindOf(voice)}`, {
+              region: voice.language,
+            })}
+            chosen={voice === current}
+            className="flex-1"
+            onSelect={() => {
+              update({ [forCues ? 'cueVoiceId' : 'voiceId']: voice.id })
+              const play = forCues ? cue : announce
+              play(t('voices.sample'))
+            }}
+          />
+        )
+      }
     />
   )
+}
+
+function kindOf({ personal, enhanced }: Voice) {
+  return personal ? 'personal' : enhanced ? 'natural' : 'standard'
 }

@@ -33,10 +33,16 @@ export function SavedField({ value, limit, onSave, ...field }: SavedFieldProps) 
   return <TextField {...field} value={value} {...refused} deviceKeysFirst onChange={change} />
 }
 
-type NameEntryProps = { title: string; limit: number; onSave: Save; onClose(): void }
+type NameEntryProps = {
+  title: string
+  value?: string
+  limit: number
+  onSave: Save
+  onClose(): void
+}
 
-/** Asks for the name of something new. It stays open on a refusal, and adds nothing when blank. */
-export function NameEntry({ title, limit, onSave, onClose }: NameEntryProps) {
+/** Asks for a name. It stays open on a refusal, and adds nothing when blank. */
+export function NameEntry({ title, value = '', limit, onSave, onClose }: NameEntryProps) {
   const { show } = useActions(noticeStore)
   const save = useChecked(limit, onSave)
   const [saving, setSaving] = useState(false)
@@ -50,7 +56,7 @@ export function NameEntry({ title, limit, onSave, onClose }: NameEntryProps) {
     else onClose()
   }
 
-  return <TextEntry title={title} value="" deviceKeysFirst onClose={finish} />
+  return <TextEntry title={title} value={value} deviceKeysFirst onClose={finish} />
 }
 
 function useChecked(limit: number, save: Save) {

@@ -1,6 +1,7 @@
 import Move from 'lucide-react-native/icons/move'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { RecordingButton } from '@/components/recordings/recording-button'
 import { SettingsPage } from '@/components/settings/settings-page'
 import { Button } from '@/components/ui/button'
 import { LinkRow, ToggleRow } from '@/components/ui/choice-row'
@@ -80,6 +81,7 @@ export function TileScreen({ tile }: { tile: Tile }) {
           onSave={(spokenText) => change({ spokenText })}
           className="flex-1"
         />
+        <RecordingButton text={tile.spokenText} />
         <ListenButton text={tile.spokenText} />
       </Row>
       <Row>{actions}</Row>

@@ -12,15 +12,12 @@ const READ_BYTES = 2 ** 21
 const EXPORTS = 'exports'
 /** Where expo-document-picker puts its copies. One that is refused unread stays there. */
 const PICKED = 'DocumentPicker'
+/** Where expo-audio records, on iOS and on Android. A take that a kill cuts off stays there. */
+const RECORDED = ['ExpoAudio', 'Audio']
 
 export const deviceFiles: Files = {
-  async pick() {
-    // Phones know no type for .obf or .obz, so a narrower filter would grey those files out.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })
-    if (!assets) return null
-    const copy = new File(assets[0].uri)
-    return { name: assets[0].name, size: copy.size, read: () => readAndRemove(copy) }
-  },
+  pick: async () => (await pickFiles(false)).at(0) ?? null,
+  pickMany: () => pickFiles(true),
   async share({ name, mimeType, chunks }) {
     // The receiving app may still be reading when the sheet closes, so the next export tidies up.
     removeCached(EXPORTS)
@@ -34,8 +31,17 @@ export const deviceFiles: Files = {
     const chunks = [await readAndRemove(new File(uri))]
     await deviceFiles.share({ name, mimeType: 'application/pdf', chunks })
   },
-  removeCopies: async () => [EXPORTS, PICKED].forEach(removeCached),
+  removeCopies: async () => [EXPORTS, PICKED, ...RECORDED].forEach(removeCached),
   digest: deviceDigest,
+}
+
+async function pickFiles(multiple: boolean) {
+  // Phones know no type for .obf or .obz, so a narrower filter would grey those files out.
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true, multiple })
+  return (assets ?? []).map(({ name, uri }) => {
+    const copy = new File(uri)
+    return { name, size: copy.size, read: () => readAndRemove(copy) }
+  })
 }
 
 function removeCached(folder: string) {

@@ -12,9 +12,12 @@ import { createFaceCamera } from './face'
 import { deviceFiles, deviceTextFile } from './files'
 import { deviceKeys } from './keys'
 import { createLocalNetwork } from './local-network'
+import { createMicrophone } from './microphone'
 import { models } from './models'
 import { devicePhotos } from './photos'
+import { createRecordingPlayer } from './recording-player'
 import { createSpeechEngine } from './speech'
+import { devicePersonalVoice, devicePhoneCalls } from './speech-access'
 import { systemServices } from './system'
 import { deviceUserFiles } from './user-files'
 
@@ -23,6 +26,10 @@ export function createDeviceServices(): Services {
   return {
     ...systemServices,
     speech: createSpeechEngine(),
+    personalVoice: devicePersonalVoice,
+    phoneCalls: devicePhoneCalls,
+    microphone: createMicrophone(),
+    recordingPlayer: createRecordingPlayer(deviceUserFiles),
     errorLogFile: deviceTextFile('error-log.json'),
     secrets: secureSecrets,
     battery: deviceBattery,

@@ -1,13 +1,14 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
+import { createAudioPlayer } from 'expo-audio'
 import { getLocales } from 'expo-localization'
 import * as Speech from 'expo-speech'
 import { Platform } from 'react-native'
 import chimeSound from '@/assets/sounds/chime.wav'
 import type { SpeechEngine, SpeechRequest } from '@/lib/services'
+import { setAudioSession } from './audio-session'
+import { listPersonalVoiceIds } from './speech-access'
 
 export function createSpeechEngine(): SpeechEngine {
-  // The synthesiser sounds through the app's audio session, which by default obeys the mute switch.
-  void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' })
+  void setAudioSession('playing')
   // A player that ends would otherwise close that session, and cut off the words after the chime.
   const chime = createAudioPlayer(chimeSound, { keepAudioSessionActive: true })
 
@@ -22,7 +23,10 @@ export function createSpeechEngine(): SpeechEngine {
   return {
     maxTextLength: Speech.maxSpeechInputLength,
     async listVoices() {
-      const voices = await Speech.getAvailableVoicesAsync()
+      const [voices, personalIds] = await Promise.all([
+        Speech.getAvailableVoicesAsync(),
+        listPersonalVoiceIds(),
+      ])
       const region = getLocales()[0].regionCode
       return voices
         .filter(worksOffline)
@@ -32,6 +36,7 @@ export function createSpeechEngine(): SpeechEngine {
           name,
           language,
           enhanced: quality === Speech.VoiceQuality.Enhanced || identifier.includes('.premium.'),
+          personal: personalIds.includes(identifier),
         }))
     },
     speak(text, request) {

@@ -1,6 +1,7 @@
 import { cueFor, spokenLabel } from '@/lib/access/cues'
 import { switchesInUse } from '@/lib/access/drivers/switch-driver'
 import { accessStore } from '@/lib/stores/access'
+import { microphoneStore } from '@/lib/stores/microphone'
 import { profileStore } from '@/lib/stores/profile'
 import { restStore } from '@/lib/stores/rest'
 import { speechStore } from '@/lib/stores/speech'
@@ -24,7 +25,8 @@ export function startSpokenCues(app: App) {
   function sayCurrent() {
     const movesByItself = profile().accessMethod === 'switch' && switchesInUse(profile()) === 1
     const quiet = movesByItself && performance.now() >= quietFrom
-    if (current && !echoing && !quiet) cue(current)
+    const isRecording = microphoneStore(app).getState().stage !== 'idle'
+    if (current && !echoing && !quiet && !isRecording) cue(current)
   }
 
   function endEcho() {

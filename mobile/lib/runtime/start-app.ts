@@ -9,6 +9,7 @@ import { homeCommandStore } from '@/lib/stores/home-commands'
 import { linkStore } from '@/lib/stores/link'
 import { lockStore } from '@/lib/stores/lock'
 import { messageStore } from '@/lib/stores/message'
+import { phoneCallStore } from '@/lib/stores/phone-calls'
 import { predictionStore } from '@/lib/stores/prediction'
 import { profileStore } from '@/lib/stores/profile'
 import { reminderStore } from '@/lib/stores/reminders'
@@ -41,6 +42,7 @@ export async function startApp(app: App) {
   accessStore(app)
   accessTrialStore(app)
   speechStore(app)
+  phoneCallStore(app)
   callStore(app)
   screenLightStore(app)
   startSpokenCues(app)

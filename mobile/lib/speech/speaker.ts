@@ -1,15 +1,23 @@
 import type { Timer } from '@/lib/runtime/lifetime'
 import type { SpeechEngine, SpeechRequest } from '@/lib/services'
+import type { RecordingPlayer } from './audio'
 import { type SpeechQueue, splitForSpeech } from './segments'
+
+type Recorded = { text: string; file: string }
+
+/** A recording, or as much text as the engine takes at once. */
+type Piece = Recorded | string
 
 export type Speech = Pick<SpeechRequest, 'language' | 'rate' | 'pitch' | 'volume'> & {
   queue: SpeechQueue
   /** A segment's text as the voice should get it. */
   pronounce?(text: string): string
+  /** The recordings that together say a segment, if there are any. */
+  findRecordings?(text: string): Recorded[]
   /** Tried in order. Undefined leaves the choice to the engine. */
   voiceIds: (string | undefined)[]
-  /** The first voice may have to be loaded, so it gets longer to start. */
-  cold?: boolean
+  /** Asked as the first voice is tried. One that may have to be loaded gets longer to start. */
+  isCold?(): boolean
   onStart?(voiceId: string | undefined): void
   /** Runs as each segment has been said to its end. */
   onAdvance?(queue: SpeechQueue): void
@@ -20,10 +28,12 @@ const START_WITHIN_MS = 2000
 const COLD_START_WITHIN_MS = 5000
 /** Far slower than any voice, so that it catches only an engine that never reports the end. */
 const SLOWEST_MS_PER_CHARACTER = 400
+const UNKNOWN_LENGTH_MS = 120_000
 
 /** Says one thing at a time, and reports every way in which an engine can stay silent. */
 export function createSpeaker(
   engine: SpeechEngine,
+  player: RecordingPlayer,
   watchdog: Timer,
   onFault: (cause: unknown) => void
 ) {
@@ -41,8 +51,12 @@ export function createSpeaker(
   function playSegment(speech: Speech, voiceIds: Speech['voiceIds']) {
     const segment = speech.queue.segments.at(speech.queue.position)
     if (!segment) return end('done')
-    const text = speech.pronounce?.(segment.text) ?? segment.text
-    play(speech, splitForSpeech(text, engine.maxTextLength), voiceIds)
+    const recordings = speech.findRecordings?.(segment.text) ?? []
+    play(speech, recordings.length > 0 ? recordings : forTheVoice(speech, segment.text), voiceIds)
+  }
+
+  function forTheVoice(speech: Speech, text: string) {
+    return splitForSpeech(speech.pronounce?.(text) ?? text, engine.maxTextLength)
   }
 
   function advance(speech: Speech, voiceIds: Speech['voiceIds']) {
@@ -53,35 +67,67 @@ export function createSpeaker(
     if (mine === attempt) playSegment({ ...speech, queue }, voiceIds)
   }
 
-  function play(speech: Speech, pieces: string[], voiceIds: Speech['voiceIds']) {
-    if (pieces.length === 0) return advance(speech, voiceIds)
+  function play(speech: Speech, [piece, ...rest]: Piece[], voiceIds: Speech['voiceIds']) {
+    if (piece === undefined) advance(speech, voiceIds)
+    else if (typeof piece === 'string') synthesise(speech, piece, rest, voiceIds)
+    else playRecording(speech, piece, rest, voiceIds)
+  }
+
+  function playRecording(
+    speech: Speech,
+    { text, file }: Recorded,
+    rest: Piece[],
+    voiceIds: Speech['voiceIds']
+  ) {
+    const mine = ++attempt
+    function goOnWith(pieces: Piece[]) {
+      if (mine !== attempt) return
+      player.stop()
+      play(speech, pieces, voiceIds)
+    }
+    const onDone = () => goOnWith(rest)
+    function onError(cause: unknown) {
+      if (mine === attempt) onFault(cause)
+      goOnWith([...forTheVoice(speech, text), ...rest])
+    }
+    function onStart(lengthMs: number) {
+      if (mine !== attempt) return
+      watchdog.start(onDone, START_WITHIN_MS + (lengthMs || UNKNOWN_LENGTH_MS))
+      speech.onStart?.(voiceIds[0])
+    }
+
+    watchdog.start(() => onError({ code: 'recording_never_started' }), START_WITHIN_MS)
+    player.play(file, { volume: speech.volume, onStart, onDone, onError })
+  }
+
+  function synthesise(speech: Speech, text: string, rest: Piece[], voiceIds: Speech['voiceIds']) {
     if (voiceIds.length === 0) return end('failed')
     const mine = ++attempt
     const ifCurrent = (handle: () => void) => () => mine === attempt && handle()
-    const onDone = ifCurrent(() => play(speech, pieces.slice(1), voiceIds))
+    const onDone = ifCurrent(() => play(speech, rest, voiceIds))
     function fail(cause: unknown) {
       if (mine !== attempt) return
       attempt++
       onFault(cause)
       engine.stop()
-      play(speech, pieces, voiceIds.slice(1))
+      play(speech, [text, ...rest], voiceIds.slice(1))
     }
     const onError = () => fail({ code: 'engine_error' })
     const onStart = ifCurrent(() => {
       watchdog.start(
         onDone,
-        START_WITHIN_MS + (pieces[0].length * SLOWEST_MS_PER_CHARACTER) / speech.rate
+        START_WITHIN_MS + (text.length * SLOWEST_MS_PER_CHARACTER) / speech.rate
       )
       speech.onStart?.(voiceIds[0])
     })
 
     const limit =
-      speech.cold && voiceIds === speech.voiceIds ? COLD_START_WITHIN_MS : START_WITHIN_MS
+      voiceIds === speech.voiceIds && speech.isCold?.() ? COLD_START_WITHIN_MS : START_WITHIN_MS
     watchdog.start(() => fail({ code: 'never_started' }), limit)
     const { language, rate, pitch, volume } = speech
     const request = { language, rate, pitch, volume, voiceId: voiceIds[0] }
     try {
-      engine.speak(pieces[0], { ...request, onStart, onDone, onError })
+      engine.speak(text, { ...request, onStart, onDone, onError })
     } catch (cause) {
       fail(cause)
     }
@@ -89,6 +135,7 @@ export function createSpeaker(
 
   function stop() {
     if (!active) return
+    player.stop()
     end('stopped')
     engine.stop()
   }

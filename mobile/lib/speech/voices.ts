@@ -1,9 +1,10 @@
 import type { Language, Profile } from '@/lib/profile'
 import type { Voice } from '@/lib/services'
 
-/** The language's default voice comes first. */
+/** The language's default voice comes first. A Personal Voice is last, so it speaks only by choice. */
 export function voicesFor(voices: Voice[] | null, language: Language) {
-  return (voices ?? []).filter((voice) => voice.language.split(/[-_]/)[0] === language)
+  const own = (voices ?? []).filter((voice) => voice.language.split(/[-_]/)[0] === language)
+  return [...own.filter(({ personal }) => !personal), ...own.filter(({ personal }) => personal)]
 }
 
 /** The one that was chosen for cues, or else the first that is not the user's own. */

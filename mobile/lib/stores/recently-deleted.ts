@@ -13,7 +13,7 @@ export const KEPT_DAYS = 30
 
 /** How one kind of thing is deleted and brought back. Each write runs inside a transaction. */
 export type Deletable = DeletedRows & {
-  kind: 'phrase' | 'quickPhrase' | 'note' | 'word' | 'tile' | 'page'
+  kind: 'phrase' | 'quickPhrase' | 'note' | 'recording' | 'word' | 'tile' | 'page'
   /** Runs after each write, so that the owner shows the change. */
   changed(id: string): Promise<void> | void
 }

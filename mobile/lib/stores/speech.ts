@@ -5,6 +5,7 @@ import { cueVoiceFor, voicesFor } from '@/lib/speech/voices'
 import { historyStore } from './history'
 import { noticeStore } from './notices'
 import { profileStore } from './profile'
+import { recordingStore } from './recordings'
 import { voiceStore } from './voices'
 import { wordStore } from './words'
 
@@ -47,11 +48,19 @@ export const CHIME_MS = 700
 const STAYS_LOADED_MS = 5 * 60_000
 /** With only one voice to use, this is what sets cues apart. */
 const CUE_PITCH_SHIFT = 0.5
+/** A tile's echo is an announcement. Call must be loud, and a recording may not be. */
+const MAY_BE_RECORDED: Purpose[] = ['own', 'announcement']
 
 export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
-  const speaker = createSpeaker(app.services.speech, app.createTimer(), app.log.catching('speak'))
+  const speaker = createSpeaker(
+    app.services.speech,
+    app.services.recordingPlayer,
+    app.createTimer(),
+    app.log.catching('speak')
+  )
   const voices = voiceStore(app)
   const words = wordStore(app)
+  const recordings = recordingStore(app)
   let current: { purpose: Purpose; text: string; started: boolean } | undefined
   let waiting: { purpose: Purpose; text: string }[] = []
   let lastTried: { voiceId: string | undefined; at: number } | undefined
@@ -115,7 +124,8 @@ export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
     speaker.speak({
       ...settings,
       queue,
-      cold: isCold(settings.voiceIds[0]),
+      isCold: () => isCold(settings.voiceIds[0]),
+      ...(MAY_BE_RECORDED.includes(purpose) && { findRecordings: recordings.getState().findFor }),
       pronounce: words.getState().pronounce,
       volume: isUrgent(purpose) ? 1 : profileStore(app).getState().profile.volume,
       onStart(voiceId) {

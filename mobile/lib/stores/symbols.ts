@@ -1,4 +1,5 @@
 import pLimit from 'p-limit'
+import type { Db } from '@/db/database'
 import { listDeletedPages, listPages, writePages } from '@/db/symbol-pages'
 import { listDeletedTiles, listTiles, writeTiles } from '@/db/symbol-tiles'
 import { defineStore } from '@/lib/runtime/app'
@@ -24,6 +25,8 @@ import type { Restorable } from './recently-deleted'
 
 export type Plan = (library: Library) => Change
 
+type Write = (tx: Db) => Promise<void>
+
 type SymbolState = {
   /** The starter set alone while storage is unreadable, so that the user can still talk. */
   vocabulary: Vocabulary
@@ -38,8 +41,8 @@ type SymbolState = {
    * `addPages` tell the user, and give null or false.
    */
   edit(plan: Plan): Promise<Edit | null>
-  /** The first page gets a tile on the Topics page. */
-  addPages(added: PageSet, picture?: Picture | null): Promise<boolean>
+  /** The first page gets a tile on the Topics page. `alsoWrite` joins the same transaction. */
+  addPages(added: PageSet, picture?: Picture | null, alsoWrite?: Write): Promise<boolean>
   /** Everything as the user sees it, in a form that another app can use. */
   whole(): Promise<PageSet>
 }
@@ -68,7 +71,7 @@ export const symbolStore = defineStore<SymbolState>((app) => (set, get) => {
     })
   }
 
-  async function store(plan: Plan): Promise<Edit> {
+  async function store(plan: Plan, alsoWrite?: Write): Promise<Edit> {
     if (!inStep) await read()
     const { pages = [], tiles = [] } = plan(library)
     const { rows, commit } = library.prepare({
@@ -83,14 +86,15 @@ export const symbolStore = defineStore<SymbolState>((app) => (set, get) => {
     await app.db.transaction(async (tx) => {
       await writePages(tx, rows.pages)
       await writeTiles(tx, rows.tiles)
+      await alsoWrite?.(tx)
     })
     commit()
     set({ vocabulary: library.vocabulary })
     return { before, after: rows }
   }
 
-  const edit = async (plan: Plan) =>
-    (await inTurn(store, plan).catch(catchStorage('save tiles'))) ?? null
+  const edit = async (plan: Plan, alsoWrite?: Write) =>
+    (await inTurn(store, plan, alsoWrite).catch(catchStorage('save tiles'))) ?? null
 
   async function restoreDeletedTile(id: string) {
     const restored = await edit(() => restoreTile(library, id))
@@ -118,8 +122,8 @@ export const symbolStore = defineStore<SymbolState>((app) => (set, get) => {
     },
     reload,
     edit,
-    addPages: async (added, picture = null) =>
-      (await edit(() => addPages(library, added, picture))) !== null,
+    addPages: async (added, picture = null, alsoWrite) =>
+      (await edit(() => addPages(library, added, picture), alsoWrite)) !== null,
     whole: () =>
       inTurn(async () => {
         if (!inStep) await read()

@@ -1,5 +1,7 @@
+import { listRecordings } from '@/db/recordings'
 import { type Paper, PAPERS, type Sheet } from '@/lib/print/sheet'
 import { writeHtml } from '@/lib/print/write-html'
+import { indexByWords } from '@/lib/recordings/recording'
 import type { Snapshot } from '@/lib/recovery/snapshots'
 import { defineStore } from '@/lib/runtime/app'
 import { backupImporter, readSnapshot } from '@/lib/runtime/importers/backup'
@@ -7,6 +9,7 @@ import { boardsImporter } from '@/lib/runtime/importers/boards'
 import type { Importer } from '@/lib/runtime/importers/importer'
 import { listImporter, readListText } from '@/lib/runtime/importers/list'
 import { pictureSetImporter } from '@/lib/runtime/importers/picture-set'
+import { readRecordings, recordingsImporter } from '@/lib/runtime/importers/recordings'
 import { createJob, type Job } from '@/lib/transfer/archive/job'
 import { describeRefusal, Refusal } from '@/lib/transfer/archive/refusal'
 import { gatherFiles, gatherSections } from '@/lib/transfer/backup/gather'
@@ -28,6 +31,7 @@ const IMPORTERS: Record<Found['kind'], Importer<Found>> = {
   boards: boardsImporter,
   list: listImporter,
   pictureSet: pictureSetImporter,
+  recordings: recordingsImporter,
 }
 
 type Work = 'reading' | 'storing' | 'packing'
@@ -42,8 +46,9 @@ type TransferState = {
   exportBackup(withHistory: boolean): Promise<boolean>
   exportBoards(): Promise<boolean>
   exportPdf(sheets: Sheet[], paper: Paper): Promise<boolean>
-  /** These three only read. Nothing is stored until `accept`. */
+  /** These four only read. Nothing is stored until `accept`. */
   pick(kind: Found['kind']): Promise<void>
+  pickRecordings(): Promise<void>
   pasteList(text: string): Promise<boolean>
   openSnapshot(snapshot: Snapshot): Promise<boolean>
   /** Stores what was found, with the user's `choices` laid over it. After false, none is stored. */
@@ -136,7 +141,12 @@ export const transferStore = defineStore<TransferState>((app) => (set, get) => {
       run('packing', async (job) => {
         const readPicture = pictureStore(app).getState().read
         const pages = await symbols().whole()
-        const chunks = await writeBoards(pages, settings().profile.language, readPicture, job)
+        const sounds = {
+          recordings: indexByWords(await listRecordings(app.db)),
+          read: userFiles.read,
+        }
+        const { language } = settings().profile
+        const chunks = await writeBoards(pages, language, readPicture, sounds, job)
         await files.share(boardsFile(chunks, new Date()))
       }),
     exportPdf: (sheets, paper) =>
@@ -154,6 +164,10 @@ export const transferStore = defineStore<TransferState>((app) => (set, get) => {
     async pick(kind) {
       const file = await files.pick().catch(refuse)
       if (file) await read((job) => IMPORTERS[kind].read(app, file, job))
+    },
+    async pickRecordings() {
+      const picked = await files.pickMany().catch(refuse)
+      if (picked?.length) await read((job) => readRecordings(app, picked, job))
     },
     pasteList: (text) => read((job) => readListText(app, text, job)),
     openSnapshot: (snapshot) => read((job) => readSnapshot(app, snapshot, job)),

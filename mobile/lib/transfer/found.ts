@@ -1,4 +1,5 @@
 import type { PackedSet } from '@/lib/picture-sets/read-picture-set'
+import type { MessageBank } from '@/lib/recordings/message-bank'
 import type { Change } from './backup/changes'
 import type { Backup } from './backup/format'
 import type { RestoreMode } from './backup/restore'
@@ -17,7 +18,8 @@ export type Found =
       /** Whether Add takes the settings. Replace always does. */
       withSettings: boolean
     }
-  | { kind: 'boards'; boards: BoardSet }
+  | { kind: 'boards'; boards: BoardSet; withRecordings: boolean }
+  | (MessageBank & { kind: 'recordings'; asFavourites: boolean })
   | (PackedSet & { kind: 'pictureSet' })
   | (WordList & {
       kind: 'list'

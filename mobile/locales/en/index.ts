@@ -19,6 +19,7 @@ import speak from './speak.json'
 import support from './support.json'
 import symbols from './symbols.json'
 import tracking from './tracking.json'
+import voice from './voice.json'
 
 export const en = {
   access,
@@ -42,4 +43,5 @@ export const en = {
   support,
   symbols,
   tracking,
+  voice,
 }

@@ -49,6 +49,7 @@ const ROUTES = {
   'settings/lock': 'Set a PIN',
   'settings/night': 'Flash a lamp on Call',
   'settings/plan': 'Lifetime plan',
+  'settings/recordings': 'No recordings yet',
   'settings/snapshots': 'No snapshots yet',
   'settings/support': 'Not for emergencies',
   'settings/switch': 'Scan speed',

@@ -56,7 +56,8 @@ const vocabulary = fc.array(page, { minLength: 1, maxLength: 4 }).map((pages) =>
 
 async function exportThenImport(set) {
   const readPicture = async () => ({ bytes: PNG, extension: 'png' })
-  return read(Buffer.concat(await writeBoards(set, 'en', readPicture, createTestJob())))
+  const sounds = { recordings: new Map(), read: async () => null }
+  return read(Buffer.concat(await writeBoards(set, 'en', readPicture, sounds, createTestJob())))
 }
 
 function places({ pages, tiles }) {

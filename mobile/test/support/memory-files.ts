@@ -15,6 +15,7 @@ export function createMemoryFiles(): Files & { toPick: PickedFile[]; shared: Pic
     toPick,
     shared,
     pick: async () => toPick.shift() ?? null,
+    pickMany: async () => toPick.splice(0),
     share: async ({ name, chunks }) => void shared.push(fileOf(name, Buffer.concat(chunks))),
     sharePdf: async ({ name, html }) => void shared.push(fileOf(name, html)),
     async removeCopies() {},

@@ -5,6 +5,7 @@ import { NO_ENTITLEMENT } from '@/lib/plan/entitlement'
 import { type App, createApp } from '@/lib/runtime/app'
 import { startApp } from '@/lib/runtime/start-app'
 import type { Services, SpeechRequest } from '@/lib/services'
+import type { Permission, PlayRequest } from '@/lib/speech/audio'
 import { createEmitter } from '@/lib/utils/emitter'
 import { readModel } from '@/scripts/read-model'
 import { createMemoryDatabaseFiles } from './memory-database-files'
@@ -14,6 +15,11 @@ import { createMemoryPhotos } from './memory-photos'
 import { runningApps } from './running-apps'
 
 export const readPicturePack = () => readFile(join(__dirname, '../../assets/pictures.zip'))
+
+const UNSUPPORTED: Permission = {
+  check: async () => 'unsupported',
+  request: async () => 'unsupported',
+}
 
 /** A device whose storage outlives each `launch`, so a test can restart the app. */
 export async function createTestDevice(replaced: Partial<Services> = {}) {
@@ -25,6 +31,7 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
     () => services.openDatabase() as Promise<MemoryDb>
   )
   const spoken: ({ text: string } & SpeechRequest)[] = []
+  const played: ({ file: string } & PlayRequest)[] = []
   const online = watchable(true)
   const foreground = watchable(true)
   const powerChanges = createEmitter()
@@ -66,6 +73,15 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
       set: async (level) => void (screen.level = level),
       release: async (level) => void (screen.level = level),
     },
+    personalVoice: UNSUPPORTED,
+    phoneCalls: { ...UNSUPPORTED, async sendAudio() {} },
+    microphone: {
+      ...UNSUPPORTED,
+      async start() {},
+      level: () => -160,
+      stop: async () => new Uint8Array(),
+    },
+    recordingPlayer: { play: (file, request) => void played.push({ file, ...request }), stop() {} },
     face: {
       checkSupport: async () => 'noDepthCamera',
       checkPermission: async () => 'undetermined',
@@ -132,6 +148,7 @@ export async function createTestDevice(replaced: Partial<Services> = {}) {
     files,
     photos,
     spoken,
+    played,
     screen,
     setPower(change: Partial<typeof power>) {
       power = { ...power, ...change }

@@ -1,19 +1,23 @@
 import { router } from 'expo-router'
+import AudioLines from 'lucide-react-native/icons/audio-lines'
 import Play from 'lucide-react-native/icons/play'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import { useTranslation } from 'react-i18next'
+import { PhoneCallsRow } from '@/components/settings/phone-calls-row'
 import { SettingStepper } from '@/components/settings/profile-controls'
 import { SettingsPage } from '@/components/settings/settings-page'
 import { useWording } from '@/components/settings/use-wording'
 import { Button } from '@/components/ui/button'
 import { LinkRow } from '@/components/ui/choice-row'
+import { phoneCallStore } from '@/lib/stores/phone-calls'
 import { speechStore } from '@/lib/stores/speech'
-import { useActions } from '@/lib/use-app'
+import { useActions, useAppStore } from '@/lib/use-app'
 
 export default function VoiceSettings() {
-  const { t } = useTranslation(['settings', 'setup'])
+  const { t } = useTranslation(['settings', 'setup', 'voice'])
   const wording = useWording()
   const { announce } = useActions(speechStore)
+  const reachesCalls = useAppStore(phoneCallStore, (calls) => calls.permission !== 'unsupported')
   return (
     <SettingsPage
       title={t('topics.voice.title')}
@@ -34,6 +38,13 @@ export default function VoiceSettings() {
       />
       <SettingStepper {...wording('rate')} unit="times" />
       <SettingStepper {...wording('pitch')} unit="times" />
+      <LinkRow
+        icon={AudioLines}
+        label={t('voice:recordings.title')}
+        description={t('voice:recordings.summary')}
+        onSelect={() => router.navigate('/settings/recordings')}
+      />
+      {reachesCalls && <PhoneCallsRow />}
     </SettingsPage>
   )
 }

@@ -9,6 +9,7 @@ import { phraseStore } from '@/lib/stores/phrases'
 import { predictionStore } from '@/lib/stores/prediction'
 import { profileStore } from '@/lib/stores/profile'
 import { quickPhraseStore } from '@/lib/stores/quick-phrases'
+import { recordingStore } from '@/lib/stores/recordings'
 import { snapshotStore } from '@/lib/stores/snapshots'
 import { symbolStore } from '@/lib/stores/symbols'
 import { userFileStore } from '@/lib/stores/user-files'
@@ -49,9 +50,15 @@ export const backupImporter: Importer<FoundOf<'backup'>> = {
     editHistoryStore(app).getState().forget()
     if (takesSettings) settings().update(backup.profile)
     await Promise.all(
-      [phraseStore, quickPhraseStore, noteStore, wordStore, symbolStore, predictionStore].map(
-        (store) => store(app).getState().reload()
-      )
+      [
+        phraseStore,
+        quickPhraseStore,
+        noteStore,
+        wordStore,
+        symbolStore,
+        recordingStore,
+        predictionStore,
+      ].map((store) => store(app).getState().reload())
     )
   },
 }

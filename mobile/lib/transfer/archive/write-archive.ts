@@ -3,7 +3,7 @@ import { type ArchiveLimits, FILE_LIMITS, MEGABYTE } from './limits'
 import { createEntryCheck } from './read-archive'
 import { Refusal } from './refusal'
 
-const ALREADY_PACKED = /\.(jpg|png|gif|webp)$/
+const NOT_WORTH_PACKING = /\.(jpg|png|gif|webp|wav|mp3|m4a|aac|flac)$/
 
 /** Refuses to grow past what `openArchive` takes, so whatever it writes can be read back. */
 export function createArchiveWriter(limits: ArchiveLimits = FILE_LIMITS) {
@@ -27,7 +27,7 @@ export function createArchiveWriter(limits: ArchiveLimits = FILE_LIMITS) {
       } catch {
         throw tooMuch(limits)
       }
-      const entry = ALREADY_PACKED.test(path)
+      const entry = NOT_WORTH_PACKING.test(path)
         ? new ZipPassThrough(path)
         : new ZipDeflate(path, { level: 1 })
       zip.add(entry)

@@ -1,6 +1,7 @@
 import { duplicateKey, type Phrase, phrasesToAdd } from '@/lib/favourites/phrase'
 import { notesToAdd } from '@/lib/notes/note'
 import { lowerCase } from '@/lib/prediction/text'
+import { newerRecordings, withReplaced } from '@/lib/recordings/recording'
 import { pagesNeededBy, revivePages } from '@/lib/symbols/deletion'
 import { createLibrary } from '@/lib/symbols/library'
 import type { Page, PageSet, Tile } from '@/lib/symbols/tile'
@@ -21,6 +22,11 @@ export function rowsToAdd(held: Sections, backup: Sections, context: Context): S
     quickPhrases: newerQuickPhrases(held.quickPhrases, backup.quickPhrases),
     notes: notesToAdd(held.notes, backup.notes, context.newId),
     words: newWords(held.words, backup.words),
+    recordings: withReplaced(
+      held.recordings,
+      newerRecordings(held.recordings, backup.recordings),
+      context.now
+    ),
     ...newerSymbols(held, backup, context),
   }
 }

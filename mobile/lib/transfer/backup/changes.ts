@@ -1,4 +1,5 @@
 import { lowerCase } from '@/lib/prediction/text'
+import { indexByWords } from '@/lib/recordings/recording'
 import { photoPathOf } from '@/lib/symbols/picture'
 import { type PageSet, tileSchema } from '@/lib/symbols/tile'
 import { allTiles, buildVocabulary } from '@/lib/symbols/vocabulary'
@@ -52,6 +53,11 @@ function listThings(sections: Sections, starter: PageSet) {
       ...SHOWN_OF_A_TILE.map((field) => tile[field]),
     ]),
     photos: things(withPhotos, ({ picture, label }) => [picture!, label]),
+    recordings: things([...indexByWords(sections.recordings)], ([key, { text, file }]) => [
+      key,
+      text,
+      file,
+    ]),
     words: things(sections.words, ({ word, sayAs }) => [lowerCase(word), word, sayAs]),
     learnedWords: things(sections.learnedWords, ({ language, word }) => [
       language + lowerCase(word),

@@ -12,7 +12,7 @@ export type RestoreMode = (typeof RESTORE_MODES)[number]
 export async function gatherHeld(db: Db, job: Job) {
   const compared = await gatherSections(
     db,
-    ['phrases', 'quickPhrases', 'notes', 'words', 'learnedWords', 'pages', 'tiles'],
+    ['phrases', 'quickPhrases', 'notes', 'words', 'learnedWords', 'pages', 'tiles', 'recordings'],
     job
   )
   if (compared.failures.length > 0) throw compared.failures[0]

@@ -16,6 +16,7 @@ import { deleteAllNGrams, listNGrams, mergeNGrams, ngramRowSchema } from '@/db/n
 import { listNotes, makeWayForNotes, writeNotes } from '@/db/notes'
 import { makeWayForPhrases, listPhrases, writePhrases } from '@/db/phrases'
 import { listQuickPhrases, makeWayForQuickPhrases, writeQuickPhrases } from '@/db/quick-phrases'
+import { deleteAllRecordings, listRecordings, writeRecordings } from '@/db/recordings'
 import { deleteAllPages, listPages, writePages } from '@/db/symbol-pages'
 import { deleteAllTiles, listTiles, writeTiles } from '@/db/symbol-tiles'
 import { insertUtterances, listUtterances } from '@/db/utterances'
@@ -24,6 +25,7 @@ import { quickPhraseRowSchema } from '@/lib/favourites/quick-phrase'
 import { noteSchema } from '@/lib/notes/note'
 import { wordDraftSchema } from '@/lib/prediction/custom-word'
 import { type Language, LANGUAGES } from '@/lib/profile'
+import { recordingSchema } from '@/lib/recordings/recording'
 import { pageSchema, tileSchema } from '@/lib/symbols/tile'
 
 /** Few enough that one part is written, checked or stored without holding up the pointer. */
@@ -95,6 +97,12 @@ export const SECTIONS = {
     read: atOnce(listTiles),
     write: writeTiles,
     clear: deleteAllTiles,
+  }),
+  recordings: section({
+    row: recordingSchema,
+    read: atOnce(listRecordings),
+    write: writeRecordings,
+    clear: deleteAllRecordings,
   }),
   history: section({
     row: z.object({

@@ -64,7 +64,7 @@ function createSizeCheck() {
     const outline = decodeOutline(bytes, name)
     const cells = outline.grid?.order?.reduce((sum, row) => sum + row.filter(Boolean).length, 0)
     total.tiles += Math.max(outline.buttons.length, cells ?? 0)
-    if (total.tiles > tiles || outline.images.length > tiles) {
+    if (total.tiles > tiles || Math.max(outline.images.length, outline.sounds.length) > tiles) {
       throw new Refusal('tooManyBoards', FILE_LIMITS)
     }
     return outline

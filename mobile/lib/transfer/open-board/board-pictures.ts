@@ -1,49 +1,31 @@
 import { photoPath, type Picture } from '@/lib/symbols/picture'
-import { decodeDataUri, hasTooManyPixels, kindOfPicture } from '@/lib/symbols/picture-file'
-import { forEachPaced, type Job, stepOf } from '@/lib/transfer/archive/job'
-import { tidyPath } from '@/lib/transfer/archive/read-archive'
+import { hasTooManyPixels, kindOfPicture } from '@/lib/symbols/picture-file'
+import type { Job } from '@/lib/transfer/archive/job'
+import { loadBoardFiles } from './board-files'
 import type { BoardPackage } from './board-package'
-import { type BoardImage, lookUp } from './format'
+import type { BoardFile } from './format'
 
 /** Loads what the file itself holds. Pictures are named by content, so equal ones are kept once. */
-export async function loadPictures(images: BoardImage[], source: BoardPackage, job: Job) {
+export async function loadPictures(images: BoardFile[], source: BoardPackage, job: Job) {
   const photos = new Map<string, Uint8Array>()
-  const pictures = new Map<BoardImage, Picture>()
-  const huge = new Set<BoardImage>()
-  const packed = new Map<string, BoardImage[]>()
+  const pictures = new Map<BoardFile, Picture>()
+  const huge = new Set<BoardFile>()
 
-  async function keep(bytes: Uint8Array, users: BoardImage[]) {
+  await loadBoardFiles('images', images, source, job, async (bytes, users) => {
     const extension = kindOfPicture(bytes)
-    if (!extension) return
+    if (!extension) return false
     if (hasTooManyPixels({ bytes, extension })) {
-      return users.forEach((image) => huge.add(image))
+      users.forEach((image) => huge.add(image))
+      return false
     }
     const path = photoPath((await job.digest(bytes)).slice(0, 32), extension)
     photos.set(path, bytes)
     users.forEach((image) => pictures.set(image, `photo:${path}`))
-  }
-
-  await forEachPaced(images, stepOf(job, 0, 0.2), async (image) => {
-    const inline = decodeDataUri(image.data) ?? decodeDataUri(image.url)
-    if (inline) await keep(inline, [image])
-    const path = pictures.has(image) ? undefined : findEntry(image, source)
-    if (path === undefined) return
-    if (!packed.has(path)) packed.set(path, [])
-    packed.get(path)?.push(image)
+    return true
   })
-  await source.archive?.unpack(packed.keys(), stepOf(job, 0.2, 1), (path, bytes) =>
-    keep(bytes, packed.get(path) ?? [])
-  )
   return { photos, pictures, huge }
 }
 
-export function isOnTheWeb({ url, data_url, data, path }: BoardImage) {
+export function isOnTheWeb({ url, data_url, data, path }: BoardFile) {
   return [url, data_url, data, path].some((address) => /^(https?:)?\/\//i.test(address ?? ''))
-}
-
-/** Cboard's own `path` leads nowhere, and only its manifest has the right one. */
-function findEntry({ id, path }: BoardImage, { archive, manifest }: BoardPackage) {
-  return [path, lookUp(manifest.paths.images, id ?? '')]
-    .map((candidate) => tidyPath(candidate ?? ''))
-    .find((candidate) => archive?.paths.has(candidate))
 }

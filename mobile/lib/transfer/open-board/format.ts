@@ -36,7 +36,8 @@ const buttonSchema = z.object({
   ext_coughdrop_add_vocalization: flag,
 })
 
-const imageSchema = z.object({ id: text, data: text, path: text, url: text, data_url: text })
+/** A picture or a sound. */
+const fileSchema = z.object({ id: text, data: text, path: text, url: text, data_url: text })
 
 /** A board whose long lists are not yet checked, so that they can be counted first. */
 const outlineSchema = z.object({
@@ -47,6 +48,7 @@ const outlineSchema = z.object({
   data_url: text,
   buttons: list,
   images: list.catch([]),
+  sounds: list.catch([]),
   grid: z
     .object({
       rows: count,
@@ -63,16 +65,19 @@ const outlineSchema = z.object({
 
 const manifestSchema = z.object({
   root: text,
-  paths: z.object({ boards: dictionary, images: dictionary }).catch({ boards: {}, images: {} }),
+  paths: z
+    .object({ boards: dictionary, images: dictionary, sounds: dictionary })
+    .catch({ boards: {}, images: {}, sounds: {} }),
 })
 
 export type BoardButton = z.infer<typeof buttonSchema>
-export type BoardImage = z.infer<typeof imageSchema>
+export type BoardFile = z.infer<typeof fileSchema>
 export type BoardManifest = z.infer<typeof manifestSchema>
 export type BoardOutline = z.infer<typeof outlineSchema> & { path: string }
-export type Board = Omit<BoardOutline, 'buttons' | 'images'> & {
+export type Board = Omit<BoardOutline, 'buttons' | 'images' | 'sounds'> & {
   buttons: BoardButton[]
-  images: BoardImage[]
+  images: BoardFile[]
+  sounds: BoardFile[]
 }
 
 export const NO_MANIFEST = manifestSchema.parse({})
@@ -88,13 +93,14 @@ export function decodeOutline(bytes: Uint8Array, name: string): BoardOutline {
   return { ...check(outlineSchema, document, name), path: name }
 }
 
-export function checkBoard({ buttons, images, ...outline }: BoardOutline): Board {
+export function checkBoard({ buttons, images, sounds, ...outline }: BoardOutline): Board {
   return {
     ...outline,
     buttons: buttons.flatMap((button, index) =>
       button === null ? [] : check(buttonSchema, button, outline.path, ['buttons', index])
     ),
-    images: images.flatMap((image) => imageSchema.safeParse(image).data ?? []),
+    images: images.flatMap((image) => fileSchema.safeParse(image).data ?? []),
+    sounds: sounds.flatMap((sound) => fileSchema.safeParse(sound).data ?? []),
   }
 }
 

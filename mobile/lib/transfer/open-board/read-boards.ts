@@ -1,3 +1,4 @@
+import type { RecordingDraft } from '@/lib/recordings/recording'
 import { importedPageId } from '@/lib/symbols/imported-ids'
 import {
   type Page,
@@ -15,7 +16,8 @@ import { tidyPath } from '@/lib/transfer/archive/read-archive'
 import { Refusal } from '@/lib/transfer/archive/refusal'
 import { type BoardPackage, openBoardPackage } from './board-package'
 import { isOnTheWeb, loadPictures } from './board-pictures'
-import { type BoardButton, type BoardImage, isOwnExport } from './format'
+import { loadSounds } from './board-sounds'
+import { type BoardButton, type BoardFile, isOwnExport } from './format'
 import { layOut } from './layout'
 import { linkStrays } from './link-strays'
 import { createButtonReader, translatorFor } from './read-button'
@@ -34,6 +36,7 @@ export type BoardSet = PageSet & {
   /** Tiles that the file lacks, without which some of its pages could not be opened. */
   links: Tile[]
   photos: Map<string, Uint8Array>
+  recordings: (RecordingDraft & { bytes: Uint8Array })[]
   leftOut: typeof NONE_LEFT_OUT
 }
 
@@ -44,11 +47,13 @@ export async function readBoards(file: PickedFile, language: string, job: Job): 
   const digest = await job.digest(bytes)
   const pageIds = source.boards.map((_, index) => importedPageId(digest, index))
   const findPage = createLinkFinder(source, pageIds)
-  const sharedImages = indexImages(source.boards.flatMap((board) => board.images))
+  const sharedImages = indexFiles(source.boards.flatMap((board) => board.images))
+  const sharedSounds = indexFiles(source.boards.flatMap((board) => board.sounds))
 
   const pages: Page[] = []
   const tiles: Tile[] = []
-  const wanted = new Map<Tile, BoardImage>()
+  const wanted = new Map<Tile, BoardFile>()
+  const wantedSounds = new Map<Tile, BoardFile>()
   const leftOut = { ...NONE_LEFT_OUT }
 
   await forEachPaced(source.boards, stepOf(job, 0.3, 0.4), (board, index) => {
@@ -59,12 +64,12 @@ export async function readBoards(file: PickedFile, language: string, job: Job): 
     if (tiles.length + cells.length > FILE_LIMITS.tiles) {
       throw new Refusal('tooManyBoards', FILE_LIMITS)
     }
-    const images = indexImages(board.images)
+    const [images, sounds] = [board.images, board.sounds].map(indexFiles)
     const readButton = createButtonReader(board, translate)
     pages.push(pageSchema.parse({ id: pageId, name, rows, columns }))
 
     for (const { button, position } of cells) {
-      const { image_id: imageId, load_board: link } = button
+      const { image_id: imageId, sound_id: soundId, load_board: link } = button
       const opensPageId = findPage(link)
       const { unknownAction, ...fields } = readButton(button, opensPageId !== null)
       if (!(fields.label || fields.spokenText || fields.action || opensPageId || imageId)) continue
@@ -75,21 +80,24 @@ export async function readBoards(file: PickedFile, language: string, job: Job): 
         wanted.set(tile, images.get(imageId) ?? sharedImages.get(imageId) ?? { id: imageId })
       if (link && !opensPageId) leftOut.links++
       if (unknownAction) leftOut.actions++
-      if (button.sound_id) leftOut.sounds++
+      if (soundId)
+        wantedSounds.set(tile, sounds.get(soundId) ?? sharedSounds.get(soundId) ?? { id: soundId })
     }
   })
 
   const images = [...new Set(wanted.values())]
-  const { photos, pictures, huge } = await loadPictures(images, source, stepOf(job, 0.4, 1))
+  const { photos, pictures, huge } = await loadPictures(images, source, stepOf(job, 0.4, 0.9))
   for (const [tile, image] of wanted) {
     tile.picture = pictures.get(image) ?? null
     if (tile.picture) continue
     leftOut[huge.has(image) ? 'hugePictures' : isOnTheWeb(image) ? 'webPictures' : 'pictures']++
   }
+  const { recordings, lost } = await loadSounds(wantedSounds, source, stepOf(job, 0.9, 1))
+  leftOut.sounds = lost
   // A page of ours that nothing opens was out of the user's sight, and stays so.
   const hidden = isOwnExport(source.boards[0])
   const links = linkStrays({ pages, tiles }).map((link) => ({ ...link, hidden }))
-  return { pages, tiles, links, photos, leftOut }
+  return { pages, tiles, links, photos, recordings, leftOut }
 }
 
 /** Apps link by path, by the board's id, by the manifest's name for it, or by its web address. */
@@ -109,6 +117,6 @@ function createLinkFinder({ boards, manifest }: BoardPackage, pageIds: string[])
   }
 }
 
-function indexImages(images: BoardImage[]) {
-  return new Map(images.map((image) => [image.id, image]))
+function indexFiles(files: BoardFile[]) {
+  return new Map(files.map((file) => [file.id, file]))
 }

@@ -6,6 +6,7 @@ import { PHOTO_TYPES, type PhotoExtension, type Picture } from '@/lib/symbols/pi
 import type { Page, PageSet, Tile } from '@/lib/symbols/tile'
 import { forEachPaced, type Job, stepOf } from '@/lib/transfer/archive/job'
 import { createArchiveWriter, encodeJson } from '@/lib/transfer/archive/write-archive'
+import { packSounds, type SoundSource } from './board-sounds'
 import { BOARD_FORMAT, BOARD_MANIFEST } from './format'
 
 type ReadPicture = (
@@ -29,12 +30,13 @@ export async function writeBoards(
   { pages, tiles }: PageSet,
   locale: string,
   readPicture: ReadPicture,
+  soundSource: SoundSource,
   job: Job
 ) {
   const archive = createArchiveWriter()
   const images = new Map<Picture | null, Entry>()
   const pictures = [...new Set(tiles.flatMap((tile) => tile.picture ?? []))]
-  await forEachPaced(pictures, stepOf(job, 0, 0.8), async (picture, index) => {
+  await forEachPaced(pictures, stepOf(job, 0, 0.7), async (picture, index) => {
     const file = await readPicture(picture)
     if (!file) return
     const { width, height } = imageDimensionsFromData(file.bytes) ?? VECTOR_SIZE
@@ -49,6 +51,7 @@ export async function writeBoards(
     archive.add(image.path, file.bytes)
     images.set(picture, image)
   })
+  const sounds = await packSounds(tiles, soundSource, archive.add, stepOf(job, 0.7, 0.8))
 
   const boards = new Map<string | null, Entry>(
     pages.map(({ id }, index) => [
@@ -66,19 +69,20 @@ export async function writeBoards(
       id,
       locale,
       name: page.name,
-      buttons: own.map((tile) =>
-        buttonOf(tile, images.get(tile.picture), boards.get(destinationOf(tile, pages[0])))
-      ),
+      buttons: own.map((tile) => ({
+        ...buttonOf(tile, images.get(tile.picture), boards.get(destinationOf(tile, pages[0]))),
+        sound_id: sounds.get(tile)?.id,
+      })),
       grid: gridOf(page, own),
       images: [...new Set(own.flatMap((tile) => images.get(tile.picture) ?? []))],
-      sounds: [],
+      sounds: [...new Set(own.flatMap((tile) => sounds.get(tile) ?? []))],
       ext_glancewell_rows: page.rows,
     }
     archive.add(path, encodeJson(board))
   })
 
   const root = boards.get(pages[0].id)?.path
-  const paths = { boards: pathsOf(boards), images: pathsOf(images) }
+  const paths = { boards: pathsOf(boards), images: pathsOf(images), sounds: pathsOf(sounds) }
   archive.add(BOARD_MANIFEST, encodeJson({ format: BOARD_FORMAT, root, paths }))
   return archive.finish()
 }
