@@ -62,6 +62,7 @@ export const SECRET_NAMES = [
   'linkToken',
   'retiredTokens',
   'supportToken',
+  'intercomToken',
   'matterKeys',
   'matterPairing',
 ] as const

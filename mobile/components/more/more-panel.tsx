@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ReplyKey } from '@/components/favourites/reply-key'
+import { OtherRoomEntries } from '@/components/intercom/other-room-entries'
 import { BackButton } from '@/components/ui/back-button'
 import { Dialog } from '@/components/ui/dialog'
 import { Row } from '@/components/ui/row'
@@ -24,6 +25,7 @@ const ENTRIES: ComponentType<PanelEntryProps>[] = [
   PrivateEntry,
   ForgetEntry,
   ComfortEntry,
+  OtherRoomEntries,
 ]
 
 /** The quick replies, and then whatever else has no room on Speak. */

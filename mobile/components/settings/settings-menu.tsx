@@ -5,6 +5,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import Brain from 'lucide-react-native/icons/brain'
 import CircleDot from 'lucide-react-native/icons/circle-dot'
+import DoorOpen from 'lucide-react-native/icons/door-open'
 import House from 'lucide-react-native/icons/house'
 import Eye from 'lucide-react-native/icons/eye'
 import Info from 'lucide-react-native/icons/info'
@@ -47,6 +48,7 @@ const TOPICS = [
   { page: 'learning', icon: Brain },
   { page: 'language', icon: Languages },
   { page: 'night', icon: MoonStar },
+  { page: 'other-room', icon: DoorOpen },
   { page: 'assistant', icon: Sparkles },
   { page: 'devices', icon: House },
   { page: 'plan', icon: BadgeCheck },

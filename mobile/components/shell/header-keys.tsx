@@ -2,6 +2,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring'
 import Moon from 'lucide-react-native/icons/moon'
 import { useTranslation } from 'react-i18next'
 import { ScanGroup } from '@/components/access/scan-group'
+import { ListeningMark } from '@/components/intercom/listening-mark'
 import { Button } from '@/components/ui/button'
 import { useHeaderKeys } from '@/components/ui/page'
 import { Row } from '@/components/ui/row'
@@ -32,6 +33,7 @@ export function HeaderKeys() {
           onSelect={call}
           style={{ width }}
         />
+        <ListeningMark />
       </Row>
     </ScanGroup>
   )

@@ -4,7 +4,13 @@ import type { z } from 'zod'
 import type { Secrets } from '@/lib/services'
 
 const DEFAULT_TIMEOUT_MS = 10_000
-export const TOKEN_NAMES = ['refreshToken', 'stopToken', 'linkToken', 'supportToken'] as const
+export const TOKEN_NAMES = [
+  'refreshToken',
+  'stopToken',
+  'linkToken',
+  'supportToken',
+  'intercomToken',
+] as const
 
 export type TokenName = (typeof TOKEN_NAMES)[number]
 

@@ -8,6 +8,7 @@ const PATHS = {
   refreshToken: '/assistant/unlink',
   linkToken: '/assistant/link/cancel',
   supportToken: '/support/close',
+  intercomToken: '/intercom/close',
 } as const
 
 /** The secure store holds about 2 kB a value. A relay deletes what is abandoned by itself in time. */
@@ -15,7 +16,7 @@ const MOST_KEPT = 10
 
 const listSchema = z.array(
   z.object({
-    name: z.enum(['refreshToken', 'linkToken', 'supportToken']),
+    name: z.enum(['refreshToken', 'linkToken', 'supportToken', 'intercomToken']),
     address: z.string(),
     token: z.string(),
   })

@@ -20,6 +20,7 @@ import { symbolStore } from '@/lib/stores/symbols'
 import type { App } from './app'
 import { startBatteryWarnings } from './battery-warnings'
 import { startCallLamp } from './call-lamp'
+import { startIntercomNotices } from './intercom-notices'
 import { startSpokenCues } from './spoken-cues'
 import { startUpkeep } from './upkeep'
 
@@ -53,6 +54,7 @@ export async function startApp(app: App) {
   entitlementStore(app)
   supportStore(app)
   reminderStore(app)
+  startIntercomNotices(app)
   startBatteryWarnings(app)
   startCallLamp(app)
   void sendQueuedRequests(app)

@@ -8,6 +8,7 @@ import devices from './devices.json'
 import eyes from './eyes.json'
 import favourites from './favourites.json'
 import home from './home.json'
+import intercom from './intercom.json'
 import lock from './lock.json'
 import notes from './notes.json'
 import plan from './plan.json'
@@ -32,6 +33,7 @@ export const es = {
   eyes,
   favourites,
   home,
+  intercom,
   lock,
   notes,
   plan,

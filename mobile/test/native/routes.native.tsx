@@ -48,6 +48,7 @@ const ROUTES = {
   'settings/learning': 'Pause learning',
   'settings/lock': 'Set a PIN',
   'settings/night': 'Flash a lamp on Call',
+  'settings/other-room': 'Pair a browser',
   'settings/plan': 'Lifetime plan',
   'settings/recordings': 'No recordings yet',
   'settings/snapshots': 'No snapshots yet',

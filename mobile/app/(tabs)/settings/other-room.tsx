@@ -1,0 +1,1 @@
+export { OtherRoomSettings as default } from '@/components/intercom/other-room-settings'
