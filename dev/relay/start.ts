@@ -13,6 +13,7 @@ import { createMemoryStorage } from './storage'
 import { confirmLink, linkHousehold, type LinkChoice } from './supporter'
 
 export const STAFF_TEST_PASSWORD = 'glancewell-staff-test'
+export const TEST_SECRET = 'a secret that guards nothing but test data'
 
 const PAGES_FOLDER = join(__dirname, '../../relay-server/src/pages')
 
@@ -44,7 +45,7 @@ export async function startDevRelay({
     logger,
     settings: {
       publicUrl: url,
-      secret: 'a secret that guards nothing but test data',
+      secret: TEST_SECRET,
       staffPassword: STAFF_TEST_PASSWORD,
       proxyHops: 0,
       ...settings,
