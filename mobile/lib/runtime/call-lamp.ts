@@ -36,6 +36,7 @@ export function startCallLamp(app: App) {
   const chosen = () => calls.getState().call && profileStore(app).getState().profile.callLamp
   const inTime = <Result>(work: Promise<Result>) =>
     pTimeout(work, { milliseconds: COMMAND_TIMEOUT_MS, signal: app.signal })
+  const isInReach = (endpointId: string) => providerOf(app, endpointId).standing === 'ready'
   let borrowed: Borrowed | null = null
   let running = false
 
@@ -55,7 +56,7 @@ export function startCallLamp(app: App) {
 
   async function readPower(endpointId: string) {
     const provider = () => providerOf(app, endpointId)
-    if (provider().standing !== 'ready') return undefined
+    if (!isInReach(endpointId)) return undefined
     provider().wake?.()
     await inTime(provider().refresh())
     const lamp = provider().devices.find((device) => device.endpointId === endpointId)
@@ -73,7 +74,7 @@ export function startCallLamp(app: App) {
     try {
       await keep({ endpointId, power, at: Date.now() })
       for (let half = 1; half < 2 * FLASHES && borrowed && chosen(); half++) {
-        if (app.signal.aborted) return
+        if (app.signal.aborted || !isInReach(endpointId)) return
         await switchNow(endpointId, half % 2 === 1 ? !power : power)
         await pause(app, HALF_FLASH_MS)
       }

@@ -10,6 +10,7 @@ const MOST_BYTES_A_CHARACTER = 3
 
 /** The message is cleared only once it is safe in a note. */
 export async function parkMessage(app: App) {
+  if (!messageStore(app).getState().mayStore()) return
   const messages = messageStore(app).getState
   const { show } = noticeStore(app).getState()
   const { text } = messages().message
