@@ -3,7 +3,8 @@ import audioType from 'audio-type'
 import type { Job } from '@/lib/transfer/archive/job'
 import { MEGABYTE } from '@/lib/transfer/archive/limits'
 
-export const RECORDING_FOLDER = 'recordings'
+/** In a backup, `recordings/` holds the table's rows. */
+export const RECORDING_FOLDER = 'audio'
 export const MAX_AUDIO_MEGABYTES = 20
 
 /** Only what both iOS and Android play, since a backup may move from one to the other. */

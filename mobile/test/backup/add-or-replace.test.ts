@@ -127,6 +127,7 @@ test('the app takes in only what it can back up and read again', async () => {
         picture: `photo:${path}`,
       })),
       links: [],
+      recordings: [],
       photos: new Map(paths.map((path) => [path, picture])),
     }
     transferStore(app).setState({ step: { stage: 'found', found: { kind: 'boards', boards } } })
