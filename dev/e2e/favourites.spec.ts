@@ -16,7 +16,7 @@ async function save(app: App, text: string, ...choices: string[]) {
 test('check 8: a deleted favourite is back after Undo', async ({ app, page }) => {
   await app.launch({ pausedClock: true })
   await app.type(WATER)
-  await app.tap('Save', inDialog(app, 'Save'), 'Favourites', 'More', 'Delete', 'Delete')
+  await app.tap('Save', inDialog(app, 'Save'), 'Favourites', /^More, /, 'Delete', 'Delete')
   await expect(page.getByText('No saved phrases yet')).toBeVisible()
   await app.wait(4900)
   await app.tap('Undo')
@@ -29,7 +29,7 @@ test('check 8: a deleted favourite is back after Undo', async ({ app, page }) =>
 test('check 8: by one switch at a 3000 ms scan, Undo takes one press', async ({ app, page }) => {
   await app.launch({ profile: { ...METHODS.oneSwitch, scanMs: 3000 }, pausedClock: true })
   await app.write(WATER)
-  await choose(app, 'oneSwitch', 'Save', inDialog(app, 'Save'), 'Favourites', 'More')
+  await choose(app, 'oneSwitch', 'Save', inDialog(app, 'Save'), 'Favourites', /^More, /)
   await choose(app, 'oneSwitch', 'Delete', 'Delete')
   await expect(page.getByText('No saved phrases yet')).toBeVisible()
   await app.wait(4500)
@@ -41,7 +41,7 @@ test('check 8: by one switch at a 3000 ms scan, Undo takes one press', async ({ 
 test('once Undo has gone, Recently deleted brings a favourite back', async ({ app }) => {
   await app.launch({ pausedClock: true })
   await save(app, WATER)
-  await app.tap('Favourites', 'More', 'Delete', 'Delete')
+  await app.tap('Favourites', /^More, /, 'Delete', 'Delete')
   await expect(app.control('Undo')).toBeVisible()
   await app.wait(5100)
   await expect(app.control('Undo')).toBeHidden()
@@ -79,6 +79,16 @@ test('a duplicate asks to merge, chips filter, and a favourite can be loaded', a
   await app.tap('Add to message', WATER)
   await expect(app.message).toHaveText(WATER)
   expect(await app.spoken()).toEqual([])
+})
+
+test('a favourite is moved to another’s place, and stays there', async ({ app, page }) => {
+  const first = page.getByRole('button', { name: /^More, / }).first()
+  await app.launch()
+  for (const text of [WATER, 'Tea']) await save(app, text)
+  await app.tap('Favourites', 'More, Tea', 'Move', inDialog(app, WATER))
+  await expect(first).toHaveAccessibleName('More, Tea')
+  await app.restart('/favourites')
+  await expect(first).toHaveAccessibleName('More, Tea')
 })
 
 test('the Phrases page types favourites and recent messages, and says quick ones', async ({

@@ -46,7 +46,7 @@ test('a double tap types both of a doubled letter, but confirms no Delete and pi
   expect(await app.written()).toBe('hello')
 
   await app.tap('Save', page.getByRole('dialog').getByRole('button', { name: 'Save', exact: true }))
-  await app.tap(app.tab('Favourites'), 'More')
+  await app.tap(app.tab('Favourites'), /^More, /)
   const { x, y, width } = await app.control('Delete').boundingBox()
   const edge = { x: x + width / 2, y: y + 4 }
   await doubleTap(app, edge)

@@ -13,13 +13,13 @@ import { speechStore } from '@/lib/stores/speech'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 
-type ReplyKeyProps = Pick<TileProps, 'className' | 'style'> & {
+type ReplyKeyProps = Pick<TileProps, 'variant' | 'className' | 'style'> & {
   reply: QuickPhrase
   onSaid?(): void
 }
 
 /** Says a quick reply at once, and leaves the message alone. */
-export function ReplyKey({ reply, onSaid, className, style }: ReplyKeyProps) {
+export function ReplyKey({ reply, onSaid, className, ...look }: ReplyKeyProps) {
   const { say } = useActions(speechStore)
   const symbols = useAppStore(profileStore, ({ profile }) => usesSymbols(profile))
   const label = useAppStore(quickPhraseStore, ({ replies }) =>
@@ -34,12 +34,12 @@ export function ReplyKey({ reply, onSaid, className, style }: ReplyKeyProps) {
       label={label}
       picture={picture}
       variant="tinted"
+      {...look}
       onSelect={() => {
         say(reply.text)
         onSaid?.()
       }}
-      className={cn('min-w-target items-center p-1', className)}
-      style={style}>
+      className={cn('min-w-target items-center p-1', className)}>
       {picture && <SymbolPicture picture={picture} size={32} />}
       <FitText variant="heading" size={useTextSize('title')} fill centred>
         {label}

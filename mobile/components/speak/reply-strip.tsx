@@ -25,7 +25,7 @@ export function ReplyStrip({ children }: { children: ReactNode }) {
       <ScanGroup order="replies" oneRow name={t('moreTitle')}>
         <Row className="flex-wrap content-stretch" style={{ width }}>
           {replies.map((reply) => (
-            <ReplyKey key={reply.id} reply={reply} style={style} />
+            <ReplyKey key={reply.id} reply={reply} variant="function" style={style} />
           ))}
           <MoreKey style={style} />
         </Row>

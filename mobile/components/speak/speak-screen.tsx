@@ -8,7 +8,7 @@ import { PhrasesPage } from '@/components/favourites/phrases-page'
 import { LetterKeyboard } from '@/components/keyboard/letter-keyboard'
 import { MainActionContext } from '@/components/keyboard/main-action'
 import { MessageView } from '@/components/keyboard/message-view'
-import { MoreKey } from '@/components/more/more-key'
+import { MoreKey, WithMorePanel } from '@/components/more/more-key'
 import { SuggestionRow } from '@/components/prediction/suggestion-row'
 import { Screen } from '@/components/shell/screen'
 import { IllustratedMessage } from '@/components/symbols/illustrated-message'
@@ -69,37 +69,39 @@ export function SpeakScreen() {
 
   return (
     <Screen title={t('title')} headline={headline}>
-      {tablet && hasMore ? <ReplyStrip>{message}</ReplyStrip> : message}
-      {choice !== 'phrases' && hasSuggestions && <Suggestions pictures={choice === 'symbols'} />}
-      <View className="flex-[4.6]">
-        <Keys choice={choice} />
-      </View>
-      {(hasActions || hasKeyboards || moreAtFoot) && (
-        <View className={cn('gap-gutter', wide && 'flex-row-reverse gap-4 tablet:h-20')}>
-          <ActionRow withMore={moreAtFoot && !hasKeyboards} className={wide ? 'flex-[3]' : ''} />
-          {hasKeyboards && (
-            <ScanGroup order="switcher" name={t('rows.keyboards')}>
-              <Row className={cn(wide && 'min-w-[264px] flex-[2]')}>
-                <Chips
-                  label={t('keyboard')}
-                  options={KEYBOARD_CHOICES.map((value) => ({
-                    value,
-                    label: nameOf(value),
-                    icon: ICONS[value],
-                  }))}
-                  value={choice}
-                  onChange={switchTo}
-                  className="flex-[4.4]"
-                />
-                {moreAtFoot && <MoreKey className="flex-1" />}
-              </Row>
-            </ScanGroup>
-          )}
+      <WithMorePanel>
+        {tablet && hasMore ? <ReplyStrip>{message}</ReplyStrip> : message}
+        {choice !== 'phrases' && hasSuggestions && <Suggestions pictures={choice === 'symbols'} />}
+        <View className="flex-[4.6]">
+          <Keys choice={choice} />
         </View>
-      )}
-      {!simple && <HardwareTyping />}
-      {choice !== 'phrases' && choice !== 'symbols' && <MessagePad />}
-      <WarmPictures />
+        {(hasActions || hasKeyboards || moreAtFoot) && (
+          <View className={cn('gap-gutter', wide && 'flex-row-reverse gap-4 tablet:h-20')}>
+            <ActionRow withMore={moreAtFoot && !hasKeyboards} className={wide ? 'flex-[3]' : ''} />
+            {hasKeyboards && (
+              <ScanGroup order="switcher" name={t('rows.keyboards')}>
+                <Row className={cn(wide && 'min-w-[264px] flex-[2]')}>
+                  <Chips
+                    label={t('keyboard')}
+                    options={KEYBOARD_CHOICES.map((value) => ({
+                      value,
+                      label: nameOf(value),
+                      icon: ICONS[value],
+                    }))}
+                    value={choice}
+                    onChange={switchTo}
+                    className="flex-[4.4]"
+                  />
+                  {moreAtFoot && <MoreKey className="flex-1" />}
+                </Row>
+              </ScanGroup>
+            )}
+          </View>
+        )}
+        {!simple && <HardwareTyping />}
+        {choice !== 'phrases' && choice !== 'symbols' && <MessagePad />}
+        <WarmPictures />
+      </WithMorePanel>
     </Screen>
   )
 }

@@ -57,20 +57,13 @@ function otherReplies(context: Context): Choice[] {
 /** It stands for the menu's first page in the last zone, so that Call is no further away. */
 function wayToReplies({ t, room }: Context, replies: Choice[]): Choice | undefined {
   if (replies.length === 0) return undefined
-  const onward = [t('call'), t('undo')].join(' · ')
+  const more = { label: t('eyes:more'), sign: 'more' } as const
   const page = deal(replies, room)
-  page[room] = {
-    key: 'menu',
-    label: t('eyes:more'),
-    sign: 'more',
-    detail: onward,
-    sets: { menu: 1 },
-  }
+  page[room] = { ...more, key: 'menu', detail: `${t('undo')} · ${t('call')}`, sets: { menu: 1 } }
   return {
+    ...more,
     key: 'replies',
-    label: t('eyes:replies'),
-    sign: 'more',
-    detail: onward,
+    detail: `${t('eyes:replies')} · ${t('call')}`,
     opens: () => page,
   }
 }
