@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Cover } from '@/components/access/cover'
 import { ScanGroup } from '@/components/access/scan-group'
+import { Button } from '@/components/ui/button'
 import { FitText } from '@/components/ui/fit-text'
 import { Icon } from '@/components/ui/icon'
 import {
@@ -12,14 +13,10 @@ import {
   useHeaderKeySpace,
   useNoticeSpan,
 } from '@/components/ui/page'
-import { Tile } from '@/components/ui/tile'
 import { useLook } from '@/components/ui/use-look'
 import { callStore } from '@/lib/stores/call'
 import { useActions, useAppStore } from '@/lib/use-app'
-import { cn } from '@/lib/utils/cn'
 import { useCallReach } from './use-call-reach'
-
-const FACE = 'flex-1 flex-row items-center gap-2 px-1.5 tablet:px-3'
 
 /** It stands where a notice does, so a Call moves no key and the user can go on writing. */
 export function CallStatus() {
@@ -36,42 +33,39 @@ export function CallStatus() {
       aria-live="polite"
       className="absolute top-gutter h-target flex-row"
       style={{ right: margin + keys, ...(span ? { width: span - keys } : { left: margin }) }}>
-      {answeredBy ? <Answer name={answeredBy} /> : <CallingKey />}
+      {answeredBy ? <Answer name={answeredBy} /> : <Calling />}
     </Cover>
   )
 }
 
-function CallingKey() {
+/** Only a small part can be selected, since the title's place is where a pointer is left to rest. */
+function Calling() {
   const { t } = useTranslation('comfort')
   const { askToEnd } = useActions(callStore)
-  const { tablet, wide } = useLook()
+  const { wide } = useLook()
   const crowded = useHeaderKeys().hasStop && !wide
   const reach = useCallReach()
   return (
-    <ScanGroup order="header">
-      <Tile
-        label={t('call.calling')}
-        detail={reach}
-        icon={BellRing}
-        variant="alert"
-        floating
-        deliberate
-        supporterHold
-        onSelect={() => askToEnd(true)}
-        className={cn(FACE, 'border-2')}>
-        {wide && <Icon shape={BellRing} />}
-        <View className="flex-1 justify-center self-stretch">
-          <FitText variant="heading" size={tablet ? 18 : 14}>
-            {t('call.calling')}
-          </FitText>
-          {!crowded && (
-            <FitText variant="caption" tone="ink" fill>
-              {reach}
-            </FitText>
-          )}
-        </View>
-      </Tile>
-    </ScanGroup>
+    <View className="flex-1 flex-row rounded-xl bg-alert-tint">
+      <ScanGroup order="header">
+        <Button
+          label={t('call.calling')}
+          detail={reach}
+          icon={BellRing}
+          variant="alert"
+          floating
+          deliberate
+          supporterHold
+          onSelect={() => askToEnd(true)}
+          className="w-[68px] tablet:w-40"
+        />
+      </ScanGroup>
+      {!crowded && (
+        <FitText aria-hidden variant="caption" tone="ink" fill className="mx-1.5 tablet:mx-3">
+          {reach}
+        </FitText>
+      )}
+    </View>
   )
 }
 
@@ -79,7 +73,7 @@ function Answer({ name }: { name: string }) {
   const { t } = useTranslation('comfort')
   const { wide } = useLook()
   return (
-    <View className={cn(FACE, 'rounded-xl bg-accent')}>
+    <View className="flex-1 flex-row items-center gap-2 rounded-xl bg-accent px-2 tablet:px-3">
       {wide && <Icon shape={Footprints} tone="on-accent" />}
       <FitText variant="heading" tone="on-accent" fill>
         {t('call.coming', { name })}
