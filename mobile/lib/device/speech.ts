@@ -9,7 +9,7 @@ import { listPersonalVoiceIds } from './speech-access'
 
 export function createSpeechEngine(): SpeechEngine {
   void setAudioSession('playing')
-  // A player that ends would otherwise close that session, and cut off the words after the chime.
+  // A player that ends would otherwise close the audio session, and cut off the words that follow.
   const chime = createAudioPlayer(chimeSound, { keepAudioSessionActive: true })
 
   // Android holds on to whatever it is given while its engine starts, even through a stop, and then
