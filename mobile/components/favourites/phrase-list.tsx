@@ -1,9 +1,8 @@
 import { router } from 'expo-router'
 import Star from 'lucide-react-native/icons/star'
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { EmptyState } from '@/components/ui/empty-state'
+import { EmptyState, UnreadableState } from '@/components/ui/empty-state'
 import { Pager } from '@/components/ui/pager'
 import { captionOf } from '@/lib/favourites/caption'
 import { listCategories, type Phrase } from '@/lib/favourites/phrase'
@@ -18,7 +17,7 @@ type PhraseListProps = {
 
 /** The favourites in pages, under a chip for each category. */
 export function PhraseList({ renderPhrase, footer }: PhraseListProps) {
-  const { t } = useTranslation(['favourites', 'common'])
+  const { t } = useTranslation('favourites')
   const { reload } = useActions(phraseStore)
   const phrases = useAppStore(phraseStore, (state) => state.phrases)
   const status = useAppStore(phraseStore, (state) => state.status)
@@ -28,14 +27,7 @@ export function PhraseList({ renderPhrase, footer }: PhraseListProps) {
 
   if (status === 'loading') return null
   if (status === 'unreadable') {
-    return (
-      <EmptyState
-        icon={TriangleAlert}
-        title={t('unreadable')}
-        text={t('common:storageFailed')}
-        action={{ label: t('common:tryAgain'), onSelect: reload }}
-      />
-    )
+    return <UnreadableState title={t('unreadable')} onRetry={reload} />
   }
   if (phrases.length === 0) {
     return (

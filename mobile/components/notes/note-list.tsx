@@ -2,14 +2,13 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste'
 import FileText from 'lucide-react-native/icons/file-text'
 import NotebookText from 'lucide-react-native/icons/notebook-text'
 import Pencil from 'lucide-react-native/icons/pencil'
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
-import { EmptyState } from '@/components/ui/empty-state'
+import { EmptyState, UnreadableState } from '@/components/ui/empty-state'
 import { FitText } from '@/components/ui/fit-text'
 import { IconTile } from '@/components/ui/icon'
 import { Pager } from '@/components/ui/pager'
@@ -86,17 +85,10 @@ export function NoteList({ onClose }: { onClose(): void }) {
 }
 
 function Notes({ onOpen }: { onOpen(note: Note): void }) {
-  const { t } = useTranslation(['notes', 'common'])
+  const { t } = useTranslation('notes')
   const { notes, status, reload } = useAppStore(noteStore, (state) => state)
   if (status === 'unreadable') {
-    return (
-      <EmptyState
-        icon={TriangleAlert}
-        title={t('unreadable')}
-        text={t('common:storageFailed')}
-        action={{ label: t('common:tryAgain'), onSelect: reload }}
-      />
-    )
+    return <UnreadableState title={t('unreadable')} onRetry={reload} />
   }
   if (status === 'ready' && notes.length === 0) {
     return <EmptyState icon={NotebookText} title={t('empty.title')} text={t('empty.text')} />

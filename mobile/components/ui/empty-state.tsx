@@ -1,3 +1,5 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { cn } from '@/lib/utils/cn'
 import { Button, type ButtonProps } from './button'
@@ -40,4 +42,11 @@ export function EmptyState({ icon, title, text, action, otherAction }: EmptyStat
       )}
     </View>
   )
+}
+
+/** For a list that storage would not give. */
+export function UnreadableState({ title, onRetry }: { title: string; onRetry(): void }) {
+  const { t } = useTranslation()
+  const action = { label: t('tryAgain'), onSelect: onRetry }
+  return <EmptyState icon={TriangleAlert} title={title} text={t('storageFailed')} action={action} />
 }
