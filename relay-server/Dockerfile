@@ -16,4 +16,5 @@ WORKDIR /app/relay-server
 USER node
 EXPOSE 8787
 HEALTHCHECK --start-period=20s CMD wget -q -O /dev/null "http://127.0.0.1:$PORT/health"
-CMD ["node", "--import", "tsx", "src/index.ts"]
+# The same flags as `npm start`. docs/relay.md gives their reason.
+CMD ["node", "--heap-growing-percent=25", "--max-semi-space-size=8", "--import", "tsx", "src/index.ts"]

@@ -1,18 +1,21 @@
 import { fork } from 'node:child_process'
 import { once } from 'node:events'
+import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { createInterface } from 'node:readline'
 import { pathToFileURL } from 'node:url'
 import { STAFF_TEST_PASSWORD, TEST_SECRET } from './start'
 
-const ENTRY = join(__dirname, '../../relay-server/src/index.ts')
+const RELAY = join(__dirname, '../../relay-server')
+const { scripts } = JSON.parse(readFileSync(join(RELAY, 'package.json'), 'utf8'))
+const HEAP_FLAGS: string[] = scripts.start.match(/--\S+=\d+/g) ?? []
 const PROBE = pathToFileURL(join(__dirname, 'instance-probe.mjs')).href
 
 /** The production relay, in a process of its own on loopback. */
 export async function startInstance(databaseUrl: string, publicUrl = 'http://127.0.0.1') {
-  const child = fork(ENTRY, {
+  const child = fork(join(RELAY, 'src/index.ts'), {
     cwd: __dirname,
-    execArgv: ['--import', 'tsx', '--import', PROBE],
+    execArgv: [...HEAP_FLAGS, '--import', 'tsx', '--import', PROBE],
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     env: {
       NODE_ENV: 'production',
