@@ -5,6 +5,7 @@ import { createThread, timeOf } from './thread.js'
 
 const { path, text } = settings
 const TITLE = document.title
+const DOUBLE_PRESS_MS = 1000
 const TROUBLES = ['lostRelay', 'lostApp', 'unpaired']
 
 /** What the relay last said. */
@@ -13,6 +14,7 @@ let line = 'connecting'
 /** Whether the carer has asked to listen. The browser may still take the sound away. */
 let wanted = false
 let warningHushed = false
+let lastPressAt = 0
 /** The Call that has been answered or declined here. */
 let settledCallId
 
@@ -147,9 +149,9 @@ const PRESSES = {
     wanted = true
     listen()
   },
-  stop({ detail: clicks }) {
-    // It appears where Start was, so a double press would undo itself.
-    if (clicks > 1) return
+  stop({ timeStamp }) {
+    // It appears where Start or Coming was, so a double press would leave the page deaf.
+    if (timeStamp - lastPressAt < DOUBLE_PRESS_MS) return
     wanted = false
     sound.turnOff()
   },
@@ -163,6 +165,7 @@ const PRESSES = {
   decline: () => answer('cannot'),
 }
 for (const [id, press] of Object.entries(PRESSES)) byId(id).addEventListener('click', press)
+addEventListener('click', ({ timeStamp }) => (lastPressAt = timeStamp))
 
 byId('reply').addEventListener('submit', (event) => {
   event.preventDefault()
