@@ -38,7 +38,7 @@ export function RecordingsScreen() {
   const searchable = keys.length > WORTH_A_SEARCH
   const sought = searchable ? keyOfWords(query) : ''
   const found = keys.filter((key) => key.includes(sought)).map((key) => recordings.get(key)!)
-  const add = { label: t('recording.record'), icon: Mic, onSelect: () => setTyping(true) }
+  const add = { label: t('recordings.add'), icon: Mic, onSelect: () => setTyping(true) }
   const importing = {
     label: t('recordings.import'),
     icon: Download,
@@ -56,6 +56,12 @@ export function RecordingsScreen() {
 
   return (
     <Screen title={title}>
+      {keys.length > 0 && (
+        <Row>
+          <Button {...importing} className="flex-1" />
+          <Button {...add} variant="primary" className="flex-1" />
+        </Row>
+      )}
       {searchable && (
         <TextField
           label={t('recordings.find')}
@@ -88,12 +94,6 @@ export function RecordingsScreen() {
           )}
           footer={<BackButton />}
         />
-      )}
-      {keys.length > 0 && (
-        <Row>
-          <Button {...importing} className="flex-1" />
-          <Button {...add} variant="primary" className="flex-1" />
-        </Row>
       )}
       {openText !== '' && (
         <RecordingDialog
