@@ -4,6 +4,7 @@ import { SCAN_ORDER } from '@/lib/access/scene'
 import { usesEyes } from '@/lib/profile'
 import { accessStore } from '@/lib/stores/access'
 import { accessTrialStore } from '@/lib/stores/access-trial'
+import { callStore } from '@/lib/stores/call'
 import { eyesStore } from '@/lib/stores/eyes'
 import { noticeStore } from '@/lib/stores/notices'
 import { profileStore } from '@/lib/stores/profile'
@@ -39,6 +40,8 @@ async function sitDown(seed: number) {
   })
   const chime = vi.spyOn(test.services.speech, 'playChime')
   const app = await test.launch()
+  // Each Call is answered at once, so that no repeat is counted as a new one.
+  callStore(app).subscribe(({ answer }) => answer())
   vi.useFakeTimers()
   const [access, profiles, trial, rest] = [
     accessStore,
