@@ -1,6 +1,6 @@
-import { strFromU8, strToU8, zipSync } from 'fflate'
+import { strToU8, zipSync } from 'fflate'
 import type { PictureFile } from '@/lib/symbols/photos'
-import { hasTooManyPixels, kindOfPicture } from '@/lib/symbols/picture-file'
+import { hasTooManyPixels, inertPicture, kindOfPicture } from '@/lib/symbols/picture-file'
 import { shorten } from '@/lib/symbols/tile'
 import { decodeText, readBytes } from '@/lib/transfer/archive/contents'
 import { BACKUP_MANIFEST, type PickedFile } from '@/lib/transfer/archive/files'
@@ -8,11 +8,11 @@ import type { Job } from '@/lib/transfer/archive/job'
 import { MEGABYTE } from '@/lib/transfer/archive/limits'
 import { isArchive, openArchive } from '@/lib/transfer/archive/read-archive'
 import { Refusal } from '@/lib/transfer/archive/refusal'
-import { inertSvg } from './inert-svg'
 import { type PictureSet, SET_LIMITS } from './picture-set'
 
 const PART_BYTES = MEGABYTE / 2
 const TAKEN = /\.(svg|png)$/i
+const COPY_MARK = / (\(\d+\)|(- )?copy( \d+)?)$/
 const OTHER_PICTURE = /\.(jpe?g|gif|webp|heic|bmp|tiff?|[ew]mf)$/i
 
 export type PackedSet = {
@@ -32,6 +32,7 @@ export async function readPictureSet(file: PickedFile, job: Job): Promise<Packed
   const leftOut = { pictures: 0, hugePictures: 0, otherPictures }
   const pictures: PictureSet['pictures'] = []
   const parts: Uint8Array[] = []
+  const seen = new Set<string>()
   let waiting: Record<string, Uint8Array> = {}
   let waitingBytes = 0
 
@@ -42,11 +43,15 @@ export async function readPictureSet(file: PickedFile, job: Job): Promise<Packed
   }
 
   const taken = paths.filter((path) => TAKEN.test(path))
-  await archive.unpack(taken, job, (path, bytes) => {
+  await archive.unpack(taken, job, async (path, bytes) => {
     const picture = checkPicture(bytes)
     if (typeof picture === 'string') return void leftOut[picture]++
+    const words = wordsInPath(path)
+    const key = `${await job.digest(bytes)} ${words.name.toLowerCase().replace(COPY_MARK, '')}`
+    if (seen.has(key)) return
+    seen.add(key)
     const entry = `${pictures.length}.${picture.extension}`
-    pictures.push({ ...wordsInPath(path), part: parts.length, entry })
+    pictures.push({ ...words, part: parts.length, entry })
     waiting[entry] = picture.bytes
     if ((waitingBytes += picture.bytes.length) >= PART_BYTES) closePart()
   })
@@ -63,15 +68,9 @@ function checkPicture(bytes: Uint8Array): PictureFile | 'pictures' | 'hugePictur
   if (bytes.length > SET_LIMITS.pictureMegabytes * MEGABYTE) return 'hugePictures'
   const extension = kindOfPicture(bytes)
   if (extension !== 'svg' && extension !== 'png') return 'pictures'
-  try {
-    const file = {
-      extension,
-      bytes: extension === 'svg' ? strToU8(inertSvg(strFromU8(bytes))) : bytes,
-    }
-    return hasTooManyPixels(file) ? 'hugePictures' : file
-  } catch {
-    return 'pictures'
-  }
+  const file = inertPicture({ bytes, extension })
+  if (!file) return 'pictures'
+  return hasTooManyPixels(file) ? 'hugePictures' : file
 }
 
 /** Mulberry marks a verb as in "swim_,_to.svg". */

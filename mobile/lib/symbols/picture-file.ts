@@ -1,4 +1,5 @@
 import { strFromU8, strToU8 } from 'fflate'
+import { inertSvg } from './inert-svg'
 import type { PictureFile } from './photos'
 import { PHOTO_TYPES, type PhotoExtension } from './picture'
 import { isTooLargeToShow } from './picture-size'
@@ -16,6 +17,16 @@ const SIGNATURE_BYTES = 4096
 export function kindOfPicture(bytes: Uint8Array) {
   const head = strFromU8(bytes.subarray(0, SIGNATURE_BYTES), true)
   return SIGNATURES.find(([, signature]) => signature.test(head))?.[0]
+}
+
+/** A picture from outside, as it is safe to keep and pass on. Null for a damaged drawing. */
+export function inertPicture(file: PictureFile): PictureFile | null {
+  if (file.extension !== 'svg') return file
+  try {
+    return { ...file, bytes: strToU8(inertSvg(strFromU8(file.bytes))) }
+  } catch {
+    return null
+  }
 }
 
 export function hasTooManyPixels({ bytes, extension }: PictureFile) {

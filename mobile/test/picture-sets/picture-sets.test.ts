@@ -1,6 +1,5 @@
-import { strFromU8, unzipSync } from 'fflate'
+import { strFromU8, strToU8, unzipSync } from 'fflate'
 import { describe, expect, test, vi } from 'vitest'
-import { inertSvg } from '@/lib/picture-sets/inert-svg'
 import { readPictureSet } from '@/lib/picture-sets/read-picture-set'
 import { listSnapshots } from '@/lib/recovery/snapshots'
 import { pictureSetStore } from '@/lib/stores/picture-sets'
@@ -8,6 +7,8 @@ import { pictureStore } from '@/lib/stores/pictures'
 import { recoveryStore } from '@/lib/stores/recovery'
 import { snapshotStore } from '@/lib/stores/snapshots'
 import { userFileStore } from '@/lib/stores/user-files'
+import { inertSvg } from '@/lib/symbols/inert-svg'
+import { board } from '../open-board/board-files'
 import { createTestJob, fileOf, refusalOf, zipOf } from '../support/memory-files'
 import { freshInstall, type Install, relaunch } from '../support/transfer-app'
 
@@ -31,6 +32,11 @@ test('an untidy zip gives its pictures by name, and counts what it leaves out', 
     'Set/Family/ZoÃ«.PNG': png(64),
     'Set/ice_cream.svg': `\ufeff<?xml version="1.0"?>\n<!-- by Ann -->\n${SWIM}`,
     'Set/._ice_cream.svg': 'resource fork',
+    '__MACOSX/Set/Family/._Zoe.PNG': 'resource fork',
+    'Set/Family/ZoÃ« (1).png': png(64),
+    'Set/Old/': '',
+    'Set/Old/zoÃ«.png': png(64),
+    'Set/Thumbs.db': 'thumbnails',
     'Set/cut off.svg': SWIM.slice(0, -6),
     'Set/words.png': 'not a picture',
     'Set/poster.png': png(9000),
@@ -112,6 +118,21 @@ describe('an SVG', () => {
     const written = inertSvg(svg(`${part}<circle r="4"/>`))
     expect(written).not.toContain('outside')
     expect(written).toContain('<circle r="4">')
+  })
+
+  test('is made inert when it comes in a board or a backup', async () => {
+    const active = svg('<script>outside()</script><circle r="4"/>')
+    const install = await freshInstall()
+    const images = [{ id: 'a', data: `data:,${active}` }]
+    const boards = board('Zib', [{ label: 'zib', image_id: 'a' }], { images })
+    await install.take('boards', fileOf('a.obf', boards))
+    const [[path, imported]] = install.photos.files
+    expect(strFromU8(imported)).toBe(inertSvg(SWIM))
+
+    install.photos.files.set(path, strToU8(active))
+    const other = await freshInstall()
+    await other.take('backup', await install.backUp())
+    expect(strFromU8(other.photos.files.get(path))).toBe(inertSvg(SWIM))
   })
 
   test('keeps its styles, inner links and text, and scales to a tile', () => {

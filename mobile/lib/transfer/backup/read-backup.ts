@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { mendProfile } from '@/lib/mend-profile'
+import { inertPicture } from '@/lib/symbols/picture-file'
 import { isTooLargeToShow } from '@/lib/symbols/picture-size'
 import { decodeJson, readBytes } from '@/lib/transfer/archive/contents'
 import { BACKUP_MANIFEST, type PickedFile } from '@/lib/transfer/archive/files'
@@ -29,7 +30,7 @@ export async function readBackup(file: PickedFile, job: Job): Promise<Backup> {
     if (section) parts.set(name, decode(partSchema(section), entry, name))
     else if (name === PROFILE_ENTRY) return
     else if (!isUserFilePath(name)) throw new Refusal('damagedEntry', { name })
-    else if (!isTooLargeToShow(entry)) sizes.set(name, entry.length)
+    else if (!isTooLargeToShow(entry) && asKept(name, entry)) sizes.set(name, entry.length)
   })
 
   const sections = SECTION_NAMES.map((section) => [
@@ -38,8 +39,17 @@ export async function readBackup(file: PickedFile, job: Job): Promise<Backup> {
   ])
   const profile = mendProfile(decodeJson(archive.read(PROFILE_ENTRY), PROFILE_ENTRY))
   if (!profile) throw new Refusal('damagedEntry', { name: PROFILE_ENTRY })
-  const files = { sizes, read: archive.unpack }
+  const read: Archive['unpack'] = (wanted, step, visit) =>
+    archive.unpack(wanted, step, async (name, entry) => {
+      const kept = asKept(name, entry)
+      if (kept) await visit(name, kept)
+    })
+  const files = { sizes, read }
   return { ...(Object.fromEntries(sections) as Sections), createdAt, profile, files }
+}
+
+function asKept(name: string, bytes: Uint8Array) {
+  return name.endsWith('.svg') ? inertPicture({ bytes, extension: 'svg' })?.bytes : bytes
 }
 
 /** The rows are counted first, since each one that is refused costs memory. */

@@ -1,5 +1,10 @@
 import { photoPath, type Picture } from '@/lib/symbols/picture'
-import { decodeDataUri, hasTooManyPixels, kindOfPicture } from '@/lib/symbols/picture-file'
+import {
+  decodeDataUri,
+  hasTooManyPixels,
+  inertPicture,
+  kindOfPicture,
+} from '@/lib/symbols/picture-file'
 import { forEachPaced, type Job, stepOf } from '@/lib/transfer/archive/job'
 import { tidyPath } from '@/lib/transfer/archive/read-archive'
 import type { BoardPackage } from './board-package'
@@ -14,12 +19,11 @@ export async function loadPictures(images: BoardImage[], source: BoardPackage, j
 
   async function keep(bytes: Uint8Array, users: BoardImage[]) {
     const extension = kindOfPicture(bytes)
-    if (!extension) return
-    if (hasTooManyPixels({ bytes, extension })) {
-      return users.forEach((image) => huge.add(image))
-    }
-    const path = photoPath((await job.digest(bytes)).slice(0, 32), extension)
-    photos.set(path, bytes)
+    const file = extension && inertPicture({ bytes, extension })
+    if (!file) return
+    if (hasTooManyPixels(file)) return users.forEach((image) => huge.add(image))
+    const path = photoPath((await job.digest(file.bytes)).slice(0, 32), file.extension)
+    photos.set(path, file.bytes)
     users.forEach((image) => pictures.set(image, `photo:${path}`))
   }
 

@@ -11,6 +11,7 @@ const PLAIN_ATTRIBUTE = /^(?!on|xmlns)([a-z][a-z\d-]*|xlink:href|xml:space)$/i
 const INNER_LINK = /^(#|data:image\/(png|jpe?g|gif|webp);base64,)/
 /** A backslash counts, since CSS can spell "url" with escapes. */
 const REACHES_OUT = /url\((?!\s*['"]?#)|@import|image-set|src\(|\\/i
+const CLOSED = /<\/svg|<svg[^<>]*\/>/
 const NAMESPACES = {
   xmlns: 'http://www.w3.org/2000/svg',
   'xmlns:xlink': 'http://www.w3.org/1999/xlink',
@@ -25,9 +26,10 @@ export function inertSvg(source: string) {
     parseTagValue: false,
     trimValues: false,
     htmlEntities: true,
+    transformTagName: (name) => name.replace(/^svg:/, ''),
   })
   const root = (parser.parse(source) as XmlNode[]).find((node) => 'svg' in node)
-  if (!root || !source.includes('</svg')) throw new Error('Not a whole drawing.')
+  if (!root || !CLOSED.test(source)) throw new Error('Not a whole drawing.')
   const attributes = inertAttributes(root)
   const [width, height] = [attributes.width, attributes.height].map((side) =>
     Number(side?.replace(/px$/, ''))
