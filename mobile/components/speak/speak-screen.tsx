@@ -14,7 +14,6 @@ import { IllustratedMessage } from '@/components/symbols/illustrated-message'
 import { PageName } from '@/components/symbols/page-name'
 import { PicturedSuggestions } from '@/components/symbols/pictured-suggestions'
 import { SymbolGrid } from '@/components/symbols/symbol-grid'
-import { WarmPictures } from '@/components/symbols/warm-pictures'
 import { Chips } from '@/components/ui/chips'
 import type { IconShape } from '@/components/ui/icon'
 import { useLook } from '@/components/ui/use-look'
@@ -90,7 +89,6 @@ export function SpeakScreen() {
       )}
       {!simple && <HardwareTyping />}
       {choice !== 'phrases' && choice !== 'symbols' && <MessagePad />}
-      <WarmPictures />
     </Screen>
   )
 }

@@ -21,7 +21,7 @@ import { useActions, useApp, useAppStore } from '@/lib/use-app'
 import { SymbolPicture } from './symbol-picture'
 import { PictureKey } from './symbol-tile'
 
-export const FORMS_PICTURE = emojiPicture('🪄')
+const FORMS_PICTURE = emojiPicture('🪄')
 
 /** What stands beside the word's own picture, for someone who cannot read. */
 const SIGNS: Partial<Record<Form, Picture>> = {

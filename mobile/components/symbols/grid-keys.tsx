@@ -7,7 +7,7 @@ import type { GridKey, KeyboardView } from '@/lib/symbols/keyboard'
 import { type Area, TILE_GAP } from '@/lib/symbols/screens'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { FindWordDialog } from './find-word-dialog'
-import { FORMS_PICTURE, FormsKey } from './forms-key'
+import { FormsKey } from './forms-key'
 import { PictureKey } from './symbol-tile'
 
 const FACES = {
@@ -18,8 +18,6 @@ const FACES = {
   delete: { label: 'grid.delete', picture: 'drawing:rub-out' },
   find: { label: 'find.key', picture: 'emoji:1F50D' },
 } as const
-
-export const KEY_PICTURES = [...Object.values(FACES).map(({ picture }) => picture), FORMS_PICTURE]
 
 export function GridKeys({ keys, frame, idle, index, count }: KeyboardView) {
   const { t } = useTranslation(['symbols', 'common'])

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image'
-import { useEffect, useState } from 'react'
+import { memo, useEffect, useState } from 'react'
 import { View } from 'react-native'
 import { useLook } from '@/components/ui/use-look'
 import { pictureStore } from '@/lib/stores/pictures'
@@ -7,8 +7,13 @@ import { PICTURE_GROUND_IN_DARK } from '@/lib/symbols/colours'
 import type { Picture } from '@/lib/symbols/picture'
 import { useActions } from '@/lib/use-app'
 
-/** It keeps its room while it loads, and also when it cannot be read. */
-export function SymbolPicture({ picture, size }: { picture: Picture; size: number }) {
+type SymbolPictureProps = { picture: Picture; size: number }
+
+/**
+ * It keeps its room while it loads, and also when it cannot be read. Memoised, since expo-image
+ * makes a browser lay out the page at each render.
+ */
+export const SymbolPicture = memo(function SymbolPicture({ picture, size }: SymbolPictureProps) {
   const uri = useAddress(picture)
   const backgroundColor = useLook().theme === 'dark' ? PICTURE_GROUND_IN_DARK : undefined
   const frame = { width: size, height: size, borderRadius: size / 8 }
@@ -16,8 +21,8 @@ export function SymbolPicture({ picture, size }: { picture: Picture; size: numbe
     <View aria-hidden className="pointer-events-none" style={[frame, { backgroundColor }]}>
       {uri && (
         <Image
+          key={picture}
           source={uri}
-          recyclingKey={picture}
           accessibilityLabel=""
           contentFit="contain"
           cachePolicy="memory"
@@ -27,7 +32,7 @@ export function SymbolPicture({ picture, size }: { picture: Picture; size: numbe
       )}
     </View>
   )
-}
+})
 
 function useAddress(picture: Picture) {
   const { peek, locate } = useActions(pictureStore)
