@@ -1,6 +1,7 @@
 import type { Appeal, Suggestion } from '@/lib/prediction/suggestion'
 import { tileForSuggestion } from './illustrate'
 import { type PictureIndex, wordsKey } from './picture-index'
+import { starterId } from './starter/ids'
 import type { WordClass } from './tile'
 
 /** The likeliest next word is often "to" or "the", whose picture tells someone who cannot read little. */
@@ -15,6 +16,14 @@ const LEAN: Record<WordClass, number> = {
   little: 0.03,
 }
 
+/** The bundled model learned from adults' text. These words come up once they are begun or often used. */
+const GROWN_UP = {
+  ids: new Set(
+    ['adults', 'shopping', 'ideas', 'things:money', 'food:beer', 'food:wine'].map(starterId)
+  ),
+  lean: 0.03,
+}
+
 /** More would be too small to read in a quarter of an upright phone. */
 const LONGEST_TEXT = 16
 
@@ -24,6 +33,7 @@ export function appealAsPictures(index: PictureIndex): Appeal {
     if (text.length > LONGEST_TEXT || (isOneWord && !index.tiles.has(wordsKey(text)))) return 0
     const tile = tileForSuggestion(text, index)
     if (!tile) return 0
+    if (GROWN_UP.ids.has(tile.pageId) || GROWN_UP.ids.has(tile.id)) return GROWN_UP.lean
     // Sentences begin with "I" or "what" all the same.
     return opensSentence && tile.wordClass !== 'little' ? 1 : LEAN[tile.wordClass]
   }

@@ -32,3 +32,12 @@ test('a message can still begin with "I", and no word is suggested before its st
   expect(await labelsAt(5)).toContain('I')
   expect(await labelsAt(1)).not.toContain('I')
 })
+
+test('wine and money wait until they are begun', async () => {
+  const suggest = await suggesting('es')
+  const labelsAfter = (before: string) => suggest(before).map(({ label }) => label)
+  expect(['quiero beber ', 'necesito ', 'más '].flatMap(labelsAfter).join()).not.toMatch(
+    /vino|cerveza|dinero/
+  )
+  expect(labelsAfter('necesito din')).toContain('dinero')
+})
