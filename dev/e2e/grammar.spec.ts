@@ -13,6 +13,16 @@ test('"I wanted to go" is said by one switch, with the Forms key', async ({ app 
   await expect.poll(app.spoken).toEqual(['I wanted to go'])
 })
 
+test('"he hit me" takes no Forms key, which offers "hits"', async ({ app, page }) => {
+  await page.setViewportSize({ width: 820, height: 1180 })
+  await app.launch({ profile: SYMBOLS })
+  const way = ['Next', 'he', 'Actions', 'Next', 'hit', 'Little words', 'me']
+  await app.tap(...way.map((label) => onGrid(app, label)))
+  await expect(app.message).toHaveText('he hit me')
+  await app.tap(onGrid(app, 'Forms'), 'hits')
+  await expect(app.message).toHaveText('he hits me')
+})
+
 test('a supporter turns grammar off, and the Forms key goes with it', async ({ app }) => {
   await app.launch({ profile: SYMBOLS })
   await app.openSettings('/settings/vocabulary')

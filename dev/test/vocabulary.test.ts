@@ -58,10 +58,19 @@ describe.each(LANGUAGES)('in %s', (language) => {
     fc.assert(holds, SEEDED)
   })
 
-  test('"stop" after a refusal is never drawn into it', () => {
-    for (const refusal of ['I not like it', 'I not want you', 'help', 'stop']) {
+  test('"stop" or "help" after a refusal or a report is never drawn into it', () => {
+    for (const refusal of [
+      'I not like it',
+      'I not want you',
+      'help',
+      'stop',
+      'he hit me',
+      'it hurts',
+      "I can't breathe",
+    ]) {
       const labels = refusal.split(' ')
-      expect(say([...labels, 'stop'])).toBe(`${say(labels)} ${say(['stop'])}`)
+      for (const cry of ['stop', 'help'])
+        expect(say([...labels, cry])).toBe(`${say(labels)} ${say([cry])}`)
     }
   })
 
@@ -80,6 +89,21 @@ test.each([
   ['es', 'he hurts me', 'él me hace daño'],
   ['fr', 'I not want', 'je ne veux pas'],
   ['fr', 'what is that', "qu'est-ce que c'est"],
+  ['fr', 'I want ball', 'je veux un ballon'],
+  ['fr', 'I need pillow', "j'ai besoin d'un oreiller"],
+  ['fr', 'dog open box', 'le chien ouvre la boîte'],
+  ['fr', 'we have time', 'on a du temps'],
+  ['fr', 'the girl is small', 'la fille est petite'],
+  ['es', 'I not eat', 'yo no quiero comer'],
+  ['es', 'I not understand', 'yo no entiendo'],
+  ['es', 'I no eat', 'yo no como'],
+  ['es', 'he not eat', 'él no come'],
+  ['es', "I don't sleep", 'yo no puedo dormir'],
+  ['en', 'I am sick call Mum', 'I am sick call Mum'],
+  ['en', 'I am ready go', 'I am ready to go'],
+  ['en', 'he hit me', 'he hit me'],
+  ['en', 'he hits me', 'he hits me'],
+  ['en', 'did he hit you', 'did he hit you'],
   ['fr', 'the hamster', 'le hamster'],
   ['fr', 'I miss you', 'tu me manques'],
   ['es', 'they not like me', 'a ellos no les gusto yo'],

@@ -3,7 +3,7 @@ import { type Entry, is, isConjugated, isNominal, isPersonal, type Token } from 
 import type { Word } from './word'
 
 /** The words on each side, the nearest first, without adverbs. */
-type Context = { behind: Entry[]; ahead: Entry[]; usual: Entry; other: Entry }
+type Context = { behind: Entry[]; ahead: Entry[]; usual: Entry; others: Entry[] }
 
 /** When a word that has another reading takes it. The tables say which words have one. */
 const ROLES: Record<string, (context: Context) => boolean> = {
@@ -13,7 +13,7 @@ const ROLES: Record<string, (context: Context) => boolean> = {
     (is(usual, 'aches') && is(behind[0], 'have', 'que')) ||
     (is(usual, 'cry') && is(behind[0], 'wants', 'amount') && !isNominal(ahead[0])),
   // "he works", "it is raining"
-  verb: ({ behind, usual, other }) =>
+  verb: ({ behind, usual, others: [other] }) =>
     is(other, 'impersonal')
       ? is(
           behind.find((entry) => entry.kind !== 'negation' && !is(entry, 'copula', 'modal')),
@@ -43,11 +43,20 @@ const ROLES: Record<string, (context: Context) => boolean> = {
       : is(behind[0], 'reports') && (ahead[0].kind !== 'noun' || is(ahead[0], 'name'))),
   // "not … anything"
   negative: ({ behind }) => behind.slice(0, 3).some(({ kind }) => kind === 'negation'),
-  // "No quiero" keeps its verb in "no quiero agua" and "no quiero comer", but not in "yo no como".
-  whole({ behind: [last], ahead: [next, further] }) {
-    if (last?.kind === 'verb' || !next || next.kind === 'adjective') return false
+  // "He hit me" is right as it stands, and "hits" would make a habit of it.
+  reported({ behind: [last, ...earlier], ahead: [next] }) {
+    const before = earlier.find((entry) => isVerb(entry) || entry.kind === 'conjunction')
+    const isDoer = (isPersonal(last) && !is(last, 'object')) || is(last, 'person')
+    return isDoer && !is(next, 'joins') && (!isVerb(before) || is(before, 'reports'))
+  },
+  // "No quiero" keeps its verb in "no quiero agua" and "yo no quiero comer", but not in "él no come".
+  whole({ behind: [last], ahead: [next, further], others: [, verb] }) {
+    if (last?.kind === 'verb' || next?.kind === 'adjective' || isConjugated(next)) return false
+    if (is(verb, 'wants') && is(next, 'unwilled')) return false
+    const isMeant = isNominal(last) && (last.person === verb.person || !is(verb, 'wants'))
+    if (!next) return isMeant
     if (next.kind !== 'verb') return !is(next, 'reflexive') && further?.kind !== 'verb'
-    return !isNominal(last) && !isConjugated(next) && !isPersonal(further)
+    return isMeant || (!isNominal(last) && !isPersonal(further))
   },
 }
 
@@ -84,7 +93,7 @@ export function mainOf(entries: Entry[]) {
 function reread(
   word: Word,
   lexicon: Lexicon,
-  context: Omit<Context, 'other'>
+  context: Omit<Context, 'others'>
 ): Entry[] | undefined {
   const { text, form } = word
   if (form === 'plain') return [{ kind: 'adverb', text, lemma: text, forms: [], marks: ['fixed'] }]
@@ -92,7 +101,7 @@ function reread(
   if (chosen) return chosen
   for (const role in lexicon.hasOtherReading(word) ? ROLES : {}) {
     const entries = lexicon.readAs(role, word)
-    if (entries && ROLES[role]({ ...context, other: entries[0] })) return entries
+    if (entries && ROLES[role]({ ...context, others: entries })) return entries
   }
   const { usual, behind } = context
   const noun =

@@ -8,7 +8,7 @@ import {
   type Phrase,
   tokensOf,
 } from './phrases'
-import { is, isConjugated, isNominal, isPersonal, type Token } from './token'
+import { is, isConjugated, isNominal, isPersonal, type Mark, type Token } from './token'
 
 /**
  * Tiles may come in the order of their language or in that of English, with words left out, and
@@ -28,6 +28,11 @@ export function toClauses(phrases: Phrase[]) {
   return clauses
 }
 
+const LEADS_TO_A_VERB: Mark[] = [
+  ...(['modal', 'do', 'have', 'copula', 'wants', 'wishes', 'likes', 'governs'] as const),
+  ...(['motion', 'bound', 'to', 'bare', 'ing', 'de', 'que'] as const),
+]
+
 type Start = Partial<Clause> | false
 
 function startsClause(clause: Clause, phrase: Phrase, ahead: Phrase[]): Start {
@@ -36,6 +41,7 @@ function startsClause(clause: Clause, phrase: Phrase, ahead: Phrase[]): Start {
   if (head.kind === 'utterance' || clause.front[0]?.head.kind === 'utterance') return {}
   if (head.kind === 'conjunction') return afterConjunction(clause, head, ahead)
   if (!last) return false
+  if (isConjugated(head) && endsInAState(clause, last)) return { inherited: actorOf(clause) }
   if (head.kind === 'verb') return verbStartsClause(clause, last, head, ahead) && {}
   if (isQuestion(phrase))
     return ahead.length > 0 && { embedded: is(last.verb, 'asks') || ahead[0].head.kind !== 'verb' }
@@ -62,17 +68,28 @@ function verbStartsClause(clause: Clause, last: Predicate, verb: Token, ahead: P
   if (isLink(objects.at(-1))) return false
   if (verb.text === last.verb.text && verb.lemma === last.verb.lemma)
     return !is(verb, 'do', 'copula')
-  // "I don't like it", then "stop", must never become "I don't like it to stop".
-  if (is(verb, 'cry'))
+  // "I don't like it, stop" and "he hit me, help" must never gain a "to".
+  if (is(verb, 'cry') && is(last.verb, 'cry')) return true
+  if (is(verb, 'cry', 'request')) {
+    if (objects.length === 0) return !LEADS_TO_A_VERB.some((mark) => is(last.verb, mark))
     return (
-      is(last.verb, 'cry') || (objects.length > 0 && !(objects.every(isPerson) && !clause.negation))
+      !!clause.negation || !objects.every(isPerson) || !is(last.verb, 'governs', 'wants', 'modal')
     )
+  }
+  if (endsInAState(clause, last)) return true
   if (is(verb, 'do')) return isPersonal(ahead[0]?.head) && canBeSubject(ahead[0])
   const isHelper = isConjugated(verb) && is(verb, 'modal', 'copula')
   return (
     isHelper &&
     (isOnlySubject(ahead[0]) || (objects.length > 0 && !is(last.verb, 'modal', 'governs')))
   )
+}
+
+/** "I am cold" is complete, where "I am ready" and "I am too tired" may go on. */
+function endsInAState({ subject }: Clause, { verb, objects }: Predicate) {
+  const state = objects.at(-1)
+  if (state?.head.kind !== 'adjective' || !is(verb, 'copula', 'linking')) return false
+  return subject.some(isPerson) && tokensOf(state).length === 1 && !is(state.head, 'leads')
 }
 
 function subjectStartsClause(

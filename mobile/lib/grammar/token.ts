@@ -35,10 +35,12 @@ type VerbMark =
   | 'stays' // a place after it is where, and not where to
   | 'inverts' // a pronoun after it is its subject
   | 'stative' // its usual past is the imperfect
+  | 'unwilled' // entender: nobody refuses to do it
   | 'essive' // its perfect is made with être or sein
   | 'impersonal' // rain
   | 'aches' // hurt
   | 'cry' // stop, help: often called out alone
+  | 'request' // change me: said to a carer
   | 'speaker' // j'aime: its tile says "I" as well
   | 'exists' // hay, il y a
   // What a verb after it takes, besides `to`.
@@ -53,6 +55,7 @@ type NominalMark =
   | 'thing' // it
   | 'person'
   | 'name' // takes no article
+  | 'mass' // not counted: "du temps"
   | 'place'
   | 'time'
   | 'definite'
@@ -82,6 +85,7 @@ type OtherMark =
   | 'subjunctive'
   | 'question'
   | 'before' // an adjective that stands before its noun
+  | 'leads' // ready: an adjective that an infinitive may follow
   | 'state' // an adjective that takes estar
   | 'either' // one that takes ser or estar; a pronoun that is as often an object
   | 'felt' // cold: a person has it, or it is to them

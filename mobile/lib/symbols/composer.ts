@@ -122,7 +122,8 @@ export function createComposer(
       const last = words.length - 1
       if (last < 0) return []
       const verb = words.map((word) => kindOf(word, speaker)).lastIndexOf('verb')
-      const tenses = verb >= 0 && verb < last ? (['past', 'future', undefined] as const) : []
+      const tenses =
+        verb >= 0 && verb < last ? (['past', 'future', undefined, 'present'] as const) : []
       const seen = new Set([before.slice(place.start).trimEnd()])
       return [
         ...[undefined, ...formsFor(words[last], speaker)].map((form) => ({ at: last, form })),

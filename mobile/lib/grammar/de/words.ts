@@ -58,7 +58,10 @@ export const lexicon = createLexicon({
         Schwimmbad, Restaurant, Bücherei, Kino, Strand, Zoo, Bauernhof, Wald, Spielplatz, Supermarkt,
         Café, Bank, Apotheke, Büro, Museum, Hotel, Markt, Bahnhof, Flughafen, Arzt, Zahnarzt`,
     },
-    adjective: { felt: 'kalt, heiß, warm' },
+    adjective: {
+      leads: 'bereit, froh, fähig, frei, stolz',
+      felt: 'kalt, heiß, warm',
+    },
   },
   readers: { verb: readVerb, noun: readNoun },
 })

@@ -86,7 +86,7 @@ coming | verb ongoing | come
 feeling | verb ongoing | feel
 urgent:stop | verb
 hurts | verb 2 | hurt
-past:hurt / past:hit | verb past
+past:hurt / past:hit / reported>hit | verb past
 touched | verb past | touch
 threatened | verb past | threaten
 verb>finished | verb past | finish
@@ -184,11 +184,20 @@ export const lexicon = createLexicon({
         supermarket, café, bank, pharmacy, office, museum, hotel, pub, market, mall, station,
         airport, gym, doctor, dentist, restroom, store`,
     },
+    adjective: {
+      leads:
+        'ready, happy, glad, able, free, proud, scared, afraid, excited, sorry, lucky, welcome',
+    },
   },
   readers: {
     verb(text) {
       const [lemma, ...rest] = text.replace(/^to /, '').split(' ')
-      return /^(?:i|please)$|[^a-z'-]/i.test(lemma) ? undefined : { lemma, rest: rest.join(' ') }
+      if (/^(?:i|please)$|[^a-z'-]/i.test(lemma)) return undefined
+      return {
+        lemma,
+        rest: rest.join(' '),
+        marks: /^m[ey]$/.test(rest[0] ?? '') ? ['request'] : [],
+      }
     },
     noun(text) {
       const [, lead, lemma, rest] = /^(?:(.*?) )??(\S*)(?: (of .+))?$/s.exec(text) ?? ['', '', text]

@@ -40,6 +40,8 @@ export const lexicon = createLexicon({
       motion: 'ir, venir, andar, correr, volver, llegar, viajar, volar, conducir, llevar, salir',
       stays: 'ser, estar, quedar, vivir, trabajar, jugar, comer, nadar, dormir',
       inverts: 'tener',
+      bare: 'intentar, lograr, decidir, prometer, esperar, saber',
+      unwilled: 'entender, recordar, oír, conocer, creer, respirar',
       stative: 'ser, estar, tener, querer, poder, saber, necesitar, deber, gustar, encantar, doler',
       to: 'ir, venir, ayudar, empezar, comenzar, aprender, enseñar, volver, salir, obligar, invitar, jugar',
       de: 'parar, terminar',
@@ -52,6 +54,7 @@ export const lexicon = createLexicon({
         'baño, cama, cocina, jardín, dormitorio, salón, cuarto de baño, médico, dentista, fiesta',
     },
     adjective: {
+      leads: 'listo, preparado, feliz, contento, capaz, libre, orgulloso',
       before: 'bueno, malo, otro, primero, tercero, último, próximo, mejor, peor, propio',
       felt: 'frío, caliente',
       either:

@@ -129,7 +129,7 @@ function writeSubject(clause: Clause) {
     const { head } = phrase
     if (isPersonal(head)) return say(head, subject.length > 1 ? head.forms[3] : head.lemma)
     if (!is(head, 'thing', 'points') || is(head, 'indefinite', 'counts'))
-      return writePhrase(phrase, { definite: head.article === 'partitive' })
+      return writePhrase(phrase, { definite: head.article !== 'indefinite' })
     const isWeather = predicates.some(
       (one) => is(one.verb, 'impersonal') && one.verb.lemma !== 'passer'
     )
@@ -171,7 +171,16 @@ function roleOf(phrase: Phrase, verb: Token, denied: boolean): FrenchRole {
   )
     return { destination, preposition: 'à', definite: true }
   if (is(verb, 'gives') && isPerson(phrase)) return { preposition: 'à', definite: true }
-  if (is(verb, 'bound') || isPersonal(head)) return { afterDe: true }
-  if (is(verb, 'likes')) return { definite: verb.form !== 'conditional' }
-  return { denied: denied && !is(verb, 'copula', 'motion') }
+  const fallback = articleAfter(verb, phrase)
+  if (is(verb, 'bound') || isPersonal(head)) return { afterDe: true, fallback }
+  if (is(verb, 'likes')) return { definite: verb.form !== 'conditional', fallback }
+  return { denied: denied && !is(verb, 'copula', 'motion'), fallback }
+}
+
+/** "Je veux un ballon" and "j'ouvre la porte", but "elle est docteur" and "tu as raison". */
+function articleAfter(verb: Token, phrase: Phrase) {
+  if (is(phrase.head, 'definite')) return 'definite'
+  if (is(verb, 'copula', 'linking')) return isPerson(phrase) ? undefined : 'indefinite'
+  if (is(verb, 'motion') || (is(verb, 'have') && phrase.head.lemma === 'raison')) return undefined
+  return is(verb, 'have', 'exists', 'bound') || is(verb, 'wishes', 'do') ? 'indefinite' : 'definite'
 }

@@ -9,6 +9,8 @@ export type FrenchRole = Role & {
   denied?: boolean
   /** After "besoin de", "du" and "des" are left out. */
   afterDe?: boolean
+  /** For a noun that has no article on its tile or in front of it, which French does not allow. */
+  fallback?: 'definite' | 'indefinite'
   /** Someone goes there. */
   destination?: boolean
 }
@@ -100,14 +102,17 @@ function writeNoun(phrase: Phrase, role: FrenchRole) {
   return [...smoothed, ...described(false)]
 }
 
-function articleOf(phrase: Phrase, { definite, denied, afterDe }: FrenchRole, slot: number) {
+function articleOf(phrase: Phrase, role: FrenchRole, slot: number) {
+  const { definite, denied, afterDe, fallback } = role
   const { head, determiners } = phrase
   if (is(determiners.at(-1), 'all') || (definite && isBare(phrase))) return [DEFINITE[slot]]
   if (is(head, 'name') || !determiners.every((one) => is(one, 'adds'))) return []
   if (head.article === 'definite') return [DEFINITE[slot]]
   if (denied) return ['de']
-  if (!head.article || (afterDe && (head.article === 'partitive' || slot > 1))) return []
-  return head.article === 'partitive' ? ['de', DEFINITE[slot]] : [INDEFINITE[slot]]
+  const article = head.article ?? (fallback && is(head, 'mass') ? 'partitive' : fallback)
+  if (article === 'definite') return [DEFINITE[slot]]
+  if (!article || (afterDe && (article === 'partitive' || slot > 1))) return []
+  return article === 'partitive' ? ['de', DEFINITE[slot]] : [INDEFINITE[slot]]
 }
 
 export function writeAdjective(phrase: Phrase, features: Features | undefined, ofNoun: boolean) {

@@ -30,7 +30,8 @@ export const lexicon = createLexicon({
       asks: 'savoir, raconter, demander, voir, montrer, dire, rappeler, oublier, comprendre, expliquer',
       governs: 'aider, laisser, voir, entendre, forcer, inviter, demander, dire',
       gives: `donner, dire, raconter, parler, demander, répondre, montrer, expliquer, enseigner, envoyer,
-        apporter, prêter, mentir, écrire, pardonner, offrir, rendre, promettre, faire confiance`,
+        apporter, prêter, mentir, écrire, pardonner, offrir, rendre, promettre, faire confiance,
+        donner un coup de pied`,
       direct: 'écouter, regarder, attendre, chercher',
       plays: 'jouer',
       motion: 'aller, venir, marcher, courir, revenir, arriver, voyager, partir, conduire, sortir',
@@ -45,10 +46,17 @@ export const lexicon = createLexicon({
     },
     noun: {
       name: `maman, papa, mamie, papi, tata, tonton, Dieu, Noël, Pâques, lundi, mardi, mercredi, jeudi,
-        vendredi, samedi, dimanche, pipi, caca`,
+        vendredi, samedi, dimanche, pipi, caca, janvier, février, mars, avril, mai, juin, juillet, août,
+        septembre, octobre, novembre, décembre, midi, minuit, Halloween, Diwali, Hanoucca, cache-cache`,
+      definite:
+        'toilettes, printemps, été, automne, hiver, week-end, matin, après-midi, soir, nuit, récré',
+      mass: `temps, travail, chance, bruit, désordre, énergie, électricité, chaleur, bois, métal, plastique,
+        papier, colle, savon, sport, foot, basket, tennis, baseball, rugby, golf, yoga, exercice, magie,
+        soleil, pluie, vent, neige, brouillard, herbe, terre, linge, salive, température, pâte à modeler`,
       place: 'toilettes, lit, cuisine, jardin, salon, salle de bain, docteur, dentiste, fête',
     },
     adjective: {
+      leads: 'prêt, content, heureux, capable, libre, fier, désolé, fini, terminé',
       before: `bon, mauvais, grand, petit, gros, beau, joli, jeune, vieux, nouveau, autre, premier,
         dernier, troisième, prochain`,
       felt: 'froid, chaud, fini, terminé',

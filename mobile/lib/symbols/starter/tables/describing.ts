@@ -39,7 +39,7 @@ pink | describing | pink | rosa | rose | rosa
 🏚️ | describing | old | viejo | vieux | alt
 ⭐ | describing | best | favorito | préféré | am besten
 
-- | describing | small | chico | menu | gering
+- | describing | tiny | diminuto | minuscule | winzig
 tall | describing | tall | alto | haut | hoch
 short | describing | short | corto | court | kurz
 - | describing | low | bajo | bas | niedrig
@@ -166,7 +166,7 @@ export const shapes = `
 - | thing | size | tamaño | taille | Größe
 - | describing | huge | enorme | énorme | riesig
 - | describing | medium | mediano | moyen | mittelgroß
-- | describing | tiny | diminuto | minuscule | winzig
+- | describing | small | pequeño | petit | klein
 
 ⭕ | describing | round | redondo | rond | rund
 - | describing | flat | plano | plat | flach

@@ -130,7 +130,7 @@ upstairs | little | upstairs | en el piso de arriba | à l'étage | nach oben
 downstairs | little | downstairs | en el piso de abajo | en dessous | nach unten
 
 tall | describing | high | alto | haut | hoch
-big | describing | large | amplio | gros | geräumig
+big | describing | large | grande | gros | groß
 north | thing | north | norte | nord | Norden
 south | thing | south | sur | sud | Süden
 

@@ -41,7 +41,7 @@ move | action | move | mover | bouger | bewegen
 
 🤾 | action | throw | lanzar | lancer | werfen
 catch | action | catch | atrapar | attraper | fangen
-kick | action | kick | patear | botter | treten
+kick | action | kick | patear | donner un coup de pied | treten
 drop | action | drop | soltar | lâcher | loslassen
 
 jump | action | jump | saltar | sauter | springen
@@ -57,7 +57,7 @@ follow | action | follow | seguir | suivre | folgen
 ✂️ | action | cut | cortar | couper | schneiden
 ⛓️‍💥 | action | break | romper | casser | zerbrechen
 - | action | build | armar | construire | aufbauen
-choose | action | pick | escoger | cueillir | aussuchen
+choose | action | pick | escoger | choisir | aussuchen
 
 pick-up | action | pick up | recoger | ramasser | aufheben
 👉 | action | point | señalar | pointer | zeigen
