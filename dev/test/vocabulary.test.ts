@@ -92,6 +92,8 @@ test.each([
   ['fr', 'I want ball', 'je veux un ballon'],
   ['fr', 'I need pillow', "j'ai besoin d'un oreiller"],
   ['fr', 'dog open box', 'le chien ouvre la boîte'],
+  ['fr', 'I want teddy', 'je veux un doudou'],
+  ['fr', 'I want peace', 'je veux la paix'],
   ['fr', 'we have time', 'on a du temps'],
   ['fr', 'the girl is small', 'la fille est petite'],
   ['es', 'I not eat', 'yo no quiero comer'],

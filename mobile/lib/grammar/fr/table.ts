@@ -156,6 +156,8 @@ social:câlin | noun | un câlin
 social:bisou | noun | un bisou
 fièvre | noun | de la fièvre
 rhume | noun | un rhume
+doudou | noun m
+voix / paix / livre sterling | noun f
 determiner>pareil | adjective before | même
 musique | noun | de la musique
 télé | noun | la télé

@@ -48,11 +48,13 @@ export const lexicon = createLexicon({
       name: `maman, papa, mamie, papi, tata, tonton, Dieu, Noël, Pâques, lundi, mardi, mercredi, jeudi,
         vendredi, samedi, dimanche, pipi, caca, janvier, février, mars, avril, mai, juin, juillet, août,
         septembre, octobre, novembre, décembre, midi, minuit, Halloween, Diwali, Hanoucca, cache-cache`,
-      definite:
-        'toilettes, printemps, été, automne, hiver, week-end, matin, après-midi, soir, nuit, récré',
+      definite: `toilettes, printemps, été, automne, hiver, week-end, matin, après-midi, soir, nuit, récré,
+        météo, santé, vaisselle, heure du coucher, nord, sud, est, ouest, vérité, monde, nature, ciel, lune,
+        mer, paix, wifi, internet, père Noël, Nouvel An, Aïd, anglais, espagnol, français, allemand`,
       mass: `temps, travail, chance, bruit, désordre, énergie, électricité, chaleur, bois, métal, plastique,
         papier, colle, savon, sport, foot, basket, tennis, baseball, rugby, golf, yoga, exercice, magie,
-        soleil, pluie, vent, neige, brouillard, herbe, terre, linge, salive, température, pâte à modeler`,
+        soleil, pluie, vent, neige, brouillard, herbe, terre, linge, salive, température, pâte à modeler,
+        courrier, attention, espace, tonnerre, circulation, violence, maltraitance, négligence`,
       place: 'toilettes, lit, cuisine, jardin, salon, salle de bain, docteur, dentiste, fête',
     },
     adjective: {
