@@ -46,7 +46,11 @@ test('a damaged file is repaired at launch, and a switch user is told and talks 
 
   await restartOnDamagedFile(app)
   await expect(page.getByRole('dialog')).toContainText('A damaged file was set aside')
-  expect([await app.query('SELECT * FROM ngrams'), await pages(app)]).toEqual([pairs, []])
+  // The page is in no snapshot, but can still be read from the file that was set aside first.
+  expect([await app.query('SELECT * FROM ngrams'), await pages(app)]).toEqual([
+    pairs,
+    [{ name: 'Garden' }],
+  ])
   await choose(app, 'twoSwitches', 'Close', 'Speak')
   expect(await app.spoken()).toEqual(['more rooibos'])
 })

@@ -130,6 +130,7 @@ test('each setting survives a restart', async ({ app }) => {
     temperatureUnit: 'fahrenheit',
     eyeZones: 6,
     room: 'Lounge',
+    starredDevices: ['fan'],
     simpleTiles: SIMPLE_TILES.at(-1),
     simpleControls: ['message'],
     hiddenControls: ['save'],

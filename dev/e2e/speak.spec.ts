@@ -120,7 +120,8 @@ for (const behaviour of ['fails', 'silent']) {
     await page.evaluate((value) => (speech.behaviour = value), behaviour)
     await app.type('help')
     await app.tap('Speak')
-    await app.wait(4000)
+    // 5 s for the cold voice, and 2 s for the default one.
+    await app.wait(7000)
     const shown = page.getByRole('dialog').getByText('help', { exact: true })
     expect((await shown.boundingBox()).height).toBeGreaterThan(100)
     await expect(page.getByText('speech engine did not start')).toBeVisible()
