@@ -6,6 +6,7 @@ import {
   WHITES,
 } from '@glancewell/core/contract/home'
 import { SendsContext } from '@/components/access/scan-group'
+import { inRows } from '@/lib/utils/paginate'
 import { BlindControl } from './blind-control'
 import { ColourControl } from './colour-control'
 import { KeyRow, RunControl } from './press-controls'
@@ -56,11 +57,5 @@ export function controlsFor(props: ControlProps) {
           {control}
         </SendsContext>
       )
-  )
-}
-
-function inRows<Item>(items: Item[], length: number) {
-  return items.flatMap((_, index) =>
-    index % length === 0 ? [items.slice(index, index + length)] : []
   )
 }

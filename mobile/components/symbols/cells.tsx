@@ -24,9 +24,3 @@ export function Cells<Item>({ rows, cell, children }: CellsProps<Item>) {
     </View>
   )
 }
-
-export function inRows<Item>(items: Item[], columns: number) {
-  return Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
-    items.slice(row * columns, (row + 1) * columns)
-  )
-}

@@ -14,11 +14,11 @@ import {
 } from '@/db/queued-commands'
 import type { FailureReason } from '@/lib/relay/failure-reason'
 import { defineStore } from '@/lib/runtime/app'
+import { providerOf, providersOf } from '@/lib/runtime/home-providers'
 import { createOutbox, type Progress } from '@/lib/runtime/outbox'
 import { homeChoiceStore, isAllowed } from './home-choices'
 import { COMMAND_TIMEOUT_MS, homeDeviceStore, type Reporting } from './home-devices'
 import { homePressStore } from './home-presses'
-import { providerOf, providersOf } from './home-providers'
 import { noticeStore } from './notices'
 
 /** `next` waits for the device to answer the command before it. */

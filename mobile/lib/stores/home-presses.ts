@@ -5,8 +5,8 @@ import { type Attempt, deliver } from '@/lib/relay/deliver'
 import { type FailureReason, reasonFor } from '@/lib/relay/failure-reason'
 import { startStopwatch } from '@/lib/relay/stopwatch'
 import { defineStore } from '@/lib/runtime/app'
+import { providerOf } from '@/lib/runtime/home-providers'
 import { COMMAND_TIMEOUT_MS, homeDeviceStore, type Reporting } from './home-devices'
-import { providerOf } from './home-providers'
 import { noticeStore } from './notices'
 
 /** A script may toggle something, so a double press would undo itself. */

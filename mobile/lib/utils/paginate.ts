@@ -9,3 +9,9 @@ export function paginate(heights: readonly number[], room: number, gap: number) 
     return page
   })
 }
+
+export function inRows<Item>(items: Item[], columns: number) {
+  return Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
+    items.slice(row * columns, (row + 1) * columns)
+  )
+}

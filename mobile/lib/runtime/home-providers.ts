@@ -1,8 +1,8 @@
 import { type HomeProvider, type ProviderName, providerNameOf } from '@/lib/home/provider'
-import type { App } from '@/lib/runtime/app'
-import { matterStore } from './matter'
-import { relayHomeStore } from './relay-home'
-import { upnpStore } from './upnp'
+import type { App } from './app'
+import { matterStore } from '@/lib/stores/matter'
+import { relayHomeStore } from '@/lib/stores/relay-home'
+import { upnpStore } from '@/lib/stores/upnp'
 
 type ProviderStore = {
   getState(): HomeProvider
