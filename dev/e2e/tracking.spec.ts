@@ -130,7 +130,8 @@ test('the meters follow the face with no React commit', async ({ app }) => {
   await app.wait(1000)
   const before = await commits()
   await setFace(app, { eyesClosed: true, smiling: true })
-  await app.wait(1000)
+  // After a whole second, the app would rightly draw "Eyes closed".
+  await app.wait(800)
   for (const index of [0, 1]) {
     await expect(app.page.getByTestId('score-meter').nth(index)).toHaveCSS(
       'transform',

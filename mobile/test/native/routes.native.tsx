@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs'
 import { join } from 'node:path'
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library'
+import { act, renderRouter, screen } from 'expo-router/testing-library'
 import { I18nextProvider } from 'react-i18next'
 import { AccessibilityInfo, View } from 'react-native'
 import { ThemeFrame } from '@/components/shell/theme-frame'
@@ -115,7 +115,7 @@ test.each(Object.entries(ROUTES))('%s renders for a phone', async (route, text) 
 test('a screen reader hears a notice, types and speaks', async () => {
   const device = await open('index')
   for (const name of ['Speak', 'h', 'i', 'Speak']) {
-    await act(async () => fireEvent(screen.getByRole('button', { name }), 'accessibilityTap'))
+    await act(async () => screen.getByRole('button', { name }).props.onAccessibilityTap())
   }
   expect(device.spoken).toMatchObject([{ text: 'hi' }])
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
