@@ -134,6 +134,7 @@ test('each setting survives a restart', async ({ app }) => {
     ownSpeed: { dwellMs: 800, scanMs: 1200 },
     callLamp: 'bedside-light',
     room: 'Lounge',
+    starredDevices: ['fan'],
     simpleTiles: SIMPLE_TILES.at(-1),
     simpleControls: ['message'],
     hiddenControls: ['save'],

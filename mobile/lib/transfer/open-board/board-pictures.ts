@@ -1,5 +1,5 @@
 import { photoPath, type Picture } from '@/lib/symbols/picture'
-import { hasTooManyPixels, kindOfPicture } from '@/lib/symbols/picture-file'
+import { hasTooManyPixels, inertPicture, kindOfPicture } from '@/lib/symbols/picture-file'
 import type { Job } from '@/lib/transfer/archive/job'
 import { loadBoardFiles } from './board-files'
 import type { BoardPackage } from './board-package'
@@ -13,13 +13,14 @@ export async function loadPictures(images: BoardFile[], source: BoardPackage, jo
 
   await loadBoardFiles('images', images, source, job, async (bytes, users) => {
     const extension = kindOfPicture(bytes)
-    if (!extension) return false
-    if (hasTooManyPixels({ bytes, extension })) {
+    const file = extension && inertPicture({ bytes, extension })
+    if (!file) return false
+    if (hasTooManyPixels(file)) {
       users.forEach((image) => huge.add(image))
       return false
     }
-    const path = photoPath((await job.digest(bytes)).slice(0, 32), extension)
-    photos.set(path, bytes)
+    const path = photoPath((await job.digest(file.bytes)).slice(0, 32), file.extension)
+    photos.set(path, file.bytes)
     users.forEach((image) => pictures.set(image, `photo:${path}`))
     return true
   })
