@@ -13,6 +13,7 @@ import { phoneCallStore } from '@/lib/stores/phone-calls'
 import { predictionStore } from '@/lib/stores/prediction'
 import { profileStore } from '@/lib/stores/profile'
 import { reminderStore } from '@/lib/stores/reminders'
+import { restStore, storedRest } from '@/lib/stores/rest'
 import { screenLightStore } from '@/lib/stores/screen-light'
 import { speechStore } from '@/lib/stores/speech'
 import { supportStore } from '@/lib/stores/support'
@@ -31,12 +32,13 @@ const SETTLED_MS = 1000
 /** The order in which the app starts. It resolves once the first screen can be drawn. */
 export async function startApp(app: App) {
   // 1. What the first screen shows.
-  await pTimeout(loadFirstScreen(app), {
+  const firstScreen = await pTimeout(loadFirstScreen(app), {
     milliseconds: LONGEST_STORAGE_WAIT_MS,
     signal: app.signal,
-  }).catch((cause) => {
+  }).catch(async (cause) => {
     app.log.record('start', cause)
-    return profileStore(app).getState().loadSpare()
+    await profileStore(app).getState().loadSpare()
+    return null
   })
 
   // 2. Selecting and speaking.
@@ -49,6 +51,7 @@ export async function startApp(app: App) {
   startSpokenCues(app)
   predictionStore(app)
   lockStore(app)
+  if (firstScreen?.resting) restStore(app).getState().rest()
 
   // 3. What must run although its screen is never opened.
   entitlementStore(app)
@@ -69,7 +72,10 @@ async function loadFirstScreen(app: App) {
   // iOS keeps the keychain through an uninstall, and the device may since have changed hands.
   if (databaseFiles.isNewInstall())
     await forgetSecrets(secrets).catch(app.log.catching('forget secrets'))
-  await Promise.all([messageStore(app).getState().load(), profileStore(app).getState().load()])
+  const loading = [messageStore(app).getState().load(), profileStore(app).getState().load()]
+  const wasResting = storedRest.read(app.db).catch(app.log.catching('read rest'))
+  await Promise.all(loading)
+  return { resting: await wasResting }
 }
 
 async function sendQueuedRequests(app: App) {

@@ -1,3 +1,5 @@
+import { z } from 'zod'
+import { deviceValue } from '@/db/device-values'
 import { defineStore } from '@/lib/runtime/app'
 import { callStore } from './call'
 import { trackingStore } from './tracking'
@@ -17,6 +19,9 @@ type RestState = {
 /** An unanswered first step lapses, or two stray looks an hour apart would make the two steps. */
 const ANSWER_WITHIN_MS = 30_000
 
+/** A restart in the night must not leave a sleeper before a bright screen that selects. */
+export const storedRest = deviceValue('resting', z.boolean())
+
 export const restStore = defineStore<RestState>((app) => (set, get) => {
   const lapse = app.createTimer()
   const calls = callStore(app).getState()
@@ -24,12 +29,19 @@ export const restStore = defineStore<RestState>((app) => (set, get) => {
   trackingStore(app)
     .getState()
     .onSample(({ newcomer }) => newcomer && get().rest())
+
+  function keep(resting: boolean, asked: RestRequest | null) {
+    if (resting !== get().resting)
+      storedRest.write(app.db, resting).catch(app.log.catching('save rest'))
+    set({ resting, asked })
+  }
+
   return {
     resting: false,
     asked: null,
     rest() {
       calls.askToEnd(false)
-      set({ resting: true })
+      keep(true, get().asked)
     },
     ask(asked) {
       calls.askToEnd(false)
@@ -37,8 +49,9 @@ export const restStore = defineStore<RestState>((app) => (set, get) => {
       set({ asked })
     },
     confirm() {
-      if (get().asked === 'call') calls.start()
-      set({ resting: get().asked !== 'wake', asked: null })
+      const { resting, asked } = get()
+      if (asked === 'call') calls.start()
+      keep(resting && asked !== 'wake', null)
     },
     call() {
       if (get().resting) get().ask('call')

@@ -78,13 +78,13 @@ export const screenLightStore = defineStore<ScreenLightState>((app) => (set, get
   inTurn(async () => {
     const left = await undimmed.read(app.db)
     if (left === null) return
-    await brightness.release(Math.max(left, await brightness.read()))
-    remember(null)
+    own = Math.max(left, await brightness.read())
+    await apply(applied)
   }).catch(failed)
 
   tracking.getState().onFrame(({ at, face, light }) => {
     if (!applied) return
-    const steps = stepsFor(at, light, face !== null && !tracking.getState().shaky)
+    const steps = stepsFor(at, light, !face ? 'none' : tracking.getState().shaky ? 'poor' : 'good')
     if (steps === cameraSteps) return
     cameraSteps = steps
     follow()

@@ -138,13 +138,24 @@ describe('the screen', () => {
     expect(await lightAfter(() => rest().confirm())).toEqual([null, 0.8])
   })
 
-  test('gets its own level back after a crash in Rest', async () => {
+  test('stays dark and at rest through a crash, and gets its own level back on waking', async () => {
+    const restart = async () => void (app = await device.launch())
     await lightAfter(() => rest().rest())
+    let release
     expect(
       await lightAfter(async () => {
-        app = await device.launch(async () => void (device.screen.level = 0.05))
+        app = await device.launch(async () => {
+          device.screen.level = 0.05
+          release = vi.spyOn(device.services.brightness, 'release')
+        })
       })
-    ).toEqual([null, 0.8])
+    ).toEqual(['dark', 0.05])
+    expect([rest().resting, release.mock.calls]).toEqual([true, []])
+
+    rest().ask('wake')
+    rest().confirm()
+    expect(await lightAfter(() => rest().confirm())).toEqual([null, 0.8])
+    expect([await lightAfter(restart), rest().resting]).toEqual([[null, 0.8], false])
   })
 
   test('is never dimmed past reading, in sunlight, or below what the camera needs', () => {
@@ -156,20 +167,43 @@ describe('the screen', () => {
     expect([levelFor(lost, 0.02), shadeFor(lost)]).toEqual([0.4, 'light'])
   })
 
-  test('lights a face only when the dark hides it, and holds steady until the room is lit', () => {
+  /** Gives the steps of light that the screen goes through in a stretch of time. */
+  function watchLamp() {
     const stepsFor = createCameraLamp()
     let at = 0
-    function after(seconds, luma, brightness, seesWell) {
+    return (seconds, luma, brightness, sight) => {
       const light = { face: null, frame: { luma }, brightness }
-      return Array.from({ length: seconds * 10 }, () =>
-        stepsFor((at += 100), light, seesWell)
-      ).pop()
+      const steps = Array.from({ length: seconds * 10 }, () => stepsFor((at += 100), light, sight))
+      return steps.filter((step, place) => step !== steps[place - 1])
     }
-    expect(after(60, 0.05, -4, true)).toBe(0)
-    expect(after(60, 0.4, 2, false)).toBe(0)
-    expect(after(4, 0.02, -5, false)).toBe(1)
-    expect(after(600, 0.4, -2, true)).toBe(1)
-    expect(after(21, 0.4, 2, true)).toBe(0)
+  }
+
+  test('lights a face only when the dark hides it, and holds steady until the room is lit', () => {
+    const during = watchLamp()
+    expect(during(60, 0.05, -4, 'good')).toEqual([0])
+    expect(during(60, 0.4, 2, 'none')).toEqual([0])
+    expect(during(4, 0.02, -5, 'none')).toEqual([0, 1])
+    expect(during(600, 0.4, -2, 'good')).toEqual([1])
+    expect(during(21, 0.4, 2, 'good')).toEqual([1, 0])
+  })
+
+  test('goes back to the light that was enough when the user turns away, and looks again', () => {
+    const during = watchLamp()
+    during(60, 0.1, -3, 'good')
+    expect(during(16, 0.1, -3, 'none')).toEqual([0, 1, 2, 0])
+    expect(during(240, 0.1, -3, 'none')).toEqual([0, 1, 0, 1, 0])
+    expect(during(4, 0.1, -3, 'poor')).toEqual([0, 1])
+  })
+
+  test.each([
+    ['a lit room', 0.4, 2, -6],
+    ['a night light', 0.1, -3, -6],
+    ['a night light, by a camera that gives no brightness', 0.1, null, null],
+  ])('stays lit in the dark for a face that was last seen with %s', (_, luma, before, after) => {
+    const during = watchLamp()
+    during(60, luma, before, 'good')
+    during(60, luma, before, 'none')
+    expect(during(600, 0.01, after, 'none')).toEqual([0, 1, 2])
   })
 })
 
