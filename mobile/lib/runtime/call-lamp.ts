@@ -5,10 +5,10 @@ import { deviceValue } from '@/db/device-values'
 import { callStore } from '@/lib/stores/call'
 import { homeCommandStore } from '@/lib/stores/home-commands'
 import { COMMAND_TIMEOUT_MS } from '@/lib/stores/home-devices'
-import { providerOf } from '@/lib/stores/home-providers'
 import { profileStore } from '@/lib/stores/profile'
 import { MINUTE_MS } from '@/lib/utils/time'
 import type { App } from './app'
+import { providerOf } from './home-providers'
 import { pause } from './pause'
 
 /** Far slower than the three flashes a second that can bring on a seizure. */
