@@ -57,3 +57,17 @@ test('a note that a restart cuts off is still there to finish', async ({ app, pa
   await app.tap('More', 'Notes', 'Write', 'i', 'Done')
   await expect(page.getByTestId('sentence')).toHaveText('hi')
 })
+
+test('a note that cannot be saved lets the user out, and its text waits', async ({ app, page }) => {
+  await app.launch()
+  await app.query(
+    "CREATE TRIGGER no_room BEFORE INSERT ON notes BEGIN SELECT RAISE(ABORT, 'no'); END"
+  )
+  await app.tap('More', 'Notes', 'Write', 'h', 'Done')
+  await expect(page.getByTestId('notice')).toBeVisible()
+  await app.tap('Done')
+  await expect(app.control('Done')).toBeHidden()
+  await app.query('DROP TRIGGER no_room')
+  await app.tap('Write', 'i', 'Done')
+  await expect(page.getByTestId('sentence')).toHaveText('hi')
+})

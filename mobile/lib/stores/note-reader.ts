@@ -43,7 +43,9 @@ export const noteReaderStore = defineStore<NoteReaderState>((app) => (set, get) 
   }
 
   function say(from: number, saying: 'one' | 'rest') {
-    const segments = get().sentences.slice(from, saying === 'one' ? from + 1 : undefined)
+    const sentences = get().sentences.slice(from, saying === 'one' ? from + 1 : undefined)
+    // What was meant for a doctor must not be suggested later, or outlive the note.
+    const segments = sentences.map(({ text }) => ({ text, private: true }))
     if (segments.length === 0) return
     handed = undefined
     speech.getState().sayQueue({ segments, position: 0 })

@@ -77,9 +77,9 @@ test('a long row goes by its name, and a row of pictures is read in order', () =
 
 test('the cue that speech held back is given when the speech ends', async () => {
   const { app, heard } = await listening(['a', 'b'])
-  speechStore(app).setState({ speaking: true })
+  speechStore(app).getState().say('Hello')
   await vi.advanceTimersByTimeAsync(1200)
-  expect(heard()).toEqual(['a'])
+  expect(heard()).toEqual(['a', 'Hello'])
   speechStore(app).getState().stop()
   await vi.advanceTimersByTimeAsync(10)
   expect(heard()).toEqual(['b'])

@@ -38,6 +38,17 @@ async function reading(text = 'One. Two. Three. Four.') {
   return { ...install, note }
 }
 
+test('what a note says joins no history, and a reply in the middle of it does', async () => {
+  const { app, reader, finishSentence } = await reading()
+  reader().play()
+  finishSentence()
+  speechStore(app).getState().say('Yes')
+  finishSentence()
+  await expect
+    .poll(() => app.db.getAllAsync('SELECT text FROM utterances', []))
+    .toEqual([{ text: 'Yes' }])
+})
+
 test('a restart in mid-speech goes on at the same sentence, and the end returns to the start', async () => {
   const first = await reading()
   first.reader().play()
