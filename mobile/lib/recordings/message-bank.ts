@@ -46,7 +46,8 @@ export async function readMessageBank(
   // Of several takes, the one with the shortest name has no "(2)" or "copy" added to it.
   const best = new Map<string, (typeof named)[number]>()
   for (const take of named) {
-    if (take.name.length < (best.get(take.key)?.name.length ?? Infinity)) best.set(take.key, take)
+    const rival = best.get(take.key)
+    if (!rival || lengthOfName(take) < lengthOfName(rival)) best.set(take.key, take)
   }
   const kept = [...best.values()]
   return {
@@ -62,6 +63,10 @@ export async function readMessageBank(
       otherTakes: named.length - kept.length,
     },
   }
+}
+
+function lengthOfName({ name }: Audio) {
+  return name.length - name.lastIndexOf('/') - 1
 }
 
 async function openSources(picked: PickedFile[], job: Job) {

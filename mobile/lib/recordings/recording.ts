@@ -23,14 +23,17 @@ export type Recording = z.infer<typeof recordingSchema>
 export type RecordingDraft = Pick<Recording, 'text' | 'file'>
 
 /**
- * Texts with the same key are said the same way. Accents, apostrophes and question marks count, or
- * "well" would be played for "we'll", and "Yes?" for "Yes".
+ * Texts with the same key are said the same way. Accents, apostrophes, question marks and pauses
+ * count, or "well" would be played for "we'll", "Yes?" for "Yes", and "No more" for "No, more".
  */
 export function keyOfWords(text: string) {
   const words = withoutEmoji(text)
     .replace(/[‘’]/g, "'")
-    .replace(/[.,:](?!\d)|[!;…¡¿"“”„«»]/g, ' ')
-  return fold(words).replace(/( ?\?)+/g, '?')
+    .replace(/[¡¿"“”„«»]/g, ' ')
+    .replace(/[.,:](?!\d)|[!;…]/g, ', ')
+  return fold(words)
+    .replace(/( ?[,?])+/g, (marks) => (marks.includes('?') ? '?' : ','))
+    .replace(/^, |,$/g, '')
 }
 
 export function canBeRecorded(text: string) {

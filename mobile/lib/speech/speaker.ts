@@ -80,18 +80,21 @@ export function createSpeaker(
     voiceIds: Speech['voiceIds']
   ) {
     const mine = ++attempt
+    let started = false
     function goOnWith(pieces: Piece[]) {
       if (mine !== attempt) return
       player.stop()
       play(speech, pieces, voiceIds)
     }
-    const onDone = () => goOnWith(rest)
+    // A file that was cut off after its header may end at once, with no error.
+    const onDone = () => (started ? goOnWith(rest) : onError({ code: 'recording_empty' }))
     function onError(cause: unknown) {
       if (mine === attempt) onFault(cause)
       goOnWith([...forTheVoice(speech, text), ...rest])
     }
     function onStart(lengthMs: number) {
       if (mine !== attempt) return
+      started = true
       watchdog.start(onDone, START_WITHIN_MS + (lengthMs || UNKNOWN_LENGTH_MS))
       speech.onStart?.(voiceIds[0])
     }

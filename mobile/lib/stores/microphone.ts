@@ -28,6 +28,8 @@ type MicrophoneState = {
 
 export const microphoneStore = defineStore<MicrophoneState>((app) => (set, get) => {
   const { microphone } = app.services
+  const speech = speechStore(app)
+  const isSounding = () => speech.getState().speaking || speech.getState().alerting
   const meter = app.createTimer()
   /** Null once the take is no longer wanted. */
   let words: string | null = null
@@ -37,10 +39,11 @@ export const microphoneStore = defineStore<MicrophoneState>((app) => (set, get) 
     set({ permission })
     if (words === null) return set({ stage: 'idle' })
     if (permission !== 'granted') return set({ stage: 'idle', problem: 'denied' })
-    speechStore(app).getState().stop()
+    speech.getState().stop()
     await microphone.start()
     set({ stage: 'recording' })
     if (words === null) return drop(null)
+    if (isSounding()) return drop('interrupted')
     measure(performance.now())
   }
 
@@ -61,7 +64,7 @@ export const microphoneStore = defineStore<MicrophoneState>((app) => (set, get) 
       .getState()
       .save(text, await close())
     set({ stage: 'idle' })
-    if (saved && words !== null) speechStore(app).getState().announce(text)
+    if (saved && words !== null) speech.getState().announce(text)
   }
 
   async function drop(problem: Problem | null) {
@@ -82,7 +85,7 @@ export const microphoneStore = defineStore<MicrophoneState>((app) => (set, get) 
   }
 
   // Call and the user's own words never wait for a take, and must not end up in one.
-  speechStore(app).subscribe(({ speaking }) => speaking && void drop('interrupted'))
+  speech.subscribe(() => isSounding() && void drop('interrupted'))
   deviceStateStore(app).subscribe(({ foreground }) => {
     if (!foreground) void drop('interrupted')
     else if (get().permission === 'denied') get().checkPermission()

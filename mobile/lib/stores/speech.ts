@@ -13,6 +13,8 @@ export type Unspoken = { text: string; reason: 'noVoice' | 'engineFailed' }
 
 type SpeechState = {
   speaking: boolean
+  /** An alert is being said, which `speaking` leaves out. */
+  alerting: boolean
   /** The last of the communicator's own words, and how far they have got. `sayQueue` goes on from there. */
   queue: SpeechQueue | null
   /** Words that no voice would say. They are shown in large type instead. */
@@ -119,8 +121,8 @@ export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
       recorded = queue.position
     }
 
-    if (purpose !== 'alert')
-      set({ speaking: true, unspoken: null, ...(purpose === 'own' && { queue }) })
+    if (purpose === 'alert') set({ alerting: true })
+    else set({ speaking: true, unspoken: null, ...(purpose === 'own' && { queue }) })
     speaker.speak({
       ...settings,
       queue,
@@ -141,7 +143,7 @@ export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
       onEnd(how) {
         record()
         current = undefined
-        set({ speaking: false })
+        set({ speaking: false, alerting: false })
         if (how === 'stopped') return
         if (how === 'done' || purpose === 'alert') return soundNext()
         waiting = []
@@ -167,6 +169,7 @@ export const speechStore = defineStore<SpeechState>((app) => (set, get) => {
 
   return {
     speaking: false,
+    alerting: false,
     queue: null,
     unspoken: null,
     say: (text) => get().sayQueue(queueOf(text)),

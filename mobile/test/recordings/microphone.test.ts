@@ -60,6 +60,7 @@ test('silence replaces nothing', async () => {
 test.each([
   ['Cancel', () => microphone().cancel()],
   ['speech', () => own.speech().say('Help')],
+  ['an alert', () => own.speech().alert('The battery is low.')],
   ['leaving the app', () => own.device.setForeground(false)],
 ])('%s closes the microphone, and keeps the earlier recording', async (_, interrupt) => {
   await talkFor(1000)
@@ -69,8 +70,11 @@ test.each([
   expect(own.audioFor('Hello')).toEqual(audio(1))
 })
 
-test('a microphone that opens after its dialog has closed is closed again', async () => {
-  device.start.mockImplementation(async () => microphone().cancel())
+test.each([
+  ['its dialog has closed', () => microphone().cancel()],
+  ['speech has begun', () => own.speech().say('Help')],
+])('a microphone that opens after %s is closed again', async (_, interrupt) => {
+  device.start.mockImplementation(async () => interrupt())
   await talkFor(0)
   expect([microphone().stage, device.stop.mock.calls.length]).toEqual(['idle', 1])
 })

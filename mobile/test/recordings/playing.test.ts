@@ -36,6 +36,9 @@ test.each([
   ['I love you. We’ll see.', 2],
   ['I love you?', 0],
   ['well see', 0],
+  ['“…I love you”.', 1],
+  ['I love, you', 0],
+  ['We’ll. See.', 0],
   ['I love you not', 0],
   ['I love you. Go away.', 0],
 ])('"%s" plays %i', (text, count) => {
@@ -49,6 +52,12 @@ test('one that cannot play is said by the voice, and the next still plays', () =
   expect([said(), played.length]).toEqual([['I love you.'], 1])
   own.device.spoken[0].onDone()
   expect(played).toHaveLength(2)
+})
+
+test('one that ends without having sounded is said by the voice', () => {
+  own.speech().say('I love you')
+  played[0].onDone()
+  expect(said()).toEqual(['I love you.'])
 })
 
 test('one that never starts is said after 2 s, by a voice that still gets time to load', async () => {

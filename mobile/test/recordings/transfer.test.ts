@@ -61,6 +61,13 @@ test('an untidy bank joins the phrases that are here, adds the rest, and comes i
   expect([own.photos.files.size, await own.listDeleted()]).toEqual([3, []])
 })
 
+test('the plainest name among takes is kept, in whichever folder it lies', async () => {
+  const own = await recordingApp()
+  const zip = zipOf({ 'Pain 7.wav': audio(1), 'Health/Pain.wav': audio(2) })
+  await own.importBank([fileOf('bank.zip', zip)])
+  expect(own.audioFor('Pain')).toEqual(audio(2))
+})
+
 test.each([
   [fileOf('notes.pdf', '%PDF'), 'No audio was found'],
   [fileOf('REC0001.wav', audio(1)), 'Name each file by its words'],
