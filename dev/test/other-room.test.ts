@@ -90,6 +90,38 @@ test('only a Coming to this very Call ends it', async () => {
   await soon(calls).toMatchObject({ call: null, ended: { by: 'Ben' } })
 })
 
+test('a Coming that arrives minutes late ends no Call, and the pages ring again', async () => {
+  const pass = startVirtualTime()
+  const { relay, calls, notice, pair } = await start()
+  const anna = await pair('Anna')
+  calls().start()
+  await pass(1000)
+  relay.setBehaviour({ mode: 'refuse', error: 'relay_unavailable', path: '/intercom/sync' })
+  await pass(10_000)
+  await anna.reply({ id: 'a', kind: 'coming', callId: calls().call.id })
+  await pass(120_000)
+  expect((await anna.sync()).call.ringing).toBe(false)
+
+  relay.setBehaviour({ mode: 'normal' })
+  await pass(6000)
+  expect(calls().ended).toBeNull()
+  expect(notice()).toMatch(/^Anna, at .*: Coming$/)
+  expect((await anna.sync()).call.ringing).toBe(true)
+})
+
+test('an app that comes back to the front claims no listener from before', async () => {
+  const pass = startVirtualTime()
+  const { device, calls, standing, pair } = await start()
+  await pair('Anna')
+  calls().start()
+  device.setForeground(false)
+  await pass(1000)
+  calls().cancel()
+  await pass(30_000)
+  device.setForeground(true)
+  expect(standing()).toBe('Reaching the other room…')
+})
+
 test('a message that is pressed twice, or whose answer is lost, arrives once', async () => {
   const { relay, device, intercom, pair } = await start()
   const anna = await pair('Anna')

@@ -1,4 +1,5 @@
 import type { AppView, Reply } from '@glancewell/core/contract/intercom'
+import { MINUTE_MS } from '@/lib/utils/time'
 
 const MOST_KEPT = 50
 
@@ -17,6 +18,9 @@ export type ReplyEntry = Reply & { at: number; from: string }
 export type Entry = SentEntry | ReplyEntry
 
 export const isSent = (entry: Entry): entry is SentEntry => 'status' in entry
+
+/** A "Coming" that has waited longer for the line would promise too much. */
+export const isFresh = ({ at }: ReplyEntry) => Date.now() - at < MINUTE_MS
 
 export function withEntries(entries: Entry[], added: Entry[]) {
   return [...entries, ...added].slice(-MOST_KEPT)

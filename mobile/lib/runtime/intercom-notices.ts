@@ -1,14 +1,11 @@
 import { isHeard, standingOf, wordReply, wordStanding } from '@/lib/intercom/standing'
+import { isFresh } from '@/lib/intercom/thread'
 import { callStore } from '@/lib/stores/call'
 import { intercomStore } from '@/lib/stores/intercom'
 import { noticeStore } from '@/lib/stores/notices'
 import { restStore } from '@/lib/stores/rest'
 import { speechStore } from '@/lib/stores/speech'
-import { MINUTE_MS } from '@/lib/utils/time'
 import type { App } from './app'
-
-/** An older reply is given with its time, or "Coming" would promise too much. */
-const FRESH_MS = MINUTE_MS
 
 /** Tells the user of each reply from another room, and when it changes who would hear a Call. */
 export function startIntercomNotices(app: App) {
@@ -17,14 +14,13 @@ export function startIntercomNotices(app: App) {
   const isCalling = () => callStore(app).getState().call !== null
 
   intercom.getState().onReply((reply) => {
-    const isFresh = Date.now() - reply.at < FRESH_MS
-    const text = app.i18n.t(`intercom:reply.${isFresh ? 'fresh' : 'late'}`, {
+    const text = app.i18n.t(`intercom:reply.${isFresh(reply) ? 'fresh' : 'late'}`, {
       name: reply.from,
       words: wordReply(app.i18n, reply),
       time: new Date(reply.at),
     })
     show({ text })
-    if (isFresh && isCalling()) speechStore(app).getState().reply(text)
+    if (isFresh(reply) && isCalling()) speechStore(app).getState().reply(text)
   })
 
   intercom.subscribe((state, before) => {

@@ -21,6 +21,8 @@ type CallState = {
   askedToEnd: boolean
   /** During a Call it sounds the same Call again, so no number of presses ends one. */
   start(): void
+  /** Gives the Call a new id, so that rooms which have answered it ring again. */
+  renew(): void
   askToEnd(asked: boolean): void
   /** An answer that names an earlier Call does not end this one. */
   answer(by?: string, id?: string): void
@@ -80,6 +82,10 @@ export const callStore = defineStore<CallState>((app) => (set, get) => {
       nextRound.start(soundAgain, ROUND_MS)
       speech.call()
       keep(get().call ?? { id: app.services.newId(), startedAt: Date.now() }, null)
+    },
+    renew() {
+      const { call } = get()
+      if (call) keep({ ...call, id: app.services.newId() }, null)
     },
     askToEnd(asked) {
       if (asked) question.start(() => set({ askedToEnd: false }), QUESTION_LAPSES_MS)

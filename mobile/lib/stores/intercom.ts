@@ -3,6 +3,7 @@ import { z } from 'zod'
 import type { Line } from '@/lib/intercom/standing'
 import {
   type Entry,
+  isFresh,
   isSent,
   newReplies,
   type ReplyEntry,
@@ -82,14 +83,18 @@ export const intercomStore = defineStore<IntercomState>((app) => (set, get) => {
       listeners,
       entries: withEntries(withReceipts(get().entries, view), replies),
     })
-    for (const reply of replies) {
-      const { call, answer } = calls.getState()
-      if (call && reply.kind === 'coming' && reply.callId === call.id) answer(reply.from)
-      else {
-        set({ unread: get().unread + 1 })
-        replied.emit(reply)
-      }
+    replies.forEach(takeReply)
+  }
+
+  function takeReply(reply: ReplyEntry) {
+    const { call, answer, renew } = calls.getState()
+    if (call && reply.kind === 'coming' && reply.callId === call.id) {
+      if (isFresh(reply)) return answer(reply.from)
+      // Nobody has come since, yet that answer has silenced every page.
+      renew()
     }
+    set({ unread: get().unread + 1 })
+    replied.emit(reply)
   }
 
   async function connect() {
@@ -127,8 +132,9 @@ export const intercomStore = defineStore<IntercomState>((app) => (set, get) => {
   }
 
   calls.subscribe(({ call }, before) => call?.id !== before.call?.id && sync())
-  device.subscribe(({ foreground }) => {
-    if (!foreground && get().line === 'open') set({ line: 'connecting' })
+  device.subscribe(({ foreground }, before) => {
+    // On the way back too: a Call keeps the line open behind another app, until the system suspends this one.
+    if (foreground !== before.foreground && get().line === 'open') set({ line: 'connecting' })
     sync()
   })
   relay.onAddressChanged(forget)
