@@ -1,3 +1,5 @@
+import { CALL_LAYOUT } from '../bench/clumsy/screens'
+import { launchLinked } from './support/assistant'
 import { chooseByEye, EYES } from './support/eyes'
 import { METHODS } from './support/methods'
 import { expect, test } from './support/test'
@@ -21,7 +23,10 @@ test('a Call moves no key, repeats through a restart, and ends when someone come
   await app.restart()
   await expect(app.control('Calling…')).toBeVisible()
   await app.wait(1000)
-  await app.tap('Calling…', 'I’m here')
+  expect(await app.control('Calling…').boundingBox()).toEqual(CALL_LAYOUT.calling)
+  await app.tap('Calling…')
+  expect(await app.control('Stop calling').boundingBox()).toEqual(CALL_LAYOUT.stop)
+  await app.tap('I’m here')
   await app.wait(45_000)
   expect(await app.spoken()).toEqual([CALL])
 })
@@ -47,6 +52,24 @@ test('Rest dims the screen, lights a face that the dark hides, and tells of a pu
   await app.wait(7000)
   expect(await held(app)).toBe(0.4)
   expect(await app.spoken()).toEqual(['The charger is unplugged. The battery is at 80%.'])
+})
+
+test('a lamp that is picked in Settings flashes on a Call from Rest, after a restart', async ({
+  app,
+}) => {
+  const relay = await launchLinked(app)
+  await app.openSettings('/settings/night')
+  await app.tap('Flash a lamp on Call', /^Bedside/, 'Rest')
+  await app.restart()
+  await expect(app.control('Wake')).toBeVisible()
+  await expect.poll(() => held(app)).toBe(0.05)
+  await app.tap('Call', 'Yes, call')
+  await expect
+    .poll(() => relay.sentTo('/home/command').slice(0, 2))
+    .toMatchObject([
+      { endpointId: 'bedside-light', value: true },
+      { endpointId: 'bedside-light', value: false },
+    ])
 })
 
 test('a private message is said and never stored, and another is forgotten', async ({
