@@ -16,23 +16,25 @@ async function startHome({ maySendMulticast = true } = {}) {
   const { network, devices } = createVirtualRenderers()
   const upnpNetwork = Object.assign(network, { maySendMulticast })
   const phone = await createTestDevice({ upnpNetwork, models: { read: unavailable } })
-  const use = (store) => store(phone.runningApp()).getState()
-  const launch = () => phone.launch().then(() => use(localDeviceStore).loaded)
+  const stateOf = (store) => store(phone.runningApp()).getState()
+  const launch = () => phone.launch().then(() => stateOf(localDeviceStore).loaded)
   const finish = (work) => pass(8000).then(() => work)
   const search = (address) =>
-    finish(use(rendererSearchStore).search(address)).then(() => use(rendererSearchStore))
-  const shown = () => use(homeDeviceStore).devices
+    finish(stateOf(rendererSearchStore).search(address)).then(() => stateOf(rendererSearchStore))
+  const shown = () => stateOf(homeDeviceStore).devices
   await launch()
 
   return {
     ...devices,
-    ...{ network, phone, use, launch, search, shown },
+    ...{ network, phone, stateOf, launch, search, shown },
     add: (address) => search(address).then(({ add, found }) => finish(add(found[0]))),
-    refresh: () => finish(use(homeDeviceStore).refresh()),
+    refresh: () => finish(stateOf(homeDeviceStore).refresh()),
     send: (action, value) =>
-      finish(use(homeCommandStore).send({ endpointId: shown()[0].endpointId, action, value })),
+      finish(stateOf(homeCommandStore).send({ endpointId: shown()[0].endpointId, action, value })),
     ask: (text) =>
-      finish(use(assistantStore).ask(text)).then(() => use(assistantStore).exchanges.at(-1)),
+      finish(stateOf(assistantStore).ask(text)).then(() =>
+        stateOf(assistantStore).exchanges.at(-1)
+      ),
   }
 }
 
@@ -103,11 +105,11 @@ test('a radio whose first answer comes after the time-out is not commanded', asy
 })
 
 test('a TV that is off holds up a refresh for under a second', async () => {
-  const { add, use, tv } = await startHome()
+  const { add, stateOf, tv } = await startHome()
   await add(tv.address)
   tv.isPlugged = false
   const refreshed = vi.fn()
-  use(homeDeviceStore).refresh().then(refreshed)
+  stateOf(homeDeviceStore).refresh().then(refreshed)
   await pass(900)
   expect(refreshed).toHaveBeenCalled()
 })
@@ -126,7 +128,7 @@ test('with no multicast a new port is found, and a new address is typed without 
   const home = await startHome({ maySendMulticast: false })
   await home.add(home.tv.address)
   await home.refresh()
-  home.use(localDeviceStore).label(home.shown()[0].endpointId, { name: 'Telly', room: 'Den' })
+  home.stateOf(localDeviceStore).label(home.shown()[0].endpointId, { name: 'Telly', room: 'Den' })
   home.tv.port++
   expect(await home.send('mute', true)).toBe('done')
   home.tv.address = '192.168.1.77'
@@ -137,27 +139,27 @@ test('with no multicast a new port is found, and a new address is typed without 
 })
 
 test('a command waits for Wi-Fi, and a removed radio stays removed', async () => {
-  const { add, use, phone, radio, shown, launch } = await startHome()
+  const { add, stateOf, phone, radio, shown, launch } = await startHome()
   await add(radio.address)
   phone.setOnline(false)
-  use(homeCommandStore).send({ endpointId: shown()[0].endpointId, action: 'mute', value: true })
+  stateOf(homeCommandStore).send({ endpointId: shown()[0].endpointId, action: 'mute', value: true })
   await pass(60_000)
   expect(radio.mute).toBe(false)
   phone.setOnline(true)
   await pass(1000)
   expect(radio.mute).toBe(true)
-  await use(homeCommandStore).removeDevice(shown()[0])
+  await stateOf(homeCommandStore).removeDevice(shown()[0])
   await launch()
   expect(shown()).toEqual([])
 })
 
 test('each failure to add has its own cause, and adds nothing', async () => {
-  const { search, add, use, phone, radio, tv, shown } = await startHome()
+  const { search, add, stateOf, phone, radio, tv, shown } = await startHome()
   expect((await search('tv.example.org')).failure).toBe('badAddress')
   expect((await search('192.168.1.99')).failure).toBe('noAnswer')
   tv.allowsControl = false
   expect(await add(tv.address)).toBe(false)
-  expect(use(rendererSearchStore).failure).toBe('refused')
+  expect(stateOf(rendererSearchStore).failure).toBe('refused')
   radio.isPlugged = tv.isPlugged = false
   expect((await search('')).failure).toBe('noneFound')
   phone.setOnline(false)
