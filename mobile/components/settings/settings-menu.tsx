@@ -69,7 +69,7 @@ export function SettingsMenu() {
         <Pager
           items={TOPICS}
           keyOf={({ page }) => page}
-          cell={tablet ? { width: 220, height: 92 } : { width: 160, height: 60 }}
+          cell={tablet ? { width: 200, height: 80 } : { width: 160, height: 60 }}
           renderItem={(topic) => <Topic {...topic} />}
           footer={symbols ? <EditOpenPage /> : undefined}
         />
