@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { deviceValue } from '@/db/device-values'
 import { defineStore } from '@/lib/runtime/app'
 import { HOUR_MS, MINUTE_MS } from '@/lib/utils/time'
+import { noticeStore } from './notices'
 import { CHIME_MS, speechStore } from './speech'
 
 const callSchema = z.object({ id: z.string(), startedAt: z.number() })
@@ -61,6 +62,11 @@ export const callStore = defineStore<CallState>((app) => (set, get) => {
     afterChime.clear()
     speech.withdraw(words())
     if (by) speech.reply(app.i18n.t('comfort:call.coming', { name: by }))
+    // Stray taps can end a Call, and the user must not go on waiting for help.
+    else
+      noticeStore(app)
+        .getState()
+        .show({ text: app.i18n.t('comfort:call.stopped') })
     answerShown.start(() => set({ answeredBy: null }), ANSWER_SHOWS_MS)
     keep(null, { id: call.id, how, by })
   }

@@ -3,6 +3,7 @@ import { ownSpeedOf } from '@/lib/comfort/own-speed'
 import { createCameraLamp, levelFor, shadeFor } from '@/lib/comfort/screen-light'
 import { DEFAULT_PROFILE } from '@/lib/profile'
 import { callStore, ROUND_MS } from '@/lib/stores/call'
+import { noticeStore } from '@/lib/stores/notices'
 import { profileStore } from '@/lib/stores/profile'
 import { restStore } from '@/lib/stores/rest'
 import { screenLightStore } from '@/lib/stores/screen-light'
@@ -73,6 +74,12 @@ describe('Call', () => {
     speech().dismissUnspoken()
     await pass(ROUND_MS)
     expect([speech().unspoken, chime.mock.calls.length]).toEqual([null, 2])
+  })
+
+  test('says so when it is ended on this device', () => {
+    calls().start()
+    calls().cancel()
+    expect(noticeStore(app).getState().notice?.text).toBe('The Call has stopped')
   })
 
   test.each([
