@@ -15,11 +15,12 @@ import { cn } from '@/lib/utils/cn'
 
 type ReplyKeyProps = Pick<TileProps, 'variant' | 'className' | 'style'> & {
   reply: QuickPhrase
+  pictureSize?: number
   onSaid?(): void
 }
 
 /** Says a quick reply at once, and leaves the message alone. */
-export function ReplyKey({ reply, onSaid, className, ...look }: ReplyKeyProps) {
+export function ReplyKey({ reply, onSaid, pictureSize = 32, className, ...look }: ReplyKeyProps) {
   const { say } = useActions(speechStore)
   const symbols = useAppStore(profileStore, ({ profile }) => usesSymbols(profile))
   const label = useAppStore(quickPhraseStore, ({ replies }) =>
@@ -40,7 +41,7 @@ export function ReplyKey({ reply, onSaid, className, ...look }: ReplyKeyProps) {
         onSaid?.()
       }}
       className={cn('min-w-target items-center p-1', className)}>
-      {picture && <SymbolPicture picture={picture} size={32} />}
+      {picture && <SymbolPicture picture={picture} size={pictureSize} />}
       <FitText variant="heading" size={useTextSize('title')} fill centred>
         {label}
       </FitText>

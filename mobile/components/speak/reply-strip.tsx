@@ -25,7 +25,14 @@ export function ReplyStrip({ children }: { children: ReactNode }) {
       <ScanGroup order="replies" oneRow name={t('moreTitle')}>
         <Row className="flex-wrap content-stretch" style={{ width }}>
           {replies.map((reply) => (
-            <ReplyKey key={reply.id} reply={reply} variant="function" style={style} />
+            <ReplyKey
+              key={reply.id}
+              reply={reply}
+              variant="function"
+              pictureSize={26}
+              className="py-0"
+              style={style}
+            />
           ))}
           <MoreKey style={style} />
         </Row>
