@@ -1,6 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset')
 
-const ES_MODULES = '@rn-primitives|@noble|audio-type|image-dimensions|p-limit|p-timeout|uqr|yocto-queue'
+const ES_MODULES =
+  '@rn-primitives|@noble|audio-type|image-dimensions|p-limit|p-timeout|uqr|yocto-queue'
 
 const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,

@@ -20,7 +20,7 @@ export type Entry = SentEntry | ReplyEntry
 export const isSent = (entry: Entry): entry is SentEntry => 'status' in entry
 
 /** A "Coming" that has waited longer for the line would promise too much. */
-export const isFresh = ({ at }: ReplyEntry) => Date.now() - at < MINUTE_MS
+export const isFresh = ({ at }: ReplyEntry, now: number) => now - at < MINUTE_MS
 
 export function withEntries(entries: Entry[], added: Entry[]) {
   return [...entries, ...added].slice(-MOST_KEPT)

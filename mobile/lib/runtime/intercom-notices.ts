@@ -14,13 +14,13 @@ export function startIntercomNotices(app: App) {
   const isCalling = () => callStore(app).getState().call !== null
 
   intercom.getState().onReply((reply) => {
-    const text = app.i18n.t(`intercom:reply.${isFresh(reply) ? 'fresh' : 'late'}`, {
+    const text = app.i18n.t(`intercom:reply.${isFresh(reply, Date.now()) ? 'fresh' : 'late'}`, {
       name: reply.from,
       words: wordReply(app.i18n, reply),
       time: new Date(reply.at),
     })
     show({ text })
-    if (isFresh(reply) && isCalling()) speechStore(app).getState().reply(text)
+    if (isFresh(reply, Date.now()) && isCalling()) speechStore(app).getState().reply(text)
   })
 
   intercom.subscribe((state, before) => {

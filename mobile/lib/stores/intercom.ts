@@ -89,7 +89,7 @@ export const intercomStore = defineStore<IntercomState>((app) => (set, get) => {
   function takeReply(reply: ReplyEntry) {
     const { call, answer, renew } = calls.getState()
     if (call && reply.kind === 'coming' && reply.callId === call.id) {
-      if (isFresh(reply)) return answer(reply.from)
+      if (isFresh(reply, Date.now())) return answer(reply.from)
       // Nobody has come since, yet that answer has silenced every page.
       renew()
     }

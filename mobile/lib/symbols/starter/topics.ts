@@ -63,7 +63,10 @@ export const TOPICS: Record<string, PageSource> = {
   doing: [doing, 'page-doing | action | See, say | Ver, decir | Voir, dire | Sehen, sagen'],
   linking: [linking, 'page-linking | little | Links | Enlaces | Liens | Von, wenn'],
   when: [when, 'page-when | describing | When, how | Cuándo, cómo | Quand | Wann, wie'],
-  opinions: [opinions, 'page-opinions | describing | Much, nice | Mucho, mejor | Autre, mieux | Viel, nett'],
+  opinions: [
+    opinions,
+    'page-opinions | describing | Much, nice | Mucho, mejor | Autre, mieux | Viel, nett',
+  ],
   things: [things, 'page-things | thing | Things | Cosas | Choses | Dinge'],
   ideas: [ideas, '💡 | thing | Ideas | Ideas | Idées | Ideen'],
   nature: [nature, '🌳 | thing | Nature | Naturaleza | Nature | Natur'],
