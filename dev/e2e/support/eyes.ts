@@ -21,9 +21,18 @@ const isAsked = ({ page }: App) =>
 
 /** One look from the middle to a card's arrow, on a paused clock. Tells whether it selected. */
 export async function lookAtZone(app: App, zone: number) {
+  await lookAtMiddle(app)
+  return lookAtArrow(app, zone)
+}
+
+async function lookAtMiddle(app: App) {
   const { width, height } = app.page.viewportSize()
   await lookAt(app, { x: width / 2, y: height / 2 })
   await app.wait(400)
+}
+
+async function lookAtArrow(app: App, zone: number) {
+  const { width, height } = app.page.viewportSize()
   const card = await app.page.getByTestId(`zone-${zone}`).boundingBox()
   const [x, y] = [card.x + card.width / 2, card.y + card.height / 2]
   const toEdge = (at: number, side: number) => (at < side / 2 ? EDGE : side - EDGE)
@@ -44,8 +53,10 @@ export async function chooseByEye(app: App, ...labels: string[]) {
   for (const label of labels) {
     for (let looks = 0, done = false; !done; looks++) {
       if (looks === MOST_LOOKS) throw new Error(`The eyes never reached "${label}".`)
+      // The cards are read from the middle, once the last selection has dealt them anew.
+      await lookAtMiddle(app)
       const { zone, final } = await app.page.evaluate(zoneTowards, label)
-      done = (await lookAtZone(app, zone)) && final && !(await isAsked(app))
+      done = (await lookAtArrow(app, zone)) && final && !(await isAsked(app))
     }
   }
 }
