@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import type { Db } from '@/db/database'
 import { deviceValue } from '@/db/device-values'
-import { isDamaged } from '@/db/integrity'
+import { bytesInUse, isDamaged } from '@/db/integrity'
 import { migrate, MIGRATIONS, versionOf } from '@/db/migrate'
 import { deleteProfile } from '@/db/profile'
 import { salvage } from '@/db/salvage'
@@ -10,6 +10,7 @@ import { type DatabaseFiles, LIVE_DATABASE, withDatabase } from './database-file
 import { isSetAside, listSnapshots, takeSnapshot } from './snapshots'
 
 const REPAIRED = 'repaired.db'
+const MOST_BYTES_CHECKED_AT_LAUNCH = 20_000_000
 
 const repairSchema = z.object({ snapshotAt: z.number().nullable() })
 
@@ -19,9 +20,20 @@ export type Repair = z.infer<typeof repairSchema>
 export const untoldRepair = deviceValue('untoldRepair', repairSchema.nullable())
 
 export async function needsRepair(db: Db, files: DatabaseFiles) {
+  // A file too damaged to tell its size goes on to the check.
+  if (await isTooLargeToWaitFor(db).catch(() => false)) return false
   if (await isDamaged(db, 'quick_check')) return true
   // A file that was lost, or cut down to nothing, opens as a sound and empty one.
   return (await versionOf(db)) === 0 && (await listSnapshots(files)).length > 0
+}
+
+/**
+ * Checking years of data would hold up the first screen for a second, so such a file is checked
+ * once a read or write fails. It is always checked before a migration.
+ */
+async function isTooLargeToWaitFor(db: Db) {
+  const isLarge = (await bytesInUse(db)) > MOST_BYTES_CHECKED_AT_LAUNCH
+  return isLarge && (await versionOf(db)) === MIGRATIONS.length
 }
 
 /**
