@@ -26,11 +26,21 @@ export function readCorpus(folder: string, language: Language): Corpus {
     sources: Object.fromEntries(
       files.map((name) => [name.split('.')[0], readLines(join(folder, language, name))])
     ),
-    care: readLines(join(__dirname, `care/${language}.txt`)).flatMap(expandChoices),
+    care: readCare(language),
     tuning: readLines(join(folder, `tuning/${language}.txt`)),
     dictionary: wordLists((name) => !name.includes('blocklist')),
     isHeldBack: createHoldBackTest(language, blocklist),
   }
+}
+
+/** Glancewell's own messages, of the kinds that its users send. */
+export function readCare(language: Language) {
+  const folder = join(__dirname, 'care', language)
+  return readdirSync(folder)
+    .filter((name) => name.endsWith('.txt'))
+    .sort()
+    .flatMap((name) => readLines(join(folder, name)))
+    .flatMap(expandChoices)
 }
 
 function readLines(path: string) {
