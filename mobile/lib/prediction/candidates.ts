@@ -1,6 +1,5 @@
 import { foldText } from '@glancewell/core/text'
 import type { Ranking } from './ranking'
-import { type Neighbours, slipsOf } from './slips'
 import { byScore, type Candidate, SLOTS } from './slots'
 import type { CanShow } from './suggestion'
 import type { Scored, Tally } from './tally'
@@ -18,7 +17,6 @@ const UP_TO_LAST_HYPHEN = /^.+-(?=.)/
 const LIKELIHOOD = {
   markLeftOut: 0.2,
   wrongMark: 0.01,
-  slip: 0.001,
   newJoin: 0.001,
   spaceForHyphen: 0.1,
 }
@@ -35,10 +33,10 @@ export type Typing = {
   breadth?: number
 }
 
-type Run = Candidate & { words: Word[] }
+export type Run = Candidate & { words: Word[] }
 
 /** The words that the letters may begin. `total` also counts those too unlikely to be listed. */
-export function completions(typing: Typing, neighbours: Neighbours) {
+export function completions(typing: Typing) {
   const { typed, ranking, interestIn } = typing
   const found = ranking.best(typed.key, typing.breadth ?? FIRST_WORDS, 0, typing.canShow)
   const weigh = ({ word, score }: Scored, likelihood: number) =>
@@ -49,11 +47,7 @@ export function completions(typing: Typing, neighbours: Neighbours) {
     .filter(({ word }) => word.identity !== typed.identity)
     .map((scored) => weigh(scored, likelihoodOfMarks(typed, scored.word)))
     .sort(byScore)
-  if ((runs[SLOTS - 1]?.score ?? 0) < LIKELIHOOD.slip * LEAST_NEXT_CHANCE) {
-    const slipped = slipsOf(typed.key, neighbours, ranking.knows).flatMap((meant) =>
-      ranking.best(meant, 2)
-    )
-    runs.push(...slipped.map((scored) => weigh(scored, LIKELIHOOD.slip)))
+  if ((runs[SLOTS - 1]?.score ?? 0) < LIKELIHOOD.newJoin * LEAST_NEXT_CHANCE) {
     runs.push(...afterJoin(typing).map((scored) => weigh(scored, LIKELIHOOD.newJoin)))
   }
   const unlisted = Math.max(0, ranking.scoreUnder(typed.key) - sumOfScores(found))
@@ -120,6 +114,11 @@ export function keepingHyphens(typed: Word, canShow: CanShow): CanShow {
   return head ? (text) => foldText(lowerCase(text)).startsWith(head) && canShow(text) : canShow
 }
 
+/** The "l'" of "l'eau", or the "well-" of "well-fed". */
+export function joinedHead(identity: string) {
+  return (UP_TO_LAST_HYPHEN.exec(identity) ?? ELISION.exec(identity))?.[0]
+}
+
 export function sumOfScores(scored: { score: number }[]) {
   return scored.reduce((sum, { score }) => sum + score, 0)
 }
@@ -133,7 +132,7 @@ function continuations(run: Run, { rankingAfter }: Typing, leastChance: number) 
 
 /** French joins "l'" to any noun, and a hyphen joins any two words, so the model cannot hold every pair. */
 function afterJoin({ typed, ranking }: Typing): Scored[] {
-  const head = (UP_TO_LAST_HYPHEN.exec(typed.identity) ?? ELISION.exec(typed.identity))?.[0]
+  const head = joinedHead(typed.identity)
   if (!head) return []
   return ranking
     .best(searchKey(typed.identity.slice(head.length)), SLOTS)

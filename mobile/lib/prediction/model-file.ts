@@ -6,9 +6,11 @@ export const UNKNOWN_ID = 1
 export const FIRST_WORD_ID = 2
 export const MAX_WORDS = 0xffff
 export const CLASSES = 256
+export const LEVELS_PER_NAT = 13
+/** The level of a probability of 1. */
+export const TOP_LEVEL = 255
 
 const SIGNATURE = 0x314d5747
-const LEVELS_PER_NAT = 13
 
 const SECTIONS = {
   spellings: Uint8Array,
@@ -30,11 +32,11 @@ const HEADER_BYTES = 4 * (1 + NAMES.length)
 export type ModelFile = { [Name in keyof typeof SECTIONS]: InstanceType<(typeof SECTIONS)[Name]> }
 
 export const PROBABILITY_AT_LEVEL = Float64Array.from({ length: 256 }, (_, level) =>
-  Math.exp((level - 255) / LEVELS_PER_NAT)
+  Math.exp((level - TOP_LEVEL) / LEVELS_PER_NAT)
 )
 
 export function levelOf(probability: number) {
-  return clamp(Math.round(255 + Math.log(probability) * LEVELS_PER_NAT), 0, 255)
+  return clamp(Math.round(TOP_LEVEL + Math.log(probability) * LEVELS_PER_NAT), 0, TOP_LEVEL)
 }
 
 export function packModel(sections: Record<keyof ModelFile, ArrayLike<number>>) {

@@ -1,19 +1,30 @@
 import { strFromU8 } from 'fflate'
 import { openFallback } from './fallback'
+import { openKeyLetters } from './key-letters'
 import {
   BOUNDARY_ID,
   FIRST_WORD_ID,
+  levelOf,
   PROBABILITY_AT_LEVEL,
   UNKNOWN_ID,
   unpackModel,
 } from './model-file'
-import { firstIdFrom, firstKeyFrom, LAST_CHARACTER, placesOfLargest, type Span } from './sorted'
+import {
+  firstIdFrom,
+  firstKeyFrom,
+  LAST_CHARACTER,
+  placesOfLargest,
+  type SortedWords,
+  type Span,
+} from './sorted'
 import type { Amounts, Scored } from './tally'
 import { BOUNDARY, type Word, wordOf } from './text'
 
 /** A span of more entries than this is slow enough to remember its answers. */
 const LONG_SPAN = 150
 const MOST_ASKED = 16
+const USUAL_FALLBACK_WEIGHT = 0.3
+const LEAST_EXPECTED = 1e-4
 
 export type Model = ReturnType<typeof openModel>
 
@@ -90,8 +101,17 @@ export function openModel(buffer: ArrayBuffer) {
     return found
   }
 
+  const sorted: SortedWords = {
+    ...allIds,
+    amounts: entryLevels,
+    chanceOf: (level) => USUAL_FALLBACK_WEIGHT * PROBABILITY_AT_LEVEL[level],
+    letterAt: openKeyLetters(file.spellings, spellingStarts),
+    wordAt,
+  }
+
   return {
     size: allIds.to - allIds.from,
+    sorted,
     /** The word in its true case. */
     find(word: Word) {
       const id = idOf(word)
@@ -110,6 +130,19 @@ export function openModel(buffer: ArrayBuffer) {
       return id < allIds.to && wordAt(id).key.startsWith(prefix)
     },
     isHeldBack: (word: Word) => heldBack.has(idOf(word)),
+    /** The words that `history` makes likely, in order. Each is its id times 256, plus its level. */
+    expectedAfter(history: Word[]) {
+      const expected: number[] = []
+      for (const { from, to, weight } of contextsAfter(history.map(idOf)).contexts) {
+        const least = levelOf(LEAST_EXPECTED / weight)
+        const lowered = levelOf(1) - levelOf(weight)
+        for (let at = from; at < to; at++) {
+          if (entryLevels[at] > least)
+            expected.push((entryWords[at] << 8) + entryLevels[at] - lowered)
+        }
+      }
+      return new Uint32Array(expected).sort()
+    },
     /** Each word's probability of coming next. */
     after(history: Word[]): Amounts {
       const historyIds = history.map(idOf)

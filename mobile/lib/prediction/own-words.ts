@@ -4,6 +4,8 @@ import { lowerCase, phraseOf, searchKey, splitWords, type Word, wordOf } from '.
 import { contextsOf, type LearnedWord, type UsageCounts } from './usage-counts'
 
 const RECENCY_HALF_LIFE_MS = 60 * 60_000
+/** At most about this share of what is typed comes from one of the user's own lists. */
+const OWN_SHARE = 0.3
 
 export type OwnWords = ReturnType<typeof createOwnWords>
 
@@ -17,6 +19,7 @@ export function createOwnWords(model: Model) {
   let recencyEpoch = 0
   let custom = new Tally()
   let customParts = new Map<string, string>()
+  let phraseParts = new Tally()
 
   function spokenWord(text: string) {
     const word = spoken.get(lowerCase(text)) ?? wordOf(text)
@@ -39,12 +42,36 @@ export function createOwnWords(model: Model) {
     recency.set(word, freshness())
   }
 
+  /**
+   * The word as it is offered. Swearing is not until it has been spoken, and a word that nothing
+   * else knows not until it has been spoken twice, since once may be a typo.
+   */
+  function offered(word: Word): Word | undefined {
+    const bundled = model.find(word)
+    if (bundled && (!model.isHeldBack(word) || spoken.has(word.identity))) return bundled
+    const text = customParts.get(word.identity)
+    if (text) return { ...word, text }
+    if (custom.amountOf(word)) return word
+    return repeated.amountOf(word) ? spoken.get(word.identity) : undefined
+  }
+
   return {
+    offered,
+    /** The words on offer that have just these letters. */
+    withKey(key: string) {
+      const bundled = model.withKey(key)
+      return (bundled.length > 0 ? bundled : [wordOf(key)]).flatMap((word) => offered(word) ?? [])
+    },
     frequency,
     recency,
     /** The words spoken more than once. */
     repeated,
     custom: () => custom,
+    isCustom: (word: Word) => customParts.has(word.identity) || custom.amountOf(word) > 0,
+    sorted: () =>
+      [frequency, custom, phraseParts].flatMap((words) =>
+        words.size > 0 ? words.sorted(OWN_SHARE) : []
+      ),
     beginsAWord: (letters: string) =>
       [repeated, custom].some((words) => words.amountUnder(searchKey(letters)) > 0),
     /** The words spoken after the last word of `history`, then after its last two. */
@@ -63,19 +90,11 @@ export function createOwnWords(model: Model) {
     setCustom(entries: string[]) {
       custom = new Tally()
       for (const entry of entries) custom.set(phraseOf(entry), 1)
-      customParts = new Map(entries.flatMap(splitWords).map((part) => [lowerCase(part), part]))
-    },
-
-    /**
-     * The word as it is offered. Swearing is not until it has been spoken, and a word that nothing
-     * else knows not until it has been spoken twice, since once may be a typo.
-     */
-    offered(word: Word): Word | undefined {
-      const bundled = model.find(word)
-      if (bundled && (!model.isHeldBack(word) || spoken.has(word.identity))) return bundled
-      const text = customParts.get(word.identity)
-      if (text) return { ...word, text }
-      return repeated.amountOf(word) ? spoken.get(word.identity) : undefined
+      const parts = entries.map(splitWords)
+      customParts = new Map(parts.flat().map((part) => [lowerCase(part), part]))
+      phraseParts = new Tally()
+      const inPhrases = new Set(parts.filter(({ length }) => length > 1).flat())
+      for (const part of [...inPhrases].sort()) phraseParts.set(wordOf(part), 1)
     },
   }
 }

@@ -1,4 +1,3 @@
-import { QWERTY_ROWS } from '@/lib/keyboard/layouts'
 import {
   completions,
   customEntries,
@@ -16,8 +15,8 @@ import { createOwnWords } from './own-words'
 import { createPassedOver } from './passed-over'
 import { rankAfter } from './ranking'
 import { createRecall } from './recall'
-import { neighboursOn } from './slips'
 import { fillSlots, SLOTS } from './slots'
+import { createSpeller } from './spelling/speller'
 import { type Appeal, present, type Suggestion } from './suggestion'
 import { BOUNDARY, splitAtCaret, type Word, wordOf } from './text'
 import { type UsageCounts, LONGEST_RECALLED_MESSAGE } from './usage-counts'
@@ -31,26 +30,63 @@ const LONGEST_ENDING_TYPED = 2
 /** Words that have pictures rank low, so more words are looked at to find them. */
 const BREADTH_FOR_PICTURES = 80
 const EVERYDAY_CHANCE = 1e-5
+/** How often someone who has misspelled a word and typed its space then wants it mended. */
+const MENDING = 0.5
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz']
 
 export type Predictor = ReturnType<typeof createPredictor>
 
-export function createPredictor(model: Model) {
+export function createPredictor(model: Model, spellerFor = createSpeller) {
   const own = createOwnWords(model)
+  const speller = spellerFor(model, own)
   const passedOver = createPassedOver()
   const decodeGroups = createGroupDecoder(model, own)
   const spoken = createRecall(({ identity }) =>
     identity.split(' ').every((word) => own.offered(wordOf(word)))
   )
   const favourites = createFavouriteRecall()
-  let neighbours = neighboursOn(QWERTY_ROWS)
 
   function read(before: string) {
     const { words, letters } = splitAtCaret(
       before.slice(-LONGEST_RECALLED_MESSAGE),
       own.beginsAWord
     )
-    return { sentence: words.map(wordOf), typed: wordOf(letters) }
+    const sentence = words.map(wordOf)
+    const written = [START, ...sentence]
+    const meant = speller.asMeant(written, Math.max(0, written.length - LONGEST_HISTORY))
+    function rankingAfter(next: Word[]) {
+      const ending = (history: Word[]) => [...history, ...next].slice(-LONGEST_HISTORY)
+      return rankAfter(ending(meant), model, own, ending(written))
+    }
+    return { sentence, typed: wordOf(letters), ranking: rankingAfter([]), rankingAfter }
+  }
+
+  /** What a finished `word` that follows `before` may stand for: up to six, best first. */
+  function corrections(before: string, word: string): Suggestion[] {
+    const typed = wordOf(word)
+    return speller
+      .ofFinished({ ...read(before), typed })
+      .slice(0, SLOTS)
+      .map((correction) => ({
+        ...present(correction, before + word, typed),
+        probability: correction.score,
+        replaces: word,
+      }))
+  }
+
+  /** People type the space before they notice an error, so its best correction keeps a slot. */
+  function withLateCorrection<Offer extends Suggestion>(row: Offer[], before: string, last?: Word) {
+    if (!last || !before.endsWith(`${last.text} `) || !speller.isDoubtful(last)) return row
+    const [best] = corrections(before.slice(0, -last.text.length - 1), last.text)
+    if (!best) return row
+    const probability = MENDING * best.probability
+    const others = row
+      .slice(0, SLOTS - 1)
+      .map((offer) => ({ ...offer, probability: offer.probability * (1 - probability) }))
+    // It is no offer for the next word, so typing on must not count against that one.
+    return [...others, { ...best, probability, identity: '' }].sort(
+      (a, b) => b.probability - a.probability
+    )
   }
 
   const rank = (sentence: Word[]) =>
@@ -67,15 +103,15 @@ export function createPredictor(model: Model) {
   return {
     /** Up to six, best first. It remembers them, and plays down those that are then typed past. */
     suggest(before: string, rowAppeal?: Appeal): Suggestion[] {
-      const { sentence, typed } = read(before)
+      const { sentence, typed, ranking, rankingAfter } = read(before)
       const appeal = rowAppeal && ((text: string) => rowAppeal(text, sentence.length === 0))
       const canShow = keepingHyphens(typed, (text) => !appeal || appeal(text) > 0)
       const { interestIn, show } = passedOver(before, typed.text !== '')
-      const rankingAfter = (words: Word[]) => rank([...sentence, ...words])
       const breadth = appeal && BREADTH_FOR_PICTURES
-      const typing = { typed, ranking: rank(sentence), rankingAfter, interestIn, canShow, breadth }
+      const typing = { typed, ranking, rankingAfter, interestIn, canShow, breadth }
 
-      const { runs, total } = completions(typing, neighbours)
+      const { runs, total } = completions(typing)
+      const scoreToBeat = runs[SLOTS - 1]?.score ?? 0
       const whole = own.offered(typed)
       const following = whole ? nextWords(whole, typing) : []
       const last = sentence.at(-1)
@@ -89,7 +125,8 @@ export function createPredictor(model: Model) {
         ...customEntries(own.custom(), typing),
         ...following,
         ...(last && mayBeAnEnding ? hyphenEndings(last, rank(sentence.slice(0, -1)), typing) : []),
-        ...(sentence.length === 0 ? expandInitials(typed, runs[SLOTS - 1]?.score ?? 0) : []),
+        ...(sentence.length === 0 ? expandInitials(typed, scoreToBeat) : []),
+        ...speller.ofTyping(typing, scoreToBeat),
       ].filter(({ text }) => text !== typed.text)
 
       const candidates = [...others, ...runs, ...longerRuns([...runs, ...following], typing)]
@@ -103,8 +140,10 @@ export function createPredictor(model: Model) {
         identity: candidate.identity,
         probability: candidate.score / (appeal?.(candidate.text) ?? 1) / everything,
       }))
-      show(offers)
-      return offers
+      // A word before a row of pictures came from a tile, and is no misspelling.
+      const row = appeal ? offers : withLateCorrection(offers, before, last)
+      show(row)
+      return row
     },
 
     /**
@@ -112,10 +151,10 @@ export function createPredictor(model: Model) {
      * counts as its base. It is empty inside a word that nothing knows.
      */
     nextCharacters(before: string): Map<string, number> {
-      const { sentence, typed } = read(before)
-      const { scoreOf, scoreUnder } = rank(sentence)
+      const { sentence, typed, ranking, rankingAfter } = read(before)
+      const { scoreOf, scoreUnder } = ranking
       const whole = typed.text ? scoreOf(typed) : 0
-      const afterWhole = rank([...sentence, typed])
+      const afterWhole = rankingAfter([typed])
       const endingNow = sentence.length > 0 ? scoreOf(END) : 0
       const ending = typed.text ? (whole * afterWhole.scoreOf(END)) / afterWhole.total : endingNow
       const scores = [
@@ -129,8 +168,8 @@ export function createPredictor(model: Model) {
 
     /** The words whose next letters lie, one each, in these groups of letters. Best first. */
     decode(before: string, groups: string[]): (Suggestion & { whole: boolean })[] {
-      const { sentence, typed } = read(before)
-      const found = decodeGroups(typed, groups, rank(sentence))
+      const { typed, ranking } = read(before)
+      const found = decodeGroups(typed, groups, ranking)
       const total = sumOfScores(found)
       return found.map(({ word, score, whole }) => ({
         ...present({ ...word, score }, before, typed),
@@ -138,6 +177,10 @@ export function createPredictor(model: Model) {
         whole,
       }))
     },
+
+    /** Whether nothing knows this finished word, or it lacks its apostrophe or accent. It is quick. */
+    isDoubtful: (word: string) => speller.isDoubtful(wordOf(word)),
+    corrections,
 
     /** How the language writes these letters, if they are an everyday word. */
     everydaySpelling(text: string) {
@@ -147,11 +190,15 @@ export function createPredictor(model: Model) {
 
     learn(usage: UsageCounts) {
       own.learn(usage)
+      speller.followOwnWords()
       expandInitials = createInitialsExpander(rank)
       for (const { text, count } of usage.messages) spoken.add(text, count)
     },
-    setCustomWords: own.setCustom,
+    setCustomWords(entries: string[]) {
+      own.setCustom(entries)
+      speller.followOwnWords()
+    },
     setFavourites: favourites.follow,
-    setKeyRows: (rows: string[]) => void (neighbours = neighboursOn(rows)),
+    setKeyRows: speller.setKeyRows,
   }
 }

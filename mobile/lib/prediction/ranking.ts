@@ -27,8 +27,11 @@ const MODEL_WORTH = [
 type Term = { amounts: Amounts; weight: number }
 export type Ranking = ReturnType<typeof rankAfter>
 
-/** Scores the next word by 0.6 n-gram probability + 0.3 personal frequency + 0.1 recency. */
-export function rankAfter(history: Word[], model: Model, own: OwnWords) {
+/**
+ * Scores the next word by 0.6 n-gram probability + 0.3 personal frequency + 0.1 recency. `history`
+ * is what was meant, and `written` how it was spelled, which is how the user's own counts have it.
+ */
+export function rankAfter(history: Word[], model: Model, own: OwnWords, written = history) {
   const terms: Term[] = [
     { amounts: model.after(withHyphens(history, model)), weight: FORMULA.ngram },
   ]
@@ -40,7 +43,9 @@ export function rankAfter(history: Word[], model: Model, own: OwnWords) {
     for (const term of terms) term.weight *= 1 - share
     terms.push({ amounts: counts, weight: (FORMULA.ngram * share) / counts.total })
   }
-  const ownCounts = [own.repeated, ...own.followers(history)]
+  const asMeant = own.followers(history)
+  const followers = own.followers(written).map((counts, order) => counts ?? asMeant[order])
+  const ownCounts = [own.repeated, ...followers]
   ownCounts.forEach(mixIn)
   // With no letters to go by, only a word that fits the context can reach the row.
   const inContext = terms.filter(({ amounts }) => amounts !== own.repeated)
@@ -81,6 +86,7 @@ export function rankAfter(history: Word[], model: Model, own: OwnWords) {
   }
 
   return {
+    history,
     /** The scores of all words and of the sentence ending here. */
     total,
     scoreOf,

@@ -46,8 +46,8 @@ export function fillSlots(candidates: Candidate[]) {
 }
 
 /** The same words from two sources are one candidate, spelled as the first has them. */
-function withoutRepeats(candidates: Candidate[]) {
-  const distinct = new Map<string, Candidate>()
+export function withoutRepeats<One extends Candidate>(candidates: One[]) {
+  const distinct = new Map<string, One>()
   for (const candidate of candidates) {
     const first = distinct.get(candidate.identity)
     if (!first) distinct.set(candidate.identity, candidate)

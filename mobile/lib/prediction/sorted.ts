@@ -2,6 +2,16 @@ import type { Word } from './text'
 
 export type Span = { from: number; to: number }
 
+/** Words in order of search key, each with an amount that is larger for a commoner word. */
+export type SortedWords = Span & {
+  amounts: ArrayLike<number>
+  /** Roughly how likely a word with this amount is, where the context does not speak for it. */
+  chanceOf(amount: number): number
+  /** The code of a letter of the word's key, or 0 past its end. */
+  letterAt(place: number, depth: number): number
+  wordAt(place: number): Word
+}
+
 /** Sorts after everything that a prefix can go on with. */
 export const LAST_CHARACTER = '\uffff'
 
@@ -21,7 +31,7 @@ export function firstKeyFrom(
   return from
 }
 
-export function firstIdFrom(ids: Uint16Array, from: number, to: number, id: number) {
+export function firstIdFrom(ids: ArrayLike<number>, from: number, to: number, id: number) {
   while (from < to) {
     const middle = (from + to) >> 1
     if (ids[middle] < id) from = middle + 1

@@ -9,6 +9,8 @@ export type Suggestion = {
   before: string
   /** The chance that the message goes on this way. That of "want" includes that of "want to". */
   probability: number
+  /** The finished word that this takes the place of, if it does not add to the text. */
+  replaces?: string
 }
 
 /** Whether the row can show these words so that its user understands them. */

@@ -1,4 +1,4 @@
-import { firstKeyFrom, LAST_CHARACTER, placesOfLargest } from './sorted'
+import { firstKeyFrom, LAST_CHARACTER, placesOfLargest, type SortedWords } from './sorted'
 import type { Word } from './text'
 
 export type Scored = { word: Word; score: number }
@@ -70,6 +70,19 @@ export class Tally implements Amounts {
     const largest = places.map((at) => ({ word: this.words[at], score: this.amounts[at] }))
     if (!prefix) this.leaders = largest
     return largest
+  }
+
+  /** Valid until the next change. `share` is how much of what is typed these words make up. */
+  sorted(share: number): SortedWords {
+    const { words, amounts, total } = this
+    return {
+      from: 0,
+      to: words.length,
+      amounts,
+      chanceOf: (amount) => (share * amount) / total,
+      letterAt: (place, depth) => words[place].key.charCodeAt(depth) || 0,
+      wordAt: (place) => words[place],
+    }
   }
 
   private buildIndex() {

@@ -52,9 +52,10 @@ describe('words', () => {
 
   test('a slip is a neighbour on the keyboard in use', () => {
     const { labels, setKeyRows } = start()
-    expect(labels('I am thirtt')).not.toContain('thirsty')
+    expect(labels('I want to go to the bzth')).toContain('bath')
+    const first = () => labels('it is too hnt')[0]
     setKeyRows(ABC_ROWS)
-    expect(labels('I am thirtt')).toContain('thirsty')
+    expect(first()).toBe('hot')
   })
 
   test('a word that was typed past gives up its slot', () => {
@@ -125,8 +126,8 @@ describe('whole messages', () => {
     expect(start().results(typed)[0]).toBe(result)
   })
 
-  test('letters that are the initials of nothing sensible bring nothing', () => {
-    expect(start('fr').labels('iwtgh')).toEqual([])
+  test('letters that are the initials of nothing sensible bring no sentence', () => {
+    expect(start('fr').labels('iwtgh').join()).not.toContain(' ')
   })
 
   test('initials take no slot from likely words', () => {

@@ -27,7 +27,9 @@ export function writingPages(context: Context, before: string) {
   const steps = position.draft?.before === before ? position.draft.steps : []
   const groups = steps.map(({ group }) => group)
   const decoded = steps.length > 0 ? byInterest(decode(before, groups), steps) : []
-  const words = (steps.length > 0 ? decoded : suggest(before)).map(wordChoice)
+  // A card could not show that its word takes the place of the last one.
+  const offers = steps.length > 0 ? decoded : suggest(before).filter(({ replaces }) => !replaces)
+  const words = offers.map(wordChoice)
   const direct = room - LETTER_GROUPS[room].length
   // Between words, the last place behind the Words zone is kept for Speak.
   const slots = direct || LISTED_WORDS - Number(steps.length === 0)
