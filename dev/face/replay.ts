@@ -1,5 +1,6 @@
 import { startPointer, stepPointer } from '@/lib/access/pointer'
 import { buildScene, SCAN_ORDER, type Scene } from '@/lib/access/scene'
+import { newSkill } from '@/lib/access/skill/skill'
 import { DEFAULT_PROFILE, type Profile } from '@/lib/profile'
 import type { FaceFrame } from '@/lib/tracking/face-frame'
 import { createTracker } from '@/lib/tracking/tracker'
@@ -21,11 +22,12 @@ const ONE_TARGET = buildScene(PHONE, [
 export function createReplay(settings: Partial<Profile> = {}, scene: Scene = ONE_TARGET) {
   const profile: Profile = { ...DEFAULT_PROFILE, accessMethod: 'headGaze', ...settings }
   const tracker = createTracker()
+  const skill = newSkill()
   let pointer = startPointer(scene)
 
   return function step(frame: FaceFrame) {
     const sample = tracker.step(frame, profile)
-    const { state, selected } = stepPointer(pointer, sample, scene, profile)
+    const { state, selected } = stepPointer(pointer, sample, scene, profile, skill)
     pointer = state
     return { ...sample, selected }
   }

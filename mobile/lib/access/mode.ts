@@ -6,19 +6,26 @@ import { withSupporterHold } from './drivers/supporter-hold'
 import { createSwipeDriver } from './drivers/swipe-driver'
 import { createSwitchDriver } from './drivers/switch-driver'
 import { createTouchDriver } from './drivers/touch-driver'
+import type { Skill } from './skill/skill'
 
 /** `surface`: the whole screen takes the touches, and no finger reaches a target directly. */
 export const MODES = {
   tap: { surface: false, createDriver: undefined },
-  steadyTouch: { surface: true, createDriver: createTouchDriver },
+  steadyTouch: { surface: true, createDriver: () => createTouchDriver() },
   pointer: { surface: false, createDriver: createPointerDriver },
   /** Its driver needs stores, so the eyes' own store makes it. */
   eyes: { surface: false, createDriver: undefined },
   hover: { surface: true, createDriver: createHoverDriver },
   switch: { surface: false, createDriver: createSwitchDriver },
-  screenSwitch: { surface: true, createDriver: () => withSupporterHold(createSwitchDriver()) },
+  screenSwitch: {
+    surface: true,
+    createDriver: (skill?: Skill) => withSupporterHold(createSwitchDriver(skill)),
+  },
   swipe: { surface: true, createDriver: () => withSupporterHold(createSwipeDriver()) },
-} satisfies Record<string, { surface: boolean; createDriver: (() => Driver) | undefined }>
+} satisfies Record<
+  string,
+  { surface: boolean; createDriver: ((skill: Skill) => Driver) | undefined }
+>
 
 export type AccessMode = keyof typeof MODES
 

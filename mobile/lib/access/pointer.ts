@@ -3,7 +3,7 @@ import { followShare } from '@/lib/tracking/filtering'
 import type { PointerSample } from '@/lib/tracking/pointer-sample'
 import { clamp } from '@/lib/utils/numbers'
 import { distance, type Point, towards } from '@/lib/utils/point'
-import { leanToLikely, weighedDwellMs } from './adaptive-dwell'
+import { likeliestAt, weighedDwellMs } from './adaptive-dwell'
 import { targetAt } from './hit-test'
 import {
   DELIBERATE_DWELL_MS,
@@ -15,6 +15,8 @@ import {
   type Size,
   type Step,
 } from './scene'
+import { scatterOf } from './skill/scatter'
+import type { Skill } from './skill/skill'
 import { extendTrail, type Trail, valueAt } from './trail'
 
 export type PointerSettings = Pick<
@@ -74,17 +76,21 @@ export function stepPointer(
   before: PointerState,
   sample: PointerSample,
   scene: Scene,
-  settings: PointerSettings
+  settings: PointerSettings,
+  skill: Skill
 ): Step<PointerState> {
   const { at, point, live } = sample
   // A face that comes back has not chosen the place where its pointer lands.
   if (isAway(sample) || sample.centring) return { state: mutePointer(before, at) }
-  const moved = point ? follow(noteMove(before, at, point, scene, settings), at, point) : before
+  const scatter = scatterOf(skill, settings.pointerGain)
+  const moved = point
+    ? follow(noteMove(before, at, point, scene, settings), at, point, scatter)
+    : before
   const state = { ...moved, sampledAt: at }
   if (settings.selectGesture !== 'dwell') return selectByGesture(state, sample)
   const frameMs = at - before.sampledAt
   const counts = live && frameMs <= LONGEST_FRAME_MS && state.current?.id === before.current?.id
-  return dwell(state, sample, counts ? frameMs : 0, settings)
+  return dwell(state, sample, counts ? frameMs : 0, settings, skill)
 }
 
 export function isAway({ faceLost, eyesShut = false }: PointerSample) {
@@ -132,14 +138,8 @@ function isSteered({ movedAt, enteredAt }: PointerState, at: number, { dwellMs }
   return at - movedAt <= LONGEST_STARE.ms + LONGEST_STARE.dwells * dwellMs
 }
 
-function follow(state: PointerState, at: number, point: Point): PointerState {
-  const { scene } = state
-  const hit = targetAt(
-    scene,
-    // The forecast of the last move is used, so that a resting pointer never changes target.
-    leanToLikely(state.visited, toPixels(point, scene)),
-    state.current && scene.byId.get(state.current.id)
-  )
+function follow(state: PointerState, at: number, point: Point, scatter: number): PointerState {
+  const hit = meantAt(state, at, toPixels(point, state.scene), scatter)
   const current = overshootOf(point) <= OVERSHOOT || hit?.catchesStrayPointer ? hit : undefined
   if (current === state.current) return state
   const next = { ...state, current, trail: extendTrail(state.trail, at, current) }
@@ -148,11 +148,22 @@ function follow(state: PointerState, at: number, point: Point): PointerState {
     : { ...next, dweltMs: 0, spent: false, enteredAt: at }
 }
 
+function meantAt(state: PointerState, at: number, point: Point, scatter: number) {
+  const { scene, visited, current } = state
+  const hit = targetAt(scene, point, current && scene.byId.get(current.id))
+  const stay = current && { id: current.id, forMs: at - state.enteredAt }
+  // The forecast of the last move is used, so that a resting pointer never changes target.
+  const likeliest =
+    hit && visited.byId.has(hit.id) && likeliestAt(visited, point, hit, scatter, stay)
+  return likeliest ? scene.byId.get(likeliest.id) : hit
+}
+
 function dwell(
   state: PointerState,
   { at, live, point }: PointerSample,
   frameMs: number,
-  settings: PointerSettings
+  settings: PointerSettings,
+  skill: Skill
 ): Step<PointerState> {
   const { current } = state
   const locked = at < state.lockedUntil
@@ -161,18 +172,24 @@ function dwell(
   if (!aimed || (state.spent && !mayRepeat)) {
     return { state: { ...state, dweltMs: 0 } }
   }
-  const pace = point ? paceOf(state, current, point, settings) : 1
+  const pace = point ? paceOf(state, current, point, settings, skill) : 1
   const next = { ...state, dweltMs: state.dweltMs + Math.max(0, frameMs) * pace }
   const done = live && !locked && dwellProgress(next, settings) === 1
   return done ? select(next, current, at) : { state: next }
 }
 
 /** How many times faster than usual the ring fills. A stare, which is no choice, never hurries it. */
-function paceOf(state: PointerState, target: SceneTarget, point: Point, settings: PointerSettings) {
+function paceOf(
+  state: PointerState,
+  target: SceneTarget,
+  point: Point,
+  settings: PointerSettings,
+  skill: Skill
+) {
   const { scene, visited, spent } = state
   if (target.deliberate) return Math.min(1, settings.dwellMs / DELIBERATE_DWELL_MS)
   if (!settings.fasterTyping || spent || visited.forecast !== scene.forecast) return 1
-  return settings.dwellMs / weighedDwellMs(scene, target, toPixels(point, scene), settings)
+  return settings.dwellMs / weighedDwellMs(scene, target, toPixels(point, scene), settings, skill)
 }
 
 function selectByGesture(state: PointerState, { at, gesture }: PointerSample): Step<PointerState> {

@@ -7,6 +7,9 @@ export const LOCKOUT_MS = 500
 /** The shortest dwell on a `deliberate` target. */
 export const DELIBERATE_DWELL_MS = 2000
 
+/** The meaning of Backspace. */
+export const ERASING = '<erase>'
+
 export const SCAN_ORDER = {
   notice: 0,
   suggestions: 1,

@@ -1,4 +1,4 @@
-import type { TargetTraits } from '@/lib/access/scene'
+import { ERASING, type TargetTraits } from '@/lib/access/scene'
 import type { Edit } from '@/lib/message/message'
 import { FINISHING } from '@/lib/prediction/forecast'
 import {
@@ -12,6 +12,7 @@ import {
 } from './layouts'
 
 const REPEATING: EditKeyName[] = ['backspace', 'left', 'right', 'wordLeft', 'wordRight']
+const EDIT_MEANINGS: Partial<Record<EditKeyName, string>> = { space: ' ', backspace: ERASING }
 
 export type KeyboardState = { page: PageName; group?: string; shifted: boolean }
 
@@ -63,5 +64,5 @@ function meaningOf(spec: KeySpec) {
   if (spec.kind === 'character') return spec.text
   if (spec.kind === 'group') return spec.characters
   if (spec.kind === 'finish') return FINISHING
-  return spec.kind === 'edit' && spec.name === 'space' ? ' ' : undefined
+  return spec.kind === 'edit' ? EDIT_MEANINGS[spec.name] : undefined
 }

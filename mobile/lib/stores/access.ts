@@ -17,6 +17,7 @@ import { createEmitter, type Unsubscribe } from '@/lib/utils/emitter'
 import { deviceStateStore } from './device-state'
 import { eyesStore } from './eyes'
 import { profileStore } from './profile'
+import { skillStore } from './skill'
 import { trackingStore } from './tracking'
 
 export type Selection = { via: SelectedVia; target: SceneTarget | undefined }
@@ -84,6 +85,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     if (outcome.heldId !== heldId) registry.hold((heldId = outcome.heldId))
     if (!selection || (isOnHold && !cannotWait(measure().byId.get(selection.id)))) return
     get().select(selection.id, selection.via, selection.touch)
+    skillStore(app).getState().saveSoon()
   }
 
   function currentMode(supporterTouching: boolean) {
@@ -112,8 +114,9 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   function restart() {
     const active = device.getState().foreground && !app.signal.aborted
     const { mode } = get()
-    const { createDriver } = active && mode === 'eyes' ? eyesStore(app).getState() : MODES[mode]
-    loop.drive(active ? createDriver?.() : undefined)
+    if (!active) loop.drive(undefined)
+    else if (mode === 'eyes') loop.drive(eyesStore(app).getState().createDriver())
+    else loop.drive(MODES[mode].createDriver?.(skillStore(app).getState().skill))
   }
 
   profiles.subscribe(followMode)

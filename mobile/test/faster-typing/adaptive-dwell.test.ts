@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest'
 import { startPointer, stepPointer } from '@/lib/access/pointer'
 import { createRegistry, SCREEN_LAYER } from '@/lib/access/registry'
 import { buildScene, type Scene } from '@/lib/access/scene'
+import { newSkill } from '@/lib/access/skill/skill'
 import { DEFAULT_PROFILE, type Profile } from '@/lib/profile'
 
 const PHONE = { width: 390, height: 844 }
@@ -26,7 +27,8 @@ const keysWith = (chances: Record<string, number>): Scene => ({
   forecast: (meaning) => chances[meaning],
 })
 
-function createHead(first: Scene, settings: Partial<Profile> = {}) {
+function createHead(first: Scene, settings: Partial<Profile> = {}, scatter = 0.55) {
+  const skill = { ...newSkill(), squaredMiss: { value: scatter ** 2, weight: 100 } }
   let state = startPointer(first)
   let at = 0
   return function rest(x: number, ms: number, scene = first) {
@@ -34,7 +36,7 @@ function createHead(first: Scene, settings: Partial<Profile> = {}) {
     for (let waited = 0; waited <= ms; waited += FRAME_MS, at += FRAME_MS) {
       const point = { x: x / PHONE.width, y: 0.5 }
       const sample = { at, point, live: true, faceLost: false, gesture: null }
-      const step = stepPointer(state, sample, scene, { ...DEFAULT_PROFILE, ...settings })
+      const step = stepPointer(state, sample, scene, { ...DEFAULT_PROFILE, ...settings }, skill)
       state = step.state
       if (step.selected) selections.push({ id: step.selected, ms: waited })
     }
@@ -62,26 +64,41 @@ describe('borders', () => {
   })
 
   test('the middle of a key is its own under any forecast, also coming from its neighbour', () => {
-    const reachesB = (chances: Record<string, number>, fasterTyping: boolean) => {
-      const rest = createHead(keysWith(chances), { fasterTyping })
-      rest(X.a, 100)
+    const reachesB = (chances: Record<string, number>, fasterTyping: boolean, scatter: number) => {
+      const rest = createHead(keysWith(chances), { fasterTyping }, scatter)
+      rest(X.a, 500)
       expect(rest(X.b - 4, 3000).map(({ id }) => id)).toEqual(['b'])
     }
-    fc.assert(fc.property(anyChances, fc.boolean(), reachesB), {
+    fc.assert(fc.property(anyChances, fc.boolean(), fc.constantFrom(0.4, 1, 2.5), reachesB), {
       seed: 1,
-      examples: [[{ a: 1, b: 0 }, true]],
+      examples: [[{ a: 1, b: 0 }, true, 2.5]],
     })
+  })
+
+  test('a key that had given up its edge is not typed when its neighbour goes away', () => {
+    const rest = createHead(keysWith({ a: 1, b: 0 }))
+    expect(rest(X.border + 4, 1500)).toMatchObject([{ id: 'a' }])
+    const withoutA = { ...buildScene(PHONE, KEYS.targets.slice(1)), forecast: () => 0.5 }
+    expect(rest(X.border + 4, 5000, withoutA)).toEqual([])
   })
 
   test('a new forecast moves no border under a resting pointer', () => {
     const rest = createHead(keysWith({ a: 1, b: 0 }))
-    rest(X.a, 100)
+    rest(X.a, 400)
     expect(rest(X.border + 10, 1500)).toMatchObject([{ id: 'a' }])
     expect(rest(X.border + 10, 5000, keysWith({ a: 0, b: 1 }))).toEqual([])
   })
 })
 
 describe('dwell', () => {
+  test('a head that scatters more is given longer near a border', () => {
+    const [steady, shaky] = [0.5, 1.5].map(
+      (scatter) => createHead(keysWith({ a: 0.3, b: 0.3 }), FASTER, scatter)(X.a + 6, 3000)[0].ms
+    )
+    expect(steady).toBeLessThan(400)
+    expect(shaky).toBeGreaterThan(1000)
+  })
+
   test.each([0, 0.01, 1])('at default settings it is 1000 ms at a chance of %d', (a) => {
     expect(dwellAt(X.a, { a, b: 0.01 })).toEqual({ id: 'a', ms: 1000 })
   })

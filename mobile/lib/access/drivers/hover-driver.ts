@@ -1,4 +1,5 @@
 import type { Point } from '@/lib/utils/point'
+import type { Skill } from '../skill/skill'
 import { PLAIN_TAP } from '../steady-touch'
 import type { Driver } from './driver'
 import { createPointerDriver } from './pointer-driver'
@@ -9,8 +10,8 @@ const BY_DWELL = { selectGesture: 'dwell', pointerGain: 1, pointerSource: 'head'
 const ON_TARGET_MS = 50
 
 /** Dwell under the system's own pointer, which reports only when it moves. Clicks and taps work too. */
-export function createHoverDriver(): Driver {
-  const pointer = createPointerDriver()
+export function createHoverDriver(skill?: Skill): Driver {
+  const pointer = createPointerDriver(skill)
   const touch = createTouchDriver(PLAIN_TAP)
   let place: Point | null = null
 

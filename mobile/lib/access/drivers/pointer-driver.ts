@@ -1,12 +1,15 @@
 import type { Point } from '@/lib/utils/point'
 import { dwellProgress, isAway, mutePointer, startPointer, stepPointer, toPixels } from '../pointer'
 import { EMPTY_SCENE } from '../scene'
+import { createAimWatcher } from '../skill/scatter'
+import { newSkill } from '../skill/skill'
 import { freedFromCorner, NOT_STRAY, stepStray } from '../stray-pointer'
 import { type Driver, selectionOf } from './driver'
 
 const TOUCH_MUTE_MS = 1000
 
-export function createPointerDriver(): Driver {
+export function createPointerDriver(skill = newSkill()): Driver {
+  const aim = createAimWatcher(skill)
   let state = startPointer()
   let stray = NOT_STRAY
   let cursor: Point | null = null
@@ -20,9 +23,12 @@ export function createPointerDriver(): Driver {
       const seen = isAway(event) ? null : event.point
       stray = stepStray(stray, event.at, seen, scene)
       const point = seen && freedFromCorner(stray, seen)
-      const step = stepPointer(state, { ...event, point }, scene, profile)
+      const step = stepPointer(state, { ...event, point }, scene, profile, skill)
       state = step.state
       selected = step.selected
+      if (point && event.live) aim.follow(event.at, point)
+      const target = scene.forecast && scene.byId.get(selected ?? '')
+      if (point && target) aim.noteSelection(target, point, scene, profile.pointerGain)
       eyesShut = event.eyesShut ?? false
       returning = (returning || isAway(event)) && state.visited === EMPTY_SCENE
       cursor = point && toPixels(point, scene)
