@@ -2,15 +2,10 @@ import { z } from 'zod'
 import { wordSchema } from '@/lib/grammar/word'
 import { lowerCase, mentions, withoutMentions } from '@/lib/prediction/text'
 import { caretAfter, type CaretMove, wordAround, wordStart } from './caret'
-import {
-  closes,
-  endsInAWord,
-  extendsWord,
-  leansBack,
-  makesANegative,
-  readyForAWord,
-} from './spacing'
-import { addSpan, keepSpans, sharedStart, shiftSpan, type Span, spanSchema } from './spans'
+import { correct, type Correction, correctingSchema, goOnCorrecting, resume } from './correcting'
+import { closes, extendsWord, leansBack, makesANegative, readyForAWord } from './spacing'
+import { addSpan, sharedStart, shiftSpan, type Span, spanSchema } from './spans'
+import { move, SETTLED, write, writeSpaced } from './write'
 
 export const MAX_MESSAGE_LENGTH = 10_000
 const UNDO_STEPS = 200
@@ -34,11 +29,15 @@ export const snapshotSchema = z.object({
   spans: z.array(spanSchema).readonly().default([]),
   /** It lasts only until another kind of edit. A draft keeps its text if this cannot be read. */
   sentence: sentenceSchema.optional().catch(undefined),
+  correcting: correctingSchema.optional().catch(undefined),
   /** It is never stored or learned from. With `andNext`, nor is the message that follows it. */
   privacy: z.enum(['this', 'andNext']).optional(),
 })
 
-type Snapshot = z.infer<typeof snapshotSchema>
+export type Snapshot = z.infer<typeof snapshotSchema> & {
+  /** The press of Backspace that the last Undo step takes back. */
+  press?: number
+}
 
 export type Message = Snapshot & { past: readonly Snapshot[] }
 
@@ -54,20 +53,22 @@ type Composed = {
 
 export type Edit =
   | Composed
+  | Correction
   | { type: 'type'; text: string }
   /** A symbol or a phrase, set off by spaces. */
   | { type: 'words'; text: string; tileId?: string }
   /** A suggestion: the text before the caret as it stands afterwards. */
   | { type: 'complete'; before: string; tileId?: string }
   | { type: 'replace'; text: string }
-  /** Deletes from the start of a word to the end of the message. */
-  | { type: 'deleteFrom'; index: number }
+  /** Deletes from the start of a word to that of another, or to the end of the message. */
+  | { type: 'deleteFrom'; index: number; until?: number }
   | { type: 'move'; to: CaretMove }
-  | { type: 'backspace' | 'deleteWord' | 'clear' }
-  | { type: 'undo' }
+  /** All that one `press` of a held key deletes is one Undo step. */
+  | { type: 'backspace'; press?: number }
+  | { type: 'deleteWord' | 'clear' }
+  /** With a `press`, it takes back that press or nothing. */
+  | { type: 'undo'; press?: number }
   | { type: 'finish' }
-
-const SETTLED = { finished: false, softSpace: false, inWord: false }
 
 export function messageOf(text: string): Message {
   return { ...SETTLED, text, caret: text.length, spans: [], past: [] }
@@ -116,8 +117,19 @@ function withoutPrivateSteps(message: Message): Message {
 
 function editWords(message: Message, edit: Edit): Message {
   const { past, ...now } = message
-  if (edit.type === 'undo') return { ...(past.at(-1) ?? now), past: past.slice(0, -1) }
-  if (edit.type === 'finish') return { ...message, finished: true }
+  const press = 'press' in edit ? edit.press : undefined
+  const samePress = press !== undefined && press === now.press
+  if (edit.type === 'undo') {
+    if (press !== undefined && !samePress) return message
+    return { ...(past.at(-1) ?? now), past: past.slice(0, -1) }
+  }
+  if (edit.type === 'finish') return { ...resume(now), privacy: now.privacy, finished: true, past }
+
+  const withStep = [...past.slice(1 - UNDO_STEPS), now]
+  if (edit.type === 'correct') {
+    const corrected = correct(now, edit)
+    return corrected === now ? message : { ...corrected, past: withStep }
+  }
 
   // A hyphen went against the last word, and the digit now shows that it was a minus sign.
   const last = past.at(-1)
@@ -125,14 +137,18 @@ function editWords(message: Message, edit: Edit): Message {
     const retype = (text: string) => editWords({ ...last, past: [] }, { type: 'type', text })
     const hyphenated = retype('-')
     if (hyphenated.text === now.text && hyphenated.caret === now.caret) {
-      return { ...retype(`-${edit.text}`), past: [...past.slice(1 - UNDO_STEPS), now] }
+      return { ...retype(`-${edit.text}`), past: withStep }
     }
   }
 
   const afresh = now.finished && startsAMessage(now, edit)
   const next = apply(afresh ? messageOf('') : { ...now, finished: false }, edit)
   const undoable = next.text !== now.text || (now.finished && edit.type !== 'move')
-  return { ...next, past: undoable ? [...past.slice(1 - UNDO_STEPS), now] : past }
+  return {
+    ...goOnCorrecting(now, next, edit),
+    ...(press !== undefined && (undoable || samePress) && { press }),
+    past: undoable && !samePress ? withStep : past,
+  }
 }
 
 /** The message with no trace of a word. One that was spoken goes whole, as it does from Recent. */
@@ -144,7 +160,10 @@ export function withoutWord(message: Message, word: string): Message {
   return message.past.some(holdsIt) ? { ...message, past: [] } : message
 }
 
-function apply(now: Snapshot, edit: Exclude<Edit, { type: 'undo' | 'finish' }>): Snapshot {
+function apply(
+  now: Snapshot,
+  edit: Exclude<Edit, { type: 'undo' | 'finish' | 'correct' }>
+): Snapshot {
   const before = now.text.slice(0, now.caret)
   const after = now.text.slice(now.caret)
   switch (edit.type) {
@@ -159,7 +178,7 @@ function apply(now: Snapshot, edit: Exclude<Edit, { type: 'undo' | 'finish' }>):
     case 'replace':
       return { ...SETTLED, text: edit.text, caret: edit.text.length, spans: [] }
     case 'deleteFrom':
-      return writeSpaced(now, now.text.slice(0, edit.index), '')
+      return writeSpaced(now, now.text.slice(0, edit.index), now.text.slice(edit.until ?? Infinity))
     case 'clear':
       return write(now, '', '')
     case 'backspace':
@@ -169,26 +188,6 @@ function apply(now: Snapshot, edit: Exclude<Edit, { type: 'undo' | 'finish' }>):
     case 'move':
       return move(now, edit.to)
   }
-}
-
-/** `tail` is an ending of the text, and the caret goes in front of it. */
-function write(now: Snapshot, head: string, tail: string): Snapshot {
-  return {
-    ...SETTLED,
-    text: head + tail,
-    caret: head.length,
-    inWord: now.inWord && endsInAWord(head),
-    spans: keepSpans(now, head, tail),
-  }
-}
-
-/** The same, ready for a next word. `keepGap` leaves a space on both sides, to type one into. */
-function writeSpaced(now: Snapshot, head: string, tail: string, keepGap = false): Snapshot {
-  const spaced = readyForAWord(head)
-  const softSpace = spaced.endsWith(' ')
-  const bare = softSpace ? spaced.slice(0, -1) : spaced
-  if (closes(bare, tail)) return { ...write(now, bare, tail), softSpace, inWord: false }
-  return { ...write(now, spaced, keepGap ? tail : tail.replace(/^ /, '')), softSpace }
 }
 
 function type(now: Snapshot, text: string) {
@@ -235,16 +234,6 @@ function writeChosen(now: Snapshot, head: string, tail: string, start: number, t
   const written = writeSpaced(now, head, tail)
   const span = { start, end: head.trimEnd().length, ...(tileId && { tileId }) }
   return { ...written, spans: addSpan(written.spans, span) }
-}
-
-/** A gap that was left for a word closes as the caret leaves it. */
-function move(now: Snapshot, to: CaretMove): Snapshot {
-  const [before, after] = [now.text.slice(0, now.caret), now.text.slice(now.caret)]
-  const inAGap = (before === '' || before.endsWith(' ')) && after.startsWith(' ')
-  const { text, spans } = inAGap ? write(now, before, after.slice(1)) : now
-  const caret = caretAfter({ text, caret: now.caret }, to)
-  const inWord = wordAround(text.slice(0, caret), text.slice(caret)).rest !== ''
-  return { ...SETTLED, text, caret, inWord, spans }
 }
 
 /** Only a space, a closing mark or a word's ending goes on with a message that has been said. */
