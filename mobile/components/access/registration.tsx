@@ -1,6 +1,7 @@
 import { type RefObject, useContext, useEffectEvent, useLayoutEffect } from 'react'
 import type { View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
+import type { Touch } from '@/lib/access/finger'
 import type { SelectedVia } from '@/lib/access/registry'
 import type { TargetTraits } from '@/lib/access/scene'
 import { accessStore } from '@/lib/stores/access'
@@ -12,7 +13,7 @@ type RegistrationProps = {
   id: string
   view: RefObject<View | null>
   traits: TargetTraits
-  onSelect(via: SelectedVia): void
+  onSelect(via: SelectedVia, touch?: Touch): void
   onHold?(held: boolean): void
 }
 

@@ -1,5 +1,6 @@
 import { useId, useRef, useState } from 'react'
 import { View, type ViewProps } from 'react-native'
+import type { Touch } from '@/lib/access/finger'
 import type { SelectedVia } from '@/lib/access/registry'
 import type { TargetTraits } from '@/lib/access/scene'
 import { accessStore } from '@/lib/stores/access'
@@ -11,7 +12,7 @@ import { useFinger } from './use-finger'
 
 export type TargetProps = TargetTraits &
   Pick<ViewProps, 'children' | 'className' | 'style' | 'testID'> & {
-    onSelect(via: SelectedVia): void
+    onSelect(via: SelectedVia, touch?: Touch): void
     role?: 'button' | 'tab' | 'radio' | 'switch'
     disabled?: boolean
     busy?: boolean
@@ -26,7 +27,7 @@ export type TargetProps = TargetTraits &
 /** The only thing that can be selected. Whatever is built on it works by every access method. */
 export function Target(props: TargetProps) {
   const { label, meaning, repeats, isKey, urgent, floating, catchesStrayPointer } = props
-  const { risky, deliberate, plainTap } = props
+  const { risky, deliberate, plainTap, repeatsWhenHeld } = props
   const {
     role = 'button',
     chosen = false,
@@ -40,8 +41,9 @@ export function Target(props: TargetProps) {
   const view = useRef<View>(null)
   const [held, setHeld] = useState(false)
 
-  function select(via: SelectedVia) {
-    if (!props.touchOnly || via === 'touch' || via === 'assistive') return props.onSelect(via)
+  function select(via: SelectedVia, touch?: Touch) {
+    if (!props.touchOnly || via === 'touch' || via === 'assistive')
+      return props.onSelect(via, touch)
     noticeStore(app)
       .getState()
       .show({ text: app.i18n.t('access:needsSupporter') })
@@ -56,6 +58,11 @@ export function Target(props: TargetProps) {
     onTap: (touch) => access.getState().select(id, 'touch', touch),
     onLongPress: props.onLongSelect,
     onHold: hold,
+    onPress(touch) {
+      const { heldKey } = access.getState()
+      if (touch) heldKey.press(id, touch)
+      else heldKey.lift()
+    },
   })
   const selectByAssistive = () => access.getState().select(id, 'assistive')
   const assistive = {
@@ -92,6 +99,7 @@ export function Target(props: TargetProps) {
             label,
             meaning,
             repeats,
+            repeatsWhenHeld,
             isKey,
             urgent,
             floating,

@@ -2,6 +2,7 @@ import { type RefObject, useEffect, useRef } from 'react'
 import type { GestureResponderEvent, View } from 'react-native'
 import type { Touch } from '@/lib/access/finger'
 import { distanceTo } from '@/lib/access/geometry'
+import type { Point } from '@/lib/utils/point'
 import { fingersIn, isOnlyFinger, othersRemain } from './fingers-in'
 import { rectOf } from './rect-of'
 
@@ -9,7 +10,9 @@ const LONG_PRESS_MS = 800
 const FORGIVEN_SLIP = 24
 
 type FingerHandlers = {
-  onHold(held: boolean): void
+  onHold?(held: boolean): void
+  /** As the finger lands, and with null once it has lifted or slid off. */
+  onPress?(touch: Touch | null): void
   onTap(touch: Touch): void
   onLongPress?(): void
 }
@@ -21,7 +24,7 @@ type Press = { finger: number; landedAt: number; longPress?: ReturnType<typeof s
  * mouse crosses it, and under a head mouse that is always.
  */
 export function useFinger(view: RefObject<View | null>, handlers: FingerHandlers) {
-  const { onHold, onTap, onLongPress } = handlers
+  const { onHold, onPress, onTap, onLongPress } = handlers
   const press = useRef<Press>(null)
 
   useEffect(() => () => clearTimeout(press.current?.longPress), [])
@@ -29,7 +32,8 @@ export function useFinger(view: RefObject<View | null>, handlers: FingerHandlers
   function end() {
     clearTimeout(press.current?.longPress)
     press.current = null
-    onHold(false)
+    onHold?.(false)
+    onPress?.(null)
   }
 
   function endAsLongPress() {
@@ -39,17 +43,29 @@ export function useFinger(view: RefObject<View | null>, handlers: FingerHandlers
 
   function land(event: GestureResponderEvent) {
     press.current = beginPress(event, onLongPress && endAsLongPress)
-    onHold(true)
+    onHold?.(true)
+    onPress?.({ landedAt: press.current.landedAt })
+  }
+
+  const placeIn = (event: GestureResponderEvent) =>
+    fingersIn(event).find(({ finger }) => finger === press.current?.finger)?.point
+
+  function isOn(point: Point) {
+    const rect = rectOf(view.current)
+    return rect !== undefined && distanceTo(rect, point) <= FORGIVEN_SLIP
+  }
+
+  function slide(event: GestureResponderEvent) {
+    const point = placeIn(event)
+    if (point && !isOn(point)) onPress?.(null)
   }
 
   function lift(event: GestureResponderEvent) {
     const began = press.current
-    const lifted = fingersIn(event).find(({ finger }) => finger === began?.finger)
-    if (!began || !lifted) return
-    const rect = rectOf(view.current)
+    const point = placeIn(event)
+    if (!began || !point) return
     end()
-    if (!rect || distanceTo(rect, lifted.point) > FORGIVEN_SLIP) return
-    onTap({ landedAt: began.landedAt, point: lifted.point })
+    if (isOn(point)) onTap({ landedAt: began.landedAt, point })
   }
 
   return {
@@ -57,6 +73,7 @@ export function useFinger(view: RefObject<View | null>, handlers: FingerHandlers
     onResponderTerminationRequest: () => false,
     onResponderTerminate: end,
     onResponderGrant: land,
+    onResponderMove: slide,
     onResponderEnd: (event: GestureResponderEvent) => othersRemain(event) && lift(event),
     onResponderRelease: lift,
   }

@@ -10,7 +10,14 @@ export type FingerEvent = {
 }
 
 /** The touch that made a selection. It has no point where a tap anywhere selects. */
-export type Touch = { landedAt: number; point?: Point }
+export type Touch = {
+  landedAt: number
+  point?: Point
+  /** Its finger, if that is still on the glass. */
+  finger?: number
+  /** It turned out to be a resting hand, so what it has done is to be taken back. */
+  wasResting?: boolean
+}
 
 /** Nobody presses this slowly. Anything longer is a hand resting on the glass or the switch. */
 export const RESTING_MS = 5000

@@ -1,4 +1,5 @@
 import { createEmitter } from '@/lib/utils/emitter'
+import type { Touch } from './finger'
 import { type Rect, sameRect } from './geometry'
 import {
   buildScene,
@@ -25,7 +26,7 @@ export type Registration = {
   /** The screen, what is always in reach, or the id of a dialog. */
   layer: string
   measure(): Rect | undefined
-  select(via: SelectedVia): void
+  select(via: SelectedVia, touch?: Touch): void
   hold(held: boolean): void
 }
 
@@ -101,7 +102,7 @@ function matches(scene: Scene, size: Size, targets: SceneTarget[], covers: Rect[
   return (
     scene.width === size.width &&
     scene.height === size.height &&
-    scene.targets.length === targets.length &&
+    scene.byId.size === targets.length &&
     scene.covers.length === covers.length &&
     targets.every((target) => holdsUnchanged(scene, target) && inSameState(scene, target)) &&
     covers.every((cover, index) => sameRect(cover, scene.covers[index]))

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { Edit, Message } from '@/lib/message/message'
+import type { PlacedWord } from '@/lib/message/words'
 import type { Picture } from '@/lib/symbols/picture'
 import { centreOf, type Rect, sameRect } from './geometry'
 
@@ -19,6 +20,8 @@ export const SCAN_ORDER = {
   switcher: 5,
   tabs: 6,
   header: 7,
+  /** What comes and goes while the user writes. Here it puts no other row later. */
+  last: 8,
 } as const
 
 export type ScanGroup = {
@@ -53,6 +56,8 @@ export type TargetTraits = TargetFace & {
   sends?: boolean
   /** Selects again while the pointer stays, and stays lit for another press of a switch. */
   repeats?: boolean
+  /** Selects again while a finger stays on it. */
+  repeatsWhenHeld?: boolean
   /** A key of a keyboard, which a setting can make repeat under a resting pointer. */
   isKey?: boolean
   /** Its name in the scene's forecast. */
@@ -71,6 +76,8 @@ export type TargetTraits = TargetFace & {
   deliberate?: boolean
   /** A supporter's key, which the communicator's touch filters leave alone. */
   plainTap?: boolean
+  /** A surface where the place of a tap counts. No pointer, scan or swipe meets it. */
+  touchArea?: boolean
 }
 
 export type SceneTarget = TargetTraits & { id: string; rect: Rect; group: ScanGroup }
@@ -83,11 +90,17 @@ export type Size = { width: number; height: number }
 export type Forecast = (meaning: string) => number | undefined
 
 /** Text that is being written with a letter keyboard. The eyes write in it in a way of their own. */
-export type WritingPad = { message: Message; edit(edit: Edit): void }
+export type WritingPad = {
+  message: Message
+  edit(edit: Edit): void
+  /** The doubtful words, and the corrections of the word in hand. */
+  spelling?: { doubts: PlacedWord[]; corrections: string[] }
+}
 
 /** Everything that can be selected at one moment. */
 export type Scene = Size & {
   targets: SceneTarget[]
+  touchAreas: SceneTarget[]
   byId: Map<string, SceneTarget>
   rows: Row[]
   /** Areas where something hides the targets that do not float. */
@@ -99,12 +112,14 @@ export type Scene = Size & {
 /** What a machine gives back for each event. */
 export type Step<State> = { state: State; selected?: string }
 
-export function buildScene(size: Size, targets: SceneTarget[], covers: Rect[] = []): Scene {
+export function buildScene(size: Size, all: SceneTarget[], covers: Rect[] = []): Scene {
+  const targets = all.filter(({ touchArea }) => !touchArea)
   return {
     width: size.width,
     height: size.height,
     targets,
-    byId: new Map(targets.map((target) => [target.id, target])),
+    touchAreas: all.filter(({ touchArea }) => touchArea),
+    byId: new Map(all.map((target) => [target.id, target])),
     rows: scanRows(targets),
     covers,
   }

@@ -28,7 +28,10 @@ export function stepTouch(
   const lying = phase !== 'down' && !last && distance(point, before.point) < SLIP
   if (lying) return { state: before, ended: phase === 'up' }
 
-  const current = targetAt(scene, point, last)
+  // A finger that slides off the keys to select nothing may well end on a touch area.
+  const current =
+    targetAt(scene, point, last) ??
+    (phase === 'down' ? targetAt({ ...scene, targets: scene.touchAreas }, point) : undefined)
   const state = { current, point, since: current?.id === last?.id ? before.since : event.at }
   const { touchHoldMs, touchSelectsOnRelease } = settingsFor(current, settings)
   const due = event.at - state.since >= touchHoldMs && (phase === 'up' || !touchSelectsOnRelease)
@@ -37,5 +40,7 @@ export function stepTouch(
 }
 
 export function settingsFor(target: SceneTarget | undefined, settings: TouchSettings) {
+  // Only as it lifts can a hand that rests there be told from a tap.
+  if (target?.touchArea) return { touchHoldMs: settings.touchHoldMs, touchSelectsOnRelease: true }
   return target?.plainTap ? PLAIN_TAP : settings
 }

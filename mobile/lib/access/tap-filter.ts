@@ -20,7 +20,8 @@ export function createTapFilter() {
 
   return function isMeant(tap: Tap, scene: Scene, settings: Pick<Profile, 'touchRepeatMs'>) {
     const target = scene.byId.get(tap.id)
-    const longestMs = tap.bySupporter && target?.risky ? SLOW_TAP_MS : RESTING_MS
+    const mustBeQuick = tap.bySupporter && (target?.risky || target?.touchArea)
+    const longestMs = mustBeQuick ? SLOW_TAP_MS : RESTING_MS
     if (tap.at - tap.landedAt > longestMs) return false
     if (last && target) {
       // Another finger has come and gone while this one lay there.

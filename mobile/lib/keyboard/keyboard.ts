@@ -1,3 +1,4 @@
+import type { Touch } from '@/lib/access/finger'
 import { ERASING, type TargetTraits } from '@/lib/access/scene'
 import type { Edit } from '@/lib/message/message'
 import { FINISHING } from '@/lib/prediction/forecast'
@@ -14,7 +15,8 @@ import {
 const REPEATING: EditKeyName[] = ['backspace', 'left', 'right', 'wordLeft', 'wordRight']
 const EDIT_MEANINGS: Partial<Record<EditKeyName, string>> = { space: ' ', backspace: ERASING }
 
-export type KeyboardState = { page: PageName; group?: string; shifted: boolean }
+/** With `capsLock` it stays `shifted`. */
+export type KeyboardState = { page: PageName; group?: string; shifted: boolean; capsLock?: boolean }
 
 export function openPage({ page, group }: KeyboardState, choice: LayoutChoice) {
   return group ? groupPage(group) : keyPage(page, choice)
@@ -24,26 +26,31 @@ export function openPage({ page, group }: KeyboardState, choice: LayoutChoice) {
 export function pressKey(
   state: KeyboardState,
   spec: KeySpec,
-  choice: LayoutChoice
+  choice: LayoutChoice,
+  touch?: Touch
 ): { state: KeyboardState; edit?: Edit } {
-  const { page, group, shifted } = state
+  const { page, group, shifted, capsLock = false } = state
   switch (spec.kind) {
     case 'finish':
       return { state }
     case 'edit':
-      return { state, edit: EDIT_KEYS[spec.name] }
+      if (spec.name !== 'backspace' || !touch) return { state, edit: EDIT_KEYS[spec.name] }
+      return {
+        state,
+        edit: { type: touch.wasResting ? 'undo' : 'backspace', press: touch.landedAt },
+      }
     case 'shift':
-      return { state: { ...state, shifted: !shifted } }
+      return { state: { ...state, shifted: !capsLock, capsLock: shifted && !capsLock } }
     case 'page':
-      return { state: { page: spec.page, shifted } }
+      return { state: { page: spec.page, shifted, capsLock } }
     case 'group':
       return { state: { ...state, group: spec.characters } }
     case 'character': {
       const edit: Edit = { type: 'type', text: shownCharacter(spec.text, shifted) }
       if (openPage(state, choice).oneShot) {
-        return { state: { page: group ? page : 'letters', shifted: false }, edit }
+        return { state: { page: group ? page : 'letters', shifted: capsLock, capsLock }, edit }
       }
-      return { state: shifted ? { ...state, shifted: false } : state, edit }
+      return { state: shifted && !capsLock ? { ...state, shifted: false } : state, edit }
     }
   }
 }
@@ -56,6 +63,7 @@ export function traitsOf(spec: KeySpec): Omit<TargetTraits, 'label'> {
   return {
     isKey: spec.kind !== 'shift' && spec.kind !== 'finish',
     repeats: spec.kind === 'edit' && REPEATING.includes(spec.name),
+    repeatsWhenHeld: spec.kind === 'edit' && spec.name === 'backspace',
     meaning: meaningOf(spec),
   }
 }

@@ -12,6 +12,7 @@ import { cannotWait, type Scene, type SceneTarget, type Size } from '@/lib/acces
 import { createTapFilter } from '@/lib/access/tap-filter'
 import { type AccessInput, createAccessLoop } from '@/lib/runtime/access-loop'
 import { defineStore } from '@/lib/runtime/app'
+import { createHeldKey, type HeldKey } from '@/lib/runtime/held-key'
 import { needsCamera } from '@/lib/tracking/tracker'
 import { createEmitter, type Unsubscribe } from '@/lib/utils/emitter'
 import { deviceStateStore } from './device-state'
@@ -33,6 +34,7 @@ type AccessState = Prompts & {
   /** Who hears a hardware key. */
   keys: 'switches' | 'captured' | 'system'
   registry: Registry
+  heldKey: HeldKey
   send(input: AccessInput): void
   select(id: string, via: SelectedVia, touch?: Touch): void
   /** How the latest selection was made. */
@@ -70,6 +72,12 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   let keyListener: ((key: string) => void) | undefined
 
   const measure = () => registry.measure(size, get().dialogs.at(-1) ?? SCREEN_LAYER)
+  const heldKey = createHeldKey({
+    timer: app.createTimer(),
+    registry,
+    measure,
+    profile: () => profiles.getState().profile,
+  })
   const loop = createAccessLoop({
     timer: app.createTimer(),
     measure,
@@ -138,9 +146,11 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     supporterTouching: false,
     keys: 'switches',
     registry,
+    heldKey,
     measure,
     lastVia: () => lastVia,
     send(input) {
+      if (input.type === 'finger') heldKey.follow(input)
       if (get().keys === 'captured' && input.type === 'key' && input.down) keyListener?.(input.key)
       else loop.send(input)
     },
@@ -151,11 +161,14 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
       const tap = { id, at, landedAt: at, bySupporter, ...touch }
       const isTap = via === 'touch' || via === 'swipe'
       if (isTap && !isMeant(tap, scene, profiles.getState().profile)) return
+      if (touch && heldKey.hasRepeated(id, touch)) return
+      heldKey.interrupt()
       if (via === 'touch') loop.send({ type: 'touched' })
       profiles.getState().noteUse(via === 'touch' || via === 'assistive' ? 'touch' : 'method')
       lastVia = via
       selections.emit({ via, target: scene.byId.get(id) })
-      registry.get(id)?.select(via)
+      registry.get(id)?.select(via, touch)
+      if (touch?.finger !== undefined) heldKey.press(id, touch)
     },
     resize(next) {
       size = next

@@ -22,7 +22,9 @@ export function createTouchDriver(fixed?: TouchSettings): Driver {
       const { since: landedAt, point } = step.state
       if (step.ended) fingers.delete(finger)
       else fingers.set(finger, step.state)
-      selection ??= selectionOf(step.selected, 'touch', { landedAt, point })
+      const lifted = own && event.phase === 'up'
+      const touch = { landedAt, point, finger: lifted ? undefined : finger }
+      selection ??= selectionOf(step.selected, 'touch', touch)
     }
 
     const newest = [...fingers.values()].findLast(
