@@ -4,13 +4,14 @@ import {
   FIRST_WORD_ID,
   type ModelFile,
   PROBABILITY_AT_LEVEL,
+  TOP_LEVEL,
   UNKNOWN_ID,
 } from './model-file'
 import { placesOfLargest, type Span } from './sorted'
 
 /** In a long run of word ids, only about this many of the commonest can become suggestions. */
 const CONTENDERS = 60
-const NO_LIFTS = new Float64Array(CLASSES).fill(1)
+const NO_LIFTS = new Uint8Array(CLASSES).fill(TOP_LEVEL)
 
 /** `byClass` is kept only where it is shorter than the span. */
 type Survey = { contenders: number[]; byClass?: Float32Array }
@@ -22,6 +23,13 @@ type Survey = { contenders: number[]; byClass?: Float32Array }
 export function openFallback({ wordClasses, liftLevels, entryLevels }: ModelFile) {
   // Once bundled, each use of an import is a call, which these loops cannot afford with no JIT.
   const valueOf = PROBABILITY_AT_LEVEL
+  /** The product of two levels' values, by the sum of the levels. */
+  const productOf = Float64Array.from(
+    { length: 2 * TOP_LEVEL + 1 },
+    (_, sum) => valueOf[sum >> 1] * valueOf[sum - (sum >> 1)]
+  )
+  /** The weight of all words after each pair of classes, and lastly after none. */
+  const totals = new Float32Array(CLASSES * CLASSES + 1)
   const surveys = new Map<number, Survey>()
 
   function surveyLong({ from, to }: Span) {
@@ -42,32 +50,37 @@ export function openFallback({ wordClasses, liftLevels, entryLevels }: ModelFile
     return survey
   }
 
-  function liftsAfter(history: number[]) {
-    const last = wordClasses[history[history.length - 1]] * CLASSES
-    const lastButOne = (CLASSES + wordClasses[history.at(-2) ?? BOUNDARY_ID]) * CLASSES
-    const lifts = new Float64Array(CLASSES)
-    for (let next = lifts.length; next--;) {
-      lifts[next] = valueOf[liftLevels[last + next]] * valueOf[liftLevels[lastButOne + next]]
-    }
-    return lifts
-  }
-
   return (history: number[]) => {
     // The training text's unknown words are a mixed bag, and say nothing of a user's names.
-    const lifts = (history.at(-1) ?? UNKNOWN_ID) === UNKNOWN_ID ? NO_LIFTS : liftsAfter(history)
-    const weightOf = (id: number) => valueOf[entryLevels[id]] * lifts[wordClasses[id]]
+    const isLifted = (history.at(-1) ?? UNKNOWN_ID) !== UNKNOWN_ID
+    const last = isLifted ? wordClasses[history[history.length - 1]] : 0
+    const lastButOne = wordClasses[history.at(-2) ?? BOUNDARY_ID]
+    const lifts = isLifted ? liftLevels : NO_LIFTS
+    const near = last * CLASSES
+    const far = isLifted ? (CLASSES + lastButOne) * CLASSES : 0
+
+    function weightOf(id: number) {
+      const next = wordClasses[id]
+      return valueOf[entryLevels[id]] * productOf[lifts[near + next] + lifts[far + next]]
+    }
 
     function weightWithin(ids: Span) {
       const byClass = surveyLong(ids)?.byClass
       let sum = 0
-      if (byClass) for (let next = lifts.length; next--;) sum += byClass[next] * lifts[next]
-      else for (let id = ids.from; id < ids.to; id++) sum += weightOf(id)
+      if (!byClass) for (let id = ids.from; id < ids.to; id++) sum += weightOf(id)
+      else {
+        for (let next = byClass.length; next--;) {
+          sum += byClass[next] * productOf[lifts[near + next] + lifts[far + next]]
+        }
+      }
       return sum
     }
 
-    const total =
+    const pair = isLifted ? near + lastButOne : CLASSES * CLASSES
+    totals[pair] ||=
       weightWithin({ from: 0, to: FIRST_WORD_ID }) +
       weightWithin({ from: FIRST_WORD_ID, to: wordClasses.length })
+    const total = totals[pair]
 
     return {
       probabilityOf: (id: number) => weightOf(id) / total,

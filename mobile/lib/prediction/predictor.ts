@@ -15,7 +15,7 @@ import { createOwnWords } from './own-words'
 import { createPassedOver } from './passed-over'
 import { rankAfter } from './ranking'
 import { createRecall } from './recall'
-import { fillSlots, SLOTS } from './slots'
+import { fillSlots, SLOTS, valueToBeat } from './slots'
 import { createSpeller } from './spelling/speller'
 import { type Appeal, present, type Suggestion } from './suggestion'
 import { BOUNDARY, splitAtCaret, type Word, wordOf } from './text'
@@ -53,12 +53,14 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
     )
     const sentence = words.map(wordOf)
     const written = [START, ...sentence]
-    const meant = speller.asMeant(written, Math.max(0, written.length - LONGEST_HISTORY))
+    const meant = speller.asMeant(written, LONGEST_HISTORY)
     function rankingAfter(next: Word[]) {
       const ending = (history: Word[]) => [...history, ...next].slice(-LONGEST_HISTORY)
       return rankAfter(ending(meant), model, own, ending(written))
     }
-    return { sentence, typed: wordOf(letters), ranking: rankingAfter([]), rankingAfter }
+    const isMisspelled = meant.some(({ key }, at) => key !== written[at]?.key)
+    const readings = isMisspelled ? [sentence, meant.slice(1)] : [sentence]
+    return { sentence, readings, typed: wordOf(letters), ranking: rankingAfter([]), rankingAfter }
   }
 
   /** What a finished `word` that follows `before` may stand for: up to six, best first. */
@@ -75,18 +77,10 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
   }
 
   /** People type the space before they notice an error, so its best correction keeps a slot. */
-  function withLateCorrection<Offer extends Suggestion>(row: Offer[], before: string, last?: Word) {
-    if (!last || !before.endsWith(`${last.text} `) || !speller.isDoubtful(last)) return row
-    const [best] = corrections(before.slice(0, -last.text.length - 1), last.text)
-    if (!best) return row
-    const probability = MENDING * best.probability
-    const others = row
-      .slice(0, SLOTS - 1)
-      .map((offer) => ({ ...offer, probability: offer.probability * (1 - probability) }))
-    // It is no offer for the next word, so typing on must not count against that one.
-    return [...others, { ...best, probability, identity: '' }].sort(
-      (a, b) => b.probability - a.probability
-    )
+  function lateCorrection(before: string, { text }: Word): Suggestion | undefined {
+    if (!before.endsWith(`${text} `) || !speller.isDoubtful(text)) return undefined
+    const [best] = corrections(before.slice(0, -text.length - 1), text)
+    return best && { ...best, probability: MENDING * best.probability }
   }
 
   const rank = (sentence: Word[]) =>
@@ -101,9 +95,9 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
     }, 1)
 
   return {
-    /** Up to six, best first. It remembers them, and plays down those that are then typed past. */
-    suggest(before: string, rowAppeal?: Appeal): Suggestion[] {
-      const { sentence, typed, ranking, rankingAfter } = read(before)
+    /** Best first. It remembers them, and plays down those that are then typed past. */
+    suggest(before: string, rowAppeal?: Appeal, slots = SLOTS): Suggestion[] {
+      const { sentence, readings, typed, ranking, rankingAfter } = read(before)
       const appeal = rowAppeal && ((text: string) => rowAppeal(text, sentence.length === 0))
       const canShow = keepingHyphens(typed, (text) => !appeal || appeal(text) > 0)
       const { interestIn, show } = passedOver(before, typed.text !== '')
@@ -111,39 +105,45 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
       const typing = { typed, ranking, rankingAfter, interestIn, canShow, breadth }
 
       const { runs, total } = completions(typing)
-      const scoreToBeat = runs[SLOTS - 1]?.score ?? 0
+      const corrected = speller.ofTyping(typing, valueToBeat(runs))
+      const toBeat = valueToBeat([...runs, ...corrected])
       const whole = own.offered(typed)
       const following = whole ? nextWords(whole, typing) : []
       const last = sentence.at(-1)
       const mayBeAnEnding =
         typed.key.length <= LONGEST_ENDING_TYPED && before.endsWith(`${last?.text} ${typed.text}`)
       const recalled = [favourites, spoken].flatMap((recall) =>
-        recall.find(sentence, typing, () => chanceOfStart(sentence))
+        readings.flatMap((words) => recall.find(words, typing, () => chanceOfStart(words)))
       )
       const others = [
         ...recalled,
         ...customEntries(own.custom(), typing),
         ...following,
         ...(last && mayBeAnEnding ? hyphenEndings(last, rank(sentence.slice(0, -1)), typing) : []),
-        ...(sentence.length === 0 ? expandInitials(typed, scoreToBeat) : []),
-        ...speller.ofTyping(typing, scoreToBeat),
+        ...(sentence.length === 0 ? expandInitials(typed, toBeat) : []),
+        ...corrected,
       ].filter(({ text }) => text !== typed.text)
 
-      const candidates = [...others, ...runs, ...longerRuns([...runs, ...following], typing)]
+      const contenders = [...runs, ...following].filter(({ score }) => appeal || score >= toBeat)
+      const candidates = [...others, ...runs, ...longerRuns(contenders, typing)]
       const showable = candidates.filter(({ text }) => canShow(text))
+      // A word before a row of pictures came from a tile, and is no misspelling.
+      const late = last && !appeal ? lateCorrection(before, last) : undefined
       const chosen = fillSlots(
-        appeal ? showable.map((one) => ({ ...one, score: one.score * appeal(one.text) })) : showable
-      )
-      const everything = total + sumOfScores(others)
+        appeal
+          ? showable.map((one) => ({ ...one, score: one.score * appeal(one.text) }))
+          : showable,
+        slots
+      ).slice(0, late ? slots - 1 : slots)
+      const everything =
+        (total + sumOfScores(others) + scoreAsNewWord(typing)) / (1 - (late?.probability ?? 0))
       const offers = chosen.map((candidate) => ({
         ...present(candidate, before, typed, recalled),
         identity: candidate.identity,
         probability: candidate.score / (appeal?.(candidate.text) ?? 1) / everything,
       }))
-      // A word before a row of pictures came from a tile, and is no misspelling.
-      const row = appeal ? offers : withLateCorrection(offers, before, last)
-      show(row)
-      return row
+      show(offers)
+      return late ? withInserted(offers, late) : offers
     },
 
     /**
@@ -201,4 +201,10 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
     setFavourites: favourites.follow,
     setKeyRows: speller.setKeyRows,
   }
+}
+
+/** The others keep their order. */
+function withInserted(row: Suggestion[], one: Suggestion) {
+  const place = row.findLastIndex(({ probability }) => probability > one.probability) + 1
+  return [...row.slice(0, place), one, ...row.slice(place)]
 }

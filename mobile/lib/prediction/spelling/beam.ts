@@ -1,39 +1,43 @@
+import { clamp } from '@/lib/utils/numbers'
 import { type Branch, costOf } from './letter-tree'
 
 /** A beginning that the typed letters may stand for. `rank` is the errors' `cost` plus its rarity. */
 export type Reading = { branch: Branch; cost: number; rank: number }
 export type Beam = ReturnType<typeof createBeam>
 
-const WORST_RANK = costOf(1e-17)
+const LEAST_CHANCE = 1e-17
 /** More than the letters of any word or custom phrase. */
 const DEPTHS = 128
 
+export const rankOf = (chance: number) => costOf(clamp(chance, LEAST_CHANCE, 1))
+
 /** Collects the `width` best readings, none more than `spread` behind the best. */
-export function createBeam(width: number, spread: number, worstRank = WORST_RANK) {
+export function createBeam(width: number, spread: number, worstRank: number) {
   const byBranch = new Map<number, Reading>()
-  const countAtRank = new Array<number>(WORST_RANK).fill(0)
+  const countAtRank = new Array<number>(worstRank).fill(0)
   let size = 0
 
   const beam = {
     /** The rank that a reading must beat. It falls as the beam fills. */
-    limit: Math.min(worstRank, WORST_RANK),
+    limit: worstRank,
 
-    /** Tells whether this is the best way yet to the branch, and good enough to keep. */
+    /** Gives the new reading, if this is the best way yet to the branch, and good enough to keep. */
     add(branch: Branch, cost: number) {
       const rank = cost + branch.rarity
       let { limit } = beam
-      if (rank >= limit) return false
+      if (rank >= limit) return undefined
       const name = branch.from * DEPTHS + branch.depth
       const known = byBranch.get(name)
-      if (known && known.rank <= rank) return false
+      if (known && known.rank <= rank) return undefined
       if (known && known.rank < limit) countAtRank[known.rank]--
       else size++
-      byBranch.set(name, { branch, cost, rank })
+      const reading: Reading = { branch, cost, rank }
+      byBranch.set(name, reading)
       countAtRank[rank]++
       if (size === 1 && limit > rank + spread) limit = rank + spread
       while (size >= width || limit > rank + spread) size -= countAtRank[--limit]
       beam.limit = limit
-      return true
+      return reading
     },
 
     /** Best first. */

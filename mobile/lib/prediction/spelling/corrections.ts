@@ -4,102 +4,98 @@ import type { OwnWords } from '../own-words'
 import { byScore } from '../slots'
 import { searchKey, type Word, wordOf } from '../text'
 import type { Effort, NearWords } from './near-words'
+import type { Least } from './search'
 
-/**
- * What a correction's score is multiplied by. A whole word counts for more than a beginning, since
- * no further letter will bring it up.
- */
-export const WEIGHT = {
-  whole: 0.3,
-  begun: 0.02,
-  missedSpace: 0.01,
-  strayMark: 0.1,
-  newJoin: 0.01,
-  anyContext: 0.03,
-  passed: 0.15,
-  slack: 5,
-  base: 0.003,
-  perLetter: 0.08,
-}
+/** How likely a user who wants a word is to have misspelled it like this. */
+const LIKELIHOOD = { whole: 0.15, begun: 0.025, missedSpace: 0.01, strayMark: 0.1, newJoin: 0.01 }
+/** Errors less likely than this leave too little of a word to tell it by. */
+const FAR_FETCHED = { any: 0.003, eachLetter: 0.08 }
+/** The earlier words may be misspelled too, so a word's chance with no context counts a little. */
+const SHARE_WITHOUT_CONTEXT = 0.1
+/** The search knows a word's chance only roughly. */
+const SEARCH_MARGIN = 2
 const CUSTOM_SCORE = { each: 0.002, together: 0.02 }
 const CORRECTABLE = /^\p{L}{2,30}$/u
 const MOST_RUN_TOGETHER = 3
+/** What the words before a missed space must score, by whether the rest begins a word. */
+const LEAST_BEFORE_SPACE = { oneWord: 1e-8, several: 1e-5 }
 
-export type Correction = Run & { whole: boolean }
 export type Misspelling = Pick<Typing, 'typed' | 'ranking' | 'rankingAfter'>
-/** `finished`: no more letters are coming. A correction that scores under `least` is not wanted. */
-export type Wanted = { finished: boolean; effort: Effort; least: number }
+type Correction = Run & { whole: boolean }
+type Wanted = { effort: Effort; least: Least }
 
 /** Scores what may have been meant: its chance in the context, times that of the errors. */
 export function createCorrector(model: Model, own: OwnWords, nearWords: NearWords) {
-  const anywhere = model.after([])
+  const withoutContext = model.after([])
 
-  /** The letters after `head`, which is empty or ends in a hyphen or an apostrophe. */
-  function respelled({ typed, ranking }: Misspelling, wanted: Wanted, head = ''): Correction[] {
+  /** Corrects the letters after `head`, which is empty or ends in a hyphen or an apostrophe. */
+  function respelled({ typed, ranking }: Misspelling, { effort, least }: Wanted, head = '') {
     const key = searchKey(typed.identity.slice(head.length))
     if (!CORRECTABLE.test(key)) return []
-    const weight = head ? WEIGHT.newJoin : 1
-    const least = wanted.least / weight / WEIGHT.slack
-    const matches = nearWords.find(ranking.history, wanted.effort, key, {
-      whole: least / WEIGHT.whole,
-      begun: wanted.finished ? 1 : least / WEIGHT.begun,
+    const weightOf = (kind: keyof Least) => LIKELIHOOD[kind] * (head ? LIKELIHOOD.newJoin : 1)
+    const matches = nearWords.find(ranking.history, effort, key, {
+      whole: least.whole / weightOf('whole') / SEARCH_MARGIN,
+      begun: least.begun / weightOf('begun') / SEARCH_MARGIN,
     })
-    const farFetched = WEIGHT.base * WEIGHT.perLetter ** key.length
+    const farFetched = FAR_FETCHED.any * FAR_FETCHED.eachLetter ** key.length
     const customScore = Math.min(CUSTOM_SCORE.each, CUSTOM_SCORE.together / own.custom().size)
-    return matches.flatMap(({ word: found, likelihood, whole }) => {
+
+    return matches.flatMap(({ word: found, likelihood, whole }): Correction[] => {
       const word = likelihood > farFetched && own.offered(found)
       if (!word) return []
       const written = head ? wordOf(head + word.text) : word
       const chance =
         ranking.scoreOf(word) +
-        WEIGHT.anyContext * anywhere.amountOf(word) +
+        SHARE_WITHOUT_CONTEXT * withoutContext.amountOf(word) +
         (own.isCustom(word) ? customScore : 0)
-      const marks = hasMarks(typed) && !hasMarks(written) ? WEIGHT.strayMark : 1
-      const score = chance * likelihood * marks * weight * (whole ? WEIGHT.whole : WEIGHT.begun)
-      return { words: [written], text: written.text, identity: written.identity, score, whole }
+      const marks = hasMarks(typed) && !hasMarks(written) ? LIKELIHOOD.strayMark : 1
+      const score = chance * likelihood * marks * weightOf(whole ? 'whole' : 'begun')
+      return [{ words: [written], text: written.text, identity: written.identity, score, whole }]
     })
   }
 
   /** Reads `key` as rightly spelled words that follow `earlier` with no spaces. */
-  function spaced(typing: Misspelling, wanted: Wanted, key: string, earlier: Run): Correction[] {
+  function spaced(typing: Misspelling, least: Least, key: string, earlier: Run): Correction[] {
     const isFirst = earlier.words.length === 0
-    const ranking = isFirst ? typing.ranking : typing.rankingAfter(earlier.words)
-    const withNext = (word: Word, weight: number) =>
-      runOf([...earlier.words, word], earlier.score * ranking.scoreOf(word) * weight)
+    const { knows, scoreOf, best } = isFirst ? typing.ranking : typing.rankingAfter(earlier.words)
+    const withNext = (word: Word, likelihood: number) =>
+      runOf([...earlier.words, word], earlier.score * scoreOf(word) * likelihood)
 
     const found: Correction[] = []
-    if (!isFirst && ranking.knows(key)) {
-      for (const word of own.withKey(key))
-        found.push({ ...withNext(word, WEIGHT.whole), whole: true })
-      for (const { word } of wanted.finished ? [] : ranking.best(key, 1)) {
-        found.push({ ...withNext(word, WEIGHT.begun), whole: false })
+    if (!isFirst && knows(key)) {
+      for (const word of own.withKey(key)) {
+        found.push({ ...withNext(word, LIKELIHOOD.whole), whole: true })
+      }
+      for (const { word } of earlier.score * LIKELIHOOD.begun > least.begun ? best(key, 1) : []) {
+        found.push({ ...withNext(word, LIKELIHOOD.begun), whole: false })
       }
     }
-    const spacesLeft = MOST_RUN_TOGETHER - 1 - earlier.words.length
-    for (let cut = 1; spacesLeft > 0 && cut < key.length; cut++) {
-      if (!ranking.knows(key.slice(0, cut))) break
+    if (earlier.words.length + 1 === MOST_RUN_TOGETHER) return found
+    for (let cut = 1; cut < key.length && knows(key.slice(0, cut)); cut++) {
+      const rest = key.slice(cut)
       for (const word of own.withKey(key.slice(0, cut))) {
-        const run = withNext(word, WEIGHT.missedSpace)
-        const least = ranking.knows(key.slice(cut)) ? 1e-8 : 1e-4
-        if (run.score > Math.max(least, 10 * wanted.least)) {
-          found.push(...spaced(typing, wanted, key.slice(cut), run))
-        }
+        const run = withNext(word, LIKELIHOOD.missedSpace)
+        if (run.score * LIKELIHOOD.whole < least.whole) continue
+        if (run.score < LEAST_BEFORE_SPACE[knows(rest) ? 'oneWord' : 'several']) continue
+        found.push(...spaced(typing, least, rest, run))
       }
     }
     return found
   }
 
   /** Best first. The same words may come twice. */
-  return (typing: Misspelling, wanted: Wanted) => {
+  return (typing: Misspelling, { effort, least }: Wanted) => {
     const { identity, key } = typing.typed
     if (!CORRECTABLE.test(key)) return []
     const head = joinedHead(identity)
     return [
-      ...respelled(typing, wanted),
-      ...(head ? respelled(typing, { ...wanted, effort: 'quick' }, head) : []),
-      ...spaced(typing, wanted, key, runOf([], 1)),
+      ...respelled(typing, { effort, least }),
+      ...(head ? respelled(typing, { effort: 'quick', least }, head) : []),
+      ...spaced(typing, least, key, runOf([], 1)),
     ]
-      .filter((correction) => correction.identity !== identity && correction.score > wanted.least)
+      .filter(
+        (one) => one.identity !== identity && one.score > least[one.whole ? 'whole' : 'begun']
+      )
       .sort(byScore)
   }
 }

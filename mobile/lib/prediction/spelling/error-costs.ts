@@ -5,18 +5,18 @@ import type { Sounds } from './sounds'
 export const WORD_END = '\0'
 
 /** How likely each error is at one place in a word that is misspelled. */
-export const CHANCE = {
-  usualSound: 0.1,
+const CHANCE = {
+  usualSound: 0.16,
   rarerSound: 0.02,
   /** A factor: "ph" is written for "f" less often than "f" for "ph". */
   soundReversed: 0.25,
-  undoubled: 0.2,
-  missingVowel: 0.05,
-  missingConsonant: 0.018,
+  undoubled: 0.25,
+  missingVowel: 0.06,
+  missingConsonant: 0.022,
   doubled: 0.04,
   extraVowel: 0.01,
   extraNeighbour: 0.004,
-  extraConsonant: 0.0025,
+  extraConsonant: 0.002,
   swapped: 0.025,
   movedByTwo: 0.003,
   wrongVowel: 0.022,

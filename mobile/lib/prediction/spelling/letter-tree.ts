@@ -1,8 +1,8 @@
 import { LEVELS_PER_NAT, TOP_LEVEL } from '../model-file'
-import { firstIdFrom, type SortedWords, type Span } from '../sorted'
+import type { SortedWords, Span } from '../sorted'
 
 /** A fork among more words than this is slow enough to remember. */
-const MANY_WORDS = 24
+const MANY_WORDS = 16
 const NONE_EXPECTED = new Uint32Array()
 
 /** Chances are added as whole numbers, which an engine with no JIT need not allocate. */
@@ -17,6 +17,8 @@ export type Branch = Span & {
   letter: number
   depth: number
   rarity: number
+  /** No expected word before this place is in the branch. */
+  expectedFrom: number
   fork: Fork | undefined
   children: Branch[] | undefined
 }
@@ -58,53 +60,73 @@ export function createLetterTrees(words: SortedWords) {
     return fork
   }
 
-  function plainFork(branch: Branch) {
-    if (branch.to - branch.from <= MANY_WORDS) return findFork(branch)
+  function largeFork(branch: Branch) {
     const name = branch.depth * words.to + branch.from
     let fork = largeForks.get(name)
-    if (!fork) largeForks.set(name, (fork = findFork(branch)))
+    if (!fork) {
+      const { letters, ends, rarities } = findFork(branch)
+      // A copy has none of the spare room of an array that has grown.
+      fork = { letters: letters.slice(), ends: ends.slice(), rarities: rarities.slice() }
+      largeForks.set(name, fork)
+    }
     return fork
   }
 
   return (expected: Uint32Array = NONE_EXPECTED) => {
     const count = expected.length
+    const top = TOP_LEVEL
 
-    function forkInContext(branch: Branch): Fork {
-      const fork = plainFork(branch)
-      let at = firstIdFrom(expected, 0, count, branch.from << 8)
-      if (at === count || expected[at] >> 8 >= branch.to) return fork
-      const { letters, ends } = fork
-      const rarities = fork.rarities.slice()
-      const top = TOP_LEVEL
-      for (let way = 0; way < ends.length; way++) {
-        for (const end = ends[way] << 8; at < count && expected[at] < end; at++) {
-          const rarity = top - (expected[at] & 0xff)
-          if (rarity < rarities[way]) rarities[way] = rarity
-        }
+    function forkOf(branch: Branch): Fork {
+      if (branch.fork) return branch.fork
+      const { from, to } = branch
+      if (to - from === 1) {
+        const letters = [letterAt(from, branch.depth)]
+        return (branch.fork = { letters, ends: [to], rarities: [branch.rarity] })
       }
-      return { letters, ends, rarities }
+      const plain = to - from > MANY_WORDS ? largeFork(branch) : findFork(branch)
+      let at = branch.expectedFrom
+      if (at === count || expected[at] >> 8 >= to) return (branch.fork = plain)
+
+      const { letters, ends } = plain
+      const rarities = plain.rarities.slice()
+      const fork = (branch.fork = { letters, ends, rarities })
+      for (let way = 0; way < ends.length; way++) {
+        const first = at
+        let level = 0
+        for (const end = ends[way] << 8; at < count && expected[at] < end; at++) {
+          if ((expected[at] & 0xff) > level) level = expected[at] & 0xff
+        }
+        if (at === first) continue
+        if (top - level < rarities[way]) rarities[way] = top - level
+        childOf(branch, fork, way).expectedFrom = first
+      }
+      return fork
     }
 
-    return {
-      root: branchOf(words.from, words.to, -1, 0, 0),
-      forkOf: (branch: Branch) => (branch.fork ??= forkInContext(branch)),
-      childOf(branch: Branch, { letters, ends, rarities }: Fork, way: number) {
-        const from = way === 0 ? branch.from : ends[way - 1]
-        const children = (branch.children ??= new Array<Branch>(letters.length))
-        return (children[way] ??= branchOf(
-          from,
-          ends[way],
-          letters[way],
-          branch.depth + 1,
-          rarities[way]
-        ))
-      },
-      wordsOf: ({ from, to }: Branch) =>
-        Array.from({ length: to - from }, (_, at) => words.wordAt(from + at)),
+    function childOf(branch: Branch, fork: Fork, way: number): Branch {
+      const children = (branch.children ??= new Array<Branch>(fork.letters.length))
+      return (children[way] ??= {
+        from: way === 0 ? branch.from : fork.ends[way - 1],
+        to: fork.ends[way],
+        letter: fork.letters[way],
+        depth: branch.depth + 1,
+        rarity: fork.rarities[way],
+        expectedFrom: count,
+        fork: undefined,
+        children: undefined,
+      })
     }
+
+    const root: Branch = {
+      from: words.from,
+      to: words.to,
+      letter: -1,
+      depth: 0,
+      rarity: 0,
+      expectedFrom: 0,
+      fork: undefined,
+      children: undefined,
+    }
+    return { root, forkOf, childOf, wordAt: words.wordAt }
   }
-}
-
-function branchOf(from: number, to: number, letter: number, depth: number, rarity: number): Branch {
-  return { from, to, letter, depth, rarity, fork: undefined, children: undefined }
 }

@@ -1,13 +1,21 @@
 import type { Word } from '../text'
-import { type Beam, createBeam, type Reading } from './beam'
+import { type Beam, createBeam, rankOf, type Reading } from './beam'
 import { type ErrorCosts, type Rewrite, WORD_END, type WrongLetter } from './error-costs'
 import { type Branch, chanceAt, costOf, type LetterTree } from './letter-tree'
 
-export const SPREAD = { readings: costOf(1e-6), whole: costOf(1e-5), begun: costOf(0.02) }
-export const MOST = { whole: 20, begun: 5, omit: 1.6 }
+/** How far behind the best a reading may fall. */
+const SPREAD = { readings: costOf(1e-5), whole: costOf(1e-5), begun: costOf(0.02) }
+const MOST = { whole: 16, begun: 4 }
+/** The share of the width that is kept after no letter and after one, when few readings make sense. */
+const EARLY_WIDTHS = [0.2, 0.6]
+const ROOM_FOR_MISSING_LETTERS = 1.6
+/** A higher bar saves more by cutting each step short than it costs to take the steps again. */
+const WORTH_A_NEW_SEARCH = 1e-7
 
 /** `likelihood` is that of its errors. `whole`: the letters stand for all of the word. */
-export type Match = { word: Word; likelihood: number; whole: boolean }
+type Match = { word: Word; likelihood: number; whole: boolean }
+/** The chance that a whole word and a begun one must have, errors included, to be wanted. */
+export type Least = { whole: number; begun: number }
 export type Search = ReturnType<typeof createSearch>
 
 /**
@@ -17,21 +25,22 @@ export type Search = ReturnType<typeof createSearch>
 export function createSearch(tree: LetterTree, costs: ErrorCosts, width: number) {
   const { forkOf, childOf } = tree
   const { missing, undoubled, atStart } = costs
-  const steps = [withMissingLetters([{ branch: tree.root, cost: 0, rank: 0 }])]
-  let searched = ''
+  let steps: Reading[][] = []
+  let searched = { key: '', worstRank: 0 }
 
   function addRewritten(beam: Beam, readings: Reading[], { meant, cost }: Rewrite) {
     const { length } = meant
     for (let at = 0; at < readings.length && readings[at].rank + cost < beam.limit; at++) {
       let { branch } = readings[at]
+      const total = readings[at].cost + cost
       let matched = 0
       for (; matched < length; matched++) {
         const fork = branch.fork ?? forkOf(branch)
         const way = fork.letters.indexOf(meant[matched])
-        if (way < 0) break
+        if (way < 0 || total + fork.rarities[way] >= beam.limit) break
         branch = childOf(branch, fork, way)
       }
-      if (matched === length) beam.add(branch, readings[at].cost + cost)
+      if (matched === length) beam.add(branch, total)
     }
   }
 
@@ -40,32 +49,33 @@ export function createSearch(tree: LetterTree, costs: ErrorCosts, width: number)
       const { branch, cost } = readings[at]
       const fork = forkOf(branch)
       const { letters, rarities } = fork
-      for (let way = 0; way < letters.length; way++) {
-        const total = cost + (byMeant[letters[way]] ?? Infinity)
-        if (total + rarities[way] < beam.limit) beam.add(childOf(branch, fork, way), total)
+      const room = beam.limit - cost
+      for (let way = 0, ways = letters.length; way < ways; way++) {
+        const added = byMeant[letters[way]]
+        if (added === undefined || rarities[way] + added >= room) continue
+        beam.add(childOf(branch, fork, way), cost + added)
       }
     }
   }
 
-  function addMissing(beam: Beam, branch: Branch, cost: number) {
-    const fork = forkOf(branch)
-    const { letters, rarities } = fork
-    if (branch.depth === 0) cost += atStart
-    for (let way = 0; way < letters.length; way++) {
-      const letter = letters[way]
-      const total = cost + (letter === branch.letter ? undoubled : (missing[letter] ?? Infinity))
-      if (total + rarities[way] >= beam.limit) continue
-      const child = childOf(branch, fork, way)
-      if (beam.add(child, total)) addMissing(beam, child, total)
-    }
-  }
-
-  function withMissingLetters(readings: Reading[]) {
-    const beam = createBeam(Math.round(MOST.omit * width), SPREAD.readings)
+  function withMissingLetters(readings: Reading[], beam: Beam) {
     readings.forEach(({ branch, cost }) => beam.add(branch, cost))
-    readings.forEach(({ branch, cost, rank }) => {
-      if (rank + undoubled < beam.limit) addMissing(beam, branch, cost)
-    })
+    // The list grows, so that one missing letter is tried everywhere before two are.
+    for (let at = 0; at < readings.length; at++) {
+      const { branch, rank } = readings[at]
+      if (rank + undoubled >= beam.limit) continue
+      const cost = readings[at].cost + (branch.depth === 0 ? atStart : 0)
+      const fork = forkOf(branch)
+      const { letters, rarities } = fork
+      const room = beam.limit - cost
+      for (let way = 0, ways = letters.length; way < ways; way++) {
+        if (rarities[way] + undoubled >= room) continue
+        const added = letters[way] === branch.letter ? undoubled : missing[letters[way]]
+        if (added === undefined || rarities[way] + added >= room) continue
+        const reading = beam.add(childOf(branch, fork, way), cost + added)
+        if (reading) readings.push(reading)
+      }
+    }
     return beam.readings()
   }
 
@@ -97,24 +107,40 @@ export function createSearch(tree: LetterTree, costs: ErrorCosts, width: number)
     return beam.readings()
   }
 
-  const matchesOf = (readings: Reading[], whole: boolean) =>
-    readings.flatMap(({ branch, cost }) =>
-      tree.wordsOf(branch).map((word): Match => ({ word, likelihood: chanceAt(cost), whole }))
+  function step(typed: string, worstRank: number) {
+    const kept = Math.ceil(width * (EARLY_WIDTHS[typed.length] ?? 1))
+    const readings = typed
+      ? read(typed, createBeam(kept, SPREAD.readings, worstRank))
+      : [{ branch: tree.root, cost: 0, rank: 0 }]
+    return withMissingLetters(
+      readings,
+      createBeam(Math.ceil(ROOM_FOR_MISSING_LETTERS * kept), SPREAD.readings, worstRank)
     )
+  }
 
-  /** Words whose chance, errors included, is under the `least` for their kind are left out. */
-  return (key: string, least: { whole: number; begun: number }) => {
-    while (!key.startsWith(searched)) searched = searched.slice(0, -1)
-    steps.length = searched.length + 1
-    while (searched !== key) {
-      searched = key.slice(0, searched.length + 1)
-      steps.push(withMissingLetters(read(searched, createBeam(width, SPREAD.readings))))
+  function matchesOf(readings: Reading[], whole: boolean) {
+    const matches: Match[] = []
+    for (const { branch, cost } of readings) {
+      for (let place = branch.from; place < branch.to; place++) {
+        matches.push({ word: tree.wordAt(place), likelihood: chanceAt(cost), whole })
+      }
     }
-    const beamFor = (kind: keyof typeof least) =>
-      createBeam(MOST[kind], SPREAD[kind], least[kind] > 0 ? costOf(least[kind]) : undefined)
+    return matches
+  }
+
+  return (key: string, least: Least) => {
+    const worstRank = rankOf(least.whole < WORTH_A_NEW_SEARCH ? 0 : least.whole)
+    let shared = 0
+    while (shared < key.length && key[shared] === searched.key[shared]) shared++
+    steps = worstRank === searched.worstRank ? steps.slice(0, shared + 1) : []
+    searched = { key, worstRank }
+    while (steps.length <= key.length) steps.push(step(key.slice(0, steps.length), worstRank))
+
+    const whole = createBeam(Math.min(width, MOST.whole), SPREAD.whole, rankOf(least.whole))
+    const begun = createBeam(MOST.begun, SPREAD.begun, rankOf(least.begun))
     return [
-      ...matchesOf(read(key + WORD_END, beamFor('whole')), true),
-      ...matchesOf(complete(steps[key.length], beamFor('begun')), false),
+      ...matchesOf(read(key + WORD_END, whole), true),
+      ...matchesOf(complete(steps[key.length], begun), false),
     ]
   }
 }

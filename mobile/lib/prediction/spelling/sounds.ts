@@ -14,28 +14,28 @@ const SOUNDS: Record<Language, Sounds> = {
     wordForAnd: 'and',
     usual: `
       k=c,ck c=k,ck s=c z=s f=ph j=g,dg g=dg,gu j$=ge$,dge$ ch=tch kw=qu cw=qu q=qu qw=qu
-      ks=x cs=x cks=x x=xc,xh ^w=^wh ^r=^wr ^n=^kn ^h=^wh m$=mb$,mn$ sk=sch sc=sch
+      ks=x cs=x cks=x x=xc,xh ^w=^wh ^r=^wr ^n=^kn ^h=^wh m=mb,mn sk=sch c=ch ge=je
       shun=tion,sion,ssion,cian shon=tion,sion,ssion shen=tion,sion,tien,cien shin=tion,sion
       shan=tion,sion shn=tion,sion sion=tion chun=tion chon=tion chen=tion chin=tion
       cher=ture chur=ture cha$=ture$ sher=sure,ssure shus=cious,tious shal=cial,tial shul=cial,tial
       ite=ight it=ight ate=eight,aight uf=ough uff=ough of=ough off=ough af=augh,alf arf=augh,alf
       ort=ought,aught ot=ought,aught out=ought aut=aught awt=ought,aught ud=ould,ood ood=ould
-      e=ea,ee ee=ea,ie,ei ea=ee ei=ie ie=ei er=ir,ur,ear,or,ar ur=ir,er,or ir=ur,er
-      ow=ou oy=oi ay=ai aw=au or=aw,au,our,oor,oar ork=alk ok=alk o$=ow$ u=oo y=i
+      e=ea,ee ee=ea,ie,ei ea=ee ei=ie ie=ei er=ir,ur,ear,or,ar ur=ir,er,or,ear ir=ur,er
+      ow=ou oy=oi ay=ai aw=au or=aw,au,our,oor,oar ork=alk ok=alk o=ow,oa,ou,oo u=oo y=i
       a_e=ai_,ea_ ai_=a_e ay_=a_e o_e=oa_ oa_=o_e ow_=o_e e_e=ea_,ee_ ee_=e_e oo_=u_e,o_e u_e=oo_
       air=are,ere,ear,eir are=air,ere,ear ere=ear,eir eer=ear,ere ear=ere
-      $=e$ t$=ed$ d$=ed$ id$=ed$ de$=ed$,ied$ eing=ing in$=ing$ s$=es$ s$=ce$
+      ew=ue,oo oo=ew,ue $=e$ t$=ed$ d$=ed$ id$=ed$ de$=ed$,ied$ eing=ing in$=ing$ s$=es$ s$=ce$
       el$=le$,al$ ul$=le$,al$ al$=le$ il$=le$ ol$=le$,al$ ly$=ally$,ely$ a$=er$
       e$=y$ ee$=y$ ey$=y$ ie$=y$ i$=y$ y$=ey$ ys$=ies$ yd$=ied$ es$=ies$ ent=ant ence=ance
       ^no$=^know$ ^to$=^two$ ^wun=^one,^on ^won=^one,^on ^there$=^theyre$ ^of$=^have$ ^are$=^our$`,
     rarer: `
-      k=ch,qu,que c=ch,qu,x ck=k,c s=sc,st,ps,sw,x,sh,th,z c=s,sc f=th,gh,v v=th,f,ph d=th,t t=th,d,bt
+      k=ch,qu,que c=qu,x ck=k,c s=sc,st,sw,x,sh,th,z c=s,sc f=th,gh,v v=th,f,ph d=th,t t=th,d,bt
       b=d,p d=b p=b g=j,k,c,gh,gue c=g k=g m=n n=m,gn,nd,ng,kn,pn nk=ng w=r,l,u r=rh,w l=r v=w
       sh=ch,s,ss,ti,ci,c,si ch=sh,t,tr,j j=d,dr,ch,s chr=tr jr=dr x=cc,cs,ks,ct gs=x gz=x ks=cc
-      ^h=^ ^yu=^u ^yoo=^u ^you=^u ^in=^en ^u=^you ^r$=^are$ th=ght ht=ght,th gth=ght t=ght
+      ^=^h ^s=^ps ^yu=^u ^yoo=^u ^you=^u ^in=^en ^u=^you ^r$=^are$ th=ght ht=ght,th gth=ght t=ght
       i=igh,ie,ee,ea,ui,eye y=igh,ie,ey ie=igh,y iy=igh,i e=ie,ai,ei,eo,ue,ay a=ai,ay,au,ar,ea,ei,eigh,er,al
-      ar=a,al,au,ear,er,our or=a,al,o,ar,ure,er,ough o=ou,oa,ow,oo,au,aw,or,ough,al
-      er=a,re,our,ure,e,o,u,ere,ia u=ou,ew,ue,ui,eau,ough,er,ur oo=u,ou,ew,ue,ui,ough,o ew=ue,oo,u,ough,iew
+      ar=a,al,au,ear,er,our or=a,al,o,ar,ure,er,ough o=au,aw,or,ough,al
+      er=a,re,our,ure,e,o,u,ere,ia u=ou,ew,ue,ui,eau,ough,er,ur oo=u,ou,ui,ough,o ew=u,ough,iew
       ow=ough,oa,o,ol ay=eigh,ey,a ai=eigh,ei,ea ee=i,eo,ey ea=ie,ai,i ue=ew,oo,ough ore=oor,our,aw,ure
       i_e=ie_,igh_ e_e=ie_,ei_ u_e=ui_,ew_ ew_=u_e ea_=e_e,a_e igh_=i_e y_=i_e u_=o_e
       o$=le$,al$ ow$=le$,al$ us$=ous$ ij$=age$ ige$=age$,idge$ ree$=ary$,ery$ ry$=ary$,ery$,ory$

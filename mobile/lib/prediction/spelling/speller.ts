@@ -3,17 +3,21 @@ import type { Model } from '../model'
 import type { OwnWords } from '../own-words'
 import { rankAfter } from '../ranking'
 import { type Candidate, withoutRepeats } from '../slots'
-import { ELISION, type Word, wordOf } from '../text'
-import { createCorrector, type Misspelling, WEIGHT } from './corrections'
+import { BOUNDARY, ELISION, type Word, wordOf } from '../text'
+import { createCorrector, type Misspelling } from './corrections'
 import { createNearWords, type Effort } from './near-words'
 
+/** A missed completion costs one more letter. A missed correction may leave the word out of reach. */
+const CORRECTION_WORTH = 14
+/** People type past the word that they want, since it does not look as they would spell it. */
+const LEAST_INTEREST = 0.4
 /** How many times likelier "can't" must be than "cant", which is a word too, to be what was meant. */
-export const MARKS_ODDS = { inContext: 10, anywhere: 30, sure: 0.3 }
-/** The chance of a rightly spelled word that nothing knows, such as a name. */
-const NEW_WORD = { any: 0.001, eachLetter: 0.07 }
+const MARKS_ODDS = { inContext: 10, anywhere: 30 }
+const NEW_WORD = { any: 0.003, eachLetter: 0.1, asAName: 30 }
+const SURE_ENOUGH_FOR_CONTEXT = 0.3
 /** Words further back than this say too little to be worth a search. */
 const WORDS_CORRECTED = 2
-const READINGS_KEPT = 200
+const ANSWERS_KEPT = 1000
 
 export type Speller = ReturnType<typeof createSpeller>
 
@@ -22,6 +26,7 @@ export function createSpeller(model: Model, own: OwnWords) {
   const nearWords = createNearWords(model, own)
   const correct = createCorrector(model, own, nearWords)
   const readings = new Map<string, Word[]>()
+  const doubts = new Map<string, boolean>()
 
   const isListed = (word: Word) => Boolean(model.find(word) ?? own.offered(word))
 
@@ -41,10 +46,15 @@ export function createSpeller(model: Model, own: OwnWords) {
     return amountOf(twin) > odds * amountOf(word) ? twin : undefined
   }
 
-  /** Each has the chance that it is what was meant as its score. */
+  function isDoubtful(word: Word) {
+    if (own.isCustom(word) || own.repeated.amountOf(word)) return false
+    return !isKnown(word) || withMarks(word, [], MARKS_ODDS.anywhere) !== undefined
+  }
+
+  /** Best first. Each one's score is the chance that it was meant. */
   function ofFinished(typing: Misspelling, effort: Effort = 'thorough') {
-    const found = withoutRepeats(correct(typing, { finished: true, effort, least: 0 }))
-    const total = sumOfScores(found) + NEW_WORD.any * NEW_WORD.eachLetter ** typing.typed.key.length
+    const found = withoutRepeats(correct(typing, { effort, least: { whole: 0, begun: Infinity } }))
+    const total = sumOfScores(found) + typing.ranking.scoreOf(typing.typed) + scoreAsNewWord(typing)
     return found.map((correction) => ({ ...correction, score: correction.score / total }))
   }
 
@@ -53,47 +63,60 @@ export function createSpeller(model: Model, own: OwnWords) {
     if (marked || !mayCorrect || isKnown(typed)) return [marked ?? typed]
     const rankingAfter = (words: Word[]) => rankAfter([...history, ...words], model, own)
     const [best] = ofFinished({ typed, ranking: rankingAfter([]), rankingAfter }, 'quick')
-    return best && best.score > MARKS_ODDS.sure ? best.words : [typed]
+    return best && best.score > SURE_ENOUGH_FOR_CONTEXT ? best.words : [typed]
   }
 
   return {
-    isDoubtful: (word: Word) =>
-      !own.isCustom(word) &&
-      !own.repeated.amountOf(word) &&
-      (!isKnown(word) || withMarks(word, [], MARKS_ODDS.anywhere) !== undefined),
-
+    isDoubtful: (text: string) => remember(doubts, text, () => isDoubtful(wordOf(text))),
     ofFinished,
 
-    /** What the letters so far may stand for, where that scores over `least`. */
-    ofTyping: (typing: Typing, least: number): Candidate[] =>
-      correct(typing, { finished: false, effort: 'thorough', least }).map(
-        ({ text, identity, score, whole }) => ({
+    /** What the letters so far may stand for, where that is worth more than `toBeat`. */
+    ofTyping(typing: Typing, toBeat: number): Candidate[] {
+      // Letters that begin a known word are seldom more than one error from the meant one.
+      const effort = typing.ranking.knows(typing.typed.key) ? 'quick' : 'thorough'
+      const least = { whole: toBeat / CORRECTION_WORTH, begun: toBeat }
+      return correct(typing, { effort, least })
+        .filter(({ text }) => typing.canShow(text))
+        .map(({ text, identity, score, whole }) => ({
           text,
           identity,
-          score: score * typing.interestIn(identity) ** (whole ? WEIGHT.passed : 1),
-        })
-      ),
+          score: score * Math.max(typing.interestIn(identity), whole ? LEAST_INTEREST : 0),
+          worth: whole ? CORRECTION_WORTH : 1,
+        }))
+    },
 
-    /** The words of `history` from `from` on, as they were probably meant. */
-    asMeant: (history: Word[], from: number) =>
-      history.slice(from).flatMap((word, offset) => {
-        const at = from + offset
+    /** The last `count` words of `history` as they were probably meant, and the rest as they are. */
+    asMeant: (history: Word[], count: number) =>
+      history.flatMap((word, at) => {
+        const back = history.length - at
+        if (back > count || word.identity === BOUNDARY) return word
         const earlier = history.slice(Math.max(0, at - 2), at)
-        const mayCorrect = at >= history.length - WORDS_CORRECTED
-        const name = `${mayCorrect} ${earlier[0]?.identity} ${earlier[1]?.identity} ${word.identity}`
-        if (readings.size > READINGS_KEPT) readings.clear()
-        const reading = readings.get(name) ?? (at === 0 ? [word] : read(word, earlier, mayCorrect))
-        readings.set(name, reading)
-        return reading
+        const mayCorrect = back <= WORDS_CORRECTED
+        const name = `${mayCorrect} ${earlier[0]?.text} ${earlier[1]?.text} ${word.text}`
+        return remember(readings, name, () => read(word, earlier, mayCorrect))
       }),
 
     followOwnWords() {
       nearWords.followOwnWords()
       readings.clear()
+      doubts.clear()
     },
     setKeyRows(rows: string[]) {
       nearWords.setKeyRows(rows)
       readings.clear()
     },
   }
+}
+
+/** The chance that the letters are rightly spelled, though nothing knows them. */
+export function scoreAsNewWord({ typed, ranking }: Misspelling) {
+  const isName = /^\p{Lu}\p{Ll}/u.test(typed.text) && ranking.history.at(-1)?.identity !== BOUNDARY
+  return NEW_WORD.any * NEW_WORD.eachLetter ** typed.key.length * (isName ? NEW_WORD.asAName : 1)
+}
+
+function remember<Answer>(answers: Map<string, Answer>, name: string, work: () => Answer) {
+  if (answers.size > ANSWERS_KEPT) answers.clear()
+  const answer = answers.get(name) ?? work()
+  answers.set(name, answer)
+  return answer
 }
