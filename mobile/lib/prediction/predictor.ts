@@ -16,7 +16,7 @@ import { createPassedOver } from './passed-over'
 import { rankAfter } from './ranking'
 import { createRecall } from './recall'
 import { fillSlots, SLOTS, valueToBeat } from './slots'
-import { createSpeller } from './spelling/speller'
+import { createSpeller, scoreAsNewWord } from './spelling/speller'
 import { type Appeal, present, type Suggestion } from './suggestion'
 import { BOUNDARY, splitAtCaret, type Word, wordOf } from './text'
 import { type UsageCounts, LONGEST_RECALLED_MESSAGE } from './usage-counts'
@@ -179,7 +179,7 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
     },
 
     /** Whether nothing knows this finished word, or it lacks its apostrophe or accent. It is quick. */
-    isDoubtful: (word: string) => speller.isDoubtful(wordOf(word)),
+    isDoubtful: speller.isDoubtful,
     corrections,
 
     /** How the language writes these letters, if they are an everyday word. */
