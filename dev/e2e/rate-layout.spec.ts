@@ -11,6 +11,7 @@ import { expect, test } from './support/test'
 const PROFILES = {
   'default settings': METHODS.oneSwitch,
   'Faster typing by pointer': { ...METHODS.blink, fasterTyping: true },
+  'Fewer suggestions': { ...METHODS.blink, fasterTyping: true, fewerSuggestions: true },
   'Faster typing by switch': { ...METHODS.oneSwitch, fasterTyping: true },
 }
 /** The label of each key in the app, and its id in the simulator. */

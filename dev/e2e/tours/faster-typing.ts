@@ -10,4 +10,6 @@ export const fasterTyping: Tour = async (app, stop) => {
   await app.tap('abc')
   await app.set(METHODS.blink)
   await stop('taller suggestions')
+  await app.set({ fewerSuggestions: true })
+  await stop('fewer suggestions')
 }

@@ -1,15 +1,14 @@
 import { useContext, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
+import { useShallow } from 'zustand/react/shallow'
 import { LayerContext, ScanGroup } from '@/components/access/scan-group'
 import { Target } from '@/components/access/target'
 import { FitText } from '@/components/ui/fit-text'
 import { Column, Row } from '@/components/ui/row'
 import { Tile } from '@/components/ui/tile'
-import { useLook } from '@/components/ui/use-look'
-import { suggestionHeight } from '@/lib/keyboard/suggestion-height'
+import { wordRowShape } from '@/lib/keyboard/suggestion-height'
 import { forecastFor, pickingSlot } from '@/lib/prediction/forecast'
-import { SLOTS } from '@/lib/prediction/slots'
 import type { Suggestion } from '@/lib/prediction/suggestion'
 import { accessStore } from '@/lib/stores/access'
 import { predictionStore } from '@/lib/stores/prediction'
@@ -35,14 +34,14 @@ export function SuggestionRow(props: SuggestionRowProps) {
 
 function Slots({ before, onPick, names }: SuggestionRowProps) {
   const { t } = useTranslation('prediction')
-  const { tablet, wide } = useLook()
-  const columns = tablet || wide ? SLOTS : SLOTS / 2
-  const { suggestions, onHold } = useSteadySuggestions(before, { names })
-  useForecast(before, suggestions)
   const screen = useWindowDimensions()
-  const height = useAppStore(profileStore, ({ profile }) =>
-    suggestionHeight(profile, screen.width, screen.height)
+  const { slots, lines, height } = useAppStore(
+    profileStore,
+    useShallow(({ profile }) => wordRowShape(profile, screen.width, screen.height))
   )
+  const columns = slots / lines
+  const { suggestions, onHold } = useSteadySuggestions(before, { names, slots })
+  useForecast(before, suggestions)
 
   function slot(place: number) {
     const suggestion = suggestions.at(place)
@@ -67,7 +66,7 @@ function Slots({ before, onPick, names }: SuggestionRowProps) {
 
   return (
     <Column role="group" aria-label={t('row.name')}>
-      {Array.from({ length: SLOTS / columns }, (_, line) => (
+      {Array.from({ length: lines }, (_, line) => (
         <Row key={line} style={{ height }}>
           {suggestions.length > 0 &&
             Array.from({ length: columns }, (_, column) => slot(line * columns + column))}

@@ -12,7 +12,7 @@ import { useApp } from '@/lib/use-app'
  */
 export function useSteadySuggestions(
   before: string,
-  { appeal, names }: { appeal?: Appeal; names?: string[] }
+  { appeal, names, slots }: { appeal?: Appeal; names?: string[]; slots?: number }
 ) {
   const app = useApp()
   const group = useContext(ScanGroupContext)
@@ -24,13 +24,15 @@ export function useSteadySuggestions(
     return {
       before,
       appeal,
+      slots,
       suggest,
-      suggestions: withNames(suggest(before, appeal), before, names),
+      suggestions: withNames(suggest(before, appeal, slots), before, names, slots),
     }
   }
 
   const [shown, setShown] = useState(ask)
-  if (shown.before !== before || (shown.appeal !== appeal && !held)) setShown(ask())
+  const isStale = shown.before !== before || shown.slots !== slots
+  if (isStale || (shown.appeal !== appeal && !held)) setShown(ask())
 
   const catchUp = useEffectEvent(() => {
     const frozen = (held || aimedAt.current) && shown.suggestions.length > 0

@@ -10,7 +10,12 @@ const CHANCE = { begun: 0.2, unbegun: 0.05 }
  * Puts names that belong to one field, such as a home's devices, in the places of the least likely
  * suggestions. A name is found by the start of any of its words. The earlier names go first.
  */
-export function withNames(suggestions: Suggestion[], before: string, names: string[] = []) {
+export function withNames(
+  suggestions: Suggestion[],
+  before: string,
+  names: string[] = [],
+  slots = SLOTS
+) {
   if (names.length === 0) return suggestions
   const { words, letters } = splitAtCaret(before)
   const stage = letters ? 'begun' : 'unbegun'
@@ -34,7 +39,7 @@ export function withNames(suggestions: Suggestion[], before: string, names: stri
   }
 
   const offered = [...new Set([...continued, ...fresh])]
-    .slice(0, MOST_NAMES[stage])
+    .slice(0, Math.round((MOST_NAMES[stage] * slots) / SLOTS))
     .map((label) => ({ label, before: `${start}${label} `, probability: CHANCE[stage] }))
   const isIn = (some: Suggestion[], one: Suggestion) =>
     some.some((other) => searchKey(other.before) === searchKey(one.before))
@@ -43,7 +48,7 @@ export function withNames(suggestions: Suggestion[], before: string, names: stri
     .sort((a, b) => b.probability - a.probability)
   const row = [...suggestions]
   for (const name of offered.filter((one) => !isIn(suggestions, one))) {
-    const replaced = row.length < SLOTS ? undefined : spare.pop()
+    const replaced = row.length < slots ? undefined : spare.pop()
     row[replaced ? row.indexOf(replaced) : row.length] = name
   }
   return row

@@ -9,6 +9,7 @@ export default function KeyboardSettings() {
   return (
     <SettingsPage title={t('topics.keyboard.title')}>
       <SettingToggle {...wording('fasterTyping')} />
+      <SettingToggle {...wording('fewerSuggestions')} />
       <SettingToggle {...wording('largeKeys')} />
     </SettingsPage>
   )
