@@ -21,9 +21,12 @@ const REACH = { toTake: 0.22, toKeep: 0.4 }
 const GRIP = { degrees: 1, fullAfterMs: 400 }
 
 /** Shares of the set dwell. A target that is 10% likely takes about a third, and 1% about a half. */
-const SHARE = { least: 0.25, perSurprise: 0.03, inDoubt: 1.2 }
-/** The odds that a neighbour is meant at which the dwell starts to grow, and at which it stops. */
-const DOUBT = { from: 0.01, full: 0.3 }
+const SHARE = { least: 0.25, perSurprise: 0.03, inDoubt: 1.3 }
+/**
+ * The odds that a neighbour is meant at which the dwell starts to grow, and at which it stops, for 1°
+ * of scatter or more. A steadier head is seldom in doubt, so it can afford to wait at far longer odds.
+ */
+const DOUBT = { from: 0.01, full: 0.2, byScatter: 5 }
 /** Eyes point at whatever they read, so their dwell must outlast a glance at a suggestion. */
 const SHORTEST_EYE_DWELL_MS = 600
 
@@ -65,10 +68,12 @@ export function weighedDwellMs(
 ) {
   const chance = chanceOf(scene, target)
   if (!chance) return dwellMs
-  const claim = (one: SceneTarget) => claimOf(scene, one, point, scatterOf(skill, pointerGain))
+  const scatter = scatterOf(skill, pointerGain)
+  const claim = (one: SceneTarget) => claimOf(scene, one, point, scatter)
   const rivals = targetsAround(scene, point).filter(({ id }) => id !== target.id)
   const odds = rivals.reduce((sum, rival) => sum + claim(rival), 0) / claim(target)
-  const doubt = clamp(Math.log(odds / DOUBT.from) / Math.log(DOUBT.full / DOUBT.from), 0, 1)
+  const from = DOUBT.from * Math.min(1, scatter) ** DOUBT.byScatter
+  const doubt = clamp(Math.log(odds / from) / Math.log(DOUBT.full / DOUBT.from), 0, 1)
   const byChance = SHARE.least + SHARE.perSurprise / Math.sqrt(chance)
   const share = byChance + Math.max(0, SHARE.inDoubt - byChance) * doubt
   const byEye = EYE_SHARE[pointerSource] > 0
