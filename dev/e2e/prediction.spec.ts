@@ -32,6 +32,18 @@ test('"esta" offers "está" in Spanish, and only that model is loaded', async ({
   expect(loaded.filter((name) => name.endsWith('.bin'))).toEqual([expect.stringMatching(/\/es\./)])
 })
 
+test('a misspelling is mended only by a pick, before or after its space', async ({ app }) => {
+  await app.launch()
+  await app.type('i nede')
+  await app.tap(app.control(/^need$/))
+  await app.type('hlep ')
+  expect(await app.written()).toBe('i need hlep ')
+  await app.tap('Change hlep to help')
+  expect(await app.written()).toBe('i need help ')
+  await app.tap('Undo', 'Speak')
+  await expect.poll(() => app.spoken()).toEqual(['i need hlep'])
+})
+
 test('keys type and speak while the model is still on its way', async ({ app, page }) => {
   await page.route('**/*.bin', () => {})
   await app.launch({ profile: null })

@@ -6,7 +6,6 @@ import { LayerContext, ScanGroup } from '@/components/access/scan-group'
 import { Target } from '@/components/access/target'
 import { FitText } from '@/components/ui/fit-text'
 import { Column, Row } from '@/components/ui/row'
-import { Tile } from '@/components/ui/tile'
 import { wordRowShape } from '@/lib/keyboard/suggestion-height'
 import { forecastFor, pickingSlot } from '@/lib/prediction/forecast'
 import type { Suggestion } from '@/lib/prediction/suggestion'
@@ -14,6 +13,7 @@ import { accessStore } from '@/lib/stores/access'
 import { predictionStore } from '@/lib/stores/prediction'
 import { profileStore } from '@/lib/stores/profile'
 import { useActions, useApp, useAppStore } from '@/lib/use-app'
+import { SuggestionTile } from './suggestion-tile'
 import { useSteadySuggestions } from './use-steady-suggestions'
 
 type SuggestionRowProps = {
@@ -46,21 +46,14 @@ function Slots({ before, onPick, names }: SuggestionRowProps) {
   function slot(place: number) {
     const suggestion = suggestions.at(place)
     if (!suggestion) return <View key={place} className="flex-1 rounded-xl border border-divider" />
-    const { label } = suggestion
     return (
-      <Tile
+      <SuggestionTile
         key={place}
-        variant="tinted"
-        // Heard aloud, "a" would be no different from the letter's key.
-        label={label.length === 1 ? t('row.word', { word: label }) : label}
+        suggestion={suggestion}
         meaning={pickingSlot(place)}
         onHold={onHold}
         onSelect={() => onPick(suggestion.before)}
-        className="flex-1 items-center p-0.5">
-        <FitText fill centred variant="heading" className="min-w-0">
-          {label}
-        </FitText>
-      </Tile>
+      />
     )
   }
 

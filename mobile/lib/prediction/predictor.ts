@@ -32,6 +32,8 @@ const BREADTH_FOR_PICTURES = 80
 const EVERYDAY_CHANCE = 1e-5
 /** How often someone who has misspelled a word and typed its space then wants it mended. */
 const MENDING = 0.5
+/** Below this the word is a name or a rare word, which one stray selection should not overwrite. */
+const LEAST_LATE_CHANCE = 0.01
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz']
 
 export type Predictor = ReturnType<typeof createPredictor>
@@ -80,7 +82,8 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
   function lateCorrection(before: string, { text }: Word): Suggestion | undefined {
     if (!before.endsWith(`${text} `) || !speller.isDoubtful(text)) return undefined
     const [best] = corrections(before.slice(0, -text.length - 1), text)
-    return best && { ...best, probability: MENDING * best.probability }
+    if (!best || best.probability < LEAST_LATE_CHANCE) return undefined
+    return { ...best, probability: MENDING * best.probability }
   }
 
   const rank = (sentence: Word[]) =>

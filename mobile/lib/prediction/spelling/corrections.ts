@@ -9,13 +9,13 @@ import type { Least } from './search'
 /** How likely a user who wants a word is to have misspelled it like this. */
 const LIKELIHOOD = { whole: 0.15, begun: 0.025, missedSpace: 0.01, strayMark: 0.1, newJoin: 0.01 }
 /** Errors less likely than this leave too little of a word to tell it by. */
-const FAR_FETCHED = { any: 0.003, eachLetter: 0.08 }
+const FAR_FETCHED = { any: 0.003, eachLetter: 0.08, loneLetter: 0.1 }
 /** The earlier words may be misspelled too, so a word's chance with no context counts a little. */
 const SHARE_WITHOUT_CONTEXT = 0.1
 /** The search knows a word's chance only roughly. */
 const SEARCH_MARGIN = 2
 const CUSTOM_SCORE = { each: 0.002, together: 0.02 }
-const CORRECTABLE = /^\p{L}{2,30}$/u
+const CORRECTABLE = /^\p{L}{1,30}$/u
 const MOST_RUN_TOGETHER = 3
 /** What the words before a missed space must score, by whether the rest begins a word. */
 const LEAST_BEFORE_SPACE = { oneWord: 1e-8, several: 1e-5 }
@@ -35,13 +35,12 @@ export function createCorrector(model: Model, own: OwnWords, nearWords: NearWord
     const weightOf = (kind: keyof Least) => LIKELIHOOD[kind] * (head ? LIKELIHOOD.newJoin : 1)
     const matches = nearWords.find(ranking.history, effort, key, {
       whole: least.whole / weightOf('whole') / SEARCH_MARGIN,
-      begun: least.begun / weightOf('begun') / SEARCH_MARGIN,
+      begun: key.length > 1 ? least.begun / weightOf('begun') / SEARCH_MARGIN : Infinity,
     })
-    const farFetched = FAR_FETCHED.any * FAR_FETCHED.eachLetter ** key.length
     const customScore = Math.min(CUSTOM_SCORE.each, CUSTOM_SCORE.together / own.custom().size)
 
     return matches.flatMap(({ word: found, likelihood, whole }): Correction[] => {
-      const word = likelihood > farFetched && own.offered(found)
+      const word = isPlausible(key, found, likelihood) && own.offered(found)
       if (!word) return []
       const written = head ? wordOf(head + word.text) : word
       const chance =
@@ -98,6 +97,12 @@ export function createCorrector(model: Model, own: OwnWords, nearWords: NearWord
       )
       .sort(byScore)
   }
+}
+
+/** A lone letter may stand only for a word that sounds like it: "u" for "you", "a" for "ha". */
+function isPlausible(key: string, meant: Word, likelihood: number) {
+  if (key.length > 1) return likelihood > FAR_FETCHED.any * FAR_FETCHED.eachLetter ** key.length
+  return meant.key === key || (likelihood > FAR_FETCHED.loneLetter && !meant.key.startsWith(key))
 }
 
 function hasMarks({ identity, key }: Word) {

@@ -27,12 +27,13 @@ const SOUNDS: Record<Language, Sounds> = {
       ew=ue,oo oo=ew,ue $=e$ t$=ed$ d$=ed$ id$=ed$ de$=ed$,ied$ eing=ing in$=ing$ s$=es$ s$=ce$
       el$=le$,al$ ul$=le$,al$ al$=le$ il$=le$ ol$=le$,al$ ly$=ally$,ely$ a$=er$
       e$=y$ ee$=y$ ey$=y$ ie$=y$ i$=y$ y$=ey$ ys$=ies$ yd$=ied$ es$=ies$ ent=ant ence=ance
-      ^no$=^know$ ^to$=^two$ ^wun=^one,^on ^won=^one,^on ^there$=^theyre$ ^of$=^have$ ^are$=^our$`,
+      ^no$=^know$ ^to$=^two$ ^wun=^one,^on ^won=^one,^on ^there$=^theyre$ ^of$=^have$ ^are$=^our$
+      ^u$=^you$ ^r$=^are$ ^y$=^why$`,
     rarer: `
       k=ch,qu,que c=qu,x ck=k,c s=sc,st,sw,x,sh,th,z c=s,sc f=th,gh,v v=th,f,ph d=th,t t=th,d,bt
       b=d,p d=b p=b g=j,k,c,gh,gue c=g k=g m=n n=m,gn,nd,ng,kn,pn nk=ng w=r,l,u r=rh,w l=r v=w
       sh=ch,s,ss,ti,ci,c,si ch=sh,t,tr,j j=d,dr,ch,s chr=tr jr=dr x=cc,cs,ks,ct gs=x gz=x ks=cc
-      ^=^h ^s=^ps ^yu=^u ^yoo=^u ^you=^u ^in=^en ^u=^you ^r$=^are$ th=ght ht=ght,th gth=ght t=ght
+      ^=^h ^s=^ps ^yu=^u ^yoo=^u ^you=^u ^in=^en ^u=^you th=ght ht=ght,th gth=ght t=ght
       i=igh,ie,ee,ea,ui,eye y=igh,ie,ey ie=igh,y iy=igh,i e=ie,ai,ei,eo,ue,ay a=ai,ay,au,ar,ea,ei,eigh,er,al
       ar=a,al,au,ear,er,our or=a,al,o,ar,ure,er,ough o=au,aw,or,ough,al
       er=a,re,our,ure,e,o,u,ere,ia u=ou,ew,ue,ui,eau,ough,er,ur oo=u,ou,ui,ough,o ew=u,ough,iew
@@ -57,11 +58,12 @@ const SOUNDS: Record<Language, Sounds> = {
       o=au,eau au=eau e=ai,ei,eu ai=ei,e an=en,em,am en=an,em,am am=em on=om in=ain,ein,im,un,aim,en
       ain=ein,aim eu=oeu k=qu,c c=qu q=qu s=c,sc,t ss=c,sc,t c=s,ss z=s,x f=ph j=g,ge g=gu,ge i=y
       ^=^h t=th wa=oi oua=oi y=ill,il ks=x,cc x=cc,xc nb=mb np=mp
-      $=e$,s$,t$,x$,d$,es$ e$=er$,ez$,et$,ais$,ait$,ent$,est$,ed$ er$=ez$,ee$,ait$,ais$ s$=t$,x$ t$=s$,d$`,
+      $=e$,s$,t$,x$,d$,es$ e$=er$,ez$,et$,ais$,ait$,ent$,est$,ed$ er$=ez$,ee$,ait$,ais$ s$=t$,x$
+      t$=s$,d$ ^g$=^jai$`,
     rarer: `
       $=p$,ps$,ts$,ds$,c$,g$,gt$,l$,ent$ t$=x$ ch=j sh=ch k=ch c=ch,g v=f,w b=p,d d=t m=n
       ni=gn n=gn gz=x li=ill i=ill,hi a=ha,em e=he,es o=ho u=hu,ou,eu w=ou oin=oi ien=ient,yen
-      ^c$=^cest$ ^g$=^jai$ ^se$=^cest$ ^ke=^quest`,
+      ^c$=^cest$ ^se$=^cest$ ^ke=^quest`,
   },
   de: {
     wordForAnd: 'und',
