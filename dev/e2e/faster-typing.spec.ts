@@ -105,6 +105,19 @@ test('Settings turns it on, and it outlives a restart', async ({ app }) => {
   await expect(app.control('Fast')).toBeChecked()
 })
 
+test('Fewer suggestions leaves three, on one line', async ({ app, page }) => {
+  await app.launch()
+  const slots = page.getByRole('group', { name: 'Suggestions' }).getByRole('button')
+  await expect(slots).toHaveCount(6)
+  await app.openSettings('/settings/keyboard')
+  await app.tap('Fewer suggestions')
+  await app.restart()
+  await expect(slots).toHaveCount(3)
+  await app.type('than')
+  await app.tap('thank you', 'Speak')
+  expect(await app.spoken()).toEqual(['thank you'])
+})
+
 test('initials bring a sentence that was never said', async ({ app }) => {
   await app.launch()
   await app.type('cyhm')

@@ -1,4 +1,5 @@
 import { join } from 'node:path'
+import { range, sum } from 'd3-array'
 import { expect, test } from 'vitest'
 import { openModel } from '@/lib/prediction/model'
 import { DEFAULT_PROFILE, type Language, LANGUAGES, type Profile } from '@/lib/profile'
@@ -6,10 +7,12 @@ import { readModel } from '@/scripts/read-model'
 import { createFrequencyCompleter } from '../bench/prediction/frequency-completer'
 import { createLearner } from '../bench/prediction/learner'
 import { countSelections, readSentences, shareSaved } from '../bench/prediction/typist'
+import { createReader } from '../bench/rate/reader'
 import { type Method, METHODS, simulate } from '../bench/rate/simulate'
 import { DEVICES } from '../bench/rate/speak-layout'
 import { createSpeakScreen } from '../bench/rate/speak-screen'
-import { createUser } from '../bench/rate/user'
+import { createSpeller } from '../bench/rate/speller'
+import { createUser, USERS } from '../bench/rate/user'
 
 const sentencesIn = (language: Language) =>
   readSentences(join(__dirname, `../bench/sentences/${language}.txt`))
@@ -17,8 +20,8 @@ const model = openModel(readModel('en'))
 const conventional = () => ({ suggest: createFrequencyCompleter(model) })
 const ours = () => createLearner(model)
 
-function rateOf(method: Method, createEngine, settings: Partial<Profile> = {}) {
-  return simulate(sentencesIn('en'), { method, size: DEVICES.phone, settings, createEngine })
+function rateOf(method: Method, createEngine, settings: Partial<Profile> = {}, user = USERS.quick) {
+  return simulate(sentencesIn('en'), { method, size: DEVICES.phone, settings, createEngine, user })
 }
 
 /** The time of each selection, by a user with no scatter, sway or spread. */
@@ -87,6 +90,38 @@ test.each(['dwell', 'one-switch'] as const)('by %s, Faster typing keeps its lead
   expect(usual.wordsAMinute / baseline.wordsAMinute).toBeGreaterThan(1.3)
   expect(faster.wordsAMinute / baseline.wordsAMinute).toBeGreaterThan(1.9)
   expect(faster.wrong).toBeLessThanOrEqual(baseline.wrong)
+})
+
+test('the slower user pays for each word up to the first that fits, and overlooks one in ten', () => {
+  const row = (...labels: string[]) =>
+    labels.map((label) => ({ label, before: `i ${label} `, probability: 0.1 }))
+  const read = createReader(1, USERS.slower)
+  const looks = range(1000).map((turn) =>
+    read(row(`am ${turn}`, 'want', 'need to'), 'i ', 'i want tea')
+  )
+  const [found, overlooked] = [1, undefined].map((at) => looks.filter(({ place }) => place === at))
+  expect(new Set(found.map(({ ms }) => ms))).toEqual(new Set([450]))
+  expect(new Set(overlooked.map(({ ms }) => ms))).toEqual(new Set([750]))
+  expect(Math.abs(overlooked.length - 100)).toBeLessThan(25)
+})
+
+test('the slower user misspells one word in ten', () => {
+  const misspell = createSpeller(1, USERS.slower, 'en')
+  const wrong = sum(range(500), () => misspell('i want a glass of water').size)
+  expect(Math.abs(wrong - 300)).toBeLessThan(40)
+})
+
+test.each(['dwell', 'one-switch'] as const)('by %s, the slower user gains as well', (method) => {
+  const baseline = rateOf(method, conventional, {}, USERS.slower)
+  const best = rateOf(method, ours, { fasterTyping: true, fewerSuggestions: true }, USERS.slower)
+  expect(best.wordsAMinute / baseline.wordsAMinute).toBeGreaterThan(1.8)
+  expect(best.wrongShare).toBeLessThanOrEqual(baseline.wrongShare)
+})
+
+test('with 1.5° of scatter, Faster typing errs less than the baseline', () => {
+  const user = { ...USERS.quick, scatterDegrees: 1.5 }
+  const faster = rateOf('dwell', ours, { fasterTyping: true }, user)
+  expect(faster.wrongShare).toBeLessThan(rateOf('dwell', conventional, {}, user).wrongShare)
 })
 
 test.each(LANGUAGES)('in %s, prediction saves 10 points more than word frequency', (language) => {

@@ -21,12 +21,13 @@ const REACH = { toTake: 0.22, toKeep: 0.4 }
 const GRIP = { degrees: 1, fullAfterMs: 400 }
 
 /** Shares of the set dwell. A target that is 10% likely takes about a third, and 1% about a half. */
-const SHARE = { least: 0.25, perSurprise: 0.03, inDoubt: 1.3 }
-/**
- * The odds that a neighbour is meant at which the dwell starts to grow, and at which it stops, for 1°
- * of scatter or more. A steadier head is seldom in doubt, so it can afford to wait at far longer odds.
- */
-const DOUBT = { from: 0.01, full: 0.2, byScatter: 5 }
+const SHARE = { least: 0.25, perSurprise: 0.03, inDoubt: 1.2, inDoubtIfSteady: 1.6 }
+/** The odds that a neighbour is meant at which the dwell starts to grow, and at which it stops. */
+const DOUBT = { from: 0.01, full: 0.3 }
+/** A head with less scatter than this is seldom in doubt, so it can afford to wait at longer odds. */
+const STEADY = { belowDegrees: 0.95, power: 5 }
+/** How often a pointer that steps off a key goes to any one place beside it. */
+const STEPPING_OFF = 0.03
 /** Eyes point at whatever they read, so their dwell must outlast a glance at a suggestion. */
 const SHORTEST_EYE_DWELL_MS = 600
 
@@ -64,18 +65,23 @@ export function weighedDwellMs(
   target: SceneTarget,
   point: Point,
   { dwellMs, pointerSource, pointerGain }: DwellSettings,
-  skill: Skill
+  skill: Skill,
+  lastSelectedId?: string
 ) {
   const chance = chanceOf(scene, target)
   if (!chance) return dwellMs
   const scatter = scatterOf(skill, pointerGain)
   const claim = (one: SceneTarget) => claimOf(scene, one, point, scatter)
   const rivals = targetsAround(scene, point).filter(({ id }) => id !== target.id)
-  const odds = rivals.reduce((sum, rival) => sum + claim(rival), 0) / claim(target)
-  const from = DOUBT.from * Math.min(1, scatter) ** DOUBT.byScatter
-  const doubt = clamp(Math.log(odds / from) / Math.log(DOUBT.full / DOUBT.from), 0, 1)
+  // To select a key again, the pointer must step off it, and so onto its neighbour.
+  const steppedOff = rivals.find(({ id }) => id === lastSelectedId)
+  const returning = STEPPING_OFF * ((steppedOff && chanceOf(scene, steppedOff)) ?? 0)
+  const odds = rivals.reduce((sum, rival) => sum + claim(rival), returning) / claim(target)
+  const haste = Math.min(1, scatter / STEADY.belowDegrees) ** STEADY.power
+  const doubt = clamp(Math.log(odds / haste / DOUBT.from) / Math.log(DOUBT.full / DOUBT.from), 0, 1)
   const byChance = SHARE.least + SHARE.perSurprise / Math.sqrt(chance)
-  const share = byChance + Math.max(0, SHARE.inDoubt - byChance) * doubt
+  const inDoubt = haste * SHARE.inDoubt + (1 - haste) * SHARE.inDoubtIfSteady
+  const share = byChance + Math.max(0, inDoubt - byChance) * doubt
   const byEye = EYE_SHARE[pointerSource] > 0
   const shortest = byEye ? Math.min(dwellMs, SHORTEST_EYE_DWELL_MS) : RANGES.dwellMs.min
   return clamp(withCaution(dwellMs * share, dwellMs, skill), shortest, RANGES.dwellMs.max)

@@ -30,6 +30,7 @@ export type PointerState = {
   dweltMs: number
   /** The current target has been selected on this visit. */
   spent: boolean
+  lastSelectedId?: string
   lockedUntil: number
   scene: Scene
   /** The scene as it was when the pointer last moved. Anything newer waits. */
@@ -186,10 +187,11 @@ function paceOf(
   settings: PointerSettings,
   skill: Skill
 ) {
-  const { scene, visited, spent } = state
+  const { scene, visited, spent, lastSelectedId } = state
   if (target.deliberate) return Math.min(1, settings.dwellMs / DELIBERATE_DWELL_MS)
   if (!settings.fasterTyping || spent || visited.forecast !== scene.forecast) return 1
-  return settings.dwellMs / weighedDwellMs(scene, target, toPixels(point, scene), settings, skill)
+  const place = toPixels(point, scene)
+  return settings.dwellMs / weighedDwellMs(scene, target, place, settings, skill, lastSelectedId)
 }
 
 function selectByGesture(state: PointerState, { at, gesture }: PointerSample): Step<PointerState> {
@@ -203,7 +205,7 @@ function selectByGesture(state: PointerState, { at, gesture }: PointerSample): S
 
 function select(state: PointerState, { id }: SceneTarget, at: number): Step<PointerState> {
   return {
-    state: { ...state, dweltMs: 0, spent: true, lockedUntil: at + LOCKOUT_MS },
+    state: { ...state, dweltMs: 0, spent: true, lastSelectedId: id, lockedUntil: at + LOCKOUT_MS },
     selected: id,
   }
 }

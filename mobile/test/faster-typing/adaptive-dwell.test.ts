@@ -113,6 +113,14 @@ describe('dwell', () => {
     expect(dwellAt(X.border - 1, { a: 0.4, b: 0.4 }, FASTER).ms).toBeGreaterThan(1000)
   })
 
+  test('stepping off a key, to type it again, does not hurry its neighbour', () => {
+    const chances = { a: 0.5, b: 0.1 }
+    const rest = createHead(keysWith(chances), FASTER)
+    expect(rest(X.a, 1000)).toHaveLength(1)
+    expect(rest(X.b, 3000)[0].ms).toBeGreaterThan(1000)
+    expect(dwellAt(X.b, chances, FASTER).ms).toBeLessThan(400)
+  })
+
   test('eyes get time to read a suggestion', () => {
     expect(dwellAt(X.a, { a: 1 }, { ...FASTER, pointerSource: 'eyes' }).ms).toBeGreaterThanOrEqual(
       600
