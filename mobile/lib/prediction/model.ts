@@ -23,6 +23,8 @@ import { BOUNDARY, type Word, wordOf } from './text'
 /** A span of more entries than this is slow enough to remember its answers. */
 const LONG_SPAN = 150
 const MOST_ASKED = 16
+/** The whole vocabulary, decoded, would take several times the memory of the file. */
+const MOST_DECODED = 20_000
 const USUAL_FALLBACK_WEIGHT = 0.3
 const LEAST_EXPECTED = 1e-4
 
@@ -38,8 +40,8 @@ export function openModel(buffer: ArrayBuffer) {
   const entryStarts = runningTotals(file.entryCounts, 0)
   const allIds = { from: FIRST_WORD_ID, to: file.spellingLengths.length }
   const heldBack = new Set(file.heldBack)
-  const words = new Array<Word>(allIds.to)
-  const ids = new Map([[BOUNDARY, BOUNDARY_ID]])
+  let words = new Array<Word>(allIds.to)
+  let ids = new Map([[BOUNDARY, BOUNDARY_ID]])
   const longSpans = new Map<number, { places: number[]; sum: number }>()
   const firstFrom = (key: string) => firstKeyFrom(words, allIds.from, allIds.to, key, wordAt)
   const idsUnder = (prefix: string) =>
@@ -47,6 +49,10 @@ export function openModel(buffer: ArrayBuffer) {
 
   function wordAt(id: number) {
     if (!words[id]) {
+      if (ids.size > MOST_DECODED) {
+        words = new Array<Word>(allIds.to)
+        ids = new Map([[BOUNDARY, BOUNDARY_ID]])
+      }
       words[id] = wordOf(
         strFromU8(file.spellings.subarray(spellingStarts[id], spellingStarts[id + 1]))
       )

@@ -37,6 +37,7 @@ describe('the word being typed', () => {
     ['en', 'I wont', 'want'],
     ['en', 'put it over their', 'there'],
     ['en', 'tell me wen', 'when'],
+    ['en', 'see u', 'you'],
     ['es', 'quiero aser', 'hacer'],
     ['es', 'me duele la cavesa', 'cabeza'],
     ['es', 'porfavor', 'por favor'],
@@ -110,6 +111,7 @@ describe('earlier words', () => {
   test.each([
     ['en', 'I dont ', "I don't "],
     ['en', 'thnak ', 'thank '],
+    ['en', 'I cant breeth ', "I can't breathe "],
     ['en', 'a cupof ', 'a cup of '],
     ['es', 'cuantos ', 'cuántos '],
     ['fr', 'sil vous ', "s'il vous "],

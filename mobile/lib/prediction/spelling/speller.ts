@@ -7,8 +7,11 @@ import { BOUNDARY, ELISION, type Word, wordOf } from '../text'
 import { createCorrector, type Misspelling } from './corrections'
 import { createNearWords, type Effort } from './near-words'
 
-/** A missed completion costs one more letter. A missed correction may leave the word out of reach. */
-const CORRECTION_WORTH = 14
+/**
+ * A missed completion costs one more letter, but a missed correction may leave the word out of reach.
+ * The first few letters are seldom all that was meant, so their corrections are worth less.
+ */
+const CORRECTION_WORTH = { firstLetters: [1, 4, 12], later: 24 }
 /** People type past the word that they want, since it does not look as they would spell it. */
 const LEAST_INTEREST = 0.4
 /** How many times likelier "can't" must be than "cant", which is a word too, to be what was meant. */
@@ -58,7 +61,8 @@ export function createSpeller(model: Model, own: OwnWords) {
     return found.map((correction) => ({ ...correction, score: correction.score / total }))
   }
 
-  function read(typed: Word, history: Word[], mayCorrect: boolean) {
+  function read(typed: Word, earlier: Word[], mayCorrect: boolean) {
+    const history = earlier.map((word) => withMarks(word, [], MARKS_ODDS.anywhere) ?? word)
     const marked = withMarks(typed, history, MARKS_ODDS.inContext)
     if (marked || !mayCorrect || isKnown(typed)) return [marked ?? typed]
     const rankingAfter = (words: Word[]) => rankAfter([...history, ...words], model, own)
@@ -72,16 +76,18 @@ export function createSpeller(model: Model, own: OwnWords) {
 
     /** What the letters so far may stand for, where that is worth more than `toBeat`. */
     ofTyping(typing: Typing, toBeat: number): Candidate[] {
+      const { key } = typing.typed
       // Letters that begin a known word are seldom more than one error from the meant one.
-      const effort = typing.ranking.knows(typing.typed.key) ? 'quick' : 'thorough'
-      const least = { whole: toBeat / CORRECTION_WORTH, begun: toBeat }
+      const effort = typing.ranking.knows(key) ? 'quick' : 'thorough'
+      const worth = CORRECTION_WORTH.firstLetters[key.length - 1] ?? CORRECTION_WORTH.later
+      const least = { whole: toBeat / worth, begun: toBeat }
       return correct(typing, { effort, least })
         .filter(({ text }) => typing.canShow(text))
         .map(({ text, identity, score, whole }) => ({
           text,
           identity,
           score: score * Math.max(typing.interestIn(identity), whole ? LEAST_INTEREST : 0),
-          worth: whole ? CORRECTION_WORTH : 1,
+          worth: whole ? worth : 1,
         }))
     },
 
