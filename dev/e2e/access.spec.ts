@@ -35,17 +35,7 @@ for (const method of Object.keys(METHODS) as Method[]) {
   }) => {
     await app.launch({ profile: METHODS[method], pausedClock: true })
     await choose(app, method, 'i', 'space', 'q', 'space', 'o', 'k')
-    await choose(
-      app,
-      method,
-      'Move and correct',
-      'Word left',
-      'Delete word',
-      'abc',
-      'a',
-      'm',
-      'Speak'
-    )
+    await choose(app, method, 'Edit', 'Word left', 'Delete word', 'abc', 'a', 'm', 'Speak')
     expect(await app.spoken()).toEqual(['i am ok'])
 
     await choose(app, method, 'Favourites', 'Call')

@@ -18,7 +18,7 @@ const PROFILES = {
 const WALK = [
   ['w', 'key w'],
   ['123', 'key numbers'],
-  ['éü', 'key accents'],
+  ['Accents', 'key accents'],
   ['ñ', 'key ñ'],
   ['k', 'key k'],
 ]

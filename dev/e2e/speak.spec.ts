@@ -143,7 +143,7 @@ test('the draft survives rotation and a restart, and no key moves as it grows', 
   await app.launch()
   const place = await app.control('g').boundingBox()
   await app.write('long '.repeat(400))
-  await app.tap('123', '4', 'éü', 'é')
+  await app.tap('123', '4', 'Accents', 'é')
   expect(await app.control('g').boundingBox()).toEqual(place)
   await page.setViewportSize({ width: 844, height: 390 })
   await expect(app.message).toContainText('4é')

@@ -15,9 +15,9 @@ export const keyboards: Tour = async (app, stop) => {
   await stop('qwerty')
   await app.tap('123')
   await stop('digits')
-  await app.tap('éü')
+  await app.tap('Accents')
   await stop('accents')
-  await app.tap('abc', 'Move and correct')
+  await app.tap('abc', 'Edit')
   await stop('editing')
   await app.tap('ABC')
   await stop('abc')
@@ -25,6 +25,15 @@ export const keyboards: Tour = async (app, stop) => {
   await stop('large keys')
   await app.tap('a b c d e f')
   await stop('large keys, second step')
+}
+
+export const correcting: Tour = async (app, stop) => {
+  await app.launch()
+  await app.write('I thnk my leg hurts becuase it is cold')
+  await app.tap('Shift', 'Shift', 'Fix')
+  await stop('a word in hand')
+  await app.tap('Edit', 'Pick word')
+  await stop('which word')
 }
 
 export const interruptions: Tour = async (app, stop) => {

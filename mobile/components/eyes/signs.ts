@@ -12,8 +12,10 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text'
 import MessagesSquare from 'lucide-react-native/icons/messages-square'
 import Pencil from 'lucide-react-native/icons/pencil'
 import SpellCheck from 'lucide-react-native/icons/spell-check'
+import SpellCheck2 from 'lucide-react-native/icons/spell-check-2'
 import Star from 'lucide-react-native/icons/star'
 import Undo2 from 'lucide-react-native/icons/undo-2'
+import WholeWord from 'lucide-react-native/icons/whole-word'
 import X from 'lucide-react-native/icons/x'
 import type { IconShape } from '@/components/ui/icon'
 import type { Sign } from '@/lib/eyes/pages/choice'
@@ -32,6 +34,8 @@ export const SIGNS: Record<Sign, IconShape> = {
   spell: SpellCheck,
   drop: Eraser,
   capital: ArrowBigUp,
+  fix: SpellCheck2,
+  pick: WholeWord,
   yesNo: MessagesSquare,
   star: Star,
   zones: LayoutGrid,

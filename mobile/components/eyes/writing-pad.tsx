@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { LayerContext } from '@/components/access/scan-group'
 import { MessageView } from '@/components/keyboard/message-view'
+import { useCorrections, useDoubts } from '@/components/prediction/use-spelling'
 import { FitText } from '@/components/ui/fit-text'
 import { Text, useTextSize } from '@/components/ui/text'
 import { useBox } from '@/components/ui/use-box'
@@ -10,6 +11,7 @@ import { useLook } from '@/components/ui/use-look'
 import type { Size, WritingPad as Pad } from '@/lib/access/scene'
 import type { Writing } from '@/lib/eyes/pages/surfaces'
 import { writingLayout, type ZoneLayout } from '@/lib/eyes/zones'
+import type { PlacedWord } from '@/lib/message/words'
 import { accessStore } from '@/lib/stores/access'
 import { eyesStore } from '@/lib/stores/eyes'
 import { useAppStore } from '@/lib/use-app'
@@ -18,20 +20,31 @@ import { ZoneLayoutContext } from './eyes-frame'
 import { placed } from './placed'
 import { Arrow } from './zone-card'
 
+type WritingPadProps = Pick<Pad, 'message' | 'edit'> & { names?: string[]; checked?: boolean }
+
 /** Lets the eyes write in a message. Put it last in a page, which it covers while they do. */
-export function WritingPad(pad: Pad) {
+export function WritingPad(pad: WritingPadProps) {
   const layout = useContext(ZoneLayoutContext)
   return layout && <LentPad {...pad} layout={layout} />
 }
 
-function LentPad({ message, edit, layout }: Pad & { layout: ZoneLayout }) {
+function LentPad({
+  message,
+  edit,
+  names,
+  checked,
+  layout,
+}: WritingPadProps & { layout: ZoneLayout }) {
   const layer = useContext(LayerContext)
   const registry = useAppStore(accessStore, (access) => access.registry)
   const writing = useAppStore(eyesStore, ({ view }) => view?.writing)
   const { target, gutter } = useLook()
+  const doubts = useDoubts(message, names, checked)
+  const corrections = useCorrections(message)
   useLayoutEffect(() => {
-    if (layer !== null) return registry.lendPad({ message, edit }, layer)
-  }, [registry, layer, message, edit])
+    const spelling = { doubts, corrections }
+    if (layer !== null) return registry.lendPad({ message, edit, spelling }, layer)
+  }, [registry, layer, message, edit, doubts, corrections])
   if (!writing) return null
 
   return (
@@ -40,14 +53,18 @@ function LentPad({ message, edit, layout }: Pad & { layout: ZoneLayout }) {
       onStartShouldSetResponder={() => true}
       className="absolute inset-x-0 bottom-0 bg-page px-2 pt-gutter tablet:px-3"
       style={{ top: target + gutter }}>
-      <Desk {...{ message, writing, layout }} />
+      <Desk {...{ message, doubts, writing, layout }} />
     </View>
   )
 }
 
-type DeskProps = Pick<Pad, 'message'> & { writing: Writing; layout: ZoneLayout }
+type DeskProps = Pick<Pad, 'message'> & {
+  doubts: PlacedWord[]
+  writing: Writing
+  layout: ZoneLayout
+}
 
-function Desk({ message, writing, layout }: DeskProps) {
+function Desk({ message, doubts, writing, layout }: DeskProps) {
   const { t } = useTranslation(['eyes', 'common'])
   const { gutter } = useLook()
   const wordSize = useTextSize('display')
@@ -61,10 +78,15 @@ function Desk({ message, writing, layout }: DeskProps) {
         <>
           {/* The message under this is the one that screen readers are given. */}
           <View aria-hidden style={placed(places.message)}>
-            <MessageView label={t('common:message')} message={message} className="flex-1" />
+            <MessageView
+              label={t('common:message')}
+              message={message}
+              doubts={doubts}
+              className="flex-1"
+            />
           </View>
           <View style={placed(places.letters)}>
-            <LetterTrail groups={groups} box={places.letters} />
+            {!writing.correcting && <LetterTrail groups={groups} box={places.letters} />}
           </View>
           {places.words.map((rect, place) => (
             <View
@@ -135,8 +157,9 @@ function LetterTrail({ groups, box }: { groups: string[]; box: Size }) {
   )
 }
 
-function helpFor({ spelling, groups, words, haveZones }: Writing) {
+function helpFor({ spelling, correcting, groups, words, haveZones }: Writing) {
   const pick = haveZones ? 'pickAtOnce' : 'pick'
+  if (correcting) return ['correcting'] as const
   if (spelling) return ['spelling'] as const
   if (groups.length === 0) return ['start', pick] as const
   return [words.length === 0 ? 'none' : pick] as const

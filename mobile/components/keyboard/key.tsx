@@ -1,4 +1,5 @@
 import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up'
+import ArrowBigUpDash from 'lucide-react-native/icons/arrow-big-up-dash'
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line'
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
@@ -6,23 +7,22 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left'
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right'
 import Delete from 'lucide-react-native/icons/delete'
+import Pencil from 'lucide-react-native/icons/pencil'
 import Scissors from 'lucide-react-native/icons/scissors'
 import Space from 'lucide-react-native/icons/space'
-import TextCursor from 'lucide-react-native/icons/text-cursor'
 import { useContext } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, type ButtonProps } from '@/components/ui/button'
-import { FitText } from '@/components/ui/fit-text'
+import { LEAST_TEXT_SIZE } from '@/components/ui/fit-text'
 import type { IconShape } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
-import { Tile } from '@/components/ui/tile'
-import { useLook } from '@/components/ui/use-look'
-import { shownCharacter, traitsOf } from '@/lib/keyboard/keyboard'
+import { type KeyboardState, shownCharacter, traitsOf } from '@/lib/keyboard/keyboard'
 import type { EditKeyName, KeySpec } from '@/lib/keyboard/layouts'
+import { fittingSize } from '@/lib/utils/text-fit'
+import { KeyCap, type KeyCapProps } from './key-cap'
 import { MainActionContext } from './main-action'
 
-const EDIT_ICONS: Record<EditKeyName, IconShape | undefined> = {
-  space: undefined,
+const EDIT_ICONS: Record<EditKeyName, IconShape> = {
+  space: Space,
   backspace: Delete,
   deleteWord: Scissors,
   left: ChevronLeft,
@@ -33,88 +33,84 @@ const EDIT_ICONS: Record<EditKeyName, IconShape | undefined> = {
   end: ArrowRightToLine,
 }
 
-const PAGE_SIGNS = { letters: 'abc', numbers: '123', accents: 'éü' }
+const PAGE_SIGNS = { letters: 'abc', numbers: '123' }
 
-type KeyProps = { spec: KeySpec; shifted: boolean; onSelect(): void }
+type KeyProps = Pick<KeyCapProps, 'cap' | 'onSelect'> & { spec: KeySpec; state: KeyboardState }
 
-export function Key({ spec, shifted, onSelect }: KeyProps) {
+export function Key({ spec, state: { shifted, capsLock }, cap, onSelect }: KeyProps) {
   const { t } = useTranslation('speak')
-  const { tablet, textScale } = useLook()
-  const letterSize = Math.round((tablet ? 32 : 22) * textScale)
-  const key = {
-    onSelect,
-    ...traitsOf(spec),
-    style: { flex: spec.width },
-    className: 'min-h-0 min-w-0 items-center justify-center',
-  }
+  const key = { ...traitsOf(spec), cap, onSelect, style: { flex: spec.width } }
 
   switch (spec.kind) {
     case 'character': {
       const text = shownCharacter(spec.text, shifted)
       return (
-        <Tile {...key} label={text}>
-          <Text variant="label" size={letterSize}>
+        <KeyCap {...key} variant="plain" label={text}>
+          <Text variant="label" size={cap.letterSize}>
             {text}
           </Text>
-        </Tile>
+        </KeyCap>
       )
     }
     case 'group': {
       const shown = [...spec.characters].map((text) => shownCharacter(text, shifted))
       const half = Math.ceil(shown.length / 2)
+      const lines = `${shown.slice(0, half).join(' ')}\n${shown.slice(half).join(' ')}`
+      const room = { width: cap.width * 0.9, height: cap.height - 6, lines: 2 }
       return (
-        <Tile {...key} label={shown.join(' ')}>
-          <FitText fill centred size={half > 2 ? letterSize + 6 : letterSize - 4}>
-            {`${shown.slice(0, half).join(' ')}\n${shown.slice(half).join(' ')}`}
-          </FitText>
-        </Tile>
+        <KeyCap {...key} variant="plain" label={shown.join(' ')}>
+          <Text
+            variant="label"
+            size={fittingSize(
+              lines,
+              room,
+              Math.min(cap.letterSize, cap.width / 3),
+              LEAST_TEXT_SIZE
+            )}
+            className="text-center">
+            {lines}
+          </Text>
+        </KeyCap>
       )
     }
     case 'finish':
       return <FinishKey {...key} />
-    case 'shift':
+    case 'shift': {
+      const name = capsLock ? 'capsLock' : 'shift'
       return (
-        <Button
+        <KeyCap
           {...key}
+          {...named(t(`keys.${name}`), t(`shortKeys.${name}`))}
           role="switch"
           chosen={shifted}
-          label={t('keys.shift')}
-          icon={ArrowBigUp}
-          iconOnly
+          icon={capsLock ? ArrowBigUpDash : ArrowBigUp}
         />
       )
-    case 'edit':
-      if (spec.name === 'space' && spec.width === 1) {
-        return <Button {...key} label={t('keys.space')} icon={Space} iconOnly />
+    }
+    case 'edit': {
+      const isSpaceBar = spec.name === 'space' && spec.width > 1
+      const icon = isSpaceBar ? undefined : EDIT_ICONS[spec.name]
+      return <KeyCap {...key} {...named(t(`keys.${spec.name}`))} icon={icon} />
+    }
+    case 'page': {
+      const { page } = spec
+      const name = t(`keys.${page}`)
+      if (page === 'letters' || page === 'numbers') {
+        return <KeyCap {...key} label={PAGE_SIGNS[page]} detail={name} sign={PAGE_SIGNS[page]} />
       }
-      return (
-        <Button
-          {...key}
-          label={t(`keys.${spec.name}`)}
-          icon={EDIT_ICONS[spec.name]}
-          iconOnly={spec.name === 'backspace'}
-          stacked
-        />
-      )
-    case 'page':
-      if (spec.page === 'editing') {
-        return <Button {...key} label={t('keys.editing')} icon={TextCursor} iconOnly />
-      }
-      return (
-        <Tile
-          {...key}
-          variant="function"
-          label={PAGE_SIGNS[spec.page]}
-          detail={t(`keys.${spec.page}`)}>
-          <Text variant="label" size={tablet ? 20 : 14}>
-            {PAGE_SIGNS[spec.page]}
-          </Text>
-        </Tile>
-      )
+      const art = page === 'editing' ? { icon: Pencil } : { sign: t('someAccents') }
+      return <KeyCap {...key} {...named(name, t(`shortKeys.${page}`))} {...art} />
+    }
   }
 }
 
-function FinishKey(props: Omit<ButtonProps, 'label'>) {
+const named = (name: string, shortName?: string) => ({ label: name, name, shortName })
+
+function FinishKey(props: Omit<KeyCapProps, 'label'>) {
   const action = useContext(MainActionContext)
-  return action && <Button {...props} {...action} variant="primary" stacked />
+  return (
+    action && (
+      <KeyCap {...props} {...action} {...named(action.label, action.label)} variant="primary" />
+    )
+  )
 }

@@ -1,44 +1,60 @@
-import { memo, useState } from 'react'
+import { memo } from 'react'
+import { View } from 'react-native'
+import { useStore } from 'zustand'
 import { ScanGroup } from '@/components/access/scan-group'
 import { Column, Row } from '@/components/ui/row'
+import { useBox } from '@/components/ui/use-box'
 import { useLook } from '@/components/ui/use-look'
-import { type KeyboardState, openPage, pressKey } from '@/lib/keyboard/keyboard'
-import type { KeySpec, LetterLayout, PageName } from '@/lib/keyboard/layouts'
+import type { Touch } from '@/lib/access/finger'
+import { capsFor, keyGap } from '@/lib/keyboard/key-caps'
+import { openPage, pressKey } from '@/lib/keyboard/keyboard'
+import type { KeySpec, LetterLayout } from '@/lib/keyboard/layouts'
 import type { Edit } from '@/lib/message/message'
 import { useSetting } from '@/lib/use-app'
 import { Key } from './key'
+import type { Keyboard } from './use-keyboard'
 
-type LetterKeyboardProps = { layout: LetterLayout; firstPage?: PageName; onEdit(edit: Edit): void }
+type LetterKeyboardProps = { layout: LetterLayout; keyboard: Keyboard; onEdit(edit: Edit): void }
 
 /** Memoised, and given no message, so that typing renders no key again. */
 export const LetterKeyboard = memo(function LetterKeyboard(props: LetterKeyboardProps) {
-  const { layout, firstPage = 'letters', onEdit } = props
+  const { layout, keyboard, onEdit } = props
   const [language] = useSetting('language')
-  const { wide } = useLook()
-  const [open, setOpen] = useState<KeyboardState>({ page: firstPage, shifted: false })
-  const choice = { layout, language, wide }
+  const look = useLook()
+  const [box, measured] = useBox()
+  const open = useStore(keyboard)
+  const choice = { layout, language, wide: look.wide }
   const { rows } = openPage(open, choice)
 
-  function press(spec: KeySpec) {
-    const { state, edit } = pressKey(open, spec, choice)
+  function press(spec: KeySpec, touch?: Touch) {
+    const { state, edit } = pressKey(open, spec, choice, touch)
     if (edit) onEdit(edit)
-    if (state !== open) setOpen(state)
+    keyboard.setState(state, true)
   }
 
   return (
     <ScanGroup>
-      <Column
-        key={`${layout}/${open.page}/${open.group}`}
-        testID={`keyboard-${layout}`}
-        className="flex-1">
-        {rows.map((row, rowIndex) => (
-          <Row key={rowIndex} className="flex-1 gap-1 tablet:gap-2">
-            {row.map((spec, index) => (
-              <Key key={index} spec={spec} shifted={open.shifted} onSelect={() => press(spec)} />
+      <View {...measured} className="flex-1">
+        <Column
+          key={`${layout}/${open.page}/${open.group}`}
+          testID={`keyboard-${layout}`}
+          className="flex-1">
+          {box &&
+            capsFor(rows, box, look).map((caps, row) => (
+              <Row key={row} className="flex-1" style={{ columnGap: keyGap(look.tablet) }}>
+                {rows[row].map((spec, index) => (
+                  <Key
+                    key={index}
+                    spec={spec}
+                    cap={caps[index]}
+                    state={open}
+                    onSelect={(_, touch) => press(spec, touch)}
+                  />
+                ))}
+              </Row>
             ))}
-          </Row>
-        ))}
-      </Column>
+        </Column>
+      </View>
     </ScanGroup>
   )
 })

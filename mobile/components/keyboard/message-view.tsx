@@ -1,57 +1,64 @@
 import EyeOff from 'lucide-react-native/icons/eye-off'
-import type { ReactNode } from 'react'
+import { type ReactNode, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { TouchArea } from '@/components/access/touch-area'
+import { IllustratedMessage } from '@/components/symbols/illustrated-message'
 import { Icon } from '@/components/ui/icon'
-import { Text } from '@/components/ui/text'
-import { useBox } from '@/components/ui/use-box'
-import { useLook } from '@/components/ui/use-look'
-import type { Message } from '@/lib/message/message'
-import { visiblePart } from '@/lib/message/visible-part'
+import type { Edit, Message } from '@/lib/message/message'
+import type { PlacedWord } from '@/lib/message/words'
 import { cn } from '@/lib/utils/cn'
+import type { Point } from '@/lib/utils/point'
+import { type FindCaret, MessageLines } from './message-lines'
 
 type MessageViewProps = {
   label: string
-  message: Pick<Message, 'text' | 'caret' | 'privacy'>
+  message: Message
+  pictured?: boolean
+  doubts?: PlacedWord[]
+  /** With it, a tap places the caret. */
+  onEdit?(edit: Edit): void
   className?: string
-  /** Another way of showing the message, in place of its text. */
+  /** A key at its right end. */
   children?: ReactNode
 }
 
 /** Its size never follows its text, so no key moves as a message grows. */
-export function MessageView({ label, message, className, children }: MessageViewProps) {
-  const { tablet, textScale } = useLook()
-  const [box, measured] = useBox()
-  const part = box && visiblePart(message, box, Math.round((tablet ? 38 : 24) * textScale))
+export function MessageView(props: MessageViewProps) {
+  const { label, message, pictured, doubts, onEdit, className, children } = props
+  const findCaret = useRef<FindCaret>(null)
+
+  function placeCaret(point: Point) {
+    const caret = findCaret.current?.(point)
+    if (caret !== undefined) onEdit?.({ type: 'correct', step: 'goTo', caret, byTap: true })
+  }
 
   return (
     <View
-      role="status"
-      aria-label={label}
       className={cn(
-        'min-h-target rounded-xl border border-divider bg-card',
+        'min-h-target flex-row rounded-xl border border-divider bg-card',
         message.privacy && 'border-dashed border-accent bg-accent-tint',
         className
       )}>
-      <View
-        {...measured}
-        className={cn(
-          'absolute inset-x-3 inset-y-0.5 justify-center overflow-hidden tablet:inset-x-5',
-          message.privacy && 'mr-6'
-        )}>
-        {children ??
-          (part && (
-            <Text variant="label" size={part.size}>
-              {part.before}
-              <View
-                className="w-0.5 translate-y-1 bg-accent"
-                style={{ height: part.size * 0.95 }}
-              />
-              {part.after}
-            </Text>
-          ))}
-      </View>
-      {message.privacy && <PrivateMark />}
+      <TouchArea
+        role="status"
+        aria-label={label}
+        onTap={onEdit && message.text ? placeCaret : undefined}
+        className="flex-1 web:touch-manipulation web:select-none">
+        <View
+          className={cn(
+            'pointer-events-none absolute inset-x-3 inset-y-0.5 overflow-hidden tablet:inset-x-5',
+            message.privacy && 'mr-6'
+          )}>
+          {pictured ? (
+            <IllustratedMessage ref={findCaret} message={message} />
+          ) : (
+            <MessageLines ref={findCaret} message={message} doubts={doubts} />
+          )}
+        </View>
+        {message.privacy && <PrivateMark />}
+      </TouchArea>
+      {children}
     </View>
   )
 }

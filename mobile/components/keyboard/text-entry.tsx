@@ -6,8 +6,10 @@ import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useCallback, useEffect, useEffectEvent, useReducer, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useStore } from 'zustand'
 import { ScanGroup } from '@/components/access/scan-group'
 import { WritingPad } from '@/components/eyes/writing-pad'
+import { CorrectionRow } from '@/components/prediction/correction-row'
 import { SuggestionRow } from '@/components/prediction/suggestion-row'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
@@ -15,14 +17,17 @@ import type { IconShape } from '@/components/ui/icon'
 import { Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 import { letterLayoutFor } from '@/lib/keyboard/layouts'
+import { wordInHand } from '@/lib/message/correcting'
 import { type Edit, editMessage, messageOf, textBeforeCaret } from '@/lib/message/message'
 import { accessStore } from '@/lib/stores/access'
 import { profileStore } from '@/lib/stores/profile'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { LetterKeyboard } from './letter-keyboard'
 import { MainActionContext } from './main-action'
-import { MessageView } from './message-view'
+import { MessageField } from './message-field'
 import { SystemTyping } from './system-typing'
+import { useKeyboard } from './use-keyboard'
+import { WordPicker } from './word-picker'
 
 /** Only `words` gets suggestions. */
 export type TextKind = 'words' | 'address' | 'digits'
@@ -54,6 +59,9 @@ export function TextEntry(props: TextEntryProps) {
   const layout = useAppStore(profileStore, ({ profile }) => letterLayoutFor(profile))
   const { lastVia } = useActions(accessStore)
   const [message, dispatch] = useReducer(editMessage, value, messageOf)
+  const keyboard = useKeyboard(kind === 'digits' ? 'numbers' : 'letters')
+  const capsLock = useStore(keyboard, (state) => state.capsLock)
+  const suggests = kind === 'words' && !renderOffers
   const [onSystemKeyboard, setOnSystemKeyboard] = useState(deviceKeysFirst && lastVia() === 'touch')
   // The device's field keeps its own text, and would not show an edit that is made here.
   const edit = useCallback((change: Edit) => {
@@ -77,27 +85,30 @@ export function TextEntry(props: TextEntryProps) {
       onEnd={() => setOnSystemKeyboard(false)}
     />
   ) : (
-    <MessageView label={title} message={message} className="flex-1" />
+    <MessageField
+      label={title}
+      onEdit={edit}
+      checked={suggests}
+      {...{ message, keyboard, names }}
+    />
   )
 
   return (
     <Dialog full title={title} headline={short ? field : undefined} onClose={close}>
       {!short && field}
       {renderOffers?.(message.text)}
-      {kind === 'words' && !renderOffers && (
+      {suggests && wordInHand(message) && <CorrectionRow message={message} onEdit={edit} />}
+      {suggests && !wordInHand(message) && (
         <SuggestionRow
           before={textBeforeCaret(message)}
           names={names}
+          capsLock={capsLock}
           onPick={(before) => edit({ type: 'complete', before })}
         />
       )}
       <View className="flex-[4]">
         <MainActionContext value={main}>
-          <LetterKeyboard
-            layout={layout}
-            firstPage={kind === 'digits' ? 'numbers' : 'letters'}
-            onEdit={edit}
-          />
+          <LetterKeyboard layout={layout} keyboard={keyboard} onEdit={edit} />
         </MainActionContext>
       </View>
       <ScanGroup order="actions">
@@ -126,7 +137,10 @@ export function TextEntry(props: TextEntryProps) {
           <Button sends={submit !== undefined} {...main} variant="primary" className="flex-[1.7]" />
         </Row>
       </ScanGroup>
-      {kind === 'words' && !onSystemKeyboard && <WritingPad message={message} edit={edit} />}
+      <WordPicker message={message} keyboard={keyboard} onEdit={edit} />
+      {kind === 'words' && !onSystemKeyboard && (
+        <WritingPad {...{ message, edit, names }} checked={suggests} />
+      )}
     </Dialog>
   )
 }

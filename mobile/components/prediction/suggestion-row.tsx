@@ -1,18 +1,15 @@
 import { useContext, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
-import { useShallow } from 'zustand/react/shallow'
 import { LayerContext, ScanGroup } from '@/components/access/scan-group'
 import { Target } from '@/components/access/target'
 import { FitText } from '@/components/ui/fit-text'
-import { Column, Row } from '@/components/ui/row'
-import { wordRowShape } from '@/lib/keyboard/suggestion-height'
+import { inCapitals } from '@/lib/keyboard/caps-lock'
 import { forecastFor, pickingSlot } from '@/lib/prediction/forecast'
 import type { Suggestion } from '@/lib/prediction/suggestion'
 import { accessStore } from '@/lib/stores/access'
 import { predictionStore } from '@/lib/stores/prediction'
-import { profileStore } from '@/lib/stores/profile'
 import { useActions, useApp, useAppStore } from '@/lib/use-app'
+import { SlotGrid, useRowShape } from './slot-grid'
 import { SuggestionTile } from './suggestion-tile'
 import { useSteadySuggestions } from './use-steady-suggestions'
 
@@ -20,6 +17,7 @@ type SuggestionRowProps = {
   /** The text before the caret. */
   before: string
   names?: string[]
+  capsLock?: boolean
   /** Gets the text before the caret as it stands after the pick. */
   onPick(before: string): void
 }
@@ -32,41 +30,34 @@ export function SuggestionRow(props: SuggestionRowProps) {
   )
 }
 
-function Slots({ before, onPick, names }: SuggestionRowProps) {
+function Slots({ before, onPick, names, capsLock }: SuggestionRowProps) {
   const { t } = useTranslation('prediction')
-  const screen = useWindowDimensions()
-  const { slots, lines, height } = useAppStore(
-    profileStore,
-    useShallow(({ profile }) => wordRowShape(profile, screen.width, screen.height))
-  )
-  const columns = slots / lines
+  const { slots } = useRowShape()
   const { suggestions, onHold } = useSteadySuggestions(before, { names, slots })
   useForecast(before, suggestions)
 
-  function slot(place: number) {
+  function renderSlot(place: number) {
     const suggestion = suggestions.at(place)
-    if (!suggestion) return <View key={place} className="flex-1 rounded-xl border border-divider" />
+    const shown = suggestion && capsLock ? inCapitals(suggestion, before) : suggestion
     return (
-      <SuggestionTile
-        key={place}
-        suggestion={suggestion}
-        meaning={pickingSlot(place)}
-        onHold={onHold}
-        onSelect={() => onPick(suggestion.before)}
-      />
+      shown && (
+        <SuggestionTile
+          key={place}
+          suggestion={shown}
+          meaning={pickingSlot(place)}
+          onHold={onHold}
+          onSelect={() => onPick(shown.before)}
+        />
+      )
     )
   }
 
   return (
-    <Column role="group" aria-label={t('row.name')}>
-      {Array.from({ length: lines }, (_, line) => (
-        <Row key={line} style={{ height }}>
-          {suggestions.length > 0 &&
-            Array.from({ length: columns }, (_, column) => slot(line * columns + column))}
-        </Row>
-      ))}
-      {suggestions.length === 0 && <NoSuggestions />}
-    </Column>
+    <SlotGrid
+      label={t('row.name')}
+      renderSlot={renderSlot}
+      cover={suggestions.length === 0 && <NoSuggestions />}
+    />
   )
 }
 

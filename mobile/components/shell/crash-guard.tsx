@@ -4,6 +4,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary'
 import { useTranslation } from 'react-i18next'
 import { LetterKeyboard } from '@/components/keyboard/letter-keyboard'
 import { MessageView } from '@/components/keyboard/message-view'
+import { useKeyboard } from '@/components/keyboard/use-keyboard'
 import { SpeakKey } from '@/components/speak/speak-key'
 import { Button } from '@/components/ui/button'
 import type { PageProps } from '@/components/ui/page'
@@ -29,13 +30,14 @@ export function CrashGuard({ frame, children }: { frame: Frame; children: ReactN
 function PlainSpeak({ frame: Frame, resetErrorBoundary }: FallbackProps & { frame: Frame }) {
   const { t } = useTranslation()
   const { message, edit } = useAppStore(messageStore, (state) => state)
+  const keyboard = useKeyboard()
   return (
     <Frame title={t('crashed.title')}>
       <Text variant="caption" className="px-1">
         {t('crashed.text')}
       </Text>
       <MessageView label={t('message')} message={message} className="h-target" />
-      <LetterKeyboard layout="qwerty" onEdit={edit} />
+      <LetterKeyboard layout="qwerty" keyboard={keyboard} onEdit={edit} />
       <Row>
         <Button
           label={t('tryAgain')}

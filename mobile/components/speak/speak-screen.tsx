@@ -2,16 +2,20 @@ import Shapes from 'lucide-react-native/icons/shapes'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useStore } from 'zustand'
 import { ScanGroup } from '@/components/access/scan-group'
 import { WritingPad } from '@/components/eyes/writing-pad'
 import { PhrasesPage } from '@/components/favourites/phrases-page'
 import { LetterKeyboard } from '@/components/keyboard/letter-keyboard'
 import { MainActionContext } from '@/components/keyboard/main-action'
+import { MessageField } from '@/components/keyboard/message-field'
 import { MessageView } from '@/components/keyboard/message-view'
+import { type Keyboard, useKeyboard } from '@/components/keyboard/use-keyboard'
+import { WordPicker } from '@/components/keyboard/word-picker'
 import { MoreKey, WithMorePanel } from '@/components/more/more-key'
+import { CorrectionRow } from '@/components/prediction/correction-row'
 import { SuggestionRow } from '@/components/prediction/suggestion-row'
 import { Screen } from '@/components/shell/screen'
-import { IllustratedMessage } from '@/components/symbols/illustrated-message'
 import { PageName } from '@/components/symbols/page-name'
 import { PicturedSuggestions } from '@/components/symbols/pictured-suggestions'
 import { SymbolGrid } from '@/components/symbols/symbol-grid'
@@ -22,6 +26,7 @@ import { Row } from '@/components/ui/row'
 import { useLook } from '@/components/ui/use-look'
 import { isSimple, usesSymbols } from '@/lib/controls'
 import { letterLayoutFor, ordersByFrequency } from '@/lib/keyboard/layouts'
+import { wordInHand } from '@/lib/message/correcting'
 import { textBeforeCaret } from '@/lib/message/message'
 import { KEYBOARDS } from '@/lib/profile'
 import { messageStore } from '@/lib/stores/message'
@@ -37,13 +42,18 @@ const KEYBOARD_CHOICES = [...KEYBOARDS, 'phrases'] as const
 
 type KeyboardChoice = (typeof KEYBOARD_CHOICES)[number]
 
+type PartProps = { choice: KeyboardChoice; keyboard: Keyboard }
+
+const hasLetters = (choice: KeyboardChoice) => choice !== 'phrases' && choice !== 'symbols'
+
 /** Someone who cannot read must find the way back to their keyboard. */
 const ICONS: Partial<Record<KeyboardChoice, IconShape>> = { symbols: Shapes }
 
 export function SpeakScreen() {
   const { t } = useTranslation('speak')
   const { short, wide, tablet } = useLook()
-  const [keyboard, setKeyboard] = useSetting('activeKeyboard')
+  const [active, setActive] = useSetting('activeKeyboard')
+  const keyboard = useKeyboard()
   const [onPhrases, setOnPhrases] = useState(false)
   const simple = useAppStore(profileStore, ({ profile }) => isSimple(profile))
   const hasMessage = useShows('message')
@@ -52,27 +62,28 @@ export function SpeakScreen() {
   const hasActions = useShows(...ACTIONS)
   const hasMore = useShows('more')
   const moreAtFoot = hasMore && !tablet
-  const choice = simple ? 'symbols' : onPhrases && hasKeyboards ? 'phrases' : keyboard
+  const choice = simple ? 'symbols' : onPhrases && hasKeyboards ? 'phrases' : active
   const byFrequency = useAppStore(profileStore, ({ profile }) => ordersByFrequency(profile))
   const nameOf = (value: KeyboardChoice) =>
     t(`keyboards.${byFrequency && value === 'qwerty' ? 'frequency' : value}`)
 
   function switchTo(next: KeyboardChoice) {
     setOnPhrases(next === 'phrases')
-    if (next !== 'phrases') setKeyboard(next)
+    if (next !== 'phrases') setActive(next)
+    if (next !== choice) keyboard.setState(keyboard.getInitialState(), true)
   }
 
-  const headline =
-    short || choice === 'symbols' ? <Headline symbols={choice === 'symbols'} /> : undefined
-  const message = !short && hasMessage && <MessageBar />
+  const part: PartProps = { choice, keyboard }
+  const headline = short || choice === 'symbols' ? <Headline {...part} /> : undefined
+  const message = !short && hasMessage && <MessageBar {...part} />
 
   return (
     <Screen title={t('title')} headline={headline}>
       <WithMorePanel>
         {tablet && hasMore ? <ReplyStrip>{message}</ReplyStrip> : message}
-        {choice !== 'phrases' && hasSuggestions && <Suggestions pictures={choice === 'symbols'} />}
+        {choice !== 'phrases' && hasSuggestions && <Suggestions {...part} />}
         <View className="flex-[4.6]">
-          <Keys choice={choice} />
+          <Keys {...part} />
         </View>
         {(hasActions || hasKeyboards || moreAtFoot) && (
           <View className={cn('gap-gutter', wide && 'flex-row-reverse gap-4 tablet:h-20')}>
@@ -98,49 +109,66 @@ export function SpeakScreen() {
           </View>
         )}
         {!simple && <HardwareTyping />}
-        {choice !== 'phrases' && choice !== 'symbols' && <MessagePad />}
+        {hasLetters(choice) && <OverLetters {...part} />}
       </WithMorePanel>
     </Screen>
   )
 }
 
 /** On a phone on its side the page's name shares the header with the message, and gives way to a notice. */
-function Headline({ symbols }: { symbols: boolean }) {
+function Headline(part: PartProps) {
   const { short } = useLook()
   const shared = useShows('message') && short
   const crowded = useHeaderGuest() !== null && shared
   return (
     <>
-      {symbols && !crowded && <PageName className={shared ? 'w-32' : 'flex-1'} />}
-      {shared && <MessageBar />}
+      {part.choice === 'symbols' && !crowded && <PageName className={shared ? 'w-32' : 'flex-1'} />}
+      {shared && <MessageBar {...part} />}
     </>
   )
 }
 
-function MessageBar() {
+function MessageBar({ choice, keyboard }: PartProps) {
   const { t } = useTranslation()
-  const message = useAppStore(messageStore, (state) => state.message)
-  const symbols = useAppStore(profileStore, ({ profile }) => usesSymbols(profile))
+  const { message, edit } = useAppStore(messageStore, (state) => state)
+  const { pictured, simple } = useAppStore(profileStore, ({ profile }) => ({
+    pictured: usesSymbols(profile),
+    simple: isSimple(profile),
+  }))
+  const checked = useShows('suggestions') && hasLetters(choice)
+  const view = { label: t('message'), message, pictured }
+  // A beginner touches the pictures to point at them, and may have no Undo.
+  if (simple) return <MessageView {...view} className="flex-1" />
+  return <MessageField {...view} onEdit={edit} keyboard={keyboard} checked={checked} />
+}
+
+/** What covers the page while letters are written: the list of words, and the eyes' own way. */
+function OverLetters({ keyboard }: PartProps) {
+  const { message, edit } = useAppStore(messageStore, (state) => state)
   return (
-    <MessageView label={t('message')} message={message} className="flex-1">
-      {symbols ? <IllustratedMessage message={message} /> : undefined}
-    </MessageView>
+    <>
+      <WordPicker message={message} keyboard={keyboard} onEdit={edit} />
+      <WritingPad message={message} edit={edit} />
+    </>
   )
 }
 
-function MessagePad() {
+function Suggestions({ choice, keyboard }: PartProps) {
   const { message, edit } = useAppStore(messageStore, (state) => state)
-  return <WritingPad message={message} edit={edit} />
+  const capsLock = useStore(keyboard, (state) => state.capsLock)
+  const before = textBeforeCaret(message)
+  if (choice === 'symbols') return <PicturedSuggestions before={before} />
+  if (wordInHand(message)) return <CorrectionRow message={message} onEdit={edit} />
+  return (
+    <SuggestionRow
+      before={before}
+      capsLock={capsLock}
+      onPick={(before) => edit({ type: 'complete', before })}
+    />
+  )
 }
 
-function Suggestions({ pictures }: { pictures: boolean }) {
-  const { edit } = useActions(messageStore)
-  const before = useAppStore(messageStore, ({ message }) => textBeforeCaret(message))
-  if (pictures) return <PicturedSuggestions before={before} />
-  return <SuggestionRow before={before} onPick={(before) => edit({ type: 'complete', before })} />
-}
-
-function Keys({ choice }: { choice: KeyboardChoice }) {
+function Keys({ choice, keyboard }: PartProps) {
   const { edit } = useActions(messageStore)
   const layout = useAppStore(profileStore, ({ profile }) => letterLayoutFor(profile))
   const speak = useSpeakAction()
@@ -148,7 +176,7 @@ function Keys({ choice }: { choice: KeyboardChoice }) {
   if (choice === 'symbols') return <SymbolGrid />
   return (
     <MainActionContext value={speak}>
-      <LetterKeyboard key={choice} layout={layout} onEdit={edit} />
+      <LetterKeyboard layout={layout} keyboard={keyboard} onEdit={edit} />
     </MainActionContext>
   )
 }

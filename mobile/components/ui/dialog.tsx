@@ -77,14 +77,14 @@ export function DialogInPlace({
       {/* One tree for both forms: a turn of the phone changes `full`, and must not reset a field. */}
       <View className={cn('flex-1', !full && BACKDROP)}>
         <View className={full ? PAGE_FRAME : CARD}>
-          {full ? (
-            <PageHeader title={title} headline={headline} />
-          ) : (
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-          )}
           <LayerContext value={id}>
+            {full ? (
+              <PageHeader title={title} headline={headline} />
+            ) : (
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+            )}
             {text ? <Text tone="muted">{text}</Text> : null}
             {children}
             {actions && <Row className={full ? '' : 'mt-1 h-14 tablet:h-20'}>{actions}</Row>}

@@ -1,6 +1,6 @@
 import type { ColourName } from '@glancewell/core/palette'
 import { cva } from 'class-variance-authority'
-import { View } from 'react-native'
+import { View, type ViewProps } from 'react-native'
 import { Target, type TargetProps } from '@/components/access/target'
 import { cn } from '@/lib/utils/cn'
 import { ToneContext } from './use-look'
@@ -40,5 +40,15 @@ export function Tile({ variant = 'plain', className, children, ...target }: Tile
       )}
       <ToneContext value={TONES[look]}>{children}</ToneContext>
     </Target>
+  )
+}
+
+/** The same look, for a target that is drawn smaller than the area that selects it. */
+export function TileFace(props: ViewProps & Pick<TileProps, 'variant'>) {
+  const { variant = 'plain', className, children, ...view } = props
+  return (
+    <View {...view} className={cn(surface({ variant }), className)}>
+      <ToneContext value={TONES[variant]}>{children}</ToneContext>
+    </View>
   )
 }

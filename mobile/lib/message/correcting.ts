@@ -41,6 +41,13 @@ export const goTo = ({ end }: PlacedWord): Correction => ({
   caret: end,
 })
 
+export const replaceWith = (text: string): Correction => ({
+  type: 'correct',
+  step: 'replace',
+  text,
+})
+export const RETYPE: Correction = { type: 'correct', step: 'retype' }
+
 /** Gives the same snapshot back where the step has nothing to work on, as when it comes twice. */
 export function correct(now: Snapshot, correction: Correction): Snapshot {
   const { caret, softSpace, inWord, finished } = now

@@ -14,7 +14,7 @@ import { profileStore } from './profile'
 import { wordStore } from './words'
 
 /** The predictor's functions become new ones whenever their answers may have changed. */
-type PredictionState = Pick<Predictor, 'suggest' | 'nextCharacters' | 'decode'> & {
+type PredictionState = Pick<Predictor, keyof typeof NO_PREDICTIONS> & {
   status: 'loading' | 'ready' | 'failed'
   /** Reads the language's model and what has been learned. */
   reload(): Promise<void>
@@ -28,7 +28,13 @@ type PredictionState = Pick<Predictor, 'suggest' | 'nextCharacters' | 'decode'> 
 const USAGE_WAIT_MS = 50
 /** Favourites are taken in batches, so that key presses are served in between. */
 const FAVOURITES_AT_A_TIME = 250
-const NO_PREDICTIONS = { suggest: () => [], nextCharacters: () => new Map(), decode: () => [] }
+const NO_PREDICTIONS = {
+  suggest: () => [],
+  nextCharacters: () => new Map(),
+  decode: () => [],
+  isDoubtful: () => false,
+  corrections: () => [],
+}
 
 export const predictionStore = defineStore<PredictionState>((app) => (set, get) => {
   const profiles = profileStore(app)
@@ -50,6 +56,8 @@ export const predictionStore = defineStore<PredictionState>((app) => (set, get) 
       suggest: (...request) => predictor.suggest(...request),
       nextCharacters: (before) => predictor.nextCharacters(before),
       decode: (...request) => predictor.decode(...request),
+      isDoubtful: (word) => predictor.isDoubtful(word),
+      corrections: (...request) => predictor.corrections(...request),
     })
   }
 

@@ -93,7 +93,9 @@ export const symbolKeyboardStore = defineStore<SymbolKeyboardState>((app) => (se
     spell: ({ spokenText }) => edit({ type: 'type', text: spokenText }),
     say: ({ spokenText, label }) => say(spokenText || label),
     backspace: () =>
-      message().text.endsWith(' ') ? get().deleteLast() : edit({ type: 'backspace' }),
+      message().text.endsWith(' ', message().caret)
+        ? get().deleteLast()
+        : edit({ type: 'backspace' }),
     clear: () => edit({ type: 'clear' }),
     speak: () => speak(),
     home() {},
@@ -136,8 +138,13 @@ export const symbolKeyboardStore = defineStore<SymbolKeyboardState>((app) => (se
     deleteLast() {
       const removal = composer().removeLast()
       if (removal) return edit(removal)
-      const last = illustrate(message(), symbols.getState().vocabulary).at(-1)
-      edit({ type: 'deleteFrom', index: last?.start ?? 0 })
+      const starts = illustrate(message(), symbols.getState().vocabulary).map(({ start }) => start)
+      const { caret } = message()
+      edit({
+        type: 'deleteFrom',
+        index: starts.findLast((start) => start < caret) ?? 0,
+        until: starts.find((start) => start >= caret),
+      })
     },
     openSearch() {
       const inReach = new Set(tilesInReach(keyboard, trail))

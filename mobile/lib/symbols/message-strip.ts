@@ -8,9 +8,17 @@ const LINE_HEIGHTS = [120, 96, 80, 68, 58, 50, 44, 38]
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/
 
 /** As large as still shows every segment. When even the least size is too large, the oldest go. */
-export function fitSegments(segments: Segment[], area: Area) {
+function fitSegments(segments: Segment[], area: Area) {
   const fits = LINE_HEIGHTS.map((height) => fitAt(Math.min(height, area.height), segments, area))
   return fits.find(({ cut }) => !cut) ?? fits[fits.length - 1]
+}
+
+/** The same, but the newest go too if that is needed to show both sides of the caret. */
+export function fitAround(segments: Segment[], caret: number, area: Area) {
+  const fit = fitSegments(segments, area)
+  if (!fit.cut || fit.lines[0][0].start < caret) return fit
+  const next = segments.findIndex(({ start }) => start >= caret)
+  return fitSegments(segments.slice(0, Math.max(next + 1, fit.lines.flat().length - 1)), area)
 }
 
 function fitAt(lineHeight: number, segments: Segment[], { width, height }: Area) {

@@ -6,7 +6,7 @@ import { roomIn, viewOf } from '@/lib/eyes/pages/view'
 import { letterGroupsFor } from '@/lib/eyes/pages/writing'
 import { createI18n } from '@/lib/i18n'
 import { ACCENTED_LETTERS } from '@/lib/keyboard/layouts'
-import { messageOf } from '@/lib/message/message'
+import { editMessage, messageOf } from '@/lib/message/message'
 import { openModel } from '@/lib/prediction/model'
 import { createPredictor } from '@/lib/prediction/predictor'
 import { searchKey } from '@/lib/prediction/text'
@@ -131,6 +131,39 @@ test.each(ZONE_COUNTS)('with %i zones six replies of the user’s own can each b
   const said = effectsIn(pagesOf(sceneOf({}), zones, { replies }).explore()).map(({ text }) => text)
   expect(said).toEqual(expect.arrayContaining(['Yes', 'No', ...replies.map(({ text }) => text)]))
 })
+
+test.each([
+  [4, 6, 9],
+  [6, 5, 8],
+  [8, 4, 6],
+])(
+  'with %i zones a typo amid 28 words takes %i selections, and any other word %i',
+  (zones, typo, other) => {
+    const message = messageOf(`${'one '.repeat(14)}tpyo${' two'.repeat(13)}`)
+    const corrections = ['typo', 'type', 'two', 'too', 'top', 'tap']
+    const pagesWith = (message, doubts) =>
+      pagesOf(
+        { ...sceneOf({}), pad: { message, spelling: { doubts, corrections } } },
+        zones
+      ).explore()
+    const [clean, doubting] = [[], [{ text: 'tpyo', start: 56, end: 60 }]].map((doubts) =>
+      pagesWith(message, doubts)
+    )
+    const { edit } = effectsIn(doubting).find(({ edit }) => edit?.type === 'correct')
+    const inHand = pagesWith(editMessage(message, edit), [])
+
+    expect(stepsTo(doubting, 'Fix') + stepsTo(inHand, 'typo')).toBe(typo)
+    expect(stepsTo(clean, 'tpyo') + stepsTo(inHand, 'typo')).toBe(other)
+    expect(stepsTo(inHand, 'Keep')).toBe(1)
+    for (const label of [...corrections, 'Retype', 'Resume']) {
+      expect(stepsTo(inHand, label), label).toBeLessThanOrEqual(4)
+    }
+    const usual = pagesOf(sceneOf({}, message.text), zones).explore()
+    for (const label of ['Call', 'Undo', 'Spell', 'All keys', 'wordb', 'Wait']) {
+      expect(stepsTo(doubting, label), label).toBe(stepsTo(usual, label))
+    }
+  }
+)
 
 test('every target of any scene is dealt somewhere, at each number of zones', () => {
   const sizes = fc.record({

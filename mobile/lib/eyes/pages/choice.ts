@@ -18,7 +18,8 @@ export type Position = {
   /** The keys of the groups that have been opened from there. */
   path: string[]
   draft: Draft | null
-  capital: boolean
+  /** Once `locked`, it lasts to the end of the word. */
+  capital: boolean | 'locked'
   /** The last thing said on the Yes/No screen. */
   answer: string
   /** The user has chosen to go on while something moves. */
@@ -65,6 +66,8 @@ export type Sign =
   | 'spell'
   | 'drop'
   | 'capital'
+  | 'fix'
+  | 'pick'
   | 'yesNo'
   | 'star'
   | 'zones'

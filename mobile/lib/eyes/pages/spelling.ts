@@ -7,6 +7,8 @@ import { letterGroupsFor, wordChoice } from './writing'
 
 const MARKS = "?.,!'-"
 const DIGITS = '1234567890'
+/** Half a name looks like a misspelling, so a correction must be this likely to be offered. */
+const LIKELY = 0.3
 
 /** Exact letters, for a name. The groups that were chosen already are not asked for again. */
 export function spellingPages({ t, room, position, profile, suggest }: Context, before: string) {
@@ -22,13 +24,13 @@ export function spellingPages({ t, room, position, profile, suggest }: Context, 
 
   const charactersOf = (characters: string) =>
     [...characters].map((character): Choice => {
-      const text = shownCharacter(character, capital)
+      const text = shownCharacter(character, capital !== false)
       return {
         key: `letter ${text} ${before}`,
         label: text,
         kind: 'letters',
         effect: { type: 'edit', edit: { type: 'type', text } },
-        sets: { capital: false },
+        sets: { capital: capital === 'locked' && capital },
       }
     })
   const groupFor = (characters: string) =>
@@ -46,12 +48,14 @@ export function spellingPages({ t, room, position, profile, suggest }: Context, 
   const signs = [MARKS, ACCENTED_LETTERS[profile.language], DIGITS].map(groupFor)
   const shift: Choice = {
     key: 'capital',
-    label: t('eyes:capital'),
+    label: t(capital === 'locked' ? 'speak:keys.capsLock' : 'eyes:capital'),
     sign: 'capital',
-    chosen: capital,
-    sets: { capital: !capital },
+    chosen: capital !== false,
+    sets: { capital: capital === true ? 'locked' : !capital },
   }
-  const [completion] = /\p{L}$/u.test(before) ? suggest(before) : []
+  const completion = (!capital && /\p{L}$/u.test(before) ? suggest(before) : []).find(
+    (one) => searchKey(one.before).startsWith(searchKey(before)) || one.probability > LIKELY
+  )
 
   return {
     groups,

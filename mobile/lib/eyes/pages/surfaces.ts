@@ -1,5 +1,8 @@
+import type { WritingPad } from '@/lib/access/scene'
+import { wordInHand } from '@/lib/message/correcting'
 import { textBeforeCaret } from '@/lib/message/message'
 import type { Choice, Context, Page, Sign } from './choice'
+import { correctingPages, wayToCorrect } from './correcting'
 import { deal, groupOf } from './deal'
 import { answers, type MenuParts, ownChoice } from './menu'
 import { spellingPages } from './spelling'
@@ -14,6 +17,7 @@ export type Writing = {
   /** The words have zones of their own, beside the letters. */
   haveZones?: boolean
   spelling?: boolean
+  correcting?: boolean
   inMenu?: boolean
 }
 
@@ -36,6 +40,8 @@ export function surfaceOf(context: Context): Surface {
   const { surface } = context.position
   if (surface === 'yesNo') return yesNoSurface(context)
   if (!pad || surface === 'screen') return screenSurface(context)
+  const word = wordInHand(pad.message)
+  if (word) return correctingSurface(context, pad, word.text)
   const before = textBeforeCaret(pad.message)
   return surface === 'spelling' ? spellingSurface(context, before) : writingSurface(context, before)
 }
@@ -72,11 +78,24 @@ function writingSurface(context: Context, before: string): Surface {
   }
 
   const { tabs, main } = partsOf(scene)
-  const others = own(context, 'screen', 'spell', 'yesNo', 'practise')
+  // Correcting takes the place of Practise, so that nothing else in the menu is any further away.
+  const last = (scene.pad && wayToCorrect(context, scene.pad)) ?? ownChoice('practise', context)
+  const others = [...own(context, 'screen', 'spell', 'yesNo'), last]
   const elsewhere = [...tabs.filter(({ chosen }) => !chosen).map(choiceOf), others[0]]
   const ending = main && before.trim() ? choiceOf(main) : undefined
   const third = ending ?? passing(context) ?? goTo(elsewhere, context)
   return { ...shared, lead: [listed[0], listed[1], third], others }
+}
+
+function correctingSurface(context: Context, pad: WritingPad, word: string): Surface {
+  const { top, lead, pick, shown } = correctingPages(context, pad, word)
+  return {
+    top,
+    lead,
+    others: [...(pick ? [pick] : []), ...own(context, 'screen', 'yesNo')],
+    menuFace: { label: context.t('eyes:words'), sign: 'words' },
+    writing: { ...shown, groups: [], haveZones: true, correcting: true },
+  }
 }
 
 function spellingSurface(context: Context, before: string): Surface {
