@@ -283,3 +283,14 @@ test('the groups bring up custom words, and unknown ones that have been said twi
   expect(found(r, a, i, i, r)).toContain('Zbiku')
   expect(found(i, r, a, r, i)).toContain('Qwexi')
 })
+
+test('no card rewrites a finished word, or a half-spelled name', () => {
+  const { suggest } = createPredictor(openModel(readModel('en')))
+  const rewritesOf = (text, surface) =>
+    effectsIn(pagesOf(sceneOf({}, text), 8, { suggest }).explore({ ...START, surface }, 1))
+      .flatMap(({ edit }) => (edit?.type === 'complete' ? edit.before : []))
+      .filter((before) => !before.startsWith(text))
+  expect(rewritesOf('I need hlep ', 'writing')).toEqual([])
+  expect(rewritesOf('Ask Okaf', 'spelling')).toEqual([])
+  expect(rewritesOf('I need hlep', 'spelling')).toContain('I need help ')
+})
