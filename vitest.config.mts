@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config'
 /** Long simulations, tests that start other programs, and those that replace a module or a global. */
 const SLOW = [
   'dev/test/{assistant,bed,eyes,matter}/**/*.test.ts',
-  'dev/test/{clumsy,inspect-import,misspellings,other-room,talking-speed,tracking/pointer,upnp/gmediarender}.test.ts',
+  'dev/test/{clumsy,inspect-import,misspellings,other-room,talking-speed,tracing,tracking/pointer,upnp/gmediarender}.test.ts',
   'mobile/test/recovery/*.test.ts',
   'mobile/test/{eyes/pages,requests/understand}.test.ts',
   'mobile/test/{backup/add-or-replace,open-board/boards,open-board/round-trip}.test.ts',

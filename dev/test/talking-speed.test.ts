@@ -34,8 +34,8 @@ function timesOf(method: Method, ...ids: string[]) {
     swayDegrees: still,
     reactionMs: () => 350,
   }
-  const attempt = METHODS[method].operate(user, profile)
   const screen = createSpeakScreen(DEVICES.phone, profile, conventional())
+  const attempt = METHODS[method].operate(user, profile, screen)
   return ids.map((id) => {
     const { scene } = screen.shown()
     const made = attempt(scene, scene.byId.get(id), 300)
@@ -122,6 +122,17 @@ test('with 1.5° of scatter, Faster typing errs less than the baseline', () => {
   const user = { ...USERS.quick, scatterDegrees: 1.5 }
   const faster = rateOf('dwell', ours, { fasterTyping: true }, user)
   expect(faster.wrongShare).toBeLessThan(rateOf('dwell', conventional, {}, user).wrongShare)
+})
+
+test('for the slower reader, tracing is quicker than the best dwell', () => {
+  const [typed, traced] = [false, true].map((traceWords) =>
+    simulate(sentencesIn('en'), {
+      ...{ method: 'dwell', size: DEVICES.phone, user: USERS.slower, createEngine: ours },
+      settings: { fasterTyping: true, fewerSuggestions: true, traceWords },
+      rounds: 2,
+    })
+  )
+  expect(traced.wordsAMinute / typed.wordsAMinute).toBeGreaterThan(1.12)
 })
 
 test.each(LANGUAGES)('in %s, prediction saves 10 points more than word frequency', (language) => {

@@ -124,6 +124,7 @@ export const profileSchema = z.object({
   speaksAsFemale: z.boolean().default(false),
   fasterTyping: z.boolean().default(false),
   fewerSuggestions: z.boolean().default(false),
+  traceWords: z.boolean().default(false),
   learningPaused: z.boolean().default(false),
   /** Show draws the message upside down, for someone who sits opposite. */
   showFacesAway: z.boolean().default(false),

@@ -66,6 +66,15 @@ export function lookAt(app: App, point: { x: number; y: number }) {
   )
 }
 
+/** Turns the head to each letter of the keyboard on top, and leaves it on the last. */
+export async function trace(app: App, letters: string) {
+  for (const name of letters) {
+    const key = app.page.getByRole('button', { name, exact: true }).last()
+    await lookAt(app, centre(await key.boundingBox()))
+    await app.wait(350)
+  }
+}
+
 export function highlight(app: App): Promise<Box> {
   return app.page.evaluate(() =>
     document.querySelector('[data-testid=scan-highlight]').getBoundingClientRect().toJSON()

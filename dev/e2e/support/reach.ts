@@ -14,6 +14,9 @@ const INTERACTIVE_ROLES = [
   'slider',
 ]
 
+/** A traced letter is passed through, and selected only after Spell. */
+const PLAINLY = { switchSource: 'keys', pointerSource: 'head', traceWords: false }
+
 const sessions = new WeakMap<Page, CDPSession>()
 
 /** What Chromium itself tells a screen reader can be worked. Our registry has no part in it. */
@@ -52,7 +55,7 @@ export async function unreachableControls({ page }: App) {
   const missed = await unreachableByEyes(page, await listControls(page))
   for (const method of ['dwell', 'oneSwitch', 'twoSwitches', 'swipe']) {
     await adopt({ ...original, accessMethod: 'touch' })
-    await adopt({ ...original, switchSource: 'keys', pointerSource: 'head', ...METHODS[method] })
+    await adopt({ ...original, ...PLAINLY, ...METHODS[method] })
     const controls = await listControls(page)
     if (controls.length === 0) missed.push(`${method}: the screen has no controls`)
     const names = await page.evaluate(selectEach, { method, controls })

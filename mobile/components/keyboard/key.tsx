@@ -75,6 +75,8 @@ export function Key({ spec, state: { shifted, capsLock }, cap, onSelect }: KeyPr
     }
     case 'finish':
       return <FinishKey {...key} />
+    case 'spell':
+      return <KeyCap {...key} {...named(t('keys.spell'))} />
     case 'shift': {
       const name = capsLock ? 'capsLock' : 'shift'
       return (

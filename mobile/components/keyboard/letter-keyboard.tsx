@@ -9,9 +9,11 @@ import type { Touch } from '@/lib/access/finger'
 import { capsFor, keyGap } from '@/lib/keyboard/key-caps'
 import { openPage, pressKey } from '@/lib/keyboard/keyboard'
 import type { KeySpec, LetterLayout } from '@/lib/keyboard/layouts'
+import { afterKey } from '@/lib/keyboard/trace'
 import type { Edit } from '@/lib/message/message'
 import { useSetting } from '@/lib/use-app'
 import { Key } from './key'
+import { TraceLine } from './trace-line'
 import type { Keyboard } from './use-keyboard'
 
 type LetterKeyboardProps = { layout: LetterLayout; keyboard: Keyboard; onEdit(edit: Edit): void }
@@ -23,10 +25,13 @@ export const LetterKeyboard = memo(function LetterKeyboard(props: LetterKeyboard
   const look = useLook()
   const [box, measured] = useBox()
   const open = useStore(keyboard)
-  const choice = { layout, language, wide: look.wide }
+  const tracing = useStore(keyboard.tracing, ({ isOn }) => isOn)
+  const choice = { layout, language, wide: look.wide, tracing }
   const { rows } = openPage(open, choice)
 
   function press(spec: KeySpec, touch?: Touch) {
+    const trace = afterKey(keyboard.tracing.getState().trace, spec)
+    if (trace) return keyboard.tracing.setState({ trace })
     const { state, edit } = pressKey(open, spec, choice, touch)
     if (edit) onEdit(edit)
     keyboard.setState(state, true)
@@ -54,6 +59,7 @@ export const LetterKeyboard = memo(function LetterKeyboard(props: LetterKeyboard
               </Row>
             ))}
         </Column>
+        {box && tracing && <TraceLine keyboard={keyboard} box={box} />}
       </View>
     </ScanGroup>
   )

@@ -6,7 +6,6 @@ import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useCallback, useEffect, useEffectEvent, useReducer, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useStore } from 'zustand'
 import { ScanGroup } from '@/components/access/scan-group'
 import { WritingPad } from '@/components/eyes/writing-pad'
 import { CorrectionRow } from '@/components/prediction/correction-row'
@@ -60,7 +59,6 @@ export function TextEntry(props: TextEntryProps) {
   const { lastVia } = useActions(accessStore)
   const [message, dispatch] = useReducer(editMessage, value, messageOf)
   const keyboard = useKeyboard(kind === 'digits' ? 'numbers' : 'letters')
-  const capsLock = useStore(keyboard, (state) => state.capsLock)
   const suggests = kind === 'words' && !renderOffers
   const [onSystemKeyboard, setOnSystemKeyboard] = useState(deviceKeysFirst && lastVia() === 'touch')
   // The device's field keeps its own text, and would not show an edit that is made here.
@@ -102,7 +100,7 @@ export function TextEntry(props: TextEntryProps) {
         <SuggestionRow
           before={textBeforeCaret(message)}
           names={names}
-          capsLock={capsLock}
+          keyboard={keyboard}
           onPick={(before) => edit({ type: 'complete', before })}
         />
       )}

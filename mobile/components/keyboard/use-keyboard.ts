@@ -2,13 +2,18 @@ import { useState } from 'react'
 import { createStore, type StoreApi } from 'zustand'
 import type { KeyboardState } from '@/lib/keyboard/keyboard'
 import type { PageName } from '@/lib/keyboard/layouts'
+import { NO_TRACE, type Trace } from '@/lib/keyboard/trace'
 
 /** `pickingWord`: the list of the message's words is open. */
-export type Keyboard = StoreApi<KeyboardState & { pickingWord?: boolean }>
+export type Keyboard = StoreApi<KeyboardState & { pickingWord?: boolean }> & {
+  /** Apart, so that a turn of the pointer renders no key. */
+  tracing: StoreApi<{ isOn: boolean; trace: Trace }>
+}
 
 /** One keyboard's state. As a store, it renders only the parts of the screen that follow it. */
 export function useKeyboard(firstPage: PageName = 'letters') {
-  return useState<Keyboard>(() =>
-    createStore<KeyboardState>(() => ({ page: firstPage, shifted: false }))
-  )[0]
+  return useState<Keyboard>(() => ({
+    ...createStore<KeyboardState>(() => ({ page: firstPage, shifted: false })),
+    tracing: createStore(() => ({ isOn: false, trace: NO_TRACE })),
+  }))[0]
 }

@@ -1,9 +1,12 @@
 import { useContext, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
 import { LayerContext, ScanGroup } from '@/components/access/scan-group'
 import { Target } from '@/components/access/target'
+import type { Keyboard } from '@/components/keyboard/use-keyboard'
 import { FitText } from '@/components/ui/fit-text'
 import { inCapitals } from '@/lib/keyboard/caps-lock'
+import { nextWhileTracing, type Trace } from '@/lib/keyboard/trace'
 import { forecastFor, pickingSlot } from '@/lib/prediction/forecast'
 import type { Suggestion } from '@/lib/prediction/suggestion'
 import { accessStore } from '@/lib/stores/access'
@@ -12,12 +15,13 @@ import { useActions, useApp, useAppStore } from '@/lib/use-app'
 import { SlotGrid, useRowShape } from './slot-grid'
 import { SuggestionTile } from './suggestion-tile'
 import { useSteadySuggestions } from './use-steady-suggestions'
+import { useTrace } from './use-trace'
 
 type SuggestionRowProps = {
   /** The text before the caret. */
   before: string
   names?: string[]
-  capsLock?: boolean
+  keyboard: Keyboard
   /** Gets the text before the caret as it stands after the pick. */
   onPick(before: string): void
 }
@@ -30,11 +34,13 @@ export function SuggestionRow(props: SuggestionRowProps) {
   )
 }
 
-function Slots({ before, onPick, names, capsLock }: SuggestionRowProps) {
+function Slots({ before, onPick, names, keyboard }: SuggestionRowProps) {
   const { t } = useTranslation('prediction')
   const { slots } = useRowShape()
-  const { suggestions, onHold } = useSteadySuggestions(before, { names, slots })
-  useForecast(before, suggestions)
+  const capsLock = useStore(keyboard, (state) => state.capsLock)
+  const { suggestions: usual, onHold } = useSteadySuggestions(before, { names, slots })
+  const { suggestions, trace } = useTrace(keyboard, { before, usual, slots, names })
+  useForecast(before, suggestions, trace)
 
   function renderSlot(place: number) {
     const suggestion = suggestions.at(place)
@@ -79,13 +85,14 @@ export function NoSuggestions() {
 }
 
 /** Tells the pointer how likely each key and suggestion of this screen or dialog is. */
-export function useForecast(before: string, suggestions: Suggestion[]) {
+export function useForecast(before: string, suggestions: Suggestion[], trace?: Trace) {
   const app = useApp()
   const layer = useContext(LayerContext)
   useLayoutEffect(() => {
     if (layer === null) return
     const { nextCharacters } = predictionStore(app).getState()
-    const forecast = forecastFor(before, suggestions, nextCharacters)
+    const next = trace ? nextWhileTracing(trace, nextCharacters) : nextCharacters
+    const forecast = forecastFor(before, suggestions, next)
     return accessStore(app).getState().registry.setForecast(forecast, layer)
-  }, [app, layer, before, suggestions])
+  }, [app, layer, before, suggestions, trace])
 }

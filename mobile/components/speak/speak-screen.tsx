@@ -2,7 +2,6 @@ import Shapes from 'lucide-react-native/icons/shapes'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useStore } from 'zustand'
 import { ScanGroup } from '@/components/access/scan-group'
 import { WritingPad } from '@/components/eyes/writing-pad'
 import { PhrasesPage } from '@/components/favourites/phrases-page'
@@ -155,14 +154,13 @@ function OverLetters({ keyboard }: PartProps) {
 
 function Suggestions({ choice, keyboard }: PartProps) {
   const { message, edit } = useAppStore(messageStore, (state) => state)
-  const capsLock = useStore(keyboard, (state) => state.capsLock)
   const before = textBeforeCaret(message)
   if (choice === 'symbols') return <PicturedSuggestions before={before} />
   if (wordInHand(message)) return <CorrectionRow message={message} onEdit={edit} />
   return (
     <SuggestionRow
       before={before}
-      capsLock={capsLock}
+      keyboard={keyboard}
       onPick={(before) => edit({ type: 'complete', before })}
     />
   )

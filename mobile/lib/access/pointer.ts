@@ -9,6 +9,7 @@ import {
   DELIBERATE_DWELL_MS,
   EMPTY_SCENE,
   holdsUnchanged,
+  isTraced,
   LOCKOUT_MS,
   type Scene,
   type SceneTarget,
@@ -170,7 +171,7 @@ function dwell(
   const locked = at < state.lockedUntil
   const mayRepeat = !locked && (current?.repeats || (current?.isKey && settings.repeatEveryKey))
   const aimed = current && holdsUnchanged(state.visited, current) && isSteered(state, at, settings)
-  if (!aimed || (state.spent && !mayRepeat)) {
+  if (!aimed || isTraced(state.scene, current) || (state.spent && !mayRepeat)) {
     return { state: { ...state, dweltMs: 0 } }
   }
   const pace = point ? paceOf(state, current, point, settings, skill) : 1

@@ -11,6 +11,7 @@ import {
   type SceneTarget,
   type Size,
   type TargetTraits,
+  type Tracer,
   type WritingPad,
 } from './scene'
 
@@ -37,6 +38,7 @@ export function createRegistry() {
   const covers = new Set<Registration['measure']>()
   const forecasts = new Map<Forecast, string>()
   const pads = new Map<WritingPad, string>()
+  const tracers = new Map<Tracer, string>()
   const changes = createEmitter()
   let scene = EMPTY_SCENE
   let heldId: string | undefined
@@ -81,6 +83,11 @@ export function createRegistry() {
         () => pads.set(pad, layer),
         () => pads.delete(pad)
       ),
+    setTracer: (tracer: Tracer, layer: string) =>
+      whileMounted(
+        () => tracers.set(tracer, layer),
+        () => tracers.delete(tracer)
+      ),
     /** Gives the same object again for as long as nothing has changed. */
     measure(size: Size, topLayer: string): Scene {
       const targets = [...registered].flatMap(([id, { traits, group, layer, measure }]) => {
@@ -89,10 +96,12 @@ export function createRegistry() {
       })
       const hidden = [...covers].flatMap((measure) => measure() ?? [])
       if (!matches(scene, size, targets, hidden)) scene = buildScene(size, targets, hidden)
-      const forecast = [...forecasts].find(([, layer]) => layer === topLayer)?.[0]
-      if (forecast !== scene.forecast) scene = { ...scene, forecast }
-      const pad = [...pads].find(([, layer]) => layer === topLayer)?.[0]
-      if (pad !== scene.pad) scene = { ...scene, pad }
+      const onTop = <Lent>(lent: Map<Lent, string>) =>
+        [...lent].find(([, layer]) => layer === topLayer)?.[0]
+      const [forecast, pad, tracer] = [onTop(forecasts), onTop(pads), onTop(tracers)]
+      if (forecast !== scene.forecast || pad !== scene.pad || tracer !== scene.tracer) {
+        scene = { ...scene, forecast, pad, tracer }
+      }
       return scene
     },
   }

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import type { Edit, Message } from '@/lib/message/message'
 import type { PlacedWord } from '@/lib/message/words'
 import type { Picture } from '@/lib/symbols/picture'
+import type { Point } from '@/lib/utils/point'
 import { centreOf, type Rect, sameRect } from './geometry'
 
 export const LOCKOUT_MS = 500
@@ -89,6 +90,19 @@ export type Size = { width: number; height: number }
 /** The chance that the target with this meaning is the next one wanted, if that is known. */
 export type Forecast = (meaning: string) => number | undefined
 
+/** A place where the pointer stopped, or rounded a corner, while a word was traced. */
+export type Turn = {
+  /** How likely each key nearby is to have been its aim, by the key's meaning. */
+  chances: Map<string, number>
+  /** In fractions of the keyboard. */
+  place: Point
+  /** How long the pointer had rested before it came here. */
+  pausedMs: number
+  onLetters: boolean
+}
+
+export type Tracer = (turns: Turn[]) => void
+
 /** Text that is being written with a letter keyboard. The eyes write in it in a way of their own. */
 export type WritingPad = {
   message: Message
@@ -107,6 +121,8 @@ export type Scene = Size & {
   covers: Rect[]
   forecast?: Forecast
   pad?: WritingPad
+  /** While there is one, the pointer passes through the letters and does not dwell on them. */
+  tracer?: Tracer
 }
 
 /** What a machine gives back for each event. */
@@ -129,6 +145,10 @@ export const EMPTY_SCENE = buildScene({ width: 0, height: 0 }, [])
 
 export function cannotWait(target: TargetTraits | undefined) {
   return target?.shortcut === 'call' || Boolean(target?.emergency)
+}
+
+export function isTraced({ tracer }: Scene, target: TargetTraits | undefined) {
+  return Boolean(tracer && target?.isKey && /^[a-z']$/.test(target.meaning ?? ''))
 }
 
 /** Whether the scene holds this target, in the same place and with the same meaning. */

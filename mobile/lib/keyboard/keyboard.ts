@@ -1,7 +1,7 @@
 import type { Touch } from '@/lib/access/finger'
 import { ERASING, type TargetTraits } from '@/lib/access/scene'
 import type { Edit } from '@/lib/message/message'
-import { FINISHING } from '@/lib/prediction/forecast'
+import { FINISHING, SPELLING } from '@/lib/prediction/forecast'
 import {
   EDIT_KEYS,
   type EditKeyName,
@@ -32,6 +32,7 @@ export function pressKey(
   const { page, group, shifted, capsLock = false } = state
   switch (spec.kind) {
     case 'finish':
+    case 'spell':
       return { state }
     case 'edit':
       if (spec.name !== 'backspace' || !touch) return { state, edit: EDIT_KEYS[spec.name] }
@@ -72,5 +73,6 @@ function meaningOf(spec: KeySpec) {
   if (spec.kind === 'character') return spec.text
   if (spec.kind === 'group') return spec.characters
   if (spec.kind === 'finish') return FINISHING
+  if (spec.kind === 'spell') return SPELLING
   return spec.kind === 'edit' ? EDIT_MEANINGS[spec.name] : undefined
 }

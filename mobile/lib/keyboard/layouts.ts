@@ -44,6 +44,8 @@ export type KeySpec = { width: number } & (
   | { kind: 'character'; text: string }
   | { kind: 'edit'; name: EditKeyName }
   | { kind: 'shift' }
+  /** Has the next word typed, where words are otherwise traced. */
+  | { kind: 'spell' }
   /** The main action of the screen or dialog, such as Speak. */
   | { kind: 'finish' }
   | { kind: 'page'; page: PageName }
@@ -56,7 +58,12 @@ export type KeyPage = { rows: KeySpec[][]; oneShot?: boolean }
 
 export type LetterLayout = 'qwerty' | 'frequency' | 'abc' | 'largeAbc'
 
-export type LayoutChoice = { layout: LetterLayout; language: Language; wide: boolean }
+export type LayoutChoice = {
+  layout: LetterLayout
+  language: Language
+  wide: boolean
+  tracing?: boolean
+}
 
 /** Someone who writes with symbols gets ABC order where only letters will do. */
 export function letterLayoutFor(profile: Profile): LetterLayout {
@@ -74,7 +81,8 @@ export function keyPage(name: PageName, choice: LayoutChoice): KeyPage {
   const large = choice.layout === 'largeAbc'
   switch (name) {
     case 'letters':
-      return { rows: large ? largeLetters() : letters(choice) }
+      if (large) return { rows: largeLetters() }
+      return { rows: choice.tracing ? letters(choice).map(withSpell) : letters(choice) }
     case 'numbers':
       return { rows: large ? largeNumbers() : numbers(choice) }
     case 'accents':
@@ -113,6 +121,13 @@ function letters({ layout, language, wide }: LayoutChoice): KeySpec[][] {
   }
   const rows = ABC_ROWS.map(characters)
   return [...rows.slice(0, -1), [...rows[4], edit('space', 2), edit('backspace'), page('numbers')]]
+}
+
+/** A traced word brings its own space, so that key is free. */
+function withSpell(row: KeySpec[]): KeySpec[] {
+  return row.map((key) =>
+    key.kind === 'edit' && key.name === 'space' ? { kind: 'spell', width: key.width } : key
+  )
 }
 
 /** A scan takes a step for each row down and each key along, so the keys fill the diagonals. */

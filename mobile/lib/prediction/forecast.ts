@@ -4,6 +4,7 @@ import { BOUNDARY, searchKey } from './text'
 
 /** What a target does to the message. A key's meaning is the characters that it leads to. */
 export const FINISHING = '<finish>'
+export const SPELLING = '<spell>'
 export const pickingSlot = (place: number) => `<slot ${place}>`
 
 /** People type on past a suggestion that fits about this often. */

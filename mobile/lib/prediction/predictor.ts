@@ -1,3 +1,4 @@
+import type { Turn } from '@/lib/access/scene'
 import {
   completions,
   customEntries,
@@ -19,6 +20,8 @@ import { fillSlots, SLOTS, valueToBeat } from './slots'
 import { createSpeller, scoreAsNewWord } from './spelling/speller'
 import { type Appeal, present, type Suggestion } from './suggestion'
 import { BOUNDARY, splitAtCaret, type Word, wordOf } from './text'
+import { ALPHABET } from './trace/beginnings'
+import { createTraceDecoder } from './trace/decoder'
 import { type UsageCounts, LONGEST_RECALLED_MESSAGE } from './usage-counts'
 
 const START = wordOf(BOUNDARY)
@@ -34,7 +37,6 @@ const EVERYDAY_CHANCE = 1e-5
 const MENDING = 0.5
 /** Below this the word is a name or a rare word, which one stray selection should not overwrite. */
 const LEAST_LATE_CHANCE = 0.01
-const LETTERS = [...'abcdefghijklmnopqrstuvwxyz']
 
 export type Predictor = ReturnType<typeof createPredictor>
 
@@ -43,6 +45,7 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
   const speller = spellerFor(model, own)
   const passedOver = createPassedOver()
   const decodeGroups = createGroupDecoder(model, own)
+  const decodeTrace = createTraceDecoder(own)
   const spoken = createRecall(({ identity }) =>
     identity.split(' ').every((word) => own.offered(wordOf(word)))
   )
@@ -161,7 +164,7 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
       const endingNow = sentence.length > 0 ? scoreOf(END) : 0
       const ending = typed.text ? (whole * afterWhole.scoreOf(END)) / afterWhole.total : endingNow
       const scores = [
-        ...LETTERS.map((next) => ({ next, score: scoreUnder(typed.key + next) })),
+        ...ALPHABET.map((next) => ({ next, score: scoreUnder(typed.key + next) })),
         { next: ' ', score: whole && whole - ending },
         { next: BOUNDARY, score: ending },
       ]
@@ -178,6 +181,18 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
         ...present({ ...word, score }, before, typed),
         probability: score / total,
         whole,
+      }))
+    },
+
+    /** The row for a word that is being traced. `passed` are offers that were not wanted. */
+    suggestTraced(
+      trace: { before: string; turns: Turn[]; passed: string[] },
+      slots = SLOTS
+    ): Suggestion[] {
+      const context = read(trace.before)
+      return decodeTrace(trace.turns, trace.passed, context, slots).map((candidate) => ({
+        ...present(candidate, trace.before, context.typed),
+        probability: candidate.score,
       }))
     },
 

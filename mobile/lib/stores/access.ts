@@ -91,6 +91,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     const asked = { rescueAt, hint, slideTo }
     if (!shallow(asked, prompts)) set((prompts = asked))
     if (outcome.heldId !== heldId) registry.hold((heldId = outcome.heldId))
+    if (outcome.turns && !isOnHold) measure().tracer?.(outcome.turns)
     if (!selection || (isOnHold && !cannotWait(measure().byId.get(selection.id)))) return
     get().select(selection.id, selection.via, selection.touch)
     skillStore(app).getState().saveSoon()

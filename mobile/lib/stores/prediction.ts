@@ -31,6 +31,7 @@ const FAVOURITES_AT_A_TIME = 250
 const NO_PREDICTIONS = {
   suggest: () => [],
   nextCharacters: () => new Map(),
+  suggestTraced: () => [],
   decode: () => [],
   isDoubtful: () => false,
   corrections: () => [],
@@ -55,6 +56,7 @@ export const predictionStore = defineStore<PredictionState>((app) => (set, get) 
       status: 'ready',
       suggest: (...request) => predictor.suggest(...request),
       nextCharacters: (before) => predictor.nextCharacters(before),
+      suggestTraced: (...request) => predictor.suggestTraced(...request),
       decode: (...request) => predictor.decode(...request),
       isDoubtful: (word) => predictor.isDoubtful(word),
       corrections: (...request) => predictor.corrections(...request),

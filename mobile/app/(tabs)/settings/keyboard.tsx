@@ -11,6 +11,7 @@ export default function KeyboardSettings() {
       <SettingToggle {...wording('fasterTyping')} />
       <SettingToggle {...wording('fewerSuggestions')} />
       <SettingToggle {...wording('largeKeys')} />
+      <SettingToggle {...wording('traceWords')} />
     </SettingsPage>
   )
 }

@@ -3,7 +3,7 @@ import type { PointerSample } from '@/lib/tracking/pointer-sample'
 import type { Point } from '@/lib/utils/point'
 import type { FingerEvent, Touch } from '../finger'
 import type { SelectedVia } from '../registry'
-import type { Scene, SceneTarget } from '../scene'
+import type { Scene, SceneTarget, Turn } from '../scene'
 
 export type AccessEvent =
   | { type: 'tick'; at: number }
@@ -33,6 +33,8 @@ export type Feedback = {
 export type Outcome = {
   feedback: Feedback
   selection?: { id: string; via: SelectedVia; touch?: Touch }
+  /** For the scene's tracer. */
+  turns?: Turn[]
   /** When the driver next needs a tick. */
   dueAt?: number
   /** The target under a finger. */

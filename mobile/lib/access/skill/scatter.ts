@@ -42,13 +42,14 @@ export function createAimWatcher(skill: Skill) {
   }
 
   return {
-    follow(at: number, place: Point) {
+    /** A rest on a traced letter is no miss of whatever is selected next. */
+    follow(at: number, place: Point, onTracedLetter: boolean) {
       const point = scale(place, SCREEN_DEGREES)
       if (!still || distance(still.point, point) > REST.degrees) still = { point, since: at }
       if (at - still.since < REST.ms) return
       still = { point, since: Infinity }
       const setOff = !selected || distance(selected.point, point) > SET_OFF_DEGREES
-      if (setOff) rests = [...rests.slice(1 - RESTS_KEPT), point]
+      if (setOff && !onTracedLetter) rests = [...rests.slice(1 - RESTS_KEPT), point]
     },
     noteSelection(target: SceneTarget, place: Point, screen: Size, pointerGain: number) {
       const point = scale(place, SCREEN_DEGREES)
