@@ -22,7 +22,7 @@ export function CorrectionRow({ message, onEdit }: { message: Message; onEdit(ed
 
   function renderSlot(place: number) {
     const key = keys[place - slots + keys.length]
-    if (key) return <Button key={place} {...key} detail={word} className="flex-1" />
+    if (key) return <Button key={place} {...key} detail={word} stacked className="flex-1" />
     const text = corrections.at(place)
     return (
       text && (

@@ -46,7 +46,7 @@ function keyboard(settings = {}) {
 test('a held Backspace starts slowly and speeds up, and one Undo takes back one run', () => {
   expect([650, 1000, 2000, 4000].map((ms) => keyboard().hold('<', ms))).toEqual([0, 2, 9, 35])
   const keys = keyboard()
-  for (const _ of [1, 2]) {
+  for (let run = 0; run < 2; run++) {
     keys.hold('<', 2000)
     keys.lift()
   }

@@ -165,6 +165,22 @@ test.each([
   }
 )
 
+test.each([
+  [1, 'Aa'],
+  [2, 'AA'],
+  [3, 'aa'],
+])('Capital, chosen %i times, spells "%s"', (times, spelled) => {
+  const { explore } = pagesOf(sceneOf({}, ''), 8)
+  let position = { ...START, surface: 'spelling' }
+  const edits = [...Array(times).fill(/^capital/), /^letter a/i, /^letter a/i].map((wanted) => {
+    const choices = explore(position, 1).flatMap(({ page }) => page)
+    const { sets, effect } = choices.find((choice) => !choice?.opens && wanted.test(choice?.key))
+    position = { ...position, ...sets }
+    return effect?.edit.text
+  })
+  expect(edits.join('')).toBe(spelled)
+})
+
 test('every target of any scene is dealt somewhere, at each number of zones', () => {
   const sizes = fc.record({
     notice: fc.nat(2),
