@@ -3,10 +3,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { CARD_PADDING } from '@/components/ui/card'
-import { Icon } from '@/components/ui/icon'
-import { Text } from '@/components/ui/text'
+import { Icon, type IconShape } from '@/components/ui/icon'
+import { Text, useTextSize } from '@/components/ui/text'
 import { Tile } from '@/components/ui/tile'
 import { cn } from '@/lib/utils/cn'
+import { LINE_HEIGHT } from '@/lib/utils/text-fit'
 import { TextEntry, type TextKind } from './text-entry'
 
 type TextFieldProps = {
@@ -15,6 +16,7 @@ type TextFieldProps = {
   onChange(value: string): void
   placeholder?: string
   error?: string
+  icon?: IconShape
   kind?: TextKind
   deviceKeysFirst?: boolean
   className?: string
@@ -27,11 +29,14 @@ export function TextField({
   onChange,
   placeholder,
   error,
+  icon = Pencil,
   kind,
   deviceKeysFirst,
   className,
 }: TextFieldProps) {
   const [editing, setEditing] = useState(false)
+  const twoLines = (useTextSize('caption') + useTextSize('label')) * LINE_HEIGHT
+  const shown = value || placeholder
   return (
     <View className={cn('gap-1', className)}>
       <Tile
@@ -39,13 +44,20 @@ export function TextField({
         detail={value}
         onSelect={() => setEditing(true)}
         className={cn('flex-row items-center gap-3', CARD_PADDING, error && 'border-alert')}>
-        <View className="flex-1">
-          <Text variant="caption">{label}</Text>
-          <Text variant={value ? 'label' : 'body'} tone={value ? 'ink' : 'muted'} numberOfLines={2}>
-            {value || placeholder || ' '}
+        <View className="flex-1 justify-center" style={{ minHeight: twoLines }}>
+          <Text variant={shown ? 'caption' : 'body'} tone="muted">
+            {label}
           </Text>
+          {shown ? (
+            <Text
+              variant={value ? 'label' : 'body'}
+              tone={value ? 'ink' : 'muted'}
+              numberOfLines={2}>
+              {shown}
+            </Text>
+          ) : null}
         </View>
-        <Icon shape={Pencil} tone="muted" />
+        <Icon shape={icon} tone="muted" />
       </Tile>
       {error ? <FieldError text={error} /> : null}
       {editing && (

@@ -1,14 +1,14 @@
 import Sprout from 'lucide-react-native/icons/sprout'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { TextField } from '@/components/keyboard/text-field'
+import { SearchField } from '@/components/keyboard/search-field'
 import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Pager } from '@/components/ui/pager'
 import { Row } from '@/components/ui/row'
-import { WordCard } from '@/components/ui/word-card'
+import { WORD_CELL, WordCard } from '@/components/ui/word-card'
 import type { LearnedWord } from '@/lib/prediction/usage-counts'
 import { noticeStore } from '@/lib/stores/notices'
 import { predictionStore } from '@/lib/stores/prediction'
@@ -44,17 +44,18 @@ export function LearnedWordsScreen() {
 
   return (
     <Screen title={t('words.label')}>
-      <TextField
+      <SearchField
         label={t('words.find')}
         value={sought}
-        error={found?.length === 0 ? t('words.noMatch') : undefined}
+        noMatch={t('words.noMatch')}
+        found={found}
         onChange={(text) => setSought(text.trim())}
       />
       <Pager
         key={sought}
         items={found ?? []}
         keyOf={({ word }) => word}
-        cell={{ width: 165, height: 56 }}
+        cell={WORD_CELL}
         renderItem={({ word, frequency }) => (
           <WordCard
             word={word}

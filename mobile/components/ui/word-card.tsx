@@ -1,6 +1,8 @@
 import { FitText } from './fit-text'
 import { Tile } from './tile'
 
+export const WORD_CELL = { width: 165, height: 56 }
+
 type WordCardProps = { word: string; detail?: string; onSelect(): void }
 
 export function WordCard({ word, detail, onSelect }: WordCardProps) {

@@ -2,7 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off'
 import { useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { TextField } from '@/components/keyboard/text-field'
+import { SearchField } from '@/components/keyboard/search-field'
 import { SymbolFace } from '@/components/symbols/symbol-face'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
@@ -32,10 +32,11 @@ export function SymbolSearchDialog({ firstQuery, onSelect, onClose }: SymbolSear
 
   return (
     <Dialog full title={t('picture.search')} onClose={onClose}>
-      <TextField
+      <SearchField
         label={t('picture.query')}
         value={query}
-        error={missed ? t('picture.noMatch') : undefined}
+        noMatch={t('picture.noMatch')}
+        found={found}
         onChange={setQuery}
       />
       <Pager

@@ -2,12 +2,10 @@ import BookA from 'lucide-react-native/icons/book-a'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { TextField } from '@/components/keyboard/text-field'
 import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
-import { Pager } from '@/components/ui/pager'
 import { Row } from '@/components/ui/row'
 import { WordCard } from '@/components/ui/word-card'
 import { WORD_LIMITS } from '@/lib/prediction/custom-word'
@@ -17,26 +15,26 @@ import { useApp, useAppStore } from '@/lib/use-app'
 import { NameEntry } from './checked-text'
 import { NotReady } from './not-ready'
 import { useSaveWord, WordDialog } from './word-dialog'
-
-const WORDS_WORTH_A_SEARCH = 16
+import { WordList } from './word-list'
 
 export function WordsScreen() {
   const { t } = useTranslation('symbols')
   const app = useApp()
   const { words, status, reload } = useAppStore(wordStore, (state) => state)
   const save = useSaveWord()
-  const [query, setQuery] = useState('')
   const [adding, setAdding] = useState(false)
   const [openId, setOpenId] = useState<string>()
 
   const title = t('menu.words.label')
   if (status !== 'ready') return <NotReady {...{ title, status, reload }} />
 
-  const searchable = words.length > WORDS_WORTH_A_SEARCH
-  const sought = searchable ? lowerCase(query.trim()) : ''
-  const found = words.filter(({ word }) => lowerCase(word).includes(sought))
   const open = words.find(({ id }) => id === openId)
   const add = { label: t('words.add'), icon: Plus, onSelect: () => setAdding(true) }
+
+  function find(query: string) {
+    const sought = lowerCase(query.trim())
+    return words.filter(({ word }) => lowerCase(word).includes(sought))
+  }
 
   async function addAndOpen(word: string) {
     const known = new Set(words.map(({ id }) => id))
@@ -51,14 +49,6 @@ export function WordsScreen() {
 
   return (
     <Screen title={title}>
-      {searchable && (
-        <TextField
-          label={t('words.find')}
-          value={query}
-          error={found.length === 0 ? t('words.noMatch') : undefined}
-          onChange={setQuery}
-        />
-      )}
       {words.length === 0 ? (
         <>
           <EmptyState icon={BookA} title={t('words.none')} text={t('words.why')} action={add} />
@@ -67,11 +57,10 @@ export function WordsScreen() {
           </Row>
         </>
       ) : (
-        <Pager
-          key={sought}
-          items={found}
-          keyOf={({ id }) => id}
-          cell={{ width: 165, height: 56 }}
+        <WordList
+          items={words}
+          find={find}
+          search={{ label: t('words.find'), noMatch: t('words.noMatch') }}
           renderItem={({ id, word, sayAs }) => (
             <WordCard
               word={word}
