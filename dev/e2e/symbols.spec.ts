@@ -136,7 +136,7 @@ test('a new page takes a tile with a searched symbol and a spoken text', async (
   await app.launch({ profile: SYMBOLS })
   await openEditor(app, 'Symbol pages', 'New page')
   await enter(app, 'zoo')
-  await app.tap('Empty place, row 1, column 1')
+  await app.tap('School', 'Empty place, row 1, column 1')
   await enter(app, 'pip')
   await app.tap('Spoken text')
   await enter(app, 'see pip')
@@ -144,7 +144,7 @@ test('a new page takes a tile with a searched symbol and a spoken text', async (
   await enter(app, 'pengu')
   await app.tap('penguin')
   await app.restart()
-  await tapOnGrid(app, 'Topics', 'Next', 'Next', 'zoo', 'pip')
+  await tapOnGrid(app, 'Topics', 'zoo', 'pip')
   await expect(app.message).toHaveText('see pip')
   expect(await app.query("SELECT picture FROM symbol_tiles WHERE label = 'pip'")).toEqual([
     { picture: 'emoji:1F427' },

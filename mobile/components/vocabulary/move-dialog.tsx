@@ -12,7 +12,14 @@ import { useActions, useAppStore } from '@/lib/use-app'
 import { PageChooser } from './page-list'
 import { PlaceGrid } from './place-grid'
 
-export function MoveDialog({ tile, onClose }: { tile: Tile; onClose(): void }) {
+type MoveDialogProps = {
+  tile: Tile
+  /** It has just been put in the first free place, which may be several screens in. */
+  isNew?: boolean
+  onClose(): void
+}
+
+export function MoveDialog({ tile, isNew, onClose }: MoveDialogProps) {
   const { t } = useTranslation('symbols')
   const { move } = useActions(tileEditorStore)
   const [pageId, setPageId] = useState(tile.pageId)
@@ -24,17 +31,22 @@ export function MoveDialog({ tile, onClose }: { tile: Tile; onClose(): void }) {
     <Dialog
       full
       title={grid.page.name}
-      text={t('tile.moveHint', { label: tile.label })}
+      text={t(isNew ? 'tile.placeHint' : 'tile.moveHint', { label: tile.label })}
       onClose={onClose}>
       <PlaceGrid
         key={pageId}
         grid={grid}
         marked={tile}
+        firstPosition={isNew || pageId !== tile.pageId ? 0 : tile.position}
         emptyIcon={MapPin}
         onSelect={(place) => move(tile, place).then(onClose)}
         footer={
           <>
-            <BackButton onSelect={onClose} />
+            {isNew ? (
+              <Button label={t('tile.leaveLast')} onSelect={onClose} className="flex-1" />
+            ) : (
+              <BackButton onSelect={onClose} />
+            )}
             <Button
               label={t('tile.otherPage')}
               icon={Folder}

@@ -1,13 +1,14 @@
 import { router } from 'expo-router'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackButton } from '@/components/ui/back-button'
-import { ToggleRow } from '@/components/ui/choice-row'
+import { LinkRow, ToggleRow } from '@/components/ui/choice-row'
 import { Dialog } from '@/components/ui/dialog'
 import { PagedStack } from '@/components/ui/paged-stack'
 import { Row } from '@/components/ui/row'
 import { symbolStore } from '@/lib/stores/symbols'
 import { tileEditorStore } from '@/lib/stores/tile-editor'
-import { isShown } from '@/lib/symbols/edits'
+import { isShown, waysInto } from '@/lib/symbols/edits'
 import { isBeginnerPage } from '@/lib/symbols/first-words'
 import { START_PAGE_ID, TOPICS_PAGE_ID } from '@/lib/symbols/starter/ids'
 import { type Page, SYMBOL_LIMITS } from '@/lib/symbols/tile'
@@ -15,6 +16,7 @@ import { isPermanent, pagesBehind } from '@/lib/symbols/vocabulary'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { SavedField } from './checked-text'
 import { DeleteButton } from './delete-button'
+import { MoveDialog } from './move-dialog'
 import { ResetButton } from './reset-button'
 import { UndoButton } from './undo-button'
 
@@ -24,6 +26,8 @@ export function PageOptions({ page, onClose }: { page: Page; onClose(): void }) 
   const { renamePage, openFirst, showPage, resetPage, removePage } = useActions(tileEditorStore)
   const opensFirst = page.id === vocabulary.startId
   const behind = pagesBehind(vocabulary, page.id).length
+  const [link] = waysInto(vocabulary, page)
+  const [moving, setMoving] = useState(false)
 
   const footer = (
     <>
@@ -50,6 +54,13 @@ export function PageOptions({ page, onClose }: { page: Page; onClose(): void }) 
           limit={SYMBOL_LIMITS.label}
           onSave={(name) => renamePage(page, name)}
         />
+        {link && (
+          <LinkRow
+            label={t('pages.move')}
+            description={t('pages.moveHelp')}
+            onSelect={() => setMoving(true)}
+          />
+        )}
         <ToggleRow
           label={t('pages.first')}
           description={t('pages.firstHelp')}
@@ -70,6 +81,7 @@ export function PageOptions({ page, onClose }: { page: Page; onClose(): void }) 
           <ResetButton kind="page" id={page.id} name={page.name} onReset={() => resetPage(page)} />
         </Row>
       </PagedStack>
+      {moving && link && <MoveDialog tile={link} onClose={() => setMoving(false)} />}
     </Dialog>
   )
 }

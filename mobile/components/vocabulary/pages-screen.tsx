@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
+import { symbolStore } from '@/lib/stores/symbols'
 import { tileEditorStore } from '@/lib/stores/tile-editor'
-import { SYMBOL_LIMITS } from '@/lib/symbols/tile'
-import { useActions } from '@/lib/use-app'
+import { waysInto } from '@/lib/symbols/edits'
+import { type Page, SYMBOL_LIMITS } from '@/lib/symbols/tile'
+import { useActions, useAppStore } from '@/lib/use-app'
 import { NameEntry } from './checked-text'
+import { MoveDialog } from './move-dialog'
 import { PageList } from './page-list'
 import { openInEditor } from './routes'
 
@@ -15,10 +18,12 @@ export function PagesScreen() {
   const { t } = useTranslation('symbols')
   const { addPage } = useActions(tileEditorStore)
   const [adding, setAdding] = useState(false)
+  const [added, setAdded] = useState<Page | null>(null)
+  const link = useAppStore(symbolStore, ({ vocabulary }) => added && waysInto(vocabulary, added)[0])
 
-  async function addAndOpen(name: string) {
+  async function addAndPlace(name: string) {
     const page = await addPage(name)
-    if (page) openInEditor('page', page)
+    setAdded(page)
     return page !== null
   }
 
@@ -43,8 +48,18 @@ export function PagesScreen() {
         <NameEntry
           title={t('pages.name')}
           limit={SYMBOL_LIMITS.label}
-          onSave={addAndOpen}
+          onSave={addAndPlace}
           onClose={() => setAdding(false)}
+        />
+      )}
+      {added && link && (
+        <MoveDialog
+          tile={link}
+          isNew
+          onClose={() => {
+            setAdded(null)
+            openInEditor('page', added)
+          }}
         />
       )}
     </Screen>

@@ -17,9 +17,9 @@ type PlaceGridProps = {
   grid: PageGrid
   /** Without one, an empty cell cannot be selected. */
   emptyIcon?: IconShape
-  /** It is outlined, and its screen shows first. */
+  /** It is outlined. */
   marked?: Tile
-  /** Otherwise the screen that holds this one shows first. */
+  /** The screen that holds this one shows first. */
   firstPosition?: number
   footer: ReactNode
   onSelect(place: Place, tile?: Tile): void
@@ -39,7 +39,7 @@ export function PlaceGrid(props: PlaceGridProps) {
   const cell = cellSize(area, shape)
   const firstFree = freePositions(grid).next().value
   const screens = screensUpTo(page, shape, [...cells.keys(), firstFree])
-  const first = screenOf(page, shape, marked?.pageId === page.id ? marked.position : firstPosition)
+  const first = screenOf(page, shape, firstPosition)
   const screen = Math.min(wanted ?? first, screens - 1)
 
   function renderCell(position: number) {
