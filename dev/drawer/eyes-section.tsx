@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native'
 import { useStore } from 'zustand'
 import { accessStore } from '@/lib/stores/access'
 import { eyesStore } from '@/lib/stores/eyes'
+import { trackingStore } from '@/lib/stores/tracking'
 import { useApp, useAppStore } from '@/lib/use-app'
 import { EXACT, PEOPLE, STEADY, UNREADABLE } from '../face/people'
 import type { FaceControls } from '../stand-ins/face'
@@ -27,9 +28,11 @@ export function EyesSection({ face }: { face: FaceControls }) {
 /** Shows the stand-in face what it is looking at. */
 export function EyesOnZones({ face }: { face: FaceControls }) {
   const store = eyesStore(useApp())
+  const tracking = trackingStore(useApp())
   const size = useWindowDimensions()
   const inUse = useAppStore(accessStore, ({ mode }) => mode === 'eyes')
   useEffect(() => face.showZones(() => store.getState().view), [face, store])
+  useEffect(() => face.showTracking(() => tracking.getState().running), [face, tracking])
   useEffect(() => face.moveEyes(inUse ? size : null), [face, inUse, size])
   return null
 }

@@ -66,6 +66,7 @@ export function createFaceStandIn(initial: Partial<FaceSwitches> = {}) {
   function steered(at: number) {
     const frameMs = Math.min(at - lastAt, LONGEST_FRAME_MS)
     lastAt = at
+    if (!controls.isTracked()) return facing(CENTRE)
     if (screen) {
       eyes ??= createMouseEyes(person.getState(), screen)
       return eyes(frameMs, target, controls.zones()?.page.length ?? 0)
@@ -95,6 +96,9 @@ export function createFaceStandIn(initial: Partial<FaceSwitches> = {}) {
     /** What the eyes' zones hold. */
     zones: (): EyesView | null => null,
     showZones: (zones: () => EyesView | null) => void (controls.zones = zones),
+    /** False while the camera runs with no pointer or zones to steer. */
+    isTracked: () => true,
+    showTracking: (isTracked: () => boolean) => void (controls.isTracked = isTracked),
     /** Given a screen, the mouse moves the eyes over it and leaves the head still. */
     moveEyes(over: Size | null) {
       screen = over

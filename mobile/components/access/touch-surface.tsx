@@ -8,14 +8,19 @@ import { HoverArea } from './hover-area'
 
 /** Takes every touch, where the screen is a switch, takes swipes, steadies a hand or follows a mouse. */
 export function TouchSurface() {
-  const { send } = useActions(accessStore)
   const mode = useAppStore(accessStore, (access) => access.mode)
   if (!MODES[mode].surface) return null
+  const surface = <FingerSurface />
+  return mode === 'hover' ? <HoverArea>{surface}</HoverArea> : surface
+}
 
+/** Fills its parent, and reports each finger to the access store. */
+export function FingerSurface() {
+  const { send } = useActions(accessStore)
   const report = (phase: FingerEvent['phase']) => (event: GestureResponderEvent) =>
     fingersIn(event).forEach((finger) => send({ type: 'finger', phase, ...finger }))
 
-  const surface = (
+  return (
     <View
       aria-hidden
       className="absolute inset-0 web:touch-none web:select-none"
@@ -28,5 +33,4 @@ export function TouchSurface() {
       onResponderTerminate={report('cancel')}
     />
   )
-  return mode === 'hover' ? <HoverArea>{surface}</HoverArea> : surface
 }

@@ -22,6 +22,7 @@ type MessageFieldProps = {
   checked: boolean
   names?: string[]
   pictured?: boolean
+  hint?: string
 }
 
 /** A message that can be corrected. Its key is there only while it has something to do. */

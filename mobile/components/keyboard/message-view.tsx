@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { TouchArea } from '@/components/access/touch-area'
 import { IllustratedMessage } from '@/components/symbols/illustrated-message'
+import { FitText } from '@/components/ui/fit-text'
 import { Icon } from '@/components/ui/icon'
 import type { Edit, Message } from '@/lib/message/message'
 import type { PlacedWord } from '@/lib/message/words'
@@ -16,6 +17,8 @@ type MessageViewProps = {
   message: Message
   pictured?: boolean
   doubts?: PlacedWord[]
+  /** Shown while it is empty. */
+  hint?: string
   /** With it, a tap places the caret. */
   onEdit?(edit: Edit): void
   className?: string
@@ -25,7 +28,7 @@ type MessageViewProps = {
 
 /** Its size never follows its text, so no key moves as a message grows. */
 export function MessageView(props: MessageViewProps) {
-  const { label, message, pictured, doubts, onEdit, className, children } = props
+  const { label, message, pictured, doubts, hint, onEdit, className, children } = props
   const findCaret = useRef<FindCaret>(null)
 
   function placeCaret(point: Point) {
@@ -58,6 +61,13 @@ export function MessageView(props: MessageViewProps) {
         </View>
         {message.privacy && <PrivateMark />}
       </TouchArea>
+      {hint && !message.text && !message.privacy ? (
+        <View className="pointer-events-none absolute inset-y-0.5 left-5 right-2 tablet:left-8">
+          <FitText variant="body" tone="muted" fill>
+            {hint}
+          </FitText>
+        </View>
+      ) : null}
       {children}
     </View>
   )

@@ -15,7 +15,7 @@ export const CALL_HOLD_MS = 3000
  * A switch that closes again this soon has bounced, or the hand has. Moving on selects nothing
  * and is done quickly on purpose, so there it need only outlast the contact's own bounce.
  */
-const REBOUND_MS: Record<SwitchRole, number> = { select: 200, advance: 30 }
+export const REBOUND_MS: Record<SwitchRole, number> = { select: 200, advance: 30 }
 
 /** Turns edges into presses: a held or bouncing switch is one press, and too short a one is none. */
 export function createSwitches() {

@@ -50,6 +50,8 @@ type AccessState = Prompts & {
   lendKeys(): Unsubscribe
   /** For work that stalls the thread. Until it ends, a method selects only Call and a bed's Stop. */
   holdSelection(): Unsubscribe
+  /** Each input, whether or not it goes on to select. */
+  onInput(listener: (input: AccessInput) => void): Unsubscribe
   /** Feedback bypasses the store's state, so that a moving pointer or highlight renders nothing. */
   onFeedback(listener: (feedback: Feedback) => void): Unsubscribe
   /** Each selection, just before it is carried out. */
@@ -61,6 +63,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   const tracking = trackingStore(app)
   const device = deviceStateStore(app)
   const registry = createRegistry()
+  const inputs = createEmitter<AccessInput>()
   const feedback = createEmitter<Feedback>()
   const selections = createEmitter<Selection>()
   const isMeant = createTapFilter()
@@ -84,6 +87,11 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     profile: () => profiles.getState().profile,
     onOutcome,
   })
+
+  function take(input: AccessInput) {
+    inputs.emit(input)
+    loop.send(input)
+  }
 
   function onOutcome(outcome: Outcome) {
     feedback.emit(outcome.feedback)
@@ -136,7 +144,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     // The loop times a sample by its arrival, so frames that queued up in a stall add no dwell.
     const delay = performance.now() - at
     const arrived = gesture && { ...gesture, beganAt: gesture.beganAt + delay }
-    loop.send({ ...sample, type: 'face', gesture: arrived })
+    take({ ...sample, type: 'face', gesture: arrived })
   })
   app.onStop(restart)
   queueMicrotask(restart)
@@ -153,7 +161,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     send(input) {
       if (input.type === 'finger') heldKey.follow(input)
       if (get().keys === 'captured' && input.type === 'key' && input.down) keyListener?.(input.key)
-      else loop.send(input)
+      else take(input)
     },
     select(id, via, touch) {
       const scene = measure()
@@ -196,6 +204,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
       isOnHold = true
       return () => void (isOnHold = false)
     },
+    onInput: inputs.on,
     onFeedback: feedback.on,
     onSelected: selections.on,
   }

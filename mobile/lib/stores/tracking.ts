@@ -24,6 +24,8 @@ type TrackingState = typeof CALM & {
   recentre(): void
   /** While it lasts, something else has the camera, and there is no pointer. */
   lendCamera(): Unsubscribe
+  /** Runs the camera, if that is already allowed, although no method needs it. Nothing is selected. */
+  watch(listener: (frame: FaceFrame) => void): Unsubscribe
   /** Samples bypass the store's state, so that pointer movement renders nothing. */
   onSample(listener: (sample: PointerSample) => void): Unsubscribe
   onFrame(listener: (frame: FaceFrame) => void): Unsubscribe
@@ -39,9 +41,10 @@ export const trackingStore = defineStore<TrackingState>((app) => (set, get) => {
   const tracker = createTracker()
   const biasFor = createExposureController()
   const isSunny = createSunlightDetector()
-  let isLent = false
+  let [isLent, isWatched, isFilming] = [false, false, false]
 
   const session = createCameraSession(app, camera, (frame) => {
+    if (!get().running) return frames.emit(frame)
     const sample = tracker.step(frame, profiles.getState().profile)
     const status = {
       faceLost: sample.faceLost,
@@ -57,17 +60,21 @@ export const trackingStore = defineStore<TrackingState>((app) => (set, get) => {
   })
 
   function runIfNeeded() {
-    const running =
+    const possible =
       !app.signal.aborted &&
       !isLent &&
-      needsCamera(profiles.getState().profile) &&
       device.getState().foreground &&
       get().support === 'supported' &&
       get().permission === 'granted'
-    if (running === get().running) return
-    set({ running, ...CALM })
-    tracker.resume()
-    if (running) session.start()
+    const running = possible && needsCamera(profiles.getState().profile)
+    if (running !== get().running) {
+      set({ running, ...CALM })
+      tracker.resume()
+    }
+    const filming = running || (possible && isWatched)
+    if (filming === isFilming) return
+    isFilming = filming
+    if (filming) session.start()
     else session.stop()
   }
 
@@ -114,6 +121,16 @@ export const trackingStore = defineStore<TrackingState>((app) => (set, get) => {
       runIfNeeded()
       return () => {
         isLent = false
+        runIfNeeded()
+      }
+    },
+    watch(listener) {
+      const stopListening = frames.on(listener)
+      isWatched = true
+      runIfNeeded()
+      return () => {
+        stopListening()
+        isWatched = false
         runIfNeeded()
       }
     },
