@@ -18,7 +18,11 @@ export const SymbolPicture = memo(function SymbolPicture({ picture, size }: Symb
   const backgroundColor = useLook().theme === 'dark' ? PICTURE_GROUND_IN_DARK : undefined
   const frame = { width: size, height: size, borderRadius: size / 8 }
   return (
-    <View aria-hidden className="pointer-events-none" style={[frame, { backgroundColor }]}>
+    <View
+      aria-hidden
+      testID="picture"
+      className="pointer-events-none"
+      style={[frame, { backgroundColor }]}>
       {uri && (
         <Image
           key={picture}
