@@ -1,17 +1,17 @@
-import { BOUNDARY_ID, packModel } from '@/lib/prediction/model-file'
+import { packModel } from '@/lib/prediction/model-file'
 import { lowerCase } from '@/lib/prediction/text'
 import { classSections } from './class-lifts'
 import type { Corpus } from './corpus'
-import { kneserNey } from './kneser-ney'
-import { fitWeights, mix, scaleWords, sortByLikeness } from './mix'
+import { fitWeights, mix, scaleWords, sortByLikeness, trainPart } from './mix'
 import { indexNGrams } from './ngram-index'
 import { prune } from './prune'
-import { chooseVocabulary, type Sentence, type Vocabulary } from './vocabulary'
+import { chooseVocabulary, type Sentence } from './vocabulary'
 
 const ORDER = 5
 const HEADER_ROOM = 64
-const CARE_WEIGHT = 0.03
 const CLOSEST_SHARES = [0.02, 0.08, 0.3]
+/** Given before the rest of the mix is fitted, since the tuning text says little about care. */
+const RESERVED_WEIGHTS: Record<string, number> = { care: 0.12, 'closest 8%': 0.05 }
 
 /** Tatoeba's stock people and places, which would otherwise be among the commonest words. */
 const STOCK_NAMES =
@@ -19,35 +19,39 @@ const STOCK_NAMES =
 const STOCK_NAME_SCALE = 0.03
 
 export function buildModel(corpus: Corpus, maxBytes: number) {
-  const vocabulary = chooseVocabulary(corpus)
-  const { spellings, encode } = vocabulary
-  const parts = chooseParts(corpus, vocabulary)
+  const { spellings, encode } = chooseVocabulary(corpus)
+  const sources = Object.fromEntries(
+    Object.entries(corpus.sources).map(([name, lines]) => [name, encode(lines)])
+  )
   const care = encode(corpus.care)
   const tuning = encode(corpus.tuning)
-  const index = indexNGrams([...parts.everything, ...care, ...tuning], spellings.length, ORDER)
+  const everything = [...Object.values(sources).flat(), ...care]
+  const index = indexNGrams([...everything, ...tuning], spellings.length, ORDER)
 
-  const texts = [...Object.values(parts), care]
-  const models = texts.map((text) => kneserNey(index, text))
-  const fitted = fitWeights(index, models.slice(0, -1), tuning)
-  const weights = [...fitted.map((weight) => weight * (1 - CARE_WEIGHT)), CARE_WEIGHT]
+  const texts = chooseTexts(sources, care, spellings.length)
+  const names = Object.keys(texts)
+  const parts = names.map((name) => trainPart(index, texts[name]))
+  const fittedShare = Object.values(RESERVED_WEIGHTS).reduce((left, weight) => left - weight, 1)
+  const weights = fitWeights(index, parts, tuning).map(
+    (weight, at) => fittedShare * weight + (RESERVED_WEIGHTS[names[at]] ?? 0)
+  )
+  const mixed = mix(index, parts, weights)
   const scales = spellings.map((word) => (STOCK_NAMES.test(word) ? STOCK_NAME_SCALE : 1))
-  const model = scaleWords(index, mix(models, weights), scales)
+  const model = scaleWords(index, mixed.model, scales)
 
   const words = {
     spellings: Buffer.from(spellings.join('')),
     spellingLengths: spellings.map((word) => Buffer.byteLength(word)),
     heldBack: spellings.flatMap((word, id) => (corpus.isHeldBack(lowerCase(word)) ? [id] : [])),
-    ...classSections([...parts.everything, ...care], spellings.length),
+    ...classSections(everything, spellings.length),
   }
   const wordBytes =
     words.spellings.length +
     words.liftLevels.length +
     2 * (spellings.length + words.heldBack.length)
-  const shares = texts.map((text) => wordShares(text, spellings.length))
-  const ngrams = prune(index, model, mix(shares, weights), maxBytes - wordBytes - HEADER_ROOM)
+  const ngrams = prune(index, model, mixed.wordShares, maxBytes - wordBytes - HEADER_ROOM)
 
   const logs = tuning.flatMap(index.gramsOf).map((gram) => Math.log(model[gram]))
-  const names = [...Object.keys(parts), 'care']
   return {
     packed: packModel({ ...words, ...ngrams }),
     summary: {
@@ -60,26 +64,17 @@ export function buildModel(corpus: Corpus, maxBytes: number) {
 }
 
 /** The texts that each get a model of their own in the mix. */
-function chooseParts({ sources }: Corpus, { encode, spellings }: Vocabulary) {
-  const { 'aac-train': messages = [], ...others } = Object.fromEntries(
-    Object.entries(sources).map(([name, lines]) => [name, encode(lines)])
-  )
-  const pool = Object.values(others).flat()
-  const parts: Record<string, Sentence[]> = { everything: [...pool, ...messages] }
-  if (others.tatoeba) parts.tatoeba = others.tatoeba
-  if (messages.length === 0) return parts
+function chooseTexts(sources: Record<string, Sentence[]>, care: Sentence[], wordCount: number) {
+  // Requests to a bank's assistant only look like those to a carer: "can you move my money".
+  const { 'aac-train': messages = [], clinc150: lookalikes = [], ...others } = sources
+  const wanted = [...messages, ...care]
+  const pool = sortByLikeness(Object.values(others).flat(), wanted, wordCount)
 
-  const sorted = sortByLikeness(pool, messages, spellings.length)
+  const texts: typeof sources = { everything: [...pool, ...lookalikes, ...wanted], care }
   for (const share of CLOSEST_SHARES) {
-    parts[`closest ${share * 100}%`] = [...sorted.slice(0, share * sorted.length), ...messages]
+    texts[`closest ${share * 100}%`] = [...pool.slice(0, share * pool.length), ...wanted]
   }
-  return { ...parts, messages } as typeof parts
-}
-
-function wordShares(text: Sentence[], wordCount: number) {
-  const counts = new Float32Array(wordCount)
-  for (const sentence of text) for (const id of sentence) counts[id]++
-  counts[BOUNDARY_ID] = text.length
-  const total = counts.reduce((sum, count) => sum + count, 0)
-  return counts.map((count) => count / total)
+  if (others.tatoeba) texts.tatoeba = others.tatoeba
+  if (messages.length > 0) texts.messages = messages
+  return texts
 }

@@ -23,20 +23,25 @@ export function classSections(text: Sentence[], wordCount: number) {
   })
 
   const usual = new Float64Array(CLASSES)
-  for (const [next] of cases) usual[next]++
+  const histories = new Map<string, { classes: number[]; count: number }>()
+  for (const classes of cases) {
+    usual[classes[0]]++
+    const history = classes.slice(1).join()
+    histories.set(history, { classes, count: (histories.get(history)?.count ?? 0) + 1 })
+  }
   const lifts: Float64Array[] = []
   for (let back = 1; back <= WORDS_BACK; back++) {
     const [seen, expected] = [0, 1].map(() => new Float64Array(CLASSES ** 2).fill(SMOOTHING * back))
-    for (const classes of cases) {
+    for (const classes of cases) seen[classes[back] * CLASSES + classes[0]]++
+    for (const { classes, count } of histories.values()) {
       const chances = usual.slice()
       lifts.forEach((lift, nearer) => {
         const row = classes[nearer + 1] * CLASSES
         for (let next = 0; next < CLASSES; next++) chances[next] *= lift[row + next]
       })
-      const total = chances.reduce((sum, chance) => sum + chance)
+      const scale = count / chances.reduce((sum, chance) => sum + chance)
       const row = classes[back] * CLASSES
-      for (let next = 0; next < CLASSES; next++) expected[row + next] += chances[next] / total
-      seen[row + classes[0]]++
+      for (let next = 0; next < CLASSES; next++) expected[row + next] += scale * chances[next]
     }
     lifts.push(seen.map((count, at) => count / expected[at]))
   }

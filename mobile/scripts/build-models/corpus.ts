@@ -4,6 +4,9 @@ import { gunzipSync } from 'node:zlib'
 import type { Language } from '@/lib/profile'
 import { createHoldBackTest } from './held-back'
 
+/** What is urgent, or is said every day, must outweigh a message that is said once. */
+const ESSENTIALS = { file: 'essentials.txt', times: 8 }
+
 export type Corpus = {
   /** Lines of text, by the name of their file. */
   sources: Record<string, string[]>
@@ -39,6 +42,7 @@ export function readCare(language: Language) {
   return readdirSync(folder)
     .filter((name) => name.endsWith('.txt'))
     .sort()
+    .flatMap((name) => Array<string>(name === ESSENTIALS.file ? ESSENTIALS.times : 1).fill(name))
     .flatMap((name) => readLines(join(folder, name)))
     .flatMap(expandChoices)
 }

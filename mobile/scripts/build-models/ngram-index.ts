@@ -2,6 +2,7 @@ import { BOUNDARY_ID } from '@/lib/prediction/model-file'
 import type { Sentence } from './vocabulary'
 
 export const EMPTY = 0
+export const unigramOf = (wordId: number) => EMPTY + 1 + wordId
 
 /**
  * Numbers every n-gram of the text, so that a language model is one array of probabilities. An

@@ -5,6 +5,8 @@ import type { Corpus } from './corpus'
 /** Sources whose spelling was checked by their contributors. The others are typed chat. */
 const PROOFREAD = ['tatoeba', 'common-voice']
 const LATIN_WORD = /^[\p{Script=Latin}'-]{1,30}$/u
+/** The space that chat and transcripts put in place of a hyphen. */
+const SPLIT_COMPOUND = /(?<=^| )(x(?= rays?\b)|t(?= shirts?\b)|e(?= mails?\b)) /g
 const USES_OUTSIDE_DICTIONARY = 4
 const MISSPELLING_RATIO = 40
 const MISPLACED_HYPHEN_RATIO = 5
@@ -64,7 +66,11 @@ export function chooseVocabulary({ sources, care, dictionary }: Corpus): Vocabul
   return {
     spellings: [...Array<string>(FIRST_WORD_ID).fill(''), ...words.map(spell)],
     encode: (lines) =>
-      lines.flatMap((line) => splitSentences(lowerCase(line)).map((words) => words.map(idOf))),
+      lines.flatMap((line) =>
+        splitSentences(lowerCase(line).replace(SPLIT_COMPOUND, '$1-')).map((words) =>
+          words.map(idOf)
+        )
+      ),
   }
 }
 
