@@ -37,7 +37,8 @@ export function chooseVocabulary({ sources, care, dictionary }: Corpus): Vocabul
     if (outnumbered && unhyphenated(twin) === unhyphenated(word) && !ours.has(word)) return twin
 
     const usual = commonest.get(unhyphenated(word)) ?? word
-    const stray = uses(word) < USES_OUTSIDE_DICTIONARY && !ours.has(word)
+    // Even proofread text has "dont" a few times, and nobody who types "wont" means a habit.
+    const stray = (uses(word) < USES_OUTSIDE_DICTIONARY || usual.endsWith("n't")) && !ours.has(word)
     return stray && uses(usual) > MISSPELLING_RATIO * Math.max(1, uses(word)) ? usual : word
   }
 
