@@ -12,8 +12,8 @@ export type ScanEvent =
   | { type: 'press'; at: number; beganAt: number; role: SwitchRole; isDown?: boolean }
   /** A slow press is still down, and the highlight waits for it. */
   | { type: 'held'; at: number }
-  /** What is lit takes longer than a step to read. */
-  | { type: 'reading'; at: number; ms: number }
+  /** What is lit needs at least this long in all. */
+  | { type: 'stay'; at: number; ms: number }
 
 /** A whole row, one target in it, or the way out of it. */
 type Place = { rowKey: string; targetId?: string; exit?: boolean }
@@ -67,7 +67,7 @@ export function stepScan(
     return { state: event.at >= state.dueAt ? advance(state, context) : state }
   }
   if (event.type === 'held') return { state: stayUntil(state, event.at + settings.scanMs) }
-  if (event.type === 'reading') {
+  if (event.type === 'stay') {
     return { state: stayUntil(state, (state.trail.at(-1)?.since ?? event.at) + event.ms) }
   }
   if (event.type === 'release') return choose(state, state.pressed ?? null, context)

@@ -2,10 +2,14 @@ import { describe, expect, test } from 'vitest'
 import { createPointerDriver } from '@/lib/access/drivers/pointer-driver'
 import { createSwitchDriver } from '@/lib/access/drivers/switch-driver'
 import { ERASING, SCAN_ORDER } from '@/lib/access/scene'
+import { fittedStepMs } from '@/lib/access/skill/press-timing'
 import { scatterOf } from '@/lib/access/skill/scatter'
 import { newSkill, skillSchema } from '@/lib/access/skill/skill'
 import { pickingSlot } from '@/lib/prediction/forecast'
+import { profileStore } from '@/lib/stores/profile'
+import { skillStore } from '@/lib/stores/skill'
 import { drive, SIZE } from '../access/drive'
+import { createTestDevice } from '../support/test-app'
 
 const DEGREE = SIZE.width / 30
 const keys = ['abcd', 'efg<'].flatMap((row, line) =>
@@ -25,6 +29,11 @@ const slots = ['so', 'want to', 'thank you', 'how are you'].map((label, place) =
   group: { id: 'slots', order: SCAN_ORDER.suggestions, oneRow: true },
   rect: { x: place * 100, y: 0, width: 96, height: 96 },
 }))
+const call = {
+  ...{ id: 'C', label: 'Call', shortcut: 'call' },
+  group: { id: 'header', order: SCAN_ORDER.header },
+  rect: { x: 0, y: 100, width: 96, height: 48 },
+}
 const times = (count: number, act: (turn: number) => void) =>
   Array.from({ length: count }, (_, turn) => act(turn))
 
@@ -75,8 +84,8 @@ describe('scatter', () => {
 })
 
 describe('the scan', () => {
-  function hand(settings = {}) {
-    const run = drive(createSwitchDriver(), { fasterTyping: true, ...settings })
+  function hand(settings = {}, skill = newSkill()) {
+    const run = drive(createSwitchDriver(skill), { fasterTyping: true, ...settings })
     run.show([...slots, ...keys])
     run.wait(10)
     /** How long what is lit stays so. */
@@ -110,6 +119,70 @@ describe('the scan', () => {
     step()
     expect(step()).toBe(1000)
   })
+
+  test.each([7000, 61_000])('lets a slower hand take over after %i ms with no error', (ms) => {
+    const { run, step, type } = hand()
+    times(40, () => type('b', 300))
+    run.wait(ms)
+    step()
+    times(20, () => type('b', 850))
+    expect(run.selected).toBe('b'.repeat(60))
+  })
+
+  test('goes back to its set speed after one row that a tiring hand entered late', () => {
+    const { run, step, pressOn, type } = hand()
+    times(40, () => type('b', 300))
+    pressOn('b', 850)
+    expect(run.lit()).toBe('e')
+    while (run.outcome.feedback.look !== 'exit') step()
+    pressOn('e', 850)
+    times(20, () => type('b', 850))
+    expect(run.selected).toBe('b'.repeat(60))
+  })
+
+  test('never hurries Call, and learns nothing from the hold that leads to it', () => {
+    const skill = newSkill()
+    const { run, step, type } = hand({}, skill)
+    run.show([...slots, ...keys, call])
+    times(40, () => type('b', 300))
+    while (run.lit() !== 'C') step()
+    expect(step()).toBe(1000)
+    run.press('Space', 3100)
+    run.wait(2500)
+    run.press()
+    type('b', 300)
+    expect([run.selected.slice(-3), fittedStepMs(skill, 1000)]).toEqual(['bCb', 600])
+  })
+
+  test('does not take a switch that is let go slowly for a late one', () => {
+    const skill = newSkill()
+    const { run, step, pressOn } = hand({}, skill)
+    times(20, () => {
+      while (!run.lit().includes('a')) step()
+      run.wait(300)
+      run.press('Space', 1500)
+      pressOn('a', 300)
+    })
+    expect([run.selected, fittedStepMs(skill, 1000)]).toEqual(['a'.repeat(20), 1000])
+  })
+
+  test.each([{ scanMs: 2000 }, { switchSource: 'screen' }])(
+    'must earn its speed anew after a change to %o, through a restart too',
+    async (change) => {
+      const device = await createTestDevice()
+      const app = await device.launch()
+      const stepIn = (running) => fittedStepMs(skillStore(running).getState().skill, 2000)
+      const { type } = hand({}, skillStore(app).getState().skill)
+      await app.db.getFirstAsync('SELECT 1', [])
+      times(40, () => type('b', 300))
+      profileStore(app).getState().update({ volume: 0.6 })
+      expect(stepIn(app)).toBe(1200)
+      profileStore(app).getState().update(change)
+      const restarted = await device.launch()
+      await expect.poll(() => skillStore(restarted).getState().skill.pressMs.weight).toBe(10)
+      expect([stepIn(app), stepIn(restarted)]).toEqual([2000, 2000])
+    }
+  )
 
   test.each([{ fasterTyping: false }, { spokenCues: true }])(
     'keeps its speed with %o',

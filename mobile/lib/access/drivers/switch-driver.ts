@@ -5,6 +5,7 @@ import type { Scene } from '../scene'
 import {
   createPressWatcher,
   fittedStepMs,
+  isForWriting,
   isSuggestion,
   readingStepMs,
 } from '../skill/press-timing'
@@ -12,14 +13,11 @@ import { newSkill } from '../skill/skill'
 import { createSwitches, type SwitchEvent } from '../switch-presses'
 import { type AccessEvent, type Driver, NO_FEEDBACK, selectionOf } from './driver'
 
-const STEPS_IN_A_RUN = 6
-
 export function createSwitchDriver(skill = newSkill()): Driver {
   const readSwitches = createSwitches()
   const readFace = createFaceSwitch()
   const presses = createPressWatcher(skill)
   let scan = START_SCAN
-  let pressedAt = -Infinity
 
   return (event, scene, profile) => {
     const { at } = event
@@ -28,8 +26,7 @@ export function createSwitchDriver(skill = newSkill()): Driver {
     const switchCount = switchesInUse(profile)
     const typing = switchCount === 1 && scene.targets.some(({ isKey }) => isKey)
     const fits = typing && profile.fasterTyping
-    // Whoever has let the highlight go by may have found it too quick. A cue needs its time too.
-    const mayQuicken = at - pressedAt < STEPS_IN_A_RUN * profile.scanMs && !profile.spokenCues
+    const mayQuicken = presses.keepsUp(at, profile.scanMs) && !profile.spokenCues
     const fitted = fits ? fittedStepMs(skill, profile.scanMs) : profile.scanMs
     const scanMs = mayQuicken ? fitted : Math.max(fitted, profile.scanMs)
     const settings = { scanMs, switchCount, firstItemPauseMs: profile.firstItemPauseMs }
@@ -40,16 +37,19 @@ export function createSwitchDriver(skill = newSkill()): Driver {
       const next = stepScan(scan, scanEvent, scene, settings)
       if (typing && scanEvent.type === 'press' && next.state.lockedUntil !== scan.lockedUntil) {
         const moved = next.state.place?.targetId ? 'entered' : 'left'
-        presses.notePress(scanEvent.beganAt, scene.byId.get(next.selected ?? '') ?? moved)
-        pressedAt = at
+        presses.notePress(scanEvent.beganAt, scene.byId.get(next.selected ?? '') ?? moved, fitted)
       }
+      if (scanEvent.type === 'held') presses.noteHeld(at)
       scan = next.state
       selected ??= next.selected
     }
     for (const scanEvent of [...switches.events, ...byFace]) step(scanEvent)
     step({ type: 'tick', at })
-    if (fits && !scan.place?.targetId && !scan.place?.exit && lit().some(isSuggestion)) {
-      step({ type: 'reading', at, ms: readingStepMs(skill, lit()) })
+    if (scan.place?.exit) presses.noteEmptyPass()
+    if (fits && (scan.place?.exit || !lit().every(isForWriting))) {
+      step({ type: 'stay', at, ms: profile.scanMs })
+    } else if (fits && !scan.place?.targetId && lit().some(isSuggestion)) {
+      step({ type: 'stay', at, ms: readingStepMs(skill, lit()) })
     }
     presses.follow(at, lit())
 

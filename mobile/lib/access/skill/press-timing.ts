@@ -1,7 +1,7 @@
 import { RANGES } from '@/lib/profile'
 import { clamp } from '@/lib/utils/numbers'
 import { SCAN_ORDER, type SceneTarget } from '../scene'
-import { learn, type Skill, takesBack, withCaution } from './skill'
+import { learn, PRESSES_TO_SLOW, type Skill, takesBack, withCaution } from './skill'
 
 /**
  * In standard deviations of the press. The scan quickens only while next to no press would be late,
@@ -11,7 +11,12 @@ const MARGIN = { toQuicken: 4.25, toSlow: 2.25, reading: 3 }
 /** Shares of the set step. */
 const STEP = { least: 0.6, most: 1.5 }
 /** A slower scan is safe, so it needs less evidence than a quicker one. */
-const PRESSES_NEEDED = { toSlow: 10, toQuicken: 60 }
+const PRESSES_NEEDED = { toSlow: PRESSES_TO_SLOW, toQuicken: 60 }
+/**
+ * What was learned may be from a better hour, or from a supporter's hand. So a quicker scan also
+ * needs a run of presses that fit it, and is put off whenever some steps go by with none.
+ */
+const RUN = { presses: 10, idleSteps: 6, endsAfterMs: 60_000 }
 const LONGEST_READING_MS = 3000
 
 /** A step that nearly all of this person's presses fit into. */
@@ -42,6 +47,10 @@ export function readingStepMs(skill: Skill, row: SceneTarget[]) {
 export const isSuggestion = ({ group, meaning }: SceneTarget) =>
   group.order === SCAN_ORDER.suggestions && meaning !== undefined
 
+/** Undo, Call and the rest are needed most when things go badly, so they are never hurried. */
+export const isForWriting = ({ group }: SceneTarget) =>
+  group.order === SCAN_ORDER.suggestions || group.order === SCAN_ORDER.content
+
 /** `lateMs` is the press's delay if it was meant for the step before. */
 type Press = { lit: SceneTarget[]; ms: number; before?: { lit: SceneTarget[]; lateMs: number } }
 
@@ -53,6 +62,13 @@ export function createPressWatcher(skill: Skill) {
   let steps: { lit: SceneTarget[]; since: number }[] = []
   let onRow: Press | undefined
   let unjudged: Press | undefined
+  let run = { presses: 0, lastAt: -Infinity }
+
+  function extendRun(at: number, { lit, ms, before }: Press, stepMs: number) {
+    const tookThought = lit.length > 1 && (!before || isRowOfSuggestions(lit))
+    const goesOn = (tookThought || ms < stepMs) && at - run.lastAt < RUN.endsAfterMs
+    run = { presses: goesOn ? run.presses + 1 : 0, lastAt: at }
+  }
 
   function learnPress(ms: number) {
     learn(skill, 'pressMs', ms)
@@ -80,14 +96,23 @@ export function createPressWatcher(skill: Skill) {
       if (same) last.lit = lit
       else steps = [...steps.slice(-2), { lit, since: at }]
     },
-    /** A press that has entered a row, left one, or selected. */
-    notePress(beganAt: number, outcome: 'entered' | 'left' | SceneTarget) {
+    keepsUp: (at: number, scanMs: number) =>
+      run.presses >= RUN.presses && at - run.lastAt < RUN.idleSteps * scanMs,
+    /** The row was probably entered by a late press. */
+    noteEmptyPass: () => void (run.presses = 0),
+    /** A row's first key waits for the switch to be let go, and so does its timing. */
+    noteHeld(at: number) {
+      if (onRow && steps.length === 1) steps[0].since = at
+    },
+    /** A press that has entered a row, left one, or selected. `stepMs` is the fitted step. */
+    notePress(beganAt: number, outcome: 'entered' | 'left' | SceneTarget, stepMs: number) {
       const [step, earlier] = steps.filter(({ since }) => since <= beganAt).reverse()
       const row = onRow
       ;[steps, onRow] = [[], undefined]
       if (!step) return
       const before = earlier && { lit: earlier.lit, lateMs: beganAt - earlier.since }
       const press = { lit: step.lit, ms: beganAt - step.since, before }
+      extendRun(beganAt, press, stepMs)
       if (outcome === 'entered') return void (onRow = press)
       if (outcome === 'left') return row && learnMistake(row)
 
@@ -97,11 +122,14 @@ export function createPressWatcher(skill: Skill) {
         if (undone) learnMistake(unjudged)
         else learnPress(unjudged.ms)
       }
+      unjudged = undefined
+      if (!isForWriting(outcome)) return
+
       const first = row ?? press
       const place = first.lit.findIndex(({ id }) => id === outcome.id)
       if (isSuggestion(outcome) && place >= 0) learnReading(first.lit.slice(0, place + 1), first.ms)
       else if (row?.before) learnPress(row.ms)
-      unjudged = undone || !row ? undefined : press
+      if (row && !undone) unjudged = press
     },
   }
 }

@@ -3,6 +3,7 @@ import { ERASING, type TargetTraits } from '../scene'
 
 /** A mean follows about this many of the latest selections, so that it keeps up with a tiring day. */
 const MEMORY = 100
+export const PRESSES_TO_SLOW = 10
 
 /** `weight` is how many selections the first guess counts as. */
 const mean = (value: number, weight: number) =>
@@ -22,16 +23,27 @@ export const skillSchema = z.object({
   wordsByReadMs: mean(0, 0),
   /** The share of selections that were taken back at once. */
   undone: mean(0, 20),
+  /** How long a finger lay on each of the latest keys. */
+  touchesMs: z.array(z.number().min(0)).catch([]),
 })
 
 export type Skill = z.infer<typeof skillSchema>
 
+type Mean = Exclude<keyof Skill, 'touchesMs'>
+
 export const newSkill = (): Skill => skillSchema.parse({})
 
-export function learn(skill: Skill, name: keyof Skill, sample: number) {
+export function learn(skill: Skill, name: Mean, sample: number) {
   const { value } = skill[name]
   const weight = Math.min(MEMORY, skill[name].weight + 1)
   skill[name] = { value: value + (sample - value) / weight, weight }
+}
+
+/** After a change of switch, method or speed, what was learned may slow the scan but not quicken it. */
+export function keepAsFirstGuess(skill: Skill) {
+  for (const name of ['squaredMiss', 'pressMs', 'squaredPressMs'] as const) {
+    skill[name] = { ...skill[name], weight: Math.min(skill[name].weight, PRESSES_TO_SLOW) }
+  }
 }
 
 export function takesBack({ shortcut, meaning }: TargetTraits) {
