@@ -4,6 +4,8 @@ import { TABLET_SIDE } from './lib/theme'
 
 export default {
   darkMode: 'class',
+  // Otherwise a browser sets fifty variables on every element, which triples the time to style it.
+  experimental: { optimizeUniversalDefaults: true },
   content: ['./root.tsx', './{app,components}/**/*.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module types
   presets: [require('nativewind/preset')],

@@ -1,6 +1,5 @@
 import { type RefObject, useContext, useEffectEvent, useLayoutEffect } from 'react'
 import type { View } from 'react-native'
-import { useShallow } from 'zustand/react/shallow'
 import type { Touch } from '@/lib/access/finger'
 import type { SelectedVia } from '@/lib/access/registry'
 import type { TargetTraits } from '@/lib/access/scene'
@@ -12,25 +11,32 @@ import { LayerContext, ScanGroupContext, SendsContext } from './scan-group'
 type RegistrationProps = {
   id: string
   view: RefObject<View | null>
+  /** Each new object is registered anew. */
   traits: TargetTraits
   onSelect(via: SelectedVia, touch?: Touch): void
   onHold?(held: boolean): void
 }
 
 /** A target's place in the registry. Apart, so that a change of tab renders no control again. */
-export function Registration({ id, view, onSelect, onHold, ...props }: RegistrationProps) {
+export function Registration({ id, view, onSelect, onHold, traits }: RegistrationProps) {
   const { registry } = accessStore(useApp()).getState()
   const group = useContext(ScanGroupContext)
   const layer = useContext(LayerContext)
-  const sends = useContext(SendsContext) || props.traits.sends
-  const traits = useShallow((newest: TargetTraits) => newest)({ ...props.traits, sends })
+  const sends = useContext(SendsContext) || traits.sends
   const select = useEffectEvent(onSelect)
   const hold = useEffectEvent((held: boolean) => onHold?.(held))
 
   useLayoutEffect(() => {
     if (layer === null) return
     const measure = () => rectOf(view.current)
-    return registry.register(id, { traits, group, layer, measure, select, hold })
-  }, [registry, id, view, traits, group, layer])
+    return registry.register(id, {
+      traits: { ...traits, sends },
+      group,
+      layer,
+      measure,
+      select,
+      hold,
+    })
+  }, [registry, id, view, traits, sends, group, layer])
   return null
 }

@@ -1,5 +1,6 @@
 import { useId, useRef, useState } from 'react'
 import { View, type ViewProps } from 'react-native'
+import { useShallow } from 'zustand/react/shallow'
 import type { Touch } from '@/lib/access/finger'
 import type { SelectedVia } from '@/lib/access/registry'
 import type { TargetTraits } from '@/lib/access/scene'
@@ -35,6 +36,21 @@ export function Target(props: TargetProps) {
     supporterHold = props.touchOnly,
   } = props
   const { detail, icon, picture, emphasis, shortcut, emergency, sends } = props
+  const traits = useShallow((newest: TargetTraits) => newest)({
+    ...{ detail, chosen, icon, picture, emphasis, shortcut, emergency, sends },
+    label,
+    meaning,
+    repeats,
+    repeatsWhenHeld,
+    isKey,
+    urgent,
+    floating,
+    catchesStrayPointer,
+    supporterHold,
+    risky,
+    deliberate,
+    plainTap,
+  })
   const app = useApp()
   const access = accessStore(app)
   const id = useId()
@@ -59,9 +75,11 @@ export function Target(props: TargetProps) {
     onLongPress: props.onLongSelect,
     onHold: hold,
     onPress(touch) {
-      const { heldKey } = access.getState()
-      if (touch) heldKey.press(id, touch)
-      else heldKey.lift()
+      const { heldKey, measure } = access.getState()
+      if (!touch) return heldKey.lift()
+      heldKey.press(id, touch)
+      // Done now, so that the selection need not wait for it.
+      measure()
     },
   })
   const selectByAssistive = () => access.getState().select(id, 'assistive')
@@ -91,27 +109,7 @@ export function Target(props: TargetProps) {
       {...(!disabled && { ...finger, ...assistive })}>
       {props.children}
       {!disabled && (
-        <Registration
-          id={id}
-          view={view}
-          traits={{
-            ...{ detail, chosen, icon, picture, emphasis, shortcut, emergency, sends },
-            label,
-            meaning,
-            repeats,
-            repeatsWhenHeld,
-            isKey,
-            urgent,
-            floating,
-            catchesStrayPointer,
-            supporterHold,
-            risky,
-            deliberate,
-            plainTap,
-          }}
-          onSelect={select}
-          onHold={hold}
-        />
+        <Registration id={id} view={view} traits={traits} onSelect={select} onHold={hold} />
       )}
     </View>
   )

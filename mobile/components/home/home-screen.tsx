@@ -32,19 +32,23 @@ function Gated() {
   const isLoaded = useAppStore(localDeviceStore, (local) => local.isLoaded)
   const hasLocal = useAppStore(localDeviceStore, (local) => local.devices.length > 0)
   if (!isLoaded) return null
-  if (hasLocal) return <Devices />
-  return (
-    <LinkGate>
+  const devices = (
+    <>
+      <KeepFresh />
       <Devices />
-    </LinkGate>
+    </>
   )
+  return hasLocal ? devices : <LinkGate>{devices}</LinkGate>
 }
 
 function Devices() {
   const { t } = useTranslation('assistant')
   const online = useOnline()
   const ownRoom = useAppStore(profileStore, ({ profile }) => profile.room)
-  const devices = withRoomFirst(useFreshDevices(), ownRoom)
+  const devices = withRoomFirst(
+    useAppStore(homeDeviceStore, (home) => home.devices),
+    ownRoom
+  )
   const reading = useAppStore(homeDeviceStore, (home) => home.reading)
   const isExpired = useAppStore(linkStore, (link) => link.status === 'expired' && link.hasHome)
   const [wantedRoom, setRoom] = useState<string | null>(null)
@@ -79,7 +83,7 @@ const AT_REST_MS = 15_000
 const WHILE_MOVING_MS = 2000
 
 /** Others in the home use the same switches, so the list is read again while it is in view. */
-function useFreshDevices() {
+function KeepFresh() {
   const { wake, refresh } = useActions(homeDeviceStore)
   const devices = useAppStore(homeDeviceStore, (home) => home.devices)
   const { online, foreground } = useAppStore(deviceStateStore, (device) => device)
@@ -95,5 +99,5 @@ function useFreshDevices() {
     return () => clearInterval(timer)
   }, [watched, everyMs, wake, refresh])
 
-  return devices
+  return null
 }

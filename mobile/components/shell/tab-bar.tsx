@@ -4,13 +4,14 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text'
 import Settings from 'lucide-react-native/icons/settings'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import Star from 'lucide-react-native/icons/star'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
-import { Target, type TargetProps } from '@/components/access/target'
+import { Target } from '@/components/access/target'
 import { Badge } from '@/components/ui/badge'
 import { FitText } from '@/components/ui/fit-text'
-import { Icon, type IconShape } from '@/components/ui/icon'
+import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { ToneContext, useLook } from '@/components/ui/use-look'
 import { shows } from '@/lib/controls'
@@ -29,33 +30,27 @@ const TABS = [
 ] as const
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
-  const { t } = useTranslation(['common', 'speak'])
+  const { t } = useTranslation('speak')
   const { short } = useLook()
-  const supporterTurn = useActions(supporterTurnStore)
   const unread = useAppStore(supportStore, (support) => support.unread)
   const tabs = useAppStore(profileStore, ({ profile }) =>
     TABS.filter(({ name }) => name === 'speak' || name === 'settings' || shows(profile, name))
   )
   return (
-    <ScanGroup order="tabs" oneRow name={t('speak:rows.tabs')}>
+    <ScanGroup order="tabs" oneRow name={t('rows.tabs')}>
       <View
         role="tablist"
         className={cn(
           'border-divider bg-card',
           short ? 'w-[76px] border-r' : 'h-[54px] flex-row border-t tablet:h-[68px]'
         )}>
-        {tabs.map(({ route, name, icon }) => (
+        {tabs.map((tab) => (
           <Tab
-            key={route}
-            label={t(`tabs.${name}`)}
-            icon={icon}
-            chosen={state.routes[state.index].name === route}
-            supporterHold={route === 'settings'}
-            unread={route === 'settings' ? unread : 0}
-            onSelect={(via) => {
-              if (route === 'settings' && via === 'touch') supporterTurn.begin()
-              navigation.navigate(route)
-            }}
+            key={tab.route}
+            {...tab}
+            chosen={state.routes[state.index].name === tab.route}
+            unread={tab.route === 'settings' ? unread : 0}
+            navigation={navigation}
           />
         ))}
       </View>
@@ -63,18 +58,28 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   )
 }
 
-function Tab({ icon, unread, ...target }: TargetProps & { icon: IconShape; unread: number }) {
+type TabProps = (typeof TABS)[number] &
+  Pick<BottomTabBarProps, 'navigation'> & { chosen: boolean; unread: number }
+
+const Tab = memo(function Tab({ route, name, icon, chosen, unread, navigation }: TabProps) {
   const { t } = useTranslation()
   const { tablet, short, textScale } = useLook()
-  const variant = target.chosen ? 'title' : 'label'
+  const supporterTurn = useActions(supporterTurnStore)
+  const label = t(`tabs.${name}`)
+  const variant = chosen ? 'title' : 'label'
   return (
     <Target
-      {...target}
+      {...{ label, chosen }}
+      supporterHold={route === 'settings'}
+      onSelect={(via) => {
+        if (route === 'settings' && via === 'touch') supporterTurn.begin()
+        navigation.navigate(route)
+      }}
       role="tab"
       detail={unread > 0 ? t('unread', { unread }) : undefined}
       className="flex-1 items-center justify-center gap-0.5 px-0.5 tablet:flex-row tablet:gap-2">
-      <ToneContext value={target.chosen ? 'accent' : 'muted'}>
-        {target.chosen && (
+      <ToneContext value={chosen ? 'accent' : 'muted'}>
+        {chosen && (
           <View
             className={cn(
               'absolute rounded-full bg-accent',
@@ -88,14 +93,14 @@ function Tab({ icon, unread, ...target }: TargetProps & { icon: IconShape; unrea
         </View>
         {tablet ? (
           <Text variant={variant} size={17}>
-            {target.label}
+            {label}
           </Text>
         ) : (
           <FitText variant={variant} size={12 * textScale} centred>
-            {target.label}
+            {label}
           </FitText>
         )}
       </ToneContext>
     </Target>
   )
-}
+})

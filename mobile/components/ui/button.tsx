@@ -1,11 +1,12 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import { cn } from '@/lib/utils/cn'
-import { fittingSize, linesIn } from '@/lib/utils/text-fit'
+import { fitsOneLineEasily, fittingSize, linesIn } from '@/lib/utils/text-fit'
 import { LEAST_TEXT_SIZE } from './fit-text'
 import { Icon, type IconShape } from './icon'
 import { Text, useTextSize } from './text'
 import { Tile, type TileProps } from './tile'
-import { useBox } from './use-box'
+import { useFit } from './use-box'
 import { useLook } from './use-look'
 
 type Face = {
@@ -42,19 +43,21 @@ export function Button(props: ButtonProps) {
 
 const GAP = 6
 
-function ButtonFace(props: Face & { label: string; bold?: boolean }) {
+const ButtonFace = memo(function ButtonFace(props: Face & { label: string; bold?: boolean }) {
   const { label, icon, iconLast, bold } = props
-  const [box, measured] = useBox()
   const iconSize = useLook().tablet ? 24 : 18
   const [labelSize, captionSize] = [useTextSize('label'), useTextSize('caption')]
-  const width = (box?.width ?? 200) / (bold ? 1.04 : 1)
-  const height = box?.height ?? 48
-
-  const beside = { width: icon ? width - iconSize - GAP : width, height, lines: 3 }
-  const sizeBeside = fittingSize(label, beside, props.textSize ?? labelSize, LEAST_TEXT_SIZE)
-  const stacked = icon && (props.stacked || sizeBeside < 13)
-  const room = stacked ? { width, height: height - iconSize, lines: 2 } : beside
-  const size = stacked ? fittingSize(label, room, captionSize, LEAST_TEXT_SIZE) : sizeBeside
+  const [{ stacked, ...fit }, measured] = useFit((box) => {
+    const width = (box?.width ?? 200) / (bold ? 1.04 : 1)
+    const height = box?.height ?? 48
+    const beside = { width: icon ? width - iconSize - GAP : width, height, lines: 3 }
+    const sizeBeside = fittingSize(label, beside, props.textSize ?? labelSize, LEAST_TEXT_SIZE)
+    const stacked = icon && (props.stacked || sizeBeside < 13)
+    const room = stacked ? { width, height: height - iconSize, lines: 2 } : beside
+    const size = stacked ? fittingSize(label, room, captionSize, LEAST_TEXT_SIZE) : sizeBeside
+    const lines = fitsOneLineEasily(label, room, size) ? 1 : linesIn(room, size)
+    return { stacked, size, numberOfLines: Math.max(1, lines) }
+  })
 
   return (
     <View
@@ -65,13 +68,9 @@ function ButtonFace(props: Face & { label: string; bold?: boolean }) {
       )}
       style={{ columnGap: GAP }}>
       {icon && <Icon shape={icon} size={iconSize} />}
-      <Text
-        variant={bold ? 'heading' : 'label'}
-        size={size}
-        numberOfLines={Math.max(1, linesIn(room, size))}
-        className="max-w-full shrink text-center">
+      <Text variant={bold ? 'heading' : 'label'} {...fit} className="max-w-full shrink text-center">
         {label}
       </Text>
     </View>
   )
-}
+})

@@ -1,5 +1,6 @@
 import type { ColourName } from '@glancewell/core/palette'
 import type { LucideIcon } from 'lucide-react-native'
+import { memo } from 'react'
 import { View } from 'react-native'
 import { cn } from '@/lib/utils/cn'
 import { useColour, useLook } from './use-look'
@@ -8,7 +9,7 @@ export type IconShape = LucideIcon
 
 type IconProps = { shape: IconShape; size?: number; tone?: ColourName }
 
-export function Icon({ shape: Shape, size, tone }: IconProps) {
+export const Icon = memo(function Icon({ shape: Shape, size, tone }: IconProps) {
   const { tablet, theme } = useLook()
   return (
     <View aria-hidden>
@@ -19,7 +20,7 @@ export function Icon({ shape: Shape, size, tone }: IconProps) {
       />
     </View>
   )
-}
+})
 
 export function IconTile({
   tone = 'accent',

@@ -7,7 +7,7 @@ import { useLook } from './use-look'
 type PagerProps<Item> = {
   items: readonly Item[]
   keyOf(item: Item): string
-  /** Give what it returns `flex-1`, so that it fills its cell. */
+  /** Give what it returns `flex-1`, so that it fills its cell. Its state outlives a turn of the page. */
   renderItem(item: Item): ReactNode
   /** The least size of a cell on a phone. Cells grow to fill the page, and on a tablet. */
   cell: { width: number; height: number }
@@ -16,6 +16,9 @@ type PagerProps<Item> = {
   /** The index of an item whose page is shown first. */
   startAt?: number
 }
+
+/** `cells`: the cell that each item took over, since to refill one costs a third of making one. */
+type Turned = { to?: number; times: number; cells: Map<string, string | undefined> }
 
 const MOST_GROWTH = 1.5
 
@@ -30,7 +33,7 @@ export function Pager<Item>({
 }: PagerProps<Item>) {
   const { gutter, target, tablet, textScale } = useLook()
   const [box, measured] = useBox()
-  const [wanted, setPage] = useState<number>()
+  const [turned, setTurned] = useState<Turned>({ times: 0, cells: new Map() })
   const { width, height } = box ?? { width: 0, height: 0 }
   const scale = tablet ? 1.25 : 1
   const leastHeight = cell.height * scale * textScale
@@ -43,24 +46,33 @@ export function Pager<Item>({
   const room = hasControls ? height - target - gutter : height
   const rows = fit(room, leastHeight)
   const pages = Math.max(1, Math.ceil(items.length / (rows * columns)))
-  const page = Math.min(wanted ?? Math.floor(startAt / (rows * columns)), pages - 1)
+  const page = Math.min(turned.to ?? Math.floor(startAt / (rows * columns)), pages - 1)
   const rowsInUse = Math.min(rows, Math.ceil(items.length / columns))
   const size = {
     width: Math.floor(share(width, columns) * 4 - 1) / 4,
     height: Math.min(share(room, rowsInUse), leastHeight * MOST_GROWTH),
   }
 
+  const itemsOn = (at: number) => items.slice(at * rows * columns, (at + 1) * rows * columns)
+  const cellOf = (item: Item) => turned.cells.get(keyOf(item)) ?? `${turned.times} ${keyOf(item)}`
+
+  function turn(to: number) {
+    const onShow = itemsOn(page).map(cellOf)
+    const cells = new Map(itemsOn(to).map((item, place) => [keyOf(item), onShow.at(place)]))
+    setTurned({ to, times: turned.times + 1, cells })
+  }
+
   return (
     <View {...measured} className="flex-1 gap-gutter">
       <View className="flex-1 flex-row flex-wrap content-start gap-gutter">
         {box &&
-          items.slice(page * rows * columns, (page + 1) * rows * columns).map((item) => (
-            <View key={keyOf(item)} style={size}>
+          itemsOn(page).map((item) => (
+            <View key={cellOf(item)} style={size}>
               {renderItem(item)}
             </View>
           ))}
       </View>
-      <PageControls page={page} pages={box ? pages : 1} onChange={setPage}>
+      <PageControls page={page} pages={box ? pages : 1} onChange={turn}>
         {footer}
       </PageControls>
     </View>

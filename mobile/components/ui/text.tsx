@@ -1,5 +1,6 @@
 import type { ColourName } from '@glancewell/core/palette'
 import { cva } from 'class-variance-authority'
+import { memo } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 import { cn } from '@/lib/utils/cn'
 import { LINE_HEIGHT } from '@/lib/utils/text-fit'
@@ -35,7 +36,14 @@ export type TextProps = NativeTextProps & {
   size?: number
 }
 
-export function Text({ variant = 'body', tone, size, className, style, ...props }: TextProps) {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone,
+  size,
+  className,
+  style,
+  ...props
+}: TextProps) {
   const color = useColour(tone ?? (variant === 'caption' ? 'muted' : undefined))
   const variantSize = useTextSize(variant)
   const fontSize = size ?? variantSize
@@ -47,7 +55,7 @@ export function Text({ variant = 'body', tone, size, className, style, ...props 
       {...props}
     />
   )
-}
+})
 
 export function useTextSize(variant: keyof typeof SIZES) {
   const { tablet, textScale } = useLook()

@@ -1,21 +1,31 @@
-import { useLayoutEffect, useRef, useState } from 'react'
+import { useLayoutEffect, useReducer, useRef } from 'react'
 import type { View } from 'react-native'
+import { shallow } from 'zustand/vanilla/shallow'
 import type { Size } from '@/lib/access/scene'
 
 /** A view's size, known before its first paint. Spread the second value onto the view. */
 export function useBox() {
+  return useFit((box) => box)
+}
+
+/** The same for what is worked out from the size. A size that changes none of it renders nothing again. */
+export function useFit<Fit>(fitIn: (box: Size | null) => Fit) {
   const ref = useRef<View>(null)
-  const [box, setBox] = useState<Size | null>(null)
+  const box = useRef<Size>(null)
+  const [, renderAgain] = useReducer((renders) => renders + 1, 0)
+  // eslint-disable-next-line react-hooks/refs -- onLayout renders again whenever this would change
+  const fit = fitIn(box.current)
 
   function onLayout() {
-    // A screen out of focus has no size, and keeps its last one.
-    if (!ref.current?.offsetWidth) return
     // The size as laid out. Between the zones for the eyes, a screen is drawn smaller than that.
-    const { offsetWidth: width, offsetHeight: height } = ref.current
-    if (width !== box?.width || height !== box.height) setBox({ width, height })
+    const { offsetWidth: width = 0, offsetHeight: height = 0 } = ref.current ?? {}
+    // A screen out of focus has no size, and keeps its last one.
+    if (!width || (width === box.current?.width && height === box.current.height)) return
+    box.current = { width, height }
+    if (!shallow(fitIn(box.current), fit)) renderAgain()
   }
 
   // eslint-disable-next-line react-hooks/exhaustive-deps -- later changes come through onLayout
   useLayoutEffect(onLayout, [])
-  return [box, { ref, onLayout }] as const
+  return [fit, { ref, onLayout }] as const
 }

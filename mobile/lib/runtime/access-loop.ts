@@ -13,7 +13,7 @@ type Untimed<Event> = Event extends unknown ? Omit<Event, 'at'> : never
 export type AccessInput = Untimed<AccessEvent>
 
 // No event reports a target that a neighbour's layout has moved.
-const REMEASURE_MS = 200
+export const REMEASURE_MS = 200
 
 type LoopParts = {
   timer: Timer

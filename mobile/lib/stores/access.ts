@@ -10,7 +10,7 @@ import {
 } from '@/lib/access/registry'
 import { cannotWait, type Scene, type SceneTarget, type Size } from '@/lib/access/scene'
 import { createTapFilter } from '@/lib/access/tap-filter'
-import { type AccessInput, createAccessLoop } from '@/lib/runtime/access-loop'
+import { type AccessInput, createAccessLoop, REMEASURE_MS } from '@/lib/runtime/access-loop'
 import { defineStore } from '@/lib/runtime/app'
 import { createHeldKey, type HeldKey } from '@/lib/runtime/held-key'
 import { needsCamera } from '@/lib/tracking/tracker'
@@ -69,12 +69,11 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   const isMeant = createTapFilter()
   let size: Size = { width: 0, height: 0 }
   let isOnHold = false
-  let heldId: string | undefined
+  let measured: { scene: Scene; at: number } | undefined
   let lastVia: SelectedVia | undefined
   let prompts: Prompts = {}
   let keyListener: ((key: string) => void) | undefined
 
-  const measure = () => registry.measure(size, get().dialogs.at(-1) ?? SCREEN_LAYER)
   const heldKey = createHeldKey({
     timer: app.createTimer(),
     registry,
@@ -88,6 +87,17 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     onOutcome,
   })
 
+  function measure() {
+    const scene = registry.measure(size, get().dialogs.at(-1) ?? SCREEN_LAYER)
+    measured = { scene, at: performance.now() }
+    return scene
+  }
+
+  function outdateScene() {
+    measured = undefined
+    loop.remeasureSoon()
+  }
+
   function take(input: AccessInput) {
     inputs.emit(input)
     loop.send(input)
@@ -98,7 +108,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     const { rescueAt, hint, slideTo, selection } = outcome
     const asked = { rescueAt, hint, slideTo }
     if (!shallow(asked, prompts)) set((prompts = asked))
-    if (outcome.heldId !== heldId) registry.hold((heldId = outcome.heldId))
+    if (MODES[get().mode].surface) registry.hold(outcome.heldId)
     if (outcome.turns && !isOnHold) measure().tracer?.(outcome.turns)
     if (!selection || (isOnHold && !cannotWait(measure().byId.get(selection.id)))) return
     get().select(selection.id, selection.via, selection.touch)
@@ -131,6 +141,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   function restart() {
     const active = device.getState().foreground && !app.signal.aborted
     const { mode } = get()
+    registry.hold(undefined)
     if (!active) loop.drive(undefined)
     else if (mode === 'eyes') loop.drive(eyesStore(app).getState().createDriver())
     else loop.drive(MODES[mode].createDriver?.(skillStore(app).getState().skill))
@@ -139,7 +150,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   profiles.subscribe(followMode)
   tracking.subscribe(followMode)
   device.subscribe((now, before) => now.foreground !== before.foreground && restart())
-  registry.onChange(loop.remeasureSoon)
+  registry.onChange(outdateScene)
   tracking.getState().onSample(({ at, gesture, ...sample }) => {
     // The loop times a sample by its arrival, so frames that queued up in a stall add no dwell.
     const delay = performance.now() - at
@@ -164,8 +175,8 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
       else take(input)
     },
     select(id, via, touch) {
-      const scene = measure()
       const at = performance.now()
+      const scene = measured && at - measured.at < REMEASURE_MS ? measured.scene : measure()
       const bySupporter = via === 'touch' && !['tap', 'steadyTouch'].includes(currentMode(false))
       const tap = { id, at, landedAt: at, bySupporter, ...touch }
       const isTap = via === 'touch' || via === 'swipe'
@@ -181,12 +192,12 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     },
     resize(next) {
       size = next
-      loop.remeasureSoon()
+      outdateScene()
     },
     openDialog(id) {
       const setDialogs = (dialogs: string[]) => {
         set({ dialogs })
-        loop.remeasureSoon()
+        outdateScene()
       }
       setDialogs([...get().dialogs, id])
       return () => setDialogs(get().dialogs.filter((open) => open !== id))

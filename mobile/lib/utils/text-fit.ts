@@ -1,5 +1,7 @@
 export const LINE_HEIGHT = 1.25
 
+const WIDEST_FONT = 1.15
+
 export type TextBox = { width: number; height?: number; lines?: number }
 
 /**
@@ -45,6 +47,12 @@ export function fittingSize(text: string, box: TextBox, largest: number, least: 
     size -= Math.ceil(size / 16)
   }
   return Math.max(least, size || largest)
+}
+
+/** With room to spare for a font that is wider than the estimate. */
+export function fitsOneLineEasily(text: string, box: TextBox, size: number) {
+  const width = widthInEms(text) * size * WIDEST_FONT
+  return width <= box.width && linesIn(box, size) >= 1 && !text.includes('\n')
 }
 
 /** The text cut between words into parts that each fit the box at this size. */
