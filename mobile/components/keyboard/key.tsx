@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next'
 import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up'
 import ArrowBigUpDash from 'lucide-react-native/icons/arrow-big-up-dash'
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line'
@@ -11,7 +12,6 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Scissors from 'lucide-react-native/icons/scissors'
 import Space from 'lucide-react-native/icons/space'
 import { useContext } from 'react'
-import { useTranslation } from 'react-i18next'
 import { LEAST_TEXT_SIZE } from '@/components/ui/fit-text'
 import type { IconShape } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
@@ -35,11 +35,15 @@ const EDIT_ICONS: Record<EditKeyName, IconShape> = {
 
 const PAGE_SIGNS = { letters: 'abc', numbers: '123' }
 
-type KeyProps = Pick<KeyCapProps, 'cap' | 'onSelect'> & { spec: KeySpec; state: KeyboardState }
+type KeyProps = Pick<KeyCapProps, 'cap' | 'onSelect' | 'onHold'> & {
+  spec: KeySpec
+  state: KeyboardState
+  /** Shared, since `useTranslation` is slow to mount. */
+  t: TFunction<'speak'>
+}
 
-export function Key({ spec, state: { shifted, capsLock }, cap, onSelect }: KeyProps) {
-  const { t } = useTranslation('speak')
-  const key = { ...traitsOf(spec), cap, onSelect, style: { flex: spec.width } }
+export function Key({ spec, state: { shifted, capsLock }, cap, t, ...handlers }: KeyProps) {
+  const key = { ...traitsOf(spec), ...handlers, cap, style: { flex: spec.width } }
 
   switch (spec.kind) {
     case 'character': {

@@ -1,4 +1,5 @@
 import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { ScanGroup } from '@/components/access/scan-group'
@@ -21,6 +22,7 @@ type LetterKeyboardProps = { layout: LetterLayout; keyboard: Keyboard; onEdit(ed
 /** Memoised, and given no message, so that typing renders no key again. */
 export const LetterKeyboard = memo(function LetterKeyboard(props: LetterKeyboardProps) {
   const { layout, keyboard, onEdit } = props
+  const { t } = useTranslation('speak')
   const [language] = useSetting('language')
   const look = useLook()
   const [box, measured] = useBox()
@@ -35,6 +37,10 @@ export const LetterKeyboard = memo(function LetterKeyboard(props: LetterKeyboard
     const { state, edit } = pressKey(open, spec, choice, touch)
     if (edit) onEdit(edit)
     keyboard.setState(state, true)
+  }
+
+  function hold(spec: KeySpec, held: boolean) {
+    keyboard.coming.setState({ edit: held ? pressKey(open, spec, choice).edit : undefined })
   }
 
   return (
@@ -53,6 +59,8 @@ export const LetterKeyboard = memo(function LetterKeyboard(props: LetterKeyboard
                     spec={spec}
                     cap={caps[index]}
                     state={open}
+                    t={t}
+                    onHold={(held) => hold(spec, held)}
                     onSelect={(_, touch) => press(spec, touch)}
                   />
                 ))}

@@ -12,6 +12,7 @@ import type { Suggestion } from '@/lib/prediction/suggestion'
 import { accessStore } from '@/lib/stores/access'
 import { predictionStore } from '@/lib/stores/prediction'
 import { useActions, useApp, useAppStore } from '@/lib/use-app'
+import { LookAhead } from './look-ahead'
 import { SlotGrid, useRowShape } from './slot-grid'
 import { SuggestionTile } from './suggestion-tile'
 import { useSteadySuggestions } from './use-steady-suggestions'
@@ -59,11 +60,15 @@ function Slots({ before, onPick, names, keyboard }: SuggestionRowProps) {
   }
 
   return (
-    <SlotGrid
-      label={t('row.name')}
-      renderSlot={renderSlot}
-      cover={suggestions.length === 0 && <NoSuggestions />}
-    />
+    <>
+      {' '}
+      <SlotGrid
+        label={t('row.name')}
+        renderSlot={renderSlot}
+        cover={suggestions.length === 0 && <NoSuggestions />}
+      />
+      <LookAhead {...{ keyboard, before, slots }} />
+    </>
   )
 }
 

@@ -4,23 +4,28 @@ import { useTranslation } from 'react-i18next'
 import { ScanGroup } from '@/components/access/scan-group'
 import { TextEntry } from '@/components/keyboard/text-entry'
 import { FitText } from '@/components/ui/fit-text'
+import { useTimeout } from '@/components/ui/use-timeout'
 import { noticeStore } from '@/lib/stores/notices'
-import { symbolKeyboardStore } from '@/lib/stores/symbol-keyboard'
+import { symbolKeyboardStore, type WordSearch } from '@/lib/stores/symbol-keyboard'
 import type { Tile } from '@/lib/symbols/tile'
 import { useActions } from '@/lib/use-app'
 import { PictureRow } from './picture-row'
 import { SymbolTile } from './symbol-tile'
 
+const DRAWN_MS = 50
+
 export function FindWordDialog({ onClose }: { onClose(): void }) {
   const { t } = useTranslation('symbols')
   const { openSearch, showWayTo } = useActions(symbolKeyboardStore)
   const { show } = useActions(noticeStore)
-  const [search] = useState(openSearch)
+  const [search, setSearch] = useState<WordSearch>()
+  // Listing every tile and verb form takes several frames, so the keys are drawn first.
+  useTimeout(() => setSearch(openSearch), DRAWN_MS)
 
   function lookUp(typed: string) {
     const word = typed.trim()
-    const { tiles, hidden } = search(word)
-    const lack = !word ? 'hint' : hidden ? 'hidden' : 'none'
+    const { tiles, hidden } = search?.(word) ?? { tiles: [], hidden: false }
+    const lack = !word || !search ? 'hint' : hidden ? 'hidden' : 'none'
     return { tiles, hidden, remark: t(`find.${lack}`) }
   }
 

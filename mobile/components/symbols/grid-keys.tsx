@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
 import { symbolKeyboardStore } from '@/lib/stores/symbol-keyboard'
-import type { GridKey, KeyboardView } from '@/lib/symbols/keyboard'
+import { type GridKey, type KeyboardView, MOVES } from '@/lib/symbols/keyboard'
 import { type Area, TILE_GAP } from '@/lib/symbols/screens'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { FindWordDialog } from './find-word-dialog'
 import { FormsKey } from './forms-key'
 import { PictureKey } from './symbol-tile'
+import { usePageAhead } from './use-page-ahead'
 
 const FACES = {
   start: { label: 'grid.start', picture: 'drawing:start' },
@@ -57,6 +58,7 @@ const Key = memo(function Key({ name, width, height, ...state }: KeyProps) {
   const { t } = useTranslation(['symbols', 'common'])
   const { move, deleteLast } = useActions(symbolKeyboardStore)
   const pointedAt = useAppStore(symbolKeyboardStore, ({ route }) => route.at(0) === name)
+  const onHold = usePageAhead(MOVES.find((one) => one === name))
   const cell = { width, height }
   if (name === 'forms') return <FormsKey cell={cell} />
   if (name === 'find') return <FindKey cell={cell} />
@@ -68,6 +70,7 @@ const Key = memo(function Key({ name, width, height, ...state }: KeyProps) {
       label={t(FACES[name].label)}
       picture={FACES[name].picture}
       pointedAt={pointedAt}
+      onHold={onHold}
       repeats={name === 'next' || name === 'delete'}
       onSelect={name === 'delete' ? deleteLast : () => move(name)}
     />

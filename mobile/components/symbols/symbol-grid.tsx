@@ -14,6 +14,7 @@ import { inRows } from '@/lib/utils/paginate'
 import { Cells } from './cells'
 import { GridKeys } from './grid-keys'
 import { SymbolTile } from './symbol-tile'
+import { usePageAhead } from './use-page-ahead'
 
 /** With more, the wait for the last tile is longer than anyone can attend to. */
 const MOST_SCANNED_SINGLY = 12
@@ -80,10 +81,11 @@ const Shortcuts = memo(function Shortcuts({ tiles, columns, ...cell }: Shortcuts
 function GridTile({ tile, cell }: { tile: Tile; cell: Area }) {
   const { select } = useActions(symbolKeyboardStore)
   const pointedAt = useAppStore(symbolKeyboardStore, ({ route }) => route.at(0) === tile)
+  const onHold = usePageAhead(tile)
   const label = useAppStore(composerStore, ({ composer }) => composer.labelOf(tile))
   return (
     <SymbolTile
-      {...{ cell, pointedAt }}
+      {...{ cell, pointedAt, onHold }}
       tile={{ ...tile, label }}
       isKey
       onSelect={() => select(tile)}

@@ -1,7 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import Folder from 'lucide-react-native/icons/folder'
 import Pointer from 'lucide-react-native/icons/pointer'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Tile as Surface, type TileProps as SurfaceProps } from '@/components/ui/tile'
@@ -18,17 +17,17 @@ type Guided = { pointedAt?: boolean }
 type SymbolTileProps = Omit<SurfaceProps, 'label'> & Guided & { tile: Tile; cell: Area }
 
 export function SymbolTile({ tile, ...rest }: SymbolTileProps) {
-  const { t } = useTranslation('symbols')
+  const { i18n } = useApp()
   const backgroundColor = WORD_CLASS_COLOURS[useLook().theme][tile.wordClass]
   const state = tile.hidden
-    ? { badge: EyeOff, detail: t('hidden'), className: 'border-dashed bg-page' }
+    ? { badge: EyeOff, detail: i18n.t('symbols:hidden'), className: 'border-dashed bg-page' }
     : { badge: tile.opensPageId ? Folder : undefined, style: { backgroundColor } }
   return (
     <PictureKey
       {...state}
       {...rest}
       label={tile.label}
-      name={tile.label || tile.spokenText.trim() || t('unnamed')}
+      name={tile.label || tile.spokenText.trim() || i18n.t('symbols:unnamed')}
       picture={tile.picture}
     />
   )

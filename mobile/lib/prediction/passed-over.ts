@@ -13,12 +13,12 @@ export function createPassedOver() {
 
   return (text: string, inWord: boolean) => {
     const before = lowerCase(text)
-    rows = rows.filter((row) => before.startsWith(row.before)).slice(-ROWS_KEPT)
-    const again = rows.at(-1)?.before === before ? rows.pop() : undefined
-    const interest = again?.interest ?? interestAfter(rows.at(-1), before, inWord)
+    const earlier = rows.filter((row) => before.startsWith(row.before)).slice(-ROWS_KEPT)
+    const again = earlier.at(-1)?.before === before ? earlier.pop() : undefined
+    const interest = again?.interest ?? interestAfter(earlier.at(-1), before, inWord)
     return {
       interestIn: (identity: string) => interest.get(identity) ?? 1,
-      show: (offers: Offer[]) => void rows.push({ before, interest, offers }),
+      show: (offers: Offer[]) => void (rows = [...earlier, { before, interest, offers }]),
     }
   }
 }

@@ -100,57 +100,62 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
       return chance * Math.max(scoreOf(word) / total, 1 / model.size)
     }, 1)
 
-  return {
-    /** Best first. It remembers them, and plays down those that are then typed past. */
-    suggest(before: string, rowAppeal?: Appeal, slots = SLOTS): Suggestion[] {
-      const { sentence, readings, typed, ranking, rankingAfter } = read(before)
-      const appeal = rowAppeal && ((text: string) => rowAppeal(text, sentence.length === 0))
-      const canShow = keepingHyphens(typed, (text) => !appeal || appeal(text) > 0)
-      const { interestIn, show } = passedOver(before, typed.text !== '')
-      const breadth = appeal && BREADTH_FOR_PICTURES
-      const typing = { typed, ranking, rankingAfter, interestIn, canShow, breadth }
+  /** Works out a row. Nothing is remembered until the function that it gives is called. */
+  function prepareRow(before: string, rowAppeal?: Appeal, slots = SLOTS) {
+    const { sentence, readings, typed, ranking, rankingAfter } = read(before)
+    const appeal = rowAppeal && ((text: string) => rowAppeal(text, sentence.length === 0))
+    const canShow = keepingHyphens(typed, (text) => !appeal || appeal(text) > 0)
+    const { interestIn, show } = passedOver(before, typed.text !== '')
+    const breadth = appeal && BREADTH_FOR_PICTURES
+    const typing = { typed, ranking, rankingAfter, interestIn, canShow, breadth }
 
-      const { runs, total } = completions(typing)
-      const corrected = speller.ofTyping(typing, valueToBeat(runs))
-      const toBeat = valueToBeat([...runs, ...corrected])
-      const whole = own.offered(typed)
-      const following = whole ? nextWords(whole, typing) : []
-      const last = sentence.at(-1)
-      const mayBeAnEnding =
-        typed.key.length <= LONGEST_ENDING_TYPED && before.endsWith(`${last?.text} ${typed.text}`)
-      const recalled = [favourites, spoken].flatMap((recall) =>
-        readings.flatMap((words) => recall.find(words, typing, () => chanceOfStart(words)))
-      )
-      const others = [
-        ...recalled,
-        ...customEntries(own.custom(), typing),
-        ...following,
-        ...(last && mayBeAnEnding ? hyphenEndings(last, rank(sentence.slice(0, -1)), typing) : []),
-        ...(sentence.length === 0 ? expandInitials(typed, toBeat) : []),
-        ...corrected,
-      ].filter(({ text }) => text !== typed.text)
+    const { runs, total } = completions(typing)
+    const corrected = speller.ofTyping(typing, valueToBeat(runs))
+    const toBeat = valueToBeat([...runs, ...corrected])
+    const whole = own.offered(typed)
+    const following = whole ? nextWords(whole, typing) : []
+    const last = sentence.at(-1)
+    const mayBeAnEnding =
+      typed.key.length <= LONGEST_ENDING_TYPED && before.endsWith(`${last?.text} ${typed.text}`)
+    const recalled = [favourites, spoken].flatMap((recall) =>
+      readings.flatMap((words) => recall.find(words, typing, () => chanceOfStart(words)))
+    )
+    const others = [
+      ...recalled,
+      ...customEntries(own.custom(), typing),
+      ...following,
+      ...(last && mayBeAnEnding ? hyphenEndings(last, rank(sentence.slice(0, -1)), typing) : []),
+      ...(sentence.length === 0 ? expandInitials(typed, toBeat) : []),
+      ...corrected,
+    ].filter(({ text }) => text !== typed.text)
 
-      const contenders = [...runs, ...following].filter(({ score }) => appeal || score >= toBeat)
-      const candidates = [...others, ...runs, ...longerRuns(contenders, typing)]
-      const showable = candidates.filter(({ text }) => canShow(text))
-      // A word before a row of pictures came from a tile, and is no misspelling.
-      const late = last && !appeal ? lateCorrection(before, last) : undefined
-      const chosen = fillSlots(
-        appeal
-          ? showable.map((one) => ({ ...one, score: one.score * appeal(one.text) }))
-          : showable,
-        slots
-      ).slice(0, late ? slots - 1 : slots)
-      const everything =
-        (total + sumOfScores(others) + scoreAsNewWord(typing)) / (1 - (late?.probability ?? 0))
-      const offers = chosen.map((candidate) => ({
-        ...present(candidate, before, typed, recalled),
-        identity: candidate.identity,
-        probability: candidate.score / (appeal?.(candidate.text) ?? 1) / everything,
-      }))
+    const contenders = [...runs, ...following].filter(({ score }) => appeal || score >= toBeat)
+    const candidates = [...others, ...runs, ...longerRuns(contenders, typing)]
+    const showable = candidates.filter(({ text }) => canShow(text))
+    // A word before a row of pictures came from a tile, and is no misspelling.
+    const late = last && !appeal ? lateCorrection(before, last) : undefined
+    const chosen = fillSlots(
+      appeal ? showable.map((one) => ({ ...one, score: one.score * appeal(one.text) })) : showable,
+      slots
+    ).slice(0, late ? slots - 1 : slots)
+    const everything =
+      (total + sumOfScores(others) + scoreAsNewWord(typing)) / (1 - (late?.probability ?? 0))
+    const offers = chosen.map((candidate) => ({
+      ...present(candidate, before, typed, recalled),
+      identity: candidate.identity,
+      probability: candidate.score / (appeal?.(candidate.text) ?? 1) / everything,
+    }))
+    return (): Suggestion[] => {
       show(offers)
       return late ? withInserted(offers, late) : offers
-    },
+    }
+  }
+
+  return {
+    prepareRow,
+    /** Best first. It remembers them, and plays down those that are then typed past. */
+    suggest: (before: string, appeal?: Appeal, slots?: number) =>
+      prepareRow(before, appeal, slots)(),
 
     /**
      * The chance of each of a to z, the space and the sentence's end coming next. An accented letter

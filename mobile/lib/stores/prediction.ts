@@ -1,6 +1,7 @@
 import { findLearnedWords } from '@/db/learned-words'
 import { readUsage, saveUsage } from '@/db/learning'
 import { ABC_ROWS, QWERTY_ROWS } from '@/lib/keyboard/layouts'
+import { createLookAhead, type LookAhead } from '@/lib/prediction/look-ahead'
 import { openModel } from '@/lib/prediction/model'
 import { createPredictor, type Predictor } from '@/lib/prediction/predictor'
 import { type LearnedWord, countUsage } from '@/lib/prediction/usage-counts'
@@ -14,7 +15,7 @@ import { profileStore } from './profile'
 import { wordStore } from './words'
 
 /** The predictor's functions become new ones whenever their answers may have changed. */
-type PredictionState = Pick<Predictor, keyof typeof NO_PREDICTIONS> & {
+type PredictionState = Pick<Predictor & LookAhead, keyof typeof NO_PREDICTIONS> & {
   status: 'loading' | 'ready' | 'failed'
   /** Reads the language's model and what has been learned. */
   reload(): Promise<void>
@@ -30,6 +31,7 @@ const USAGE_WAIT_MS = 50
 const FAVOURITES_AT_A_TIME = 250
 const NO_PREDICTIONS = {
   suggest: () => [],
+  lookAhead() {},
   nextCharacters: () => new Map(),
   suggestTraced: () => [],
   decode: () => [],
@@ -54,7 +56,7 @@ export const predictionStore = defineStore<PredictionState>((app) => (set, get) 
     work(predictor)
     set({
       status: 'ready',
-      suggest: (...request) => predictor.suggest(...request),
+      ...createLookAhead(predictor),
       nextCharacters: (before) => predictor.nextCharacters(before),
       suggestTraced: (...request) => predictor.suggestTraced(...request),
       decode: (...request) => predictor.decode(...request),

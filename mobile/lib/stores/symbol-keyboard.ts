@@ -38,6 +38,8 @@ type SymbolKeyboardState = {
   resize(area: Area): void
   move(move: Move): void
   select(tile: Tile): void
+  /** The tiles that this would bring into view. */
+  tilesAfter(step: Move | Tile): Tile[]
   /** Says a word that has just been added, if it is urgent or the user hears each one. */
   echo(words: string, tile?: Tile): void
   deleteLast(): void
@@ -131,6 +133,11 @@ export const symbolKeyboardStore = defineStore<SymbolKeyboardState>((app) => (se
       const isFound = tile.id === soughtId
       if (isFound) soughtId = undefined
       if (isFound || next !== from) goTo(next)
+    },
+    tilesAfter(step) {
+      const next = follow(keyboard, trail, step)
+      const cells = next === trail ? [] : viewAt(keyboard, next).rows.flat()
+      return cells.filter((tile) => tile !== null)
     },
     echo(words, tile) {
       if (profile().sayEachSymbol || (tile && isUrgent(tile))) announce(words)
