@@ -1,6 +1,7 @@
 import { useId, useRef, useState } from 'react'
 import { View, type ViewProps } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
+import { useTimeout } from '@/components/ui/use-timeout'
 import type { Touch } from '@/lib/access/finger'
 import type { SelectedVia } from '@/lib/access/registry'
 import type { TargetTraits } from '@/lib/access/scene'
@@ -23,6 +24,8 @@ export type TargetProps = TargetTraits &
     onLongSelect?(): void
     /** A finger has landed on it, or has left. */
     onHold?(held: boolean): void
+    /** Gets the result ready while a finger is still on it. No selection need follow. */
+    prepare?(): void
   }
 
 /** The only thing that can be selected. Whatever is built on it works by every access method. */
@@ -108,9 +111,16 @@ export function Target(props: TargetProps) {
       style={[props.style, (held || disabled) && { opacity: disabled ? 0.5 : 0.65 }]}
       {...(!disabled && { ...finger, ...assistive })}>
       {props.children}
+      {held && props.prepare && <OncePressed run={props.prepare} />}
       {!disabled && (
         <Registration id={id} view={view} traits={traits} onSelect={select} onHold={hold} />
       )}
     </View>
   )
+}
+
+/** A timer, so that the pressed look is drawn first. */
+function OncePressed({ run }: { run(): void }) {
+  useTimeout(run, 0)
+  return null
 }

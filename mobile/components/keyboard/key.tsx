@@ -35,7 +35,7 @@ const EDIT_ICONS: Record<EditKeyName, IconShape> = {
 
 const PAGE_SIGNS = { letters: 'abc', numbers: '123' }
 
-type KeyProps = Pick<KeyCapProps, 'cap' | 'onSelect' | 'onHold'> & {
+type KeyProps = Pick<KeyCapProps, 'cap' | 'onSelect' | 'prepare'> & {
   spec: KeySpec
   state: KeyboardState
   /** Shared, since `useTranslation` is slow to mount. */

@@ -39,8 +39,9 @@ export const LetterKeyboard = memo(function LetterKeyboard(props: LetterKeyboard
     keyboard.setState(state, true)
   }
 
-  function hold(spec: KeySpec, held: boolean) {
-    keyboard.coming.setState({ edit: held ? pressKey(open, spec, choice).edit : undefined })
+  function prepare(spec: KeySpec) {
+    const { edit } = pressKey(open, spec, choice)
+    if (edit) keyboard.coming.emit(edit)
   }
 
   return (
@@ -60,7 +61,7 @@ export const LetterKeyboard = memo(function LetterKeyboard(props: LetterKeyboard
                     cap={caps[index]}
                     state={open}
                     t={t}
-                    onHold={(held) => hold(spec, held)}
+                    prepare={() => prepare(spec)}
                     onSelect={(_, touch) => press(spec, touch)}
                   />
                 ))}

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand'
 import type { KeyboardState } from '@/lib/keyboard/keyboard'
 import type { PageName } from '@/lib/keyboard/layouts'
 import type { Edit } from '@/lib/message/message'
+import { createEmitter } from '@/lib/utils/emitter'
 import { NO_TRACE, type Trace } from '@/lib/keyboard/trace'
 
 /** `pickingWord`: the list of the message's words is open. */
@@ -10,7 +11,7 @@ export type Keyboard = StoreApi<KeyboardState & { pickingWord?: boolean }> & {
   /** Apart, so that a turn of the pointer renders no key. */
   tracing: StoreApi<{ isOn: boolean; trace: Trace }>
   /** What the key under a finger will do as the finger lifts. */
-  coming: StoreApi<{ edit?: Edit }>
+  coming: ReturnType<typeof createEmitter<Edit>>
 }
 
 /** One keyboard's state. As a store, it renders only the parts of the screen that follow it. */
@@ -18,6 +19,6 @@ export function useKeyboard(firstPage: PageName = 'letters') {
   return useState<Keyboard>(() => ({
     ...createStore<KeyboardState>(() => ({ page: firstPage, shifted: false })),
     tracing: createStore(() => ({ isOn: false, trace: NO_TRACE })),
-    coming: createStore(() => ({})),
+    coming: createEmitter(),
   }))[0]
 }

@@ -1,4 +1,4 @@
-import { useContext, useLayoutEffect } from 'react'
+import { memo, useContext, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { LayerContext, ScanGroup } from '@/components/access/scan-group'
@@ -12,9 +12,9 @@ import type { Suggestion } from '@/lib/prediction/suggestion'
 import { accessStore } from '@/lib/stores/access'
 import { predictionStore } from '@/lib/stores/prediction'
 import { useActions, useApp, useAppStore } from '@/lib/use-app'
-import { LookAhead } from './look-ahead'
 import { SlotGrid, useRowShape } from './slot-grid'
 import { SuggestionTile } from './suggestion-tile'
+import { useLookAhead } from './use-look-ahead'
 import { useSteadySuggestions } from './use-steady-suggestions'
 import { useTrace } from './use-trace'
 
@@ -36,12 +36,24 @@ export function SuggestionRow(props: SuggestionRowProps) {
 }
 
 function Slots({ before, onPick, names, keyboard }: SuggestionRowProps) {
-  const { t } = useTranslation('prediction')
   const { slots } = useRowShape()
   const capsLock = useStore(keyboard, (state) => state.capsLock)
   const { suggestions: usual, onHold } = useSteadySuggestions(before, { names, slots })
   const { suggestions, trace } = useTrace(keyboard, { before, usual, slots, names })
   useForecast(before, suggestions, trace)
+  useLookAhead(keyboard, before, slots)
+  return <Tiles {...{ suggestions, before, capsLock, onHold, onPick }} />
+}
+
+type TilesProps = Pick<SuggestionRowProps, 'before' | 'onPick'> & {
+  suggestions: Suggestion[]
+  capsLock?: boolean
+  onHold(held: boolean): void
+}
+
+/** Memoised, so that a change of tab draws no tile again. */
+const Tiles = memo(function Tiles({ suggestions, before, capsLock, onHold, onPick }: TilesProps) {
+  const { t } = useTranslation('prediction')
 
   function renderSlot(place: number) {
     const suggestion = suggestions.at(place)
@@ -60,17 +72,13 @@ function Slots({ before, onPick, names, keyboard }: SuggestionRowProps) {
   }
 
   return (
-    <>
-      {' '}
-      <SlotGrid
-        label={t('row.name')}
-        renderSlot={renderSlot}
-        cover={suggestions.length === 0 && <NoSuggestions />}
-      />
-      <LookAhead {...{ keyboard, before, slots }} />
-    </>
+    <SlotGrid
+      label={t('row.name')}
+      renderSlot={renderSlot}
+      cover={suggestions.length === 0 && <NoSuggestions />}
+    />
   )
-}
+})
 
 /** A target, so that the rows below keep their place in the scan and the user keeps their rhythm. */
 export function NoSuggestions() {

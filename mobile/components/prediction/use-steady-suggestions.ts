@@ -1,4 +1,4 @@
-import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { startTransition, useContext, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { ScanGroupContext } from '@/components/access/scan-group'
 import { withNames } from '@/lib/prediction/names'
 import type { Appeal } from '@/lib/prediction/suggestion'
@@ -18,6 +18,7 @@ export function useSteadySuggestions(
   const group = useContext(ScanGroupContext)
   const aimedAt = useRef(false)
   const [held, setHeld] = useState(false)
+  const [news, setNews] = useState<unknown>()
 
   function ask() {
     const { suggest } = predictionStore(app).getState()
@@ -26,17 +27,20 @@ export function useSteadySuggestions(
       appeal,
       slots,
       suggest,
+      news,
       suggestions: withNames(suggest(before, appeal, slots), before, names, slots),
     }
   }
 
   const [shown, setShown] = useState(ask)
   const isStale = shown.before !== before || shown.slots !== slots
-  if (isStale || (shown.appeal !== appeal && !held)) setShown(ask())
+  if (isStale || ((shown.appeal !== appeal || shown.news !== news) && !held)) setShown(ask())
 
   const catchUp = useEffectEvent(() => {
     const frozen = (held || aimedAt.current) && shown.suggestions.length > 0
-    if (!frozen && shown.suggest !== predictionStore(app).getState().suggest) setShown(ask())
+    const now = predictionStore(app).getState()
+    // Not urgent, so that the selection which was learned from is answered first.
+    if (!frozen && shown.suggest !== now.suggest) startTransition(() => setNews(now))
   })
 
   useEffect(() => {

@@ -58,7 +58,7 @@ const Key = memo(function Key({ name, width, height, ...state }: KeyProps) {
   const { t } = useTranslation(['symbols', 'common'])
   const { move, deleteLast } = useActions(symbolKeyboardStore)
   const pointedAt = useAppStore(symbolKeyboardStore, ({ route }) => route.at(0) === name)
-  const onHold = usePageAhead(MOVES.find((one) => one === name))
+  const prepare = usePageAhead(MOVES.find((one) => one === name))
   const cell = { width, height }
   if (name === 'forms') return <FormsKey cell={cell} />
   if (name === 'find') return <FindKey cell={cell} />
@@ -70,7 +70,7 @@ const Key = memo(function Key({ name, width, height, ...state }: KeyProps) {
       label={t(FACES[name].label)}
       picture={FACES[name].picture}
       pointedAt={pointedAt}
-      onHold={onHold}
+      prepare={prepare}
       repeats={name === 'next' || name === 'delete'}
       onSelect={name === 'delete' ? deleteLast : () => move(name)}
     />

@@ -81,11 +81,11 @@ const Shortcuts = memo(function Shortcuts({ tiles, columns, ...cell }: Shortcuts
 function GridTile({ tile, cell }: { tile: Tile; cell: Area }) {
   const { select } = useActions(symbolKeyboardStore)
   const pointedAt = useAppStore(symbolKeyboardStore, ({ route }) => route.at(0) === tile)
-  const onHold = usePageAhead(tile)
+  const prepare = usePageAhead(tile)
   const label = useAppStore(composerStore, ({ composer }) => composer.labelOf(tile))
   return (
     <SymbolTile
-      {...{ cell, pointedAt, onHold }}
+      {...{ cell, pointedAt, prepare }}
       tile={{ ...tile, label }}
       isKey
       onSelect={() => select(tile)}

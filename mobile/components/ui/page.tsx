@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { bedStore } from '@/lib/stores/bed'
 import { callStore } from '@/lib/stores/call'
@@ -28,7 +28,10 @@ export function Page({ children, ...header }: PageProps) {
 }
 
 /** It makes room for a notice or a Call, so that either covers nothing and moves no key. */
-export function PageHeader({ title, headline }: Omit<PageProps, 'children'>) {
+export const PageHeader = memo(function PageHeader({
+  title,
+  headline,
+}: Omit<PageProps, 'children'>) {
   const hasGuest = useHeaderGuest() !== null
   const noticeSpan = useNoticeSpan()
   return (
@@ -45,7 +48,7 @@ export function PageHeader({ title, headline }: Omit<PageProps, 'children'>) {
       {hasGuest && noticeSpan ? <View style={{ width: noticeSpan }} /> : <HeaderKeySpace />}
     </View>
   )
-}
+})
 
 /** What stands in the header beside its keys. A notice comes first, since it soon goes. */
 export function useHeaderGuest() {
