@@ -109,6 +109,9 @@ function findMisfits() {
       !within(box, document.body.getBoundingClientRect()) && `${name} leaves the screen`,
       !within(box, frame.getBoundingClientRect()) && `${name} spills out of its frame`,
       !control && cut && `${name} is cut`,
+      hasText(element) &&
+        parseFloat(getComputedStyle(element).fontSize) < 11 &&
+        `${name} is smaller than 11 pt`,
       breaksAWord(element) && `${name} breaks a word`,
       control &&
         !phoneKey &&

@@ -2,7 +2,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Dot from 'lucide-react-native/icons/dot'
 import { View } from 'react-native'
 import { SymbolPicture } from '@/components/symbols/symbol-picture'
-import { LEAST_TEXT_SIZE } from '@/components/ui/fit-text'
 import { Icon } from '@/components/ui/icon'
 import { Text, type TextProps } from '@/components/ui/text'
 import { ToneContext, useLook } from '@/components/ui/use-look'
@@ -109,12 +108,7 @@ export function GroupFace({ members, box }: { members: Choice[]; box: Size }) {
 
 function Fitted(props: TextProps & { children: string; box: TextBox; largest: number }) {
   const { box, largest, ...text } = props
-  const size = fittingSize(
-    text.children,
-    { ...box, width: box.width / 1.05 },
-    largest,
-    LEAST_TEXT_SIZE
-  )
+  const size = fittingSize(text.children, { ...box, width: box.width / 1.05 }, largest)
   const lines = Math.max(1, linesIn(box, size))
   return (
     <Text {...text} size={size} numberOfLines={lines} className="max-w-full shrink text-center" />

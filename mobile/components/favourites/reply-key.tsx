@@ -15,12 +15,12 @@ import { cn } from '@/lib/utils/cn'
 
 type ReplyKeyProps = Pick<TileProps, 'variant' | 'className' | 'style'> & {
   reply: QuickPhrase
-  pictureSize?: number
+  small?: boolean
   onSaid?(): void
 }
 
 /** Says a quick reply at once, and leaves the message alone. */
-export function ReplyKey({ reply, onSaid, pictureSize = 32, className, ...look }: ReplyKeyProps) {
+export function ReplyKey({ reply, onSaid, small, className, ...look }: ReplyKeyProps) {
   const { say } = useActions(speechStore)
   const symbols = useAppStore(profileStore, ({ profile }) => usesSymbols(profile))
   const label = useAppStore(quickPhraseStore, ({ replies }) =>
@@ -41,8 +41,8 @@ export function ReplyKey({ reply, onSaid, pictureSize = 32, className, ...look }
         onSaid?.()
       }}
       className={cn('min-w-target items-center p-1', className)}>
-      {picture && <SymbolPicture picture={picture} size={pictureSize} />}
-      <FitText variant="heading" size={useTextSize('title')} fill centred>
+      {picture && <SymbolPicture picture={picture} size={small ? 26 : 32} />}
+      <FitText variant="heading" size={useTextSize(small ? 'heading' : 'title')} fill grows centred>
         {label}
       </FitText>
     </Tile>

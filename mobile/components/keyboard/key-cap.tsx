@@ -1,12 +1,14 @@
 import { Target } from '@/components/access/target'
-import { LEAST_TEXT_SIZE } from '@/components/ui/fit-text'
 import { Icon } from '@/components/ui/icon'
 import { Text, useTextSize } from '@/components/ui/text'
 import { TileFace, type TileProps } from '@/components/ui/tile'
+import { useLook } from '@/components/ui/use-look'
 import type { Cap } from '@/lib/keyboard/key-caps'
+import { growthIn } from '@/lib/look/button-face'
+import { fitLabel } from '@/lib/look/fit-label'
 import { cn } from '@/lib/utils/cn'
 import { clamp } from '@/lib/utils/numbers'
-import { fittingSize, LINE_HEIGHT, type TextBox, wrapLines } from '@/lib/utils/text-fit'
+import { fittingSize, LEAST_TEXT_SIZE, type TextBox } from '@/lib/utils/text-fit'
 
 export type KeyCapProps = TileProps & {
   cap: Cap
@@ -17,13 +19,13 @@ export type KeyCapProps = TileProps & {
   shortName?: string
 }
 
-const READABLE_SIZE = 11
 const EDGES = 6
 
 export function KeyCap(props: KeyCapProps) {
   const { cap, sign, name, shortName, variant = 'function', children, ...target } = props
   const { icon, chosen } = target
-  const [nameSize, aloneSize] = [useTextSize('label'), useTextSize('title')]
+  const growth = growthIn(cap, useLook().target)
+  const [nameSize, aloneSize] = [useTextSize('label') * growth, useTextSize('title') * growth]
   const inside = { width: cap.width - EDGES, height: cap.height - EDGES }
   const hasArt = Boolean(icon ?? sign)
   const caption = hasArt
@@ -50,12 +52,7 @@ export function KeyCap(props: KeyCapProps) {
         {sign && (
           <Text
             variant="label"
-            size={fittingSize(
-              sign,
-              { ...inside, height: artHeight },
-              artSize * 0.8,
-              LEAST_TEXT_SIZE
-            )}>
+            size={fittingSize(sign, { ...inside, height: artHeight }, artSize * 0.8)}>
             {sign}
           </Text>
         )}
@@ -74,15 +71,8 @@ export function KeyCap(props: KeyCapProps) {
 }
 
 function captionFor(room: TextBox, largest: number, name?: string, shortName?: string) {
-  function fit(text: string, width: number, most: number) {
-    const size = fittingSize(text, { ...room, width }, most, LEAST_TEXT_SIZE)
-    return { text, size, height: wrapLines(text, width / size).length * size * LINE_HEIGHT }
-  }
-  const readable = [name, shortName]
-    .flatMap((text) =>
-      text ? fit(text, room.width, clamp(room.width / 3, READABLE_SIZE, largest)) : []
-    )
-    .find(({ size }) => size >= READABLE_SIZE)
-  // Widths are overestimated, and the narrowest keys cannot spare a margin as well.
-  return readable ?? (shortName ? fit(shortName, room.width + EDGES, READABLE_SIZE) : undefined)
+  const most = clamp(room.width / 3.4, LEAST_TEXT_SIZE, largest)
+  const isReadable = name && fittingSize(name, room, most, LEAST_TEXT_SIZE - 1) >= LEAST_TEXT_SIZE
+  if (isReadable) return fitLabel(name, room, most)
+  return shortName ? fitLabel(shortName, { ...room, lines: 1 }, most) : undefined
 }

@@ -104,7 +104,7 @@ export function TextEntry(props: TextEntryProps) {
           onPick={(before) => edit({ type: 'complete', before })}
         />
       )}
-      <View className="flex-[4]">
+      <View className="max-h-[440px] flex-[4] tablet:max-h-[680px]">
         <MainActionContext value={main}>
           <LetterKeyboard layout={layout} keyboard={keyboard} onEdit={edit} />
         </MainActionContext>

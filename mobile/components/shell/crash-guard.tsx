@@ -2,6 +2,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import type { ReactNode } from 'react'
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { LetterKeyboard } from '@/components/keyboard/letter-keyboard'
 import { MessageView } from '@/components/keyboard/message-view'
 import { useKeyboard } from '@/components/keyboard/use-keyboard'
@@ -36,8 +37,10 @@ function PlainSpeak({ frame: Frame, resetErrorBoundary }: FallbackProps & { fram
       <Text variant="caption" className="px-1">
         {t('crashed.text')}
       </Text>
-      <MessageView label={t('message')} message={message} className="h-target" />
-      <LetterKeyboard layout="qwerty" keyboard={keyboard} onEdit={edit} />
+      <MessageView label={t('message')} message={message} className="flex-1" />
+      <View className="max-h-[440px] flex-[4] tablet:max-h-[680px]">
+        <LetterKeyboard layout="qwerty" keyboard={keyboard} onEdit={edit} />
+      </View>
       <Row>
         <Button
           label={t('tryAgain')}

@@ -23,11 +23,19 @@ export function HeaderKeys() {
       <Row role="banner" className="absolute right-2 top-gutter tablet:right-3">
         {hasStop && <StopKey width={width} />}
         {!resting && hasRest && (
-          <Button label={t('rest')} icon={Moon} shortcut="rest" onSelect={rest} style={{ width }} />
+          <Button
+            label={t('rest')}
+            icon={Moon}
+            stacked={false}
+            shortcut="rest"
+            onSelect={rest}
+            style={{ width }}
+          />
         )}
         <Button
           label={t('call')}
           icon={BellRing}
+          stacked={false}
           shortcut="call"
           variant="alert"
           onSelect={call}

@@ -77,7 +77,7 @@ const Tab = memo(function Tab({ route, name, icon, chosen, unread, navigation }:
       }}
       role="tab"
       detail={unread > 0 ? t('unread', { unread }) : undefined}
-      className="flex-1 items-center justify-center gap-0.5 px-0.5 tablet:flex-row tablet:gap-2">
+      className="flex-1 items-center justify-center gap-0.5 tablet:flex-row tablet:gap-2">
       <ToneContext value={chosen ? 'accent' : 'muted'}>
         {chosen && (
           <View

@@ -29,7 +29,7 @@ export function ReplyStrip({ children }: { children: ReactNode }) {
               key={reply.id}
               reply={reply}
               variant="function"
-              pictureSize={26}
+              small
               className="py-0"
               style={style}
             />

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { LEAST_TEXT_SIZE } from '@/components/ui/fit-text'
 import { Text, useTextSize } from '@/components/ui/text'
 import { useBox } from '@/components/ui/use-box'
 import { symbolKeyboardStore } from '@/lib/stores/symbol-keyboard'
@@ -44,6 +43,6 @@ export function PageName({ className }: { className: string }) {
 }
 
 function fitted(children: string, room: TextBox, largest: number) {
-  const size = fittingSize(children, room, largest, LEAST_TEXT_SIZE)
+  const size = fittingSize(children, room, largest)
   return { children, size, numberOfLines: Math.max(1, linesIn(room, size)) }
 }

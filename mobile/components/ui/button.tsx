@@ -1,17 +1,20 @@
 import { memo } from 'react'
 import { View } from 'react-native'
+import { layOutFace } from '@/lib/look/button-face'
 import { cn } from '@/lib/utils/cn'
-import { fitsOneLineEasily, fittingSize, linesIn } from '@/lib/utils/text-fit'
-import { LEAST_TEXT_SIZE } from './fit-text'
+import { LEAST_TEXT_SIZE } from '@/lib/utils/text-fit'
+import { FittedText } from './fitted-text'
 import { Icon, type IconShape } from './icon'
-import { Text, useTextSize } from './text'
+import { useTextSize } from './text'
 import { Tile, type TileProps } from './tile'
 import { useFit } from './use-box'
 import { useLook } from './use-look'
 
 type Face = {
   icon?: IconShape
-  /** The icon goes above the label. It also does so by itself where the two do not fit in a line. */
+  /** Drawn in place of the label, of which it is a part. */
+  shortLabel?: string
+  /** Whether the icon goes above the label. Left out, the button's shape decides. */
   stacked?: boolean
   iconLast?: boolean
   iconOnly?: boolean
@@ -22,7 +25,7 @@ export type ButtonProps = Omit<TileProps, 'children'> & Face
 
 /** Its label fits its size, never the other way round. In a row, give it `flex-1` or a width. */
 export function Button(props: ButtonProps) {
-  const { icon, stacked, iconLast, iconOnly, textSize, ...rest } = props
+  const { icon, shortLabel, stacked, iconLast, iconOnly, textSize, ...rest } = props
   const { variant = 'function', className, ...tile } = rest
   return (
     <Tile {...tile} icon={icon} variant={variant} className={cn('min-w-target', className)}>
@@ -33,7 +36,7 @@ export function Button(props: ButtonProps) {
       ) : (
         <ButtonFace
           {...{ icon, stacked, iconLast, textSize }}
-          label={tile.label}
+          label={shortLabel ?? tile.label}
           bold={variant === 'primary' || tile.chosen}
         />
       )}
@@ -41,22 +44,19 @@ export function Button(props: ButtonProps) {
   )
 }
 
-const GAP = 6
-
 const ButtonFace = memo(function ButtonFace(props: Face & { label: string; bold?: boolean }) {
-  const { label, icon, iconLast, bold } = props
-  const iconSize = useLook().tablet ? 24 : 18
-  const [labelSize, captionSize] = [useTextSize('label'), useTextSize('caption')]
-  const [{ stacked, ...fit }, measured] = useFit((box) => {
-    const width = (box?.width ?? 200) / (bold ? 1.04 : 1)
-    const height = box?.height ?? 48
-    const beside = { width: icon ? width - iconSize - GAP : width, height, lines: 3 }
-    const sizeBeside = fittingSize(label, beside, props.textSize ?? labelSize, LEAST_TEXT_SIZE)
-    const stacked = icon && (props.stacked || sizeBeside < 13)
-    const room = stacked ? { width, height: height - iconSize, lines: 2 } : beside
-    const size = stacked ? fittingSize(label, room, captionSize, LEAST_TEXT_SIZE) : sizeBeside
-    const lines = fitsOneLineEasily(label, room, size) ? 1 : linesIn(room, size)
-    return { stacked, size, numberOfLines: Math.max(1, lines) }
+  const { label, icon, iconLast, bold, textSize } = props
+  const { tablet, target } = useLook()
+  const [labelSize, caption] = [useTextSize('label'), useTextSize('caption')]
+  const sizes = {
+    target,
+    icon: icon ? (tablet ? 24 : 18) : 0,
+    text: textSize ?? labelSize,
+    caption,
+  }
+  const [{ stacked, iconSize, gap, ...text }, measured] = useFit((box) => {
+    const room = { width: (box?.width ?? 200) / (bold ? 1.04 : 1), height: box?.height ?? target }
+    return layOutFace(label, room, sizes, props.stacked)
   })
 
   return (
@@ -66,11 +66,19 @@ const ButtonFace = memo(function ButtonFace(props: Face & { label: string; bold?
         'absolute inset-x-[3px] inset-y-0 items-center justify-center',
         !stacked && (iconLast ? 'flex-row-reverse' : 'flex-row')
       )}
-      style={{ columnGap: GAP }}>
+      style={{ gap }}>
       {icon && <Icon shape={icon} size={iconSize} />}
-      <Text variant={bold ? 'heading' : 'label'} {...fit} className="max-w-full shrink text-center">
-        {label}
-      </Text>
+      <FittedText
+        fitted={text}
+        variant={bold ? 'heading' : 'label'}
+        className={cn(
+          'shrink text-center',
+          text.size === LEAST_TEXT_SIZE && '-mx-[3px]',
+          stacked && 'self-stretch'
+        )}
+        // Wrapped text would take the whole width, and push the icon to the edge.
+        style={icon && !stacked && text.mostLines > 1 && { maxWidth: text.width * 1.08 }}
+      />
     </View>
   )
 })

@@ -1,45 +1,51 @@
 import { memo } from 'react'
 import { View } from 'react-native'
+import { growthIn } from '@/lib/look/button-face'
+import { fitLabel } from '@/lib/look/fit-label'
 import { cn } from '@/lib/utils/cn'
-import { fitsOneLineEasily, fittingSize, linesIn } from '@/lib/utils/text-fit'
-import { Text, type TextProps, useTextSize } from './text'
+import { FittedText } from './fitted-text'
+import { type TextProps, useTextSize } from './text'
 import { useFit } from './use-box'
+import { useLook } from './use-look'
 
-export const LEAST_TEXT_SIZE = 9
+export { LEAST_TEXT_SIZE } from '@/lib/utils/text-fit'
 
 type FitTextProps = Omit<TextProps, 'children'> & {
   children: string
   lines?: number
   /** Takes the room that is left, and fits its height too. */
   fill?: boolean
+  /** With `fill`: larger than usual in a large room. */
+  grows?: boolean
   centred?: boolean
   leastSize?: number
 }
 
 /** Shrinks until it fits the width that its parent gives it. In a row, give it `flex-1`. */
 export const FitText = memo(function FitText(props: FitTextProps) {
-  const { children, fill, centred, leastSize = LEAST_TEXT_SIZE, className, ...rest } = props
+  const { children, fill, grows, centred, leastSize, className, ...rest } = props
   const { variant = 'label', size, lines = fill ? Infinity : 1, ...text } = rest
   const variantSize = useTextSize(variant)
-  const largest = size ?? variantSize
-  const [fit, measured] = useFit((box) => {
-    const room = box && { width: box.width, height: fill ? box.height : undefined, lines }
-    if (!room || fitsOneLineEasily(children, room, largest)) {
-      return { size: Math.floor(largest), numberOfLines: fill ? 1 : lines }
-    }
-    const fitted = fittingSize(children, room, largest, leastSize)
-    return { size: fitted, numberOfLines: Math.max(1, linesIn(room, fitted)) }
+  const { target } = useLook()
+  const [fitted, measured] = useFit((box) => {
+    const { width, height } = box ?? { width: Infinity, height: Infinity }
+    const largest = (size ?? variantSize) * (grows && box ? growthIn(box, target) : 1)
+    return fitLabel(
+      children,
+      { width, height: fill ? height : undefined, lines },
+      largest,
+      leastSize
+    )
   })
 
   return (
     <View {...measured} className={cn('justify-center self-stretch', fill && 'flex-1', className)}>
-      <Text
+      <FittedText
         {...text}
         variant={variant}
-        {...fit}
-        className={cn(centred && 'text-center', fill && 'absolute inset-x-0')}>
-        {children}
-      </Text>
+        fitted={fitted}
+        className={cn(centred && 'text-center', fill && 'absolute inset-x-0')}
+      />
     </View>
   )
 })

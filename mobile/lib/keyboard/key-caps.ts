@@ -8,7 +8,7 @@ export type Cap = Size & { letterSize: number }
 
 /** In widths of the page's narrowest key. Any taller, and it looks like a slot. */
 const TALLEST = 1.9
-const LARGEST_LETTER = 60
+const LARGEST_LETTER = 84
 
 export const keyGap = (tablet: boolean) => (tablet ? 8 : 4)
 

@@ -108,7 +108,7 @@ function letters({ layout, language, wide }: LayoutChoice): KeySpec[][] {
   if (layout === 'frequency') return byFrequency(language, wide)
   if (layout === 'qwerty') {
     const [top, home, bottom] = QWERTY_ROWS.map(characters)
-    return [top, home, [shift(1.5), ...bottom, edit('backspace', 1.5)], spaceRow('numbers')]
+    return [top, home, [shift(1.5), ...bottom, edit('backspace', 1.5)], spaceRow('numbers', wide)]
   }
   if (wide) {
     const [top, home, bottom] = WIDE_ABC_ROWS.map(characters)
@@ -116,7 +116,7 @@ function letters({ layout, language, wide }: LayoutChoice): KeySpec[][] {
       [...top, edit('backspace')],
       [...home, edit('deleteWord')],
       [...bottom, shift()],
-      spaceRow('numbers'),
+      spaceRow('numbers', wide),
     ]
   }
   const rows = ABC_ROWS.map(characters)
@@ -156,7 +156,7 @@ function numbers({ layout, wide }: LayoutChoice): KeySpec[][] {
       characters('1234567890'),
       characters('-/:;()&@"!'),
       [...characters('#%*+=_£$€'), edit('backspace')],
-      spaceRow('letters'),
+      spaceRow('letters', wide),
     ]
   }
   return [
@@ -165,8 +165,11 @@ function numbers({ layout, wide }: LayoutChoice): KeySpec[][] {
   ]
 }
 
-function spaceRow(other: PageName) {
-  return [page(other), page('accents'), page('editing'), edit('space', 4), ...characters(',.?')]
+/** On an upright phone, the space bar gives up enough for the two keys beside it to show their names. */
+function spaceRow(other: PageName, wide: boolean) {
+  const width = wide ? 1 : 1.3
+  const named = [page('accents', width), page('editing', width)]
+  return [page(other), ...named, edit('space', 6 - 2 * width), ...characters(',.?')]
 }
 
 function largeLetters(): KeySpec[][] {
@@ -192,8 +195,8 @@ function edit(name: EditKeyName, width = 1): KeySpec {
   return { kind: 'edit', name, width }
 }
 
-function page(name: PageName): KeySpec {
-  return { kind: 'page', page: name, width: 1 }
+function page(name: PageName, width = 1): KeySpec {
+  return { kind: 'page', page: name, width }
 }
 
 function shift(width = 1): KeySpec {

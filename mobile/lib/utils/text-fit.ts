@@ -1,8 +1,11 @@
 export const LINE_HEIGHT = 1.25
+/** For a label under an icon or picture, which needs the room. */
+export const CLOSE_LINE_HEIGHT = 1.1
+export const LEAST_TEXT_SIZE = 11
 
 const WIDEST_FONT = 1.15
 
-export type TextBox = { width: number; height?: number; lines?: number }
+export type TextBox = { width: number; height?: number; lines?: number; lineHeight?: number }
 
 /**
  * An upper estimate of a text's width in the system font, in ems. No platform tells the real one
@@ -40,7 +43,7 @@ export function wrapLines(text: string, ems: number) {
 }
 
 /** The largest size at which the text fits with no word broken, or else `least`. */
-export function fittingSize(text: string, box: TextBox, largest: number, least: number) {
+export function fittingSize(text: string, box: TextBox, largest: number, least = LEAST_TEXT_SIZE) {
   const longestWord = Math.max(...text.split(/\s|(?<=-)/).map(widthInEms))
   let size = Math.floor(Math.min(largest, box.width / longestWord))
   while (size > least && wrapLines(text, box.width / size).length > linesIn(box, size)) {
@@ -68,6 +71,7 @@ export function partsThatFit(text: string, box: TextBox, size: number) {
   return parts
 }
 
-export function linesIn({ height = Infinity, lines = Infinity }: TextBox, size: number) {
-  return Math.min(lines, Math.floor(height / (size * LINE_HEIGHT)))
+export function linesIn(box: TextBox, size: number) {
+  const { height = Infinity, lines = Infinity, lineHeight = LINE_HEIGHT } = box
+  return Math.min(lines, Math.floor(height / (size * lineHeight)))
 }

@@ -1,0 +1,59 @@
+import type { Size } from '@/lib/access/scene'
+import { clamp } from '@/lib/utils/numbers'
+import { CLOSE_LINE_HEIGHT, type TextBox } from '@/lib/utils/text-fit'
+import { fitLabel } from './fit-label'
+
+const ICON_GAP = 6
+const MOST_GROWTH = 1.8
+const LEAST_SIZE_BESIDE = 13
+
+type FaceSizes = {
+  /** The least height of a control. */
+  target: number
+  /** Zero where there is none. */
+  icon: number
+  text: number
+  /** The text's size under the icon of a small button. */
+  caption: number
+}
+
+/** How much larger than usual the words and icons of a large control are drawn. */
+export function growthIn({ width, height }: Size, target: number) {
+  return clamp(Math.sqrt(Math.min(height, width * 0.75) / (target * 1.35)), 1, MOST_GROWTH)
+}
+
+/**
+ * Unless `stacked` says otherwise, the button's shape decides whether the icon goes above the label,
+ * so that equal buttons in a row look alike.
+ */
+export function layOutFace(label: string, box: Size, sizes: FaceSizes, stacked?: boolean) {
+  const { target, icon } = sizes
+  const { height } = box
+  const growth = growthIn(box, target)
+  const isNarrow = box.width < 1.8 * target
+  const isLarge = growth > 1.1
+  const width = isNarrow ? box.width : box.width - 6 * growth ** 2
+  const largest = sizes.text * growth
+
+  if (!icon || !(stacked ?? (isNarrow || (isLarge && width < 3 * height)))) {
+    const iconSize = Math.round(icon * growth)
+    const room = { width: icon ? width - iconSize - ICON_GAP : width, height, lines: icon ? 2 : 3 }
+    const text = inFewLines(label, room, largest)
+    if (!icon || text.size >= LEAST_SIZE_BESIDE)
+      return { ...text, stacked: false, iconSize, gap: ICON_GAP }
+  }
+
+  const iconSize = Math.round(icon * growth ** 1.7)
+  const room = { width, height: height - iconSize - 1, lines: 2, lineHeight: CLOSE_LINE_HEIGHT }
+  const text = inFewLines(label, room, isLarge ? largest : sizes.caption)
+  const gap = Math.floor(clamp((room.height - text.height) / 6, 0, iconSize / 4))
+  return { ...text, stacked: true, iconSize, gap }
+}
+
+/** One line is worth a slightly smaller size. */
+function inFewLines(label: string, room: TextBox, largest: number) {
+  const wrapped = fitLabel(label, room, largest)
+  if (wrapped.height === wrapped.lineHeight) return wrapped
+  const oneLine = fitLabel(label, { ...room, lines: 1 }, largest)
+  return oneLine.fits && oneLine.size >= 0.85 * wrapped.size ? oneLine : wrapped
+}
