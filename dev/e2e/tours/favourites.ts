@@ -20,6 +20,12 @@ export const favourites: Tour = async (app, stop) => {
     await app.tap('Save', category, save)
     await save.waitFor({ state: 'detached' })
   }
+  await app.write('My legs are stiff')
+  await app.tap('Save', 'New category')
+  await app.type('physiotherapists')
+  await app.tap('Done', save)
+  await save.waitFor({ state: 'detached' })
+  await app.write('I love you')
   await app.tap('Saved')
   await stop('in the keyboard')
   await app.tap('Save')

@@ -2,16 +2,15 @@ import Trash from 'lucide-react-native/icons/trash'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { ConfirmButton } from '@/components/ui/confirm-button'
 import { EmptyState } from '@/components/ui/empty-state'
-import { FitText } from '@/components/ui/fit-text'
 import { Pager } from '@/components/ui/pager'
 import { Row } from '@/components/ui/row'
+import { TileText } from '@/components/ui/tile-text'
 import { shortCaptionOf } from '@/lib/favourites/caption'
 import { noteStore } from '@/lib/stores/notes'
 import { noticeStore } from '@/lib/stores/notices'
@@ -83,15 +82,11 @@ function DeletedCard({ deletable, id, label, daysLeft }: DeletedItem) {
   const { t } = useTranslation('favourites')
   const { restore } = useActions(recentlyDeletedStore)
   return (
-    <Card className="flex-1 flex-row items-center gap-2 py-0 pr-1.5 tablet:py-0 tablet:pr-2">
-      <View className="flex-1 self-stretch py-1">
-        <FitText variant="heading" fill>
-          {label}
-        </FitText>
-        <FitText variant="caption">
-          {`${t(`deleted.kinds.${deletable.kind}`)} · ${t('deleted.daysLeft', { count: daysLeft })}`}
-        </FitText>
-      </View>
+    <Card className="flex-1 flex-row items-center gap-2 py-1 pr-2 tablet:py-1 tablet:pr-3">
+      <TileText
+        label={label}
+        description={`${t(`deleted.kinds.${deletable.kind}`)} · ${t('deleted.daysLeft', { count: daysLeft })}`}
+      />
       <Button
         label={t('deleted.restore')}
         detail={label}

@@ -2,10 +2,9 @@ import Star from 'lucide-react-native/icons/star'
 import WholeWord from 'lucide-react-native/icons/whole-word'
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { FitText } from '@/components/ui/fit-text'
 import { Icon } from '@/components/ui/icon'
 import { Tile } from '@/components/ui/tile'
+import { TileText } from '@/components/ui/tile-text'
 import type { ListEntry } from '@/lib/transfer/word-list/entries'
 import { cn } from '@/lib/utils/cn'
 
@@ -26,12 +25,7 @@ export function ListEntryTile({ entry, onSelect }: { entry: ListEntry; onSelect(
         leftOut && 'border-dashed bg-page'
       )}>
       <Icon shape={ICONS[use]} tone={leftOut ? 'muted' : 'accent'} />
-      <View className="flex-1 self-stretch">
-        <FitText fill tone={leftOut ? 'muted' : 'ink'}>
-          {text}
-        </FitText>
-        <FitText variant="caption">{detail}</FitText>
-      </View>
+      <TileText label={text} description={detail} tone={leftOut ? 'muted' : 'ink'} />
     </Tile>
   )
 }

@@ -37,7 +37,13 @@ export function CategoryField({ label, value, error, onChange }: CategoryFieldPr
           onChange={onChange}
           className="flex-1"
         />
-        <Button label={t('newCategory')} icon={Plus} iconOnly onSelect={() => setNaming(true)} />
+        <Button
+          label={t('newCategory')}
+          shortLabel={t('newCategoryShort')}
+          icon={Plus}
+          onSelect={() => setNaming(true)}
+          className="w-14 tablet:w-[84px]"
+        />
       </Row>
       {error ? <FieldError text={error} /> : null}
       {naming && (

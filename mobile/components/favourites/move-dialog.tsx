@@ -7,6 +7,7 @@ import type { Phrase } from '@/lib/favourites/phrase'
 import { phraseStore } from '@/lib/stores/phrases'
 import { useActions } from '@/lib/use-app'
 import { PhraseTile } from './phrase-tile'
+import { usePhraseCells } from './use-phrase-cells'
 
 type MoveDialogProps = { phrase: Phrase; among: Phrase[]; onClose(): void }
 
@@ -19,7 +20,8 @@ export function MoveDialog({ phrase, among, onClose }: MoveDialogProps) {
       <Pager
         items={among}
         keyOf={({ id }) => id}
-        cell={{ width: 300, height: 56 }}
+        cell={usePhraseCells().row}
+        sizing="steady"
         renderItem={(other) => (
           <PhraseTile
             {...captionOf(other, among)}

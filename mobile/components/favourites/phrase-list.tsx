@@ -9,6 +9,7 @@ import { listCategories, type Phrase } from '@/lib/favourites/phrase'
 import { phraseStore } from '@/lib/stores/phrases'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { CategoryChips } from './category-chips'
+import { usePhraseCells } from './use-phrase-cells'
 
 type PhraseListProps = {
   renderPhrase(phrase: Phrase, caption: ReturnType<typeof captionOf>, listed: Phrase[]): ReactNode
@@ -21,6 +22,7 @@ export function PhraseList({ renderPhrase, footer }: PhraseListProps) {
   const { reload } = useActions(phraseStore)
   const phrases = useAppStore(phraseStore, (state) => state.phrases)
   const status = useAppStore(phraseStore, (state) => state.status)
+  const cells = usePhraseCells()
   const [wanted, setCategory] = useState<string | null>(null)
   const categories = useMemo(() => listCategories(phrases), [phrases])
   const category = categories.find((each) => each === wanted) ?? null
@@ -55,7 +57,8 @@ export function PhraseList({ renderPhrase, footer }: PhraseListProps) {
         items={listed}
         keyOf={(phrase) => phrase.id}
         renderItem={(phrase) => renderPhrase(phrase, captionOf(phrase, phrases), listed)}
-        cell={{ width: 300, height: 56 }}
+        cell={cells.row}
+        sizing="steady"
         footer={footer}
       />
     </>

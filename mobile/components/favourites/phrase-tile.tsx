@@ -1,7 +1,7 @@
-import { View } from 'react-native'
 import { SymbolPicture } from '@/components/symbols/symbol-picture'
-import { FitText } from '@/components/ui/fit-text'
 import { Tile, type TileProps } from '@/components/ui/tile'
+import { TileText } from '@/components/ui/tile-text'
+import { useLook } from '@/components/ui/use-look'
 import { symbolStore } from '@/lib/stores/symbols'
 import { pictureForText } from '@/lib/symbols/illustrate'
 import type { Picture } from '@/lib/symbols/picture'
@@ -9,22 +9,20 @@ import { useAppStore, useSetting } from '@/lib/use-app'
 
 type PhraseTileProps = Omit<TileProps, 'picture'> & { text: string; picture?: Picture }
 
+const MOST_SHOWN_WHOLE = 80
+
 /** `detail` shows under the label. On Symbols it has a picture: its own, or one for its `text`. */
 export function PhraseTile({ text, picture, ...tile }: PhraseTileProps) {
   const [keyboard] = useSetting('activeKeyboard')
+  const hasRoom = useLook().tablet && !tile.detail && text.length <= MOST_SHOWN_WHOLE
+  const label = hasRoom && tile.label.endsWith('…') ? text.replace(/\s+/g, ' ') : tile.label
   return (
-    <Tile {...tile} className="flex-1 flex-row items-center gap-2 px-3 py-1">
+    <Tile
+      {...tile}
+      label={label}
+      className="flex-1 flex-row items-center gap-2 px-3 py-0.5 tablet:gap-3 tablet:px-4 tablet:py-1.5">
       {keyboard === 'symbols' && <PhrasePicture text={text} picture={picture} />}
-      <View className="flex-1 justify-center self-stretch">
-        <FitText variant="heading" fill={!tile.detail}>
-          {tile.label}
-        </FitText>
-        {tile.detail ? (
-          <FitText variant="caption" fill className="max-h-8 tablet:max-h-11">
-            {tile.detail}
-          </FitText>
-        ) : null}
-      </View>
+      <TileText label={label} description={tile.detail} />
     </Tile>
   )
 }
@@ -34,5 +32,6 @@ function PhrasePicture({ text, picture }: Pick<PhraseTileProps, 'text' | 'pictur
     symbolStore,
     ({ vocabulary }) => picture ?? pictureForText(text, vocabulary)
   )
-  return shown && <SymbolPicture picture={shown} size={36} />
+  const { tablet } = useLook()
+  return shown && <SymbolPicture picture={shown} size={tablet ? 52 : 36} />
 }

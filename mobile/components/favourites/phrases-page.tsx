@@ -16,6 +16,7 @@ import type { Picture } from '@/lib/symbols/picture'
 import { useActions, useApp, useAppStore } from '@/lib/use-app'
 import { CategoryChips } from './category-chips'
 import { PhraseTile } from './phrase-tile'
+import { usePhraseCells } from './use-phrase-cells'
 
 /** A recent message has no `id`. */
 type Entry = { id?: string; label: string; text: string; picture?: Picture }
@@ -28,6 +29,7 @@ export function PhrasesPage() {
   const { say } = useActions(speechStore)
   const { edit } = useActions(messageStore)
   const shelves = useShelves()
+  const cells = usePhraseCells()
   const [wanted, setShelf] = useState(shelves[0].list().length > 0 ? 'favourites' : 'quick')
   const { value: shelf, list } = shelves.find(({ value }) => value === wanted) ?? shelves[0]
   const entries = list()
@@ -54,7 +56,8 @@ export function PhrasesPage() {
           key={shelf}
           items={entries}
           keyOf={({ id, text }) => id ?? text}
-          cell={{ width: 150, height: 48 }}
+          cell={shelf === 'quick' ? cells.quick : cells.key}
+          sizing="steady"
           renderItem={(entry) => (
             <PhraseTile
               label={shortCaptionOf(entry, entries)}

@@ -10,9 +10,9 @@ import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { LinkRow } from '@/components/ui/choice-row'
 import { Dialog } from '@/components/ui/dialog'
-import { FitText } from '@/components/ui/fit-text'
 import { PagedStack } from '@/components/ui/paged-stack'
 import { Column, Row } from '@/components/ui/row'
+import { TileText } from '@/components/ui/tile-text'
 import { isLocal } from '@/lib/home/provider'
 import { homeCommandStore } from '@/lib/stores/home-commands'
 import { useActions } from '@/lib/use-app'
@@ -107,14 +107,7 @@ function Standing({ device, status, pressesOnly }: ControlProps & { pressesOnly:
       <View>
         <DeviceBadge kind={device.kind} status={status} />
       </View>
-      <View className="flex-1 self-stretch">
-        <FitText variant="title" fill>
-          {status.text}
-        </FitText>
-        <FitText variant="caption" fill>
-          {explain()}
-        </FitText>
-      </View>
+      <TileText variant="title" label={status.text} description={explain()} />
     </Card>
   )
 }

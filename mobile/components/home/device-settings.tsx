@@ -7,19 +7,18 @@ import Square from 'lucide-react-native/icons/square'
 import SquareCheck from 'lucide-react-native/icons/square-check'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { deviceRoute } from '@/components/devices/device-page'
 import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
 import { Card, CARD_PADDING } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
-import { FitText } from '@/components/ui/fit-text'
 import { Icon, IconTile } from '@/components/ui/icon'
 import { Pager } from '@/components/ui/pager'
 import { Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { Tile } from '@/components/ui/tile'
+import { TileText } from '@/components/ui/tile-text'
 import { useLook } from '@/components/ui/use-look'
 import { isLocal } from '@/lib/home/provider'
 import { homeChoiceStore, isAllowed, needsTick } from '@/lib/stores/home-choices'
@@ -92,12 +91,7 @@ function Choice({ device }: { device: Device }) {
   const face = (
     <>
       <IconTile shape={DEVICE_ICONS[device.kind]} tone={allowed ? 'accent' : 'muted'} />
-      <View className="flex-1 self-stretch">
-        <FitText variant="heading" tone="ink" fill>
-          {device.name}
-        </FitText>
-        <FitText variant="caption">{room}</FitText>
-      </View>
+      <TileText label={device.name} description={room} tone="ink" />
     </>
   )
 

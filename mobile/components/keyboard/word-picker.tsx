@@ -27,6 +27,7 @@ export function WordPicker({ message, keyboard, onEdit }: WordPickerProps) {
         items={words}
         keyOf={({ start }) => String(start)}
         cell={{ width: 104, height: 52 }}
+        sizing="filling"
         startAt={Math.max(0, atCaret)}
         footer={<BackButton onSelect={close} />}
         renderItem={(word) => (

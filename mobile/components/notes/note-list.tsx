@@ -4,15 +4,15 @@ import NotebookText from 'lucide-react-native/icons/notebook-text'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { usePhraseCells } from '@/components/favourites/use-phrase-cells'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
 import { EmptyState, UnreadableState } from '@/components/ui/empty-state'
-import { FitText } from '@/components/ui/fit-text'
 import { IconTile } from '@/components/ui/icon'
 import { Pager } from '@/components/ui/pager'
 import { Tile } from '@/components/ui/tile'
+import { TileText } from '@/components/ui/tile-text'
 import type { Note } from '@/lib/notes/note'
 import { importNote, pasteNote } from '@/lib/runtime/note-sources'
 import { noteReaderStore } from '@/lib/stores/note-reader'
@@ -87,6 +87,7 @@ export function NoteList({ onClose }: { onClose(): void }) {
 function Notes({ onOpen }: { onOpen(note: Note): void }) {
   const { t } = useTranslation('notes')
   const { notes, status, reload } = useAppStore(noteStore, (state) => state)
+  const cells = usePhraseCells()
   if (status === 'unreadable') {
     return <UnreadableState title={t('unreadable')} onRetry={reload} />
   }
@@ -97,7 +98,8 @@ function Notes({ onOpen }: { onOpen(note: Note): void }) {
     <Pager
       items={notes}
       keyOf={({ id }) => id}
-      cell={{ width: 300, height: 60 }}
+      cell={cells.row}
+      sizing="steady"
       renderItem={(note) => <NoteTile {...note} onSelect={() => onOpen(note)} />}
     />
   )
@@ -109,12 +111,9 @@ function NoteTile({ label, text, bookmark, onSelect }: Note & { onSelect(): void
   const percent = Math.floor((100 * bookmark) / text.length)
   const detail = t('words', { count }) + (percent > 0 ? ` · ${t('stoppedAt', { percent })}` : '')
   return (
-    <Tile {...{ label, detail, onSelect }} className="flex-1 flex-row items-center gap-3 px-3">
+    <Tile {...{ label, detail, onSelect }} className="flex-1 flex-row items-center gap-3 px-3 py-1">
       <IconTile shape={NotebookText} />
-      <View className="flex-1 gap-0.5">
-        <FitText variant="heading">{label}</FitText>
-        <FitText variant="caption">{detail}</FitText>
-      </View>
+      <TileText label={label} description={detail} />
     </Tile>
   )
 }

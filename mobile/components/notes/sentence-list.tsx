@@ -30,7 +30,7 @@ export function SentenceList({ onClose }: { onClose(): void }) {
         <Text variant="caption" className="font-semibold">
           {place + 1}
         </Text>
-        <FitText variant="body" fill>
+        <FitText variant="body" fill grows>
           {label}
         </FitText>
       </Tile>
@@ -44,6 +44,7 @@ export function SentenceList({ onClose }: { onClose(): void }) {
         keyOf={String}
         startAt={position}
         cell={{ width: 300, height: 56 }}
+        sizing="filling"
         renderItem={renderSentence}
         footer={<BackButton onSelect={onClose} />}
       />

@@ -1,13 +1,14 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button } from '@/components/ui/button'
+import { View } from 'react-native'
+import { BackButton } from '@/components/ui/back-button'
 import { Dialog } from '@/components/ui/dialog'
 import { FitText } from '@/components/ui/fit-text'
 import { Pager } from '@/components/ui/pager'
 import { Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { Tile } from '@/components/ui/tile'
-import { useLook } from '@/components/ui/use-look'
+import { useBox } from '@/components/ui/use-box'
 import type { Form } from '@/lib/grammar/word'
 import { composerStore } from '@/lib/stores/composer'
 import { messageStore } from '@/lib/stores/message'
@@ -67,7 +68,7 @@ export function FormsKey({ cell }: { cell: Area }) {
 }
 
 function FormsDialog({ onClose }: { onClose(): void }) {
-  const { t } = useTranslation(['symbols', 'common'])
+  const { t } = useTranslation('symbols')
   const composer = useAppStore(composerStore, (state) => state.composer)
   const choices = useMemo(() => composer.forms(), [composer])
   const { edit } = useActions(messageStore)
@@ -85,8 +86,9 @@ function FormsDialog({ onClose }: { onClose(): void }) {
         items={choices}
         keyOf={({ form, text }) => `${form} ${text}`}
         cell={{ width: 150, height: 128 }}
+        sizing="filling"
         renderItem={(choice) => <Choice {...choice} onSelect={() => choose(choice)} />}
-        footer={<Button label={t('common:back')} onSelect={onClose} className="flex-1" />}
+        footer={<BackButton onSelect={onClose} />}
       />
     </Dialog>
   )
@@ -94,9 +96,10 @@ function FormsDialog({ onClose }: { onClose(): void }) {
 
 function Choice({ form, text, tileId, onSelect }: FormChoice & { onSelect(): void }) {
   const { t } = useTranslation('symbols')
-  const size = (useLook().tablet ? 84 : 60) * (form === 'plural' ? 0.7 : 1)
+  const [box, measured] = useBox()
   const own = useAppStore(symbolStore, ({ library }) => library.tile(tileId ?? '')?.picture)
   const pictures = form === 'plural' ? [own, own, own] : [own, form && SIGNS[form]]
+  const size = box && Math.floor(Math.min(box.height, (box.width * 0.85) / pictures.length))
   const name = t(`forms.names.${form ?? 'usual'}`)
   return (
     <Tile
@@ -104,13 +107,15 @@ function Choice({ form, text, tileId, onSelect }: FormChoice & { onSelect(): voi
       detail={name}
       picture={pictures[1] ?? own}
       onSelect={onSelect}
-      className="flex-1 p-1">
-      <Row className="justify-center gap-0" style={{ height: size }}>
-        {pictures.map(
-          (picture, at) => picture && <SymbolPicture key={at} {...{ picture, size }} />
-        )}
-      </Row>
-      <FitText fill centred variant="title">
+      className="flex-1 p-1.5 tablet:p-3">
+      <View {...measured} className="flex-[3]">
+        <Row className="absolute inset-0 items-end justify-center gap-0.5">
+          {pictures.map((picture, at) =>
+            picture && size ? <SymbolPicture key={at} {...{ picture, size }} /> : null
+          )}
+        </Row>
+      </View>
+      <FitText fill grows centred variant="title" className="flex-[2]">
         {text}
       </FitText>
       <Text variant="caption" numberOfLines={1} className="text-center">

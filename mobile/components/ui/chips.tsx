@@ -1,4 +1,4 @@
-import { Button } from './button'
+import { Button, type ButtonProps } from './button'
 import type { IconShape } from './icon'
 import { Row } from './row'
 
@@ -8,6 +8,7 @@ export type Chip<Value> = {
   icon?: IconShape
   disabled?: boolean
   risky?: boolean
+  style?: ButtonProps['style']
 }
 
 type ChipsProps<Value> = {

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
+import { pageGrid, type Sizing } from '@/lib/look/page-grid'
 import { PageControls } from './page-controls'
 import { useBox } from './use-box'
 import { useLook } from './use-look'
@@ -11,6 +12,7 @@ type PagerProps<Item> = {
   renderItem(item: Item): ReactNode
   /** The least size of a cell on a phone. Cells grow to fill the page, and on a tablet. */
   cell: { width: number; height: number }
+  sizing?: Sizing
   /** Other buttons for the row of page controls, each with `flex-1`. */
   footer?: ReactNode
   /** The index of an item whose page is shown first. */
@@ -20,40 +22,26 @@ type PagerProps<Item> = {
 /** `cells`: the cell that each item took over, since to refill one costs a third of making one. */
 type Turned = { to?: number; times: number; cells: Map<string, string | undefined> }
 
-const MOST_GROWTH = 1.5
-
 /** A grid of equal cells in pages. Only the open page is rendered. A new `key` returns to page 1. */
 export function Pager<Item>({
   items,
   keyOf,
   renderItem,
   cell,
+  sizing,
   footer,
   startAt = 0,
 }: PagerProps<Item>) {
-  const { gutter, target, tablet, textScale } = useLook()
+  const look = useLook()
   const [box, measured] = useBox()
   const [turned, setTurned] = useState<Turned>({ times: 0, cells: new Map() })
-  const { width, height } = box ?? { width: 0, height: 0 }
-  const scale = tablet ? 1.25 : 1
-  const leastHeight = cell.height * scale * textScale
+  const contents = { count: items.length, cell, sizing, hasFooter: Boolean(footer) }
+  const { places, size } = pageGrid(box ?? { width: 0, height: 0 }, contents, look)
+  const pages = Math.max(1, Math.ceil(items.length / places))
+  const page = Math.min(turned.to ?? Math.floor(startAt / places), pages - 1)
+  const vacant = box && sizing === 'steady' ? (page + 1) * places - items.length : 0
 
-  const fit = (room: number, side: number) =>
-    Math.max(1, Math.floor((room + gutter) / (side + gutter)))
-  const share = (room: number, count: number) => (room + gutter) / count - gutter
-  const columns = fit(width, cell.width * scale)
-  const hasControls = footer || items.length > columns * fit(height, leastHeight)
-  const room = hasControls ? height - target - gutter : height
-  const rows = fit(room, leastHeight)
-  const pages = Math.max(1, Math.ceil(items.length / (rows * columns)))
-  const page = Math.min(turned.to ?? Math.floor(startAt / (rows * columns)), pages - 1)
-  const rowsInUse = Math.min(rows, Math.ceil(items.length / columns))
-  const size = {
-    width: Math.floor(share(width, columns) * 4 - 1) / 4,
-    height: Math.min(share(room, rowsInUse), leastHeight * MOST_GROWTH),
-  }
-
-  const itemsOn = (at: number) => items.slice(at * rows * columns, (at + 1) * rows * columns)
+  const itemsOn = (at: number) => items.slice(at * places, (at + 1) * places)
   const cellOf = (item: Item) => turned.cells.get(keyOf(item)) ?? `${turned.times} ${keyOf(item)}`
 
   function turn(to: number) {
@@ -71,6 +59,9 @@ export function Pager<Item>({
               {renderItem(item)}
             </View>
           ))}
+        {Array.from({ length: vacant }, (_, place) => (
+          <View key={place} className="rounded-xl bg-function opacity-30" style={size} />
+        ))}
       </View>
       <PageControls page={page} pages={box ? pages : 1} onChange={turn}>
         {footer}

@@ -20,6 +20,7 @@ export function PickDialog({ title, options, empty, onClose }: PickDialogProps) 
           items={options}
           keyOf={({ id }) => id}
           cell={{ width: 160, height: 68 }}
+          sizing="filling"
           footer={back}
           renderItem={({ label, sends, onSelect }) => (
             <Button

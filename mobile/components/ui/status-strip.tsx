@@ -3,8 +3,8 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { cn } from '@/lib/utils/cn'
 import { Card, CardText, type Wording } from './card'
-import { FitText } from './fit-text'
 import { Icon, type IconShape } from './icon'
+import { TileText } from './tile-text'
 
 const strip = cva('min-h-target flex-row items-center gap-3', {
   variants: {
@@ -35,12 +35,7 @@ export function StatusStrip({
       <Icon shape={icon} size={24} tone={mood === 'good' ? 'accent' : 'ink'} />
       {fixedHeight ? (
         <View className="h-14 flex-1">
-          <FitText variant="heading" tone="ink">
-            {wording.label}
-          </FitText>
-          <FitText variant="caption" fill>
-            {wording.description ?? ''}
-          </FitText>
+          <TileText {...wording} tone="ink" />
         </View>
       ) : (
         <CardText {...wording} />

@@ -1,14 +1,13 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { SymbolPicture } from '@/components/symbols/symbol-picture'
 import { BackButton } from '@/components/ui/back-button'
 import { Dialog } from '@/components/ui/dialog'
-import { FitText } from '@/components/ui/fit-text'
 import { Icon } from '@/components/ui/icon'
 import { Pager } from '@/components/ui/pager'
 import { Tile } from '@/components/ui/tile'
+import { TileText } from '@/components/ui/tile-text'
 import { useLook } from '@/components/ui/use-look'
 import { symbolStore } from '@/lib/stores/symbols'
 import type { Page } from '@/lib/symbols/tile'
@@ -40,17 +39,12 @@ export function PageList({ footer, chosen, onSelect }: PageListProps) {
         role={chosen && 'switch'}
         chosen={chosen?.includes(page.id)}
         onSelect={() => onSelect(page)}
-        className="flex-1 flex-row items-center gap-2 px-2 tablet:gap-3">
+        className="flex-1 flex-row items-center gap-2 px-2 py-1 tablet:gap-3">
         <SymbolPicture
           picture={opensFirst ? 'drawing:start' : (link?.picture ?? 'drawing:topics')}
           size={tablet ? 56 : 40}
         />
-        <View className="flex-1">
-          <FitText variant="heading" lines={2}>
-            {page.name}
-          </FitText>
-          <FitText variant="caption">{detail}</FitText>
-        </View>
+        <TileText label={page.name} description={detail} />
         {chosen?.includes(page.id) && <Icon shape={CircleCheck} />}
       </Tile>
     )
