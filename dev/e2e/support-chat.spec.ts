@@ -42,14 +42,16 @@ test('a message written offline reaches the inbox once, and the replies reach th
   await inbox.close()
 })
 
-test('a refused message shows as failed, and Retry sends it, all by switch', async ({ app }) => {
+test('a refused message shows as failed, and Send again sends it, all by switch', async ({
+  app,
+}) => {
   const relay = await launchUnlinked(app, { profile: METHODS.twoSwitches })
   relay.setBehaviour({ mode: 'refuse', error: 'invalid_request', path: '/support/messages' })
   await app.openSettings('/settings/support')
   await choose(app, 'twoSwitches', 'Write', 'q', 'Send')
   await expect(thread(app)).toContainText('Failed to send')
   relay.setBehaviour({ mode: 'normal' })
-  await choose(app, 'twoSwitches', 'Retry')
+  await choose(app, 'twoSwitches', 'Send again')
   await expect(thread(app)).toContainText('Sent ·')
 })
 

@@ -65,7 +65,7 @@ test('a message whose answer was lost is not stored twice', async () => {
   expect(thread()).toEqual(['sent: hello', 'sent: You wrote: hello'])
 })
 
-test('refused messages fail, and one Retry sends them all in order', async () => {
+test('refused messages fail, and one Send again sends them all in order', async () => {
   const { chat, relay, thread, write } = await openChat()
   relay.setBehaviour({ mode: 'refuse', error: 'invalid_request' })
   await write('one', 'two')

@@ -35,6 +35,6 @@ export const supportChat: Tour = async (app, stop) => {
   await app.page.getByText('Support ·').waitFor()
   relay.setBehaviour({ mode: 'refuse', error: 'invalid_request', path: '/support/messages' })
   await app.tap('Write', 'o', 'k', 'Send')
-  await app.control('Retry').waitFor()
+  await app.control('Send again').waitFor()
   await stop('thread')
 }

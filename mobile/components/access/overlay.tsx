@@ -27,7 +27,7 @@ const UNLIT = { x: 0, y: 0, width: 0, height: 0, look: null }
 export function Overlay() {
   const { t } = useTranslation('access')
   const { onFeedback } = useActions(accessStore)
-  const { colours } = useLook()
+  const { colours, tablet } = useLook()
   const [cursorSize] = useSetting('cursorSize')
   const lit = useSharedValue<Rect & { look: Feedback['look'] | null }>(UNLIT)
   const cursor = useSharedValue<Point | null>(null)
@@ -65,9 +65,9 @@ export function Overlay() {
         <View className="absolute -inset-0.5 rounded-[14px] border-[3px] border-accent" />
       </Animated.View>
       <Animated.View testID="row-exit" style={[CORNER, exitStyle]}>
-        <View className="flex-1 flex-row flex-wrap content-center items-center justify-center gap-2 overflow-hidden rounded-xl bg-ink opacity-90">
-          <Icon shape={Undo2} tone="page" />
-          <Text variant="heading" tone="page" className="text-center">
+        <View className="flex-1 flex-row flex-wrap content-center items-center justify-center gap-2 overflow-hidden rounded-xl bg-ink opacity-95">
+          <Icon shape={Undo2} tone="page" size={tablet ? 32 : 22} />
+          <Text variant={tablet ? 'title' : 'heading'} tone="page" className="text-center">
             {t('leaveRow')}
           </Text>
         </View>

@@ -24,7 +24,7 @@ export function SupporterSlide() {
         style={{ width: 2 * RING_RADIUS, height: 2 * RING_RADIUS }}>
         <Icon shape={Pointer} tone="on-accent" size={36} />
       </View>
-      <View className="max-w-xs rounded-xl bg-ink px-3 py-2 tablet:max-w-md">
+      <View className="max-w-64 rounded-xl border-4 border-card bg-ink px-3 py-2 tablet:max-w-sm">
         <Text variant="label" tone="page" className="text-center">
           {t('supporter.slide')}
         </Text>

@@ -40,6 +40,7 @@ export function AnswerSettings() {
           {t('town.privacy')}
         </Text>
       </>
+      {town && <LinkRow icon={MapPinOff} label={t('town.remove')} onSelect={removeTown} />}
       {town && (
         <SettingChips
           setting="temperatureUnit"
@@ -50,7 +51,6 @@ export function AnswerSettings() {
           ]}
         />
       )}
-      {town && <LinkRow icon={MapPinOff} label={t('town.remove')} onSelect={removeTown} />}
       <SettingToggle
         setting="adultTexts"
         label={t('adults.label')}

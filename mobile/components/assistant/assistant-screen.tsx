@@ -46,9 +46,9 @@ export function AssistantScreen() {
                 rowClassName={short ? 'flex-1' : 'h-16 tablet:h-24'}
               />
             ) : (
-              <QuickTiles className={short ? 'flex-[3]' : 'h-20 tablet:h-28'} />
+              <QuickTiles className={short ? 'flex-[3]' : 'h-20 tablet:h-32'} />
             )}
-            <AskRow className={short ? 'flex-[2]' : 'h-14 tablet:h-20'} />
+            <AskRow className={short ? 'h-[72px]' : 'h-14 tablet:h-20'} />
           </Column>
         </Column>
       )}

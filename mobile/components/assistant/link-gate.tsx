@@ -4,7 +4,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { StatusStrip } from '@/components/ui/status-strip'
 import { linkStore } from '@/lib/stores/link'
@@ -28,9 +27,9 @@ export function LinkGate({ children }: { children: ReactNode }) {
         title={t('link.expired.title')}
         text={t('link.expired.text')}
         action={{ label: t('link.signIn'), onSelect: () => void begin() }}
+        otherAction={{ label: t('checkAgain'), icon: RotateCw, onSelect: () => void recheck() }}
       />
       <LinkFailure />
-      <Button label={t('checkAgain')} icon={RotateCw} onSelect={() => void recheck()} />
     </>
   )
 }

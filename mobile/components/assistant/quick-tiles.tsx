@@ -12,6 +12,7 @@ import { FitText } from '@/components/ui/fit-text'
 import { Icon } from '@/components/ui/icon'
 import { Row } from '@/components/ui/row'
 import { Tile } from '@/components/ui/tile'
+import { useLook } from '@/components/ui/use-look'
 import { assistantStore } from '@/lib/stores/assistant'
 import { useActions, useOnline, useSetting } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
@@ -27,6 +28,7 @@ const ICONS = {
 export function QuickTiles({ className }: { className: string }) {
   const { t } = useTranslation('assistant')
   const online = useOnline()
+  const { short, tablet } = useLook()
   const [language] = useSetting('language')
   const { ask } = useActions(assistantStore)
   const [offered, setOffered] = useState<QuickTopic>()
@@ -34,7 +36,7 @@ export function QuickTiles({ className }: { className: string }) {
   const tiles = QUICK_TOPICS.map((topic) => ({ topic, ready: online || isCollectionTopic(topic) }))
 
   return (
-    <Row className={className}>
+    <Row className={cn(short && 'flex-wrap content-stretch', className)}>
       {tiles.map(({ topic, ready }) => (
         <Tile
           key={topic}
@@ -45,10 +47,11 @@ export function QuickTiles({ className }: { className: string }) {
           variant={ready ? 'tinted' : 'function'}
           onSelect={() => (ready ? askAbout(topic) : setOffered(topic))}
           className={cn(
-            'flex-1 items-center justify-center gap-0.5 px-0.5',
+            'items-center justify-center tablet:gap-1',
+            short ? 'grow basis-[30%]' : 'flex-1 gap-0.5',
             !ready && 'border-dashed'
           )}>
-          <Icon shape={ICONS[topic]} size={26} tone={ready ? 'accent' : 'muted'} />
+          <Icon shape={ICONS[topic]} size={tablet ? 36 : 26} tone={ready ? 'accent' : 'muted'} />
           <FitText centred tone={ready ? 'ink' : 'muted'}>
             {t(`topic.${topic}`)}
           </FitText>

@@ -53,7 +53,9 @@ export function TransferDialog({ onStored }: { onStored?(): void }) {
         </>
       }>
       {'message' in step ? (
-        <Text role="alert">{step.message}</Text>
+        <Text role="alert" tone="muted">
+          {step.message}
+        </Text>
       ) : (
         <ProgressBar label={title} percent={step.percent} />
       )}

@@ -11,7 +11,7 @@ export function BedSetup() {
   const address = useAppStore(relayStore, (relay) => relay.address)
   return (
     <Card className="flex-[2] justify-center border-ink bg-function py-1">
-      <View className="max-h-48 flex-1">
+      <View className="max-h-40 flex-1">
         <FitText variant="title" centred>
           {t('bed.needsScript')}
         </FitText>

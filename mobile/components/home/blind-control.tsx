@@ -22,7 +22,7 @@ export function BlindControl({ device, status }: ControlProps) {
     />
   )
   return (
-    <Row className="h-20 tablet:h-28">
+    <Row className="h-24 tablet:h-52">
       {move(true)}
       {move(false)}
       <Key device={device} status={status} name="stop" />

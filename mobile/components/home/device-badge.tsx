@@ -27,10 +27,12 @@ export const DEVICE_ICONS = {
   other: Plug,
 }
 
-export function DeviceBadge({ kind, status }: { kind: DeviceKind; status: DeviceStatus }) {
+type DeviceBadgeProps = { kind: DeviceKind; status: DeviceStatus; growth?: number }
+
+export function DeviceBadge({ kind, status, growth }: DeviceBadgeProps) {
   return (
     <View className="self-start">
-      <IconTile shape={DEVICE_ICONS[kind]} tone={status.lit ? 'accent' : 'muted'} />
+      <IconTile shape={DEVICE_ICONS[kind]} growth={growth} tone={status.lit ? 'accent' : 'muted'} />
       {status.pending && (
         <View className="absolute inset-0.5 items-center justify-center rounded-lg bg-card">
           <Spinner />

@@ -10,6 +10,7 @@ import { useLook } from '@/components/ui/use-look'
 import { layOut, sectionsOf } from '@/lib/home/room-pages'
 import { bedStore } from '@/lib/stores/bed'
 import { useAppStore, useSetting } from '@/lib/use-app'
+import { clamp } from '@/lib/utils/numbers'
 import { BedStop } from './bed-stop'
 import { DeviceTile } from './device-tile'
 
@@ -43,6 +44,11 @@ export function DeviceGrid({ devices, onOpen }: DeviceGridProps) {
     width: across / columns - gutter,
     height: Math.min(share, grid.rowHeight * least.mostGrowth) - gutter,
   }
+  const growth = clamp(
+    Math.min(cell.width / least.width, cell.height / least.height / textScale),
+    1,
+    1.8
+  )
 
   return (
     <View {...measured} className="flex-1">
@@ -65,7 +71,7 @@ export function DeviceGrid({ devices, onOpen }: DeviceGridProps) {
                 <Row>
                   {devices.map((device) => (
                     <View key={device.endpointId} style={cell}>
-                      <DeviceTile device={device} onOpen={onOpen} />
+                      <DeviceTile device={device} growth={growth} onOpen={onOpen} />
                     </View>
                   ))}
                 </Row>

@@ -88,7 +88,7 @@ export function RunControl({ device, status }: ControlProps) {
       disabled={!status.takesPresses}
       busy={status.pending}
       onSelect={() => send({ endpointId: device.endpointId, action: 'run', value: true })}
-      className="h-32 tablet:h-48"
+      className="h-40 tablet:h-80"
     />
   )
 }

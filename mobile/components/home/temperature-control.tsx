@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { FitText } from '@/components/ui/fit-text'
 import { Row } from '@/components/ui/row'
+import { useTextSize } from '@/components/ui/text'
 import { stepTemperature } from '@/lib/home/levels'
 import { homeCommandStore } from '@/lib/stores/home-commands'
 import { useActions } from '@/lib/use-app'
@@ -33,10 +34,10 @@ export function TemperatureControl({ device: { endpointId, state }, status }: Co
   }
 
   return (
-    <Row role="group" aria-label={t('action.temperature')} className="h-32 tablet:h-48">
+    <Row role="group" aria-label={t('action.temperature')} className="h-40 tablet:h-80">
       {stepKey(-1)}
       <Card className="flex-1 justify-center px-1">
-        <FitText variant="display" centred aria-live="polite">
+        <FitText variant="display" size={useTextSize('display') * 1.6} centred aria-live="polite">
           {degrees === undefined ? '–' : t('degrees', { degrees })}
         </FitText>
         {range && (

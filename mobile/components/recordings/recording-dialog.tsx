@@ -10,6 +10,7 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
 import { ConfirmButton } from '@/components/ui/confirm-button'
 import { Dialog } from '@/components/ui/dialog'
 import { FitText } from '@/components/ui/fit-text'
@@ -67,9 +68,11 @@ export function RecordingDialog({ text, onReword, onClose }: RecordingDialogProp
           />
         </>
       }>
-      <FitText variant="display" fill centred className="mx-3">
-        {text}
-      </FitText>
+      <Card className="flex-1">
+        <FitText variant="display" fill grows centred>
+          {text}
+        </FitText>
+      </Card>
       <Status recorded={recording !== undefined} />
       <View className="h-target justify-center">
         {live ? <Loudness /> : <Tools {...{ text, recording, onReword }} />}

@@ -54,25 +54,14 @@ export function RecordingsScreen() {
 
   return (
     <Screen title={title}>
-      {keys.length > 0 && (
-        <Row>
-          <Button {...importing} className="flex-1" />
-          <Button {...add} variant="primary" className="flex-1" />
-        </Row>
-      )}
       {keys.length === 0 ? (
-        <>
-          <EmptyState
-            icon={AudioLines}
-            title={t('recordings.none')}
-            text={t('recordings.how')}
-            action={add}
-            otherAction={importing}
-          />
-          <Row>
-            <BackButton />
-          </Row>
-        </>
+        <EmptyState
+          icon={AudioLines}
+          title={t('recordings.none')}
+          text={t('recordings.how')}
+          action={add}
+          otherAction={importing}
+        />
       ) : (
         <WordList
           items={find('')}
@@ -81,9 +70,17 @@ export function RecordingsScreen() {
           renderItem={({ text }) => (
             <WordCard word={suggestLabel(text)} onSelect={() => setOpenText(text)} />
           )}
-          footer={<BackButton />}
         />
       )}
+      <Row>
+        <BackButton />
+        {keys.length > 0 && (
+          <>
+            <Button {...importing} className="flex-1" />
+            <Button {...add} variant="primary" className="flex-1" />
+          </>
+        )}
+      </Row>
       {openText !== '' && (
         <RecordingDialog
           text={openText}

@@ -73,7 +73,8 @@ export function DialogInPlace({
       aria-label={title}
       {...outOfReach(buried)}
       className="absolute inset-0"
-      style={{ zIndex: dialogs.indexOf(id) + 1 }}>
+      // The edges and buttons of one card would show around another.
+      style={{ zIndex: dialogs.indexOf(id) + 1, opacity: buried && !full ? 0 : 1 }}>
       {/* One tree for both forms: a turn of the phone changes `full`, and must not reset a field. */}
       <View className={cn('flex-1', !full && BACKDROP)}>
         <View className={full ? PAGE_FRAME : CARD}>
@@ -85,7 +86,11 @@ export function DialogInPlace({
                 {title}
               </Text>
             )}
-            {text ? <Text tone="muted">{text}</Text> : null}
+            {text ? (
+              <Text tone="muted" className={full ? 'px-1' : ''}>
+                {text}
+              </Text>
+            ) : null}
             {children}
             {actions && <Row className={full ? '' : 'mt-1 h-14 tablet:h-20'}>{actions}</Row>}
           </LayerContext>

@@ -21,13 +21,7 @@ export function EmptyState({ icon, title, text, action, otherAction }: EmptyStat
   const { short } = useLook()
   return (
     <View className="w-full max-w-lg flex-1 items-center justify-center gap-3 self-center px-6">
-      {!short && (
-        <IconTile
-          shape={icon}
-          size={32}
-          className="h-16 w-16 rounded-2xl tablet:h-20 tablet:w-20"
-        />
-      )}
+      {!short && <IconTile shape={icon} growth={1.6} />}
       <Text variant="title" className="text-center">
         {title}
       </Text>

@@ -22,19 +22,23 @@ export const Icon = memo(function Icon({ shape: Shape, size, tone }: IconProps) 
   )
 })
 
+/** `growth` scales the tile and its icon together. */
 export function IconTile({
   tone = 'accent',
+  growth = 1,
   className,
   ...icon
-}: IconProps & { className?: string }) {
+}: IconProps & { growth?: number; className?: string }) {
   const { tablet } = useLook()
+  const side = Math.round((tablet ? 56 : 40) * growth)
   return (
     <View
       className={cn(
         'h-10 w-10 items-center justify-center rounded-[10px] border border-divider bg-card tablet:h-14 tablet:w-14',
         className
-      )}>
-      <Icon size={tablet ? 30 : 22} tone={tone} {...icon} />
+      )}
+      style={growth > 1 && { width: side, height: side, borderRadius: 10 * growth }}>
+      <Icon size={Math.round((tablet ? 30 : 22) * growth)} tone={tone} {...icon} />
     </View>
   )
 }

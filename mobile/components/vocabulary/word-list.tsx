@@ -10,7 +10,7 @@ type WordListProps<Item> = {
   find(query: string): readonly Item[]
   search: { label: string; noMatch: string }
   renderItem(item: Item): ReactNode
-  footer: ReactNode
+  footer?: ReactNode
 }
 
 /** Pages of `WordCard`s, with a search field once there are many. */
