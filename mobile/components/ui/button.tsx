@@ -44,6 +44,9 @@ export function Button(props: ButtonProps) {
   )
 }
 
+/** Text that can shrink no further may use it. */
+const MARGIN = 3
+
 const ButtonFace = memo(function ButtonFace(props: Face & { label: string; bold?: boolean }) {
   const { label, icon, iconLast, bold, textSize } = props
   const { tablet, target } = useLook()
@@ -55,7 +58,10 @@ const ButtonFace = memo(function ButtonFace(props: Face & { label: string; bold?
     caption,
   }
   const [{ stacked, iconSize, gap, ...text }, measured] = useFit((box) => {
-    const room = { width: (box?.width ?? 200) / (bold ? 1.04 : 1), height: box?.height ?? target }
+    const room = {
+      width: ((box?.width ?? 200) - 2 * MARGIN) / (bold ? 1.04 : 1),
+      height: box?.height ?? target,
+    }
     return layOutFace(label, room, sizes, props.stacked)
   })
 
@@ -63,19 +69,15 @@ const ButtonFace = memo(function ButtonFace(props: Face & { label: string; bold?
     <View
       {...measured}
       className={cn(
-        'absolute inset-x-[3px] inset-y-0 items-center justify-center',
+        'absolute inset-0 items-center justify-center',
         !stacked && (iconLast ? 'flex-row-reverse' : 'flex-row')
       )}
-      style={{ gap }}>
+      style={{ gap, paddingHorizontal: text.size > LEAST_TEXT_SIZE ? MARGIN : 0 }}>
       {icon && <Icon shape={icon} size={iconSize} />}
       <FittedText
         fitted={text}
         variant={bold ? 'heading' : 'label'}
-        className={cn(
-          'shrink text-center',
-          text.size === LEAST_TEXT_SIZE && '-mx-[3px]',
-          stacked && 'self-stretch'
-        )}
+        className="max-w-full shrink text-center"
         // Wrapped text would take the whole width, and push the icon to the edge.
         style={icon && !stacked && text.mostLines > 1 && { maxWidth: text.width * 1.08 }}
       />
