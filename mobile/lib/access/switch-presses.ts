@@ -24,12 +24,13 @@ export function createSwitches() {
   const lastEdgeAt = { select: -Infinity, advance: -Infinity }
   let latest: { role: SwitchRole; contact: Contact; at: number; offered: boolean } | undefined
 
-  return function read(event: SwitchEvent, shortestPressMs: number) {
+  return function read(event: SwitchEvent, shortestPressMs: number, repeatMs = 0) {
     const { at } = event
     const events: ScanEvent[] = []
     if (event.type === 'down' && !held.has(event.contact)) {
       const { contact, role } = event
-      const rebound = at - lastEdgeAt[role] < REBOUND_MS[role]
+      const ignoredMs = Math.max(REBOUND_MS[role], role === 'select' ? repeatMs : 0)
+      const rebound = at - lastEdgeAt[role] < ignoredMs
       held.set(contact, { role, beganAt: at, countsAt: rebound ? Infinity : at + shortestPressMs })
       latest = rebound && latest?.role === role ? { ...latest, contact } : undefined
     }

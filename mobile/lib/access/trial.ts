@@ -26,6 +26,7 @@ const STEPPED = {
   shortestBlinkMs: (profile) => gestureOf(profile) === 'blink',
   smileThreshold: (profile) => gestureOf(profile) === 'smile',
   shortestPressMs: byContact,
+  switchRepeatMs: byContact,
   touchHoldMs: ({ accessMethod }) => accessMethod === 'touch',
   swipeDistance: ({ accessMethod }) => accessMethod === 'swipe',
 } satisfies Partial<Record<keyof Profile, InUse>>

@@ -57,6 +57,17 @@ test('a bouncing contact does not select the first item', () => {
   expect([run.selected, run.lit()]).toEqual(['', 'a'])
 })
 
+test('a slower second press selects the first item, unless repeats are ignored', () => {
+  const selected = [0, 500].map((switchRepeatMs) => {
+    const run = scan({ switchRepeatMs })
+    run.press('Space', 100)
+    run.wait(350)
+    run.press('Space', 100)
+    return run.selected
+  })
+  expect(selected).toEqual(['a', ''])
+})
+
 test('the first item can be given a pause', () => {
   expect(watch(scan({ firstItemPauseMs: 2000 }), 4)).toBe('abcd abcd efg< !')
 })

@@ -21,7 +21,11 @@ export function createSwitchDriver(skill = newSkill()): Driver {
 
   return (event, scene, profile) => {
     const { at } = event
-    const switches = readSwitches(edgeOf(event, scene, profile), profile.shortestPressMs)
+    const switches = readSwitches(
+      edgeOf(event, scene, profile),
+      profile.shortestPressMs,
+      profile.switchRepeatMs
+    )
     const byFace = event.type === 'face' ? readFace(event) : []
     const switchCount = switchesInUse(profile)
     const typing = switchCount === 1 && scene.targets.some(({ isKey }) => isKey)
