@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config'
 
 /** Long simulations, tests that start other programs, and those that replace a module or a global. */
 const SLOW = [
-  'dev/test/{assistant,bed,eyes,matter}/**/*.test.ts',
+  'dev/test/{assistant,bed,eyes,matter,try-out}/**/*.test.ts',
   'dev/test/{clumsy,inspect-import,misspellings,other-room,talking-speed,tracing,tracking/pointer,upnp/gmediarender}.test.ts',
   'mobile/test/recovery/*.test.ts',
   'mobile/test/{eyes/pages,requests/understand}.test.ts',

@@ -1,0 +1,85 @@
+import { REBOUND_MS } from '@/lib/access/switch-presses'
+import { byTimedScan } from '@/lib/access/trial'
+import type { Profile } from '@/lib/profile'
+import { gestureOf } from '@/lib/tracking/tracker'
+import { byLength, type Contact, contactsIn, leastLengthMs, repeatMs } from './contacts'
+import {
+  lightsStar,
+  type Meter,
+  type Moment,
+  onceSelected,
+  onStep,
+  type Proposal,
+  type SamplesOf,
+  usualMost,
+} from './meter'
+
+/** Nine keys, Skip, and the header's keys. */
+const STEPS_A_PASS = 11
+const SLOWEST_PRESS_MS = 3500
+/** A press that comes later than this after the last is a second try. */
+const LONGEST_ECHO_MS = 900
+/** On a keyboard the key must also be found, which a lone star spares. */
+const HEADROOM = 1.5
+const QUICKEST_SCAN_MS = 800
+
+export const pressing: Meter = {
+  patienceMs: (profile) =>
+    byTimedScan(profile)
+      ? STEPS_A_PASS * profile.scanMs + profile.firstItemPauseMs + SLOWEST_PRESS_MS
+      : 20_000,
+
+  outcome(round, profile) {
+    const litAt = round.moments.find(lightsStar)?.at ?? Infinity
+    const late = round.moments.some(({ type, at }) => type === 'selected' && at > litAt)
+    return onceSelected(round, profile) ?? (late && byTimedScan(profile) ? 'miss' : undefined)
+  },
+
+  measure({ moments }) {
+    const presses = contactsIn(moments).filter(
+      (press, index, all) => index === 0 || gapBetween(all[index - 1], press) >= REBOUND_MS.select
+    )
+    const lengths = byLength(presses)
+    const arrivals = arrivalsIn(moments)
+    const [answer, again] = presses.filter(
+      ({ beganAt, ms }) => beganAt >= arrivals[0] && lengths.firmMs.includes(ms)
+    )
+    if (!answer) return null
+    const litAt = Math.max(...arrivals.filter((at) => at <= answer.beganAt))
+    const gapMs = again ? gapBetween(answer, again) : Infinity
+    return {
+      ...lengths,
+      delayMs: [answer.beganAt - litAt],
+      echoMs: gapMs < LONGEST_ECHO_MS ? [gapMs] : [],
+    }
+  },
+
+  propose: (samplesOf, profile, hitAll) => ({
+    ...(byTimedScan(profile) && { scanMs: fittedScanMs(samplesOf('delayMs'), profile, hitAll) }),
+    ...(!gestureOf(profile) && fittedFilters(samplesOf, profile)),
+  }),
+}
+
+const gapBetween = (first: Contact, next: Contact) => next.beganAt - first.beganAt - first.ms
+
+/** Each time that the highlight came to the star. */
+function arrivalsIn(moments: Moment[]) {
+  const shown = moments.filter(({ type }) => type === 'shown')
+  return shown
+    .filter((moment, index) => lightsStar(moment) && !(index > 0 && lightsStar(shown[index - 1])))
+    .map(({ at }) => at)
+}
+
+function fittedScanMs(delays: number[], { scanMs }: Profile, hitAll: boolean) {
+  const quickest = hitAll ? Math.min(scanMs, Math.max(QUICKEST_SCAN_MS, 0.7 * scanMs)) : scanMs
+  return onStep('scanMs', Math.max(quickest, HEADROOM * usualMost(delays)))
+}
+
+function fittedFilters(samplesOf: SamplesOf, profile: Profile): Proposal {
+  const shortestPressMs = leastLengthMs('shortestPressMs', samplesOf, profile)
+  const switchRepeatMs = onStep('switchRepeatMs', repeatMs(samplesOf))
+  // With two switches, one press follows another on purpose.
+  if (!byTimedScan(profile) || switchRepeatMs <= profile.switchRepeatMs) return { shortestPressMs }
+  const pauseMs = Math.max(profile.firstItemPauseMs, switchRepeatMs)
+  return { shortestPressMs, switchRepeatMs, firstItemPauseMs: onStep('firstItemPauseMs', pauseMs) }
+}
