@@ -58,7 +58,7 @@ for (const [choice, method] of [
     await app.launch({ profile: null, pausedClock: true })
     await app.tap('Continue', choice)
     await app.wait(1100)
-    await choose(app, method, 'Continue', 'Start talking', 'e')
+    await choose(app, method, ...Array(4).fill('Continue'), 'Start talking', 'e')
     await expect(app.message).toHaveText('e')
   })
 }

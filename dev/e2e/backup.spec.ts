@@ -12,7 +12,7 @@ test('a supporter moves everything to a new device from Setup', async ({ app, pa
     'words.csv',
     '\ufeffWord\r\n\r\n Zorblat \r\nI need my glasses.\r\n'
   )
-  await app.tap('Add', 'Back', 'Backup and export')
+  await app.tap('Add', 'Back', 'Backup and help', 'Backup and export')
   const backup = await download(app, 'Export a backup')
 
   await page.evaluate(() => glancewell.reinstall())

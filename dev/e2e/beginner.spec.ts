@@ -14,7 +14,8 @@ const pointedAt = ({ page }: App) => page.getByRole('button', { name: /Select th
 
 test('whoever chooses pictures in Setup hears each tile and suggestion', async ({ app }) => {
   await app.launch({ profile: null })
-  await app.tap('Continue', 'Continue', 'Pictures', 'Start talking', onGrid(app, 'more'))
+  await app.tap('Continue', 'Continue', 'Pictures', 'Continue', 'Continue', 'Start talking')
+  await app.tap(onGrid(app, 'more'))
   const suggested = await app.suggestions.first().textContent()
   await app.tap(app.suggestions.first())
   await expect.poll(app.spoken).toEqual(['more', suggested])

@@ -28,9 +28,14 @@ test('eyes alone finish Setup, and write and speak a new sentence with a name in
 }) => {
   test.setTimeout(180_000)
   await app.launch({ profile: null, pausedClock: true })
-  await app.tap('Continue', 'Eyes')
+  await app.page.getByText('To go on by eye alone').waitFor()
+  for (const eyesClosed of [true, false, true, false]) {
+    await expect(app.page.getByTestId('zone-0')).toBeHidden()
+    await app.page.evaluate((change) => glancewell.face.set(change), { eyesClosed })
+    await app.wait(2000)
+  }
   await sitDown(app)
-  await chooseByEye(app, 'Continue', 'Start talking')
+  await chooseByEye(app, ...Array(5).fill('Continue'), 'Start talking')
   await app.page.evaluate(() => glancewell.prediction().findLearned(''))
   await writeWord(app, 'tell')
   await chooseByEye(app, 'Spell', 'Capital', 'Z', 'u', 'End the word', 'Speak')
@@ -43,7 +48,7 @@ test('a restart in the middle of Setup keeps the eyes', async ({ app, page }) =>
   await app.tap('Continue', 'Eyes')
   await expect(page.getByTestId('zone-0')).toBeVisible()
   await app.restart()
-  await expect(page.getByText('Step 1 of')).toBeVisible()
+  await expect(page.getByText('Step 2 of')).toBeVisible()
   await expect(page.getByTestId('zone-0')).toBeVisible()
 })
 

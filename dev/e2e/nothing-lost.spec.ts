@@ -74,9 +74,9 @@ test('a support draft outlives a restart with the keyboard still open', async ({
 
 test('Setup stores the voice that it ticks', async ({ app, page }) => {
   await app.launch({ profile: null })
-  await app.tap('Continue', 'Continue')
+  await app.tap('Continue', 'Continue', 'Continue')
   await expect(page.getByRole('radio', { name: 'Alto', checked: true })).toBeVisible()
-  await app.tap('Start talking')
+  await app.tap('Continue', 'Start talking')
   await app.restart()
   expect(await page.evaluate(() => glancewell.profile().profile.voiceId)).not.toBeNull()
 })

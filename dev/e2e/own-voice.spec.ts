@@ -16,7 +16,7 @@ test('fifty recordings survive a backup and restore, one plays, and a broken one
   })
   await app.tap('Import')
   await expect(app.control('Find a recording')).toBeVisible()
-  await app.tap('Back', 'Backup and export')
+  await app.tap('Back', 'Backup and help', 'Backup and export')
   const backup = await download(app, 'Export a backup')
 
   await page.evaluate(() => glancewell.reinstall())
@@ -59,9 +59,9 @@ test('a switch user records a favourite, and it plays after a restart', async ({
 
 test('Setup offers Personal Voice, and Settings speech in calls', async ({ app, page }) => {
   await app.launch({ profile: null, storage: AS_ON_IPHONE })
-  await app.tap('Continue', 'Continue', 'Use my Personal Voice')
+  await app.tap('Continue', 'Continue', 'Continue', 'Use my Personal Voice')
   await expect(app.control('My voice')).toBeChecked()
-  await app.tap('Start talking')
+  await app.tap('Continue', 'Start talking')
   await app.openSettings('/settings/voice')
   await app.tap('Speak in phone calls')
   await expect(app.control('Speak in phone calls')).toBeChecked()

@@ -28,7 +28,7 @@ test('check 12: a lifetime plan comes back with Restore purchases after a reinst
   await expect(app.control('Add a device')).toBeVisible()
 
   await app.tap(page.getByTestId('dev-drawer'), 'Reinstall the app')
-  await app.tap('Continue', 'Continue', 'Start talking')
+  await app.tap(...Array(4).fill('Continue'), 'Start talking')
   await app.openSettings('/settings/plan')
   await expect(page.getByText('No plan yet')).toBeVisible()
   await app.tap('Restore purchases')

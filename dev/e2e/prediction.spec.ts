@@ -47,7 +47,7 @@ test('a misspelling is mended only by a pick, before or after its space', async 
 test('keys type and speak while the model is still on its way', async ({ app, page }) => {
   await page.route('**/*.bin', () => {})
   await app.launch({ profile: null })
-  await app.tap('Continue', 'Continue', 'Start talking')
+  await app.tap(...Array(4).fill('Continue'), 'Start talking')
   await say(app, 'hi', 1)
   await expect(app.suggestions).toHaveText(['Suggestions are on their way'])
   expect(await app.spoken()).toEqual(['hi'])

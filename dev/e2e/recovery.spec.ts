@@ -84,10 +84,18 @@ test('a supporter goes back to before an import, and what was cleared does not r
   await say(app, 'my bank pin is secretword')
   await importGarden(app)
   expect(await snapshotsHolding(app, 'secretword')).toEqual([true])
-  await app.tap('Back', 'Learning', 'Clear history', 'Clear', 'Clear learning', 'Clear')
+  await app.tap(
+    'Back',
+    'Voice and typing',
+    'Learning',
+    'Clear history',
+    'Clear',
+    'Clear learning',
+    'Clear'
+  )
   await expect.poll(() => snapshotsHolding(app, 'secretword')).toEqual([false])
 
-  await app.tap('Back', 'Backup and export', 'Snapshots', /Before an import$/)
+  await app.tap('Back', 'Backup and help', 'Backup and export', 'Snapshots', /Before an import$/)
   await expect(page.getByRole('dialog')).toContainText('Will be removedPages: 1Garden')
   await app.tap('Restore')
   await expect.poll(() => pages(app)).toEqual([])
@@ -100,7 +108,7 @@ test('a set goes with its Topics tile, and for good once Recently deleted is emp
 }) => {
   await app.launch()
   await importGarden(app)
-  await app.tap('Back', 'Vocabulary', 'Symbol pages', 'Topics')
+  await app.tap('Back', 'Words and pictures', 'Vocabulary', 'Symbol pages', 'Topics')
   await app.control('Chat').waitFor()
   while (!(await app.control('Garden').isVisible())) await app.tap('Next')
   await app.tap('Garden', 'Delete', 'Delete')

@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs'
+import { join } from 'node:path'
 import { DEFAULT_PROFILE, RANGES, SIMPLE_TILES } from '@/lib/profile'
 import { centre, choose, lookAt, METHODS } from './support/methods'
 import { expect, test } from './support/test'
@@ -15,7 +17,7 @@ test('a finger opens the lock in 3 s, and leaving closes it', async ({ app }) =>
   await app.wait(1000)
   await expect(menu(app)).toBeHidden()
   await app.hold(HOLD, 3100)
-  await app.tap('Voice', app.tab('Speak'), 'Settings')
+  await app.tap('Switch', app.tab('Speak'), 'Settings')
   await expect(app.control(HOLD)).toBeVisible()
 })
 
@@ -68,7 +70,7 @@ test('with a PIN only the PIN opens it, and a forgotten one is reset with nothin
   await app.tap(...'1111', 'Enter')
   await expect(page.getByText('That is not the PIN')).toBeVisible()
   await expect(app.control(HOLD)).toBeHidden()
-  await app.tap(...'2580', 'Enter', 'About', app.tab('Speak'), 'Settings', 'I forgot the PIN')
+  await app.tap(...'2580', 'Enter', 'Switch', app.tab('Speak'), 'Settings', 'I forgot the PIN')
 
   const challenge = await page.getByText(/^(\w+, ){5}\w+$/).innerText()
   await app.tap(...challenge.split(', ').map((word) => String(DIGITS.indexOf(word))))
@@ -100,6 +102,47 @@ test('a new method reverts unless it is confirmed in the new way', async ({ app 
   await app.wait(31_000)
   await app.restart()
   expect((await profileOf(app)).accessMethod).toBe('switch')
+})
+
+test('a group and a topic open every page, with no paging on a small phone', async ({
+  app,
+  page,
+}) => {
+  test.setTimeout(240_000)
+  await page.setViewportSize({ width: 360, height: 640 })
+  await app.launch()
+  await app.openSettings()
+  const opened = []
+  for (const group of await menu(app).getByRole('radio').all()) {
+    await app.tap(group)
+    for (const topic of await menu(app)
+      .getByRole('button', { name: /^(?!Try-out)/ })
+      .all()) {
+      await app.tap(topic)
+      await page.waitForURL('**/settings/**')
+      opened.push(new URL(page.url()).pathname.replace('/settings/', ''))
+      await app.tap('Back')
+      await page.waitForURL('**/settings')
+    }
+  }
+  const pages = readdirSync(join(__dirname, '../../mobile/app/(tabs)/settings'), {
+    recursive: true,
+  })
+    .filter((file) => file.endsWith('.tsx'))
+    .map((file) => file.replace(/(\/index)?\.tsx$/, ''))
+  const aboutOneThing = /^(_layout|index|add-.*|device|vocabulary\/(page|tile))$/
+  expect(opened.sort()).toEqual(pages.filter((name) => !aboutOneThing.test(name)).sort())
+})
+
+test('Try it is on every page of a method, and the voice in use is named', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 })
+  await app.launch({ profile: { voiceId: 'tenor' } })
+  await app.openSettings('/settings/head-gaze')
+  await app.tap('Increase Dwell time', '2', 'Next', '3', 'Back', 'Voice and typing', 'Voice')
+  await expect(app.control('Choose a voice')).toContainText('In use: Tenor')
 })
 
 test('a stepper stops at the end of its range', async ({ app }) => {

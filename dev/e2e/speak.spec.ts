@@ -9,9 +9,9 @@ test('check 1: a fresh install leads through Setup to an empty Speak and Favouri
   page,
 }) => {
   await app.launch({ profile: null })
-  await app.tap('English', 'Continue', 'Touch', 'Continue', 'Tenor')
+  await app.tap('English', 'Continue', 'Touch', 'Continue', 'Continue', 'Tenor')
   expect(await page.evaluate(() => speech.said)).toMatchObject([{ voice: 'Tenor' }])
-  await app.tap('Start talking')
+  await app.tap('Continue', 'Start talking')
   await expect(app.message).toHaveText('')
   await app.tap('Favourites')
   await expect(page.getByText('No saved phrases yet')).toBeVisible()

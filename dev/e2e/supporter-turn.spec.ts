@@ -68,7 +68,7 @@ test("scattered presses end a supporter's turn, and aimed ones do not", async ({
   await app.launch({ profile: SCREEN_SWITCH, pausedClock: true })
   await holdAndSlide(app, app.tab('Settings'))
   await app.hold('Hold for 3 seconds', 3100)
-  await app.tap('Learning', 'Back', 'Learning', 'Back', 'Learning')
+  await app.tap('Eyes', 'Back', 'Eyes', 'Back', 'Eyes')
   expect(await modeOf(app)).toBe('tap')
   for (const x of [20, 150, 30, 160]) {
     await app.wait(1000)

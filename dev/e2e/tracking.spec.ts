@@ -47,6 +47,7 @@ test('check 6: with no depth camera, head and gaze is disabled with the reason',
   await app.openSettings('/settings/access')
   await expect(app.control('Head')).toBeDisabled()
   await expect(app.control('Head')).toContainText('no depth-sensing front camera')
+  await expect(app.control('Head')).toHaveCSS('opacity', '1')
 })
 
 test('a smile types', async ({ app }) => {
@@ -152,7 +153,8 @@ test('with the camera banner closed, Settings still gives the reason and the cur
   })
   await app.tap('Close')
   await app.openSettings('/settings/access')
-  await expect(page.getByText('The camera is not allowed.')).toBeVisible()
+  const reason = page.getByRole('status').getByText('The camera is not allowed.')
+  await expect(reason).toBeVisible()
   await app.tap('Open device settings')
-  await expect(page.getByText('The camera is not allowed.')).toBeHidden()
+  await expect(reason).toBeHidden()
 })

@@ -16,7 +16,7 @@ export const files: Tour = async (app, stop) => {
   await stop('list found')
   await app.tap('Add', 'Back')
   await app.page.getByTestId('notice').waitFor({ state: 'hidden' })
-  await app.tap('Backup and export')
+  await app.tap('Backup and help', 'Backup and export')
   await stop('menu')
   await pickFile(app, 'Restore a backup', 'backup.zip', await download(app, 'Export a backup'))
   await app.control('Restore').waitFor()
@@ -44,7 +44,7 @@ export const learning: Tour = async (app, stop) => {
   await stop('forget')
   await app.tap('Cancel', 'Back', 'Clear learning')
   await stop('clear')
-  await app.tap('Cancel', 'Back', 'Vocabulary', 'Recently deleted')
+  await app.tap('Cancel', 'Back', 'Words and pictures', 'Vocabulary', 'Recently deleted')
   await app.page.getByRole('heading', { name: 'Recently deleted' }).waitFor()
   await stop('nothing deleted')
 }

@@ -4,14 +4,15 @@ export const settings: Tour = async (app, stop) => {
   await app.launch()
   await app.openSettings()
   await stop('menu')
-  for (const topic of [
-    'Access method',
-    'Touch and swipe',
-    'Typing',
-    'Language and theme',
-    'About',
+  for (const [group, topic] of [
+    ['Selecting', 'Access method'],
+    ['Selecting', 'Touch and swipe'],
+    ['Care and safety', 'Guide'],
+    ['Backup and help', 'About'],
+    ['Voice and typing', 'Typing'],
+    ['Voice and typing', 'Language and theme'],
   ]) {
-    await app.tap(topic)
+    await app.tap(group, topic)
     await stop(topic)
     await app.tap('Back')
   }
@@ -20,7 +21,7 @@ export const settings: Tour = async (app, stop) => {
   await app.tap('Choose a voice')
   await stop('voices')
   await app.page.evaluate(() => glancewell.app.log.record('save draft', { code: 'SQLITE_FULL' }))
-  await app.tap('Back', 'Back', 'About', 'Error log')
+  await app.tap('Back', 'Back', 'Backup and help', 'Error log')
   await stop('error log')
 }
 
@@ -40,7 +41,16 @@ export const lock: Tour = async (app, stop) => {
   await app.control('Hold for 3 seconds').press('Enter')
   await app.control('Open Settings').waitFor()
   await stop('confirm')
-  await app.tap('Open Settings', 'Supporter lock', 'Set a PIN', '1', '2', '3', '4')
+  await app.tap(
+    'Open Settings',
+    'Care and safety',
+    'Supporter lock',
+    'Set a PIN',
+    '1',
+    '2',
+    '3',
+    '4'
+  )
   await stop('new PIN')
   await app.tap('Enter', '1', '2', '3', '4', 'Enter')
   await app.control('Change the PIN').waitFor()

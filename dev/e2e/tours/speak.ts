@@ -1,14 +1,5 @@
 import type { Tour } from '../support/tour'
 
-export const setup: Tour = async (app, stop) => {
-  await app.launch({ profile: null })
-  await stop('language')
-  await app.tap('Continue')
-  await stop('method')
-  await app.tap('Continue')
-  await stop('voice')
-}
-
 export const keyboards: Tour = async (app, stop) => {
   await app.launch()
   await app.type('Can I have some wa')

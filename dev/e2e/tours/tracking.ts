@@ -6,7 +6,7 @@ export const headAndGaze: Tour = async (app, stop) => {
   const setFace = (change) => app.page.evaluate((each) => glancewell.face.set(each), change)
   await app.openSettings('/settings/head-gaze')
   await stop('head and gaze')
-  await app.tap('Advanced')
+  await app.tap('Advanced tracking')
   await stop('advanced')
   await app.tap('Next')
   await stop('advanced, second page')

@@ -1,19 +1,20 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import { useTranslation } from 'react-i18next'
+import { GestureChips } from '@/components/settings/gesture-chips'
 import { SettingChips, SettingStepper, SettingToggle } from '@/components/settings/profile-controls'
 import { SettingsPage } from '@/components/settings/settings-page'
 import { useWording } from '@/components/settings/use-wording'
 import { CameraProblem } from '@/components/tracking/camera-banner'
+import { TryOutRow } from '@/components/try-out/try-out-offer'
 import { LinkRow } from '@/components/ui/choice-row'
 import { Text } from '@/components/ui/text'
-import { SELECT_GESTURES, ZONE_COUNTS } from '@/lib/profile'
+import { ZONE_COUNTS } from '@/lib/profile'
 import { eyesStore } from '@/lib/stores/eyes'
 import { noticeStore } from '@/lib/stores/notices'
 import { useActions } from '@/lib/use-app'
-import { PracticeRow } from './practice-row'
 
 export function EyesPage() {
-  const { t } = useTranslation(['eyes', 'tracking'])
+  const { t } = useTranslation('eyes')
   const wording = useWording()
   const { forget } = useActions(eyesStore)
   const { show } = useActions(noticeStore)
@@ -21,7 +22,7 @@ export function EyesPage() {
   return (
     <SettingsPage title={t('title')}>
       <CameraProblem />
-      <PracticeRow />
+      <TryOutRow methods={['eyes']} />
       <>
         <SettingChips
           setting="eyeZones"
@@ -33,14 +34,7 @@ export function EyesPage() {
         </Text>
       </>
       <SettingStepper {...wording('dwellMs')} unit="seconds" />
-      <SettingChips
-        setting="selectGesture"
-        label={t('tracking:selectWith')}
-        options={SELECT_GESTURES.map((value) => ({
-          value,
-          label: t(`tracking:gestures.${value}`),
-        }))}
-      />
+      <GestureChips />
       {(['offerZones', 'eyeSounds'] as const).map((setting) => (
         <SettingToggle
           key={setting}

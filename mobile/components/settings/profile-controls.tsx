@@ -22,10 +22,22 @@ type SettingStepperProps = Wording & {
 
 export function SettingStepper(props: SettingStepperProps) {
   const { setting, unit, range = RANGES[setting], onChanged, ...wording } = props
-  const { t } = useTranslation()
+  const inUnits = useInUnits()
   const [current, set] = useSetting(setting)
 
-  function inWords(value: number) {
+  function onChange(value: number) {
+    set(value)
+    onChanged?.(inUnits(value, unit))
+  }
+
+  return (
+    <Stepper {...wording} {...{ range, onChange }} value={current} shown={inUnits(current, unit)} />
+  )
+}
+
+export function useInUnits() {
+  const { t } = useTranslation()
+  return (value: number, unit: Unit) => {
     const amount = {
       seconds: value / 1000,
       percent: Math.round(value * 100),
@@ -34,13 +46,6 @@ export function SettingStepper(props: SettingStepperProps) {
     }[unit]
     return unit === 'seconds' && value === 0 ? t('off') : t(`units.${unit}`, { amount })
   }
-
-  function onChange(value: number) {
-    set(value)
-    onChanged?.(inWords(value))
-  }
-
-  return <Stepper {...wording} {...{ range, onChange }} value={current} shown={inWords(current)} />
 }
 
 export function SettingToggle({ setting, ...wording }: Wording & { setting: OnOffSetting }) {

@@ -1,25 +1,43 @@
-import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { Children, type ReactNode } from 'react'
+import { useWindowDimensions, View } from 'react-native'
 import { Screen } from '@/components/shell/screen'
 import { BackButton } from '@/components/ui/back-button'
 import { PagedStack } from '@/components/ui/paged-stack'
+import { useLook } from '@/components/ui/use-look'
+import { cn } from '@/lib/utils/cn'
+import { TryIt } from './try-it'
 
 type SettingsPageProps = {
   title: string
+  /** Keeps a few keys in view on every page, on which a change can be tried. */
+  withTryIt?: boolean
   /** More buttons beside Back, each with `flex-1`. */
   actions?: ReactNode
   dialogs?: ReactNode
   children: ReactNode
 }
 
-export function SettingsPage({ title, actions, dialogs, children }: SettingsPageProps) {
+const TWO_COLUMNS_FROM = { width: 1000, cards: 6 }
+
+export function SettingsPage({ title, withTryIt, actions, dialogs, children }: SettingsPageProps) {
+  const { short, tablet, target } = useLook()
+  const { width, height } = useWindowDimensions()
+  // The count includes cards that are not shown, so one that comes or goes leaves the columns be.
+  const twoColumns =
+    tablet && width >= TWO_COLUMNS_FROM.width && Children.count(children) >= TWO_COLUMNS_FROM.cards
+  // Its keys grow with whatever height the cards can spare.
+  const tryIt = { height: Math.max(target, Math.round((height - 400) / 6)), content: <TryIt /> }
+
   return (
     <Screen title={title}>
-      <View className="w-full max-w-4xl flex-1 self-center">
+      <View className={cn('w-full flex-1 self-center', !twoColumns && 'max-w-4xl')}>
         <PagedStack
+          twoColumns={twoColumns}
+          pinned={withTryIt && !short ? tryIt : undefined}
           footer={
             <>
               <BackButton />
+              {withTryIt && short && <TryIt />}
               {actions}
             </>
           }>

@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { SWITCH_SOURCES } from '@/lib/profile'
 import { useSetting } from '@/lib/use-app'
+import { SettingChips } from './profile-controls'
 
 export function SwitchSource() {
   const { t } = useTranslation('settings')
@@ -34,5 +35,23 @@ export function SwitchSource() {
         {t(`switch.sources.${current}.description`)} {whyNoCamera && t('switch.needsCamera')}
       </Text>
     </Section>
+  )
+}
+
+/** A face gives only one switch, so it then has nothing to ask. */
+export function SwitchCount() {
+  const { t } = useTranslation('settings')
+  const [source] = useSetting('switchSource')
+  if (source === 'blink' || source === 'smile') return null
+  return (
+    <SettingChips
+      setting="switchCount"
+      label={t('switch.count')}
+      options={([1, 2] as const).map((value) => ({
+        value,
+        label: t(`switch.counts.${value}`),
+        risky: true,
+      }))}
+    />
   )
 }

@@ -6,13 +6,15 @@ import Pointer from 'lucide-react-native/icons/pointer'
 import ScanFace from 'lucide-react-native/icons/scan-face'
 import { useTranslation } from 'react-i18next'
 import { ChoiceRow } from '@/components/ui/choice-row'
+import { EvenGrid } from '@/components/ui/even-grid'
 import { useLook } from '@/components/ui/use-look'
 import { ACCESS_METHODS, type Profile, usesEyes } from '@/lib/profile'
 import { profileStore } from '@/lib/stores/profile'
 import { useAppStore } from '@/lib/use-app'
 import { useCameraChoice } from './use-camera-choice'
+import { useSideways } from './use-sideways'
 
-const ICONS = {
+export const METHOD_ICONS = {
   headGaze: ScanFace,
   eyes: Eye,
   switch: CircleDot,
@@ -21,10 +23,10 @@ const ICONS = {
   hover: Mouse,
 }
 
-type Method = keyof typeof ICONS
+export type Method = keyof typeof METHOD_ICONS
 
 /** Eyes are a choice of their own, though a profile stores them as a source of the head's method. */
-export const METHOD_CHOICES = ACCESS_METHODS.flatMap((method): Method[] =>
+const METHOD_CHOICES = ACCESS_METHODS.flatMap((method): Method[] =>
   method === 'headGaze' ? [method, 'eyes'] : [method]
 )
 
@@ -34,20 +36,31 @@ export function useChosenMethod(): Method {
   )
 }
 
-export function MethodChoice({ method }: { method: Method }) {
+export function MethodGrid() {
+  const { tablet } = useLook()
+  return (
+    <EvenGrid columns={useSideways() ? 2 : 1} mostRowHeight={tablet ? 170 : 100}>
+      {METHOD_CHOICES.map((method) => (
+        <MethodChoice key={method} method={method} />
+      ))}
+    </EvenGrid>
+  )
+}
+
+function MethodChoice({ method }: { method: Method }) {
   const { t } = useTranslation('access')
   const { profile, update } = useAppStore(profileStore, (profiles) => profiles)
   const choose = () => update(settingsFor(method, profile))
   const camera = useCameraChoice(choose)
   return (
     <ChoiceRow
-      icon={ICONS[method]}
+      icon={METHOD_ICONS[method]}
       label={t(`methods.${method}.label`)}
       description={t(`methods.${method}.description`)}
       chosen={method === useChosenMethod()}
       risky
       onSelect={choose}
-      className={useLook().short ? '' : 'min-h-16 tablet:min-h-20'}
+      fill
       {...((method === 'headGaze' || method === 'eyes') && camera)}
     />
   )

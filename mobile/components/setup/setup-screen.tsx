@@ -1,91 +1,127 @@
-import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
 import { RestoreBackup } from '@/components/data/restore-backup'
-import { PracticeRow } from '@/components/eyes/practice-row'
 import { Mark } from '@/components/shell/mark'
 import { Screen } from '@/components/shell/screen'
+import { TryOutDialog } from '@/components/try-out/try-out-dialog'
+import { TryOutButton } from '@/components/try-out/try-out-offer'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
 import { FitText } from '@/components/ui/fit-text'
-import { PagedStack } from '@/components/ui/paged-stack'
 import { Column, Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { useLook } from '@/components/ui/use-look'
-import { keepSetupByEye } from '@/lib/runtime/setup-by-eye'
 import { profileStore } from '@/lib/stores/profile'
-import { voiceStore } from '@/lib/stores/voices'
-import { useActions, useApp } from '@/lib/use-app'
+import { type SetupStep, setupStore, stepsFor } from '@/lib/stores/setup'
+import { useActions, useAppStore, useSetting } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
-import { LanguageChoices } from './language-choices'
-import { METHOD_CHOICES, MethodChoice, useChosenMethod } from './method-choice'
-import { SwitchChoices } from './switch-choices'
-import { TalkChoice } from './talk-choice'
+import { FitStep } from './fit-step'
+import { MethodGrid } from './method-choice'
+import { SafetyStep, TryCall } from './safety-step'
+import { TalkStep } from './talk-step'
 import { VoiceList } from './voice-list'
+import { WelcomeStep } from './welcome-step'
 
-const STEPS = ['language', 'method', 'voice'] as const
+const CONTENTS = {
+  welcome: WelcomeStep,
+  method: MethodGrid,
+  fit: FitStep,
+  talk: TalkStep,
+  voice: VoiceList,
+  safety: SafetyStep,
+}
+
+/** Below this height the heading gives up room, so that each step stays on one page. */
+const ROOMY_HEIGHT = 700
+
+type StepProps = { step: SetupStep; steps: SetupStep[] }
 
 export function SetupScreen() {
-  const { t } = useTranslation('setup')
   const { short } = useLook()
-  const { finishSetup } = useActions(profileStore)
-  const { keepDefault } = useActions(voiceStore)
-  const method = useChosenMethod()
-  const [index, setIndex] = useState(0)
-  const step = STEPS[index]
-  const last = index === STEPS.length - 1
-  const app = useApp()
-  useEffect(() => keepSetupByEye(app), [app])
-
-  function finish() {
-    keepDefault()
-    finishSetup()
-  }
+  const step = useAppStore(setupStore, (setup) => setup.step)
+  const [method] = useSetting('accessMethod')
+  if (!step) return null
+  const [Content, steps] = [CONTENTS[step], stepsFor(method, step)]
 
   return (
     <Screen title="Glancewell" headline={<Brand />}>
-      <View
-        className={cn('w-full max-w-3xl flex-1 gap-3 self-center', short && 'max-w-full flex-row')}>
-        <View className={cn('gap-1 px-1 tablet:py-5', short && 'w-1/3')}>
-          <Text variant="caption">{t('step', { step: index + 1, steps: STEPS.length })}</Text>
-          <FitText role="heading" variant="display" lines={short ? 4 : 2}>
-            {t(`${step}.title`)}
-          </FitText>
-          <Text tone="muted">{t(`${step}.text`)}</Text>
-        </View>
-        <Column className="flex-1">
-          {step === 'language' && (
-            <PagedStack>
-              <LanguageChoices />
-            </PagedStack>
-          )}
-          {step === 'method' && (
-            <PagedStack>
-              {METHOD_CHOICES.flatMap((option) => [
-                <MethodChoice key={option} method={option} />,
-                option === 'switch' && method === 'switch' && <SwitchChoices key="switches" />,
-                option === 'eyes' && method === 'eyes' && <PracticeRow key="practice" />,
-              ])}
-            </PagedStack>
-          )}
-          {step === 'voice' && <VoiceList />}
-          {step === 'voice' && <TalkChoice />}
-          <ScanGroup order="actions">
-            <Row key={step} className={short ? '' : 'h-14 tablet:h-20'}>
-              {index === 0 && <RestoreBackup onRestored={finishSetup} />}
-              {index > 0 && <BackButton onSelect={() => setIndex(index - 1)} />}
-              <Button
-                label={t(last ? 'finish' : 'continue')}
-                variant="primary"
-                className="flex-[2]"
-                onSelect={last ? finish : () => setIndex(index + 1)}
-              />
-            </Row>
-          </ScanGroup>
+      <View className={cn('w-full max-w-5xl flex-1 gap-2 self-center', short && 'flex-row gap-3')}>
+        <Heading step={step} steps={steps} />
+        <Column key={step} className="flex-1">
+          <Content />
+          <Footer step={step} steps={steps} />
         </Column>
       </View>
+      <TryOutDialog />
     </Screen>
+  )
+}
+
+function Heading({ step, steps }: StepProps) {
+  const { t } = useTranslation('setup')
+  const { short } = useLook()
+  const cramped = useWindowDimensions().height < ROOMY_HEIGHT && !short
+  const index = steps.indexOf(step)
+  const isFull = step === 'method' || step === 'safety'
+  return (
+    <View className={cn('gap-1 px-1 tablet:gap-2 tablet:py-4', short && 'w-56')}>
+      <Row className="items-center gap-1">
+        <Text variant="caption" className="mr-2">
+          {t('step', { step: index + 1, steps: steps.length })}
+        </Text>
+        {steps.map((name, place) => (
+          <View
+            key={name}
+            className={cn('h-1 flex-1 rounded-full', place <= index ? 'bg-accent' : 'bg-function')}
+          />
+        ))}
+      </Row>
+      <FitText
+        role="heading"
+        variant={cramped ? 'title' : 'display'}
+        lines={short ? 4 : cramped ? 1 : 2}>
+        {t(`${step}.title`)}
+      </FitText>
+      {!(cramped && isFull) && (
+        <FitText variant="body" tone="muted" lines={short ? 6 : 2}>
+          {t(`${step}.text`)}
+        </FitText>
+      )}
+    </View>
+  )
+}
+
+/** The main action has the right half on every step. */
+function Footer({ step, steps }: StepProps) {
+  const { t } = useTranslation('setup')
+  const { short } = useLook()
+  const { goTo, finish } = useActions(setupStore)
+  const { finishSetup } = useActions(profileStore)
+  const index = steps.indexOf(step)
+  const next = steps.at(index + 1)
+  return (
+    <ScanGroup order="actions">
+      <Row className={short ? '' : 'h-14 tablet:h-20'}>
+        <Row className="flex-1">
+          {index === 0 ? (
+            <RestoreBackup onRestored={finishSetup} />
+          ) : (
+            <BackButton onSelect={() => goTo(steps[index - 1])} />
+          )}
+          {step === 'method' && next !== 'fit' && <TryOutButton />}
+          {step === 'safety' && <TryCall className="flex-1" />}
+        </Row>
+        <Row className="flex-1">
+          <Button
+            label={t(next ? 'continue' : 'finish')}
+            variant="primary"
+            className="flex-1"
+            onSelect={() => (next ? goTo(next) : finish())}
+          />
+        </Row>
+      </Row>
+    </ScanGroup>
   )
 }
 

@@ -13,6 +13,7 @@ import { speechStore } from '@/lib/stores/speech'
 import { voiceStore } from '@/lib/stores/voices'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { PersonalVoiceRow } from './personal-voice-row'
+import { useVoiceWording } from './use-voice-wording'
 
 const MOST_VOICES = 40
 const PERSONAL_OFFER = { id: 'offer' }
@@ -21,6 +22,7 @@ const PERSONAL_OFFER = { id: 'offer' }
 export function VoiceList({ footer, forCues }: { footer?: ReactNode; forCues?: boolean }) {
   const { t } = useTranslation('setup')
   const { profile, update } = useAppStore(profileStore, (profiles) => profiles)
+  const wording = useVoiceWording()
   const { announce, cue } = useActions(speechStore)
   const listed = useAppStore(voiceStore, (state) => state.voices)
   const canAsk = useAppStore(voiceStore, (state) => state.personalVoice !== 'unsupported')
@@ -57,15 +59,7 @@ export function VoiceList({ footer, forCues }: { footer?: ReactNode; forCues?: b
         ) : (
           <ChoiceRow
             icon={Volume2}
-            // Android names a voice by its id, which tells a person nothing.
-            label={
-              voice.name.includes('-x-')
-                ? t('voices.numbered', { number: voices.indexOf(voice) + 1 })
-                : voice.name
-            }
-            description={t(`voices.${kindOf(voice)}`, {
-              region: voice.language,
-            })}
+            {...wording(voice, voices.indexOf(voice) + 1)}
             chosen={voice === current}
             className="flex-1"
             onSelect={() => {
@@ -78,8 +72,4 @@ export function VoiceList({ footer, forCues }: { footer?: ReactNode; forCues?: b
       }
     />
   )
-}
-
-function kindOf({ personal, enhanced }: Voice) {
-  return personal ? 'personal' : enhanced ? 'natural' : 'standard'
 }

@@ -36,6 +36,7 @@ import { ActionRow, ACTIONS } from './action-row'
 import { HardwareTyping } from './hardware-typing'
 import { ReplyStrip } from './reply-strip'
 import { useSpeakAction } from './speak-key'
+import { useFirstHint } from './use-first-hint'
 
 const KEYBOARD_CHOICES = [...KEYBOARDS, 'phrases'] as const
 
@@ -135,7 +136,7 @@ function MessageBar({ choice, keyboard }: PartProps) {
     simple: isSimple(profile),
   }))
   const checked = useShows('suggestions') && hasLetters(choice)
-  const view = { label: t('message'), message, pictured }
+  const view = { label: t('message'), message, pictured, hint: useFirstHint() }
   // A beginner touches the pictures to point at them, and may have no Undo.
   if (simple) return <MessageView {...view} className="flex-1" />
   return <MessageField {...view} onEdit={edit} keyboard={keyboard} checked={checked} />

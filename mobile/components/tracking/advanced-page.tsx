@@ -9,18 +9,17 @@ import type { Face } from '@/lib/tracking/face-frame'
 import { useSetting } from '@/lib/use-app'
 import { FaceStatus } from './face-status'
 import { ScoreMeter } from './score-meter'
-import { TryOut } from './try-out'
 
 const smileOf = (face: Face) => face.smile
 
 export function AdvancedPage() {
-  const { t } = useTranslation('tracking')
+  const { t } = useTranslation(['tracking', 'settings'])
   const wording = useWording()
   const [source] = useSetting('pointerSource')
   const [blinkThreshold] = useSetting('blinkThreshold')
   const [smileThreshold] = useSetting('smileThreshold')
   return (
-    <SettingsPage title={t('advanced')}>
+    <SettingsPage title={t('settings:topics.head-gaze-advanced.title')} withTryIt>
       <FaceStatus />
       <>
         <SettingChips
@@ -49,7 +48,6 @@ export function AdvancedPage() {
         <ScoreMeter label={t('meters.smile')} scoreOf={smileOf} marks={[smileThreshold]} />
         <SettingStepper {...wording('smileThreshold')} unit="percent" />
       </>
-      <TryOut />
     </SettingsPage>
   )
 }

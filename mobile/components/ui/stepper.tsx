@@ -6,6 +6,7 @@ import { clamp } from '@/lib/utils/numbers'
 import { Button } from './button'
 import { Card, CardText, type Wording } from './card'
 import { FitText } from './fit-text'
+import { Row } from './row'
 
 type StepperProps = Wording & {
   value: number
@@ -36,7 +37,9 @@ export function Stepper({
 
   return (
     <Card role="group" aria-label={label} className="flex-row items-center gap-1">
-      <CardText label={label} description={description} />
+      <Row className="mr-1 flex-1">
+        <CardText label={label} description={description} />
+      </Row>
       <Button {...key} label={t('decrease', { label })} icon={Minus} onSelect={() => step(-1)} />
       <FitText variant="heading" centred aria-live="polite" className="w-16 tablet:w-28">
         {shown}

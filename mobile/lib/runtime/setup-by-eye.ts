@@ -1,31 +1,23 @@
-import { z } from 'zod'
-import { deviceValue } from '@/db/device-values'
-import { LANGUAGES, usesEyes } from '@/lib/profile'
+import { createSignReader } from '@/lib/eyes/signs'
 import { profileStore } from '@/lib/stores/profile'
+import { trackingStore } from '@/lib/stores/tracking'
+import { createEyeReader } from '@/lib/tracking/eye-reader'
+import { FRAME_MS } from '@/lib/tracking/face-frame'
 import type { App } from './app'
 
-/** The language of a Setup that is being done by eye, or else null. */
-const begun = deviceValue('setupByEye', z.enum(LANGUAGES).nullable())
-
 /**
- * Keeps the choice of Eyes through a restart, until the returned function is called. Setup stores no
- * profile until its end, and eyes alone could not choose Eyes a second time.
+ * Until the returned function is called, two long closings of the eyes choose Eyes. Touch goes on
+ * working beside them, so an unmeant sign takes nothing away.
  */
-export function keepSetupByEye(app: App) {
-  const profiles = profileStore(app)
-  const languageIn = ({ profile, provenAccess, setupDone } = profiles.getState()) =>
-    !setupDone && usesEyes({ ...profile, ...provenAccess }) ? profile.language : null
+export function watchForEyes(app: App) {
+  const [readEyes, readSigns] = [createEyeReader(), createSignReader()]
+  const { watch } = trackingStore(app).getState()
+  const { update } = profileStore(app).getState()
 
-  begun
-    .read(app.db)
-    .then((language) => {
-      const { setupDone, update } = profiles.getState()
-      if (language && !setupDone)
-        update({ language, accessMethod: 'headGaze', pointerSource: 'eyes' })
-    })
-    .catch(app.log.catching('resume setup'))
-  return profiles.subscribe((now, before) => {
-    if (languageIn(now) === languageIn(before)) return
-    begun.write(app.db, languageIn(now)).catch(app.log.catching('keep setup'))
+  return watch(({ at, face, light }) => {
+    const eyes = face ? readEyes({ at, frameMs: FRAME_MS, face, light }, false) : undefined
+    const { closings } = readSigns(at, eyes, null, false)
+    if (closings > 0) app.services.playSound('select')
+    if (closings === 2) update({ accessMethod: 'headGaze', pointerSource: 'eyes' })
   })
 }

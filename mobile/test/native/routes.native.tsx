@@ -18,7 +18,7 @@ const [TILE] = starterSet('en').tiles
 /** Something that only this route shows. */
 const ROUTES = {
   '+not-found': 'QWERTY',
-  setup: 'Step 1 of 3',
+  setup: 'Step 1 of 5',
   index: 'QWERTY',
   favourites: 'No saved phrases yet',
   assistant: 'Ask without speaking',
@@ -27,7 +27,8 @@ const ROUTES = {
   'settings/index': 'Access method',
   'settings/about': 'Call is no medical alarm',
   'settings/access': 'Eyes',
-  'settings/eyes': 'One-minute practice',
+  'settings/eyes': 'Learn the eyes afresh',
+  'settings/guide': 'Keep it charging',
   'settings/assistant': 'Relay address',
   'settings/beginner': 'Words by stage',
   'settings/controls': 'Undo key',

@@ -2,6 +2,7 @@ import { Stack, useFocusEffect } from 'expo-router'
 import { useCallback } from 'react'
 import { LockScreen } from '@/components/lock/lock-screen'
 import { STILL_STACK } from '@/components/shell/still-stack'
+import { TryOutDialog } from '@/components/try-out/try-out-dialog'
 import { lockStore } from '@/lib/stores/lock'
 import { supporterTurnStore } from '@/lib/stores/supporter-turn'
 import { useActions, useAppStore } from '@/lib/use-app'
@@ -14,5 +15,11 @@ export default function SettingsLayout() {
   const { end } = useActions(supporterTurnStore)
   useFocusEffect(useCallback(() => close, [close]))
   useFocusEffect(useCallback(() => end, [end]))
-  return open ? <Stack screenOptions={STILL_STACK} /> : <LockScreen />
+  if (!open) return <LockScreen />
+  return (
+    <>
+      <Stack screenOptions={STILL_STACK} />
+      <TryOutDialog />
+    </>
+  )
 }

@@ -12,7 +12,7 @@ import { CREDITS } from '@/lib/credits'
 import { useApp } from '@/lib/use-app'
 
 export default function About() {
-  const { t } = useTranslation('settings')
+  const { t } = useTranslation(['settings', 'setup'])
   const { about } = useApp().services
   return (
     <SettingsPage title={t('topics.about.title')}>
@@ -28,8 +28,8 @@ export default function About() {
       <StatusStrip
         icon={BellRing}
         mood="warning"
-        label={t('about.call.label')}
-        description={t('about.call.description')}
+        label={t('setup:safety.call.label')}
+        description={t('setup:safety.call.description')}
       />
       <LinkRow
         icon={FileWarning}

@@ -1,11 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { CueVoiceDialog } from '@/components/settings/cue-voice-dialog'
-import { SettingChips, SettingStepper, SettingToggle } from '@/components/settings/profile-controls'
+import { SettingStepper, SettingToggle } from '@/components/settings/profile-controls'
 import { SettingsPage } from '@/components/settings/settings-page'
 import { SwitchKeyRow } from '@/components/settings/switch-key-row'
-import { SwitchSource } from '@/components/settings/switch-source'
+import { SwitchCount, SwitchSource } from '@/components/settings/switch-source'
 import { useWording } from '@/components/settings/use-wording'
+import { TryOutRow } from '@/components/try-out/try-out-offer'
 import { LinkRow } from '@/components/ui/choice-row'
 import { useSetting } from '@/lib/use-app'
 
@@ -20,25 +21,17 @@ export default function SwitchSettings() {
   return (
     <SettingsPage
       title={t('topics.switch.title')}
+      withTryIt
       dialogs={choosingVoice && <CueVoiceDialog onClose={() => setChoosingVoice(false)} />}>
       <SwitchSource />
-      {(source === 'keys' || source === 'screen') && (
-        <SettingChips
-          setting="switchCount"
-          label={t('switch.count')}
-          options={([1, 2] as const).map((value) => ({
-            value,
-            label: t(`switch.counts.${value}`),
-            risky: true,
-          }))}
-        />
-      )}
+      <SwitchCount />
       <SettingStepper {...wording('scanMs')} unit="seconds" />
       {source === 'keys' && count === 2 && (
         <SwitchKeyRow setting="advanceKey" label={t('switch.advanceKey')} />
       )}
       {source === 'keys' && <SwitchKeyRow setting="selectKey" label={t('switch.selectKey')} />}
       <SettingStepper {...wording('shortestPressMs')} unit="seconds" />
+      <SettingStepper {...wording('switchRepeatMs')} unit="seconds" />
       <SettingStepper {...wording('firstItemPauseMs')} unit="seconds" />
       <SettingToggle {...wording('spokenCues')} />
       {cues && <SettingStepper {...wording('cueVolume')} unit="percent" />}
@@ -46,6 +39,7 @@ export default function SwitchSettings() {
       {cues && secondVoice && (
         <LinkRow label={t('switch.cueVoice')} onSelect={() => setChoosingVoice(true)} />
       )}
+      <TryOutRow methods={['switch']} />
     </SettingsPage>
   )
 }

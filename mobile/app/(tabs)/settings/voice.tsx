@@ -7,6 +7,7 @@ import { PhoneCallsRow } from '@/components/settings/phone-calls-row'
 import { SettingStepper } from '@/components/settings/profile-controls'
 import { SettingsPage } from '@/components/settings/settings-page'
 import { useWording } from '@/components/settings/use-wording'
+import { useVoiceInUse } from '@/components/setup/use-voice-wording'
 import { Button } from '@/components/ui/button'
 import { LinkRow } from '@/components/ui/choice-row'
 import { phoneCallStore } from '@/lib/stores/phone-calls'
@@ -16,6 +17,7 @@ import { useActions, useAppStore } from '@/lib/use-app'
 export default function VoiceSettings() {
   const { t } = useTranslation(['settings', 'setup', 'voice'])
   const wording = useWording()
+  const voice = useVoiceInUse()
   const { announce } = useActions(speechStore)
   const reachesCalls = useAppStore(phoneCallStore, (calls) => calls.permission !== 'unsupported')
   return (
@@ -33,7 +35,7 @@ export default function VoiceSettings() {
       <LinkRow
         icon={Volume2}
         label={t('voice.choose')}
-        description={t('voice.more')}
+        description={`${voice ?? t('setup:voices.none.title')}. ${t('voice.more')}`}
         onSelect={() => router.navigate('/settings/voices')}
       />
       <SettingStepper {...wording('rate')} unit="times" />
