@@ -159,12 +159,22 @@ test.describe('by touch', () => {
     await fingers.press(backspace, 2030)
     expect(await app.written()).toBe(MEANT.slice(0, -9))
     await app.tap('Undo')
+    await fingers.press(backspace, 5500)
     await fingers.down(backspace, 1)
     await app.wait(2000)
     await fingers.press(centre(await app.control('?').boundingBox()))
     await fingers.up(1)
     await app.wait(1000)
     expect(await app.written()).toBe(`${MEANT}?`)
+  })
+
+  test("a slow presser's Backspace deletes one letter, after a restart too", async ({ app }) => {
+    const { press } = await touching(app)
+    await app.write('hello')
+    await press(centre(await app.control('o').boundingBox()), 1200, 2000)
+    await app.restart()
+    await press(centre(await app.control('Backspace').boundingBox()), 1500)
+    expect(await app.written()).toBe('hello')
   })
 
   test('a double tap on Shift gives one capital', async ({ app }) => {

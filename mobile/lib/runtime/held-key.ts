@@ -1,40 +1,48 @@
 import { type FingerEvent, RESTING_MS, SLIP, type Touch } from '@/lib/access/finger'
 import type { Registry } from '@/lib/access/registry'
 import type { Scene } from '@/lib/access/scene'
+import type { Skill } from '@/lib/access/skill/skill'
 import type { Profile } from '@/lib/profile'
-import { clamp } from '@/lib/utils/numbers'
 import { distance } from '@/lib/utils/point'
 import type { Timer } from './lifetime'
 
 /** A press repeats once it has lasted this many times as long as any of the user's latest. */
 const BEYOND_USUAL = 2
 const PRESSES_KEPT = 30
-const FIRST_REPEAT_MS = { least: 700, most: 3000 }
+const EARLIEST_REPEAT_MS = 700
 /** A run starts slowly, so that a press that was only a little too long costs little. */
 const PACE_MS = { first: 250, gain: 25, fastest: 75 }
-/** Someone who means it lifts the finger when the run stops. One that lies this much longer rests. */
-const TIME_TO_LIFT_MS = 3000
+/** A run stops in time for the finger to lift before it would count as resting. */
+const LONGEST_RUN_MS = RESTING_MS - 1500
 
 type Parts = {
   timer: Timer
   registry: Pick<Registry, 'get'>
   measure(): Scene
   profile(): Pick<Profile, 'accessMethod' | 'touchHoldMs' | 'touchRepeatMs'>
+  skill: Pick<Skill, 'touchesMs'>
+  /** The presses so far now call for another wait, which must outlive a restart. */
+  onLearned(): void
 }
 
-type Press = { id: string; touch: Touch; since: number; repeats: number }
+type Press = { id: string; touch: Touch; since: number; mayRepeat?: boolean; repeats: number }
 
 export type HeldKey = ReturnType<typeof createHeldKey>
 
 /** Repeats a key under a finger. It times the presses of all keys, to know this user's slow one from a hold. */
-export function createHeldKey({ timer, registry, measure, profile }: Parts) {
-  let lengths: number[] = []
+export function createHeldKey({ timer, registry, measure, profile, skill, onLearned }: Parts) {
   let held: Press | undefined
   let lastRun: Press | undefined
 
+  const firstWaitMs = () =>
+    Math.max(EARLIEST_REPEAT_MS, BEYOND_USUAL * Math.max(...skill.touchesMs))
+
   function wait(ms: number, press: Press) {
     const { touchHoldMs, touchRepeatMs } = profile()
-    timer.start(() => repeat(press), Math.max(ms, touchHoldMs, touchRepeatMs))
+    const waitMs = Math.max(ms, touchHoldMs, touchRepeatMs)
+    const heldMs = performance.now() - press.since
+    if (heldMs + waitMs > LONGEST_RUN_MS) timer.start(takeBack, Math.max(0, RESTING_MS - heldMs))
+    else timer.start(() => repeat(press), waitMs)
   }
 
   /** A dialog may have opened over the key, or a turn of the phone put another in its place. */
@@ -43,7 +51,6 @@ export function createHeldKey({ timer, registry, measure, profile }: Parts) {
   }
 
   function repeat(press: Press) {
-    if (performance.now() - press.since > RESTING_MS) return timer.start(takeBack, TIME_TO_LIFT_MS)
     lastRun = press
     wait(Math.max(PACE_MS.fastest, PACE_MS.first - PACE_MS.gain * press.repeats++), press)
     select(press.id, press.touch)
@@ -63,20 +70,22 @@ export function createHeldKey({ timer, registry, measure, profile }: Parts) {
 
   function lift() {
     const press = stop()
-    const length = press?.repeats === 0 ? performance.now() - press.since : Infinity
-    if (length < RESTING_MS) lengths = [...lengths, length].slice(-PRESSES_KEPT)
+    // A long press of a key that repeats may be a hold that was given up, so it is not timed.
+    const length = press && !press.mayRepeat ? performance.now() - press.since : Infinity
+    if (length >= RESTING_MS) return
+    const waitedMs = firstWaitMs()
+    skill.touchesMs = [...skill.touchesMs, Math.round(length)].slice(-PRESSES_KEPT)
+    if (firstWaitMs() !== waitedMs) onLearned()
   }
 
   return {
     press(id: string, touch: Touch) {
-      const { isKey, repeatsWhenHeld } = registry.get(id)?.traits ?? {}
+      const { isKey, meaning, repeatsWhenHeld } = registry.get(id)?.traits ?? {}
       stop()
-      if (!isKey) return
-      held = { id, touch, since: performance.now(), repeats: 0 }
+      if (!isKey && meaning === undefined) return
+      held = { id, touch, since: performance.now(), mayRepeat: repeatsWhenHeld, repeats: 0 }
       // The hand of someone who selects in another way has only fallen there.
-      if (!repeatsWhenHeld || profile().accessMethod !== 'touch') return
-      const { least, most } = FIRST_REPEAT_MS
-      wait(clamp(BEYOND_USUAL * Math.max(0, ...lengths), least, most), held)
+      if (repeatsWhenHeld && profile().accessMethod === 'touch') wait(firstWaitMs(), held)
     },
     lift,
     /** For a finger on the surface that covers the screen. */

@@ -62,6 +62,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   const profiles = profileStore(app)
   const tracking = trackingStore(app)
   const device = deviceStateStore(app)
+  const learned = skillStore(app).getState()
   const registry = createRegistry()
   const inputs = createEmitter<AccessInput>()
   const feedback = createEmitter<Feedback>()
@@ -79,6 +80,8 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     registry,
     measure,
     profile: () => profiles.getState().profile,
+    skill: learned.skill,
+    onLearned: learned.save,
   })
   const loop = createAccessLoop({
     timer: app.createTimer(),
@@ -112,7 +115,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     if (outcome.turns && !isOnHold) measure().tracer?.(outcome.turns)
     if (!selection || (isOnHold && !cannotWait(measure().byId.get(selection.id)))) return
     get().select(selection.id, selection.via, selection.touch)
-    skillStore(app).getState().saveSoon()
+    learned.saveSoon()
   }
 
   function currentMode(supporterTouching: boolean) {
@@ -144,7 +147,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     registry.hold(undefined)
     if (!active) loop.drive(undefined)
     else if (mode === 'eyes') loop.drive(eyesStore(app).getState().createDriver())
-    else loop.drive(MODES[mode].createDriver?.(skillStore(app).getState().skill))
+    else loop.drive(MODES[mode].createDriver?.(learned.skill))
   }
 
   profiles.subscribe(followMode)
