@@ -1,3 +1,4 @@
+import { METHODS } from './support/methods'
 import { expect, test } from './support/test'
 
 async function say(app, text: string, times: number) {
@@ -42,6 +43,22 @@ test('a misspelling is mended only by a pick, before or after its space', async 
   expect(await app.written()).toBe('i need help ')
   await app.tap('Undo', 'Speak')
   await expect.poll(() => app.spoken()).toEqual(['i need hlep'])
+})
+
+test('under a waiting highlight, the row still follows erasing and the language', async ({
+  app,
+  page,
+}) => {
+  await app.launch()
+  await say(app, 'zorblat', 2)
+  await expect(app.control('zorblat')).toBeVisible()
+  await app.tap('Clear')
+  await app.set(METHODS.twoSwitches)
+  await expect(page.getByTestId('scan-highlight')).toBeVisible()
+  await page.evaluate(() => glancewell.prediction().clearLearning())
+  await expect(app.control('zorblat')).toBeHidden()
+  await app.set({ language: 'de' })
+  await expect(app.control(/^ich\b/)).toBeVisible()
 })
 
 test('keys type and speak while the model is still on its way', async ({ app, page }) => {

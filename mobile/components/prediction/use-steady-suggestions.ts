@@ -7,8 +7,8 @@ import { predictionStore } from '@/lib/stores/prediction'
 import { useApp } from '@/lib/use-app'
 
 /**
- * Follows the text at once. Any other change, such as a message just learned, waits until the
- * finger, the pointer or the highlight has left the group.
+ * Follows the text, the language and any erasing at once. Any other change, such as a message just
+ * learned, waits until the finger, the pointer or the highlight has left the group.
  */
 export function useSteadySuggestions(
   before: string,
@@ -21,12 +21,13 @@ export function useSteadySuggestions(
   const [news, setNews] = useState<unknown>()
 
   function ask() {
-    const { suggest } = predictionStore(app).getState()
+    const { suggest, edition } = predictionStore(app).getState()
     return {
       before,
       appeal,
       slots,
       suggest,
+      edition,
       news,
       suggestions: withNames(suggest(before, appeal, slots), before, names, slots),
     }
@@ -37,8 +38,9 @@ export function useSteadySuggestions(
   if (isStale || ((shown.appeal !== appeal || shown.news !== news) && !held)) setShown(ask())
 
   const catchUp = useEffectEvent(() => {
-    const frozen = (held || aimedAt.current) && shown.suggestions.length > 0
     const now = predictionStore(app).getState()
+    const mayStay = shown.suggestions.length > 0 && shown.edition === now.edition
+    const frozen = mayStay && (held || aimedAt.current)
     // Not urgent, so that the selection which was learned from is answered first.
     if (!frozen && shown.suggest !== now.suggest) startTransition(() => setNews(now))
   })

@@ -17,6 +17,8 @@ import { wordStore } from './words'
 /** The predictor's functions become new ones whenever their answers may have changed. */
 type PredictionState = Pick<Predictor & LookAhead, keyof typeof NO_PREDICTIONS> & {
   status: 'loading' | 'ready' | 'failed'
+  /** It rises when earlier answers must no longer be shown: their language is left, or words are erased. */
+  edition: number
   /** Reads the language's model and what has been learned. */
   reload(): Promise<void>
   /** Undefined after the user has been told that storage failed. */
@@ -81,9 +83,11 @@ export const predictionStore = defineStore<PredictionState>((app) => (set, get) 
     const predictor = createPredictor(openModel(await app.services.models.read(language)))
     function serve() {
       if (language !== profiles.getState().profile.language) return
+      const edition = get().edition + Number(loaded?.predictor !== predictor)
       loaded = { language, predictor }
       words.setState({ everydaySpelling: predictor.everydaySpelling })
       for (const follow of [followWords, followPhrases, followKeyboard]) change(follow)
+      set({ edition })
     }
     // The bundled model serves while years of counts are read, and without storage at all.
     const patience = app.createTimer()
@@ -101,7 +105,7 @@ export const predictionStore = defineStore<PredictionState>((app) => (set, get) 
 
   function unload(status: 'loading' | 'failed') {
     loaded = undefined
-    set({ ...NO_PREDICTIONS, status })
+    set({ ...NO_PREDICTIONS, status, edition: get().edition + 1 })
   }
 
   history.onSpoken(({ text, spokenAt }) => {
@@ -129,6 +133,7 @@ export const predictionStore = defineStore<PredictionState>((app) => (set, get) 
   return {
     ...NO_PREDICTIONS,
     status: 'loading',
+    edition: 0,
     reload,
     findLearned: (sought) =>
       inTurn(() => findLearnedWords(app.db, profiles.getState().profile.language, sought)).catch(
