@@ -18,7 +18,7 @@ export function CorrectionRow({ message, onEdit }: { message: Message; onEdit(ed
   const { slots } = useRowShape()
   const retype = { label: t('correct.retype'), icon: Eraser, onSelect: () => onEdit(RETYPE) }
   const keep = { label: t('correct.keep'), icon: Check, onSelect: () => onEdit(replaceWith(word)) }
-  const keys = slots === SLOTS ? [retype, keep] : [keep]
+  const keys = slots === SLOTS || corrections.length < slots - 1 ? [retype, keep] : [keep]
 
   function renderSlot(place: number) {
     const key = keys[place - slots + keys.length]
