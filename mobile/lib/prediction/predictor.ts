@@ -18,7 +18,7 @@ import { rankAfter } from './ranking'
 import { createRecall } from './recall'
 import { fillSlots, SLOTS, valueToBeat } from './slots'
 import { createSpeller, scoreAsNewWord } from './spelling/speller'
-import { type Appeal, present, type Suggestion } from './suggestion'
+import { type Appeal, present, presentInPlaceOf, type Suggestion } from './suggestion'
 import { BOUNDARY, splitAtCaret, type Word, wordOf } from './text'
 import { ALPHABET } from './trace/beginnings'
 import { createTraceDecoder } from './trace/decoder'
@@ -37,6 +37,8 @@ const EVERYDAY_CHANCE = 1e-5
 const MENDING = 0.5
 /** Below this the word is a name or a rare word, which one stray selection should not overwrite. */
 const LEAST_LATE_CHANCE = 0.01
+/** Below this two words are meant as two, as "a long" mostly is. */
+const LEAST_JOINING_CHANCE = 0.1
 
 export type Predictor = ReturnType<typeof createPredictor>
 
@@ -70,23 +72,38 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
 
   /** What a finished `word` that follows `before` may stand for: up to six, best first. */
   function corrections(before: string, word: string): Suggestion[] {
-    const typed = wordOf(word)
     return speller
-      .ofFinished({ ...read(before), typed })
+      .ofFinished({ ...read(before), typed: wordOf(word) })
       .slice(0, SLOTS)
-      .map((correction) => ({
-        ...present(correction, before + word, typed),
-        probability: correction.score,
-        replaces: word,
-      }))
+      .map((correction) => presentInPlaceOf(correction, before, word))
   }
 
   /** People type the space before they notice an error, so its best correction keeps a slot. */
   function lateCorrection(before: string, { text }: Word): Suggestion | undefined {
     if (!before.endsWith(`${text} `) || !speller.isDoubtful(text)) return undefined
     const [best] = corrections(before.slice(0, -text.length - 1), text)
-    if (!best || best.probability < LEAST_LATE_CHANCE) return undefined
-    return { ...best, probability: MENDING * best.probability }
+    return best && best.probability >= LEAST_LATE_CHANCE ? best : undefined
+  }
+
+  /** "together" for "to gether", before or after its last space. */
+  function joining(before: string, words: Word[]): Suggestion | undefined {
+    if (words.length < 2) return undefined
+    const [first, second] = words.slice(-2)
+    const [text, written] = [before.replace(/ $/, ''), `${first.text} ${second.text}`]
+    if (!text.endsWith(written)) return undefined
+    const history = [START, ...words.slice(0, -2)].slice(1 - LONGEST_HISTORY)
+    const joined = speller.ofSplit(history, first, second, text === before)
+    if (!joined || joined.score < LEAST_JOINING_CHANCE) return undefined
+    return presentInPlaceOf(joined, text.slice(0, -written.length), written)
+  }
+
+  /** The one offer that changes a finished word. */
+  function mending(before: string, sentence: Word[], typed: Word) {
+    const last = sentence.at(-1)
+    const offer =
+      joining(before, typed.text ? [...sentence, typed] : sentence) ??
+      (last && lateCorrection(before, last))
+    return offer && { ...offer, probability: MENDING * offer.probability }
   }
 
   const rank = (sentence: Word[]) =>
@@ -133,7 +150,7 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
     const candidates = [...others, ...runs, ...longerRuns(contenders, typing)]
     const showable = candidates.filter(({ text }) => canShow(text))
     // A word before a row of pictures came from a tile, and is no misspelling.
-    const late = last && !appeal ? lateCorrection(before, last) : undefined
+    const late = appeal ? undefined : mending(before, sentence, typed)
     const chosen = fillSlots(
       appeal ? showable.map((one) => ({ ...one, score: one.score * appeal(one.text) })) : showable,
       slots

@@ -1,7 +1,7 @@
 import { abridge, isLong } from '@/lib/message/abridge'
 import { readyForAWord } from '@/lib/message/spacing'
 import type { Candidate } from './slots'
-import { capitalise, textFromWord, type Word } from './text'
+import { capitalise, textFromWord, type Word, wordOf } from './text'
 
 export type Suggestion = {
   label: string
@@ -9,7 +9,7 @@ export type Suggestion = {
   before: string
   /** The chance that the message goes on this way. That of "want" includes that of "want to". */
   probability: number
-  /** The finished word that this takes the place of, if it does not add to the text. */
+  /** The words that this takes the place of, if it does not add to the text. */
   replaces?: string
 }
 
@@ -20,6 +20,7 @@ export type CanShow = (text: string) => boolean
 export type Appeal = (text: string, opensSentence: boolean) => number
 
 const MARKS_AT_START = /^[^\p{L}\p{N}]+/u
+const ALL_IN_CAPITALS = /^\p{Lu}\P{Ll}*\p{Lu}$/u
 
 /**
  * Fits a candidate into the message, in place of the letters typed so far. Its label shows where it
@@ -44,5 +45,19 @@ export function present(
   return {
     label: abridge(added(candidate), isLong(candidate.text) ? others.map(added) : []),
     before: `${candidate.identity.startsWith('-') ? kept.trimEnd() : kept}${written(candidate)} `,
+  }
+}
+
+/** Puts a correction in place of what was `written` after `before`. Its score is its chance. */
+export function presentInPlaceOf(
+  correction: Candidate,
+  before: string,
+  written: string
+): Suggestion {
+  const text = ALL_IN_CAPITALS.test(written) ? correction.text.toUpperCase() : correction.text
+  return {
+    ...present({ ...correction, text }, before + written, wordOf(written)),
+    probability: correction.score,
+    replaces: written,
   }
 }

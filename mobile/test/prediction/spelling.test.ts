@@ -86,10 +86,16 @@ describe('the word being typed', () => {
     expect(labels('call zroblin')).toContain('Zorblin')
   })
 
+  test('a misspelling that has been learned still offers the word that it stands for', () => {
+    const { labels, say } = start()
+    for (const reason of ['I can', 'I do', 'it hurts', 'you said so']) say(`becuase ${reason}`)
+    expect(labels('becuase')).toContain('because')
+  })
+
   test('swearing is no correction until it has been spoken', () => {
     const { labels, corrections, say } = start()
     const offered = () => [
-      ...['oh shti', 'oh shti ', 'ohshit'].map((text) => labels(text).join()),
+      ...['oh shti', 'oh shti ', 'ohshit', 'oh shi t'].map((text) => labels(text).join()),
       corrections('oh ', 'shitt')
         .map(({ label }) => label)
         .join(),
@@ -104,6 +110,33 @@ describe('the word being typed', () => {
     const appeal = (text: string) => Number(text === 'water')
     expect(suggest('I want worter', appeal).map(({ label }) => label)).toEqual(['water'])
     expect(suggest('I want worter ', appeal).filter(({ replaces }) => replaces)).toEqual([])
+  })
+})
+
+describe('a stray space', () => {
+  const joins = (text: string, language?: Language) =>
+    start(language)
+      .suggest(text)
+      .flatMap(({ before, replaces }) => (replaces?.includes(' ') ? before : []))
+
+  test.each([
+    ['en', 'we go to gether', 'we go together '],
+    ['en', 'Some times', 'Sometimes '],
+    ['en', 'I am wait ing', 'I am waiting '],
+    ['es', 'yo tam bien', 'yo también '],
+    ['fr', 'pas aujourd hui', "pas aujourd'hui "],
+    ['de', 'mein roll stuhl', 'mein Rollstuhl '],
+  ] as const)(
+    'in %s, "%s" is offered as "%s", before and after a space',
+    (language, text, meant) => {
+      expect([joins(text, language), joins(`${text} `, language)]).toEqual([[meant], [meant]])
+    }
+  )
+
+  test('is not seen where two words make sense, or across a mark', () => {
+    expect(
+      ['it is a long', 'I t', 'it may be ', 'to, gether'].flatMap((text) => joins(text))
+    ).toEqual([])
   })
 })
 
@@ -146,7 +179,7 @@ describe('earlier words', () => {
 
 describe('a finished word', () => {
   test.each([
-    ['en', 'becuase didnt cant Im', "because don't well its Anne's well-fed 2.5 shit I"],
+    ['en', 'becuase didnt cant Im dont wont', "because don't well its Anne's well-fed 2.5 shit I"],
     ['es', 'tambien kiero', 'esta está también'],
     ['fr', 'cest tres', "c'est a à qu'orange"],
     ['de', 'fur nihct', 'für schon schön Straße'],
@@ -171,6 +204,11 @@ describe('a finished word', () => {
     expect(corrections('Hi. I got a letter ', 'form')[0].before).toBe('Hi. I got a letter from ')
     expect(corrections('a cup of ', 'tae')[0].label).toBe('tea')
     expect(corrections('it will ', 'tae')[0].label).toBe('take')
+  })
+
+  test('in capitals has corrections in capitals', () => {
+    const first = (word: string) => start().corrections('I need ', word)[0].label
+    expect(['HLEP', 'Hlep', 'hlep'].map(first)).toEqual(['HELP', 'Help', 'help'])
   })
 
   test.each([6, FEW_SLOTS])('keeps one of %i slots after its space, if it is doubtful', (slots) => {

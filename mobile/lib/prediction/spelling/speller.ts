@@ -2,7 +2,7 @@ import { sumOfScores, type Typing } from '../candidates'
 import type { Model } from '../model'
 import type { OwnWords } from '../own-words'
 import { rankAfter } from '../ranking'
-import { type Candidate, withoutRepeats } from '../slots'
+import { byScore, type Candidate, withoutRepeats } from '../slots'
 import { BOUNDARY, ELISION, type Word, wordOf } from '../text'
 import { createCorrector, type Misspelling } from './corrections'
 import { createNearWords, type Effort } from './near-words'
@@ -17,6 +17,8 @@ const LEAST_INTEREST = 0.4
 /** How many times likelier "can't" must be than "cant", which is a word too, to be what was meant. */
 const MARKS_ODDS = { inContext: 10, anywhere: 30 }
 const NEW_WORD = { any: 0.003, eachLetter: 0.1, asAName: 30 }
+/** How likely a word is to be written as two. */
+const STRAY_SPACE = 0.01
 const SURE_ENOUGH_FOR_CONTEXT = 0.3
 /** Words further back than this say too little to be worth a search. */
 const WORDS_CORRECTED = 2
@@ -61,6 +63,16 @@ export function createSpeller(model: Model, own: OwnWords) {
     return found.map((correction) => ({ ...correction, score: correction.score / total }))
   }
 
+  /** A misspelling that is spoken twice is learned, and would crowd out the word that it stands for. */
+  function ofHabit(typing: Misspelling): Candidate[] {
+    const { typed, ranking } = typing
+    if (!own.repeated.amountOf(typed) || model.find(typed) || own.isCustom(typed)) return []
+    const least = { whole: scoreAsNewWord(typing), begun: Infinity }
+    return correct(typing, { effort: 'quick', least })
+      .slice(0, 1)
+      .map((best) => ({ ...best, worth: ranking.scoreOf(typed) / best.score }))
+  }
+
   function read(typed: Word, earlier: Word[], mayCorrect: boolean) {
     const history = earlier.map((word) => withMarks(word, [], MARKS_ODDS.anywhere) ?? word)
     const marked = withMarks(typed, history, MARKS_ODDS.inContext)
@@ -74,6 +86,22 @@ export function createSpeller(model: Model, own: OwnWords) {
     isDoubtful: (text: string) => remember(doubts, text, () => isDoubtful(wordOf(text))),
     ofFinished,
 
+    /** The word that two make without their space, if any. Its score is the chance that it was meant. */
+    ofSplit(history: Word[], first: Word, second: Word, mayGoOn: boolean): Candidate | undefined {
+      // A hyphen in place of the space is offered as an ending, and changes nothing that is heard.
+      const joined = own.withKey(first.key + second.key).filter(({ text }) => !text.includes('-'))
+      if (joined.length === 0) return undefined
+      const [here, next] = [history, [...history, first]].map((one) => rankAfter(one, model, own))
+      const [best] = joined
+        .map((word) => ({ ...word, score: STRAY_SPACE * here.scoreOf(word) }))
+        .sort(byScore)
+      const asFirst = here.scoreOf(first) + scoreAsNewWord({ typed: first, ranking: here })
+      const asSecond =
+        (mayGoOn ? next.scoreUnder(second.key) : next.scoreOf(second)) +
+        scoreAsNewWord({ typed: second, ranking: next })
+      return { ...best, score: best.score / (best.score + (asFirst * asSecond) / next.total) }
+    },
+
     /** What the letters so far may stand for, where that is worth more than `toBeat`. */
     ofTyping(typing: Typing, toBeat: number): Candidate[] {
       const { key } = typing.typed
@@ -81,14 +109,13 @@ export function createSpeller(model: Model, own: OwnWords) {
       const effort = typing.ranking.knows(key) ? 'quick' : 'thorough'
       const worth = CORRECTION_WORTH.firstLetters[key.length - 1] ?? CORRECTION_WORTH.later
       const least = { whole: toBeat / worth, begun: toBeat }
-      return correct(typing, { effort, least })
-        .filter(({ text }) => typing.canShow(text))
-        .map(({ text, identity, score, whole }) => ({
-          text,
-          identity,
-          score: score * Math.max(typing.interestIn(identity), whole ? LEAST_INTEREST : 0),
-          worth: whole ? worth : 1,
-        }))
+      const found = correct(typing, { effort, least }).map(({ text, identity, score, whole }) => ({
+        text,
+        identity,
+        score: score * Math.max(typing.interestIn(identity), whole ? LEAST_INTEREST : 0),
+        worth: whole ? worth : 1,
+      }))
+      return [...found, ...ofHabit(typing)].filter(({ text }) => typing.canShow(text))
     },
 
     /** The last `count` words of `history` as they were probably meant, and the rest as they are. */
@@ -115,7 +142,7 @@ export function createSpeller(model: Model, own: OwnWords) {
 }
 
 /** The chance that the letters are rightly spelled, though nothing knows them. */
-export function scoreAsNewWord({ typed, ranking }: Misspelling) {
+export function scoreAsNewWord({ typed, ranking }: Pick<Typing, 'typed' | 'ranking'>) {
   const isName = /^\p{Lu}\p{Ll}/u.test(typed.text) && ranking.history.at(-1)?.identity !== BOUNDARY
   return NEW_WORD.any * NEW_WORD.eachLetter ** typed.key.length * (isName ? NEW_WORD.asAName : 1)
 }
