@@ -86,13 +86,14 @@ export function PhraseMenu({ phrase, among, onAction, onClose }: PhraseMenuProps
           />
         </>
       }>
-      <Row className="h-14 tablet:h-20">
+      <Row className="h-20 tablet:h-32">
         {ACTIONS.map(({ value, icon }) => (
           <Button
             key={value}
             label={t(`actions.${value}`)}
             icon={icon}
             variant="tinted"
+            stacked
             className="flex-1"
             onSelect={() => {
               onClose()

@@ -12,7 +12,6 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Scissors from 'lucide-react-native/icons/scissors'
 import Space from 'lucide-react-native/icons/space'
 import { useContext } from 'react'
-import { LEAST_TEXT_SIZE } from '@/components/ui/fit-text'
 import type { IconShape } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { type KeyboardState, shownCharacter, traitsOf } from '@/lib/keyboard/keyboard'
@@ -65,12 +64,7 @@ export function Key({ spec, state: { shifted, capsLock }, cap, t, ...handlers }:
         <KeyCap {...key} variant="plain" label={shown.join(' ')}>
           <Text
             variant="label"
-            size={fittingSize(
-              lines,
-              room,
-              Math.min(cap.letterSize, cap.width / 3),
-              LEAST_TEXT_SIZE
-            )}
+            size={fittingSize(lines, room, Math.min(cap.letterSize, cap.width / 3))}
             className="text-center">
             {lines}
           </Text>

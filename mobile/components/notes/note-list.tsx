@@ -4,7 +4,6 @@ import NotebookText from 'lucide-react-native/icons/notebook-text'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { usePhraseCells } from '@/components/favourites/use-phrase-cells'
 import { BackButton } from '@/components/ui/back-button'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
@@ -87,7 +86,6 @@ export function NoteList({ onClose }: { onClose(): void }) {
 function Notes({ onOpen }: { onOpen(note: Note): void }) {
   const { t } = useTranslation('notes')
   const { notes, status, reload } = useAppStore(noteStore, (state) => state)
-  const cells = usePhraseCells()
   if (status === 'unreadable') {
     return <UnreadableState title={t('unreadable')} onRetry={reload} />
   }
@@ -98,8 +96,8 @@ function Notes({ onOpen }: { onOpen(note: Note): void }) {
     <Pager
       items={notes}
       keyOf={({ id }) => id}
-      cell={cells.row}
-      sizing="steady"
+      cell={{ width: 300, height: 60 }}
+      sizing="filling"
       renderItem={(note) => <NoteTile {...note} onSelect={() => onOpen(note)} />}
     />
   )
@@ -111,7 +109,9 @@ function NoteTile({ label, text, bookmark, onSelect }: Note & { onSelect(): void
   const percent = Math.floor((100 * bookmark) / text.length)
   const detail = t('words', { count }) + (percent > 0 ? ` · ${t('stoppedAt', { percent })}` : '')
   return (
-    <Tile {...{ label, detail, onSelect }} className="flex-1 flex-row items-center gap-3 px-3 py-1">
+    <Tile
+      {...{ label, detail, onSelect }}
+      className="flex-1 flex-row items-center gap-3 px-3 py-1 tablet:gap-5 tablet:px-5">
       <IconTile shape={NotebookText} />
       <TileText label={label} description={detail} />
     </Tile>

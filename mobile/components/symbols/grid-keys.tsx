@@ -87,7 +87,8 @@ function FindKey({ cell }: { cell: Area }) {
       <PictureKey
         variant="function"
         cell={cell}
-        label={t(guiding ? 'find.stop' : FACES.find.label)}
+        label={t(guiding ? 'find.stopShort' : 'find.keyShort')}
+        name={t(guiding ? 'find.stop' : FACES.find.label)}
         picture={guiding ? 'emoji:274C' : FACES.find.picture}
         onSelect={() => (guiding ? showWayTo(null) : setAsking(true))}
       />

@@ -1,6 +1,6 @@
 import { memo } from 'react'
 import { View } from 'react-native'
-import { layOutFace } from '@/lib/look/button-face'
+import { layOutFace, MARGIN } from '@/lib/look/button-face'
 import { cn } from '@/lib/utils/cn'
 import { LEAST_TEXT_SIZE } from '@/lib/utils/text-fit'
 import { FittedText } from './fitted-text'
@@ -43,9 +43,6 @@ export function Button(props: ButtonProps) {
     </Tile>
   )
 }
-
-/** Text that can shrink no further may use it. */
-const MARGIN = 3
 
 const ButtonFace = memo(function ButtonFace(props: Face & { label: string; bold?: boolean }) {
   const { label, icon, iconLast, bold, textSize } = props

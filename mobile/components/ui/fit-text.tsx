@@ -8,8 +8,6 @@ import { type TextProps, useTextSize } from './text'
 import { useFit } from './use-box'
 import { useLook } from './use-look'
 
-export { LEAST_TEXT_SIZE } from '@/lib/utils/text-fit'
-
 type FitTextProps = Omit<TextProps, 'children'> & {
   children: string
   lines?: number

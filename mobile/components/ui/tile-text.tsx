@@ -23,7 +23,8 @@ export function TileText({ label, description, variant = 'heading', tone }: Tile
 
   const describe = (height: number, largest: number) =>
     description ? fitLabel(description, { ...room, height }, largest) : null
-  const setAside = describe(room.height * MOST_FOR_DESCRIPTION, LEAST_TEXT_SIZE + 2)?.height ?? 0
+  const smallCaption = Math.max(LEAST_TEXT_SIZE + 2, captionSize * 0.75)
+  const setAside = describe(room.height * MOST_FOR_DESCRIPTION, smallCaption)?.height ?? 0
   const title = fitLabel(label, { ...room, height: room.height - setAside }, titleSize)
   const caption = describe(room.height - title.height, Math.min(captionSize, title.size))
 

@@ -9,6 +9,8 @@ import {
   wrapLines,
 } from '@/lib/utils/text-fit'
 
+/** `spare` is more width, which only text that can shrink no further may use. */
+export type LabelBox = TextBox & { spare?: number }
 export type FittedLabel = ReturnType<typeof fitLabel>
 
 /** `widthInEms` errs high, so a word that it puts this far over its room still fits. */
@@ -18,12 +20,12 @@ const SYLLABLE_START =
 const SHORTEST_PART = 2
 
 /** Shrinks a text to fit its box. A word that is too wide even at the least size is hyphenated. */
-export function fitLabel(whole: string, box: TextBox, largest: number, least = LEAST_TEXT_SIZE) {
+export function fitLabel(whole: string, box: LabelBox, largest: number, least = LEAST_TEXT_SIZE) {
   // The usual case comes out the same in any box, so measuring the box renders nothing again.
   const isEasy = fitsOneLineEasily(whole, box, largest)
   const size = isEasy ? Math.floor(largest) : fittingSize(whole, box, largest, least)
   const mostLines = isEasy && box.height ? 1 : Math.max(1, linesIn(box, size))
-  const ems = (box.width / size) * (size === least ? OVERESTIMATE : 1)
+  const ems = (size === least ? box.width * OVERESTIMATE + (box.spare ?? 0) : box.width) / size
   const text = size === least && mostLines > 1 ? hyphenate(whole, ems) : whole
   const lines = isEasy ? [text] : wrapLines(text, ems)
   const lineHeight = size * (box.lineHeight ?? LINE_HEIGHT)

@@ -3,8 +3,6 @@ import { CLOSE_LINE_HEIGHT, LEAST_TEXT_SIZE } from '@/lib/utils/text-fit'
 import { fitLabel } from './fit-label'
 
 const INSET = 6
-/** A narrow tile's label may reach to its border. */
-const NARROW = { under: 70, inset: 3 }
 const TWO_LINES = Math.ceil(2 * LEAST_TEXT_SIZE * CLOSE_LINE_HEIGHT)
 
 /** The label is fitted first, and the picture has the rest. */
@@ -17,14 +15,13 @@ export function layOutSymbol(
   const [width, height] = [cell.width - INSET, cell.height - INSET]
   const beside = pictured && width > 2.4 * height
   const room = {
-    width: beside
-      ? width - height - INSET
-      : cell.width - (cell.width < NARROW.under ? NARROW.inset : INSET),
+    width: beside ? width - height - INSET : width,
+    spare: INSET / 2,
     height: pictured && !beside ? Math.max(TWO_LINES, height * 0.4) : height,
     lineHeight: CLOSE_LINE_HEIGHT,
   }
   const usual = (pictured ? 13 : 17) + (tablet ? 3 : 0)
-  const largest = Math.max(usual, Math.min(width, height) / (beside ? 4 : 6)) * textScale
+  const largest = Math.max(usual, Math.min(width, height) / (beside ? 3.4 : 6)) * textScale
   const text = label ? fitLabel(label, room, largest) : null
   const below = text ? text.height + text.size / 8 : 0
   return {
