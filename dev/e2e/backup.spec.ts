@@ -41,7 +41,7 @@ test('an imported board is spoken from by switch, and its web picture is not fet
   await app.launch({ profile: { ...METHODS.twoSwitches, activeKeyboard: 'symbols' } })
   await app.openSettings('/settings/data')
   await pickFile(app, 'Import boards', 'garden.obf', BOARD)
-  await expect(page.getByRole('dialog')).toContainText('1Pictures only on the web')
+  await expect(page.getByRole('dialog')).toContainText('Pictures only on the web: 1')
   await app.tap('Import', app.tab('Speak'))
   await choose(app, 'twoSwitches', 'Topics', 'Next', 'Next', 'Garden', 'rake', 'Speak')
   expect(await app.spoken()).toEqual(['Pass me the rake'])

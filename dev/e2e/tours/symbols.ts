@@ -37,6 +37,11 @@ export const tileEditor: Tour = async (app, stop) => {
   await stop('moving')
   await app.tap('Back', 'Back', 'Previous')
   await stop('page with empty places')
+  await app.tap('Back', 'New page')
+  await app.type('zoo')
+  await app.tap('Done')
+  await app.control('Leave it last').waitFor()
+  await stop('placing a new page')
 }
 
 export const wordEditor: Tour = async (app, stop) => {

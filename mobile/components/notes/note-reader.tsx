@@ -57,7 +57,7 @@ export function NoteReader({ note, onBack, onLeave }: NoteReaderProps) {
     <Dialog full title={note.label} onClose={onBack}>
       <SentenceCard />
       <Row className={short ? '' : 'h-20 tablet:h-28'}>
-        <Button {...main} variant="primary" className="flex-[1.4]" />
+        <Button {...main} stacked={!wide} variant="primary" className="flex-[1.4]" />
         <Button {...minor} label={t('again')} icon={RotateCcw} onSelect={reader.again} />
         <Button
           {...minor}
