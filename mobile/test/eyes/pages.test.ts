@@ -307,6 +307,7 @@ test('no card rewrites a finished word, or a half-spelled name', () => {
       .flatMap(({ edit }) => (edit?.type === 'complete' ? edit.before : []))
       .filter((before) => !before.startsWith(text))
   expect(rewritesOf('I need hlep ', 'writing')).toEqual([])
+  expect(rewritesOf('we go to gether', 'spelling')).not.toContain('we go together ')
   expect(rewritesOf('Ask Okaf', 'spelling')).toEqual([])
   expect(rewritesOf('I need hlep', 'spelling')).toContain('I need help ')
 })

@@ -54,7 +54,9 @@ export function spellingPages({ t, room, position, profile, suggest }: Context, 
     sets: { capital: capital === true ? 'locked' : !capital },
   }
   const completion = (!capital && /\p{L}$/u.test(before) ? suggest(before) : []).find(
-    (one) => searchKey(one.before).startsWith(searchKey(before)) || one.probability > LIKELY
+    (one) =>
+      !one.replaces &&
+      (searchKey(one.before).startsWith(searchKey(before)) || one.probability > LIKELY)
   )
 
   return {
