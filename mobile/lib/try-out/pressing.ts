@@ -46,7 +46,12 @@ export const pressing: Meter = {
     )
     if (!answer) return null
     const litAt = Math.max(...arrivals.filter((at) => at <= answer.beganAt))
-    const gapMs = again ? gapBetween(answer, again) : Infinity
+    // Whoever sees a press do nothing presses again on purpose.
+    const counted = moments.some(
+      ({ type, at }) =>
+        type === 'selected' && at >= answer.beganAt && at <= answer.beganAt + answer.ms
+    )
+    const gapMs = again && counted ? gapBetween(answer, again) : Infinity
     return {
       ...lengths,
       delayMs: [answer.beganAt - litAt],
