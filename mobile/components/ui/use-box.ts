@@ -15,6 +15,11 @@ export function useFit<Fit>(fitIn: (box: Size | null) => Fit) {
   const [, renderAgain] = useReducer((renders) => renders + 1, 0)
   // eslint-disable-next-line react-hooks/refs -- onLayout renders again whenever this would change
   const fit = fitIn(box.current)
+  // A layout event can reach the handler of an earlier render, whose text has since changed.
+  const drawn = useRef({ fit, fitIn })
+  useLayoutEffect(() => {
+    drawn.current = { fit, fitIn }
+  })
 
   function onLayout() {
     // The size as laid out. Between the zones for the eyes, a screen is drawn smaller than that.
@@ -22,7 +27,7 @@ export function useFit<Fit>(fitIn: (box: Size | null) => Fit) {
     // A screen out of focus has no size, and keeps its last one.
     if (!width || (width === box.current?.width && height === box.current.height)) return
     box.current = { width, height }
-    if (!shallow(fitIn(box.current), fit)) renderAgain()
+    if (!shallow(drawn.current.fitIn(box.current), drawn.current.fit)) renderAgain()
   }
 
   // eslint-disable-next-line react-hooks/exhaustive-deps -- later changes come through onLayout
