@@ -20,7 +20,7 @@ export function PhraseTile({ text, picture, ...tile }: PhraseTileProps) {
     <Tile
       {...tile}
       label={label}
-      className="flex-1 flex-row items-center gap-2 px-3 py-0.5 tablet:gap-3 tablet:px-4 tablet:py-1.5">
+      className="flex-1 flex-row items-center gap-2 px-3 py-0.5 tablet:px-3.5 tablet:py-1.5">
       {keyboard === 'symbols' && <PhrasePicture text={text} picture={picture} />}
       <TileText label={label} description={tile.detail} />
     </Tile>

@@ -17,8 +17,8 @@ export function usePhraseCells() {
   return tablet
     ? {
         row: cell(300, 96),
-        key: cell(200, upright ? 100 : 80),
-        quick: cell(145, upright ? 84 : 58),
+        key: cell(200, upright ? 96 : 80),
+        quick: cell(145, upright ? 78 : 58),
       }
     : { row: cell(300, 60), key: cell(150, 48), quick: cell(150, 48) }
 }
