@@ -12,7 +12,7 @@ export function mendProfile(stored: unknown, spare: Profile | null = null): Prof
     const name = path[0] as keyof Profile
     mended[name] = spare ? spare[name] : nearestInRange(name, mended[name])
   }
-  return profileSchema.parse(mended)
+  return profileSchema.parse(upgraded(mended))
 }
 
 /** `readSpare` is asked only when a setting needs it. */
@@ -26,7 +26,14 @@ export async function parseProfile(
   } catch {
     return null
   }
-  return profileSchema.safeParse(stored).data ?? mendProfile(stored, await readSpare?.())
+  return profileSchema.safeParse(upgraded(stored)).data ?? mendProfile(stored, await readSpare?.())
+}
+
+/** Version 1.0.0 stored no `grammar`, and its users have learned their tiles in long rows. */
+function upgraded(stored: unknown) {
+  const settings = Object(stored) as object
+  const isVersion1 = 'symbolSize' in settings && !('grammar' in settings)
+  return isVersion1 ? { ...settings, longRows: true } : stored
 }
 
 function nearestInRange(name: string, value: unknown) {

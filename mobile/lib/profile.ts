@@ -114,6 +114,8 @@ export const profileSchema = z.object({
   activeKeyboard: z.enum(KEYBOARDS).default('qwerty'),
   largeKeys: z.boolean().default(false),
   symbolSize: z.enum(SYMBOL_SIZES).default('medium'),
+  /** A wide screen may show medium tiles in rows of twelve. Null for anyone who never had them so. */
+  longRows: z.boolean().nullable().default(null),
   sayEachSymbol: z.boolean().default(false),
   simpleTiles: z.literal(SIMPLE_TILES).default(0),
   /** What the simple screen shows, and what the full one hides. So a new key joins only the full one. */

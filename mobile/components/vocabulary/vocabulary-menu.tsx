@@ -10,19 +10,20 @@ import { useTranslation } from 'react-i18next'
 import { AddWordListDialog } from '@/components/data/add-word-list-dialog'
 import { SettingChips, SettingToggle } from '@/components/settings/profile-controls'
 import { SettingsPage } from '@/components/settings/settings-page'
-import { LinkRow } from '@/components/ui/choice-row'
+import { LinkRow, ToggleRow } from '@/components/ui/choice-row'
 import { Text } from '@/components/ui/text'
 import { SYMBOL_SIZES } from '@/lib/profile'
 import { useSetting } from '@/lib/use-app'
+
+type LinkName = 'pages' | 'words' | 'list' | 'sets' | 'print' | 'deleted'
+type ToggleName = 'longRows' | 'sayEach' | 'grammar' | 'female'
 
 export function VocabularyMenu() {
   const { t } = useTranslation('symbols')
   const [addingList, setAddingList] = useState(false)
   const [language] = useSetting('language')
-  const wording = (
-    name:
-      'pages' | 'words' | 'list' | 'sets' | 'print' | 'deleted' | 'sayEach' | 'grammar' | 'female'
-  ) => ({
+  const [longRows, setLongRows] = useSetting('longRows')
+  const wording = (name: LinkName | ToggleName) => ({
     label: t(`menu.${name}.label`),
     description: t(`menu.${name}.description`),
   })
@@ -52,6 +53,9 @@ export function VocabularyMenu() {
         label={t('size.label')}
         options={SYMBOL_SIZES.map((value) => ({ value, label: t(`size.${value}`) }))}
       />
+      {longRows !== null && (
+        <ToggleRow {...wording('longRows')} value={longRows} onChange={setLongRows} />
+      )}
       <SettingToggle {...wording('sayEach')} setting="sayEachSymbol" />
       <SettingToggle {...wording('grammar')} setting="grammar" />
       {(language === 'es' || language === 'fr') && (

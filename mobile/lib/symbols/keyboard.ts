@@ -36,12 +36,13 @@ export function keyboardFor(vocabulary: Vocabulary, profile: Profile, area: Area
   const staged = atStage(vocabulary, profile.wordStage)
   const hasShortcuts =
     !isSimple(profile) && profile.symbolSize !== 'large' && shows(profile, 'topics')
+  const hasLongRows = profile.longRows && profile.symbolSize === 'medium'
   const shortcuts = hasShortcuts ? shortcutTiles(staged) : []
   return {
     vocabulary: staged,
     homeId: homePageId(vocabulary, profile),
     area,
-    size: profile.simpleTiles || profile.symbolSize,
+    size: profile.simpleTiles || (hasLongRows ? 'mediumInLongRows' : profile.symbolSize),
     keys: GRID_KEYS.filter(
       (key) => key === 'back' || (shows(profile, key) && (key !== 'forms' || profile.grammar))
     ),

@@ -5,7 +5,7 @@ import type { Page } from './tile'
 export type Area = { width: number; height: number }
 export type Shape = Pick<Page, 'rows' | 'columns'>
 /** A size of tile, or the simple screen's number of them. */
-export type SymbolSize = Profile['symbolSize'] | keyof typeof SIMPLE_SHAPES
+export type SymbolSize = Profile['symbolSize'] | 'mediumInLongRows' | keyof typeof SIMPLE_SHAPES
 
 export const TILE_GAP = 4
 export const LEAST_SIDE = 48
@@ -36,7 +36,7 @@ export function screenShape(page: Shape, area: Area, size: SymbolSize): Shape {
       columns: Math.min(columns, page.columns, mostThatFit(area.width)),
     }
   }
-  const { narrowest, shortest, mostTiles } = SIZES[size]
+  const { narrowest, shortest, mostTiles } = SIZES[size === 'mediumInLongRows' ? 'medium' : size]
   let best = { shape: { rows: 1, columns: 1 }, screens: Infinity, side: 0 }
   for (let rows = 1; rows <= page.rows; rows++) {
     for (let columns = 1; columns <= page.columns && rows * columns <= mostTiles; columns++) {

@@ -1,5 +1,6 @@
 import { RANGES } from '@/lib/profile'
 import { isBeginnerPage } from './first-words'
+import { photoPathOf } from './picture'
 import { isStarter, START_PAGE_ID, starterId, TOPICS_PAGE_ID } from './starter/ids'
 import type { Page, Tile } from './tile'
 import { isUrgent } from './urgent'
@@ -79,7 +80,9 @@ function conceal(vocabulary: Vocabulary, limits: (typeof REVEALED)[number]): Voc
 }
 
 function showsAtEveryStage(tile: Tile) {
-  const isOwn = !isStarter(tile.id) || tile.updatedAt > 0
+  // Version 1.0.0 kept no time of change, so its edits show only in the words or the picture.
+  const isChanged = tile.updatedAt > 0 || !tile.followsLanguage || !!photoPathOf(tile.picture)
+  const isOwn = !isStarter(tile.id) || isChanged
   return isOwn || isUrgent(tile) || FROM_THE_FIRST.has(tile.id) || isBeginnerPage(tile.pageId)
 }
 

@@ -33,7 +33,15 @@ export function buildVocabulary(starter: PageSet, stored: PageSet) {
 
   const startId = [...grids.values()].filter(({ page }) => page.opensFirst).pop()?.page.id
   const vocabulary: Vocabulary = { grids, startId: startId ?? START_PAGE_ID }
-  return { vocabulary, displaced: rehouse(homeless, grids) }
+  const storedIds = new Set(stored.tiles.map(({ id }) => id))
+  const own = homeless.filter(({ id }) => storedIds.has(id))
+  const untouched = homeless.filter(({ id }) => !storedIds.has(id))
+  // A tile that an update brings must not fill a place that was cleared, or that a deleted one returns to.
+  const spokenFor = new Set(
+    untouched.length ? [...starter.tiles, ...stored.tiles].map(placeKey) : []
+  )
+  const displaced = [...rehouse(own, grids), ...rehouse(untouched, grids, spokenFor)]
+  return { vocabulary, displaced }
 }
 
 /** The grid's own keys lead to these, so they cannot be deleted. */
@@ -105,12 +113,18 @@ export function leadsNowhere(tile: Tile, grids: Map<string, PageGrid>) {
   return tile.opensPageId !== null && !grids.has(tile.opensPageId) && tile.spokenText === ''
 }
 
-function rehouse(tiles: Tile[], grids: Map<string, PageGrid>) {
+function placeKey({ pageId, position }: Tile) {
+  return `${position} ${pageId}`
+}
+
+function rehouse(tiles: Tile[], grids: Map<string, PageGrid>, avoided?: Set<string>) {
   const vacancies = new Map<PageGrid, Generator<number, never>>()
   return tiles.map((tile) => {
     const grid = grids.get(tile.pageId) ?? grids.get(START_PAGE_ID)!
     if (!vacancies.has(grid)) vacancies.set(grid, freePositions(grid))
-    const moved = { ...tile, pageId: grid.page.id, position: vacancies.get(grid)!.next().value }
+    const moved = { ...tile, pageId: grid.page.id }
+    do moved.position = vacancies.get(grid)!.next().value
+    while (avoided?.has(placeKey(moved)))
     grid.cells.set(moved.position, moved)
     return moved
   })

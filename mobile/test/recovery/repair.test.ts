@@ -140,7 +140,7 @@ test('damage during use is repaired once the app is idle with no dialog open', a
 async function deviceOfVersion1() {
   const device = await createTestDevice()
   await device.connection.execAsync(
-    String(readFileSync(new URL('../version-1/database.sql', import.meta.url)))
+    String(readFileSync(new URL('../released/database-1.sql', import.meta.url)))
   )
   return device
 }

@@ -20,7 +20,7 @@ const COLUMNS = `SELECT tables.name AS tableName, columns.name, columns.type
 
 async function fromDatabase() {
   const connection = await openMemoryDb()
-  await connection.execAsync(String(frozen('database.sql')))
+  await connection.execAsync(String(frozen('database-1.sql')))
   const billing = { getEntitlement: () => Promise.reject(Error()), onChange: () => () => {} }
   // Offline, and just after the file's queued command was chosen, so that the command stays queued.
   const watchOnline = (listener) => (listener(false), () => {})
@@ -32,7 +32,7 @@ async function fromDatabase() {
 
 async function fromBackup() {
   const install = await freshInstall()
-  expect(await install.take('backup', fileOf('backup.zip', frozen('backup.zip')))).toBe(true)
+  expect(await install.take('backup', fileOf('backup.zip', frozen('backup-1.zip')))).toBe(true)
   return install
 }
 
