@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
 import { Button, type ButtonProps } from '@/components/ui/button'
-import { FitText } from '@/components/ui/fit-text'
 import { Row } from '@/components/ui/row'
 import { StatusStrip } from '@/components/ui/status-strip'
+import { TileText } from '@/components/ui/tile-text'
 import { profileStore } from '@/lib/stores/profile'
 import { trackingStore } from '@/lib/stores/tracking'
 import { needsCamera } from '@/lib/tracking/tracker'
@@ -45,12 +45,7 @@ function Banner({ reason, cure }: { reason: string; cure?: ButtonProps }) {
     <ScanGroup order="header">
       <Row className="border-t border-ink bg-function px-2 py-1 tablet:px-3">
         <View role="status" className="flex-1 pl-1">
-          <FitText variant="heading" fill>
-            {t('banner.title')}
-          </FitText>
-          <FitText variant="caption" fill>
-            {reason}
-          </FitText>
+          <TileText label={t('banner.title')} description={reason} />
         </View>
         {cure && <Cure {...cure} />}
         <Button
