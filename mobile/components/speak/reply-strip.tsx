@@ -5,6 +5,7 @@ import { ScanGroup } from '@/components/access/scan-group'
 import { ReplyKey } from '@/components/favourites/reply-key'
 import { MoreKey } from '@/components/more/more-key'
 import { Row } from '@/components/ui/row'
+import { useFit } from '@/components/ui/use-box'
 import { replyStripShape } from '@/lib/keyboard/reply-strip-shape'
 import { quickPhraseStore } from '@/lib/stores/quick-phrases'
 import { useAppStore } from '@/lib/use-app'
@@ -13,14 +14,14 @@ import { useAppStore } from '@/lib/use-app'
 export function ReplyStrip({ children }: { children: ReactNode }) {
   const { t } = useTranslation('speak')
   const replies = useAppStore(quickPhraseStore, (quick) => quick.replies)
-  const { width, keyWidth, leastHeight } = replyStripShape(
-    replies.length + 1,
-    useWindowDimensions()
+  const window = useWindowDimensions()
+  const [{ width, keyWidth, leastHeight }, measured] = useFit((row) =>
+    replyStripShape(replies.length + 1, window, row?.width)
   )
   // A point to spare, so that rounding never wraps a row early.
   const style = { flexBasis: keyWidth - 1, flexGrow: 1 }
   return (
-    <Row className="flex-1 justify-end" style={{ minHeight: leastHeight }}>
+    <Row {...measured} className="flex-1 justify-end" style={{ minHeight: leastHeight }}>
       {children}
       <ScanGroup order="replies" oneRow name={t('moreTitle')}>
         <Row className="flex-wrap content-stretch" style={{ width }}>
