@@ -87,8 +87,8 @@ function Topics({ topics }: { topics: readonly Topic[] }) {
   return (
     <View {...measured} className="flex-1">
       <EvenGrid columns={columns} rows={Math.ceil(MOST_TOPICS / columns)}>
-        {topics.map((topic) => (
-          <TopicRow key={topic.name} {...topic} roomy={width / columns >= ROOMY.width} />
+        {topics.map((topic, place) => (
+          <TopicRow key={place} {...topic} roomy={width / columns >= ROOMY.width} />
         ))}
       </EvenGrid>
     </View>

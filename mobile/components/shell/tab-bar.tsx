@@ -4,7 +4,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text'
 import Settings from 'lucide-react-native/icons/settings'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import Star from 'lucide-react-native/icons/star'
-import { memo } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
@@ -66,11 +66,14 @@ const Tab = memo(function Tab({ route, name, icon, chosen, unread, navigation }:
   const { tablet, short, textScale } = useLook()
   const supporterTurn = useActions(supporterTurnStore)
   const label = t(`tabs.${name}`)
+  const [wasOpened, setWasOpened] = useState(chosen)
+  if (chosen && !wasOpened) setWasOpened(true)
   const variant = chosen ? 'title' : 'label'
   return (
     <Target
       {...{ label, chosen }}
       supporterHold={route === 'settings'}
+      prepare={wasOpened ? undefined : () => navigation.preload(route)}
       onSelect={(via) => {
         if (route === 'settings' && via === 'touch') supporterTurn.begin()
         navigation.navigate(route)
