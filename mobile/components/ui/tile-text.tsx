@@ -1,4 +1,5 @@
 import type { ColourName } from '@glancewell/core/palette'
+import { memo } from 'react'
 import { View } from 'react-native'
 import { growthIn } from '@/lib/look/button-face'
 import { fitLabel } from '@/lib/look/fit-label'
@@ -15,7 +16,12 @@ const UNMEASURED = { width: 300, height: 48 }
 const MOST_FOR_DESCRIPTION = 0.65
 
 /** A title and what is under it, fitted together to the rest of a row whose height is given. */
-export function TileText({ label, description, variant = 'heading', tone }: TileTextProps) {
+export const TileText = memo(function TileText({
+  label,
+  description,
+  variant = 'heading',
+  tone,
+}: TileTextProps) {
   const [box, measured] = useBox()
   const room = box ?? UNMEASURED
   const growth = growthIn(room, useLook().target)
@@ -36,4 +42,4 @@ export function TileText({ label, description, variant = 'heading', tone }: Tile
       </View>
     </View>
   )
-}
+})

@@ -1,5 +1,5 @@
-import { XMLParser } from 'fast-xml-parser'
 import { element, escapeMarkup } from '@/lib/utils/markup'
+import { createXmlParser } from '@/lib/utils/xml-parser'
 
 type Attributes = Record<string, string>
 /** The parser's form: text, or children under the element's name with attributes under ":@". */
@@ -19,7 +19,7 @@ const NAMESPACES = {
 
 /** Writes a drawing anew with only what draws, so that no viewer can run or fetch anything. */
 export function inertSvg(source: string) {
-  const parser = new XMLParser({
+  const parser = createXmlParser({
     preserveOrder: true,
     ignoreAttributes: false,
     attributeNamePrefix: '',

@@ -1,5 +1,5 @@
-import { XMLParser } from 'fast-xml-parser'
 import type { z } from 'zod'
+import { createXmlParser } from '@/lib/utils/xml-parser'
 
 const LONGEST_DOCUMENT = 200_000
 const LISTS = ['device', 'service', 'stateVariable']
@@ -7,7 +7,7 @@ const LISTS = ['device', 'service', 'stateVariable']
 /** Undefined for anything but a document of that shape. */
 export function readXml<Shape>(text: string, schema: z.ZodType<Shape>) {
   if (text.length > LONGEST_DOCUMENT) return undefined
-  const parser = new XMLParser({
+  const parser = createXmlParser({
     removeNSPrefix: true,
     parseTagValue: false,
     htmlEntities: true,
