@@ -6,7 +6,7 @@ import type { TargetTraits } from '@/lib/access/scene'
 import { accessStore } from '@/lib/stores/access'
 import { useApp } from '@/lib/use-app'
 import { rectOf } from './rect-of'
-import { LayerContext, ScanGroupContext, SendsContext } from './scan-group'
+import { ReachContext, ScanGroupContext, SendsContext } from './scan-group'
 
 type RegistrationProps = {
   id: string
@@ -17,26 +17,25 @@ type RegistrationProps = {
   onHold?(held: boolean): void
 }
 
-/** A target's place in the registry. Apart, so that a change of tab renders no control again. */
+/** A target's place in the registry. */
 export function Registration({ id, view, onSelect, onHold, traits }: RegistrationProps) {
   const { registry } = accessStore(useApp()).getState()
   const group = useContext(ScanGroupContext)
-  const layer = useContext(LayerContext)
+  const reach = useContext(ReachContext)
   const sends = useContext(SendsContext) || traits.sends
   const select = useEffectEvent(onSelect)
   const hold = useEffectEvent((held: boolean) => onHold?.(held))
 
   useLayoutEffect(() => {
-    if (layer === null) return
     const measure = () => rectOf(view.current)
     return registry.register(id, {
       traits: { ...traits, sends },
       group,
-      layer,
+      ...reach,
       measure,
       select,
       hold,
     })
-  }, [registry, id, view, traits, sends, group, layer])
+  }, [registry, id, view, traits, sends, group, reach])
   return null
 }

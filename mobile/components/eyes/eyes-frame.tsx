@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { LayerContext } from '@/components/access/scan-group'
+import { Layer } from '@/components/access/scan-group'
 import { FitText } from '@/components/ui/fit-text'
 import { useBox } from '@/components/ui/use-box'
 import { zoneLayout, type ZoneLayout } from '@/lib/eyes/zones'
@@ -47,7 +47,7 @@ function Zones({ layout }: { layout: ZoneLayout }) {
   const [gesture] = useSetting('selectGesture')
 
   return (
-    <LayerContext value={CARD_LAYER}>
+    <Layer name={CARD_LAYER}>
       <View
         className="pointer-events-none rounded-2xl border border-divider"
         style={placed(layout.stage)}
@@ -63,7 +63,7 @@ function Zones({ layout }: { layout: ZoneLayout }) {
         <ZoneCard key={zone} zone={zone} layout={layout} choice={view?.page[zone]} />
       ))}
       <GazeOverlay layout={layout} />
-    </LayerContext>
+    </Layer>
   )
 }
 

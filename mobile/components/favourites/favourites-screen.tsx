@@ -24,6 +24,7 @@ export function FavouritesScreen() {
   const send = useSendToAssistant()
   const [usualAction, setUsualAction] = useSetting('favouriteAction')
   const [inMenu, setInMenu] = useState<{ phrase: Phrase; among: Phrase[] } | null>(null)
+  const more = t('more')
 
   function apply({ id, text }: Phrase, action: PhraseAction) {
     if (action === 'speak') say(text)
@@ -47,7 +48,7 @@ export function FavouritesScreen() {
               onLongSelect={() => setInMenu({ phrase, among })}
             />
             <Button
-              label={t('more')}
+              label={more}
               detail={caption.label}
               icon={Ellipsis}
               stacked

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { useEffect, useState } from 'react'
+import { useDeferredValue, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScanGroup } from '@/components/access/scan-group'
 import { LinkGate } from '@/components/assistant/link-gate'
@@ -88,7 +88,8 @@ function KeepFresh() {
   const devices = useAppStore(homeDeviceStore, (home) => home.devices)
   const { online, foreground } = useAppStore(deviceStateStore, (device) => device)
   const onWifi = useAppStore(localDeviceStore, (local) => Boolean(local.addresses?.length))
-  const watched = useIsFocused() && foreground && (online || onWifi)
+  // Deferred, so that the tab is drawn before the request is made.
+  const watched = useDeferredValue(useIsFocused()) && foreground && (online || onWifi)
   const everyMs = devices.some(({ state }) => state.moving) ? WHILE_MOVING_MS : AT_REST_MS
 
   useEffect(() => {

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { KeySwitches } from '@/components/access/key-switches'
 import { Overlay } from '@/components/access/overlay'
 import { PointerRescue } from '@/components/access/pointer-rescue'
-import { LayerContext } from '@/components/access/scan-group'
+import { Layer } from '@/components/access/scan-group'
 import { SupporterSlide } from '@/components/access/supporter-slide'
 import { TouchSurface } from '@/components/access/touch-surface'
 import { useFurtherFingers } from '@/components/access/use-further-fingers'
@@ -56,16 +56,16 @@ export function AppFrame({ children }: { children: ReactNode }) {
             <UnspokenDialog />
           </View>
           <FaceStrip />
-          <LayerContext value={ALWAYS_LAYER}>
+          <Layer name={ALWAYS_LAYER}>
             <CallStatus />
             <HeaderKeys />
             <NoticeToast />
-          </LayerContext>
+          </Layer>
         </EyesFrame>
       </View>
-      <LayerContext value={ALWAYS_LAYER}>
+      <Layer name={ALWAYS_LAYER}>
         <PointerRescue />
-      </LayerContext>
+      </Layer>
       <Overlay />
       <SupporterSlide />
       <TouchSurface />

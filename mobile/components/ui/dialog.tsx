@@ -9,7 +9,7 @@ import {
   useLayoutEffect,
 } from 'react'
 import { BackHandler, Platform, View } from 'react-native'
-import { LayerContext } from '@/components/access/scan-group'
+import { Layer, LayerContext } from '@/components/access/scan-group'
 import { accessStore } from '@/lib/stores/access'
 import { useActions, useAppStore } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
@@ -78,7 +78,7 @@ export function DialogInPlace({
       {/* One tree for both forms: a turn of the phone changes `full`, and must not reset a field. */}
       <View className={cn('flex-1', !full && BACKDROP)}>
         <View className={full ? PAGE_FRAME : CARD}>
-          <LayerContext value={id}>
+          <Layer name={id}>
             {full ? (
               <PageHeader title={title} headline={headline} />
             ) : (
@@ -93,7 +93,7 @@ export function DialogInPlace({
             ) : null}
             {children}
             {actions && <Row className={full ? '' : 'mt-1 h-14 tablet:h-20'}>{actions}</Row>}
-          </LayerContext>
+          </Layer>
         </View>
       </View>
     </View>

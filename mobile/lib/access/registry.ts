@@ -26,6 +26,8 @@ export type Registration = {
   group: ScanGroup
   /** The screen, what is always in reach, or the id of a dialog. */
   layer: string
+  /** The ids of the parts around it that can be hidden, such as a screen. */
+  within?: string[]
   measure(): Rect | undefined
   select(via: SelectedVia, touch?: Touch): void
   hold(held: boolean): void
@@ -39,9 +41,12 @@ export function createRegistry() {
   const forecasts = new Map<Forecast, string>()
   const pads = new Map<WritingPad, string>()
   const tracers = new Map<Tracer, string>()
+  const hiddenParts = new Set<string>()
   const changes = createEmitter()
   let scene = EMPTY_SCENE
   let heldId: string | undefined
+
+  const isInSight = ({ within }: Registration) => !within?.some((part) => hiddenParts.has(part))
 
   function whileMounted(add: () => unknown, remove: () => unknown) {
     add()
@@ -54,11 +59,19 @@ export function createRegistry() {
 
   return {
     onChange: changes.on,
-    get: (id: string) => registered.get(id),
+    get(id: string) {
+      const registration = registered.get(id)
+      return registration && isInSight(registration) ? registration : undefined
+    },
     register: (id: string, registration: Registration) =>
       whileMounted(
         () => registered.set(id, registration),
         () => registered.delete(id)
+      ),
+    hide: (part: string) =>
+      whileMounted(
+        () => hiddenParts.add(part),
+        () => hiddenParts.delete(part)
       ),
     cover: (measure: Registration['measure']) =>
       whileMounted(
@@ -90,8 +103,10 @@ export function createRegistry() {
       ),
     /** Gives the same object again for as long as nothing has changed. */
     measure(size: Size, topLayer: string): Scene {
-      const targets = [...registered].flatMap(([id, { traits, group, layer, measure }]) => {
-        const rect = layer === topLayer || layer === ALWAYS_LAYER ? measure() : undefined
+      const targets = [...registered].flatMap(([id, registration]) => {
+        const { traits, group, layer, measure } = registration
+        const isOnTop = layer === topLayer || layer === ALWAYS_LAYER
+        const rect = isOnTop && isInSight(registration) ? measure() : undefined
         return rect && rect.width > 0 && rect.height > 0 ? [{ ...traits, id, rect, group }] : []
       })
       const hidden = [...covers].flatMap((measure) => measure() ?? [])
