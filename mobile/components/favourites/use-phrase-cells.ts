@@ -20,5 +20,5 @@ export function usePhraseCells() {
         key: cell(200, upright ? 96 : 80),
         quick: cell(145, upright ? 78 : 58),
       }
-    : { row: cell(300, 60), key: cell(150, 48), quick: cell(150, 48) }
+    : { row: cell(300, 56), key: cell(150, 48), quick: cell(150, 48) }
 }
