@@ -32,6 +32,12 @@ describe('on a wide tablet', () => {
     restarted.settings().update({ longRows: false })
     expect(rowLengths(await relaunch(install.device))).toEqual([6, 6, 6, 6])
   })
+
+  test('a later install that has no such setting keeps its short rows', async () => {
+    const { app, device } = await fromDatabase(6)
+    await app.db.execAsync("UPDATE profile SET settings = json_remove(settings, '$.longRows')")
+    expect(rowLengths(await relaunch(device))).toEqual([6, 6, 6, 6])
+  })
 })
 
 test('a new starter tile that gives way takes no place of one that was deleted or moved', () => {
