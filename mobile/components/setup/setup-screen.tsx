@@ -39,9 +39,9 @@ type StepProps = { step: SetupStep; steps: SetupStep[] }
 
 export function SetupScreen() {
   const { short } = useLook()
-  const step = useAppStore(setupStore, (setup) => setup.step)
+  // With nothing drawn while the step is read, a scan would start on Rest and Call, and stay there.
+  const step = useAppStore(setupStore, (setup) => setup.step ?? 'welcome')
   const [method] = useSetting('accessMethod')
-  if (!step) return null
   const [Content, steps] = [CONTENTS[step], stepsFor(method, step)]
 
   return (
