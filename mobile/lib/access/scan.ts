@@ -12,6 +12,8 @@ export type ScanEvent =
   | { type: 'press'; at: number; beganAt: number; role: SwitchRole; isDown?: boolean }
   /** A slow press is still down, and the highlight waits for it. */
   | { type: 'held'; at: number }
+  /** The lockout starts again. */
+  | { type: 'lockOut'; at: number }
   /** What is lit needs at least this long in all. */
   | { type: 'stay'; at: number; ms: number }
 
@@ -69,6 +71,10 @@ export function stepScan(
   if (event.type === 'held') return { state: stayUntil(state, event.at + settings.scanMs) }
   if (event.type === 'stay') {
     return { state: stayUntil(state, (state.trail.at(-1)?.since ?? event.at) + event.ms) }
+  }
+  if (event.type === 'lockOut') {
+    const lockedUntil = event.at + LOCKOUT_MS
+    return { state: stayUntil({ ...state, lockedUntil }, lockedUntil + RANGES.scanMs.min) }
   }
   if (event.type === 'release') return choose(state, state.pressed ?? null, context)
   if (event.type !== 'press') return { state: offerCall(state, context) }

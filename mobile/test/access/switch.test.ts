@@ -68,6 +68,32 @@ test('a slower second press selects the first item, unless repeats are ignored',
   expect(selected).toEqual(['a', ''])
 })
 
+test.each([
+  [300, 260],
+  [900, 350],
+  [2500, 490],
+])('a selecting press of %i ms, and another %i ms after it, select once', (ms, gapMs) => {
+  const run = scan()
+  run.show(keysOf(['y', 'n']))
+  run.wait(1100)
+  run.press('Space', ms)
+  run.wait(gapMs)
+  run.press('Space', 50)
+  expect([run.selected, run.lit()]).toEqual(['n', 'y'])
+  run.wait(300)
+  run.press()
+  expect(run.selected).toBe('ny')
+})
+
+test('Call, offered by a press that also selected, waits for no lockout', () => {
+  const run = scan()
+  run.show(keysOf(['y', 'C']))
+  run.press('Space', 3100)
+  run.wait(250)
+  run.press()
+  expect(run.selected).toBe('yC')
+})
+
 test('the first item can be given a pause', () => {
   expect(watch(scan({ firstItemPauseMs: 2000 }), 4)).toBe('abcd abcd efg< !')
 })

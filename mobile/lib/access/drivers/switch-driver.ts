@@ -1,7 +1,7 @@
 import type { Profile } from '@/lib/profile'
 import { createFaceSwitch } from '../face-switch'
 import { litTargets, type ScanEvent, START_SCAN, stepScan } from '../scan'
-import type { Scene } from '../scene'
+import type { Scene, SceneTarget } from '../scene'
 import {
   createPressWatcher,
   fittedStepMs,
@@ -18,6 +18,7 @@ export function createSwitchDriver(skill = newSkill()): Driver {
   const readFace = createFaceSwitch()
   const presses = createPressWatcher(skill)
   let scan = START_SCAN
+  let pressSelected = false
 
   return (event, scene, profile) => {
     const { at } = event
@@ -46,6 +47,11 @@ export function createSwitchDriver(skill = newSkill()): Driver {
       if (scanEvent.type === 'held') presses.noteHeld(at)
       scan = next.state
       selected ??= next.selected
+      if (scanEvent.type === 'press' || scanEvent.type === 'offerCall')
+        pressSelected = next.selected !== undefined
+      // A slow press uses up the lockout, and a second one would then say "yes" after "no".
+      if (scanEvent.type === 'release' && pressSelected && isSelectedByOnePress(lit()))
+        step({ type: 'lockOut', at })
     }
     for (const scanEvent of [...switches.events, ...byFace]) step(scanEvent)
     step({ type: 'tick', at })
@@ -68,6 +74,11 @@ export function createSwitchDriver(skill = newSkill()): Driver {
 /** A face gives one switch, and with two set nothing could move the highlight. */
 export function switchesInUse({ switchSource, switchCount }: Profile) {
   return switchSource === 'blink' || switchSource === 'smile' ? 1 : switchCount
+}
+
+/** A key that repeats is left out, since it is pressed again on purpose. */
+function isSelectedByOnePress(lit: SceneTarget[]) {
+  return lit.length === 1 && !lit[0].repeats
 }
 
 function edgeOf(event: AccessEvent, scene: Scene, profile: Profile): SwitchEvent {
