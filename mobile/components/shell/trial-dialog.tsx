@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check'
 import Dot from 'lucide-react-native/icons/dot'
 import { useTranslation } from 'react-i18next'
+import { ScanGroup } from '@/components/access/scan-group'
 import { Button } from '@/components/ui/button'
 import { DialogInPlace } from '@/components/ui/dialog'
 import { FitText } from '@/components/ui/fit-text'
@@ -10,7 +11,7 @@ import { useSecondsLeft } from '@/components/ui/use-seconds-left'
 import { PROOF } from '@/lib/access/trial'
 import { accessTrialStore } from '@/lib/stores/access-trial'
 import { profileStore } from '@/lib/stores/profile'
-import { useActions, useAppStore } from '@/lib/use-app'
+import { useActions, useAppStore, useSetting } from '@/lib/use-app'
 
 const LINE = Array.from({ length: PROOF.side }, (_, index) => index)
 
@@ -19,6 +20,7 @@ export function TrialDialog() {
   const { endsAt, route, mistakes, choose } = useAppStore(accessTrialStore, (trial) => trial)
   const { revertAccess } = useActions(profileStore)
   const textSize = useTextSize('title')
+  const [scanEachTile] = useSetting('scanEachTile')
   if (endsAt === null) return null
 
   const faceOf = (place: number) =>
@@ -31,19 +33,21 @@ export function TrialDialog() {
       <FitText variant="body" lines={2} aria-live="polite" className="mx-1 h-12 tablet:h-16">
         {t(mistakes > 0 ? 'trial.again' : 'trial.text', { steps: PROOF.steps })}
       </FitText>
-      {LINE.map((row) => (
-        <Row key={row} className="flex-1">
-          {LINE.map((column) => row * PROOF.side + column).map((place) => (
-            <Button
-              key={place}
-              {...faceOf(place)}
-              textSize={textSize}
-              onSelect={() => choose(place)}
-              className="flex-1"
-            />
-          ))}
-        </Row>
-      ))}
+      <ScanGroup oneByOne={scanEachTile}>
+        {LINE.map((row) => (
+          <Row key={row} className="flex-1">
+            {LINE.map((column) => row * PROOF.side + column).map((place) => (
+              <Button
+                key={place}
+                {...faceOf(place)}
+                textSize={textSize}
+                onSelect={() => choose(place)}
+                className="flex-1"
+              />
+            ))}
+          </Row>
+        ))}
+      </ScanGroup>
       <Row className="items-center">
         <Button
           label={t('trial.revert')}

@@ -114,7 +114,8 @@ const LEEWAY = 1.5
 
 export function trialMs(profile: Profile) {
   const { accessMethod, scanMs, firstItemPauseMs, shortestPressMs, dwellMs } = profile
-  const scanningMs = STEPS_A_KEY * scanMs + 2 * (firstItemPauseMs + shortestPressMs)
+  const steps = profile.scanEachTile ? PROOF.side ** 2 : STEPS_A_KEY
+  const scanningMs = steps * scanMs + 2 * (firstItemPauseMs + shortestPressMs)
   const lookingMs = usesEyes(profile) ? STEPS_A_KEY * (dwellMs + LOOKING_MS) : 0
   const keyMs = accessMethod === 'switch' ? scanningMs : lookingMs
   return Math.max(SHORTEST_TRIAL_MS, LEEWAY * PROOF.steps * keyMs)
