@@ -8,9 +8,10 @@ import Plug from 'lucide-react-native/icons/plug'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import Speaker from 'lucide-react-native/icons/speaker'
 import Thermometer from 'lucide-react-native/icons/thermometer'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import Tv from 'lucide-react-native/icons/tv'
 import { View } from 'react-native'
-import { IconTile } from '@/components/ui/icon'
+import { Icon, IconTile } from '@/components/ui/icon'
 import { Spinner } from '@/components/ui/spinner'
 import type { DeviceStatus } from './use-device-status'
 
@@ -36,6 +37,13 @@ export function DeviceBadge({ kind, status, growth }: DeviceBadgeProps) {
       {status.pending && (
         <View className="absolute inset-0.5 items-center justify-center rounded-lg bg-card">
           <Spinner />
+        </View>
+      )}
+      {status.failed && (
+        <View
+          testID="failed"
+          className="absolute -right-2 -top-1.5 rounded-full border border-alert bg-alert-tint p-0.5">
+          <Icon shape={TriangleAlert} tone="alert" />
         </View>
       )}
     </View>
