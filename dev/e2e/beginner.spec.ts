@@ -1,6 +1,6 @@
 import type { App } from './support/app'
 import { chooseByEye, EYES } from './support/eyes'
-import { choose, METHODS } from './support/methods'
+import { choose, highlight, METHODS, press } from './support/methods'
 import { listControls } from './support/reach'
 import { onGrid } from './support/symbols'
 import { expect, test } from './support/test'
@@ -28,6 +28,34 @@ test('a beginner says "I want juice" by one switch within 16 s', async ({ app, p
   expect(await app.spoken()).toEqual(['yes', 'I want', 'I want juice'])
   // The clock is the test's own, so this counts scan steps and nothing of the machine.
   expect(juice.at - yes.at).toBeLessThan(16_000)
+})
+
+test('on the lock, the first press leads back to the pictures', async ({ app }) => {
+  await app.launch({ profile: { ...SIX_TILES, ...METHODS.oneSwitch }, pausedClock: true })
+  await choose(app, 'oneSwitch', app.tab('Settings'))
+  await app.control('Hold for 3 seconds').waitFor()
+  await app.wait(700)
+  await press(app, 'Space')
+  await expect(app.tab('Speak')).toHaveAttribute('aria-selected', 'true')
+})
+
+test('a trial is scanned one key at a time for someone who scans tiles so', async ({
+  app,
+  page,
+}) => {
+  await app.launch({ profile: { ...SIX_TILES, ...METHODS.oneSwitch }, pausedClock: true })
+  await page.evaluate(() => glancewell.profile().update({ switchSource: 'screen' }))
+  const key = await app.control('Keep it').boundingBox()
+  await app.wait(300)
+  expect((await highlight(app)).width).toBeCloseTo(key.width, 0)
+})
+
+test('a favourite shows the pictures that it was built from', async ({ app, page }) => {
+  await app.launch({ profile: SYMBOLS })
+  await app.tap(...['I', 'want', 'more'].map((label) => onGrid(app, label)), 'Save')
+  await app.tap(page.getByRole('dialog').getByRole('button', { name: 'Save' }))
+  await app.tap(app.tab('Favourites'))
+  await expect(app.control('I want more').locator('img')).toHaveCount(3)
 })
 
 test('the eyes say "I want juice", and follow the way to a word', async ({ app }) => {

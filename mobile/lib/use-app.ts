@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
-import { type Control, shows } from './controls'
+import { type Control, shows, usesSymbols } from './controls'
 import type { Profile } from './profile'
 import type { App, StoreOf } from './runtime/app'
 import { deviceStateStore } from './stores/device-state'
@@ -40,6 +40,11 @@ export function useSetting<Name extends keyof Profile>(name: Name) {
 /** Whether the supporter has left any of these on show. */
 export function useShows(...controls: Control[]) {
   return useAppStore(profileStore, ({ profile }) => controls.some((one) => shows(profile, one)))
+}
+
+/** Whether the user talks with pictures, and so may not read. */
+export function usePictured() {
+  return useAppStore(profileStore, ({ profile }) => usesSymbols(profile))
 }
 
 export function useOnline() {

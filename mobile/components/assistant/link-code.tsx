@@ -1,4 +1,5 @@
 import ExternalLink from 'lucide-react-native/icons/external-link'
+import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { Linking } from 'react-native'
 import { Button } from '@/components/ui/button'
@@ -24,7 +25,7 @@ export function LinkCode() {
     <>
       <CodeCard offer={offer} label={t('link.qr')} waiting={t('link.waiting')} />
       <Row>
-        <Button label={t('common:cancel')} onSelect={cancel} className="flex-1" />
+        <Button label={t('common:cancel')} icon={X} onSelect={cancel} className="flex-1" />
         <Button
           label={t('link.openHere')}
           icon={ExternalLink}

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
@@ -44,6 +45,7 @@ function DueReminder({ reminder }: { reminder: Reminder }) {
           />
           <Button
             label={t('common:done')}
+            icon={Check}
             variant="primary"
             risky
             onSelect={() => remove([reminder])}

@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
@@ -18,7 +19,9 @@ export function ForgetDialog({ onClose }: { onClose(): void }) {
 
   if (text === undefined) return null
   if (text === null) {
-    const close = <Button label={t('common:close')} onSelect={onClose} className="flex-1" />
+    const close = (
+      <Button label={t('common:close')} icon={X} onSelect={onClose} className="flex-1" />
+    )
     return <Dialog title={t('forget.nothing')} onClose={onClose} actions={close} />
   }
   const [start, more] = splitForSpeech(text, LONGEST_QUOTE)

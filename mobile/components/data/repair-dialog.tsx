@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { DialogInPlace } from '@/components/ui/dialog'
@@ -21,6 +22,7 @@ export function RepairDialog() {
       actions={
         <Button
           label={t('common:close')}
+          icon={X}
           variant="primary"
           onSelect={acknowledge}
           className="flex-1"

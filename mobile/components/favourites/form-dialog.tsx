@@ -1,3 +1,5 @@
+import Check from 'lucide-react-native/icons/check'
+import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
@@ -39,10 +41,11 @@ export function FormDialog({
         onClose={cancel}
         actions={
           <>
-            <Button label={t('common:cancel')} onSelect={cancel} className="flex-1" />
+            <Button label={t('common:cancel')} icon={X} onSelect={cancel} className="flex-1" />
             {otherAction}
             <Button
               label={t('common:save')}
+              icon={Check}
               variant="primary"
               onSelect={onSave}
               className="flex-1"

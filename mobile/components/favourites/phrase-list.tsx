@@ -2,12 +2,13 @@ import { router } from 'expo-router'
 import Star from 'lucide-react-native/icons/star'
 import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { PicturesIcon } from '@/components/symbols/pictures-icon'
 import { EmptyState, UnreadableState } from '@/components/ui/empty-state'
 import { Pager } from '@/components/ui/pager'
 import { captionOf } from '@/lib/favourites/caption'
 import { listCategories, type Phrase } from '@/lib/favourites/phrase'
 import { phraseStore } from '@/lib/stores/phrases'
-import { useActions, useAppStore } from '@/lib/use-app'
+import { useActions, useAppStore, usePictured } from '@/lib/use-app'
 import { CategoryChips } from './category-chips'
 import { usePhraseCells } from './use-phrase-cells'
 
@@ -22,6 +23,7 @@ export function PhraseList({ renderPhrase, footer }: PhraseListProps) {
   const { reload } = useActions(phraseStore)
   const phrases = useAppStore(phraseStore, (state) => state.phrases)
   const status = useAppStore(phraseStore, (state) => state.status)
+  const pictured = usePictured()
   const cells = usePhraseCells()
   const [wanted, setCategory] = useState<string | null>(null)
   const categories = useMemo(() => listCategories(phrases), [phrases])
@@ -37,7 +39,11 @@ export function PhraseList({ renderPhrase, footer }: PhraseListProps) {
         icon={Star}
         title={t('empty.title')}
         text={t('empty.text')}
-        action={{ label: t('empty.action'), onSelect: () => router.navigate('/') }}
+        action={{
+          label: t('empty.action'),
+          icon: pictured ? PicturesIcon : undefined,
+          onSelect: () => router.navigate('/'),
+        }}
       />
     )
   }

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Send from 'lucide-react-native/icons/send'
 import Trash from 'lucide-react-native/icons/trash'
 import Volume2 from 'lucide-react-native/icons/volume-2'
+import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
@@ -62,7 +63,7 @@ export function PhraseMenu({ phrase, among, onAction, onClose }: PhraseMenuProps
       onClose={onClose}
       actions={
         <>
-          <Button label={t('common:close')} onSelect={onClose} className="flex-1" />
+          <Button label={t('common:close')} icon={X} onSelect={onClose} className="flex-1" />
           <Button
             label={t('common:edit')}
             icon={Pencil}

@@ -1,6 +1,10 @@
+import Clock from 'lucide-react-native/icons/clock'
+import Star from 'lucide-react-native/icons/star'
+import Zap from 'lucide-react-native/icons/zap'
 import { useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FitText } from '@/components/ui/fit-text'
+import type { IconShape } from '@/components/ui/icon'
 import { Pager } from '@/components/ui/pager'
 import { Column } from '@/components/ui/row'
 import { shortCaptionOf } from '@/lib/favourites/caption'
@@ -13,7 +17,7 @@ import { phraseStore } from '@/lib/stores/phrases'
 import { quickPhraseStore } from '@/lib/stores/quick-phrases'
 import { speechStore } from '@/lib/stores/speech'
 import type { Picture } from '@/lib/symbols/picture'
-import { useActions, useApp, useAppStore } from '@/lib/use-app'
+import { useActions, useApp, useAppStore, usePictured } from '@/lib/use-app'
 import { CategoryChips } from './category-chips'
 import { PhraseTile } from './phrase-tile'
 import { usePhraseCells } from './use-phrase-cells'
@@ -22,12 +26,19 @@ import { usePhraseCells } from './use-phrase-cells'
 type Entry = { id?: string; label: string; text: string; picture?: Picture }
 type Shelf = { value: string; label: string; list(): Entry[] }
 
+const SHELF_ICONS: Partial<Record<string, IconShape>> = {
+  favourites: Star,
+  recent: Clock,
+  quick: Zap,
+}
+
 /** A quick phrase is said at once and leaves the message alone. The others are typed into it. */
 export function PhrasesPage() {
   const { t } = useTranslation('favourites')
   const { markUsed } = useActions(phraseStore)
   const { say } = useActions(speechStore)
   const { edit } = useActions(messageStore)
+  const pictured = usePictured()
   const shelves = useShelves()
   const cells = usePhraseCells()
   const [wanted, setShelf] = useState(shelves[0].list().length > 0 ? 'favourites' : 'quick')
@@ -43,7 +54,11 @@ export function PhrasesPage() {
   return (
     <Column className="flex-1">
       <CategoryChips
-        options={shelves.map(({ value, label }) => ({ value, label }))}
+        options={shelves.map(({ value, label }) => ({
+          value,
+          label,
+          icon: pictured ? SHELF_ICONS[value] : undefined,
+        }))}
         value={shelf}
         onChange={setShelf}
       />

@@ -1,8 +1,11 @@
+import { router } from 'expo-router'
 import Lock from 'lucide-react-native/icons/lock'
 import LockOpen from 'lucide-react-native/icons/lock-open'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { ScanGroup } from '@/components/access/scan-group'
+import { PicturesIcon } from '@/components/symbols/pictures-icon'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Column, Row } from '@/components/ui/row'
@@ -10,7 +13,7 @@ import { useLook } from '@/components/ui/use-look'
 import { useTimeout } from '@/components/ui/use-timeout'
 import { accessStore } from '@/lib/stores/access'
 import { lockStore } from '@/lib/stores/lock'
-import { useActions, useAppStore } from '@/lib/use-app'
+import { useActions, useAppStore, usePictured } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 
 const HOLD_SECONDS = 3
@@ -27,6 +30,7 @@ export function HoldLock() {
   const { short } = useLook()
   const { openByHold } = useActions(lockStore)
   const steadied = useAppStore(accessStore, ({ mode }) => mode === 'steadyTouch')
+  const pictured = usePictured()
   const [hold, setHold] = useState<Hold | null>(null)
   const asking = hold?.seconds === HOLD_SECONDS
   const tall = short ? 'h-16' : 'h-20 tablet:h-28'
@@ -68,7 +72,7 @@ export function HoldLock() {
         <Button
           label={t('hold')}
           icon={LockOpen}
-          variant="primary"
+          variant={pictured ? 'function' : 'primary'}
           className={tall}
           onHold={(held) => setHold(held ? { byFinger: true, seconds: 0 } : null)}
           onSelect={(via) =>
@@ -77,16 +81,33 @@ export function HoldLock() {
         />
       )}
       <View className={cn(tall, 'mt-2')}>
+        {pictured && !hold && <BackToPictures />}
         {asking && (
           <Button
             label={t('open')}
             icon={LockOpen}
-            variant="primary"
+            variant={pictured ? 'function' : 'primary'}
             onSelect={openByHold}
             className="flex-1"
           />
         )}
       </View>
     </Column>
+  )
+}
+
+/** Someone who cannot read follows the first and boldest key, so that one leads out. */
+function BackToPictures() {
+  const { t } = useTranslation()
+  return (
+    <ScanGroup order="suggestions">
+      <Button
+        label={t('back')}
+        icon={PicturesIcon}
+        variant="primary"
+        onSelect={() => router.navigate('/')}
+        className="flex-1"
+      />
+    </ScanGroup>
   )
 }

@@ -3,6 +3,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Tag from 'lucide-react-native/icons/tag'
 import Trash from 'lucide-react-native/icons/trash'
+import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
@@ -72,7 +73,7 @@ export function NoteMenu({ note, onClose, onLeave }: NoteMenuProps) {
       onClose={onClose}
       actions={
         <>
-          <Button label={t('common:close')} onSelect={onClose} className="flex-1" />
+          <Button label={t('common:close')} icon={X} onSelect={onClose} className="flex-1" />
           <Button
             label={t('favourites:actions.load')}
             icon={MessageSquareText}

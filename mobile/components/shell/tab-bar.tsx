@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ScanGroup } from '@/components/access/scan-group'
 import { Target } from '@/components/access/target'
+import { PicturesIcon } from '@/components/symbols/pictures-icon'
 import { Badge } from '@/components/ui/badge'
 import { FitText } from '@/components/ui/fit-text'
 import { Icon } from '@/components/ui/icon'
@@ -18,7 +19,7 @@ import { shows } from '@/lib/controls'
 import { profileStore } from '@/lib/stores/profile'
 import { supportStore } from '@/lib/stores/support'
 import { supporterTurnStore } from '@/lib/stores/supporter-turn'
-import { useActions, useAppStore } from '@/lib/use-app'
+import { useActions, useAppStore, usePictured } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 
 const TABS = [
@@ -33,6 +34,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation('speak')
   const { short } = useLook()
   const unread = useAppStore(supportStore, (support) => support.unread)
+  const pictured = usePictured()
   const tabs = useAppStore(profileStore, ({ profile }) =>
     TABS.filter(({ name }) => name === 'speak' || name === 'settings' || shows(profile, name))
   )
@@ -48,6 +50,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           <Tab
             key={tab.route}
             {...tab}
+            icon={pictured && tab.name === 'speak' ? PicturesIcon : tab.icon}
             chosen={state.routes[state.index].name === tab.route}
             unread={tab.route === 'settings' ? unread : 0}
             navigation={navigation}
@@ -91,7 +94,7 @@ const Tab = memo(function Tab({ route, name, icon, chosen, unread, navigation }:
           />
         )}
         <View>
-          <Icon shape={icon} size={tablet ? 24 : 22} />
+          <Icon shape={icon} size={icon === PicturesIcon ? (tablet ? 40 : 26) : tablet ? 24 : 22} />
           <Badge count={unread} className="absolute -right-2.5 -top-1.5" />
         </View>
         {tablet ? (

@@ -1,4 +1,5 @@
 import VolumeX from 'lucide-react-native/icons/volume-x'
+import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { DialogInPlace } from '@/components/ui/dialog'
@@ -24,6 +25,7 @@ function UnspokenWords({ text, reason }: Unspoken) {
         footer={
           <Button
             label={t('common:close')}
+            icon={X}
             variant="primary"
             onSelect={dismissUnspoken}
             className="flex-1"

@@ -1,6 +1,8 @@
 import Check from 'lucide-react-native/icons/check'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
+import Star from 'lucide-react-native/icons/star'
+import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
@@ -22,7 +24,9 @@ export function FindingsDialog({ verdict, hits, struggled, proposal }: Findings)
   const { start, accept, close } = useActions(tryOutStore)
   const [title, text] = [t(`tryOut.${verdict}.title`), t(`tryOut.${verdict}.text`)]
   const dialog = { title: t('eyes:practice.score', { hits, stars: STARS }), onClose: close }
-  const again = <Button label={t('common:tryAgain')} onSelect={() => start()} className="flex-1" />
+  const again = (
+    <Button label={t('common:tryAgain')} icon={Star} onSelect={() => start()} className="flex-1" />
+  )
 
   if (verdict !== 'proposes') {
     return (
@@ -34,6 +38,7 @@ export function FindingsDialog({ verdict, hits, struggled, proposal }: Findings)
             {again}
             <Button
               label={t('common:done')}
+              icon={Check}
               variant="primary"
               onSelect={close}
               className="flex-1"
@@ -62,7 +67,13 @@ export function FindingsDialog({ verdict, hits, struggled, proposal }: Findings)
       {...dialog}
       actions={
         <>
-          <Button label={t('tryOut.decline')} plainTap onSelect={close} className="flex-1" />
+          <Button
+            label={t('tryOut.decline')}
+            icon={X}
+            plainTap
+            onSelect={close}
+            className="flex-1"
+          />
           {again}
           {!struggled && <Button {...use} className="flex-[1.5]" />}
         </>

@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { Button } from './button'
 import { Dialog } from './dialog'
@@ -27,7 +28,12 @@ export function ConfirmDialog({
       {...dialog}
       actions={
         <>
-          <Button label={t('cancel')} onSelect={() => dialog.onClose()} className="flex-1" />
+          <Button
+            label={t('cancel')}
+            icon={X}
+            onSelect={() => dialog.onClose()}
+            className="flex-1"
+          />
           {alternative && (
             <Button
               label={alternative.label}

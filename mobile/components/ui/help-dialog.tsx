@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { Button } from './button'
 import { Dialog } from './dialog'
@@ -8,7 +9,9 @@ export function HelpDialog(props: { title: string; text: string; onClose(): void
   return (
     <Dialog
       {...props}
-      actions={<Button label={t('close')} onSelect={() => props.onClose()} className="flex-1" />}
+      actions={
+        <Button label={t('close')} icon={X} onSelect={() => props.onClose()} className="flex-1" />
+      }
     />
   )
 }

@@ -50,6 +50,22 @@ export function pictureForText(text: string, vocabulary: Vocabulary): Picture | 
   return tellingSegment(segmentsOf(text, index), index)?.picture ?? null
 }
 
+const SHORT_PHRASE = { characters: 60, pictures: 5 }
+
+/**
+ * The row of pictures that a short phrase had as a message. There is none if more than one word, or
+ * the last, would be missing from it. A denial is never left out.
+ */
+export function picturesForPhrase(text: string, vocabulary: Vocabulary): Picture[] {
+  if (text.length > SHORT_PHRASE.characters) return []
+  const all = segmentsOf(text, pictureIndex(vocabulary)).map(
+    (segment) => segment.picture ?? (negates(segment.text) ? 'drawing:not' : null)
+  )
+  const shown = all.filter((picture) => picture !== null)
+  const isWhole = all.at(-1) && all.length - shown.length <= 1
+  return isWhole && shown.length <= SHORT_PHRASE.pictures ? shown : []
+}
+
 /**
  * The tile whose picture tells someone who cannot read what a suggestion says: it says all of it,
  * or names the thing that it ends with. There is none for words that a supporter has hidden.

@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest'
 import { QUICK_PICTURES } from '@/lib/favourites/quick-pictures'
-import { illustrate, pictureForText, tileForSuggestion } from '@/lib/symbols/illustrate'
+import {
+  illustrate,
+  pictureForText,
+  picturesForPhrase,
+  tileForSuggestion,
+} from '@/lib/symbols/illustrate'
 import { importedPageId } from '@/lib/symbols/imported-ids'
 import { directionRuns } from '@/lib/symbols/message-strip'
 import { pictureIndex } from '@/lib/symbols/picture-index'
@@ -30,6 +35,31 @@ test.each([
   ['de', 'Ich möchte kein Wasser'],
 ])('in %s, "%s" gets no picture of a word that is not its meaning', (language, text) => {
   expect(pictureForText(text, build({}, starterSet(language)))).toBeNull()
+})
+
+test('short phrases that were built from tiles each have a row of pictures of their own', () => {
+  const vocabulary = build()
+  const texts = [
+    'I want juice',
+    'I like juice',
+    "I don't want juice",
+    'I want more',
+    'my head hurts',
+    'my leg hurts',
+    'I want to go',
+  ]
+  const rows = texts.map((text) => picturesForPhrase(text, vocabulary))
+  expect(Math.min(...rows.map((row) => row.length))).toBe(3)
+  expect(new Set(rows.map(String)).size).toBe(texts.length)
+})
+
+test('a row of pictures leaves out neither a denial nor what the phrase is about', () => {
+  expect(picturesForPhrase('I shouldnt drink', build())).toEqual([
+    'drawing:i',
+    'drawing:not',
+    'drawing:drink',
+  ])
+  expect(picturesForPhrase('I want Zbigniew', build())).toEqual([])
 })
 
 test('"a lot" is not shown by a face in pain', () => {
