@@ -18,6 +18,7 @@ import { Screen } from '@/components/shell/screen'
 import { PageName } from '@/components/symbols/page-name'
 import { PicturedSuggestions } from '@/components/symbols/pictured-suggestions'
 import { SymbolGrid } from '@/components/symbols/symbol-grid'
+import { usePageAhead } from '@/components/symbols/use-page-ahead'
 import { Chips } from '@/components/ui/chips'
 import type { IconShape } from '@/components/ui/icon'
 import { useHeaderGuest } from '@/components/ui/page'
@@ -54,6 +55,7 @@ export function SpeakScreen() {
   const { short, wide, tablet } = useLook()
   const [active, setActive] = useSetting('activeKeyboard')
   const keyboard = useKeyboard()
+  const prepareSymbols = usePageAhead('open')
   const [onPhrases, setOnPhrases] = useState(false)
   const simple = useAppStore(profileStore, ({ profile }) => isSimple(profile))
   const hasMessage = useShows('message')
@@ -97,6 +99,7 @@ export function SpeakScreen() {
                       value,
                       label: nameOf(value),
                       icon: ICONS[value],
+                      prepare: value === 'symbols' ? prepareSymbols : undefined,
                     }))}
                     value={choice}
                     onChange={switchTo}

@@ -8,6 +8,7 @@ export type Chip<Value> = {
   icon?: IconShape
   disabled?: boolean
   risky?: boolean
+  prepare?(): void
   style?: ButtonProps['style']
 }
 

@@ -38,14 +38,17 @@ type SymbolKeyboardState = {
   resize(area: Area): void
   move(move: Move): void
   select(tile: Tile): void
-  /** The tiles that this would bring into view. */
-  tilesAfter(step: Move | Tile): Tile[]
+  /** The tiles that a move, a tile or opening the keyboard would bring into view. */
+  tilesAfter(step: Move | Tile | 'open'): Tile[]
   /** Says a word that has just been added, if it is urgent or the user hears each one. */
   echo(words: string, tile?: Tile): void
   deleteLast(): void
   openSearch(): WordSearch
   showWayTo(tile: Tile | null): void
 }
+
+/** A phone's, as a guess before the keyboard has been drawn. */
+const LIKELY_AREA = { width: 370, height: 440 }
 
 export const symbolKeyboardStore = defineStore<SymbolKeyboardState>((app) => (set, get) => {
   const symbols = symbolStore(app)
@@ -135,9 +138,10 @@ export const symbolKeyboardStore = defineStore<SymbolKeyboardState>((app) => (se
       if (isFound || next !== from) goTo(next)
     },
     tilesAfter(step) {
-      const next = follow(keyboard, trail, step)
-      const cells = next === trail ? [] : viewAt(keyboard, next).rows.flat()
-      return cells.filter((tile) => tile !== null)
+      const next = step === 'open' ? trail : follow(keyboard, trail, step)
+      if (step !== 'open' && next === trail) return []
+      const { rows } = viewAt(get().view ? keyboard : { ...keyboard, area: LIKELY_AREA }, next)
+      return rows.flat().filter((tile) => tile !== null)
     },
     echo(words, tile) {
       if (profile().sayEachSymbol || (tile && isUrgent(tile))) announce(words)
