@@ -16,5 +16,6 @@ WORKDIR /app/relay-server
 USER node
 EXPOSE 8787
 HEALTHCHECK --start-period=20s CMD wget -q -O /dev/null "http://127.0.0.1:$PORT/health"
-# The same flags as `npm start`. docs/relay.md gives their reason.
+# Waiting requests leave garbage that Node is slow to collect. These flags, which `npm start` has too,
+# make it collect sooner. They set no ceiling on memory.
 CMD ["node", "--heap-growing-percent=25", "--max-semi-space-size=8", "--import", "tsx", "src/index.ts"]

@@ -2,7 +2,10 @@ import { z } from 'zod'
 
 const acrossAndUp = z.tuple([z.number(), z.number()])
 
-/** How a camera errs for one person's eyes, in degrees. docs/eyes.md gives the formula. */
+/**
+ * How a camera errs for one person's eyes, in degrees. On each axis it reports
+ * gain × the true angle + headLeak × the head's angle + bias, with scatter and drift on top.
+ */
 export const personSchema = z.object({
   name: z.string(),
   gain: acrossAndUp,

@@ -10,7 +10,7 @@ const LIGHT_COLUMNS = ['face', 'frame'].flatMap((region) =>
 )
 const COLUMNS = ['at', 'tracked', ...FACE_COLUMNS, ...LIGHT_COLUMNS, 'brightness']
 
-/** Reads the CSV format that docs/tracking.md describes. */
+/** Reads the CSV format that docs/developers/selection.md describes. */
 export function parseRecording(text: string): FaceFrame[] {
   const lines = text.split(/\r\n?|\n/)
   const headerLine = lines.findIndex((line) => /(^|[,;\t|])[\s"]*at[\s"]*([,;\t|]|$)/i.test(line))

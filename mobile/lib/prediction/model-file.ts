@@ -1,34 +1,52 @@
 import { clamp } from '@/lib/utils/numbers'
 
-/** Ids 0 and 1 are no words. The rest are in order of search key, so a prefix is a run of ids. */
+/**
+ * Id 0 is a sentence's start or end, and id 1 any unknown word. The rest are sorted, so words that
+ * begin alike have consecutive ids.
+ */
 export const BOUNDARY_ID = 0
 export const UNKNOWN_ID = 1
 export const FIRST_WORD_ID = 2
 export const MAX_WORDS = 0xffff
 export const CLASSES = 256
 export const LEVELS_PER_NAT = 13
-/** The level of a probability of 1. */
+/** A level is a probability's logarithm in one byte. This one stands for a probability of 1. */
 export const TOP_LEVEL = 255
 
+/** "GWM1" */
 const SIGNATURE = 0x314d5747
 
+/**
+ * A file starts with 32-bit numbers: the signature, and then each section's length. The sections
+ * follow in this order, each at an even offset. Everything is little-endian.
+ */
 const SECTIONS = {
+  /** The words in UTF-8, sorted without case, accents, apostrophes or hyphens. */
   spellings: Uint8Array,
+  /** Each word's length in bytes. */
   spellingLengths: Uint8Array,
+  /** The ids of words that are not offered until the user has said them. */
   heldBack: Uint16Array,
+  /** Classes let two words agree in gender and number, although the text never had them together. */
   wordClasses: Uint8Array,
+  /** For each pair of classes, how well the second follows the first: one word on, and two words on. */
   liftLevels: Uint8Array,
+  /** Each context's earliest word. Contexts form a tree that reaches back in the text, breadth first. */
   contextWords: Uint16Array,
+  /** The weight that each context leaves to the next shorter one. */
   backoffLevels: Uint8Array,
+  /** How many children each context has. */
   longerCounts: Uint16Array,
+  /** How many n-grams each context has. */
   entryCounts: Uint16Array,
+  /** Each n-gram's next word. */
   entryWords: Uint16Array,
+  /** What each n-gram adds to the probability that the shorter context gives. */
   entryLevels: Uint8Array,
 }
 const NAMES = Object.keys(SECTIONS) as (keyof typeof SECTIONS)[]
 const HEADER_BYTES = 4 * (1 + NAMES.length)
 
-/** docs/prediction.md describes each section. */
 export type ModelFile = { [Name in keyof typeof SECTIONS]: InstanceType<(typeof SECTIONS)[Name]> }
 
 export const PROBABILITY_AT_LEVEL = Float64Array.from({ length: 256 }, (_, level) =>
