@@ -58,7 +58,8 @@ export const setupStore = defineStore<SetupState>((app) => (set, get) => {
       update(mendProfile(begun.profile) ?? {})
       if (begun.tryOut) tryOut.getState().start(begun.tryOut)
     }
-    set({ step: begun?.step ?? 'welcome' })
+    // Welcome is drawn before the draft is read, so the user may have gone on already.
+    set({ step: begun?.step ?? get().step ?? 'welcome' })
   }
 
   const discard = () => draft.write(app.db, null).catch(app.log.catching('end setup'))

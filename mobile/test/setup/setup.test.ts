@@ -37,6 +37,16 @@ test('a restart keeps the step, the choices and the try-out, but no unproved met
   expect(tryOut()).toMatchObject({ course: 'pressing', attempts })
 })
 
+test('Continue counts, even before it is known that no Setup was cut off', async () => {
+  const app = await (await createTestDevice()).launch()
+  const setup = setupStore(app).getState
+  expect(setup().step).toBeNull()
+  setup().goTo('method')
+  await app.db.getAllAsync('SELECT 1', [])
+  await new Promise(setImmediate)
+  expect(setup().step).toBe('method')
+})
+
 test('a draft that cannot be read starts Setup afresh', async () => {
   const device = await createTestDevice()
   const { db } = await device.launch()
