@@ -1,5 +1,5 @@
 import type { App } from './support/app'
-import { centre, choose, highlight, lookAt, METHODS, press, same } from './support/methods'
+import { centre, choose, highlight, holds, lookAt, METHODS, press, same } from './support/methods'
 import { expect, test } from './support/test'
 import { starPlace, tapStarsTwice } from './support/try-out'
 
@@ -126,4 +126,22 @@ test('a slow presser gets a slower scan from Settings', async ({ app, page }) =>
   await press(app, 'Enter')
   await app.restart()
   expect((await profileOf(app)).scanMs).toBeGreaterThan(2000)
+})
+
+test('someone who presses twice can accept the setting that ignores it', async ({ app, page }) => {
+  async function pressTwiceOn(label: string) {
+    const box = await app.control(label).boundingBox()
+    while (!holds(await highlight(app), box)) await app.wait(300)
+    await press(app, 'Enter')
+    await app.wait(300)
+    await press(app, 'Enter')
+    await app.wait(1700)
+  }
+  await app.launch({ profile: null, pausedClock: true })
+  await app.tap('Continue', 'Switch', 'Continue', 'Try-out')
+  await app.control('Star').waitFor()
+  while (await starPlace(app)) await pressTwiceOn('Star')
+  await expect(page.getByRole('dialog')).toContainText('Stars reached: 8 of 8')
+  await pressTwiceOn('Accept')
+  expect((await profileOf(app)).switchRepeatMs).toBeGreaterThan(300)
 })

@@ -54,6 +54,9 @@ export function FindingsDialog({ verdict, hits, struggled, proposal }: Findings)
   }
 
   const names = Object.keys(proposal) as (keyof Proposal)[]
+  // A second press would choose the first key of a row, which is "No change".
+  const pressesTwice = 'switchRepeatMs' in proposal || 'shortestPressMs' in proposal
+  const needsEasyAccept = struggled || pressesTwice
   const use = {
     label: t('tryOut.accept'),
     icon: Check,
@@ -75,7 +78,7 @@ export function FindingsDialog({ verdict, hits, struggled, proposal }: Findings)
             className="flex-1"
           />
           {again}
-          {!struggled && <Button {...use} className="flex-[1.5]" />}
+          {!needsEasyAccept && <Button {...use} className="flex-[1.5]" />}
         </>
       }>
       <Column className="w-full max-w-3xl flex-1 self-center">
@@ -91,8 +94,8 @@ export function FindingsDialog({ verdict, hits, struggled, proposal }: Findings)
             {text}
           </FitText>
         </View>
-        {/* In the middle and lit at once, for someone who reaches no corner or presses late. */}
-        {struggled && (
+        {/* In the middle and lit at once, for someone who reaches no corner, or presses late or twice. */}
+        {needsEasyAccept && (
           <Button
             {...use}
             urgent
@@ -103,7 +106,7 @@ export function FindingsDialog({ verdict, hits, struggled, proposal }: Findings)
         <EvenGrid
           columns={short ? names.length : 1}
           mostRowHeight={tablet ? 110 : 84}
-          className={struggled ? 'justify-center' : 'flex-[1.5]'}>
+          className={needsEasyAccept ? 'justify-center' : 'flex-[1.5]'}>
           {names.map((name) => (
             <ProposedChange key={name} name={name} value={Number(proposal[name])} />
           ))}
