@@ -42,7 +42,7 @@ for (const method of ['touch', 'dwell', 'oneSwitch'] as const) {
   })
 }
 
-test('after 8 s with no answer a command says so and reverts', async ({ app, page }) => {
+test('after 8 s with no answer a command says so and reverts', async ({ app, context, page }) => {
   const relay = await launchLinked(app, { pausedClock: true })
   relay.setBehaviour({ mode: 'never', path: COMMAND })
   const level = page.getByRole('group', { name: 'Brightness' })
@@ -57,6 +57,13 @@ test('after 8 s with no answer a command says so and reverts', async ({ app, pag
   await expect(page.getByText('Device did not respond')).toBeVisible()
   await expect(level).toContainText('80%')
   await expect.poll(readings).toBeGreaterThan(readingsBefore)
+
+  const marks = standing(app).getByTestId(/^(failed|queued)$/)
+  await expect(marks).toHaveAttribute('data-testid', 'failed')
+  await context.setOffline(true)
+  await app.tap('Power, Select to queue')
+  await expect(standing(app)).toContainText('Queued')
+  await expect(marks).toHaveAttribute('data-testid', 'queued')
 })
 
 test('a greyed tile queues a command, which goes when the network is back', async ({

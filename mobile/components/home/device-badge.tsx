@@ -1,6 +1,7 @@
 import type { DeviceKind } from '@glancewell/core/contract/home'
 import Bed from 'lucide-react-native/icons/bed'
 import Blinds from 'lucide-react-native/icons/blinds'
+import Clock from 'lucide-react-native/icons/clock'
 import Fan from 'lucide-react-native/icons/fan'
 import Lightbulb from 'lucide-react-native/icons/lightbulb'
 import ListChecks from 'lucide-react-native/icons/list-checks'
@@ -13,7 +14,10 @@ import Tv from 'lucide-react-native/icons/tv'
 import { View } from 'react-native'
 import { Icon, IconTile } from '@/components/ui/icon'
 import { Spinner } from '@/components/ui/spinner'
+import { cn } from '@/lib/utils/cn'
 import type { DeviceStatus } from './use-device-status'
+
+const MARK = 'absolute -right-2 -top-1.5 rounded-full border p-0.5'
 
 export const DEVICE_ICONS = {
   light: Lightbulb,
@@ -39,10 +43,13 @@ export function DeviceBadge({ kind, status, growth }: DeviceBadgeProps) {
           <Spinner />
         </View>
       )}
+      {status.queued && (
+        <View testID="queued" className={cn(MARK, 'border-edge bg-card')}>
+          <Icon shape={Clock} tone="ink" />
+        </View>
+      )}
       {status.failed && (
-        <View
-          testID="failed"
-          className="absolute -right-2 -top-1.5 rounded-full border border-alert bg-alert-tint p-0.5">
+        <View testID="failed" className={cn(MARK, 'border-alert bg-alert-tint')}>
           <Icon shape={TriangleAlert} tone="alert" />
         </View>
       )}

@@ -55,7 +55,7 @@ export function useDeviceStatus(device: Device) {
     lit: online && !connecting && state.available && state.power === true,
     takesPresses: online && state.available && state.power !== false,
     pending: Boolean(underway),
-    failed: failed && !underway,
+    failed: failed && !underway && !queued,
     /** The unanswered commands for this device, oldest first. */
     open,
   }
