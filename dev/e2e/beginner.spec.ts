@@ -1,6 +1,7 @@
+import type { Locator } from '@playwright/test'
 import type { App } from './support/app'
 import { chooseByEye, EYES } from './support/eyes'
-import { choose, highlight, METHODS, press } from './support/methods'
+import { choose, highlight, holds, METHODS, press } from './support/methods'
 import { listControls } from './support/reach'
 import { onGrid } from './support/symbols'
 import { expect, test } from './support/test'
@@ -30,13 +31,19 @@ test('a beginner says "I want juice" by one switch within 16 s', async ({ app, p
   expect(juice.at - yes.at).toBeLessThan(16_000)
 })
 
-test('on the lock, the first press leads back to the pictures', async ({ app }) => {
+test('on either lock, the first press leads back to the pictures', async ({ app, page }) => {
   await app.launch({ profile: { ...SIX_TILES, ...METHODS.oneSwitch }, pausedClock: true })
-  await choose(app, 'oneSwitch', app.tab('Settings'))
-  await app.control('Hold for 3 seconds').waitFor()
-  await app.wait(700)
-  await press(app, 'Space')
-  await expect(app.tab('Speak')).toHaveAttribute('aria-selected', 'true')
+  for (const [pin, sign] of [
+    [null, 'Hold for 3 seconds'],
+    ['1234', 'I forgot the PIN'],
+  ]) {
+    await page.evaluate((digits) => glancewell.lock().setPin(digits), pin)
+    await choose(app, 'oneSwitch', app.tab('Settings'))
+    await app.control(sign).waitFor()
+    await app.wait(700)
+    await press(app, 'Space')
+    await expect(app.tab('Speak')).toHaveAttribute('aria-selected', 'true')
+  }
 })
 
 test('a trial is scanned one key at a time for someone who scans tiles so', async ({
@@ -50,11 +57,21 @@ test('a trial is scanned one key at a time for someone who scans tiles so', asyn
   expect((await highlight(app)).width).toBeCloseTo(key.width, 0)
 })
 
-test('a favourite shows the pictures that it was built from', async ({ app, page }) => {
-  await app.launch({ profile: SYMBOLS })
+test('a favourite shows its pictures, and no row of words is scanned on the way to it', async ({
+  app,
+  page,
+}) => {
+  async function isLitFirst(target: Locator) {
+    await target.waitFor()
+    await app.wait(600)
+    return holds(await highlight(app), await target.boundingBox())
+  }
+  const save = page.getByRole('dialog').getByRole('button', { name: 'Save' })
+  await app.launch({ profile: { ...SYMBOLS, ...METHODS.oneSwitch }, pausedClock: true })
   await app.tap(...['I', 'want', 'more'].map((label) => onGrid(app, label)), 'Save')
-  await app.tap(page.getByRole('dialog').getByRole('button', { name: 'Save' }))
-  await app.tap(app.tab('Favourites'))
+  expect(await isLitFirst(save)).toBe(true)
+  await choose(app, 'oneSwitch', save, app.tab('Favourites'))
+  expect(await isLitFirst(app.control('I want more'))).toBe(true)
   await expect(app.control('I want more').locator('img')).toHaveCount(3)
 })
 

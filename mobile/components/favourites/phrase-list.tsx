@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import Star from 'lucide-react-native/icons/star'
 import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ScanGroup } from '@/components/access/scan-group'
 import { PicturesIcon } from '@/components/symbols/pictures-icon'
 import { EmptyState, UnreadableState } from '@/components/ui/empty-state'
 import { Pager } from '@/components/ui/pager'
@@ -50,14 +51,17 @@ export function PhraseList({ renderPhrase, footer }: PhraseListProps) {
   const listed = category === null ? phrases : phrases.filter((each) => each.category === category)
   return (
     <>
-      <CategoryChips
-        options={[
-          { value: null, label: t('all') },
-          ...categories.map((value) => ({ value, label: value || t('general') })),
-        ]}
-        value={category}
-        onChange={setCategory}
-      />
+      {/* With one category the chips change nothing, so a scan comes to the phrases first. */}
+      <ScanGroup order={categories.length > 1 ? 'content' : 'switcher'}>
+        <CategoryChips
+          options={[
+            { value: null, label: t('all') },
+            ...categories.map((value) => ({ value, label: value || t('general') })),
+          ]}
+          value={category}
+          onChange={setCategory}
+        />
+      </ScanGroup>
       <Pager
         key={category}
         items={listed}

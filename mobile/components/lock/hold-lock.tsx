@@ -1,11 +1,8 @@
-import { router } from 'expo-router'
 import Lock from 'lucide-react-native/icons/lock'
 import LockOpen from 'lucide-react-native/icons/lock-open'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { ScanGroup } from '@/components/access/scan-group'
-import { PicturesIcon } from '@/components/symbols/pictures-icon'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Column, Row } from '@/components/ui/row'
@@ -15,6 +12,7 @@ import { accessStore } from '@/lib/stores/access'
 import { lockStore } from '@/lib/stores/lock'
 import { useActions, useAppStore, usePictured } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
+import { BackToPictures } from './back-to-pictures'
 
 const HOLD_SECONDS = 3
 const CONFIRM_WITHIN_MS = 20_000
@@ -93,21 +91,5 @@ export function HoldLock() {
         )}
       </View>
     </Column>
-  )
-}
-
-/** Someone who cannot read follows the first and boldest key, so that one leads out. */
-function BackToPictures() {
-  const { t } = useTranslation()
-  return (
-    <ScanGroup order="suggestions">
-      <Button
-        label={t('back')}
-        icon={PicturesIcon}
-        variant="primary"
-        onSelect={() => router.navigate('/')}
-        className="flex-1"
-      />
-    </ScanGroup>
   )
 }

@@ -1,25 +1,31 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
+import { Row } from '@/components/ui/row'
 import { useSecondsLeft } from '@/components/ui/use-seconds-left'
 import { lockStore } from '@/lib/stores/lock'
-import { useActions, useAppStore } from '@/lib/use-app'
+import { useActions, useAppStore, usePictured } from '@/lib/use-app'
+import { BackToPictures } from './back-to-pictures'
 import { ForgottenPin } from './forgotten-pin'
 import { PinPad } from './pin-pad'
 
 export function PinLock() {
   const { t } = useTranslation(['lock', 'common'])
   const { openByPin } = useActions(lockStore)
+  const pictured = usePictured()
   const [forgotten, setForgotten] = useState(false)
 
   return (
     <>
       {forgotten ? <ForgottenPin /> : <PinQuestion onSubmit={openByPin} />}
-      <Button
-        label={t(forgotten ? 'common:cancel' : 'forgotten.start')}
-        onSelect={() => setForgotten(!forgotten)}
-        className="w-full max-w-xl self-center"
-      />
+      <Row className="w-full max-w-xl self-center">
+        {pictured && <BackToPictures />}
+        <Button
+          label={t(forgotten ? 'common:cancel' : 'forgotten.start')}
+          onSelect={() => setForgotten(!forgotten)}
+          className="flex-1"
+        />
+      </Row>
     </>
   )
 }

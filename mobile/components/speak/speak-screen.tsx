@@ -1,4 +1,3 @@
-import Shapes from 'lucide-react-native/icons/shapes'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -17,6 +16,7 @@ import { SuggestionRow } from '@/components/prediction/suggestion-row'
 import { Screen } from '@/components/shell/screen'
 import { PageName } from '@/components/symbols/page-name'
 import { PicturedSuggestions } from '@/components/symbols/pictured-suggestions'
+import { PicturesIcon } from '@/components/symbols/pictures-icon'
 import { SymbolGrid } from '@/components/symbols/symbol-grid'
 import { usePageAhead } from '@/components/symbols/use-page-ahead'
 import { Chips } from '@/components/ui/chips'
@@ -48,7 +48,7 @@ type PartProps = { choice: KeyboardChoice; keyboard: Keyboard }
 const hasLetters = (choice: KeyboardChoice) => choice !== 'phrases' && choice !== 'symbols'
 
 /** Someone who cannot read must find the way back to their keyboard. */
-const ICONS: Partial<Record<KeyboardChoice, IconShape>> = { symbols: Shapes }
+const ICONS: Partial<Record<KeyboardChoice, IconShape>> = { symbols: PicturesIcon }
 
 export function SpeakScreen() {
   const { t } = useTranslation('speak')
