@@ -110,6 +110,7 @@ export const tapper = ({
   holdMs = 110,
   brushes = 0,
   echoes = 0,
+  misses = 0,
   landsOff = 0,
   liftsOff = 0,
 } = {}): Person =>
@@ -125,6 +126,11 @@ export const tapper = ({
         const elsewhere = off(130)
         yield* stroke(stage, elsewhere, elsewhere, about(70))
         yield about(200)
+      }
+      for (let miss = 0; miss < misses; miss++) {
+        const beside = off(65)
+        yield* stroke(stage, beside, beside, about(holdMs))
+        yield about(700)
       }
       yield* stroke(stage, off(landsOff), off(liftsOff), about(holdMs))
       if (random() >= echoes) continue

@@ -2,6 +2,7 @@ import { randomLcg } from 'd3-random'
 import { expect, test, vi } from 'vitest'
 import { DEFAULT_PROFILE, type Profile, profileSchema } from '@/lib/profile'
 import { accessStore } from '@/lib/stores/access'
+import { accessTrialStore } from '@/lib/stores/access-trial'
 import { eyesStore } from '@/lib/stores/eyes'
 import { lockStore } from '@/lib/stores/lock'
 import { supporterTurnStore } from '@/lib/stores/supporter-turn'
@@ -155,6 +156,12 @@ test.each([
   expect(stage.settings().profile).toEqual({ ...DEFAULT_PROFILE, ...method })
 })
 
+test('someone who needs three taps for each star is not told that all is well', async () => {
+  const stage = await createStage()
+  const verdicts = [0, 2].map((misses) => stage.run({}, tapper({ misses }), seeded(0)).verdict)
+  expect(verdicts).toEqual(['fits', 'hard'])
+})
+
 test('a proposal that nobody answers is dropped', async () => {
   const stage = await createStage()
   expect(stage.run(HEAD, head(STIFF), seeded(0))).toMatchObject({ verdict: 'proposes' })
@@ -163,11 +170,12 @@ test('a proposal that nobody answers is dropped', async () => {
   expect(stage.settings().profile).toEqual({ ...DEFAULT_PROFILE, ...HEAD })
 })
 
-test('an accepted proposal is on trial, in Setup too, unless it only gives more time', async () => {
+test('an accepted proposal is on trial at once, in Setup too, unless it only gives more time', async () => {
   const stage = await createStage()
   stage.run({}, tapper({ brushes: 1, holdMs: 500 }), seeded(0))
   stage.tryOut().accept()
   expect(stage.settings().profile.touchHoldMs).toBeGreaterThan(0)
+  expect(accessTrialStore(stage.app).getState().endsAt).not.toBeNull()
   vi.advanceTimersByTime(30_000)
   expect(stage.settings().profile.touchHoldMs).toBe(0)
 

@@ -17,6 +17,8 @@ type TrialState = {
   /** The places of the keys that are still to be chosen, in order. */
   route: number[]
   mistakes: number
+  /** For a change that is known to be complete, so that no further step of a stepper is awaited. */
+  askNow(): void
   choose(place: number): void
 }
 
@@ -55,6 +57,11 @@ export const accessTrialStore = defineStore<TrialState>((app) => (set, get) => {
     endsAt: null,
     route: [],
     mistakes: 0,
+    askNow() {
+      const { profile, provenAccess } = profiles.getState()
+      stepping.clear()
+      if (provenAccess) ask(performance.now() + trialMs(profile))
+    },
     choose(place) {
       const { endsAt, mistakes } = get()
       const [wanted, ...route] = get().route

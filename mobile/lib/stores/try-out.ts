@@ -9,6 +9,7 @@ import {
 } from '@/lib/try-out/course'
 import { type Attempt, type Moment, NO_STAR, type Round, STAR } from '@/lib/try-out/meter'
 import { accessStore } from './access'
+import { accessTrialStore } from './access-trial'
 import { deviceStateStore } from './device-state'
 import { lockStore } from './lock'
 import { profileStore } from './profile'
@@ -134,6 +135,7 @@ export const tryOutStore = defineStore<TryOutState>((app) => (set, get) => {
       // So that Setup too puts it on trial, whoever's finger accepted it.
       noteUse('method')
       update(findings.proposal)
+      accessTrialStore(app).getState().askNow()
     },
     close,
   }

@@ -52,7 +52,7 @@ export function isOver(attempts: Attempt[]) {
 }
 
 export type Findings = {
-  /** `hard`: most stars were missed, and no setting would help. */
+  /** `hard`: most stars were missed at the first try, and no setting would help. */
   verdict: 'proposes' | 'fits' | 'hard' | 'unmeasured'
   hits: number
   /** They may not be able to answer in the usual places. */
@@ -73,6 +73,7 @@ export function findingsOf(course: Course, attempts: Attempt[], profile: Profile
   const changes = Object.entries(METERS[course].propose(samplesOf, profile, hits === STARS)).filter(
     ([name, value]) => value !== profile[name as keyof Proposal]
   )
-  const verdict = changes.length > 0 ? 'proposes' : hits > STARS / 2 ? 'fits' : 'hard'
+  const clean = attempts.filter(({ hit, samples }) => hit && !samples?.wrongTries?.[0])
+  const verdict = changes.length > 0 ? 'proposes' : clean.length > STARS / 2 ? 'fits' : 'hard'
   return { ...score, verdict, proposal: Object.fromEntries(changes) }
 }

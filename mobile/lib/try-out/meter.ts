@@ -20,7 +20,7 @@ export type Round = { moments: Moment[]; star: Rect; screen: Size }
 const MEASURES = [
   ...(['left', 'right', 'up', 'down', 'wobble', 'pauseMs', 'brokenStayMs'] as const),
   ...(['delayMs', 'firmMs', 'briefMs', 'echoMs', 'slidOn', 'slidOff'] as const),
-  ...(['swipeLength', 'tapLength'] as const),
+  ...(['swipeLength', 'tapLength', 'wrongTries'] as const),
 ] as const
 
 export type Measure = (typeof MEASURES)[number]
@@ -72,6 +72,9 @@ export const lightsStar = (moment: Moment) =>
 
 export const onceSelected: Meter['outcome'] = ({ moments }) =>
   moments.some(selectsStar) ? 'hit' : undefined
+
+export const wrongSelections = (moments: Moment[]) =>
+  moments.filter((moment) => moment.type === 'selected' && !moment.isStar).length
 
 /** The second highest, since anyone may be distracted once. Zero if there are none. */
 export function usualMost(samples: number[]) {

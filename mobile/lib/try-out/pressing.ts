@@ -12,6 +12,7 @@ import {
   type Proposal,
   type SamplesOf,
   usualMost,
+  wrongSelections,
 } from './meter'
 
 /** Nine keys, Skip, and the header's keys. */
@@ -54,6 +55,7 @@ export const pressing: Meter = {
     const gapMs = again && counted ? gapBetween(answer, again) : Infinity
     return {
       ...lengths,
+      wrongTries: [wrongSelections(moments)],
       delayMs: [answer.beganAt - litAt],
       echoMs: gapMs < LONGEST_ECHO_MS ? [gapMs] : [],
     }

@@ -1,6 +1,14 @@
 import { distance } from '@/lib/utils/point'
 import { touchesIn } from './contacts'
-import { lightsStar, type Meter, onceSelected, onStep, usualLeast, usualMost } from './meter'
+import {
+  lightsStar,
+  type Meter,
+  onceSelected,
+  onStep,
+  usualLeast,
+  usualMost,
+  wrongSelections,
+} from './meter'
 
 /** In points. Anything shorter was no attempt at a swipe. */
 const SHORTEST_SWIPE = 12
@@ -18,6 +26,7 @@ export const swiping: Meter = {
     const swipes = strokes.filter(({ isTap, length }) => !isTap && length >= SHORTEST_SWIPE)
     if (swipes.length === 0) return null
     return {
+      wrongTries: [wrongSelections(moments)],
       swipeLength: swipes.map(({ length }) => length),
       tapLength: strokes.filter(({ isTap }) => isTap).map(({ length }) => length),
     }

@@ -20,12 +20,16 @@ export const touching: Meter = {
     const lengths = byLength(touchesIn(round.moments))
     const hit = touchesWithin(0, round).at(0)
     if (!hit) return lengths
+    const misses = aimed.filter(
+      ({ beganAt, ms }) => beganAt < hit.beganAt && lengths.firmMs.includes(ms)
+    )
     const echoes = aimed.filter(({ beganAt }) => beganAt > hit.beganAt)
     const slideIfOff = (end: Point) =>
       distanceTo(round.star, end) > SLIP ? [distance(hit.from, hit.to)] : []
     return {
       ...lengths,
       echoMs: echoes.slice(-1).map(({ beganAt, ms }) => beganAt + ms - hit.beganAt - hit.ms),
+      wrongTries: [misses.length],
       slidOn: slideIfOff(hit.from),
       slidOff: slideIfOff(hit.to),
     }
