@@ -18,6 +18,7 @@ import { writeBackup } from '@/lib/transfer/backup/write-backup'
 import { backupFile, boardsFile, datedName } from '@/lib/transfer/exports'
 import type { Found } from '@/lib/transfer/found'
 import { writeBoards } from '@/lib/transfer/open-board/write-boards'
+import { lockStore } from './lock'
 import { noticeStore } from './notices'
 import { pictureStore } from './pictures'
 import { profileStore } from './profile'
@@ -129,6 +130,12 @@ export const transferStore = defineStore<TransferState>((app) => (set, get) => {
   }
 
   app.onStop(() => (running = null))
+  // An unanswered Restore would meet the next supporter on any page that imports or prints.
+  lockStore(app).subscribe(({ open }, before) => {
+    const { step } = get()
+    const offersRestore = step?.stage === 'found' && step.found.kind === 'backup'
+    if (before.open && !open && offersRestore) get().dismiss()
+  })
   // A snapshot that is on offer may be pushed out by a newer one before the user has answered.
   userFileStore(app)
     .getState()

@@ -1,5 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest'
 import { draftOf } from '@/lib/favourites/phrase'
+import { lockStore } from '@/lib/stores/lock'
 import { recentlyDeletedStore } from '@/lib/stores/recently-deleted'
 import { transferStore } from '@/lib/stores/transfer'
 import { blankTile } from '@/lib/symbols/edits'
@@ -46,6 +47,16 @@ test('Add is offered first, and undoes no newer rename, move, hide, colour, phot
   expect(await preview(install, file)).toMatchObject({ mode: 'add', add: [] })
   expect(await install.transfer().accept()).toBe(true)
   expect(await install.snapshot()).toEqual(before)
+})
+
+test('a restore that nobody has answered is dropped when Settings locks', async () => {
+  const install = await usedInstall()
+  const lock = lockStore(install.app)
+  lock.setState({ open: true })
+  await preview(install, await install.backUp())
+  lock.getState().close()
+  expect(install.transfer().step).toBeNull()
+  expect(await install.transfer().accept()).toBe(false)
 })
 
 test('Replace says what it removes and changes, gives just the backup, and keeps the history', async () => {
