@@ -22,8 +22,18 @@ export function CodeCard({ offer, ...wording }: CodeCardProps) {
         'flex-1 items-center justify-center gap-3 tablet:gap-6',
         short && 'flex-row gap-8'
       )}>
-      {offer ? <Steps {...wording} offer={offer} /> : <Spinner large />}
+      {offer ? <Steps {...wording} offer={offer} /> : <Asking />}
     </Card>
+  )
+}
+
+function Asking() {
+  const { t } = useTranslation('assistant')
+  return (
+    <>
+      <Spinner large />
+      <Text tone="muted">{t('link.asking')}</Text>
+    </>
   )
 }
 
