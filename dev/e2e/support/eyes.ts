@@ -22,7 +22,7 @@ const isAsked = ({ page }: App) =>
 /** One look from the middle to a card's arrow, on a paused clock. Tells whether it selected. */
 export async function lookAtZone(app: App, zone: number) {
   await lookAtMiddle(app)
-  return lookAtArrow(app, zone)
+  return (await lookAtArrow(app, zone)) !== undefined
 }
 
 async function lookAtMiddle(app: App) {
@@ -31,21 +31,29 @@ async function lookAtMiddle(app: App) {
   await app.wait(400)
 }
 
+/** Gives the zone that was selected, which for poorly read eyes may be another. */
 async function lookAtArrow(app: App, zone: number) {
   const { width, height } = app.page.viewportSize()
   const card = await app.page.getByTestId(`zone-${zone}`).boundingBox()
   const [x, y] = [card.x + card.width / 2, card.y + card.height / 2]
   const toEdge = (at: number, side: number) => (at < side / 2 ? EDGE : side - EDGE)
   await app.page.evaluate(() => {
-    window.heard = []
-    glancewell.app.services.playSound = (name) => heard.push(name)
+    let lit: number | undefined
+    window.stopWatchingZones?.()
+    window.stopWatchingZones = glancewell.accessStore
+      .getState()
+      .onFeedback(({ gaze }) => (lit = gaze?.zone))
+    window.selectedZone = undefined
+    glancewell.app.services.playSound = (name) => {
+      if (name === 'select') window.selectedZone ??= lit
+    }
   })
   await lookAt(app, height > width ? { x, y: toEdge(y, height) } : { x: toEdge(x, width), y })
-  for (const ms of [1300, 1000]) {
+  for (const ms of [1300, 1000, 1000]) {
     await app.wait(ms)
-    if (await app.page.evaluate(() => heard.includes('select'))) return true
+    const selected = await app.page.evaluate(() => window.selectedZone)
+    if (selected !== undefined) return selected
   }
-  return false
 }
 
 /** Chooses each label by eye, from wherever it is in the groups or the menu, and confirms if asked. */
@@ -56,7 +64,7 @@ export async function chooseByEye(app: App, ...labels: string[]) {
       // The cards are read from the middle, once the last selection has dealt them anew.
       await lookAtMiddle(app)
       const { zone, final } = await app.page.evaluate(zoneTowards, label)
-      done = (await lookAtArrow(app, zone)) && final && !(await isAsked(app))
+      done = (await lookAtArrow(app, zone)) === zone && final && !(await isAsked(app))
     }
   }
 }
