@@ -198,6 +198,21 @@ test.each(SEEDS)(
   }
 )
 
+test('a Rest in the middle of the practice costs no star', async () => {
+  const { app, user, profiles, rest, reach } = await sitDown(1)
+  profiles().update(EYES)
+  profiles().finishSetup()
+  accessStore(app).getState().send({ type: 'practise' })
+  rest().rest()
+  user.sitter.hold(70_000, { blinkLeft: 0.9, blinkRight: 0.9 })
+  reach(selecting('wake', 'confirm'), () => !rest().resting)
+  user.sitter.hold(200)
+
+  const { title, lines } = eyesStore(app).getState().view.placard
+  expect(title).toBe('Follow the star')
+  expect(lines.at(-1)).toMatch(/\b1 of 12/)
+})
+
 test('a notice’s Undo waits while the eyes are in the menu', async () => {
   const { app, user, profiles } = await sitDown(1)
   const notices = noticeStore(app).getState

@@ -16,7 +16,7 @@ import { createNavigator } from '@/lib/eyes/navigator'
 import { AT_THE_TOP, type Choice, type Effect, type World } from '@/lib/eyes/pages/choice'
 import { blinkSwitchChoice } from '@/lib/eyes/pages/questions'
 import type { EyesView } from '@/lib/eyes/pages/view'
-import { afterStar, STAR_MS, starZone } from '@/lib/eyes/practice'
+import { afterStar, STAR_MS } from '@/lib/eyes/practice'
 import { type Aiming, createSelector } from '@/lib/eyes/selector'
 import { createSignReader } from '@/lib/eyes/signs'
 import { FINISHING } from '@/lib/prediction/forecast'
@@ -61,13 +61,6 @@ export function createEyesDriver(learner: Learner, worldNow: () => World) {
     return navigator.view({ scene, profile, world: worldNow(), unreadable })
   }
 
-  function wantedZone({ eyeZones }: Profile) {
-    const { practice, menu } = navigator.position()
-    return practice && !practice.findings && menu === null
-      ? starZone(practice, eyeZones)
-      : undefined
-  }
-
   function scoreStar(at: number, hit: boolean) {
     const { practice } = navigator.position()
     if (practice) navigator.move({ practice: afterStar(practice, hit, lastEyes) })
@@ -90,7 +83,7 @@ export function createEyesDriver(learner: Learner, worldNow: () => World) {
     const picked = view.page[zone]
     if (!picked) return undefined
     const { menu, check } = navigator.position()
-    const wanted = wantedZone(profile)
+    const wanted = view.star
     actedAt = at
     inMenu = menu === null ? 1 : inMenu + 1
     if (visit) {
@@ -137,7 +130,7 @@ export function createEyesDriver(learner: Learner, worldNow: () => World) {
   function look(sample: PointerSample, view: EyesView, scene: Scene, profile: Profile) {
     const { at, eyes, gesture, faceLost, eyesShut } = sample
     const awake = eyesShut ? undefined : eyes
-    const watched = watcher.step(at, awake, scene, view.page.length, wantedZone(profile))
+    const watched = watcher.step(at, awake, scene, view.page.length, view.star)
     const { visit, ended, point, live } = watched
     lastEyes = faceLost ? undefined : (eyes ?? lastEyes)
     if (ended) noteEnded(ended)
@@ -172,8 +165,8 @@ export function createEyesDriver(learner: Learner, worldNow: () => World) {
     return { sound, done: takesBlink ? blinkSwitchChoice(worldNow()) : undefined }
   }
 
-  function passTime(at: number, profile: Profile) {
-    if (wantedZone(profile) !== undefined) {
+  function passTime(at: number, { star }: EyesView, profile: Profile) {
+    if (star !== undefined) {
       actedAt = Math.min(actedAt, at)
       if (at - actedAt > STAR_MS + profile.dwellMs) scoreStar(at, false)
     } else if (at - actedAt > LAPSE_MS) {
@@ -192,7 +185,7 @@ export function createEyesDriver(learner: Learner, worldNow: () => World) {
       navigator.move({ ...AT_THE_TOP, practice: { hits: [] } })
       actedAt = at
     }
-    passTime(at, profile)
+    passTime(at, viewOf(scene, profile), profile)
 
     const looked =
       event.type === 'face' ? look(event, viewOf(scene, profile), scene, profile) : undefined

@@ -79,7 +79,7 @@ export function practiceQuestion(context: Context, practice: Practice, menu: Cho
     }
     const lines = [t('eyes:practice.text'), t('pageOf', { page: hits.length + 1, pages: STARS })]
     const title = t('eyes:practice.title')
-    return { ...shared, top, zones, placard: { sign: 'star', title, lines, covers: true } }
+    return { ...shared, top, zones, star, placard: { sign: 'star', title, lines, covers: true } }
   }
 
   const { verdict, advice } = findings

@@ -31,6 +31,8 @@ export type Surface = MenuParts & {
   menuFace?: Pick<Choice, 'label' | 'sign'>
   /** The top page has exactly this many zones, and is not shown in halves. */
   zones?: number
+  /** The zone of the top page that holds the practice's star. */
+  star?: number
   writing?: Writing
   placard?: Placard
 }

@@ -14,6 +14,8 @@ export type EyesView = {
   path: string[]
   /** A group, the menu or a check is open, so the user is on the way to something. */
   underWay?: boolean
+  /** The zone of the practice's star, while the user can see it. */
+  star?: number
   writing?: Writing
   placard?: Placard
 }
@@ -83,7 +85,8 @@ export function viewOf(context: Context, unreadable: boolean): EyesView {
   }
   const writing = surface.writing && { ...surface.writing, inMenu: menu !== null }
   const underWay = menu !== null || path.length > 0 || position.check !== null
-  return { page, path, underWay, writing, placard: surface.placard }
+  const star = menu === null ? surface.star : undefined
+  return { page, path, underWay, star, writing, placard: surface.placard }
 }
 
 /** Both steps of Call use the last zone. A zone selects once a visit, so one stare cannot do both. */
