@@ -28,7 +28,7 @@ export function createNavigator() {
     if (resized) move({ draft: null, offer: null })
     if (moves !== moved) move({ pastEmergency: false })
     if (before.world.settled && !world.settled) move({ surface: 'writing', practice: null })
-    if (!scene.pad && position.surface !== 'yesNo') move({ surface: 'writing' })
+    if (!scene.pad && position.surface === 'screen') move({ surface: 'writing' })
 
     const effect = position.check?.choice.effect
     if (effect?.type !== 'select') return

@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { buildScene, SCAN_ORDER } from '@/lib/access/scene'
+import { createNavigator } from '@/lib/eyes/navigator'
 import { AT_THE_TOP, namedIn, START } from '@/lib/eyes/pages/choice'
 import { roomIn, viewOf } from '@/lib/eyes/pages/view'
 import { letterGroupsFor } from '@/lib/eyes/pages/writing'
@@ -234,6 +235,24 @@ test.each(ZONE_COUNTS)('with %i zones Stop takes one selection while a bed moves
   for (const { page } of moving) expect(page[0].label).toBe('Stop')
   expect(stepsTo(pages, 'Call')).toBeLessThanOrEqual(zones > 2 ? 2 : 4)
 })
+
+test.each(['spelling', 'yesNo'] as const)(
+  '%s goes on after a Rest with a Call in it',
+  (surface) => {
+    const navigator = createNavigator()
+    const profile = { ...DEFAULT_PROFILE, eyeZones: 4 } as const
+    const world: any = { t, suggest: () => [], decode: () => [], replies: [], settled: true }
+    const show = (scene, resting: boolean) =>
+      navigator.view({ scene, profile, world: { ...world, resting }, unreadable: false })
+    navigator.move({ surface })
+    const before = show(sceneOf({}, 'ask Z'), false)
+
+    const { page } = show(sceneOf({ content: [{ id: 'Wake' }] }), true)
+    expect(navigator.choose(3, page[3], 4, { checks: 0, worth: 1 }).label).toBe('Call')
+    const after = show(sceneOf({}, 'ask Z'), false)
+    expect([after.writing, after.placard]).toEqual([before.writing, before.placard])
+  }
+)
 
 test('in Rest nothing is said, and Call is on the first page', () => {
   const scene = sceneOf({ content: [{ id: 'Wake' }], actions: [], header: [HEADER[1]] })

@@ -93,7 +93,7 @@ export function viewOf(context: Context, unreadable: boolean): EyesView {
 function restingPage({ scene, room }: Context): Page {
   const { all, call } = partsOf(scene)
   const page = deal(all.filter((target) => target !== call).map(restingChoice), room)
-  page[room] = call && restingChoice(call)
+  page[room] = call && { ...restingChoice(call), sets: {} }
   return page
 }
 
