@@ -7,6 +7,7 @@ import { roomIn, viewOf } from '@/lib/eyes/pages/view'
 import { letterGroupsFor } from '@/lib/eyes/pages/writing'
 import { createI18n } from '@/lib/i18n'
 import { ACCENTED_LETTERS } from '@/lib/keyboard/layouts'
+import { goTo, RETYPE } from '@/lib/message/correcting'
 import { editMessage, messageOf } from '@/lib/message/message'
 import { openModel } from '@/lib/prediction/model'
 import { createPredictor } from '@/lib/prediction/predictor'
@@ -234,6 +235,21 @@ test.each(ZONE_COUNTS)('with %i zones Stop takes one selection while a bed moves
   )
   for (const { page } of moving) expect(page[0].label).toBe('Stop')
   expect(stepsTo(pages, 'Call')).toBeLessThanOrEqual(zones > 2 ? 2 : 4)
+})
+
+test('a word that is spelled anew leaves one space, and the caret back at the end', () => {
+  const message = [
+    goTo({ text: 'Zoo', start: 4, end: 7 }),
+    RETYPE,
+    { type: 'type', text: 'Zu' },
+  ].reduce(editMessage, messageOf('ask Zoo to come '))
+  const { page } = pagesOf({ ...sceneOf({}), pad: { message } }, 4).view({
+    ...START,
+    surface: 'spelling',
+    menu: 0,
+  })
+  const { edit } = page.find(({ label }) => label === 'End the word').effect
+  expect(editMessage(message, edit)).toMatchObject({ text: 'ask Zu to come ', caret: 15 })
 })
 
 test.each(['spelling', 'yesNo'] as const)(

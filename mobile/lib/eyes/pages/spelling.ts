@@ -1,5 +1,6 @@
 import { shownCharacter } from '@/lib/keyboard/keyboard'
 import { ACCENTED_LETTERS } from '@/lib/keyboard/layouts'
+import type { Edit } from '@/lib/message/message'
 import { searchKey } from '@/lib/prediction/text'
 import type { Choice, Context } from './choice'
 import { deal, groupOf } from './deal'
@@ -11,7 +12,8 @@ const DIGITS = '1234567890'
 const LIKELY = 0.3
 
 /** Exact letters, for a name. The groups that were chosen already are not asked for again. */
-export function spellingPages({ t, room, position, profile, suggest }: Context, before: string) {
+export function spellingPages(context: Context, before: string) {
+  const { t, room, position, profile, scene, suggest } = context
   const { draft, capital } = position
   const spelled =
     draft && before.startsWith(draft.before) ? before.slice(draft.before.length) : null
@@ -36,14 +38,16 @@ export function spellingPages({ t, room, position, profile, suggest }: Context, 
   const groupFor = (characters: string) =>
     groupOf(charactersOf(characters), () => deal(charactersOf(characters), room)) as Choice
 
+  // After Retype, only a completion returns the caret to where the user was writing.
+  const ending: Edit = scene.pad?.message.correcting
+    ? { type: 'complete', before: `${before} ` }
+    : { type: 'type', text: ' ' }
   const done: Choice = {
     key: 'wordDone',
     label: t('eyes:wordDone'),
     sign: 'yes',
     sets: { surface: 'writing', draft: null, capital: false },
-    effect: /[^\s'-]$/.test(before)
-      ? { type: 'edit', edit: { type: 'type', text: ' ' } }
-      : undefined,
+    effect: /[^\s'-]$/.test(before) ? { type: 'edit', edit: ending } : undefined,
   }
   const signs = [MARKS, ACCENTED_LETTERS[profile.language], DIGITS].map(groupFor)
   const shift: Choice = {
