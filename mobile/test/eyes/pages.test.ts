@@ -237,6 +237,14 @@ test.each(ZONE_COUNTS)('with %i zones Stop takes one selection while a bed moves
   expect(stepsTo(pages, 'Call')).toBeLessThanOrEqual(zones > 2 ? 2 : 4)
 })
 
+test('Undo on the Yes/No screen clears the answer, and spares the message behind it', () => {
+  const { view } = pagesOf(sceneOf({}, 'I want '), 4)
+  const from = { ...START, surface: 'yesNo', answer: 'Yes' }
+  const undo = view({ ...from, menu: 1 }).page.find(({ label }) => label === 'Undo')
+  expect(undo.effect).toBeUndefined()
+  expect(view({ ...from, ...undo.sets }).placard.title).toBe('Yes or no?')
+})
+
 test('a word that is spelled anew leaves one space, and the caret back at the end', () => {
   const message = [
     goTo({ text: 'Zoo', start: 4, end: 7 }),

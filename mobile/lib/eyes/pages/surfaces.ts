@@ -122,6 +122,7 @@ function yesNoSurface(context: Context): Surface {
     zones: plain ? 2 : 4,
     lead: [...own(context, 'back', 'leave'), passing(context)],
     others: [],
+    undo: { sets: { answer: '' } },
     placard: {
       sign: 'yesNo',
       title: position.answer || t('eyes:yesNo.title'),
