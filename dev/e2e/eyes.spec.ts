@@ -62,6 +62,16 @@ for (const person of PEOPLE) {
   })
 }
 
+test('the eyes end a Call in the middle of a word, and keep the word', async ({ app, page }) => {
+  await app.launch({ profile: EYES, pausedClock: true })
+  await sitDown(app)
+  await chooseByEye(app, GROUPS[0], 'Call')
+  await expect(page.getByTestId('call-status')).toBeVisible()
+  await chooseByEye(app, 'Stop calling', 'Stop calling')
+  await expect(page.getByTestId('call-status')).toBeHidden()
+  await expect(page.getByTestId('letter-trail')).toHaveText('a–h')
+})
+
 test('a stare at a card selects nothing, and a look past its edge fills its ring', async ({
   app,
   page,

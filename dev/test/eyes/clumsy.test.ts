@@ -177,7 +177,7 @@ test.each(SEEDS)('clumsy eyes prove no new layout, and careful ones do: seed %i'
   profiles().update({ eyeZones: 4 })
   user.sitter.hold(200)
   reach(
-    (choice) => selecting('keep')(choice) || choice.label === 'Back',
+    (choice) => selecting('keep')(choice) || choice.label === 'Close menu',
     () => !profiles().provenAccess
   )
   expect(profiles()).toMatchObject({ profile: { eyeZones: 4 }, provenAccess: null })

@@ -53,6 +53,7 @@ function Calling() {
           detail={reach}
           icon={BellRing}
           variant="alert"
+          shortcut="calling"
           floating
           deliberate
           supporterHold

@@ -11,6 +11,7 @@ import { useLook } from '@/components/ui/use-look'
 import type { Size, WritingPad as Pad } from '@/lib/access/scene'
 import type { Writing } from '@/lib/eyes/pages/surfaces'
 import { writingLayout, type ZoneLayout } from '@/lib/eyes/zones'
+import { fixStep } from '@/lib/message/doubts'
 import type { PlacedWord } from '@/lib/message/words'
 import { accessStore } from '@/lib/stores/access'
 import { eyesStore } from '@/lib/stores/eyes'
@@ -70,6 +71,7 @@ function Desk({ message, doubts, writing, layout }: DeskProps) {
   const wordSize = useTextSize('display')
   const [box, measured] = useBox()
   const { words, slots, groups, inMenu } = writing
+  const canFix = fixStep(message, doubts)?.name === 'fix'
   const places = box && writingLayout(box, slots, gutter)
 
   return (
@@ -107,7 +109,7 @@ function Desk({ message, doubts, writing, layout }: DeskProps) {
             <FitText fill centred variant="body" tone="muted">
               {inMenu
                 ? ''
-                : helpFor(writing)
+                : helpFor(writing, canFix)
                     .map((line) => t(`writing.${line}`))
                     .join('\n')}
             </FitText>
@@ -157,10 +159,10 @@ function LetterTrail({ groups, box }: { groups: string[]; box: Size }) {
   )
 }
 
-function helpFor({ spelling, correcting, groups, words, haveZones }: Writing) {
+function helpFor({ spelling, correcting, groups, words, haveZones }: Writing, canFix: boolean) {
   const pick = haveZones ? 'pickAtOnce' : 'pick'
   if (correcting) return ['correcting'] as const
   if (spelling) return ['spelling'] as const
-  if (groups.length === 0) return ['start', pick] as const
+  if (groups.length === 0) return [canFix ? 'fix' : 'start', pick] as const
   return [words.length === 0 ? 'none' : pick] as const
 }

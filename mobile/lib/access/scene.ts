@@ -49,8 +49,8 @@ export type TargetFace = {
 }
 
 export type TargetTraits = TargetFace & {
-  /** It has a fixed place in the menu for the eyes. */
-  shortcut?: 'call' | 'rest' | 'undo'
+  /** It has a fixed place for the eyes. `calling` leads to the end of a Call, and `onward` to a next step. */
+  shortcut?: 'call' | 'calling' | 'rest' | 'undo' | 'onward'
   /** It stops something that is moving, so for the eyes it takes over the zones. */
   emergency?: boolean
   /** It sends a request or a command, which the eyes must confirm. */

@@ -237,12 +237,58 @@ test.each(ZONE_COUNTS)('with %i zones Stop takes one selection while a bed moves
   expect(stepsTo(pages, 'Call')).toBeLessThanOrEqual(zones > 2 ? 2 : 4)
 })
 
+test.each([
+  [4, 4],
+  [6, 3],
+  [8, 3],
+])('with %i zones the end of a Call is %i selections from any writing', (zones, steps) => {
+  const header = [{ id: 'Calling…', shortcut: 'calling' }, ...HEADER]
+  const scene = sceneOf({ header, actions: [{ id: 'Speak', emphasis: 'primary' }] }, 'I ')
+  const inAWord = draftOf('I ', [letterGroupsFor(roomIn(zones))[0]])
+  for (const from of [START, inAWord, { ...START, surface: 'spelling' }]) {
+    const pages = pagesOf(scene, zones).explore(from, steps)
+    expect(pages[0].page.at(-1).detail).toContain('Stop calling')
+    expect(stepsTo(pages, 'Stop calling')).toBe(steps)
+    const waysToCall = pages.flatMap(({ page }) =>
+      page.flatMap((choice, zone) => (choice && namedIn(choice)[0]?.label === 'Call' ? zone : []))
+    )
+    expect(new Set(waysToCall).size).toBe(1)
+  }
+})
+
+test.each([{ surface: 'yesNo' }, { practice: { hits: [] } }])(
+  'nothing covers the question that ends a Call: %j',
+  (covering) => {
+    const header = [{ id: 'Calling…', shortcut: 'calling' }, ...HEADER]
+    const { view, explore } = pagesOf(sceneOf({ header }), 4)
+    const from = { ...START, ...covering }
+    const end = explore(from, 3)
+      .flatMap(({ page }) => page)
+      .find((choice) => choice?.label === 'Stop calling')
+    expect(view(from).placard.covers).toBe(true)
+    expect(view({ ...from, ...end.sets }).placard).toBeUndefined()
+  }
+)
+
+test.each([4, 6, 8])('with %i zones no card says Back or Undo and does neither', (zones) => {
+  const pages = pagesOf(sceneOf({ actions: [{ id: 'Back' }] }), zones).explore()
+  const cards = pages.flatMap(({ page }) => page.filter((choice) => choice && !choice.effect))
+  expect(cards.map(({ label, detail }) => [label, detail]).join()).not.toMatch(/Back|Undo/)
+})
+
 test('Undo on the Yes/No screen clears the answer, and spares the message behind it', () => {
   const { view } = pagesOf(sceneOf({}, 'I want '), 4)
   const from = { ...START, surface: 'yesNo', answer: 'Yes' }
   const undo = view({ ...from, menu: 1 }).page.find(({ label }) => label === 'Undo')
   expect(undo.effect).toBeUndefined()
   expect(view({ ...from, ...undo.sets }).placard.title).toBe('Yes or no?')
+})
+
+test('All keys names what the writing hides', () => {
+  const actions = [{ id: 'Clear' }, { id: 'Save' }, { id: 'Speak', emphasis: 'primary' }]
+  const pages = pagesOf(sceneOf({ actions, tabs: numbered('tab', 5) }, 'I '), 4).explore()
+  const card = pages.flatMap(({ page }) => page).find((choice) => choice?.label === 'All keys')
+  expect(card.detail).toBe('Clear · Save · Go to')
 })
 
 test('a word that is spelled anew leaves one space, and the caret back at the end', () => {

@@ -1,4 +1,12 @@
-import { type Choice, type Context, labelsOf, type Page, type Position, type Sign } from './choice'
+import {
+  type Choice,
+  type Context,
+  labelsOf,
+  namedIn,
+  type Page,
+  type Position,
+  type Sign,
+} from './choice'
 import { deal, groupOf } from './deal'
 import { choiceOf, partsOf } from './targets'
 
@@ -6,7 +14,12 @@ import { choiceOf, partsOf } from './targets'
 export type MenuParts = { lead: Page; others: Choice[]; undo?: Pick<Choice, 'sets' | 'effect'> }
 
 /** The pages that the last zone turns through. `again` is the one that follows the last. */
-type Menu = { pages: Page[]; again: number }
+type Menu = {
+  pages: Page[]
+  again: number
+  /** What every way into the menu names, however deep it lies. */
+  signposted: string[]
+}
 
 const OWN = {
   back: { sign: 'back', sets: {}, takesBack: true },
@@ -55,11 +68,15 @@ function otherReplies(context: Context): Choice[] {
 }
 
 /** It stands for the menu's first page in the last zone, so that Call is no further away. */
-function wayToReplies({ t, room }: Context, replies: Choice[]): Choice | undefined {
+function wayToReplies(
+  { t, room }: Context,
+  replies: Choice[],
+  signposted: string[]
+): Choice | undefined {
   if (replies.length === 0) return undefined
   const more = { label: t('eyes:more'), sign: 'more' } as const
   const page = deal(replies, room)
-  page[room] = { ...more, key: 'menu', detail: `${t('undo')} · ${t('call')}`, sets: { menu: 1 } }
+  page[room] = { ...more, key: 'menu', detail: signposted.join(' · '), sets: { menu: 1 } }
   return {
     ...more,
     key: 'replies',
@@ -76,6 +93,8 @@ export function menuPages(context: Context, { lead, others, undo }: MenuParts): 
   const back = ownChoice('back', context)
   const first = [lead[0], lead[1], lead[2]]
   const further = otherReplies(context)
+  const call = near.call && withItsEnd(near.call, context)
+  const signposted = namesOf(call, near.undo)
 
   if (room === 3) {
     // Yes and No get opposite corners.
@@ -83,19 +102,20 @@ export function menuPages(context: Context, { lead, others, undo }: MenuParts): 
       near.rest,
       yes,
       no,
-      wayToReplies(context, further),
+      wayToReplies(context, further, signposted),
     ])
-    const pages = [first, [near.undo, near.call, replies], [back, ...others.slice(0, 2)]]
-    return { pages: others.length > 2 ? [...pages, deal(others.slice(2), room)] : pages, again: 1 }
+    const pages = [first, [near.undo ?? back, call, replies], [back, ...others.slice(0, 2)]]
+    if (others.length > 2) pages.push(deal(others.slice(2), room))
+    return { pages, again: 1, signposted }
   }
-  const fixed = [...first, near.undo, near.call, yes, no, back, near.rest]
+  const fixed = [...first, near.undo, call, yes, no, back, near.rest]
   const left = fixed.slice(room)
   const second = [...left, ...deal(others, room - left.length, room)]
   // Replies that find no free zone there get the first page again, in the place of its lead.
   const overflow = deal(further.slice(room - second.length), first.length, room)
   const third = fixed.map((choice, zone) => (zone < first.length ? overflow[zone] : choice))
   const pages = [fixed, [...second, ...further], ...(overflow.length > 0 ? [third] : [])]
-  return { pages: pages.map((page) => page.slice(0, room)), again: 0 }
+  return { pages: pages.map((page) => page.slice(0, room)), again: 0, signposted }
 }
 
 /** While something moves, Stop is on every page. */
@@ -107,7 +127,25 @@ export function emergencyPages(context: Context, stop: Choice): Menu {
     context.room === 3
       ? [[stop, call, undo], [stop, yes, no], last]
       : [[stop, call, undo, yes, no], last]
-  return { pages, again: 0 }
+  return { pages, again: 0, signposted: namesOf(call, undo) }
+}
+
+function namesOf(...choices: Page) {
+  return labelsOf(choices.flatMap((choice) => (choice ? namedIn(choice) : [])))
+}
+
+/** During a Call, its card opens Call and Stop calling. Call keeps its zone, so a repeated look ends nothing. */
+function withItsEnd(call: Choice, { t, scene, position, room }: Context) {
+  const { calling } = partsOf(scene)
+  if (!calling) return call
+  const { key, effect, weight } = choiceOf(calling)
+  // The Yes/No screen and the practice would cover the question that follows.
+  const surface = position.surface === 'yesNo' ? 'writing' : position.surface
+  const sets = { surface, practice: null }
+  const end: Choice = { key, effect, weight, sets, label: t('comfort:call.cancel'), sign: 'no' }
+  const page: Page = [end]
+  page[room === 3 ? 1 : 4] = call
+  return groupOf([call, end], () => page)
 }
 
 function nearChoices({ t, scene }: Context, ownUndo?: MenuParts['undo']) {
@@ -121,13 +159,15 @@ function nearChoices({ t, scene }: Context, ownUndo?: MenuParts['undo']) {
   return {
     call: inPlace(call),
     rest: inPlace(rest),
-    undo: {
-      ...undoing,
-      key: 'undo',
-      label: t('undo'),
-      sign: 'undo',
-      takesBack: true,
-      weight: undoing?.effect && 'near',
-    } satisfies Choice,
+    undo:
+      undoing &&
+      ({
+        ...undoing,
+        key: 'undo',
+        label: t('undo'),
+        sign: 'undo',
+        takesBack: true,
+        weight: undoing.effect && 'near',
+      } satisfies Choice),
   }
 }

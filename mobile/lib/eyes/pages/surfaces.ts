@@ -82,7 +82,7 @@ function writingSurface(context: Context, before: string): Surface {
   const { tabs, main } = partsOf(scene)
   // Correcting takes the place of Practise, so that nothing else in the menu is any further away.
   const last = (scene.pad && wayToCorrect(context, scene.pad)) ?? ownChoice('practise', context)
-  const others = [...own(context, 'screen', 'spell', 'yesNo'), last]
+  const others = [allKeys(context), ...own(context, 'spell', 'yesNo'), last]
   const elsewhere = [...tabs.filter(({ chosen }) => !chosen).map(choiceOf), others[0]]
   const ending = main && before.trim() ? choiceOf(main) : undefined
   const third = ending ?? passing(context) ?? goTo(elsewhere, context)
@@ -134,6 +134,14 @@ function yesNoSurface(context: Context): Surface {
 
 function own(context: Context, ...keys: Parameters<typeof ownChoice>[0][]) {
   return keys.map((key) => ownChoice(key, context))
+}
+
+/** The writing hides the screen's own keys, so their card says what is among them. */
+function allKeys(context: Context): Choice {
+  const { otherActions, tabs } = partsOf(context.scene)
+  const names = otherActions.map(({ label }) => label)
+  if (tabs.length > 0) names.push(context.t('eyes:goTo'))
+  return { ...ownChoice('screen', context), detail: names.join(' · ') }
 }
 
 function passing({ scene, room }: Context) {

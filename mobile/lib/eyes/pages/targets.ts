@@ -30,10 +30,13 @@ export function partsOf(scene: Scene) {
   return {
     all,
     call: withShortcut('call'),
+    calling: withShortcut('calling'),
+    onward: withShortcut('onward'),
     rest: withShortcut('rest'),
     undo: withShortcut('undo'),
     emergency: all.find(({ emergency }) => emergency),
     main: inOrder(actions).find(({ emphasis }) => emphasis === 'primary'),
+    otherActions: inOrder(actions).filter(({ emphasis, shortcut }) => !emphasis && !shortcut),
     tabs: inOrder(tabs),
     /** What comes and goes, and would move everything else if it were dealt with it. */
     passing: inOrder(notice, header).filter(({ shortcut }) => !shortcut),

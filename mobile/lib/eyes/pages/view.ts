@@ -27,7 +27,7 @@ export function viewOf(context: Context, unreadable: boolean): EyesView {
   const { t, scene, position, profile, room, resting } = context
   const { emergency } = partsOf(scene)
   const stop = emergency && !position.pastEmergency ? choiceOf(emergency) : undefined
-  const back = ownChoice('back', context)
+  const back = { ...ownChoice('back', context), label: t('back') }
   const plainMenu: Choice = { key: 'menu', label: t('eyes:menu'), sign: 'menu', sets: { menu: 0 } }
 
   function openQuestion() {
@@ -47,15 +47,18 @@ export function viewOf(context: Context, unreadable: boolean): EyesView {
   }
 
   const surface = shownSurface()
-  const { pages, again } = stop ? emergencyPages(context, stop) : menuPages(context, surface)
+  const { pages, again, signposted } = stop
+    ? emergencyPages(context, stop)
+    : menuPages(context, surface)
   const asleep = resting && !stop
 
   /** The way to a page of the menu names what is most wanted from there on. */
   function wayTo(index: number): Choice {
     const ahead = pages[index].flatMap((choice) => (choice ? namedIn(choice) : []))
     const fromOutside = index === 0 && position.menu === null
+    const worthOpeningFor = ({ kind, key }: Choice) => kind !== 'word' && key !== back.key
     const names = fromOutside
-      ? [...labelsOf(ahead.filter(({ kind }) => kind !== 'word')), t('call'), t('undo')]
+      ? [...labelsOf(ahead.filter(worthOpeningFor)), ...signposted]
       : labelsOf(ahead)
     const face = fromOutside ? surface.menuFace : { label: t('eyes:more'), sign: 'more' as const }
     return { ...plainMenu, ...face, detail: [...new Set(names)].join(' · '), sets: { menu: index } }
@@ -103,6 +106,6 @@ function restingChoice(target: SceneTarget): Choice {
   const secondStep = target.emphasis === 'alert' ? 'near' : 'acts'
   return {
     ...choiceOf(target),
-    weight: target.emphasis && !target.shortcut ? secondStep : undefined,
+    weight: target.emphasis && target.shortcut !== 'call' ? secondStep : undefined,
   }
 }
