@@ -35,7 +35,13 @@ test('eyes alone finish Setup, and write and speak a new sentence with a name in
     await app.wait(2000)
   }
   await sitDown(app)
-  await chooseByEye(app, ...Array(5).fill('Continue'), 'Start talking')
+  await expect(app.page.getByText('To choose, look past the edge')).toBeVisible()
+  for (const step of [3, 4, 5, 6]) {
+    await expect(app.page.getByTestId('zone-2')).toHaveAccessibleName('Continue')
+    await chooseByEye(app, 'Continue')
+    await expect(app.page.getByText(`Step ${step} of 6`)).toBeVisible()
+  }
+  await chooseByEye(app, 'Start talking')
   await app.page.evaluate(() => glancewell.prediction().findLearned(''))
   await writeWord(app, 'tell')
   await chooseByEye(app, 'Spell', 'Capital', 'Z', 'u', 'End the word', 'Speak')

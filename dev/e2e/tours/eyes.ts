@@ -15,3 +15,15 @@ export const byEye: Tour = async (app, stop) => {
   await app.tap('One-minute practice')
   await stop('practice')
 }
+
+export const setupByEye: Tour = async (app, stop) => {
+  await app.launch({ profile: null })
+  await app.set({ ...EYES, selectGesture: 'blink' })
+  await app.page.getByText('To choose, look past the edge').waitFor()
+  await stop('welcome')
+  await chooseByCard(app, 'Continue')
+  await app.page.getByText('Step 2 of').waitFor()
+  await app.tap('Continue')
+  await app.control('One-minute practice').waitFor()
+  await stop('fitting the eyes')
+}

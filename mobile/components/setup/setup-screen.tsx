@@ -12,12 +12,13 @@ import { FitText } from '@/components/ui/fit-text'
 import { Column, Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { useLook } from '@/components/ui/use-look'
+import type { SelectedVia } from '@/lib/access/registry'
 import { profileStore } from '@/lib/stores/profile'
 import { type SetupStep, setupStore, stepsFor } from '@/lib/stores/setup'
 import { useActions, useAppStore, useSetting } from '@/lib/use-app'
 import { cn } from '@/lib/utils/cn'
 import { FitStep } from './fit-step'
-import { MethodGrid } from './method-choice'
+import { MethodGrid, useChosenMethod } from './method-choice'
 import { SafetyStep, TryCall } from './safety-step'
 import { TalkStep } from './talk-step'
 import { VoiceList } from './voice-list'
@@ -100,6 +101,15 @@ function Footer({ step, steps }: StepProps) {
   const { finishSetup } = useActions(profileStore)
   const index = steps.indexOf(step)
   const next = steps.at(index + 1)
+  const method = useChosenMethod()
+
+  function goOn(via: SelectedVia) {
+    if (!next) return finish()
+    // Someone who chose Continue by eye need not be asked how they select.
+    const isAnswered = next === 'method' && method === 'eyes' && via === 'pointer'
+    goTo(isAnswered ? 'fit' : next)
+  }
+
   return (
     <ScanGroup order="actions">
       <Row className={short ? '' : 'h-14 tablet:h-20'}>
@@ -117,7 +127,8 @@ function Footer({ step, steps }: StepProps) {
             label={t(next ? 'continue' : 'finish')}
             variant="primary"
             className="flex-1"
-            onSelect={() => (next ? goTo(next) : finish())}
+            shortcut={next && 'onward'}
+            onSelect={goOn}
           />
         </Row>
       </Row>

@@ -1,5 +1,8 @@
 import BellRing from 'lucide-react-native/icons/bell-ring'
+import Eye from 'lucide-react-native/icons/eye'
 import EyeClosed from 'lucide-react-native/icons/eye-closed'
+import Layers from 'lucide-react-native/icons/layers'
+import MoveDownLeft from 'lucide-react-native/icons/move-down-left'
 import ScanFace from 'lucide-react-native/icons/scan-face'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import { useEffect } from 'react'
@@ -9,6 +12,7 @@ import { EvenGrid } from '@/components/ui/even-grid'
 import { InfoCard } from '@/components/ui/info-card'
 import { useLook } from '@/components/ui/use-look'
 import { watchForEyes } from '@/lib/runtime/setup-by-eye'
+import { accessStore } from '@/lib/stores/access'
 import { trackingStore } from '@/lib/stores/tracking'
 import { useApp, useAppStore, useSetting } from '@/lib/use-app'
 import { LanguageChoices } from './language-choices'
@@ -20,19 +24,26 @@ const POINTS = [
   { name: 'call', icon: BellRing },
 ] as const
 const BY_EYE = { name: 'byEye', icon: EyeClosed } as const
+const EYE_LESSONS = [
+  { name: 'lookPast', icon: MoveDownLeft },
+  { name: 'lookBack', icon: Eye },
+  { name: 'lookAgain', icon: Layers },
+] as const
 
 export function WelcomeStep() {
   const { t } = useTranslation(['setup', 'settings'])
   const { tablet, wide } = useLook()
   const sideways = useSideways()
   const watching = useWatchForEyes()
+  const byEye = useAppStore(accessStore, ({ mode }) => mode === 'eyes')
+  const points = byEye ? EYE_LESSONS : watching ? [...POINTS, BY_EYE] : POINTS
   return (
     <>
       <EvenGrid
         columns={sideways && watching ? 2 : 1}
         mostRowHeight={tablet ? 200 : 96}
         className="justify-center">
-        {(watching ? [...POINTS, BY_EYE] : POINTS).map(({ name, icon }) => (
+        {points.map(({ name, icon }) => (
           <InfoCard
             key={name}
             icon={icon}

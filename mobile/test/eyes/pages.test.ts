@@ -270,6 +270,18 @@ test.each([{ surface: 'yesNo' }, { practice: { hits: [] } }])(
   }
 )
 
+test.each([4, 6, 8])('with %i zones the way onward is one selection, in one place', (zones) => {
+  const actions = [{ id: 'Back' }, { id: 'Continue', shortcut: 'onward' }]
+  for (const choices of [0, 2, 12]) {
+    const pages = pagesOf(
+      sceneOf({ content: numbered('voice', choices), actions }),
+      zones
+    ).explore()
+    expect(pages[0].page.at(-2).label).toBe('Continue')
+    expect(stepsTo(pages, 'Back')).toBeLessThanOrEqual(3)
+  }
+})
+
 test.each([4, 6, 8])('with %i zones no card says Back or Undo and does neither', (zones) => {
   const pages = pagesOf(sceneOf({ actions: [{ id: 'Back' }] }), zones).explore()
   const cards = pages.flatMap(({ page }) => page.filter((choice) => choice && !choice.effect))

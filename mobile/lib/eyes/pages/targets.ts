@@ -45,17 +45,25 @@ export function partsOf(scene: Scene) {
 
 /**
  * Deals a screen's own targets. Its content has all the zones but one, and whatever surrounds the
- * content shares the last, so neither moves when the other changes.
+ * content shares the last, so neither moves when the other changes. The way on to a next step has
+ * the last to itself.
  */
-export function dealScreen({ rows }: Scene, room: number): Page {
+export function dealScreen(scene: Scene, room: number): Page {
+  const { onward } = partsOf(scene)
   const blocks = new Map<string, Block>()
-  for (const { targets } of rows) {
-    const { id, order } = targets[0].group
-    if (order !== notice && order !== tabs && order !== header) {
+  for (const row of scene.rows) {
+    const { id, order } = row.targets[0].group
+    const targets = row.targets.filter((target) => target !== onward)
+    if (targets.length > 0 && order !== notice && order !== tabs && order !== header) {
       blocks.set(id, [...(blocks.get(id) ?? []), targets])
     }
   }
   const all = [...blocks.values()]
+  if (onward) {
+    const page = dealBlocks(all, room - 1, room)
+    page[room - 1] = choiceOf(onward)
+    return page
+  }
   const inside = all.filter(([[first]]) => first.group.order === content)
   const around = all.filter((block) => !inside.includes(block))
   if (around.length === 0 || sizeOf(inside) < room - 1) return dealBlocks(all, room, room)
