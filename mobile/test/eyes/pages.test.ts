@@ -283,17 +283,23 @@ test.each([4, 6, 8])('with %i zones the way onward is one selection, in one plac
 })
 
 test.each([4, 6, 8])('with %i zones no card says Back or Undo and does neither', (zones) => {
-  const pages = pagesOf(sceneOf({ actions: [{ id: 'Back' }] }), zones).explore()
+  const pages = pagesOf(sceneOf({ actions: [{ id: 'Back' }] }), zones)
+    .explore()
+    .filter(({ position }) => position.surface === 'writing')
   const cards = pages.flatMap(({ page }) => page.filter((choice) => choice && !choice.effect))
   expect(cards.map(({ label, detail }) => [label, detail]).join()).not.toMatch(/Back|Undo/)
 })
 
-test('Undo on the Yes/No screen clears the answer, and spares the message behind it', () => {
+test('Undo on the Yes/No screen clears the answer, then leaves, and spares the message', () => {
   const { view } = pagesOf(sceneOf({}, 'I want '), 4)
-  const from = { ...START, surface: 'yesNo', answer: 'Yes' }
-  const undo = view({ ...from, menu: 1 }).page.find(({ label }) => label === 'Undo')
-  expect(undo.effect).toBeUndefined()
-  expect(view({ ...from, ...undo.sets }).placard.title).toBe('Yes or no?')
+  function undo(from) {
+    const { effect, sets } = view({ ...from, menu: 1 }).page.find(({ label }) => label === 'Undo')
+    expect(effect).toBeUndefined()
+    return { ...from, ...sets }
+  }
+  const cleared = undo({ ...START, surface: 'yesNo', answer: 'Yes' })
+  expect(view(cleared).placard.title).toBe('Yes or no?')
+  expect(undo(cleared)).toEqual(START)
 })
 
 test('All keys names what the writing hides', () => {

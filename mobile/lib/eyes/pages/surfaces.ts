@@ -122,7 +122,7 @@ function yesNoSurface(context: Context): Surface {
     zones: plain ? 2 : 4,
     lead: [...own(context, 'back', 'leave'), passing(context)],
     others: [],
-    undo: { sets: { answer: '' } },
+    undo: { sets: position.answer ? { answer: '' } : { surface: 'writing' } },
     placard: {
       sign: 'yesNo',
       title: position.answer || t('eyes:yesNo.title'),
