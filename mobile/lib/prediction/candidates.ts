@@ -54,16 +54,16 @@ export function completions(typing: Typing) {
   return { runs, total: sumOfScores(runs) + unlisted }
 }
 
-/** The likeliest runs again, with one and with two more words. */
-export function longerRuns(runs: Run[], typing: Typing): Run[] {
+/** The likeliest runs again, with one and with two more words. None below `least` is continued. */
+export function longerRuns(runs: Run[], typing: Typing, least = 0): Run[] {
   if (runs.length === 0) return []
   const longer = runs
-    .filter(({ words }) => words.length < MOST_WORDS)
+    .filter(({ words, score }) => words.length < MOST_WORDS && score >= least)
     .sort(byScore)
     .slice(0, RUNS_CONTINUED)
     .flatMap((run) => continuations(run, typing, LEAST_NEXT_CHANCE))
     .map((run) => ({ ...run, score: run.score * typing.interestIn(run.identity) }))
-  return [...longer, ...longerRuns(longer, typing)]
+  return [...longer, ...longerRuns(longer, typing, least)]
 }
 
 /**

@@ -1,3 +1,4 @@
+import { createMemo } from '@/lib/utils/memo'
 import {
   BOUNDARY_ID,
   CLASSES,
@@ -11,6 +12,7 @@ import { placesOfLargest, type Span } from './sorted'
 
 /** In a long run of word ids, only about this many of the commonest can become suggestions. */
 const CONTENDERS = 60
+const PAIRS_KEPT = 4000
 const NO_LIFTS = new Uint8Array(CLASSES).fill(TOP_LEVEL)
 
 /** `byClass` is kept only where it is shorter than the span. */
@@ -31,6 +33,7 @@ export function openFallback({ wordClasses, liftLevels, entryLevels }: ModelFile
   /** The weight of all words after each pair of classes, and lastly after none. */
   const totals = new Float32Array(CLASSES * CLASSES + 1)
   const surveys = new Map<number, Survey>()
+  const likeliestOfAll = createMemo<number[]>(PAIRS_KEPT)
 
   function surveyLong({ from, to }: Span) {
     const name = from * wordClasses.length + to
@@ -76,6 +79,12 @@ export function openFallback({ wordClasses, liftLevels, entryLevels }: ModelFile
       return sum
     }
 
+    function likeliest(ids: Span, count: number) {
+      const contenders = surveyLong(ids)?.contenders ?? everyIdOf(ids)
+      const all = { from: 0, to: contenders.length }
+      return placesOfLargest(contenders.map(weightOf), all, count).map((at) => contenders[at])
+    }
+
     const pair = isLifted ? near + lastButOne : CLASSES * CLASSES
     totals[pair] ||=
       weightWithin({ from: 0, to: FIRST_WORD_ID }) +
@@ -86,9 +95,8 @@ export function openFallback({ wordClasses, liftLevels, entryLevels }: ModelFile
       probabilityOf: (id: number) => weightOf(id) / total,
       probabilityWithin: (ids: Span) => weightWithin(ids) / total,
       likeliest(ids: Span, count: number) {
-        const contenders = surveyLong(ids)?.contenders ?? everyIdOf(ids)
-        const all = { from: 0, to: contenders.length }
-        return placesOfLargest(contenders.map(weightOf), all, count).map((at) => contenders[at])
+        if (ids.to - ids.from < wordClasses.length - FIRST_WORD_ID) return likeliest(ids, count)
+        return likeliestOfAll.answer(`${pair} ${count}`, () => likeliest(ids, count))
       },
     }
   }

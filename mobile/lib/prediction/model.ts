@@ -1,4 +1,5 @@
 import { strFromU8 } from 'fflate'
+import { createHyphenator } from './compounds'
 import { openFallback } from './fallback'
 import { openKeyLetters } from './key-letters'
 import {
@@ -34,6 +35,8 @@ export type Model = ReturnType<typeof openModel>
 export function openModel(buffer: ArrayBuffer) {
   const file = unpackModel(buffer)
   const { entryWords, entryLevels } = file
+  // Once bundled, each use of an import is a call, which these loops cannot afford with no JIT.
+  const valueOf = PROBABILITY_AT_LEVEL
   const fallbackAfter = openFallback(file)
   const spellingStarts = runningTotals(file.spellingLengths, 0)
   const longerStarts = runningTotals(file.longerCounts, 1)
@@ -42,7 +45,8 @@ export function openModel(buffer: ArrayBuffer) {
   const heldBack = new Set(file.heldBack)
   let words = new Array<Word>(allIds.to)
   let ids = new Map([[BOUNDARY, BOUNDARY_ID]])
-  const longSpans = new Map<number, { places: number[]; sum: number }>()
+  const longLeaders = new Map<number, number[]>()
+  const longSums = new Map<number, number>()
   const firstFrom = (key: string) => firstKeyFrom(words, allIds.from, allIds.to, key, wordAt)
   const idsUnder = (prefix: string) =>
     prefix ? { from: firstFrom(prefix), to: firstFrom(prefix + LAST_CHARACTER) } : allIds
@@ -79,7 +83,7 @@ export function openModel(buffer: ArrayBuffer) {
       const end = longerStarts[context + 1]
       context = firstIdFrom(file.contextWords, longerStarts[context], end, id)
       if (context === end || file.contextWords[context] !== id) break
-      const backoff = PROBABILITY_AT_LEVEL[file.backoffLevels[context]]
+      const backoff = valueOf[file.backoffLevels[context]]
       fallbackWeight *= backoff
       contexts.forEach((shorter) => (shorter.weight *= backoff))
       contexts.push({ from: entryStarts[context], to: entryStarts[context + 1], weight: 1 })
@@ -89,33 +93,43 @@ export function openModel(buffer: ArrayBuffer) {
 
   function entriesWithin({ from, to }: Span, wanted: Span): Span {
     const first = firstIdFrom(entryWords, from, to, wanted.from)
-    return { from: first, to: firstIdFrom(entryWords, first, to, wanted.to) }
+    return {
+      from: first,
+      to: wanted === allIds ? to : firstIdFrom(entryWords, first, to, wanted.to),
+    }
   }
 
-  function survey(entries: Span, count: number) {
+  function leadersOf(entries: Span, count: number) {
     const long = entries.to - entries.from > LONG_SPAN
     const name = entries.from * allIds.to + (entries.to - entries.from)
-    let found = long ? longSpans.get(name) : undefined
-    if (!found || found.places.length < Math.min(count, entries.to - entries.from)) {
+    let found = long ? longLeaders.get(name) : undefined
+    if (!found || found.length < Math.min(count, entries.to - entries.from)) {
       const wanted = long ? Math.max(MOST_ASKED, count) : count
-      found = { places: placesOfLargest(entryLevels, entries, wanted), sum: 0 }
-      for (let at = entries.from; at < entries.to; at++) {
-        found.sum += PROBABILITY_AT_LEVEL[entryLevels[at]]
-      }
-      if (long) longSpans.set(name, found)
+      found = placesOfLargest(entryLevels, entries, wanted)
+      if (long) longLeaders.set(name, found)
     }
     return found
+  }
+
+  function sumOf({ from, to }: Span) {
+    const long = to - from > LONG_SPAN
+    const name = from * allIds.to + (to - from)
+    let sum = long ? longSums.get(name) : undefined
+    if (sum !== undefined) return sum
+    for (sum = 0; from < to; from++) sum += valueOf[entryLevels[from]]
+    if (long) longSums.set(name, sum)
+    return sum
   }
 
   const sorted: SortedWords = {
     ...allIds,
     amounts: entryLevels,
-    chanceOf: (level) => USUAL_FALLBACK_WEIGHT * PROBABILITY_AT_LEVEL[level],
+    chanceOf: (level) => USUAL_FALLBACK_WEIGHT * valueOf[level],
     letterAt: openKeyLetters(file.spellings, spellingStarts),
     wordAt,
   }
 
-  return {
+  const model = {
     size: allIds.to - allIds.from,
     sorted,
     /** The word in its true case. */
@@ -164,15 +178,14 @@ export function openModel(buffer: ArrayBuffer) {
           for (let order = 0; order < contexts.length; order++) {
             const { from, to, weight } = contexts[order]
             const at = firstIdFrom(entryWords, from, to, id)
-            if (at < to && entryWords[at] === id)
-              sum += weight * PROBABILITY_AT_LEVEL[entryLevels[at]]
+            if (at < to && entryWords[at] === id) sum += weight * valueOf[entryLevels[at]]
           }
           return sum
         },
         amountUnder(prefix) {
           const wanted = idsUnder(prefix)
           return contexts.reduce(
-            (sum, context) => sum + context.weight * survey(entriesWithin(context, wanted), 1).sum,
+            (sum, context) => sum + context.weight * sumOf(entriesWithin(context, wanted)),
             fallbackWeight * fallback.probabilityWithin(wanted)
           )
         },
@@ -184,9 +197,9 @@ export function openModel(buffer: ArrayBuffer) {
             score: fallbackWeight * fallback.probabilityOf(id),
           }))
           contexts.forEach((context) => {
-            const { places } = survey(entriesWithin(context, wanted), count)
+            const places = leadersOf(entriesWithin(context, wanted), count)
             for (let rank = 0; rank < count && rank < places.length; rank++) {
-              const score = context.weight * PROBABILITY_AT_LEVEL[entryLevels[places[rank]]]
+              const score = context.weight * valueOf[entryLevels[places[rank]]]
               found.push({ word: wordAt(entryWords[places[rank]]), score })
             }
           })
@@ -195,6 +208,7 @@ export function openModel(buffer: ArrayBuffer) {
       }
     },
   }
+  return { ...model, withHyphens: createHyphenator(model) }
 }
 
 function runningTotals(counts: Uint8Array | Uint16Array, first: number) {

@@ -61,9 +61,10 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
     const sentence = words.map(wordOf)
     const written = [START, ...sentence]
     const meant = speller.asMeant(written, LONGEST_HISTORY)
+    const isAsWritten = meant.every((word, at) => word.identity === written[at]?.identity)
     function rankingAfter(next: Word[]) {
-      const ending = (history: Word[]) => [...history, ...next].slice(-LONGEST_HISTORY)
-      return rankAfter(ending(meant), model, own, ending(written))
+      const history = lastWords(meant, next)
+      return rankAfter(history, model, own, isAsWritten ? history : lastWords(written, next))
     }
     const isMisspelled = meant.some(({ key }, at) => key !== written[at]?.key)
     const readings = isMisspelled ? [sentence, meant.slice(1)] : [sentence]
@@ -106,8 +107,7 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
     return offer && { ...offer, probability: MENDING * offer.probability }
   }
 
-  const rank = (sentence: Word[]) =>
-    rankAfter([START, ...sentence].slice(-LONGEST_HISTORY), model, own)
+  const rank = (sentence: Word[]) => rankAfter(lastWords([START], sentence), model, own)
 
   let expandInitials = createInitialsExpander(rank)
 
@@ -146,8 +146,8 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
       ...corrected,
     ].filter(({ text }) => text !== typed.text)
 
-    const contenders = [...runs, ...following].filter(({ score }) => appeal || score >= toBeat)
-    const candidates = [...others, ...runs, ...longerRuns(contenders, typing)]
+    const longer = longerRuns([...runs, ...following], typing, appeal ? 0 : toBeat)
+    const candidates = [...others, ...runs, ...longer]
     const showable = candidates.filter(({ text }) => canShow(text))
     // A word before a row of pictures came from a tile, and is no misspelling.
     const late = appeal ? undefined : mending(before, sentence, typed)
@@ -241,6 +241,10 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
     setFavourites: favourites.follow,
     setKeyRows: speller.setKeyRows,
   }
+}
+
+function lastWords(history: Word[], next: Word[]) {
+  return history.concat(next).slice(-LONGEST_HISTORY)
 }
 
 /** The others keep their order. */

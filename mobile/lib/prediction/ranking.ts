@@ -1,9 +1,8 @@
-import { withHyphens } from './compounds'
 import type { Model } from './model'
 import type { OwnWords } from './own-words'
 import { byScore } from './slots'
 import type { CanShow } from './suggestion'
-import type { Amounts, Scored, Tally } from './tally'
+import type { Amounts, Scored } from './tally'
 import type { Word } from './text'
 
 const FORMULA = { ngram: 0.6, frequency: 0.3, recency: 0.1 }
@@ -33,20 +32,19 @@ export type Ranking = ReturnType<typeof rankAfter>
  */
 export function rankAfter(history: Word[], model: Model, own: OwnWords, written = history) {
   const terms: Term[] = [
-    { amounts: model.after(withHyphens(history, model)), weight: FORMULA.ngram },
+    { amounts: model.after(model.withHyphens(history)), weight: FORMULA.ngram },
   ]
 
-  function mixIn(counts: Tally | undefined, order: number) {
+  const asMeant = own.followers(history)
+  const asWritten = written === history ? asMeant : own.followers(written)
+  const ownCounts = [own.repeated, asWritten[0] ?? asMeant[0], asWritten[1] ?? asMeant[1]]
+  ownCounts.forEach((counts, order) => {
     if (!counts?.total) return
     const { base, perWord } = MODEL_WORTH[order]
     const share = counts.total / (counts.total + base + perWord * counts.size)
     for (const term of terms) term.weight *= 1 - share
     terms.push({ amounts: counts, weight: (FORMULA.ngram * share) / counts.total })
-  }
-  const asMeant = own.followers(history)
-  const followers = own.followers(written).map((counts, order) => counts ?? asMeant[order])
-  const ownCounts = [own.repeated, ...followers]
-  ownCounts.forEach(mixIn)
+  })
   // With no letters to go by, only a word that fits the context can reach the row.
   const inContext = terms.filter(({ amounts }) => amounts !== own.repeated)
 
@@ -77,8 +75,9 @@ export function rankAfter(history: Word[], model: Model, own: OwnWords, written 
       })
     }
     const scored: Scored[] = []
-    for (const leader of [...leaders.values()].sort(byScore)) {
-      if (scored.length === count || leader.score < leastScore) break
+    const goodEnough = [...leaders.values()].filter(({ score }) => score >= leastScore)
+    for (const leader of goodEnough.sort(byScore)) {
+      if (scored.length === count) break
       const word = own.offered(leader.word)
       if (word && canShow?.(word.text) !== false) scored.push({ word, score: scoreOf(word) })
     }

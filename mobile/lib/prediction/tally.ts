@@ -90,6 +90,7 @@ export class Tally implements Amounts {
   }
 
   private span(prefix: string) {
+    if (!prefix) return { from: 0, to: this.size }
     return { from: this.firstFrom(prefix), to: this.firstFrom(prefix + LAST_CHARACTER) }
   }
 

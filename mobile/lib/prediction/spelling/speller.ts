@@ -1,3 +1,4 @@
+import { createMemo } from '@/lib/utils/memo'
 import { sumOfScores, type Typing } from '../candidates'
 import type { Model } from '../model'
 import type { OwnWords } from '../own-words'
@@ -30,8 +31,8 @@ export type Speller = ReturnType<typeof createSpeller>
 export function createSpeller(model: Model, own: OwnWords) {
   const nearWords = createNearWords(model, own)
   const correct = createCorrector(model, own, nearWords)
-  const readings = new Map<string, Word[]>()
-  const doubts = new Map<string, boolean>()
+  const readings = createMemo<Word[]>(ANSWERS_KEPT)
+  const doubts = createMemo<boolean>(ANSWERS_KEPT)
 
   const isListed = (word: Word) => Boolean(model.find(word) ?? own.offered(word))
 
@@ -83,7 +84,7 @@ export function createSpeller(model: Model, own: OwnWords) {
   }
 
   return {
-    isDoubtful: (text: string) => remember(doubts, text, () => isDoubtful(wordOf(text))),
+    isDoubtful: (text: string) => doubts.answer(text, () => isDoubtful(wordOf(text))),
     ofFinished,
 
     /** The word that two make without their space, if any. Its score is the chance that it was meant. */
@@ -126,7 +127,7 @@ export function createSpeller(model: Model, own: OwnWords) {
         const earlier = history.slice(Math.max(0, at - 2), at)
         const mayCorrect = back <= WORDS_CORRECTED
         const name = `${mayCorrect} ${earlier[0]?.text} ${earlier[1]?.text} ${word.text}`
-        return remember(readings, name, () => read(word, earlier, mayCorrect))
+        return readings.answer(name, () => read(word, earlier, mayCorrect))
       }),
 
     followOwnWords() {
@@ -145,11 +146,4 @@ export function createSpeller(model: Model, own: OwnWords) {
 export function scoreAsNewWord({ typed, ranking }: Pick<Typing, 'typed' | 'ranking'>) {
   const isName = /^\p{Lu}\p{Ll}/u.test(typed.text) && ranking.history.at(-1)?.identity !== BOUNDARY
   return NEW_WORD.any * NEW_WORD.eachLetter ** typed.key.length * (isName ? NEW_WORD.asAName : 1)
-}
-
-function remember<Answer>(answers: Map<string, Answer>, name: string, work: () => Answer) {
-  if (answers.size > ANSWERS_KEPT) answers.clear()
-  const answer = answers.get(name) ?? work()
-  answers.set(name, answer)
-  return answer
 }
