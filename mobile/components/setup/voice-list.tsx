@@ -52,6 +52,7 @@ export function VoiceList({ footer, forCues }: { footer?: ReactNode; forCues?: b
       items={[...offer, ...personal, ...others]}
       keyOf={({ id }) => id}
       cell={{ width: 300, height: 60 }}
+      sizing="filling"
       footer={footer}
       renderItem={(voice) =>
         !('name' in voice) ? (
@@ -61,7 +62,7 @@ export function VoiceList({ footer, forCues }: { footer?: ReactNode; forCues?: b
             icon={Volume2}
             {...wording(voice, voices.indexOf(voice) + 1)}
             chosen={voice === current}
-            className="flex-1"
+            fill
             onSelect={() => {
               update({ [forCues ? 'cueVoiceId' : 'voiceId']: voice.id })
               const play = forCues ? cue : announce
