@@ -29,6 +29,32 @@ test('a double tap skips no step of Setup, and does not keep Swipe', async ({ ap
   await expect(app.control('Touch')).toBeChecked()
 })
 
+test('a double tap on Start talking opens no tab, though the phone stalls between the two', async ({
+  app,
+  page,
+}) => {
+  await app.launch({ profile: null })
+  await app.tap(...Array(4).fill('Continue'))
+  const place = await placeOf(app, 'Start talking')
+  const session = await page.context().newCDPSession(page)
+  await app.wait(500)
+  const began = Date.now()
+  async function tapStamped(afterMs: number) {
+    for (const type of ['mousePressed', 'mouseReleased']) {
+      const timestamp = (began + afterMs) / 1000
+      const event = { type, ...place, button: 'left', clickCount: 1, timestamp }
+      await session.send('Input.dispatchMouseEvent', event)
+    }
+  }
+
+  await tapStamped(0)
+  await app.message.waitFor()
+  await app.wait(600)
+  await tapStamped(250)
+  await app.type('hi')
+  await expect(app.message).toHaveText('hi')
+})
+
 test('a double tap types both of a doubled letter, but confirms no Delete and picks nothing from a folder', async ({
   app,
   page,

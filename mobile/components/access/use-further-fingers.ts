@@ -41,6 +41,7 @@ function followFurtherFingers(app: App) {
 
   return {
     onStartShouldSetResponderCapture(event: GestureResponderEvent) {
+      accessStore(app).getState().stampLanding(event.nativeEvent.timestamp)
       supporterTurnStore(app).getState().noteLanding(fingersIn(event)[0].point)
       return false
     },

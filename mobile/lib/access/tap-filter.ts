@@ -11,8 +11,14 @@ const TREMOR_GAP_MS = 200
 /** A supporter's tap is over sooner than this. */
 const SLOW_TAP_MS = 700
 
-/** `bySupporter`: the communicator does not select by touch, so only a supporter can mean this tap. */
-type Tap = Touch & { id: string; at: number; bySupporter?: boolean }
+type Tap = Touch & {
+  id: string
+  at: number
+  /** The communicator does not select by touch, so only a supporter can mean this tap. */
+  bySupporter?: boolean
+  /** When it landed, by the system's own clock. */
+  stamp?: number
+}
 
 /** Tells a meant tap from the second half of a double one, and from a resting finger as it lifts. */
 export function createTapFilter() {
@@ -30,7 +36,7 @@ export function createTapFilter() {
       const near = !tap.point || !last.point || distance(tap.point, last.point) < DOUBLE_TAP.pixels
       if (
         near &&
-        tap.landedAt < last.doubledUntil &&
+        trueLanding(tap, last) < last.doubledUntil &&
         !mayFollowAtOnce(target, last.id, last.scene)
       ) {
         last.doubledUntil = Math.max(last.doubledUntil, tap.at + TREMOR_GAP_MS)
@@ -40,6 +46,12 @@ export function createTapFilter() {
     last = { ...tap, scene, doubledUntil: tap.at + DOUBLE_TAP.ms }
     return true
   }
+}
+
+/** A second tap is heard only once the first one's result is drawn, however long that takes. */
+function trueLanding(tap: Tap, first: Tap) {
+  const apartMs = tap.stamp && first.stamp ? tap.stamp - first.stamp : 0
+  return apartMs > 0 ? Math.min(tap.landedAt, first.landedAt + apartMs) : tap.landedAt
 }
 
 /** A quick second tap counts only on what was in view: a neighbour, or a key that may be doubled. */

@@ -36,6 +36,8 @@ type AccessState = Prompts & {
   registry: Registry
   heldKey: HeldKey
   send(input: AccessInput): void
+  /** A finger has landed, at this time by the system's own clock. */
+  stampLanding(stamp: number): void
   select(id: string, via: SelectedVia, touch?: Touch): void
   /** How the latest selection was made. */
   lastVia(): SelectedVia | undefined
@@ -72,6 +74,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
   let isOnHold = false
   let measured: { scene: Scene; at: number } | undefined
   let lastVia: SelectedVia | undefined
+  let landingStamp: number | undefined
   let prompts: Prompts = {}
   let keyListener: ((key: string) => void) | undefined
 
@@ -172,6 +175,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
     heldKey,
     measure,
     lastVia: () => lastVia,
+    stampLanding: (stamp) => void (landingStamp = stamp),
     send(input) {
       if (input.type === 'finger') heldKey.follow(input)
       if (get().keys === 'captured' && input.type === 'key' && input.down) keyListener?.(input.key)
@@ -181,7 +185,7 @@ export const accessStore = defineStore<AccessState>((app) => (set, get) => {
       const at = performance.now()
       const scene = measured && at - measured.at < REMEASURE_MS ? measured.scene : measure()
       const bySupporter = via === 'touch' && !['tap', 'steadyTouch'].includes(currentMode(false))
-      const tap = { id, at, landedAt: at, bySupporter, ...touch }
+      const tap = { id, at, landedAt: at, stamp: landingStamp, bySupporter, ...touch }
       const isTap = via === 'touch' || via === 'swipe'
       if (isTap && !isMeant(tap, scene, profiles.getState().profile)) return
       if (touch && heldKey.hasRepeated(id, touch)) return

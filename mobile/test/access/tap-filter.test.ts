@@ -33,6 +33,20 @@ test.each([
   expect([tap(...first, 0), tap(...second)]).toEqual([true, meant])
 })
 
+test.each([
+  [250, false],
+  [600, true],
+  [0, true],
+])(
+  'a tap that is heard 2 s after the first, but stamped %i ms after, is meant: %s',
+  (ms, meant) => {
+    const isMeant = createTapFilter()
+    const tap = (id, at, stamp) =>
+      isMeant({ id, landedAt: at, at, stamp }, buildScene(SIZE, keysOf([id])), { touchRepeatMs: 0 })
+    expect([tap('a', 0, 90_000), tap('x', 2000, 90_000 + ms)]).toEqual([true, meant])
+  }
+)
+
 test("a tremor's whole run of taps is one", () => {
   const tap = tapping()
   const run = Array.from({ length: 10 }, (_, count) => tap('!', '!', count * 170))
