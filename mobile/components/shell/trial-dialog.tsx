@@ -9,6 +9,8 @@ import { Row } from '@/components/ui/row'
 import { useTextSize } from '@/components/ui/text'
 import { useSecondsLeft } from '@/components/ui/use-seconds-left'
 import { PROOF } from '@/lib/access/trial'
+import { wayOf } from '@/lib/access/way'
+import { usesEyes } from '@/lib/profile'
 import { accessTrialStore } from '@/lib/stores/access-trial'
 import { profileStore } from '@/lib/stores/profile'
 import { useActions, useAppStore, useSetting } from '@/lib/use-app'
@@ -33,6 +35,7 @@ export function TrialDialog() {
       <FitText variant="body" lines={2} aria-live="polite" className="mx-1 h-12 tablet:h-16">
         {t(mistakes > 0 ? 'trial.again' : 'trial.text', { steps: PROOF.steps })}
       </FitText>
+      <NewWay />
       <ScanGroup oneByOne={scanEachTile}>
         {LINE.map((row) => (
           <Row key={row} className="flex-1">
@@ -58,6 +61,19 @@ export function TrialDialog() {
         <Progress done={PROOF.steps - route.length} endsAt={endsAt} />
       </Row>
     </DialogInPlace>
+  )
+}
+
+/** Whoever chose it may never have used it. The eyes have hints of their own. */
+function NewWay() {
+  const { t } = useTranslation(['access', 'setup'])
+  const profile = useAppStore(profileStore, (profiles) => profiles.profile)
+  const way = wayOf(profile)
+  if (usesEyes(profile) || (way === 'touch' && profile.touchHoldMs === 0)) return null
+  return (
+    <FitText variant="heading" className="mx-1">
+      {t(way === 'touch' ? 'trial.hold' : `setup:hint.${way}`)}
+    </FitText>
   )
 }
 
