@@ -9,9 +9,9 @@ import { Dialog } from '@/components/ui/dialog'
 import { PagedStack } from '@/components/ui/paged-stack'
 import { ownSpeedOf } from '@/lib/comfort/own-speed'
 import { profileStore } from '@/lib/stores/profile'
-import { speechStore } from '@/lib/stores/speech'
 import { trackingStore } from '@/lib/stores/tracking'
 import { useActions, useAppStore } from '@/lib/use-app'
+import { BrightnessStepper, VolumeStepper } from './level-steppers'
 
 /** What the communicator may change with no supporter. */
 export function ComfortDialog({ onClose }: { onClose(): void }) {
@@ -20,26 +20,14 @@ export function ComfortDialog({ onClose }: { onClose(): void }) {
   const profile = useAppStore(profileStore, (state) => state.profile)
   const cameraRuns = useAppStore(trackingStore, (tracking) => tracking.running)
   const { recentre } = useActions(trackingStore)
-  const { announce } = useActions(speechStore)
   const speed = ownSpeedOf(profile)
 
   return (
     <Dialog full title={t('title')} onClose={onClose}>
       <View className="w-full max-w-4xl flex-1 self-center">
         <PagedStack footer={<BackButton onSelect={onClose} />}>
-          <SettingStepper
-            setting="volume"
-            unit="percent"
-            label={t('volume.label')}
-            description={t('volume.description')}
-            onChanged={announce}
-          />
-          <SettingStepper
-            setting="brightness"
-            unit="percent"
-            label={t('brightness.label')}
-            description={t('brightness.description')}
-          />
+          <VolumeStepper />
+          <BrightnessStepper />
           {speed && (
             <SettingStepper {...wording(speed.setting)} unit="seconds" range={speed.range} />
           )}

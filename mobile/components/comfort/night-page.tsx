@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SettingToggle } from '@/components/settings/profile-controls'
 import { SettingsPage } from '@/components/settings/settings-page'
+import { ThemeChoice } from '@/components/settings/theme-choice'
 import { LinkRow, ToggleRow } from '@/components/ui/choice-row'
 import { EmptyState } from '@/components/ui/empty-state'
 import { PickDialog } from '@/components/ui/pick-dialog'
@@ -11,6 +12,7 @@ import { canFlash } from '@/lib/runtime/call-lamp'
 import { homeDeviceStore } from '@/lib/stores/home-devices'
 import { profileStore } from '@/lib/stores/profile'
 import { useActions, useAppStore, useSetting } from '@/lib/use-app'
+import { BrightnessStepper } from './level-steppers'
 
 export function NightPage() {
   const { t } = useTranslation(['comfort', 'settings'])
@@ -33,6 +35,8 @@ export function NightPage() {
       <Text variant="caption" className="px-1">
         {t('call.advice')}
       </Text>
+      <BrightnessStepper />
+      <ThemeChoice />
     </SettingsPage>
   )
 }

@@ -1,3 +1,4 @@
+import BellRing from 'lucide-react-native/icons/bell-ring'
 import Lock from 'lucide-react-native/icons/lock'
 import Moon from 'lucide-react-native/icons/moon'
 import Star from 'lucide-react-native/icons/star'
@@ -10,6 +11,7 @@ import { InfoCard } from '@/components/ui/info-card'
 import { SettingsPage } from './settings-page'
 
 const EVERY_DAY = [
+  { name: 'answer', icon: BellRing },
   { name: 'undo', icon: Undo2 },
   { name: 'rest', icon: Moon },
   { name: 'change', icon: Star },

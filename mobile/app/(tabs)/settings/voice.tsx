@@ -3,6 +3,7 @@ import AudioLines from 'lucide-react-native/icons/audio-lines'
 import Play from 'lucide-react-native/icons/play'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import { useTranslation } from 'react-i18next'
+import { VolumeStepper } from '@/components/comfort/level-steppers'
 import { PhoneCallsRow } from '@/components/settings/phone-calls-row'
 import { SettingStepper } from '@/components/settings/profile-controls'
 import { SettingsPage } from '@/components/settings/settings-page'
@@ -40,6 +41,7 @@ export default function VoiceSettings() {
       />
       <SettingStepper {...wording('rate')} unit="times" />
       <SettingStepper {...wording('pitch')} unit="times" />
+      <VolumeStepper />
       <LinkRow
         icon={AudioLines}
         label={t('voice:recordings.title')}
