@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { DEFAULT_PROFILE, RANGES, SIMPLE_TILES } from '@/lib/profile'
+import { fingersOn } from './support/fingers'
 import { centre, choose, lookAt, METHODS } from './support/methods'
 import { expect, test } from './support/test'
 
@@ -19,6 +20,31 @@ test('a finger opens the lock in 3 s, and leaving closes it', async ({ app }) =>
   await app.hold(HOLD, 3100)
   await app.tap('Switch', app.tab('Speak'), 'Settings')
   await expect(app.control(HOLD)).toBeVisible()
+})
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true })
+
+  test('a finger that slides off the tab opens nothing, and one that opens the lock picks no topic', async ({
+    app,
+    page,
+  }) => {
+    await app.launch()
+    const fingers = await fingersOn(page)
+    const tab = centre(await app.tab('Settings').boundingBox())
+    await fingers.down(tab)
+    await app.wait(300)
+    await fingers.move(centre(await app.message.boundingBox()))
+    await fingers.up()
+    await expect(app.tab('Speak')).toHaveAttribute('aria-selected', 'true')
+
+    await fingers.tap(tab)
+    await fingers.down(centre(await app.control(HOLD).boundingBox()))
+    await menu(app).waitFor()
+    await fingers.up()
+    await app.wait(500)
+    await expect(menu(app)).toBeVisible()
+  })
 })
 
 test('a stare leaves Settings locked, and two deliberate dwells open it', async ({ app }) => {

@@ -21,6 +21,7 @@ import { browserKeys } from './keys'
 import { createBrowserNetwork } from './local-network'
 import { browserPhotos } from './photos'
 import { browserSecrets } from './secrets'
+import { dropClicksOfRemovedViews } from './touches'
 import { browserUserFiles } from './user-files'
 import { createVoiceStandIn } from './voice'
 
@@ -42,6 +43,7 @@ export function createBrowser() {
   const renderers = createVirtualRenderers()
   void browserSecrets.read('matterKeys').then((keys) => keys && prefetchMatter())
   followMouse(face.controls)
+  dropClicksOfRemovedViews()
 
   const services: Services = {
     ...systemServices,
