@@ -69,6 +69,12 @@ const KINDS: Record<string, [Person, Partial<Profile>, string, (after: Profile) 
     'scanMs switchRepeatMs firstItemPauseMs',
     (to) => to.switchRepeatMs >= 400 && to.firstItemPauseMs >= to.switchRepeatMs,
   ],
+  'two slow presses': [
+    presser({ twice: true, holdMs: 900 }),
+    SWITCH,
+    'scanMs switchRepeatMs firstItemPauseMs',
+    (to) => to.switchRepeatMs >= 400,
+  ],
   'presses too short for their filter': [
     presser(),
     { ...SWITCH, shortestPressMs: 600 },

@@ -8,6 +8,7 @@ import {
   METERS,
 } from '@/lib/try-out/course'
 import { type Attempt, type Moment, NO_STAR, type Round, STAR } from '@/lib/try-out/meter'
+import { endOfPresses } from '@/lib/try-out/pressing'
 import { accessStore } from './access'
 import { accessTrialStore } from './access-trial'
 import { deviceStateStore } from './device-state'
@@ -46,6 +47,7 @@ export const tryOutStore = defineStore<TryOutState>((app) => (set, get) => {
   const lock = lockStore(app)
   const timer = app.createTimer()
   let moments: Moment[] = []
+  let judgedAt = 0
 
   /** Undefined while Rest, another dialog or another app covers the star. */
   function roundSoFar(): Round | undefined {
@@ -90,12 +92,20 @@ export const tryOutStore = defineStore<TryOutState>((app) => (set, get) => {
     const round = !outcome && (lifts || moment.type === 'selected') && roundSoFar()
     const judged = round && METERS[course].outcome(round, profiles.getState().profile)
     if (judged) pauseAfter(judged)
+    else if (outcome && course === 'pressing' && moment.type !== 'shown') timePause()
   }
 
   function pauseAfter(outcome: 'hit' | 'miss') {
     if (outcome === 'hit') app.services.playSound('select')
     set({ outcome })
-    timer.start(endStar, PAUSE_MS)
+    judgedAt = performance.now()
+    timePause()
+  }
+
+  /** A switch selects as it closes, so a slow press would otherwise use up the pause. */
+  function timePause() {
+    const from = get().course === 'pressing' ? endOfPresses(moments, judgedAt) : judgedAt
+    timer.start(endStar, from + PAUSE_MS - performance.now())
   }
 
   function close() {

@@ -67,6 +67,14 @@ export const pressing: Meter = {
   }),
 }
 
+/** When the press that was down at `since` is over, along with a second one that follows it. */
+export function endOfPresses(moments: Moment[], since: number) {
+  const ends = contactsIn(moments)
+    .map(({ beganAt, ms, ended }) => beganAt + (ended ? ms : SLOWEST_PRESS_MS))
+    .filter((at) => at > since)
+  return Math.max(since, ...ends.slice(0, 2))
+}
+
 const gapBetween = (first: Contact, next: Contact) => next.beganAt - first.beganAt - first.ms
 
 /** Each time that the highlight came to the star. */
