@@ -72,12 +72,19 @@ const ROUTES = {
 View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0, width: 390, height: 600 })
 Object.assign(View.prototype, { offsetWidth: 390, offsetHeight: 600 })
 
+const askForCamera = jest.fn(async () => 'denied')
+
 async function open(route: string) {
   const billing = createFakeBilling({ getItem: () => null, setItem() {}, removeItem() {} })
   billing.setEntitlement({ status: 'lifetime', expiresAt: null })
   const device = await createTestDevice({
     billing,
-    face: { ...createFaceCamera(), checkPermission: async () => 'undetermined' },
+    face: {
+      ...createFaceCamera(),
+      checkPermission: async () => 'undetermined',
+      checkSupport: async () => 'supported',
+      requestPermission: askForCamera,
+    },
     readPicturePack: () => new Promise(() => {}),
   })
   const app = await device.launch()
@@ -114,6 +121,17 @@ test.each(Object.entries(ROUTES))('%s renders for a phone', async (route, text) 
   await open(route)
   expect(screen.getAllByText(text, { includeHiddenElements: true })).not.toHaveLength(0)
   expect(screen.queryByText('Something went wrong')).toBeNull()
+})
+
+test('Setup asks for the camera only once Head is chosen', async () => {
+  const choose = (role: string, name: RegExp) =>
+    act(async () => screen.getByRole(role, { name }).props.onAccessibilityTap())
+  askForCamera.mockClear()
+  await open('setup')
+  await choose('button', /^Continue/)
+  expect(askForCamera).not.toHaveBeenCalled()
+  await choose('radio', /^Head/)
+  expect(askForCamera).toHaveBeenCalledTimes(1)
 })
 
 test('a screen reader hears a notice, types and speaks', async () => {
