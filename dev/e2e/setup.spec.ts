@@ -37,6 +37,21 @@ test('a restart and a turn of the phone lose nothing of Setup', async ({ app, pa
   await expect(page.getByTestId('symbol-grid')).toBeVisible()
 })
 
+test('a switch alone finishes Setup', async ({ app, page }) => {
+  await app.launch({ profile: null, pausedClock: true })
+  await press(app, 'Space')
+  await choose(app, 'oneSwitch', ...Array(3).fill('Continue'), 'Pictures')
+  await choose(app, 'oneSwitch', 'Continue', 'Continue', 'Start talking')
+  await expect(page.getByTestId('symbol-grid')).toBeVisible()
+})
+
+test('a keyboard that moves about Welcome is no switch', async ({ app, page }) => {
+  await app.launch({ profile: null })
+  await page.keyboard.press('Tab')
+  await app.control('Continue').press('Space')
+  await expect(app.control('Touch')).toBeChecked()
+})
+
 test('Welcome leaves a camera that is not allowed alone', async ({ app, page }) => {
   await app.launch({ profile: null, storage: { 'face-switches': { permissionDenied: true } } })
   await expect(page.getByText('You write, it speaks')).toBeVisible()

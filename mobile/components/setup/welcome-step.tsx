@@ -12,6 +12,7 @@ import { EvenGrid } from '@/components/ui/even-grid'
 import { InfoCard } from '@/components/ui/info-card'
 import { useLook } from '@/components/ui/use-look'
 import { watchForEyes } from '@/lib/runtime/setup-by-eye'
+import { watchForSwitch } from '@/lib/runtime/setup-by-switch'
 import { accessStore } from '@/lib/stores/access'
 import { trackingStore } from '@/lib/stores/tracking'
 import { useApp, useAppStore, useSetting } from '@/lib/use-app'
@@ -35,6 +36,7 @@ export function WelcomeStep() {
   const { tablet, wide } = useLook()
   const sideways = useSideways()
   const watching = useWatchForEyes()
+  useWatchForSwitch()
   const byEye = useAppStore(accessStore, ({ mode }) => mode === 'eyes')
   const points = byEye ? EYE_LESSONS : watching ? [...POINTS, BY_EYE] : POINTS
   return (
@@ -59,6 +61,12 @@ export function WelcomeStep() {
       </Section>
     </>
   )
+}
+
+function useWatchForSwitch() {
+  const app = useApp()
+  const [method] = useSetting('accessMethod')
+  useEffect(() => (method === 'touch' ? watchForSwitch(app) : undefined), [app, method])
 }
 
 /** The camera is never asked for here. It is used only if it was allowed before. */
