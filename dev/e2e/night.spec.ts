@@ -31,6 +31,21 @@ test('a Call moves no key, repeats through a restart, and ends when someone come
   expect(await app.spoken()).toEqual([CALL])
 })
 
+test('after many taps, ending a Call takes a third step', async ({ app }) => {
+  await app.launch({ pausedClock: true })
+  await app.tap('Call')
+  await app.type('my mask')
+  await app.tap('Calling…', 'Stop calling')
+  expect(await app.control('Yes, end it').boundingBox()).toEqual(CALL_LAYOUT.confirm)
+  expect(await app.control('Keep calling').boundingBox()).toEqual(CALL_LAYOUT.keepWhenDoubted)
+  await app.tap('Keep calling', 'Calling…', 'I’m here', 'Yes, end it')
+  await expect(app.page.getByText('The Call has stopped')).toBeVisible()
+
+  await app.tap('Call', 'Calling…', 'I’m here')
+  await expect(app.page.getByRole('dialog')).toBeHidden()
+  await expect(app.control('Calling…')).toBeHidden()
+})
+
 test('the eyes call from Rest, and stop calling', async ({ app }) => {
   await app.launch({ profile: EYES, pausedClock: true })
   await app.wait(1500)

@@ -115,6 +115,7 @@ for (const [index, method] of (Object.keys(METHODS) as Method[]).entries()) {
     }
     if (await app.control('Calling…').isVisible())
       await choose(app, method, 'Calling…', 'Stop calling')
+    if (await app.control('Yes, end it').isVisible()) await choose(app, method, 'Yes, end it')
     await choose(app, method, app.tab('Speak'), 'Symbols', 'QWERTY', 'Clear', 'e', 'Speak', 'Call')
     await app.wait(1000)
     expect((await app.spoken()).slice(-2)).toEqual(['e', 'I need help, please come.'])

@@ -20,4 +20,7 @@ export const calling: Tour = async (app, stop) => {
   await stop('calling in Rest')
   await app.tap('Calling…')
   await stop('ending a Call')
+  for (let times = 0; times < 4; times++) await app.tap('Keep calling', 'Calling…')
+  await app.tap('Stop calling')
+  await stop('ending a Call after many taps')
 }

@@ -18,7 +18,7 @@ type CallState = {
   ended: CallEnding | null
   /** Who answered from another room, for as long as that is on show. */
   answeredBy: string | null
-  /** The first of the two steps that ending a Call takes on this device. */
+  /** The first of the steps that ending a Call takes on this device. */
   askedToEnd: boolean
   /** During a Call it sounds the same Call again, so no number of presses ends one. */
   start(): void
