@@ -82,7 +82,9 @@ test('a stare at a card selects nothing, and a look past its edge fills its ring
   app,
   page,
 }) => {
-  await app.launch({ profile: EYES, pausedClock: true })
+  // The first glances place the screen, so no stall of the machine may fall among them.
+  await app.launch({ pausedClock: true })
+  await app.set(EYES)
   await sitDown(app)
   await lookAt(app, { x: 100, y: 90 })
   await app.wait(3000)
