@@ -42,7 +42,9 @@ export const callStore = defineStore<CallState>((app) => (set, get) => {
   const speech = speechStore(app).getState()
   const [nextRound, afterChime] = [app.createTimer(), app.createTimer()]
   const [question, answerShown] = [app.createTimer(), app.createTimer()]
+  const notices = noticeStore(app).getState
   const words = () => app.i18n.t('callForHelp')
+  const stoppedText = () => app.i18n.t('comfort:call.stopped')
 
   function soundAgain() {
     nextRound.start(soundAgain, ROUND_MS)
@@ -63,10 +65,7 @@ export const callStore = defineStore<CallState>((app) => (set, get) => {
     speech.withdraw(words())
     if (by) speech.reply(app.i18n.t('comfort:call.coming', { name: by }))
     // Stray taps can end a Call, and the user must not go on waiting for help.
-    else
-      noticeStore(app)
-        .getState()
-        .show({ text: app.i18n.t('comfort:call.stopped') })
+    else notices().show({ text: stoppedText() })
     answerShown.start(() => set({ answeredBy: null }), ANSWER_SHOWS_MS)
     keep(null, { id: call.id, how, by })
   }
@@ -84,6 +83,7 @@ export const callStore = defineStore<CallState>((app) => (set, get) => {
     answeredBy: null,
     askedToEnd: false,
     start() {
+      if (notices().notice?.text === stoppedText()) notices().dismiss()
       afterChime.clear()
       nextRound.start(soundAgain, ROUND_MS)
       speech.call()
