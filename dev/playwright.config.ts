@@ -7,7 +7,7 @@ export default defineConfig({
   outputDir: './test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: Math.max(2, availableParallelism() - 1),
+  workers: Math.max(2, availableParallelism()),
   // A test that passes only the second time is reported as flaky.
   retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
