@@ -106,10 +106,13 @@ module.exports = defineConfig([
       'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } },
       'import/internal-regex': '^@/',
     },
-    rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-duplicates': 'error',
-    },
+    rules: { 'import/no-duplicates': 'error' },
+  },
+  {
+    files: [CODE],
+    // Nothing imports these, so they are in no cycle, and each would cost a walk of the whole app.
+    ignores: ['**/*.{test,spec,native}.{ts,tsx}', 'dev/e2e/tours/**'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
   ...workspaces.map((workspace) => ({
     files: [`${workspace}/**`],
