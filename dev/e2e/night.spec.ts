@@ -46,6 +46,20 @@ test('after many taps, ending a Call takes a third step', async ({ app }) => {
   await expect(app.control('Calling…')).toBeHidden()
 })
 
+test('each step of ending a Call waits its own minute', async ({ app }) => {
+  await app.launch({ pausedClock: true })
+  await app.tap('Call')
+  await app.type('my mask')
+  await app.tap('Calling…')
+  await app.wait(50_000)
+  await app.tap('Stop calling')
+  await app.wait(50_000)
+  await expect(app.control('Yes, end it')).toBeVisible()
+  await app.wait(10_000)
+  await expect(app.page.getByRole('dialog')).toBeHidden()
+  await expect(app.control('Calling…')).toBeVisible()
+})
+
 test('the eyes call from Rest, and stop calling', async ({ app }) => {
   await app.launch({ profile: EYES, pausedClock: true })
   await app.wait(1500)

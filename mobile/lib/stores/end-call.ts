@@ -31,8 +31,11 @@ export const endCallStore = defineStore<EndCallState>((app) => (set, get) => {
   return {
     doubted: null,
     end(how) {
-      if (selections > TRUSTED_SELECTIONS && !get().doubted) set({ doubted: how })
-      else if (how === 'answered') calls.getState().answer()
+      if (selections > TRUSTED_SELECTIONS && !get().doubted) {
+        set({ doubted: how })
+        // Asking anew gives a slow hand as long for this step as for the last.
+        calls.getState().askToEnd(true)
+      } else if (how === 'answered') calls.getState().answer()
       else calls.getState().cancel()
     },
   }
