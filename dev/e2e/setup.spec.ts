@@ -50,6 +50,23 @@ test('a keyboard that moves about Welcome is no switch', async ({ app, page }) =
   await page.keyboard.press('Tab')
   await app.control('Continue').press('Space')
   await expect(app.control('Touch')).toBeChecked()
+
+  await app.control('Back').press('Enter', { delay: 300 })
+  await app.wait(1000)
+  await app.tap('Continue')
+  await expect(app.control('Touch')).toBeChecked()
+})
+
+test('a shaky first press of a switch keeps the language', async ({ app, page }) => {
+  await app.launch({ profile: null, pausedClock: true })
+  await app.tap('Español')
+  for (let presses = 0; presses < 3; presses++) {
+    await press(app, 'Space')
+    await app.wait(250)
+  }
+  await app.wait(500)
+  await expect(page.getByTestId('scan-highlight')).toBeVisible()
+  await expect(app.control('Español')).toBeChecked()
 })
 
 test('Welcome leaves a camera that is not allowed alone', async ({ app, page }) => {
