@@ -30,7 +30,7 @@ export function useFit<Fit>(fitIn: (box: Size | null) => Fit) {
     if (!shallow(drawn.current.fitIn(box.current), drawn.current.fit)) renderAgain()
   }
 
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- later changes come through onLayout
+  // Later changes come through onLayout.
   useLayoutEffect(onLayout, [])
   return [fit, { ref, onLayout }] as const
 }
