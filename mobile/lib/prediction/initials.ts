@@ -12,6 +12,10 @@ const LIKELIHOOD = { initials: 0.02, unfinished: 0.02 }
 const BEST_POSSIBLE = 0.00005
 /** Below this an expansion is word salad, which a name being typed should not bring up. */
 const LEAST_SENSIBLE = 2e-10
+/** One more word seldom keeps more of a path's score than this. */
+const BEST_STEP = 0.3
+/** Against a misspelled word, longer odds are not worth the rest of the search. */
+const LEAST_ODDS = 0.01
 const END = wordOf(BOUNDARY)
 
 type Path = { words: Word[]; score: number; next: Ranking }
@@ -39,8 +43,13 @@ export function createInitialsExpander(rank: (sentence: Word[]) => Ranking) {
     return paths
   }
 
-  return ({ key }: Word, scoreToBeat: number): Candidate[] => {
+  /** `asOneWord` is the score of the likeliest word that the letters may be a misspelling of. */
+  return ({ key }: Word, scoreToBeat: number, asOneWord: number): Candidate[] => {
     if (!INITIALS.test(key) || scoreToBeat > BEST_POSSIBLE) return []
+    for (let length = 1; length < key.length; length++) {
+      const best = pathsFor(key.slice(0, length))[0]?.score ?? 0
+      if (best * BEST_STEP ** (key.length - length) <= LEAST_ODDS * asOneWord) return []
+    }
     // Letters that all begin the first word are that word, and no initials.
     const paths = pathsFor(key).filter(({ words }) => !words[0].key.startsWith(key))
     return paths.map(({ words, score, next }) => {

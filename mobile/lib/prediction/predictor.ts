@@ -142,7 +142,7 @@ export function createPredictor(model: Model, spellerFor = createSpeller) {
       ...customEntries(own.custom(), typing),
       ...following,
       ...(last && mayBeAnEnding ? hyphenEndings(last, rank(sentence.slice(0, -1)), typing) : []),
-      ...(sentence.length === 0 ? expandInitials(typed, toBeat) : []),
+      ...(sentence.length === 0 ? expandInitials(typed, toBeat, corrected[0]?.score ?? 0) : []),
       ...corrected,
     ].filter(({ text }) => text !== typed.text)
 

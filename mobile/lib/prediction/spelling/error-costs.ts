@@ -1,3 +1,4 @@
+import { createMemo } from '@/lib/utils/memo'
 import { costOf } from './letter-tree'
 import type { Sounds } from './sounds'
 
@@ -29,11 +30,14 @@ const LETTERS = [...'abcdefghijklmnopqrstuvwxyz']
 const VOWELS = 'aeiouy'
 const BETWEEN_VOWELS = [...'bcdfgklmnprstvz']
 const LONGEST_SOUND = 8
+/** Each list of words is searched for the same letters. */
+const BEGINNINGS_KEPT = 64
 
 /** The last `typed` letters stand for those with the codes in `meant`. */
 export type Rewrite = { typed: number; meant: number[]; cost: number }
 /** What it costs to have typed a letter for each other one, by that one's code. */
 export type WrongLetter = { byMeant: (number | undefined)[]; least: number }
+type Errors = { right: Rewrite; wrong?: WrongLetter; rewrites: Rewrite[] }
 export type ErrorCosts = ReturnType<typeof createErrorCosts>
 
 /** What each error costs in one language, on a keyboard with these rows. */
@@ -41,6 +45,7 @@ export function createErrorCosts(sounds: Sounds, keyRows: string[]) {
   const neighbours = neighboursOn(keyRows)
   const bySpelling = rewritesOf(sounds)
   const wrongLetters = new Map<string, WrongLetter>()
+  const errors = createMemo<Errors>(BEGINNINGS_KEPT)
   const areNeighbours = (a: string, b: string) => neighbours.get(a)?.includes(b)
 
   function wrongLetter(letter: string, factor: number) {
@@ -61,6 +66,34 @@ export function createErrorCosts(sounds: Sounds, keyRows: string[]) {
     return areNeighbours(letter, previous) ? CHANCE.extraNeighbour : CHANCE.extraConsonant
   }
 
+  function ofLastLetter(typed: string): Errors {
+    const [last, second, third] = typed.slice(-3).split('').reverse()
+    const right = { typed: 1, meant: codesOf(last), cost: 0 }
+    const factorFor = (count: number) => (count === typed.length ? CHANCE.atStart : 1)
+    const rewrites: Rewrite[] = []
+    const allow = (count: number, meant: string, chance: number) =>
+      rewrites.push({
+        typed: count,
+        meant: codesOf(meant),
+        cost: costOf(chance * factorFor(count)),
+      })
+
+    const marked = `^${typed}`.slice(-LONGEST_SOUND)
+    for (let from = 0; from < marked.length; from++) {
+      rewrites.push(...(bySpelling.get(marked.slice(from)) ?? []))
+    }
+    if (last === WORD_END) return { right, rewrites }
+
+    allow(1, '', chanceOfExtra(last, second))
+    if (second) allow(2, last + second, CHANCE.swapped)
+    if (third) {
+      for (const meant of [last + third + second, second + last + third, last + second + third]) {
+        allow(3, meant, CHANCE.movedByTwo)
+      }
+    }
+    return { right, wrong: wrongLetter(last, factorFor(1)), rewrites }
+  }
+
   return {
     missing: costsByCode((meant) =>
       isVowel(meant) ? CHANCE.missingVowel : CHANCE.missingConsonant
@@ -69,33 +102,7 @@ export function createErrorCosts(sounds: Sounds, keyRows: string[]) {
     atStart: costOf(CHANCE.atStart),
 
     /** Every way in which the last of these letters may have come to be typed. */
-    ofLastLetter(typed: string): { right: Rewrite; wrong?: WrongLetter; rewrites: Rewrite[] } {
-      const [last, second, third] = typed.slice(-3).split('').reverse()
-      const right = { typed: 1, meant: codesOf(last), cost: 0 }
-      const factorFor = (count: number) => (count === typed.length ? CHANCE.atStart : 1)
-      const rewrites: Rewrite[] = []
-      const allow = (count: number, meant: string, chance: number) =>
-        rewrites.push({
-          typed: count,
-          meant: codesOf(meant),
-          cost: costOf(chance * factorFor(count)),
-        })
-
-      const marked = `^${typed}`.slice(-LONGEST_SOUND)
-      for (let from = 0; from < marked.length; from++) {
-        rewrites.push(...(bySpelling.get(marked.slice(from)) ?? []))
-      }
-      if (last === WORD_END) return { right, rewrites }
-
-      allow(1, '', chanceOfExtra(last, second))
-      if (second) allow(2, last + second, CHANCE.swapped)
-      if (third) {
-        for (const meant of [last + third + second, second + last + third, last + second + third]) {
-          allow(3, meant, CHANCE.movedByTwo)
-        }
-      }
-      return { right, wrong: wrongLetter(last, factorFor(1)), rewrites }
-    },
+    ofLastLetter: (typed: string) => errors.answer(typed, () => ofLastLetter(typed)),
   }
 }
 

@@ -9,8 +9,11 @@ const NONE_EXPECTED = new Uint32Array()
 export const costOf = (chance: number) => Math.round(-Math.log(chance) * LEVELS_PER_NAT) | 0
 export const chanceAt = (cost: number) => Math.exp(-cost / LEVELS_PER_NAT)
 
+/** Some letters share a bit, so a fork's `bits` can only rule a letter out. */
+export const bitOf = (letter: number) => 1 << (letter % 30)
+
 /** For each letter that can come next: where its words end, and the cost of the likeliest. */
-type Fork = { letters: number[]; ends: number[]; rarities: number[] }
+type Fork = { letters: number[]; ends: number[]; rarities: number[]; bits: number }
 
 /** The words that share their first `depth` letters, of which `letter` is the last. */
 export type Branch = Span & {
@@ -44,7 +47,7 @@ export function createLetterTrees(words: SortedWords) {
   }
 
   function findFork({ from, to, depth }: Branch) {
-    const fork: Fork = { letters: [], ends: [], rarities: [] }
+    const fork: Fork = { letters: [], ends: [], rarities: [], bits: 0 }
     const lastLetter = letterAt(to - 1, depth)
     while (from < to) {
       const letter = from === to - 1 ? lastLetter : letterAt(from, depth)
@@ -54,6 +57,7 @@ export function createLetterTrees(words: SortedWords) {
       let rarity = rarityOfAmount.get(most)
       if (rarity === undefined) rarityOfAmount.set(most, (rarity = costOf(words.chanceOf(most))))
       fork.letters.push(letter)
+      fork.bits |= bitOf(letter)
       fork.ends.push(end)
       fork.rarities.push(rarity)
     }
@@ -64,9 +68,9 @@ export function createLetterTrees(words: SortedWords) {
     const name = branch.depth * words.to + branch.from
     let fork = largeForks.get(name)
     if (!fork) {
-      const { letters, ends, rarities } = findFork(branch)
+      const { letters, ends, rarities, bits } = findFork(branch)
       // A copy has none of the spare room of an array that has grown.
-      fork = { letters: letters.slice(), ends: ends.slice(), rarities: rarities.slice() }
+      fork = { letters: letters.slice(), ends: ends.slice(), rarities: rarities.slice(), bits }
       largeForks.set(name, fork)
     }
     return fork
@@ -81,15 +85,20 @@ export function createLetterTrees(words: SortedWords) {
       const { from, to } = branch
       if (to - from === 1) {
         const letters = [letterAt(from, branch.depth)]
-        return (branch.fork = { letters, ends: [to], rarities: [branch.rarity] })
+        return (branch.fork = {
+          letters,
+          ends: [to],
+          rarities: [branch.rarity],
+          bits: bitOf(letters[0]),
+        })
       }
       const plain = to - from > MANY_WORDS ? largeFork(branch) : findFork(branch)
       let at = branch.expectedFrom
       if (at === count || expected[at] >> 8 >= to) return (branch.fork = plain)
 
-      const { letters, ends } = plain
+      const { letters, ends, bits } = plain
       const rarities = plain.rarities.slice()
-      const fork = (branch.fork = { letters, ends, rarities })
+      const fork = (branch.fork = { letters, ends, rarities, bits })
       for (let way = 0; way < ends.length; way++) {
         const first = at
         let level = 0

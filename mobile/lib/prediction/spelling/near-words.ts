@@ -8,7 +8,7 @@ import { createSearch, type Search } from './search'
 import { soundsOf } from './sounds'
 
 /** How many readings a search keeps. */
-const WIDTHS = { thorough: { bundled: 60, own: 20 }, quick: { bundled: 18, own: 6 } }
+const WIDTHS = { thorough: { bundled: 60, own: 12 }, quick: { bundled: 18, own: 6 } }
 /** One for the word at the caret, one for its part after a hyphen, and one for an earlier word. */
 const SEARCHES_KEPT = 3
 

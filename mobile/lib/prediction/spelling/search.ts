@@ -1,13 +1,13 @@
 import type { Word } from '../text'
 import { type Beam, createBeam, rankOf, type Reading } from './beam'
 import { type ErrorCosts, type Rewrite, WORD_END, type WrongLetter } from './error-costs'
-import { type Branch, chanceAt, costOf, type LetterTree } from './letter-tree'
+import { bitOf, type Branch, chanceAt, costOf, type LetterTree } from './letter-tree'
 
 /** How far behind the best a reading may fall. */
 const SPREAD = { readings: costOf(1e-5), whole: costOf(1e-5), begun: costOf(0.02) }
 const MOST = { whole: 16, begun: 4 }
-/** The share of the width that is kept after no letter and after one, when few readings make sense. */
-const EARLY_WIDTHS = [0.2, 0.6]
+/** The share of the width that is kept after each letter. Early and late, few readings make sense. */
+const WIDTH_SHARES = [0.2, 0.6, 1, 1, 1, 1, 0.7, 0.5, 0.4]
 const ROOM_FOR_MISSING_LETTERS = 1.6
 /** A higher bar saves more by cutting each step short than it costs to take the steps again. */
 const WORTH_A_NEW_SEARCH = 1e-7
@@ -30,9 +30,13 @@ export function createSearch(tree: LetterTree, costs: ErrorCosts, width: number)
 
   function addRewritten(beam: Beam, readings: Reading[], { meant, cost }: Rewrite) {
     const { length } = meant
-    for (let at = 0; at < readings.length && readings[at].rank + cost < beam.limit; at++) {
-      let { branch } = readings[at]
-      const total = readings[at].cost + cost
+    const firstBit = length > 0 ? bitOf(meant[0]) : -1
+    for (let at = 0, count = readings.length; at < count; at++) {
+      const reading = readings[at]
+      if (reading.rank + cost >= beam.limit) return
+      let { branch } = reading
+      if (((branch.fork ?? forkOf(branch)).bits & firstBit) === 0) continue
+      const total = reading.cost + cost
       let matched = 0
       for (; matched < length; matched++) {
         const fork = branch.fork ?? forkOf(branch)
@@ -108,7 +112,7 @@ export function createSearch(tree: LetterTree, costs: ErrorCosts, width: number)
   }
 
   function step(typed: string, worstRank: number) {
-    const kept = Math.ceil(width * (EARLY_WIDTHS[typed.length] ?? 1))
+    const kept = Math.ceil(width * WIDTH_SHARES[Math.min(typed.length, WIDTH_SHARES.length - 1)])
     const readings = typed
       ? read(typed, createBeam(kept, SPREAD.readings, worstRank))
       : [{ branch: tree.root, cost: 0, rank: 0 }]
