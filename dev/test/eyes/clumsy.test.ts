@@ -1,3 +1,4 @@
+import { randomLcg } from 'd3-random'
 import { afterEach, expect, test, vi } from 'vitest'
 import { SCREEN_LAYER } from '@/lib/access/registry'
 import { SCAN_ORDER } from '@/lib/access/scene'
@@ -27,7 +28,7 @@ const METHODS = {
 } as const
 const SEEDS = Array.from({ length: Number(process.env.RUNS ?? 2) }, (_, at) => at + 1)
 
-afterEach(() => void vi.useRealTimers())
+afterEach(() => void vi.useRealTimers().restoreAllMocks())
 
 /** The whole app but React. The targets of Setup, the trial and Rest stand in for their screens. */
 async function sitDown(seed: number) {
@@ -43,6 +44,8 @@ async function sitDown(seed: number) {
   // Each Call is answered at once, so that no repeat is counted as a new one.
   callStore(app).subscribe(({ answer }) => answer())
   vi.useFakeTimers()
+  // It lays out the trial's keys, so a seed would otherwise not fix the run.
+  vi.spyOn(Math, 'random').mockImplementation(randomLcg(Math.abs(Math.sin(seed))))
   const [access, profiles, trial, rest] = [
     accessStore,
     profileStore,
